@@ -1,0 +1,23 @@
+import { useController, type FieldValues } from "react-hook-form";
+import { Choice, type ChoiceProps } from "./Choice";
+import { FieldFrame, type BoundFieldProps } from "./FieldFrame";
+
+interface Props<Typed extends FieldValues, Valid, Value>
+  extends BoundFieldProps<Typed, Valid>, Pick<ChoiceProps<Value>, "options" | "variant" | "disabled"> {
+  /** Called after the form has the new value. */
+  onChosen?: (value: Value) => void;
+}
+
+export function ChoiceField<Typed extends FieldValues, Valid, Value>(props: Props<Typed, Valid, Value>) {
+  const { control, name, options, variant, disabled, onChosen, ...frame } = props;
+  const { field, fieldState } = useController({ control, name });
+  const choose = (value: Value) => {
+    field.onChange(value);
+    onChosen?.(value);
+  };
+  return (
+    <FieldFrame {...frame} error={fieldState.error?.message}>
+      <Choice<Value> {...{ options, variant, disabled }} label={frame.label} value={field.value} onChange={choose} />
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,26 @@
+import type { LucideIcon } from "lucide-react-native";
+import { StyleSheet } from "react-native";
+import { colors, radius, sizes } from "@/constants/theme";
+import { Touchable } from "./Touchable";
+
+interface Props {
+  icon: LucideIcon;
+  label: string;
+  onPress: () => void;
+  /** The header's round translucent button. */
+  onDark?: boolean;
+  disabled?: boolean;
+}
+
+export function IconButton({ icon: Icon, label, onDark, ...rest }: Props) {
+  return (
+    <Touchable aria-label={label} style={[styles.button, onDark && styles.onDark]} {...rest}>
+      <Icon size={sizes.icon} color={onDark ? colors.onPrimary : colors.textSecondary} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: "center", justifyContent: "center", borderRadius: radius.pill },
+  onDark: { backgroundColor: colors.onPrimaryFill },
+});

@@ -1,0 +1,22 @@
+import type { LucideIcon } from "lucide-react-native";
+import { StyleSheet, View } from "react-native";
+import { radius, tones, type Tone } from "@/constants/theme";
+
+interface Props {
+  icon: LucideIcon;
+  tone?: Tone;
+  size?: number;
+}
+
+export function IconCircle({ icon: Icon, tone = "neutral", size = 40 }: Props) {
+  const { ink, tint } = tones[tone];
+  return (
+    <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor: tint }]}>
+      <Icon size={size / 2} color={ink} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: { alignItems: "center", justifyContent: "center", borderRadius: radius.pill },
+});

@@ -1,0 +1,53 @@
+import type { LucideIcon } from "lucide-react-native";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import Info from "lucide-react-native/icons/info";
+import { StyleSheet } from "react-native";
+import { radius, sizes, space, tones, type Tone } from "@/constants/theme";
+import { AppText } from "./AppText";
+import { Row } from "./Row";
+import { Touchable } from "./Touchable";
+
+interface Props {
+  /** Nothing is drawn without one, so an action's `error` can be passed as it is. */
+  message: string | null | undefined;
+  tone?: Tone;
+  icon?: LucideIcon;
+  action?: { label: string; onPress: () => void };
+  /** From edge to edge, under a header. */
+  strip?: boolean;
+}
+
+export function Notice({ message, tone = "neutral", icon, action, strip }: Props) {
+  if (!message) return null;
+  const { ink, tint } = tones[tone];
+  const Icon = icon ?? (tone === "attention" ? CircleAlert : Info);
+  return (
+    <Row style={[strip ? styles.strip : styles.inset, { backgroundColor: tint }]}>
+      <Icon size={sizes.icon} color={ink} style={styles.icon} />
+      <AppText
+        role={tone === "attention" ? "alert" : "status"}
+        aria-live="polite"
+        variant="detail"
+        style={styles.message}
+      >
+        {message}
+      </AppText>
+      {action && (
+        <Touchable onPress={action.onPress} style={styles.action}>
+          <AppText variant="label" style={[styles.actionLabel, { color: ink }]}>
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  inset: { paddingHorizontal: space.md, borderRadius: radius.field },
+  strip: { paddingHorizontal: space.gutter },
+  icon: { flexShrink: 0 },
+  message: { flex: 1, paddingVertical: space.md },
+  action: { maxWidth: "35%", alignItems: "flex-end", justifyContent: "center" },
+  actionLabel: { textAlign: "right", textDecorationLine: "underline" },
+});

@@ -1,0 +1,46 @@
+// Every screen and what it is opened with. `useNavigation()` knows these names everywhere.
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+export type JobTabRoutes = {
+  Overview: undefined;
+  Photos: undefined;
+  Readings: undefined;
+  Chambers: undefined;
+  Activity: undefined;
+  /** `generate` makes the report with no further tap. */
+  Report: { generate?: boolean } | undefined;
+};
+
+export type StackRoutes = {
+  Jobs: undefined;
+  JobForm: { jobId?: string } | undefined;
+  /** To open a tab: `{ jobId, screen: "Report", params: { generate: true } }`. */
+  JobDetail: { jobId: string } & Partial<NavigatorScreenParams<JobTabRoutes>>;
+  Settings: undefined;
+  Members: undefined;
+  DeleteAccount: undefined;
+  Sync: undefined;
+  Unlock: { jobId?: string } | undefined;
+  TestStore: undefined;
+  ReadingForm: { jobId: string; readingId?: string; pointId?: string };
+  AirReadingForm: { jobId: string; airReadingId?: string };
+  PointForm: { jobId: string; chamberId?: string; pointId?: string };
+  Visit: { jobId: string };
+  PhotoViewer: { jobId: string; photoId: string };
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+export type JobTabProps<Name extends keyof JobTabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<JobTabRoutes, Name>,
+  NativeStackScreenProps<StackRoutes>
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- React Navigation is typed by merging into this.
+    interface RootParamList extends StackRoutes {}
+  }
+}

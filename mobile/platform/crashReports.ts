@@ -1,0 +1,5 @@
+import { captureException } from "@sentry/react-native";
+
+export function reportError(error: unknown): void {
+  captureException(error);
+}

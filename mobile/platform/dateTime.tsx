@@ -1,0 +1,63 @@
+// The system's date and time pickers: inline on iOS, as dialogs on Android.
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { format } from "date-fns/format";
+import { Platform, StyleSheet, View } from "react-native";
+import { AppText } from "@/components/shared/AppText";
+import { Touchable } from "@/components/shared/Touchable";
+import { colors, sizes, space } from "@/constants/theme";
+
+export interface DateTimeInputProps {
+  label: string;
+  mode: "date" | "datetime";
+  value: Date | null;
+  onChange: (value: Date | null) => void;
+}
+
+export function DateTimeInput({ label, mode, value, onChange }: DateTimeInputProps) {
+  if (Platform.OS === "ios" && value) {
+    return (
+      <View style={styles.input}>
+        <DateTimePicker
+          accessibilityLabel={label}
+          mode={mode}
+          display="compact"
+          themeVariant="light"
+          accentColor={colors.progress}
+          value={value}
+          onValueChange={(_event, picked) => onChange(picked)}
+        />
+      </View>
+    );
+  }
+
+  // Android has no dialog for both, so the time is asked for after the day.
+  const askForTime = (day: Date) =>
+    DateTimePickerAndroid.open({ mode: "time", value: day, onValueChange: (_event, picked) => onChange(picked) });
+  const askForDay = () =>
+    DateTimePickerAndroid.open({
+      mode: "date",
+      value: value ?? new Date(),
+      onValueChange: (_event, day) => (mode === "date" ? onChange(day) : askForTime(day)),
+    });
+  const shown = value ? format(value, mode === "date" ? "PP" : "PP, p") : "Not set";
+
+  return (
+    <Touchable
+      aria-label={`${label}, ${shown}`}
+      style={styles.input}
+      onPress={Platform.OS === "ios" ? () => onChange(new Date()) : askForDay}
+    >
+      <AppText color={value ? "text" : "textSecondary"}>{shown}</AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minHeight: sizes.control,
+    paddingHorizontal: space.md,
+    alignItems: "flex-start",
+    justifyContent: "center",
+  },
+});

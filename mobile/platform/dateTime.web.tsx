@@ -1,0 +1,42 @@
+// The browser's own date and time input.
+import { format } from "date-fns/format";
+import { isValid } from "date-fns/isValid";
+import { parseISO } from "date-fns/parseISO";
+import type { CSSProperties } from "react";
+import { colors, radius, sizes, space, typography } from "@/constants/theme";
+import type { DateTimeInputProps } from "./dateTime";
+
+const inputs = {
+  date: { type: "date", pattern: "yyyy-MM-dd", max: "9999-12-31" },
+  datetime: { type: "datetime-local", pattern: "yyyy-MM-dd'T'HH:mm", max: "9999-12-31T23:59" },
+};
+
+export function DateTimeInput({ label, mode, value, onChange }: DateTimeInputProps) {
+  const { type, pattern, max } = inputs[mode];
+  return (
+    <input
+      aria-label={label}
+      type={type}
+      max={max}
+      style={style}
+      value={value ? format(value, pattern) : ""}
+      onChange={({ target }) => {
+        const typed = parseISO(target.value);
+        onChange(isValid(typed) ? typed : null);
+      }}
+    />
+  );
+}
+
+const style: CSSProperties = {
+  flex: 1,
+  minWidth: 0,
+  height: sizes.control,
+  padding: `0 ${space.md}px`,
+  border: 0,
+  borderRadius: radius.field,
+  background: colors.clear,
+  color: colors.text,
+  fontFamily: "system-ui, sans-serif",
+  fontSize: typography.body.fontSize,
+};
