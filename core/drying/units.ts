@@ -1,0 +1,26 @@
+// Records hold metric and °C. These convert to and from what a company reads and types.
+import type { LengthUnit, MoistureScale, TempUnit } from "../records/measures";
+
+const squareMetresPerSquareFoot = 0.09290304;
+
+export const tempSymbols: Record<TempUnit, string> = { C: "°C", F: "°F" };
+export const areaSymbols: Record<LengthUnit, string> = { m: "m²", ft: "ft²" };
+export const moistureSymbols: Record<MoistureScale, string> = { WME: "% WME", REF: "REF" };
+
+export const fromCelsius = (tempC: number, unit: TempUnit) => (unit === "C" ? tempC : (tempC * 9) / 5 + 32);
+export const toCelsius = (value: number, unit: TempUnit) => (unit === "C" ? value : ((value - 32) * 5) / 9);
+export const fromSquareMetres = (areaSqm: number, unit: LengthUnit) =>
+  unit === "m" ? areaSqm : areaSqm / squareMetresPerSquareFoot;
+export const toSquareMetres = (value: number, unit: LengthUnit) =>
+  unit === "m" ? value : value * squareMetresPerSquareFoot;
+
+/** At most this many decimals, with no trailing zero and no "-0". */
+export const formatFigure = (value: number, decimals = 1) => String(Number(value.toFixed(decimals)));
+
+export const formatTemperature = (tempC: number, unit: TempUnit) =>
+  `${formatFigure(fromCelsius(tempC, unit))} ${tempSymbols[unit]}`;
+export const formatArea = (areaSqm: number, unit: LengthUnit) =>
+  `${formatFigure(fromSquareMetres(areaSqm, unit))} ${areaSymbols[unit]}`;
+
+/** Never rounded: 15.04 shown as 15 would look dry against a goal of 15. */
+export const formatMoisture = (value: number, scale: MoistureScale) => `${value} ${moistureSymbols[scale]}`;

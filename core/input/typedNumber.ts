@@ -1,0 +1,92 @@
+// Numbers as people type them, turned into stored values or a message for beside the field.
+import { z } from "zod";
+import {
+  areaSymbols,
+  fromCelsius,
+  fromSquareMetres,
+  moistureSymbols,
+  tempSymbols,
+  toCelsius,
+  toSquareMetres,
+} from "../drying/units";
+import {
+  isWithin,
+  rangeMessage,
+  ranges,
+  type LengthUnit,
+  type MoistureScale,
+  type Range,
+  type TempUnit,
+} from "../records/measures";
+
+/** What a field measures. Its range is in the unit shown. */
+export interface Quantity {
+  unit: string;
+  range: Range;
+  toStored(shown: number): number;
+}
+
+const unchanged = (shown: number) => shown;
+
+export const humidityQuantity: Quantity = { unit: "%", range: ranges.rhPct, toStored: unchanged };
+
+export const moistureQuantity = (scale: MoistureScale): Quantity => ({
+  unit: moistureSymbols[scale],
+  range: ranges[scale],
+  toStored: unchanged,
+});
+
+export const temperatureQuantity = (unit: TempUnit): Quantity => ({
+  unit: tempSymbols[unit],
+  range: { min: fromCelsius(ranges.tempC.min, unit), max: fromCelsius(ranges.tempC.max, unit) },
+  toStored: (shown) => toCelsius(shown, unit),
+});
+
+export const areaQuantity = (unit: LengthUnit): Quantity => ({
+  unit: areaSymbols[unit],
+  range: { min: ranges.areaSqm.min, max: Math.floor(fromSquareMetres(ranges.areaSqm.max, unit)) },
+  toStored: (shown) => toSquareMetres(shown, unit),
+});
+
+export type TypedNumber = { value: number | null; problem?: never } | { problem: string; value?: never };
+
+const numberThenUnit = /^([+-]?(?:\d+[.,]?\d*|[.,]\d+))([^\d.,]*)$/;
+const thousandsOrDecimal = /^[+-]?[1-9]\d{0,2},\d{3}$/;
+const comparable = (unit: string) => unit.replace(/\s/g, "").replace(/[º˚]/g, "°").toLowerCase();
+
+/** Keypads in other scripts give full-width, Arabic or Persian digits; each of those runs starts at a multiple of 16. */
+const toPlainCharacters = (typed: string) =>
+  typed
+    .replace(/[０-９٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/[−–－]/g, "-")
+    .replace(/[．٫]/g, ".")
+    .replace(/％/g, "%")
+    .trim();
+
+/** An empty field gives null, never 0. */
+export function readTypedNumber(typed: string, { unit, range, toStored }: Quantity): TypedNumber {
+  const text = toPlainCharacters(typed);
+  if (text === "") return { value: null };
+
+  const [, digits, typedUnit = ""] = numberThenUnit.exec(text) ?? [];
+  if (digits === undefined) return { problem: "Enter a number, such as 14.5" };
+  if (!comparable(unit).includes(comparable(typedUnit))) return { problem: `Enter a number in ${unit}` };
+  if (thousandsOrDecimal.test(digits)) {
+    return { problem: `Write ${digits.replace(",", "")} or ${digits.replace(",", ".")}, without the comma` };
+  }
+
+  // Adding 0 turns a typed "-0" into 0.
+  const shown = Number(digits.replace(",", ".")) + 0;
+  return isWithin(shown, range) ? { value: toStored(shown) } : { problem: rangeMessage(range, unit) };
+}
+
+export const optionalTypedNumber = (quantity: Quantity) =>
+  z.string().transform((typed, context) => {
+    const { value, problem } = readTypedNumber(typed, quantity);
+    if (problem === undefined) return value;
+    context.addIssue(problem);
+    return z.NEVER;
+  });
+
+export const requiredTypedNumber = (quantity: Quantity, whenEmpty: string) =>
+  optionalTypedNumber(quantity).pipe(z.number(whenEmpty));

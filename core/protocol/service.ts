@@ -1,0 +1,11 @@
+// Calls about the server itself.
+import { z } from "zod";
+import { defineEndpoint } from "./endpoint";
+
+export const healthEndpoint = defineEndpoint({
+  method: "GET",
+  path: "/health",
+  summary: "Answers 200 while the database does",
+  caller: "anyone",
+  reply: z.object({ status: z.literal("ok") }),
+});

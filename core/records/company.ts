@@ -1,0 +1,23 @@
+import { z } from "zod";
+import { defineEntity } from "./defineEntity";
+import { captionText, emailAddress, nameText } from "./fields";
+import { lengthUnit, moistureScale, tempUnit } from "./measures";
+
+export const companyEntity = defineEntity({
+  name: "company",
+  writable: {
+    name: nameText.min(1, "Enter the company's name"),
+    phone: nameText,
+    email: nameText
+      .toLowerCase()
+      .refine((email) => !email || emailAddress.safeParse(email).success, "Enter an e-mail address"),
+    address: captionText,
+    tempUnit,
+    lengthUnit,
+    moistureScale,
+  },
+  defaults: { phone: "", email: "", address: "", tempUnit: "C", lengthUnit: "m", moistureScale: "WME" },
+  owned: { logoUrl: z.string().nullable(), freeUnlockUsed: z.boolean() },
+});
+
+export type Company = z.infer<typeof companyEntity.record>;

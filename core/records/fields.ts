@@ -1,0 +1,48 @@
+// The kinds of value that records are made of.
+import { z } from "zod";
+import { limits } from "./limits";
+
+export const toInstant = (time: number | string | Date) => new Date(time).toISOString();
+
+/** PostgreSQL refuses a NUL, and half an emoji. */
+export const cleanText = (text: string) => text.replaceAll("\0", "").replace(/[\uD800-\uDFFF]/gu, "\uFFFD");
+
+const textUpTo = (characters: number) =>
+  z
+    .string()
+    .overwrite(cleanText)
+    .trim()
+    .max(characters, `Use at most ${characters.toLocaleString("en-US")} characters`);
+
+export const nameText = textUpTo(limits.nameCharacters);
+export const captionText = textUpTo(limits.captionCharacters);
+export const notesText = textUpTo(limits.notesCharacters);
+
+export const emailAddress = nameText
+  .toLowerCase()
+  .regex(z.regexes.unicodeEmail, "Enter an e-mail address")
+  .regex(/@[^@]+\.[^@.]+$/, "Enter an e-mail address");
+export const recordId = z.guid().toLowerCase();
+export const sha256Hex = z.hash("sha256").toLowerCase();
+export const calendarDate = z.iso.date("Enter a date");
+
+/** Always held in UTC with milliseconds, so that instants sort as text. */
+export const instant = z.iso
+  .datetime({ offset: true, abort: true, error: "Enter a date and time" })
+  .overwrite(toInstant)
+  .refine((time) => time >= "1970", "Enter a date after 1970");
+
+const knownTimeZones = new Set<string>();
+
+function isTimeZone(timeZone: string) {
+  if (knownTimeZones.has(timeZone)) return true;
+  try {
+    knownTimeZones.add(new Intl.DateTimeFormat("en-US", { timeZone }).resolvedOptions().timeZone);
+    return true;
+  } catch (error) {
+    if (error instanceof RangeError) return false;
+    throw error;
+  }
+}
+
+export const timeZoneName = nameText.refine(isTimeZone, "Use an IANA time zone, such as America/Chicago");

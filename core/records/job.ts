@@ -1,0 +1,54 @@
+import { z } from "zod";
+import { defineEntity } from "./defineEntity";
+import { calendarDate, captionText, instant, nameText, notesText, recordId, timeZoneName } from "./fields";
+import { numberWithin } from "./measures";
+
+export const jobStatus = z.enum(["open", "drying", "completed", "archived"]);
+
+export const jobEntity = defineEntity({
+  name: "job",
+  writable: {
+    clientName: nameText.min(1, "Enter the client's name"),
+    clientContact: nameText,
+    address: captionText.min(1, "Enter the site address"),
+    lat: numberWithin({ min: -90, max: 90 }).nullable(),
+    lng: numberWithin({ min: -180, max: 180 }).nullable(),
+    lossDate: calendarDate.nullable(),
+    category: z.literal([1, 2, 3], "Choose category 1, 2 or 3").nullable(),
+    waterClass: z.literal([1, 2, 3, 4], "Choose class 1, 2, 3 or 4").nullable(),
+    status: jobStatus,
+    notes: notesText,
+    timeZone: timeZoneName,
+    insurer: nameText,
+    claimNumber: nameText,
+    policyNumber: nameText,
+    adjuster: nameText,
+    cause: captionText,
+  },
+  defaults: {
+    clientContact: "",
+    lat: null,
+    lng: null,
+    // Never guessed: an insurer pays against these three.
+    lossDate: null,
+    category: null,
+    waterClass: null,
+    status: "open",
+    notes: "",
+    timeZone: "UTC",
+    insurer: "",
+    claimNumber: "",
+    policyNumber: "",
+    adjuster: "",
+    cause: "",
+  },
+  owned: {
+    createdBy: recordId,
+    unlockType: z.enum(["none", "free", "purchase"]),
+    unlockedAt: instant.nullable(),
+    editUntil: instant.nullable(),
+  },
+});
+
+export type Job = z.infer<typeof jobEntity.record>;
+export type JobStatus = Job["status"];

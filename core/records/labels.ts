@@ -1,0 +1,52 @@
+// The words for records' coded values, the same on screen and in the report.
+import type { AirPlace } from "./airReading";
+import type { EquipmentType } from "./equipment";
+import type { JobStatus } from "./job";
+import type { Member } from "./member";
+
+export const disclaimer =
+  "This app supports restoration documentation. It is not a substitute for professional training, " +
+  "calibrated instruments, site safety assessments or applicable standards.";
+
+export const statusLabels: Record<JobStatus, string> = {
+  open: "Open",
+  drying: "Drying",
+  completed: "Completed",
+  archived: "Archived",
+};
+
+export const categoryLabels = {
+  1: "Clean water from a sanitary source",
+  2: "Significantly contaminated water",
+  3: "Grossly contaminated water",
+} as const;
+
+export const waterClassLabels = {
+  1: "Little water absorbed, in a small area",
+  2: "Much water absorbed, across part of the space",
+  3: "Most water absorbed, across much of the space",
+  4: "Water held deep in dense materials",
+} as const;
+
+export const equipmentLabels: Record<EquipmentType, string> = {
+  dehumidifier: "Dehumidifier",
+  air_mover: "Air mover",
+  air_scrubber: "Air scrubber",
+  heater: "Heater",
+  other: "Other equipment",
+};
+
+export const airPlaceLabels: Record<AirPlace, string> = {
+  chamber: "Chamber air",
+  unaffected: "Unaffected area",
+  outside: "Outside",
+  outlet: "Dehumidifier outlet",
+};
+
+/** Pass removed members too: their work keeps their name until they delete their account. */
+export const authorName = (members: readonly Member[], userId: string) =>
+  members.find((member) => member.userId === userId && member.email)?.email ?? "Former member";
+
+/** "1 photo", "2 photos". */
+export const countOf = (count: number, one: string, many = `${one}s`) =>
+  `${count.toLocaleString("en-US")} ${count === 1 ? one : many}`;

@@ -1,0 +1,17 @@
+// The stated limits, shared so that a form refuses whatever the server would.
+const megabyte = 1024 * 1024;
+
+export const limits = {
+  nameCharacters: 200,
+  captionCharacters: 1_000,
+  notesCharacters: 20_000,
+  syncChanges: 1_000,
+  syncBytes: 4 * megabyte,
+  photoBytes: 15 * megabyte,
+  photoPixels: 50_000_000,
+  logoBytes: 5 * megabyte,
+  pdfBytes: 100 * megabyte,
+  reportPhotos: 500,
+  attemptsPerAddress: 10,
+  attemptWindowMs: 15 * 60_000,
+} as const;

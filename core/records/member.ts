@@ -1,0 +1,14 @@
+import { z } from "zod";
+import { defineEntity } from "./defineEntity";
+import { recordId } from "./fields";
+
+export const memberRole = z.enum(["owner", "technician"]);
+
+export const memberEntity = defineEntity({
+  name: "member",
+  writable: {},
+  defaults: {},
+  owned: { userId: recordId.nullable(), email: z.string(), role: memberRole, status: z.enum(["invited", "active"]) },
+});
+
+export type Member = z.infer<typeof memberEntity.record>;

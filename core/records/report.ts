@@ -1,0 +1,13 @@
+// One uploaded PDF. The upload makes the record, so a device writes none of it.
+import { z } from "zod";
+import { defineEntity } from "./defineEntity";
+import { instant, recordId, sha256Hex } from "./fields";
+
+export const reportEntity = defineEntity({
+  name: "report",
+  writable: {},
+  defaults: {},
+  owned: { jobId: recordId, storageKey: z.string(), sha256: sha256Hex, generatedAt: instant, version: z.int() },
+});
+
+export type Report = z.infer<typeof reportEntity.record>;
