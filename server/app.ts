@@ -1,0 +1,41 @@
+// The API: every subject's routes on one Fastify instance.
+import swagger from "@fastify/swagger";
+import { AppError } from "@restoration/core/protocol/errors";
+import fastify from "fastify";
+import { jsonSchemaTransform, validatorCompiler } from "fastify-type-provider-zod";
+import type { ServerContext } from "./context";
+import { describeForLog, replyWithError } from "./http/errorReplies";
+import { serviceRoutes } from "./http/serviceRoutes";
+import manifest from "./package.json";
+
+/** Not yet listening, so that the caller can add to it. Closing it leaves the context open. */
+export async function buildServer(context: ServerContext) {
+  const app = fastify({
+    trustProxy: context.settings.trustProxy,
+    frameworkErrors: replyWithError,
+    logger: {
+      level: context.settings.logLevel,
+      stream: context.output,
+      // The route's pattern stands in for the address, which can hold a mailed token.
+      serializers: { err: describeForLog, req: ({ method, routeOptions }) => ({ method, url: routeOptions.url }) },
+    },
+  });
+  app.decorate("context", context);
+  app.setValidatorCompiler(validatorCompiler);
+  // Handlers' replies are checked by the type checker, and again by the app that parses them.
+  app.setSerializerCompiler(() => (reply) => JSON.stringify(reply));
+  app.setErrorHandler(replyWithError);
+  app.setNotFoundHandler(() => Promise.reject(new AppError("not_found")));
+
+  await app.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      openapi: "3.1.0",
+      info: { title: "Restoration Job Reporting", version: manifest.version },
+      components: { securitySchemes: { accessToken: { type: "http", scheme: "bearer" } } },
+    },
+  });
+
+  for (const routes of [serviceRoutes]) await app.register(routes);
+  return app;
+}

@@ -1,0 +1,20 @@
+// What every route is handed.
+import { openDatabase, type Database } from "./database/openDatabase";
+import type { Settings } from "./settings";
+
+export interface ServerContext {
+  settings: Settings;
+  db: Database;
+  now(): number;
+  /** Where the log, and trial mode's mail, are written. */
+  output: { write(text: string): void };
+  close(): Promise<void>;
+}
+
+export async function openContext(
+  settings: Settings,
+  { now = Date.now, output = process.stdout }: Partial<Pick<ServerContext, "now" | "output">> = {},
+): Promise<ServerContext> {
+  const onIdleError = () => output.write("Lost a connection to the database; the next request opens another.\n");
+  return { settings, now, output, ...(await openDatabase(settings, onIdleError)) };
+}

@@ -1,0 +1,60 @@
+// Serves one endpoint from core: checks the caller, parses the request, and documents both.
+import type { Endpoint, ParsedRequestOf, ReplyOf } from "@restoration/core/protocol/endpoint";
+import { errorReply } from "@restoration/core/protocol/errors";
+import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema, RouteShorthandOptions } from "fastify";
+import { z } from "zod";
+import { identify } from "../accounts/identify";
+import type { ServerContext } from "../context";
+import { admit, type Callers } from "./caller";
+
+declare module "fastify" {
+  interface FastifyInstance {
+    context: ServerContext;
+  }
+}
+
+type Call<Described extends Endpoint> = ParsedRequestOf<Described> & {
+  caller: Callers[Described["caller"]];
+  request: FastifyRequest;
+  reply: FastifyReply;
+};
+
+const fileContent = (types: readonly string[]) => ({
+  content: Object.fromEntries(types.map((type) => [type, { schema: z.unknown().meta({ format: "binary" }) }])),
+});
+
+function schemaOf({ summary, caller, params, query, body, accepts, reply, returns }: Endpoint): FastifySchema {
+  return {
+    summary,
+    security: caller === "anyone" ? [] : [{ accessToken: [] }],
+    ...(params && { params }),
+    ...(query && { querystring: query }),
+    ...(body && { body }),
+    ...(accepts && { body: fileContent(accepts) }),
+    response: { 200: returns ? fileContent([returns]) : (reply ?? z.object({})), default: errorReply },
+  };
+}
+
+export function addRoute<Described extends Endpoint>(
+  app: FastifyInstance,
+  endpoint: Described,
+  handle: (call: Call<Described>) => Promise<ReplyOf<Described> | FastifyReply>,
+  options: Omit<RouteShorthandOptions, "schema" | "onRequest"> = {},
+) {
+  const callers = new WeakMap<FastifyRequest, Callers[keyof Callers]>();
+  app.route({
+    ...options,
+    method: endpoint.method,
+    url: endpoint.path,
+    schema: schemaOf(endpoint),
+    // Before the body is read, so that a stranger cannot make the server take one in.
+    onRequest: async (request) => {
+      callers.set(request, await admit(endpoint.caller, () => identify(app.context, request.headers.authorization)));
+    },
+    handler: async (request, reply) => {
+      const { params, query, body } = request;
+      const call = { params, query, body, caller: callers.get(request), request, reply };
+      return (await handle(call as unknown as Call<Described>)) ?? {};
+    },
+  });
+}

@@ -1,0 +1,22 @@
+// What an operator decides about one running server.
+export interface Settings {
+  mode: "trial" | "production";
+  /** Holds media, and in trial mode the embedded database. */
+  dataDir: string;
+  /** Without it, the embedded database is used. */
+  databaseUrl?: string;
+  /** Tokens, cursors and keys all derive from it. */
+  secret: string;
+  /** The address that mailed links lead to. */
+  publicUrl: string;
+  /** Without it, mail is printed in the terminal. */
+  smtpUrl?: string;
+  mailFrom: string;
+  testStore: boolean;
+  /** Whether the server prints reports for the browser app. */
+  browserPrinting: boolean;
+  termsUrl?: string;
+  privacyUrl?: string;
+  trustProxy: boolean;
+  logLevel: "silent" | "warn" | "info";
+}
