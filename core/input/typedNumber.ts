@@ -52,7 +52,11 @@ export type TypedNumber = { value: number | null; problem?: never } | { problem:
 
 const numberThenUnit = /^([+-]?(?:\d+[.,]?\d*|[.,]\d+))([^\d.,]*)$/;
 const thousandsOrDecimal = /^[+-]?[1-9]\d{0,2},\d{3}$/;
-const comparable = (unit: string) => unit.replace(/\s/g, "").replace(/[º˚]/g, "°").toLowerCase();
+const symbolsOf = (unit: string): string[] =>
+  unit
+    .replace(/[º˚]/g, "°")
+    .toLowerCase()
+    .match(/[a-z]+|\S/g) ?? [];
 
 /** Keypads in other scripts give full-width, Arabic or Persian digits; each of those runs starts at a multiple of 16. */
 const toPlainCharacters = (typed: string) =>
@@ -70,7 +74,8 @@ export function readTypedNumber(typed: string, { unit, range, toStored }: Quanti
 
   const [, digits, typedUnit = ""] = numberThenUnit.exec(text) ?? [];
   if (digits === undefined) return { problem: "Enter a number, such as 14.5" };
-  if (!comparable(unit).includes(comparable(typedUnit))) return { problem: `Enter a number in ${unit}` };
+  if (!symbolsOf(typedUnit).every((symbol) => symbolsOf(unit).includes(symbol)))
+    return { problem: `Enter a number in ${unit}` };
   if (thousandsOrDecimal.test(digits)) {
     return { problem: `Write ${digits.replace(",", "")} or ${digits.replace(",", ".")}, without the comma` };
   }

@@ -18,10 +18,10 @@ export const nameText = textUpTo(limits.nameCharacters);
 export const captionText = textUpTo(limits.captionCharacters);
 export const notesText = textUpTo(limits.notesCharacters);
 
+/** One mailbox in any script, with none of the characters that would make a mail header list several. */
 export const emailAddress = nameText
   .toLowerCase()
-  .regex(z.regexes.unicodeEmail, "Enter an e-mail address")
-  .regex(/@[^@]+\.[^@.]+$/, "Enter an e-mail address");
+  .regex(/^[^\s@,;:<>()"\\]+@(?:[\p{L}\p{N}-]+\.)+[\p{L}\p{N}-]+$/u, "Enter an e-mail address");
 export const recordId = z.guid().toLowerCase();
 export const sha256Hex = z.hash("sha256").toLowerCase();
 export const calendarDate = z.iso.date("Enter a date");
