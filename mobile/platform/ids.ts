@@ -1,5 +1,4 @@
-import { getRandomBytes } from "expo-crypto";
-import { v7 } from "uuid";
+import { getRandomValues } from "expo-crypto";
+import { v4 } from "uuid";
 
-/** Ids that sort by time keep both databases' indexes compact. */
-export const newId = (): string => v7({ random: getRandomBytes(16) });
+export const newId = (): string => v4({ random: getRandomValues(new Uint8Array(16)) });
