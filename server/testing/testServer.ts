@@ -5,6 +5,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { buildServer } from "../app";
 import { openContext } from "../context";
+import { callServer } from "./callServer";
 import { createTestDatabase } from "./testDatabase";
 
 export async function startTestServer(overrides = {}) {
@@ -59,22 +60,7 @@ export async function startTestServer(overrides = {}) {
       await rm(dataDir, { recursive: true });
     },
 
-    /** `call("POST /sync", { as: owner, body })`. Bytes go as they are, under `type`; anything else as JSON. */
-    async call(route, { as, body, type = "application/json", headers } = {}) {
-      const [method, path] = route.split(" ");
-      const response = await fetch(server.url + path, {
-        method,
-        headers: {
-          ...(as && { authorization: `Bearer ${as.accessToken}` }),
-          ...(body !== undefined && { "content-type": type }),
-          ...headers,
-        },
-        body: body === undefined || body instanceof Uint8Array ? body : JSON.stringify(body),
-      });
-      const bytes = Buffer.from(await response.arrayBuffer());
-      const isJson = response.headers.get("content-type")?.includes("json");
-      return { status: response.status, headers: response.headers, body: isJson ? JSON.parse(bytes) : bytes };
-    },
+    call: (route, request) => callServer(server.url, route, request),
   };
   await server.start();
   return server;
