@@ -1,0 +1,86 @@
+// The air at each visit, from air readings and from the temperature and humidity entered with moisture readings.
+import type { AirPlace } from "../records/airReading";
+import { byTime, type JobLog } from "../records/jobLog";
+import { dayOf } from "./calendar";
+import { groupBy } from "./groupBy";
+import { dewPointC, grainsPerPound } from "./psychrometrics";
+
+export interface AirEntry {
+  /** The id of the record that `source` names. */
+  id: string;
+  source: "airReading" | "reading";
+  place: AirPlace;
+  chamberId: string | null;
+  takenAt: string;
+  /** A point's reading may hold only one of these two. */
+  tempC: number | null;
+  rhPct: number | null;
+  gpp: number | null;
+  dewPointC: number | null;
+  /** For outlet air: the chamber's GPP less the outlet's. */
+  grainDepression: number | null;
+}
+
+type Measured = Omit<AirEntry, "gpp" | "dewPointC" | "grainDepression">;
+type AirSources = Pick<JobLog, "job" | "points" | "readings" | "airReadings">;
+
+function toEntry({ id, source, place, chamberId, takenAt, tempC, rhPct }: Measured): AirEntry {
+  const whole = tempC !== null && rhPct !== null;
+  const figures = {
+    gpp: whole ? grainsPerPound(tempC, rhPct) : null,
+    dewPointC: whole ? dewPointC(tempC, rhPct) : null,
+  };
+  return { id, source, place, chamberId, takenAt, tempC, rhPct, ...figures, grainDepression: null };
+}
+
+/** The same figures entered with each point of a chamber are one measurement of its air. */
+function withoutRepeats(measured: readonly Measured[]) {
+  const sameAir = groupBy(measured, ({ place, chamberId, tempC, rhPct }) => [place, chamberId, tempC, rhPct].join());
+  return [...sameAir.values()].flatMap((repeats) => {
+    const airReadings = repeats.filter(({ source }) => source === "airReading");
+    return airReadings.length ? airReadings : [repeats[0]];
+  });
+}
+
+/**
+ * The GPP of the air that a dehumidifier took in: its chamber's, nearest in time among one visit's entries.
+ * An outlet with no chamber has one only when a single chamber's air was read.
+ */
+export function intakeGpp(outlet: Pick<AirEntry, "chamberId" | "takenAt">, visit: readonly AirEntry[]) {
+  const candidates = visit.filter(
+    ({ place, chamberId, gpp }) =>
+      place === "chamber" && gpp !== null && (outlet.chamberId === null || chamberId === outlet.chamberId),
+  );
+  if (new Set(candidates.map(({ chamberId }) => chamberId)).size > 1) return null;
+  const apart = ({ takenAt }: AirEntry) => Math.abs(Date.parse(takenAt) - Date.parse(outlet.takenAt));
+  return candidates.sort((left, right) => apart(left) - apart(right))[0]?.gpp ?? null;
+}
+
+function visitEntries(measured: readonly Measured[]) {
+  const entries = withoutRepeats(measured).map(toEntry).sort(byTime("takenAt"));
+  return entries.map((entry) => {
+    const intake = entry.place === "outlet" ? intakeGpp(entry, entries) : null;
+    return intake === null || entry.gpp === null ? entry : { ...entry, grainDepression: intake - entry.gpp };
+  });
+}
+
+/** A visit is a calendar day at the site. Days and their entries run from oldest to newest. */
+export function airLog({ job, points, readings, airReadings }: AirSources): { day: string; entries: AirEntry[] }[] {
+  const chamberOfPoint = new Map(points.map(({ id, chamberId }) => [id, chamberId]));
+  const measured: Measured[] = [
+    ...airReadings.map((reading) => ({ ...reading, source: "airReading" as const })),
+    ...readings
+      .filter(({ tempC, rhPct }) => tempC !== null || rhPct !== null)
+      .map((reading) => ({
+        ...reading,
+        source: "reading" as const,
+        place: "chamber" as const,
+        chamberId: chamberOfPoint.get(reading.pointId) ?? null,
+      })),
+  ].sort(byTime("takenAt"));
+
+  return [...groupBy(measured, ({ takenAt }) => dayOf(takenAt, job.timeZone))].map(([day, ofDay]) => ({
+    day,
+    entries: visitEntries(ofDay),
+  }));
+}

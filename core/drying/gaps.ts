@@ -1,0 +1,46 @@
+// What an insurer would query in a job's log. None of it blocks a report.
+import type { Equipment } from "../records/equipment";
+import type { JobLog } from "../records/jobLog";
+import type { ReadingPoint } from "../records/readingPoint";
+import { dayOf, daysFromTo } from "./calendar";
+import { pointStatuses } from "./dryStatus";
+import { equipmentUnits, placementSpan } from "./equipmentTime";
+import { visitDays } from "./progress";
+
+export type Gap =
+  | { kind: "unreadDays"; days: string[] }
+  | { kind: "missedPoints"; day: string | undefined; points: ReadingPoint[] }
+  | { kind: "wetPoints"; points: ReadingPoint[] }
+  | { kind: "runningEquipment"; equipment: Equipment[] }
+  | { kind: "noPhotos" }
+  | { kind: "noClaimNumber" };
+
+function daysWithEquipment({ job, equipment }: JobLog, now: number) {
+  const days = equipment.flatMap((placement) => {
+    const { from, until } = placementSpan(placement, now);
+    // A unit removed on the stroke of midnight did not run on the new day.
+    return daysFromTo(dayOf(from, job.timeZone), dayOf(Math.max(from, until - 1), job.timeZone));
+  });
+  return [...new Set(days)].sort();
+}
+
+export function findGaps(log: JobLog, now: number): Gap[] {
+  const visited = visitDays(log);
+  const lastVisit = visited.at(-1);
+  const statuses = pointStatuses(log).filter(({ state }) => state !== "retired");
+
+  const days = daysWithEquipment(log, now).filter((day) => !visited.includes(day));
+  const missed = statuses.filter(({ latest }) => !latest || dayOf(latest.takenAt, log.job.timeZone) !== lastVisit);
+  const wet = statuses.filter(({ state }) => state === "wet");
+  const running = equipmentUnits(log.equipment, now).filter((unit) => unit.running);
+
+  const gaps: (Gap | false)[] = [
+    days.length > 0 && { kind: "unreadDays", days },
+    missed.length > 0 && { kind: "missedPoints", day: lastVisit, points: missed.map(({ point }) => point) },
+    wet.length > 0 && { kind: "wetPoints", points: wet.map(({ point }) => point) },
+    running.length > 0 && { kind: "runningEquipment", equipment: running.map(({ latest }) => latest) },
+    !log.photos.some(({ inReport }) => inReport) && { kind: "noPhotos" },
+    log.job.claimNumber === "" && { kind: "noClaimNumber" },
+  ];
+  return gaps.filter((gap) => gap !== false);
+}
