@@ -1,0 +1,9 @@
+// `npm start`: from a fresh clone to a running trial.
+import { enableTypeScript } from "./support/dependencies.js";
+import { ensureWebApp } from "./support/webApp.js";
+
+await enableTypeScript();
+ensureWebApp();
+// In this process, so that whatever stops `npm start` stops the server.
+process.argv.splice(2, 0, "trial");
+await import("../server/cli.ts");

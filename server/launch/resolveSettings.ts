@@ -1,0 +1,33 @@
+// Turns the checked environment into settings, filling in what each mode assumes.
+import { isIPv6 } from "node:net";
+import { resolve } from "node:path";
+import type { Settings } from "../settings";
+import { keptSecret } from "./dataFolder";
+import type { Variables } from "./environment";
+
+/** Where a browser on this machine finds the server. */
+export function localAddress(host: string, port: number) {
+  const reachable = host === "0.0.0.0" || host === "::" ? "127.0.0.1" : host;
+  return `http://${isIPv6(reachable) ? `[${reachable}]` : reachable}:${port}`;
+}
+
+export function resolveSettings(mode: Settings["mode"], variables: Variables): Settings {
+  const isTrial = mode === "trial";
+  const dataDir = resolve(variables.DATA_DIR);
+  const mailDomain = variables.PUBLIC_URL ? new URL(variables.PUBLIC_URL).hostname : "localhost";
+  return {
+    mode,
+    dataDir,
+    databaseUrl: variables.DATABASE_URL,
+    secret: variables.SECRET ?? keptSecret(dataDir),
+    publicUrl: variables.PUBLIC_URL ?? localAddress(variables.HOST, variables.PORT),
+    smtpUrl: variables.SMTP_URL,
+    mailFrom: variables.MAIL_FROM ?? `no-reply@${mailDomain}`,
+    testStore: variables.TEST_STORE ?? isTrial,
+    browserPrinting: variables.BROWSER_PRINTING ?? isTrial,
+    termsUrl: variables.TERMS_URL,
+    privacyUrl: variables.PRIVACY_URL,
+    trustProxy: variables.TRUST_PROXY ?? false,
+    logLevel: variables.LOG_LEVEL,
+  };
+}

@@ -1,0 +1,16 @@
+// How tests, benchmarks and screenshots start the machine's Chromium, and the phone that it imitates.
+import { chromium } from "@playwright/test";
+import { findChromium } from "@restoration/server/launch/chromium";
+
+export const launchOptions = { executablePath: findChromium() };
+
+export const phoneOptions = {
+  viewport: { width: 390, height: 844 },
+  deviceScaleFactor: 2,
+  isMobile: true,
+  hasTouch: true,
+  locale: "en-US",
+  timezoneId: "America/Chicago",
+};
+
+export const launchChromium = () => chromium.launch(launchOptions);
