@@ -4,6 +4,7 @@ import { launchOptions, phoneOptions } from "./tests/support/chromium";
 export default defineConfig({
   testDir: "tests/acceptance",
   testMatch: "*.spec.ts",
+  outputDir: "test-results/acceptance",
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   // Generous, because a test drives whole flows and must also pass on a busy machine.

@@ -17,6 +17,7 @@ export interface Settings {
   browserPrinting: boolean;
   termsUrl?: string;
   privacyUrl?: string;
-  trustProxy: boolean;
+  /** The addresses of the reverse proxies whose forwarded headers are believed. */
+  trustProxy: string | false;
   logLevel: "silent" | "warn" | "info";
 }

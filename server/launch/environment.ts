@@ -61,7 +61,9 @@ export const variableHelp = Object.entries(variables.shape).map(([name, { descri
 
 /** Names every problem at once, and never repeats a value: some hold passwords. */
 export function readVariables(mode: Settings["mode"], environment: NodeJS.ProcessEnv): Variables {
-  const given = Object.fromEntries(Object.entries(environment).map(([name, text]) => [name, text?.trim() || undefined]));
+  const given = Object.fromEntries(
+    Object.entries(environment).map(([name, text]) => [name, text?.trim() || undefined]),
+  );
   const missing = mode === "production" ? neededInProduction.filter((name) => !given[name]) : [];
   const { data, error } = variables.safeParse(given);
   if (data && missing.length === 0) return data;

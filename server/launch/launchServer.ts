@@ -34,7 +34,8 @@ async function listenOrExplain(app: FastifyInstance, { HOST: host, PORT: port }:
         : `Cannot listen on ${host}, port ${port} (${codeOf(error)}). Check HOST and PORT.`,
     );
   }
-  return localAddress(host, app.addresses()[0]?.port ?? port);
+  const bound = app.server.address();
+  return localAddress(host, bound && typeof bound === "object" ? bound.port : port);
 }
 
 async function drain(app: FastifyInstance) {

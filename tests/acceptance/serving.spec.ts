@@ -1,15 +1,19 @@
 import { expect, test } from "./support/fixtures";
 
-test("the app's script comes compressed and is cached for good, and its page never is", async ({ page }) => {
-  const script = page.waitForResponse(/\/_expo\/.*\.js$/);
-  const document = await page.goto("/");
-  expect(document.headers()["cache-control"]).toContain("max-age=0");
-  expect((await script).headers()).toMatchObject({
-    "content-encoding": expect.stringMatching(/^(br|gzip)$/),
-    "cache-control": expect.stringContaining("immutable"),
-  });
-  await expect(page.locator("#root")).not.toBeEmpty();
-});
+test(
+  "the app's script comes compressed and is cached for good, and its page never is",
+  { tag: "@package" },
+  async ({ page }) => {
+    const script = page.waitForResponse(/\/_expo\/.*\.js$/);
+    const document = await page.goto("/");
+    expect(document.headers()["cache-control"]).toContain("max-age=0");
+    expect((await script).headers()).toMatchObject({
+      "content-encoding": expect.stringMatching(/^(br|gzip)$/),
+      "cache-control": expect.stringContaining("immutable"),
+    });
+    await expect(page.locator("#root")).not.toBeEmpty();
+  },
+);
 
 test("an unknown page opens the app, and an unknown call or file is still missing", async ({ server }) => {
   const asBrowser = { headers: { accept: "text/html,*/*" } };

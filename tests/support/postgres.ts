@@ -12,7 +12,10 @@ const debianHome = "/usr/lib/postgresql";
 
 export function findPostgresPrograms() {
   const versions = existsSync(debianHome) ? readdirSync(debianHome).sort((a, b) => Number(b) - Number(a)) : [];
-  const folders = [...versions.map((version) => join(debianHome, version, "bin")), ...process.env.PATH.split(delimiter)];
+  const folders = [
+    ...versions.map((version) => join(debianHome, version, "bin")),
+    ...process.env.PATH.split(delimiter),
+  ];
   return folders.find((folder) => existsSync(join(folder, "initdb")));
 }
 

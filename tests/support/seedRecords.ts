@@ -33,7 +33,7 @@ export async function seedChanges(server, account, changes) {
 /** Every record that a new phone of this account would receive. */
 export async function pullRecords(server, account) {
   const rows = new Map();
-  for (let reply = { cursor: null, hasMore: true }; reply.hasMore; ) {
+  for (let reply = { cursor: null, hasMore: true }; reply.hasMore;) {
     reply = await callOrThrow(server, "POST /sync", { as: account, body: { cursor: reply.cursor, changes: [] } });
     for (const row of reply.rows) rows.set(row.id, row);
   }

@@ -3,24 +3,27 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
-import { join } from "node:path";
+import { dirname, join } from "node:path";
 import { fileURLToPath } from "node:url";
 import { variableHelp } from "@restoration/server/launch/environment";
 import { callServer } from "@restoration/server/testing/callServer";
 import { freePort } from "./freePort";
 
 const root = fileURLToPath(new URL("../..", import.meta.url));
-const fromSource = [process.execPath, "--import", "tsx", "server/cli.ts"];
+// `npm run test:package` names the command that it installed, so that the same tests run against that.
+const installed = process.env.INSTALLED_COMMAND;
+const [program, ...leading] = installed ? [installed] : [process.execPath, "--import", "tsx", "server/cli.ts"];
+const cwd = installed ? dirname(installed) : root;
 
 export const scratchFolder = () => mkdtemp(join(tmpdir(), "restoration-"));
 
 /** Settings come only from `env`, so that a DATABASE_URL in the developer's shell is never touched. */
-export function spawnCommand(args, { env = {}, command = fromSource, cwd = root, printed = [] } = {}) {
+export function spawnCommand(args, { env = {}, printed = [] } = {}) {
   const ownSettings = variableHelp.map(({ name }) => name).filter((name) => name !== "CHROMIUM_PATH");
   const cleared = Object.fromEntries(ownSettings.map((name) => [name, undefined]));
-  const [program, ...leading] = command;
   const child = spawn(program, [...leading, ...args], { cwd, env: { ...process.env, ...cleared, ...env } });
-  for (const stream of [child.stdout, child.stderr]) stream.setEncoding("utf8").on("data", (text) => printed.push(text));
+  for (const stream of [child.stdout, child.stderr])
+    stream.setEncoding("utf8").on("data", (text) => printed.push(text));
 
   const kill = () => child.kill("SIGKILL");
   process.on("exit", kill);
@@ -32,7 +35,7 @@ export function spawnCommand(args, { env = {}, command = fromSource, cwd = root,
 }
 
 /** Has the `url`, `printed` and `call` of the in-process test server, so the same helpers work on both. */
-export async function startServerProcess({ mode = "trial", env = {}, ...options } = {}) {
+export async function startServerProcess({ mode = "trial", env = {} } = {}) {
   const dataDir = env.DATA_DIR ?? (await scratchFolder());
   const port = env.PORT ?? (await freePort());
   let running;
@@ -45,7 +48,7 @@ export async function startServerProcess({ mode = "trial", env = {}, ...options 
 
     async start() {
       const settings = { ...env, DATA_DIR: dataDir, PORT: port };
-      running = spawnCommand([mode], { ...options, env: settings, printed: server.printed });
+      running = spawnCommand([mode], { env: settings, printed: server.printed });
       server.pid = running.child.pid;
       await new Promise((resolve, reject) => {
         running.child.stdout.on("data", (text) => text.includes("Ready at") && resolve(undefined));

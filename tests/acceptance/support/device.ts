@@ -1,7 +1,8 @@
 // What a person does to the browser that stands in for their phone.
 import { expect } from "@playwright/test";
 
-const isApiCall = (request) => ["fetch", "xhr"].includes(request.resourceType()) && !/\/(_expo|assets)\//.test(request.url());
+const isApiCall = (request) =>
+  ["fetch", "xhr"].includes(request.resourceType()) && !/\/(_expo|assets)\//.test(request.url());
 
 export async function signIn(page, { email, password }) {
   await page.goto("/");
