@@ -1,0 +1,21 @@
+// A browser cannot turn HTML into a PDF file, so the server does it for the browser app.
+import { z } from "zod";
+import { recordId } from "../records/fields";
+import { defineEndpoint } from "./endpoint";
+
+export const printLimits = {
+  /** The largest report's photos, as base64, with room to spare. */
+  htmlBytes: 48 * 1024 * 1024,
+  /** For one print, on the server or on a phone. */
+  deadlineMs: 180_000,
+} as const;
+
+export const printEndpoint = defineEndpoint({
+  method: "POST",
+  path: "/jobs/:id/print",
+  summary: "Prints a report's HTML for the browser app, and stores nothing. Absent unless browser printing is on",
+  caller: "member",
+  params: z.object({ id: recordId }),
+  accepts: ["text/html"],
+  returns: "application/pdf",
+});

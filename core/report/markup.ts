@@ -1,0 +1,31 @@
+// HTML that is escaped by construction: whatever is put into a `markup` template is text, unless it is markup too.
+const entities: Record<string, string> = { "&": "&amp;", "<": "&lt;", ">": "&gt;", '"': "&quot;", "'": "&#39;" };
+
+class Markup {
+  constructor(readonly source: string) {}
+}
+
+export type { Markup };
+export type Content = Markup | string | number | false | null | undefined | readonly Content[];
+
+function sourceOf(content: Content): string {
+  if (content instanceof Markup) return content.source;
+  if (content === false || content === null || content === undefined) return "";
+  if (typeof content === "object") return content.map(sourceOf).join("");
+  return String(content).replace(/[&<>"']/g, (character) => entities[character] ?? character);
+}
+
+/** Attribute values must be quoted. */
+export const markup = (template: TemplateStringsArray, ...contents: Content[]) =>
+  new Markup(template.map((part, index) => part.replace(/\n\s*/g, " ") + sourceOf(contents[index])).join(""));
+
+/** What a user typed, isolated so that right-to-left text cannot reorder the figures beside it. */
+export const typed = (text: string) => text && markup`<bdi>${text}</bdi>`;
+
+/** Any text as a CSS string. Every character is escaped, so none can end the string or its style element. */
+export const cssString = (text: string) =>
+  new Markup(`"${Array.from(text, (character) => `\\${character.codePointAt(0)?.toString(16)} `).join("")}"`);
+
+/** The parts that are present, with a dot between them. */
+export const dotted = (...parts: Content[]): Content =>
+  parts.filter((part) => sourceOf(part) !== "").map((part, index) => [index > 0 && " · ", part]);

@@ -1,0 +1,64 @@
+// A chamber's every moisture reading: points down, days across.
+import { dayOf, formatShortDay, formatTime, formatWeekday } from "../drying/calendar";
+import { dryStateLabels, meetsGoal, type PointStatus } from "../drying/dryStatus";
+import { groupBy } from "../drying/groupBy";
+import { formatMoisture } from "../drying/units";
+import type { Reading } from "../records/reading";
+import { markup, typed } from "./markup";
+import { chunks, noFigure, subline, table, type Column } from "./parts";
+
+const mostDaysAcross = 8;
+
+export const gridKey = markup`<p class="key"><span class="value dry">Bold</span> is at or below the goal.
+  <span class="value dry first">Boxed</span> is the first dry reading, with none wet after it. A dash is no reading.</p>`;
+
+function dayCell({ point, drySince }: PointStatus, readings: Reading[] | undefined, timeZone: string) {
+  if (!readings) return noFigure;
+  return readings.map((reading) => {
+    const marks = [meetsGoal(reading.value, point) && " dry", reading === drySince && " first"];
+    return markup`<p><span class="value${marks}">${reading.value}</span>
+      <small class="time">${formatTime(reading.takenAt, timeZone)}</small></p>`;
+  });
+}
+
+function stateCell({ point, state, drySince }: PointStatus, timeZone: string) {
+  const since = point.retiredAt ?? drySince?.takenAt;
+  return [
+    markup`<b class="${state}">${dryStateLabels[state]}</b>`,
+    subline(since && formatShortDay(dayOf(since, timeZone))),
+  ];
+}
+
+/** A long job's days continue in further tables of about equal width. The last one ends with each point's state. */
+export function moistureGrids(statuses: readonly PointStatus[], timeZone: string) {
+  const lines = statuses.map((status) => ({
+    status,
+    byDay: groupBy(status.readings, ({ takenAt }) => dayOf(takenAt, timeZone)),
+  }));
+  const days = [...new Set(lines.flatMap(({ byDay }) => [...byDay.keys()]))].sort();
+  const tableCount = Math.ceil(days.length / mostDaysAcross);
+  const spans = tableCount === 0 ? [[]] : chunks(days, Math.ceil(days.length / tableCount));
+
+  return spans.map((span, index) => {
+    const last = index === spans.length - 1;
+    const columns: Column[] = [
+      { head: "Point and material", width: span.length > 5 ? 23 : 30 },
+      { head: "Dry goal", width: 13 },
+      ...span.map((day) => {
+        const [weekday, date] = formatWeekday(day).split(", ");
+        return { head: [subline(weekday), date], align: "center" as const };
+      }),
+      ...(last ? [{ head: "Status", width: 9, align: "right" as const }] : []),
+    ];
+    const rows = lines.map(({ status, byDay }) => {
+      const { name, material, dryGoal, dryStandard, scale } = status.point;
+      return [
+        [markup`<b>${typed(name)}</b>`, subline(typed(material))],
+        [formatMoisture(dryGoal, scale), subline(dryStandard !== null && `Dry standard ${dryStandard}`)],
+        ...span.map((day) => dayCell(status, byDay.get(day), timeZone)),
+        ...(last ? [stateCell(status, timeZone)] : []),
+      ];
+    });
+    return table(columns, [{ rows }]);
+  });
+}

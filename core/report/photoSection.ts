@@ -1,0 +1,33 @@
+// The photos by chamber, numbered, each whole and with its capture time.
+import { formatDateTime } from "../drying/calendar";
+import { countOf } from "../records/labels";
+import type { Photo } from "../records/photo";
+import { markup, typed } from "./markup";
+import { gallery, sectionHeading, subline } from "./parts";
+import { reportPhotos, type ReportData } from "./reportData";
+
+const gap = markup`<p>Photo not available.<br>Its picture was not on this device when the report was generated.</p>`;
+
+export function photoSection({ log, pictures }: ReportData) {
+  const photos = reportPhotos(log);
+  if (photos.length === 0) return null;
+
+  let number = 0;
+  const figure = ({ id, caption, takenAt }: Photo) => {
+    const picture = pictures.get(id);
+    return markup`<figure><div class="frame">${picture ? markup`<img src="${picture}" alt="${caption}">` : gap}</div>
+      <figcaption><p class="typed"><b>Photo ${++number}</b>  ${typed(caption)}</p>
+        ${subline(formatDateTime(takenAt, log.job.timeZone))}</figcaption></figure>`;
+  };
+
+  const groups = [...log.chambers, { id: null, name: "General" }]
+    .map(({ id, name }) => ({ id, name, photos: photos.filter(({ chamberId }) => chamberId === id) }))
+    .filter((group) => group.photos.length > 0);
+  const galleries = groups.map((group, index) =>
+    gallery(group.photos.map(figure), photos.length === 1 ? 1 : 2, [
+      index === 0 && sectionHeading("Photos", countOf(photos.length, "photo")),
+      (index > 0 || group.id !== null) && markup`<h3>${typed(group.name)}</h3>`,
+    ]),
+  );
+  return markup`<section class="photos">${galleries}</section>`;
+}

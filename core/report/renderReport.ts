@@ -1,0 +1,37 @@
+// Job data in, one self-contained HTML document out.
+import { formatDateTime } from "../drying/calendar";
+import { pointStatuses } from "../drying/dryStatus";
+import { equipmentUnits } from "../drying/equipmentTime";
+import { airSection } from "./airSection";
+import { chamberSections } from "./chamberSections";
+import { aboutSection, activitySection } from "./closingSections";
+import { equipmentSection } from "./equipmentSection";
+import { dotted, markup, typed } from "./markup";
+import { paperFor } from "./paper";
+import { photoSection } from "./photoSection";
+import { reportTitle, type ReportData } from "./reportData";
+import { reportStyles } from "./styles";
+import { summaryPage } from "./summaryPage";
+
+/** Printed, its first sheet holds only the footer, which is then stamped on the other pages. */
+export function renderReport(data: ReportData) {
+  const { log, company, generatedAt } = data;
+  const { clientName, claimNumber, address, timeZone } = log.job;
+  const statuses = pointStatuses(log);
+  const units = equipmentUnits(log.equipment, generatedAt);
+  const paper = paperFor(company.lengthUnit);
+  const title = `${reportTitle}: ${clientName}`;
+  const generated = `Generated ${formatDateTime(generatedAt, timeZone)}`;
+  const reference = claimNumber ? ["Claim ", typed(claimNumber)] : typed(address);
+
+  const page = markup`<!doctype html><html lang="en"><head><meta charset="utf-8">
+    <meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'">
+    <meta name="viewport" content="width=device-width"><meta name="format-detection" content="telephone=no">
+    <title>${title}</title><style>${reportStyles(paper, `${clientName} · ${generated}`)}</style></head><body>
+    <div class="footer-sheet"><p>${dotted(markup`<bdi class="job">${clientName}</bdi>`, reference)}</p>
+      <p>${dotted(typed(company.name), generated)}</p></div>
+    <div class="summary">${summaryPage(data, statuses, units)}</div>
+    ${chamberSections(data, statuses)}${airSection(data)}${equipmentSection(data, units)}
+    ${photoSection(data)}${activitySection(data)}${aboutSection(data)}</body></html>`;
+  return { html: page.source, paper, title };
+}

@@ -1,0 +1,23 @@
+// What a report is made from.
+import type { Company } from "../records/company";
+import type { JobLog } from "../records/jobLog";
+import type { Member } from "../records/member";
+
+export interface ReportData {
+  log: JobLog;
+  company: Company;
+  /** Removed members too, so that their work keeps their name. */
+  members: readonly Member[];
+  generatedAt: number;
+  /** A data URI. */
+  logo: string | null;
+  /** Data URIs by photo id. A photo that belongs in the report and is not here is printed as a marked gap. */
+  pictures: ReadonlyMap<string, string>;
+}
+
+export const reportTitle = "Water damage drying report";
+
+export const reportPhotos = ({ photos }: Pick<JobLog, "photos">) => photos.filter((photo) => photo.inReport);
+
+export const chamberName = ({ chambers }: Pick<JobLog, "chambers">, chamberId: string | null) =>
+  chambers.find(({ id }) => id === chamberId)?.name ?? "";

@@ -1,0 +1,39 @@
+// The phone prints the report itself, with no network.
+import { AppError } from "@restoration/core/protocol/errors";
+import { printLimits } from "@restoration/core/protocol/printing";
+import { pageMargins } from "@restoration/core/report/paper";
+import { File } from "expo-file-system";
+import { printToFileAsync } from "expo-print";
+import type { CreatePrinter, PrintJob } from "@/services/reports/ports";
+
+async function printToBytes({ html, paper }: PrintJob) {
+  // iOS takes its margins from here and Android from the HTML. Android would also apply the phone's font size.
+  const { uri } = await printToFileAsync({ html, ...paper, margins: pageMargins, textZoom: 100 });
+  const printed = new File(uri);
+  try {
+    return await printed.bytes();
+  } finally {
+    printed.delete();
+  }
+}
+
+/** expo-print has no deadline of its own, and two prints at once can hang it. */
+export const createPrinter: CreatePrinter = ({ clock }) => {
+  let turn: Promise<unknown> = Promise.resolve();
+
+  const printInTime = (job: PrintJob) =>
+    new Promise<Uint8Array>((resolve, reject) => {
+      const cancel = clock.schedule(printLimits.deadlineMs, () =>
+        reject(new AppError("print_failed", "Making the PDF took too long. Leave some photos out, and try again")),
+      );
+      printToBytes(job).then(resolve, reject).finally(cancel);
+    });
+
+  return {
+    print(job) {
+      const printed = turn.then(() => printInTime(job));
+      turn = Promise.allSettled([printed]);
+      return printed;
+    },
+  };
+};

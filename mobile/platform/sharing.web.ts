@@ -1,0 +1,29 @@
+// Downloads a PDF, or shares it where the browser can share files.
+import type { NamedPdf, Sharing } from "@/services/reports/ports";
+
+// Safari starts reading the address only after the user has agreed to the download.
+const addressLifeMs = 60_000;
+
+const asFile = ({ fileName, bytes }: NamedPdf) => new File([bytes.slice()], fileName, { type: "application/pdf" });
+
+async function download(pdf: NamedPdf) {
+  const href = URL.createObjectURL(asFile(pdf));
+  Object.assign(document.createElement("a"), { href, download: pdf.fileName }).click();
+  setTimeout(() => URL.revokeObjectURL(href), addressLifeMs);
+  return true;
+}
+
+async function share(pdf: NamedPdf) {
+  const files = [asFile(pdf)];
+  if (!navigator.canShare?.({ files })) return download(pdf);
+  try {
+    await navigator.share({ files });
+    return true;
+  } catch (error) {
+    if (!(error instanceof DOMException)) throw error;
+    // A browser refuses to share once the tap is a few seconds old, as it is after a slow fetch.
+    return error.name === "AbortError" ? false : download(pdf);
+  }
+}
+
+export const sharing: Sharing = { download, share };

@@ -1,0 +1,35 @@
+// Sends a report's HTML to the server's Chromium, for a device that cannot print.
+import { AppError, errorReply, isErrorCode } from "@restoration/core/protocol/errors";
+import { printEndpoint, printLimits } from "@restoration/core/protocol/printing";
+import type { SignedRequest } from "../ports";
+import type { PrinterNeeds, PrintJob } from "./ports";
+
+// The server's deadline starts only once the HTML has arrived.
+const deadlineMs = 2 * printLimits.deadlineMs;
+
+export async function printOnServer({ api, clock }: PrinterNeeds, { jobId, html }: PrintJob) {
+  async function post({ url, method, headers }: SignedRequest) {
+    const deadline = new AbortController();
+    const cancel = clock.schedule(deadlineMs, () => deadline.abort());
+    try {
+      const response = await fetch(url, {
+        method,
+        headers: { ...headers, "content-type": "text/html" },
+        body: html,
+        signal: deadline.signal,
+      });
+      if (response.headers.get("content-type") === printEndpoint.returns) {
+        return { status: response.status, pdf: new Uint8Array(await response.arrayBuffer()) };
+      }
+      return { status: response.status, refusal: errorReply.parse(await response.json()) };
+    } catch (cause) {
+      throw new AppError("offline", undefined, { cause });
+    } finally {
+      cancel();
+    }
+  }
+
+  const { pdf, refusal } = await api.transfer(printEndpoint, { params: { id: jobId } }, post);
+  if (pdf) return pdf;
+  throw new AppError(isErrorCode(refusal.code) ? refusal.code : "print_failed", refusal.message);
+}

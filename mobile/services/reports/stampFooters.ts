@@ -1,0 +1,41 @@
+// Puts the footer and "Page x of y" on every page of a printed report, the same way on every platform.
+import { footerStrip, pageMargins } from "@restoration/core/report/paper";
+
+const numberSize = 7.5;
+const numberBaseline = 16.5;
+const footerGrey = 0.36;
+
+/**
+ * The first sheet holds only the footer, typeset by the print engine, which can shape any script where pdf-lib
+ * cannot. It is laid on each of the other pages and then dropped.
+ */
+export async function stampFooters(printed: Uint8Array, about: { title: string; author: string; at: Date }) {
+  // Evaluated on first use, so that the app's start does not pay for it.
+  const { PDFDocument, ParseSpeeds, StandardFonts, grayscale } = await import("@cantoo/pdf-lib");
+  const pdf = await PDFDocument.load(printed, { parseSpeed: ParseSpeeds.Fast, updateMetadata: false });
+  const [footerSheet, ...pages] = pdf.getPages();
+  if (!footerSheet || pages.length === 0) throw new Error("The print engine returned no pages");
+
+  const { width, height } = footerSheet.getSize();
+  const top = height - pageMargins.top;
+  const footer = await pdf.embedPage(footerSheet, { left: 0, right: width, top, bottom: top - footerStrip.height });
+  const font = await pdf.embedFont(StandardFonts.Helvetica);
+
+  for (const [index, page] of pages.entries()) {
+    const pageNumber = `Page ${index + 1} of ${pages.length}`;
+    page.drawPage(footer, { x: 0, y: footerStrip.lift });
+    page.drawText(pageNumber, {
+      x: width - pageMargins.right - font.widthOfTextAtSize(pageNumber, numberSize),
+      y: footerStrip.lift + numberBaseline,
+      size: numberSize,
+      font,
+      color: grayscale(footerGrey),
+    });
+  }
+  pdf.removePage(0);
+  pdf.setTitle(about.title, { showInWindowTitleBar: true });
+  pdf.setAuthor(about.author);
+  pdf.setCreationDate(about.at);
+  pdf.setModificationDate(about.at);
+  return pdf.save({ useObjectStreams: false, updateFieldAppearances: false, objectsPerTick: ParseSpeeds.Fast });
+}
