@@ -14,7 +14,8 @@ export type JobTabRoutes = {
 };
 
 export type StackRoutes = {
-  Jobs: undefined;
+  /** `deletedClient` names the job that was open until it was deleted. */
+  Jobs: { deletedClient?: string } | undefined;
   JobForm: { jobId?: string } | undefined;
   /** To open a tab: `{ jobId, screen: "Report", params: { generate: true } }`. */
   JobDetail: { jobId: string } & Partial<NavigatorScreenParams<JobTabRoutes>>;

@@ -8,7 +8,12 @@ const allOf = (pattern, text) => [...text.matchAll(pattern)].map(([, found]) => 
 function checkIos(folder) {
   const info = readFileSync(join(folder, "Info.plist"), "utf8");
   // The development client's own build step takes the local-network text out of a release.
-  deepEqual(allOf(/<key>NS(\w+)UsageDescription</g, info), ["Camera", "LocalNetwork", "LocationWhenInUse", "PhotoLibrary"]);
+  deepEqual(allOf(/<key>NS(\w+)UsageDescription</g, info), [
+    "Camera",
+    "LocalNetwork",
+    "LocationWhenInUse",
+    "PhotoLibrary",
+  ]);
   doesNotMatch(info, /Allow \$\(PRODUCT_NAME\)/, "A permission still has its plugin's general text");
   match(info, /<string>restorationjobs<\/string>/);
   match(info, /<key>NSAllowsArbitraryLoads<\/key>\s*<false\/>/);

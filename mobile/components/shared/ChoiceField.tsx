@@ -12,7 +12,8 @@ export function ChoiceField<Typed extends FieldValues, Valid, Value>(props: Prop
   const { control, name, options, variant, disabled, onChosen, ...frame } = props;
   const { field, fieldState } = useController({ control, name });
   const choose = (value: Value) => {
-    field.onChange(value);
+    // Tapping an optional choice again takes it back.
+    field.onChange(frame.optional && value === field.value ? null : value);
     onChosen?.(value);
   };
   return (

@@ -1,0 +1,49 @@
+// Archiving and deleting, neither of which is an edit: both work on a locked job.
+import type { JobLog } from "@restoration/core/records/jobLog";
+import { countOf } from "@restoration/core/records/labels";
+import Archive from "lucide-react-native/icons/archive";
+import Trash from "lucide-react-native/icons/trash";
+import { Button } from "@/components/shared/Button";
+import { useConfirm } from "@/components/shared/ConfirmDialog";
+import { Notice } from "@/components/shared/Notice";
+import { useAction } from "@/hooks/useAction";
+import { useJobEdits } from "@/hooks/useJobEdits";
+
+function deletionWarning({ job, photos, readings, airReadings, chambers, reports }: JobLog) {
+  const contents = [
+    countOf(photos.length, "photo"),
+    countOf(readings.length + airReadings.length, "reading"),
+    countOf(chambers.length, "chamber"),
+  ].join(", ");
+  const unlock = job.unlockType === "none" ? "" : " Its unlock is not given back.";
+  return (
+    `The job for ${job.clientName} will be deleted for the whole company, with its ${contents} and ` +
+    `${countOf(reports.length, "stored report")}. This cannot be undone.${unlock}`
+  );
+}
+
+export function JobEnding({ log, locked }: { log: JobLog; locked: boolean }) {
+  const { job } = log;
+  const edits = useJobEdits();
+  const confirm = useConfirm();
+
+  const archive = useAction(async () => {
+    const message = "This job is locked, so it cannot leave the archive until it can be edited again.";
+    if (locked && !(await confirm({ title: "Archive this job?", message, confirmLabel: "Archive" }))) return false;
+    return edits.setStatus(job.id, "archived");
+  });
+  const remove = useAction(async () => {
+    const question = { title: "Delete this job?", message: deletionWarning(log), confirmLabel: "Delete", danger: true };
+    return (await confirm(question)) && edits.remove(job.id);
+  });
+
+  return (
+    <>
+      <Notice tone="attention" message={archive.error ?? remove.error} />
+      {job.status !== "archived" && (
+        <Button variant="secondary" icon={Archive} label="Archive job" onPress={archive.run} />
+      )}
+      <Button variant="danger" icon={Trash} label="Delete job" onPress={remove.run} />
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { Job } from "@restoration/core/records/job";
+import { useMemo, useState, type ReactNode } from "react";
+import { useForm } from "react-hook-form";
+import { Card } from "@/components/shared/Card";
+import { ChoiceField } from "@/components/shared/ChoiceField";
+import { FormPage } from "@/components/shared/FormPage";
+import { TextField } from "@/components/shared/TextField";
+import { useWorkspace } from "@/hooks/useWorkspace";
+import type { JobDetails } from "@/services/jobs/jobEdits";
+import { ClaimFields } from "./ClaimFields";
+import { jobFormSchema, jobFormValues } from "./jobFormValues";
+import { statusOptions } from "./jobLooks";
+import { LossFields } from "./LossFields";
+import { PositionField } from "./PositionField";
+
+interface Props {
+  /** Left out for a new job. Fields that have not been touched follow it as it syncs. */
+  job?: Job;
+  onSave: (details: JobDetails, notesSeen: string) => Promise<void>;
+  onBack: () => void;
+  blockedReason?: string | null;
+  banner?: ReactNode;
+}
+
+export function JobForm({ job, onSave, onBack, blockedReason, banner }: Props) {
+  const { clock } = useWorkspace();
+  const values = useMemo(() => jobFormValues(job), [job]);
+  const form = useForm({
+    resolver: zodResolver(jobFormSchema(job, () => clock.now())),
+    defaultValues: values,
+    values,
+    resetOptions: { keepDirtyValues: true, keepErrors: true, keepIsSubmitted: true },
+  });
+  const { control, formState } = form;
+  const [notesSeen, setNotesSeen] = useState(values.notes);
+  if (!formState.dirtyFields.notes && notesSeen !== values.notes) setNotesSeen(values.notes);
+
+  return (
+    <FormPage
+      title={job ? "Edit job" : "New job"}
+      submitLabel="Save job"
+      onSubmit={(details) => onSave(details, notesSeen)}
+      {...{ form, onBack, blockedReason }}
+    >
+      {banner}
+      <Card title="Client and site">
+        <TextField control={control} name="clientName" label="Client name" autoCapitalize="words" autoCorrect={false} />
+        <TextField
+          control={control}
+          name="clientContact"
+          label="Client contact"
+          optional
+          placeholder="Phone or e-mail"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+        <TextField control={control} name="address" label="Site address" autoCapitalize="words" autoCorrect={false} />
+        <PositionField form={form} />
+      </Card>
+      <LossFields form={form} />
+      <Card title="Work">
+        <ChoiceField control={control} name="status" label="Status" options={statusOptions} />
+        <TextField
+          control={control}
+          name="notes"
+          label="Notes"
+          optional
+          multiline
+          hint={
+            notesSeen === values.notes
+              ? undefined
+              : "A colleague has just changed the notes. If you save, theirs are kept in Activity."
+          }
+        />
+      </Card>
+      <ClaimFields form={form} startOpen={job !== undefined} />
+    </FormPage>
+  );
+}

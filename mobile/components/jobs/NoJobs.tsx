@@ -1,0 +1,51 @@
+import { jobStatus, type JobStatus } from "@restoration/core/records/job";
+import { countOf, statusLabels } from "@restoration/core/records/labels";
+import ClipboardList from "lucide-react-native/icons/clipboard-list";
+import SearchX from "lucide-react-native/icons/search-x";
+import { Button } from "@/components/shared/Button";
+import { EmptyMessage } from "@/components/shared/EmptyMessage";
+import type { JobCounts } from "@/services/jobs/jobList";
+import { statusLooks } from "./jobLooks";
+
+interface Props {
+  status: JobStatus;
+  search: string;
+  counts: JobCounts;
+  onShow: (status: JobStatus) => void;
+}
+
+/** An empty tab, and the way to the tabs that are not. */
+export function NoJobs({ status, search, counts, onShow }: Props) {
+  const elsewhere = jobStatus.options.filter((other) => counts[other] > 0);
+  const links = elsewhere.map((other) => (
+    <Button
+      key={other}
+      compact
+      variant="secondary"
+      label={`${search ? countOf(counts[other], "match", "matches") : countOf(counts[other], "job")} under ${statusLabels[other]}`}
+      onPress={() => onShow(other)}
+    />
+  ));
+
+  if (elsewhere.length > 0) {
+    const title = search ? `No match under ${statusLabels[status]}` : `No ${statusLabels[status].toLowerCase()} jobs`;
+    return (
+      <EmptyMessage icon={search ? SearchX : statusLooks[status].icon} title={title}>
+        {links}
+      </EmptyMessage>
+    );
+  }
+  return search ? (
+    <EmptyMessage
+      icon={SearchX}
+      title="No job matches"
+      message="Try part of the client's name, the address or the claim number."
+    />
+  ) : (
+    <EmptyMessage
+      icon={ClipboardList}
+      title="No jobs yet – create your first job"
+      message="Readings, photos and notes are saved on this phone, with or without a signal."
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import { jobEntity, type Job } from "@restoration/core/records/job";
+import { format } from "date-fns/format";
+import type { UseFormReturn } from "react-hook-form";
+import { jobDetails, type JobDetails } from "@/services/jobs/jobEdits";
+
+export type JobFormState = UseFormReturn<JobDetails, unknown, JobDetails>;
+
+/** A loss date already saved is left alone: where it was entered, it may have been today. */
+export const jobFormSchema = (job: Job | undefined, now: () => number) =>
+  jobDetails.extend({
+    lossDate: jobDetails.shape.lossDate.refine(
+      (day) => day === null || day === job?.lossDate || day <= format(now(), "yyyy-MM-dd"),
+      "The loss date cannot be in the future",
+    ),
+  });
+
+const blankJob = { ...jobEntity.defaults, clientName: "", address: "" };
+
+export function jobFormValues(job: Job | undefined) {
+  const source: Partial<JobDetails> = job ?? blankJob;
+  return Object.fromEntries(jobDetails.keyof().options.map((name) => [name, source[name]])) as JobDetails;
+}

@@ -1,0 +1,20 @@
+// How a job's status and position appear.
+import { jobStatus, type JobStatus } from "@restoration/core/records/job";
+import { statusLabels } from "@restoration/core/records/labels";
+import type { LucideIcon } from "lucide-react-native";
+import Archive from "lucide-react-native/icons/archive";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import Droplet from "lucide-react-native/icons/droplet";
+import Wind from "lucide-react-native/icons/wind";
+import type { Tone } from "@/constants/theme";
+
+export const statusLooks: Record<JobStatus, { icon: LucideIcon; tone: Tone }> = {
+  open: { icon: Droplet, tone: "attention" },
+  drying: { icon: Wind, tone: "progress" },
+  completed: { icon: CircleCheck, tone: "progress" },
+  archived: { icon: Archive, tone: "neutral" },
+};
+
+export const statusOptions = jobStatus.options.map((value) => ({ value, label: statusLabels[value] }));
+
+export const positionText = (lat: number, lng: number) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;

@@ -1,0 +1,22 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { colors } from "@/constants/theme";
+import { JobDetailScreen } from "@/screens/JobDetailScreen";
+import { JobFormScreen } from "@/screens/JobFormScreen";
+import { JobsScreen } from "@/screens/JobsScreen";
+import type { StackRoutes } from "./routes";
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
+
+export function AppNavigator() {
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Jobs" component={JobsScreen} />
+        <Stack.Screen name="JobForm" component={JobFormScreen} />
+        <Stack.Screen name="JobDetail" component={JobDetailScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,32 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useIsFocused } from "@react-navigation/native";
+import { useState, type ReactNode } from "react";
+import { OpenJobContext, useOpenJob } from "@/hooks/useJobLog";
+import { ActivityScreen } from "@/screens/ActivityScreen";
+import { OverviewScreen } from "@/screens/OverviewScreen";
+import { JobTabBar } from "./JobTabBar";
+import type { JobTabRoutes } from "./routes";
+
+const Tabs = createBottomTabNavigator<JobTabRoutes>();
+
+export function JobTabs() {
+  return (
+    <Tabs.Navigator
+      backBehavior="none"
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <StillWhileHidden>{children}</StillWhileHidden>}
+      tabBar={(props) => <JobTabBar {...props} />}
+    >
+      <Tabs.Screen name="Overview" component={OverviewScreen} />
+      <Tabs.Screen name="Activity" component={ActivityScreen} />
+    </Tabs.Navigator>
+  );
+}
+
+/** A hidden tab keeps the log that it last showed, so that a save redraws one screen and not six. */
+function StillWhileHidden({ children }: { children: ReactNode }) {
+  const current = useOpenJob();
+  const [shown, setShown] = useState(current);
+  if (useIsFocused() && shown !== current) setShown(current);
+  return <OpenJobContext value={shown}>{children}</OpenJobContext>;
+}

@@ -1,0 +1,39 @@
+import { disclaimer } from "@restoration/core/records/labels";
+import { useEffect, useState } from "react";
+import { Header } from "@/components/shared/Header";
+import { Loading } from "@/components/shared/Loading";
+import { Notice } from "@/components/shared/Notice";
+import { Page } from "@/components/shared/Page";
+import { useDisclaimer } from "@/hooks/useDisclaimer";
+import { OpenJobContext, useJobLogState } from "@/hooks/useJobLog";
+import { JobTabs } from "@/navigation/JobTabs";
+import type { ScreenProps } from "@/navigation/routes";
+
+export function JobDetailScreen({ navigation, route }: ScreenProps<"JobDetail">) {
+  const { jobId } = route.params;
+  const { log, gone } = useJobLogState(jobId);
+  const { due, dismiss } = useDisclaimer();
+  // Outlives the job, so that the list can say which one was deleted, here or by a colleague.
+  const [clientName, setClientName] = useState<string>();
+  if (log && log.job.clientName !== clientName) setClientName(log.job.clientName);
+
+  useEffect(() => {
+    if (gone) navigation.popTo("Jobs", { deletedClient: clientName });
+  }, [gone, clientName, navigation]);
+
+  return (
+    <Page
+      scroll={false}
+      header={<Header title={clientName ?? "Job"} subtitle={log?.job.address} onBack={navigation.goBack} />}
+    >
+      <Notice strip message={due ? disclaimer : null} action={{ label: "Got it", onPress: dismiss }} />
+      {log ? (
+        <OpenJobContext key={jobId} value={log}>
+          <JobTabs />
+        </OpenJobContext>
+      ) : (
+        <Loading />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,52 @@
+import type { Job } from "@restoration/core/records/job";
+import { JobForm } from "@/components/jobs/JobForm";
+import { Header } from "@/components/shared/Header";
+import { Loading } from "@/components/shared/Loading";
+import { Page } from "@/components/shared/Page";
+import { useJobEdits } from "@/hooks/useJobEdits";
+import { useJobLog } from "@/hooks/useJobLog";
+import type { ScreenProps } from "@/navigation/routes";
+
+type Props = ScreenProps<"JobForm">;
+
+export function JobFormScreen({ navigation, route }: Props) {
+  const jobId = route.params?.jobId;
+  return jobId ? <StoredJob jobId={jobId} onDone={navigation.goBack} /> : <NewJob navigation={navigation} />;
+}
+
+function NewJob({ navigation }: Pick<Props, "navigation">) {
+  const edits = useJobEdits();
+  return (
+    <JobForm
+      onBack={navigation.goBack}
+      onSave={async (details) => {
+        const jobId = await edits.create(details, Intl.DateTimeFormat().resolvedOptions().timeZone);
+        navigation.replace("JobDetail", { jobId });
+      }}
+    />
+  );
+}
+
+function StoredJob({ jobId, onDone }: { jobId: string; onDone: () => void }) {
+  const log = useJobLog(jobId);
+  if (log) return <EditJob job={log.job} onDone={onDone} />;
+  return (
+    <Page header={<Header title="Edit job" onBack={onDone} />}>
+      <Loading />
+    </Page>
+  );
+}
+
+function EditJob({ job, onDone }: { job: Job; onDone: () => void }) {
+  const edits = useJobEdits();
+  return (
+    <JobForm
+      job={job}
+      onBack={onDone}
+      onSave={async (details, notesSeen) => {
+        await edits.update(job, details, notesSeen);
+        onDone();
+      }}
+    />
+  );
+}

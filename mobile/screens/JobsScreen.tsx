@@ -1,0 +1,100 @@
+import type { JobStatus } from "@restoration/core/records/job";
+import { countOf, statusLabels } from "@restoration/core/records/labels";
+import { FlashList } from "@shopify/flash-list";
+import Settings from "lucide-react-native/icons/settings";
+import { useCallback, useState } from "react";
+import { StyleSheet } from "react-native";
+import { JobCard } from "@/components/jobs/JobCard";
+import { statusOptions } from "@/components/jobs/jobLooks";
+import { NoJobs } from "@/components/jobs/NoJobs";
+import { AddButton } from "@/components/shared/AddButton";
+import { AppText } from "@/components/shared/AppText";
+import { CountedTabs } from "@/components/shared/CountedTabs";
+import { Header } from "@/components/shared/Header";
+import { IconButton } from "@/components/shared/IconButton";
+import { Notice } from "@/components/shared/Notice";
+import { Page, useListPadding } from "@/components/shared/Page";
+import { SearchBox } from "@/components/shared/SearchBox";
+import { space } from "@/constants/theme";
+import { useCompany } from "@/hooks/useCompany";
+import { useJobList } from "@/hooks/useJobList";
+import type { ScreenProps } from "@/navigation/routes";
+
+export function JobsScreen({ navigation, route }: ScreenProps<"Jobs">) {
+  const company = useCompany();
+  const [status, setStatus] = useState<JobStatus>("open");
+  const [search, setSearch] = useState("");
+  const { list, loadMore } = useJobList(status, search.trim());
+  const padding = useListPadding();
+  const deletedClient = route.params?.deletedClient;
+  const forgetDeleted = () => navigation.setParams({ deletedClient: undefined });
+  const open = useCallback((jobId: string) => navigation.navigate("JobDetail", { jobId }), [navigation]);
+
+  const header = (
+    <Header
+      title="Jobs"
+      subtitle={company.name}
+      actions={
+        <>
+          <IconButton onDark icon={Settings} label="Settings" onPress={() => navigation.navigate("Settings")} />
+        </>
+      }
+    >
+      <SearchBox
+        label="Search jobs"
+        placeholder="Client, address or claim no."
+        value={search}
+        onChangeText={setSearch}
+      />
+      <CountedTabs
+        tabs={statusOptions.map((tab) => ({ ...tab, count: list?.counts[tab.value] }))}
+        value={status}
+        onChange={setStatus}
+      />
+    </Header>
+  );
+
+  return (
+    <Page
+      scroll={false}
+      header={header}
+      floating={<AddButton label="New job" onPress={() => navigation.navigate("JobForm")} />}
+    >
+      <Notice
+        strip
+        message={deletedClient && `The job for ${deletedClient} was deleted.`}
+        action={{ label: "Dismiss", onPress: forgetDeleted }}
+      />
+      {list && (
+        <FlashList
+          // Another tab or search starts from the top.
+          key={`${list.status} ${list.search}`}
+          data={list.jobs}
+          keyExtractor={(job) => job.id}
+          renderItem={({ item }) => <JobCard job={item} onOpen={open} />}
+          onEndReached={loadMore}
+          onEndReachedThreshold={1}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={padding}
+          ListHeaderComponent={
+            list.jobs.length > 0 ? (
+              <AppText variant="detail" color="textSecondary" style={styles.count}>
+                {countOf(list.counts[list.status], `${statusLabels[list.status].toLowerCase()} job`)}
+                {list.search ? " found" : ", newest first"}
+              </AppText>
+            ) : null
+          }
+          ListEmptyComponent={
+            <NoJobs status={list.status} search={list.search} counts={list.counts} onShow={setStatus} />
+          }
+        />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  count: { marginBottom: space.md },
+});

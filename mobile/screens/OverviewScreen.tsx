@@ -1,0 +1,64 @@
+import type { JobStatus } from "@restoration/core/records/job";
+import Pencil from "lucide-react-native/icons/pencil";
+import { JobEnding } from "@/components/jobs/JobEnding";
+import { JobFacts } from "@/components/jobs/JobFacts";
+import { statusOptions } from "@/components/jobs/jobLooks";
+import { Button } from "@/components/shared/Button";
+import { Card } from "@/components/shared/Card";
+import { Choice } from "@/components/shared/Choice";
+import { Notice } from "@/components/shared/Notice";
+import { Page } from "@/components/shared/Page";
+import { useAction } from "@/hooks/useAction";
+import { useJobEdits } from "@/hooks/useJobEdits";
+import { useOpenJob } from "@/hooks/useJobLog";
+import type { JobTabProps } from "@/navigation/routes";
+
+const workingStatuses = statusOptions.filter(({ value }) => value !== "archived");
+
+export function OverviewScreen({ navigation }: JobTabProps<"Overview">) {
+  const log = useOpenJob();
+  const { job } = log;
+  const locked = false;
+  const edits = useJobEdits();
+  const setStatus = useAction(async (status: JobStatus) => status !== job.status && edits.setStatus(job.id, status));
+  const edit = () => navigation.navigate("JobForm", { jobId: job.id });
+
+  return (
+    <Page>
+      <Card title="Status">
+        <Notice
+          message={
+            job.status === "archived"
+              ? `This job is archived.${locked ? "" : " Choose a status to bring it back."}`
+              : null
+          }
+        />
+        <Choice
+          label="Status"
+          options={workingStatuses}
+          value={job.status}
+          onChange={setStatus.run}
+          disabled={locked}
+        />
+        <Notice tone="attention" message={setStatus.error} />
+      </Card>
+      <Card
+        title="Details"
+        action={
+          <Button
+            compact
+            variant="link"
+            icon={Pencil}
+            label="Edit"
+            aria-label="Edit job"
+            disabled={locked}
+            onPress={edit}
+          />
+        }
+      >
+        <JobFacts job={job} />
+      </Card>
+      <JobEnding log={log} locked={locked} />
+    </Page>
+  );
+}
