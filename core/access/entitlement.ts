@@ -1,6 +1,9 @@
 // What a company has paid for, as the server last told it.
 import { z } from "zod";
-import { instant, recordId } from "../records/fields";
+import { instant, recordId, toInstant } from "../records/fields";
+
+export const hourMs = 3_600_000;
+export const dayMs = 24 * hourMs;
 
 export const entitlementSchema = z.object({
   companyId: recordId,
@@ -21,3 +24,26 @@ export type Entitlement = z.infer<typeof entitlementSchema>;
 /** Turns a real time into the time that access rules and the store go by. */
 export const accessTime = (realTime: number, { clockShifts }: Pick<Entitlement, "clockShifts">) =>
   realTime + (clockShifts.findLast((shift) => Date.parse(shift.from) <= realTime)?.offsetMs ?? 0);
+
+/** What a phone goes by until the server has told it anything. */
+export const neverSubscribed = (companyId: string): Entitlement => ({
+  companyId,
+  subscriptionActive: false,
+  expiresAt: null,
+  lastVerifiedAt: toInstant(0),
+  willRenew: false,
+  credits: 0,
+  periods: [],
+  clockShifts: [],
+});
+
+/** Joins periods that touch or overlap, so that years of renewals travel as one. */
+export function joinPeriods(periods: Entitlement["periods"]) {
+  const joined: Entitlement["periods"] = [];
+  for (const { from, until } of [...periods].sort((left, right) => Date.parse(left.from) - Date.parse(right.from))) {
+    const last = joined.at(-1);
+    if (!last || last.until < from) joined.push({ from, until });
+    else if (last.until < until) last.until = until;
+  }
+  return joined;
+}

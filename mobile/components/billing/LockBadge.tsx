@@ -1,0 +1,17 @@
+import type { Job } from "@restoration/core/records/job";
+import { countOf } from "@restoration/core/records/labels";
+import FileLock from "lucide-react-native/icons/file-lock";
+import Lock from "lucide-react-native/icons/lock";
+import LockOpen from "lucide-react-native/icons/lock-open";
+import { Badge } from "@/components/shared/Badge";
+import { useJobAccess } from "@/hooks/useJobAccess";
+import { warningDays } from "./LockBanner";
+
+export function LockBadge({ job }: { job: Job }) {
+  const { canEdit, canDownload, daysLeft } = useJobAccess(job);
+  if (!canEdit) return <Badge icon={Lock} tone="attention" label="Locked" />;
+  if (!canDownload) return <Badge icon={FileLock} label="Report needs unlock" />;
+  if (daysLeft === null) return <Badge icon={LockOpen} tone="progress" label="Unlocked" />;
+  const tone = daysLeft <= warningDays ? "attention" : "progress";
+  return <Badge icon={LockOpen} tone={tone} label={`${countOf(daysLeft, "day")} left`} />;
+}

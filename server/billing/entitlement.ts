@@ -1,0 +1,55 @@
+// Works out a company's entitlement from the ledger. It is stored nowhere, so it cannot disagree with the payments.
+import { accessTime, dayMs, joinPeriods, type Entitlement } from "@restoration/core/access/entitlement";
+import { toInstant } from "@restoration/core/records/fields";
+import { and, eq, inArray, isNull } from "drizzle-orm";
+import type { ServerContext } from "../context";
+import type { Database } from "../database/openDatabase";
+import { readClockShifts } from "../test-store/companyClock";
+import { storeNames } from "./stores";
+import { ledger, storePurchases } from "./tables";
+
+/** How long a renewal is presumed while its store cannot be asked. */
+const presumedRenewalMs = 3 * dayMs;
+
+/** Payments made in a store that has since been switched off do not count. */
+export const paymentsOf = (context: ServerContext, companyId: string) =>
+  and(eq(ledger.companyId, companyId), inArray(ledger.store, storeNames(context)));
+
+export async function readEntitlement(
+  context: ServerContext,
+  queries: Database,
+  companyId: string,
+): Promise<Entitlement> {
+  const payments = await queries
+    .select({
+      paidAt: ledger.paidAt,
+      until: ledger.until,
+      refundedAt: ledger.refundedAt,
+      status: storePurchases.subscription,
+    })
+    .from(ledger)
+    .innerJoin(storePurchases, and(eq(storePurchases.store, ledger.store), eq(storePurchases.id, ledger.purchaseId)))
+    .where(and(paymentsOf(context, companyId), isNull(ledger.jobId)));
+  const clockShifts = await readClockShifts(context, queries, companyId);
+  const realNow = context.now();
+  const now = accessTime(realNow, { clockShifts });
+
+  const paidTime = payments.flatMap(({ paidAt, until, refundedAt, status }) => {
+    if (!until) return [];
+    const end = Math.min(until.getTime(), refundedAt?.getTime() ?? Infinity);
+    return [{ start: paidAt.getTime(), end, renews: status === "active" || status === "grace" }];
+  });
+  const willRenew = paidTime.some(({ end, renews }) => renews && now < end + presumedRenewalMs);
+  const periods = joinPeriods(paidTime.map(({ start, end }) => ({ from: toInstant(start), until: toInstant(end) })));
+
+  return {
+    companyId,
+    subscriptionActive: willRenew || paidTime.some(({ start, end }) => start <= now && now < end),
+    expiresAt: periods.at(-1)?.until ?? null,
+    lastVerifiedAt: toInstant(realNow),
+    willRenew,
+    credits: payments.filter(({ until, refundedAt }) => !until && !refundedAt).length,
+    periods,
+    clockShifts,
+  };
+}

@@ -1,0 +1,15 @@
+// The stores whose payments count on this server. A real store's adapter is added here.
+import { AppError } from "@restoration/core/protocol/errors";
+import type { ServerContext } from "../context";
+import type { StoreVerifier } from "./storeVerifier";
+
+export const storesOf = (context: ServerContext): StoreVerifier[] => (context.settings.testStore ? [] : []);
+
+export const storeNames = (context: ServerContext) => storesOf(context).map(({ name }) => name);
+
+export function storeNamed(context: ServerContext, name: string) {
+  const stores = storesOf(context);
+  const store = stores.find((candidate) => candidate.name === name);
+  if (!store) throw new AppError(stores.length > 0 ? "receipt_refused" : "purchases_unavailable");
+  return store;
+}
