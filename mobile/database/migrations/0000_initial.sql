@@ -11,4 +11,15 @@ CREATE TABLE `records` (
 	`data` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `records_by_job` ON `records` (`job_id`,`entity`);
+CREATE INDEX `records_by_job` ON `records` (`job_id`,`entity`);--> statement-breakpoint
+CREATE TABLE `uploads` (
+	`id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`job_id` text,
+	`sha256` text,
+	`made_at` text NOT NULL,
+	`state` text NOT NULL,
+	`attempts` integer DEFAULT 0 NOT NULL,
+	`reason` text,
+	`pulls_unseen` integer
+);

@@ -37,6 +37,12 @@ CREATE TABLE "store_purchases" (
 	CONSTRAINT "store_purchases_store_id_pk" PRIMARY KEY("store","id")
 );
 --> statement-breakpoint
+CREATE TABLE "file_removals" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"key" text NOT NULL,
+	"failed_at" timestamp with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "company_counters" (
 	"company_id" uuid PRIMARY KEY NOT NULL,
 	"last_number" bigint DEFAULT 0 NOT NULL

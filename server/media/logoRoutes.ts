@@ -1,0 +1,45 @@
+// The company's one logo.
+import { AppError } from "@restoration/core/protocol/errors";
+import { deleteLogoEndpoint, getLogoEndpoint, logoUrlFor, putLogoEndpoint } from "@restoration/core/protocol/media";
+import type { FastifyInstance } from "fastify";
+import { addRoute } from "../http/addRoute";
+import { inCompanyCommit, type CompanyCommit } from "../sync/companyCommit";
+import { findRecord } from "../sync/readRecords";
+import { logoKind } from "./fileKinds";
+import { openStored, removeStored } from "./mediaFolder";
+import { receiveFile } from "./receiveFile";
+import { sendFile } from "./sendFile";
+import { logoKey } from "./storageKeys";
+
+async function writeLogoUrl({ tx, companyId, write }: CompanyCommit, logoUrl: string | null) {
+  const company = await findRecord(tx, companyId, "company", companyId);
+  if (!company) throw new AppError("no_company");
+  if (company.logoUrl !== logoUrl) await write([{ ...company, logoUrl }]);
+}
+
+export function addLogoRoutes(app: FastifyInstance) {
+  const { context } = app;
+
+  addRoute(app, putLogoEndpoint, ({ caller: { companyId }, query, request }) =>
+    receiveFile(request, logoKind, query.sha256, (draft, sha256) =>
+      inCompanyCommit(context.db, companyId, async (commit) => {
+        const logoUrl = logoUrlFor(sha256);
+        await writeLogoUrl(commit, logoUrl);
+        await draft.storeAs(logoKey(companyId));
+        return { logoUrl };
+      }),
+    ),
+  );
+
+  addRoute(app, deleteLogoEndpoint, ({ caller: { companyId } }) =>
+    inCompanyCommit(context.db, companyId, async (commit) => {
+      await writeLogoUrl(commit, null);
+      await removeStored(context, logoKey(companyId));
+      return { logoUrl: null };
+    }),
+  );
+
+  addRoute(app, getLogoEndpoint, async ({ caller, reply }) =>
+    sendFile(reply, await openStored(context, logoKey(caller.companyId)), getLogoEndpoint.returns),
+  );
+}

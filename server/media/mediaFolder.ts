@@ -1,0 +1,100 @@
+// The files on disk. Each is written and flushed under a random name, then renamed: it is there whole or not at all.
+import { randomUUID } from "node:crypto";
+import { mkdir, open, readdir, rename, rm, stat, type FileHandle } from "node:fs/promises";
+import { dirname, join } from "node:path";
+import { AppError } from "@restoration/core/protocol/errors";
+import type { ServerContext } from "../context";
+
+type Located = Pick<ServerContext, "settings">;
+
+export interface Draft {
+  path: string;
+  /** Call it inside the company's commit, so that a deletion either comes first or finds the file. */
+  storeAs(key: string): Promise<void>;
+}
+
+/** Longer than any upload may stay silent, so another process's upload is never taken for abandoned. */
+const abandonedAfterMs = 10 * 60_000;
+const draftsKey = "incoming";
+
+export const storedPath = ({ settings }: Located, key: string) => join(settings.dataDir, "media", key);
+
+const isSystemError = (error: unknown, ...codes: string[]) =>
+  error instanceof Error && "code" in error && codes.includes(String(error.code));
+
+async function unlessMissing<Result>(work: Promise<Result>) {
+  try {
+    return await work;
+  } catch (error) {
+    if (isSystemError(error, "ENOENT")) return undefined;
+    throw error;
+  }
+}
+
+/** A new or removed name survives a power cut only once its folder is flushed. Windows cannot flush a folder. */
+async function flushFolder(path: string) {
+  if (process.platform === "win32") return;
+  const folder = await open(path, "r");
+  await folder.sync().finally(() => folder.close());
+}
+
+/** Runs `create`, making the folder of `path` first if it turns out to be missing. */
+async function inFolderOf<Result>(path: string, create: () => Promise<Result>) {
+  try {
+    return await create();
+  } catch (error) {
+    if (!isSystemError(error, "ENOENT")) throw error;
+    const highestMade = (await mkdir(dirname(path), { recursive: true, mode: 0o700 })) ?? path;
+    for (let made = dirname(path); made.length >= highestMade.length; made = dirname(made)) {
+      await flushFolder(dirname(made));
+    }
+    return create();
+  }
+}
+
+/** Writes a draft and hands it to `use`. Unless `use` stores it, nothing is left behind. */
+export async function withDraft<Result>(
+  context: Located,
+  write: (file: FileHandle) => Promise<void>,
+  use: (draft: Draft) => Promise<Result>,
+) {
+  const path = storedPath(context, `${draftsKey}/${randomUUID()}`);
+  let stored = false;
+  async function storeAs(key: string) {
+    const target = storedPath(context, key);
+    await inFolderOf(target, () => rename(path, target));
+    stored = true;
+    await flushFolder(dirname(target));
+  }
+
+  try {
+    const file = await inFolderOf(path, () => open(path, "wx", 0o600));
+    await write(file)
+      .then(() => file.sync())
+      .finally(() => file.close());
+    return await use({ path, storeAs });
+  } catch (error) {
+    if (!isSystemError(error, "ENOSPC", "EDQUOT")) throw error;
+    throw new AppError("storage_full", "The server's disk is full. Tell whoever runs the server", { cause: error });
+  } finally {
+    if (!stored) await rm(path, { force: true });
+  }
+}
+
+export const openStored = (context: Located, key: string) => unlessMissing(open(storedPath(context, key), "r"));
+
+export async function removeStored(context: Located, key: string) {
+  const path = storedPath(context, key);
+  await rm(path, { recursive: true, force: true });
+  await unlessMissing(flushFolder(dirname(path)));
+}
+
+/** Removes what a killed process left half written. File times are the system's, so `now` is too. */
+export async function sweepDrafts(context: Located, now = Date.now()) {
+  const drafts = storedPath(context, draftsKey);
+  for (const name of (await unlessMissing(readdir(drafts))) ?? []) {
+    const path = join(drafts, name);
+    const file = await unlessMissing(stat(path));
+    if (file && now - file.mtimeMs > abandonedAfterMs) await rm(path, { force: true });
+  }
+}

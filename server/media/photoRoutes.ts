@@ -1,0 +1,74 @@
+// A photo's bytes, up and down.
+import { AppError } from "@restoration/core/protocol/errors";
+import {
+  getPhotoEndpoint,
+  getThumbnailEndpoint,
+  putPhotoEndpoint,
+  thumbnailLongSide,
+} from "@restoration/core/protocol/media";
+import type { Photo } from "@restoration/core/records/photo";
+import type { FastifyInstance } from "fastify";
+import sharp from "sharp";
+import type { ServerContext } from "../context";
+import { addRoute } from "../http/addRoute";
+import { inCompanyCommit } from "../sync/companyCommit";
+import { photoKind, unreadableImage } from "./fileKinds";
+import { livePhoto } from "./liveRecords";
+import { openStored, storedPath, withDraft } from "./mediaFolder";
+import { receiveFile } from "./receiveFile";
+import { sendFile } from "./sendFile";
+import { photoKey, thumbnailKey } from "./storageKeys";
+
+async function uploadedPhoto({ db }: ServerContext, companyId: string, id: string) {
+  const photo = await livePhoto(db, companyId, id);
+  if (!photo.remoteKey) throw new AppError("file_missing");
+  return photo;
+}
+
+/** Made when first asked for: a company with one phone never needs any. */
+async function makeThumbnail(context: ServerContext, photo: Photo) {
+  const bytes = await sharp(storedPath(context, photoKey(photo)), { autoOrient: true, failOn: "none" })
+    .resize(thumbnailLongSide, thumbnailLongSide, { fit: "inside", withoutEnlargement: true })
+    .jpeg({ quality: 70 })
+    .toBuffer()
+    .catch((error: unknown) => Promise.reject(unreadableImage(error)));
+  await withDraft(
+    context,
+    (file) => file.writeFile(bytes),
+    (draft) =>
+      inCompanyCommit(context.db, photo.companyId, async ({ tx, companyId }) => {
+        await draft.storeAs(thumbnailKey(await livePhoto(tx, companyId, photo.id)));
+      }),
+  );
+  return openStored(context, thumbnailKey(photo));
+}
+
+export function addPhotoRoutes(app: FastifyInstance) {
+  const { context } = app;
+
+  addRoute(app, putPhotoEndpoint, async ({ caller: { companyId }, params: { id }, request }) => {
+    const announced = await livePhoto(context.db, companyId, id);
+    return receiveFile(request, photoKind, announced.sha256, (draft, sha256) =>
+      inCompanyCommit(context.db, companyId, async ({ tx, write }) => {
+        // Read again under the lock: it may have been edited, uploaded or deleted while the bytes came in.
+        const photo = await livePhoto(tx, companyId, id);
+        if (photo.sha256 && photo.sha256 !== sha256) throw new AppError("upload_damaged");
+        const remoteKey = photoKey(photo);
+        await draft.storeAs(remoteKey);
+        if (photo.remoteKey !== remoteKey) await write([{ ...photo, remoteKey, sha256 }]);
+        return { remoteKey };
+      }),
+    );
+  });
+
+  addRoute(app, getPhotoEndpoint, async ({ caller, params, reply }) => {
+    const photo = await uploadedPhoto(context, caller.companyId, params.id);
+    return sendFile(reply, await openStored(context, photoKey(photo)), getPhotoEndpoint.returns);
+  });
+
+  addRoute(app, getThumbnailEndpoint, async ({ caller, params, reply }) => {
+    const photo = await uploadedPhoto(context, caller.companyId, params.id);
+    const thumbnail = (await openStored(context, thumbnailKey(photo))) ?? (await makeThumbnail(context, photo));
+    return sendFile(reply, thumbnail, getThumbnailEndpoint.returns);
+  });
+}

@@ -1,0 +1,64 @@
+// Streams a request's body to a draft, checking its size, hash and type on the way.
+import { createHash } from "node:crypto";
+import type { FileHandle } from "node:fs/promises";
+import { AppError } from "@restoration/core/protocol/errors";
+import type { FastifyInstance, FastifyRequest } from "fastify";
+import type { FileKind } from "./fileKinds";
+import { withDraft, type Draft } from "./mediaFolder";
+
+const longestSilenceMs = 2 * 60_000;
+
+/** Leaves every body of a plugin's routes unread, whatever type it claims: `receiveFile` judges the bytes. */
+export function streamBodies(app: FastifyInstance) {
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser("*", (_request, _body, done) => done(null));
+}
+
+async function* chunksOf({ raw }: FastifyRequest) {
+  raw.setTimeout(longestSilenceMs);
+  try {
+    yield* raw.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>;
+  } catch (cause) {
+    throw new AppError("upload_damaged", undefined, { cause });
+  } finally {
+    // After a refusal the rest is dropped as it comes. Closing instead would cost the caller the reply.
+    raw.resume();
+  }
+}
+
+export async function receiveFile<Result>(
+  request: FastifyRequest,
+  kind: FileKind,
+  expectedSha256: string | null | undefined,
+  use: (draft: Draft, sha256: string) => Promise<Result>,
+) {
+  function checkSize(bytes: number) {
+    if (bytes <= kind.maxBytes) return;
+    throw new AppError("too_large", `That ${kind.noun} is over the limit of ${kind.maxBytes / 1024 / 1024} MB`);
+  }
+  checkSize(Number(request.headers["content-length"] ?? 0));
+
+  const hash = createHash("sha256");
+  const start = Buffer.alloc(kind.signature.length);
+  let sha256 = "";
+
+  async function write(file: FileHandle) {
+    let size = 0;
+    for await (const chunk of chunksOf(request)) {
+      if (size < start.length) chunk.copy(start, size);
+      checkSize((size += chunk.length));
+      hash.update(chunk);
+      await file.writeFile(chunk);
+    }
+    sha256 = hash.digest("hex");
+    if (expectedSha256 && sha256 !== expectedSha256) throw new AppError("upload_damaged");
+    if (!start.equals(kind.signature)) {
+      throw new AppError("unsupported_type", `A ${kind.noun} must be a ${kind.format} file`);
+    }
+  }
+
+  return withDraft(request.server.context, write, async (draft) => {
+    await kind.inspect?.(draft.path);
+    return use(draft, sha256);
+  });
+}
