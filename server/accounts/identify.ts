@@ -1,8 +1,31 @@
-// Finds the user behind a bearer token.
+// Finds the user behind a bearer token. Company and role come from the database, so a removal holds at once.
 import { AppError } from "@restoration/core/protocol/errors";
+import { and, eq, lte, sql } from "drizzle-orm";
 import type { ServerContext } from "../context";
 import type { SignedInUser } from "../http/caller";
+import { memberships, signIns, users } from "./tables";
+import { readToken } from "./tokens";
 
-export async function identify(_context: ServerContext, _authorization: string | undefined): Promise<SignedInUser> {
-  throw new AppError("unauthorized");
+/** A call meant for one company counts as a non-member's in any other. */
+export async function identify(
+  context: ServerContext,
+  authorization: string | undefined,
+  meantForCompany?: string | string[],
+): Promise<SignedInUser> {
+  const token = /^Bearer (\S+)$/i.exec(authorization ?? "")?.[1];
+  const claims = token && (await readToken(context, "access", token));
+  if (!claims) throw new AppError("unauthorized");
+
+  const [user] = await context.db
+    .select({
+      userId: users.id,
+      email: users.email,
+      membership: { companyId: memberships.companyId, role: memberships.role },
+    })
+    .from(users)
+    .leftJoin(memberships, eq(memberships.userId, users.id))
+    .leftJoin(signIns, eq(signIns.id, claims.signInId))
+    .where(and(eq(users.id, claims.userId), lte(users.epoch, claims.epoch), sql`${signIns.ended} is not true`));
+  if (!user) throw new AppError("unauthorized");
+  return meantForCompany && meantForCompany !== user.membership?.companyId ? { ...user, membership: null } : user;
 }

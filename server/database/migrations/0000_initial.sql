@@ -1,3 +1,51 @@
+CREATE TABLE "attempts" (
+	"key" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"expires_at" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "former_memberships" (
+	"user_id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	CONSTRAINT "former_memberships_user_id_company_id_pk" PRIMARY KEY("user_id","company_id")
+);
+--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"company_id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"user_id" uuid,
+	"role" text NOT NULL,
+	CONSTRAINT "memberships_user_id_unique" UNIQUE("user_id"),
+	CONSTRAINT "memberships_company_id_email_unique" UNIQUE("company_id","email")
+);
+--> statement-breakpoint
+CREATE TABLE "proofs" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"email" text NOT NULL,
+	"invitation_id" uuid,
+	"code_tries" integer DEFAULT 0 NOT NULL,
+	"expires_at" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_ins" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"generation" integer NOT NULL,
+	"ended" boolean NOT NULL,
+	"expires_at" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"email_proven" boolean DEFAULT false NOT NULL,
+	"password_hash" text,
+	"epoch" bigint DEFAULT 0 NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
 CREATE TABLE "ledger" (
 	"store" text NOT NULL,
 	"transaction_id" text NOT NULL,
@@ -80,10 +128,17 @@ CREATE TABLE "test_store_purchases" (
 	"refund_listed_at" timestamp with time zone
 );
 --> statement-breakpoint
+ALTER TABLE "former_memberships" ADD CONSTRAINT "former_memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_company_id_company_counters_company_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."company_counters"("company_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger" ADD CONSTRAINT "ledger_company_id_company_counters_company_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."company_counters"("company_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchase_intents" ADD CONSTRAINT "purchase_intents_company_id_company_counters_company_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."company_counters"("company_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "store_purchases" ADD CONSTRAINT "store_purchases_company_id_company_counters_company_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."company_counters"("company_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_company_id_company_counters_company_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."company_counters"("company_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "memberships_by_email" ON "memberships" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "proofs_by_email" ON "proofs" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "sign_ins_by_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "ledger_by_company" ON "ledger" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "purchase_intents_by_company" ON "purchase_intents" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "store_purchases_by_company" ON "store_purchases" USING btree ("company_id");--> statement-breakpoint

@@ -1,0 +1,43 @@
+// Every route about accounts, companies and their members.
+import { accountEndpoint, createCompanyEndpoint, deleteAccountEndpoint } from "@restoration/core/protocol/accounts";
+import {
+  acceptInvitationEndpoint,
+  inviteEndpoint,
+  removeMemberEndpoint,
+  resendInvitationEndpoint,
+} from "@restoration/core/protocol/members";
+import type { FastifyInstance } from "fastify";
+import { addRoute } from "../http/addRoute";
+import { inCompanyCommit } from "../sync/companyCommit";
+import { describeAccount } from "./accounts";
+import { createCompany } from "./companies";
+import { deleteAccount } from "./deleteAccount";
+import { acceptInvitation, invite, resendInvitation } from "./invitations";
+import { removeMember } from "./memberships";
+import { signInRoutes } from "./signInRoutes";
+import { sweepExpired } from "./sweep";
+
+const sweepEveryMs = 3_600_000;
+
+export async function accountRoutes(app: FastifyInstance) {
+  const { context } = app;
+  await app.register(signInRoutes);
+
+  addRoute(app, accountEndpoint, ({ caller }) => describeAccount(context.db, caller.userId));
+  addRoute(app, deleteAccountEndpoint, ({ caller, body }) => deleteAccount(context, caller.userId, body.password));
+  addRoute(app, createCompanyEndpoint, ({ caller, body }) => createCompany(context, caller.userId, body));
+
+  addRoute(app, inviteEndpoint, ({ caller, body }) => invite(context, caller, body.email));
+  addRoute(app, resendInvitationEndpoint, ({ caller, params }) => resendInvitation(context, caller, params.id));
+  addRoute(app, removeMemberEndpoint, ({ caller, params }) =>
+    inCompanyCommit(context.db, caller.companyId, (commit) => removeMember(context, commit, params.id)),
+  );
+  addRoute(app, acceptInvitationEndpoint, async ({ caller, params }) => {
+    await acceptInvitation(context, caller.userId, params.id);
+    return describeAccount(context.db, caller.userId);
+  });
+
+  const sweep = () => sweepExpired(context).catch((err: unknown) => app.log.warn({ err }, "sweep_failed"));
+  const timer = setInterval(sweep, sweepEveryMs).unref();
+  app.addHook("onClose", async () => clearInterval(timer));
+}

@@ -1,0 +1,51 @@
+// Access and refresh tokens. Both are signed, so one issued after a backup still holds when that backup is restored.
+import { subtle, type webcrypto } from "node:crypto";
+import type { TokenPair } from "@restoration/core/protocol/accounts";
+import { errors, jwtVerify, SignJWT } from "jose";
+import type { ServerContext } from "../context";
+import { keyedHash } from "./keyedHash";
+
+export const tokenLifeMs = { access: 15 * 60_000, refresh: 90 * 24 * 3_600_000 };
+
+type TokenKind = keyof typeof tokenLifeMs;
+
+export interface TokenClaims {
+  userId: string;
+  signInId: string;
+  /** How many refreshes lie between the sign-in and this token. */
+  generation: number;
+  epoch: number;
+}
+
+// Importing the key costs more than checking a token with it.
+const keys = new WeakMap<ServerContext, Promise<webcrypto.CryptoKey>>();
+
+function keyOf(context: ServerContext) {
+  const importKey = (bytes: Buffer<ArrayBuffer>) =>
+    subtle.importKey("raw", bytes, { name: "HMAC", hash: "SHA-256" }, false, ["sign", "verify"]);
+  const key = keys.get(context) ?? importKey(Buffer.from(keyedHash(context, "tokens"), "base64url"));
+  keys.set(context, key);
+  return key;
+}
+
+export async function issueTokens(context: ServerContext, claims: TokenClaims): Promise<TokenPair> {
+  const { userId, signInId, generation, epoch } = claims;
+  const sign = async (kind: TokenKind) =>
+    new SignJWT({ userId, signInId, generation, epoch })
+      .setProtectedHeader({ alg: "HS256" })
+      .setAudience(kind)
+      .setExpirationTime(new Date(context.now() + tokenLifeMs[kind]))
+      .sign(await keyOf(context));
+  return { accessToken: await sign("access"), refreshToken: await sign("refresh") };
+}
+
+/** Null unless this server signed it, for this use, and it has not expired. */
+export async function readToken(context: ServerContext, kind: TokenKind, token: string): Promise<TokenClaims | null> {
+  try {
+    const checks = { algorithms: ["HS256"], audience: kind, currentDate: new Date(context.now()) };
+    return (await jwtVerify<TokenClaims>(token, await keyOf(context), checks)).payload;
+  } catch (error) {
+    if (error instanceof errors.JOSEError) return null;
+    throw error;
+  }
+}
