@@ -1,0 +1,54 @@
+import { getCurrentPositionAsync, requestForegroundPermissionsAsync, reverseGeocodeAsync } from "expo-location";
+import { addressAt, readPosition } from "@/platform/location";
+
+jest.mock("expo-location", () => ({
+  ...jest.requireActual("expo-location"),
+  getCurrentPositionAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
+  reverseGeocodeAsync: jest.fn(),
+}));
+
+const site = { lat: 41.5, lng: -87.25 };
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.clearAllMocks();
+  requestForegroundPermissionsAsync.mockResolvedValue({ status: "granted" });
+});
+
+test("gives the position", async () => {
+  getCurrentPositionAsync.mockResolvedValue({ coords: { latitude: site.lat, longitude: site.lng } });
+  expect(await readPosition()).toEqual(site);
+});
+
+test("asks for no position once permission is denied", async () => {
+  requestForegroundPermissionsAsync.mockResolvedValue({ status: "denied" });
+  expect(await readPosition()).toBe("denied");
+  expect(getCurrentPositionAsync).not.toHaveBeenCalled();
+});
+
+test("location services being off is not a crash", async () => {
+  getCurrentPositionAsync.mockRejectedValue(new Error("Location services are disabled"));
+  expect(await readPosition()).toBe("unavailable");
+});
+
+test("gives up on a fix that never comes", async () => {
+  getCurrentPositionAsync.mockReturnValue(new Promise(() => undefined));
+  const reading = readPosition();
+  await jest.advanceTimersByTimeAsync(20_000);
+  expect(await reading).toBe("unavailable");
+});
+
+test.each([
+  ["Android's whole address", [{ formattedAddress: "1 Example St, Sampleton" }], "1 Example St, Sampleton"],
+  ["iOS's parts", [{ name: "1 Example St", city: "Sampleton", region: null }], "1 Example St, Sampleton"],
+  ["no place", [], null],
+])("reads %s", async (_name, places, address) => {
+  reverseGeocodeAsync.mockResolvedValue(places);
+  expect(await addressAt(site)).toBe(address);
+});
+
+test("offline, there is no address", async () => {
+  reverseGeocodeAsync.mockRejectedValue(new Error("Geocoder is unavailable"));
+  expect(await addressAt(site)).toBeNull();
+});
