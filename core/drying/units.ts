@@ -24,3 +24,5 @@ export const formatArea = (areaSqm: number, unit: LengthUnit) =>
 
 /** Never rounded: 15.04 shown as 15 would look dry against a goal of 15. */
 export const formatMoisture = (value: number, scale: MoistureScale) => `${value} ${moistureSymbols[scale]}`;
+
+export const formatHumidity = (rhPct: number) => `${formatFigure(rhPct)}%`;

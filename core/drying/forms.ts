@@ -1,0 +1,110 @@
+// What the drying forms accept. A form's fields are named after the record's, and hold what was typed.
+import { z } from "zod";
+import {
+  areaQuantity,
+  humidityQuantity,
+  moistureQuantity,
+  optionalTypedNumber,
+  requiredTypedNumber,
+  temperatureQuantity,
+} from "../input/typedNumber";
+import { airPlace } from "../records/airReading";
+import { chamberEntity } from "../records/chamber";
+import { placementProblem } from "../records/consistency";
+import { equipmentType } from "../records/equipment";
+import { instant, nameText } from "../records/fields";
+import { moistureScale, tempUnit, type LengthUnit, type MoistureScale, type TempUnit } from "../records/measures";
+import { readingPointEntity } from "../records/readingPoint";
+
+/** Chosen in place of a chamber's or a point's id. */
+export const newRecord = "new";
+export const mostUnitsAtOnce = 50;
+
+const chamberName = chamberEntity.fields.shape.name;
+const pointName = readingPointEntity.fields.shape.name;
+
+/** A time that the record already holds passes, even if the phone that stamped it ran fast. */
+const pastTime = (now: number, held?: string | null) =>
+  z
+    .string()
+    .nullable()
+    .pipe(z.string("Enter a date and time"))
+    .pipe(instant)
+    .refine((time) => time === held || Date.parse(time) <= now, "That time is in the future");
+
+export const chamberForm = (unit: LengthUnit) =>
+  z.object({ name: chamberName, areaSqm: optionalTypedNumber(areaQuantity(unit)) });
+
+const pointFields = (typed: { chamberId: string; scale: MoistureScale }) => ({
+  chamberId: z.string(),
+  chamberName: typed.chamberId === newRecord ? chamberName : z.string(),
+  material: nameText,
+  scale: moistureScale,
+  dryGoal: requiredTypedNumber(moistureQuantity(typed.scale), "Enter the dry goal"),
+});
+
+export const pointForm = (typed: { chamberId: string; scale: MoistureScale }) =>
+  z.object({ ...pointFields(typed), name: pointName, dryStandard: optionalTypedNumber(moistureQuantity(typed.scale)) });
+
+export const readingForm = (
+  typed: { chamberId: string; pointId: string; scale: MoistureScale; tempUnit: TempUnit },
+  now: number,
+  heldTime?: string,
+) =>
+  z.object({
+    ...pointFields(typed),
+    pointId: z.string().min(1, "Choose a point"),
+    name: typed.pointId === newRecord ? pointName : z.string(),
+    value: requiredTypedNumber(moistureQuantity(typed.scale), "Enter the moisture value"),
+    tempUnit,
+    tempC: optionalTypedNumber(temperatureQuantity(typed.tempUnit)),
+    rhPct: optionalTypedNumber(humidityQuantity),
+    takenAt: pastTime(now, heldTime),
+  });
+
+export const airReadingForm = (typed: { tempUnit: TempUnit }, now: number, heldTime?: string) =>
+  z.object({
+    place: airPlace,
+    chamberId: z.string().nullable(),
+    tempUnit,
+    tempC: requiredTypedNumber(temperatureQuantity(typed.tempUnit), "Enter the temperature"),
+    rhPct: requiredTypedNumber(humidityQuantity, "Enter the relative humidity"),
+    takenAt: pastTime(now, heldTime),
+  });
+
+function addPlacementProblem(times: Parameters<typeof placementProblem>[0], field: string, context: z.RefinementCtx) {
+  const problem = placementProblem(times);
+  if (problem) context.addIssue({ code: "custom", path: [field], message: problem.message });
+}
+
+/** One label for each unit. */
+export const placementForm = (now: number, held?: { placedAt: string; removedAt: string | null }) =>
+  z
+    .object({
+      type: equipmentType,
+      labels: z.array(nameText).min(1).max(mostUnitsAtOnce),
+      placedAt: pastTime(now, held?.placedAt),
+      removedAt: pastTime(now, held?.removedAt).nullable(),
+    })
+    .superRefine((times, context) => addPlacementProblem(times, "removedAt", context));
+
+/** When units leave their chamber, for another or for good. `placedAt` is the latest of their placements. */
+export const departureForm = (now: number, placedAt: string) =>
+  z
+    .object({ chamberId: z.string().nullable(), at: pastTime(now, placedAt) })
+    .superRefine(({ at }, context) => addPlacementProblem({ placedAt, removedAt: at }, "at", context));
+
+/**
+ * The valid values of the fields whose text changed. A field shows its figure rounded and in the company's unit,
+ * so saving one that was not touched would alter it.
+ */
+export function touchedValues<Valid extends object>(
+  valid: Valid,
+  shown: object | undefined,
+  typed: object,
+): Partial<Valid> {
+  const before = new Map<string, unknown>(Object.entries(shown ?? {}));
+  const touched = new Set(Object.entries(typed).flatMap(([name, value]) => (value === before.get(name) ? [] : [name])));
+  if (touched.has("tempUnit")) touched.add("tempC");
+  return Object.fromEntries(Object.entries(valid).filter(([name]) => touched.has(name))) as Partial<Valid>;
+}

@@ -1,0 +1,107 @@
+// Placing, moving, removing and correcting equipment.
+import { formatDateTime } from "@restoration/core/drying/calendar";
+import { equipmentName, unitIdOf } from "@restoration/core/drying/equipmentTime";
+import type { Edit } from "@restoration/core/records/entities";
+import type { Equipment } from "@restoration/core/records/equipment";
+import { toInstant } from "@restoration/core/records/fields";
+import { countOf, equipmentLabels } from "@restoration/core/records/labels";
+import {
+  chamberNameIn,
+  changeOf,
+  correctionEntry,
+  differing,
+  eventEntry,
+  inChamber,
+  isEmpty,
+  type EditContext,
+} from "./editContext";
+
+export type PlacementDetails = Pick<Equipment, "type" | "label" | "placedAt" | "removedAt">;
+type NewUnits = Omit<PlacementDetails, "label"> & { chamberId: string; labels: readonly string[] };
+
+const editOf = (id: string, fields: Extract<Edit, { entity: "equipment" }>["fields"]): Edit => ({
+  entity: "equipment",
+  id,
+  fields,
+});
+
+const placementTitle = ({ log }: EditContext, placement: Equipment) =>
+  inChamber(log, equipmentName(placement), placement.chamberId);
+
+/** One unit for each label; a label may be empty. */
+export function placeEquipment(context: EditContext, { labels, ...shared }: NewUnits): Edit[] {
+  const named = labels.filter(Boolean).join(", ");
+  const units = `${equipmentLabels[shared.type]}${labels.length > 1 ? ` × ${labels.length}` : ""}${named && ` (${named})`}`;
+  return [
+    ...labels.map((label) => editOf(context.newId(), { ...shared, label })),
+    eventEntry(context, "equipment", `Placed: ${inChamber(context.log, units, shared.chamberId)}`),
+  ];
+}
+
+/** A colleague's clock can be a little ahead, and nothing ends before it began. */
+const notBeforePlacement = (time: string, { placedAt }: Equipment) => (time < placedAt ? placedAt : time);
+
+/** The unit keeps its id, so that its hours go on adding up. */
+export function moveEquipment(context: EditContext, placement: Equipment, chamberId: string, time: string): Edit[] {
+  const { type, label } = placement;
+  const movedAt = notBeforePlacement(time, placement);
+  return [
+    editOf(placement.id, { removedAt: movedAt }),
+    editOf(context.newId(), { chamberId, type, label, placedAt: movedAt, unitId: unitIdOf(placement) }),
+    eventEntry(
+      context,
+      "equipment",
+      `Moved: ${placementTitle(context, placement)} to ${chamberNameIn(context.log, chamberId) ?? "another chamber"}`,
+    ),
+  ];
+}
+
+export function removeEquipment(context: EditContext, placements: readonly Equipment[], time: string): Edit[] {
+  const [first] = placements;
+  if (!first) return [];
+  const removed =
+    placements.length === 1
+      ? placementTitle(context, first)
+      : `${countOf(placements.length, "unit")} (${placements.map(equipmentName).join(", ")})`;
+  return [
+    ...placements.map((placement) => editOf(placement.id, { removedAt: notBeforePlacement(time, placement) })),
+    eventEntry(context, "equipment", `Removed: ${removed}`),
+  ];
+}
+
+export function correctPlacement(
+  context: EditContext,
+  placement: Equipment,
+  wanted: Partial<PlacementDetails>,
+): Edit[] {
+  const fields = differing(placement, wanted);
+  if (isEmpty(fields)) return [];
+  const time = (instant: string) => formatDateTime(instant, context.log.job.timeZone);
+  const changes = [
+    ...changeOf("type", placement.type, fields.type, (type) => equipmentLabels[type]),
+    ...changeOf("identifier", placement.label, fields.label, String),
+    ...changeOf("placed", placement.placedAt, fields.placedAt, time),
+    ...changeOf("removed", placement.removedAt, fields.removedAt, time),
+  ];
+  // Type and identifier belong to the unit, in whichever chambers it has stood.
+  const elsewhere = context.log.equipment
+    .filter((other) => other.id !== placement.id && unitIdOf(other) === unitIdOf(placement))
+    .map((other) => editOf(other.id, differing(other, { type: fields.type, label: fields.label })))
+    .filter((edit) => !isEmpty(edit.fields));
+  const altersDays =
+    (fields.type ?? fields.placedAt) !== undefined || (fields.removedAt !== undefined && placement.removedAt !== null);
+  const entry = altersDays ? correctionEntry : eventEntry;
+  return [
+    editOf(placement.id, fields),
+    ...elsewhere,
+    entry(context, "equipment", `${placementTitle(context, placement)} changed: ${changes.join("; ")}`),
+  ];
+}
+
+export function deletePlacement(context: EditContext, placement: Equipment): Edit[] {
+  const placed = formatDateTime(placement.placedAt, context.log.job.timeZone);
+  return [
+    editOf(placement.id, { deletedAt: toInstant(context.now) }),
+    correctionEntry(context, "equipment", `Placement deleted: ${placementTitle(context, placement)}, placed ${placed}`),
+  ];
+}

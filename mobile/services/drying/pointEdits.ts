@@ -1,0 +1,60 @@
+// Adding, changing, retiring and deleting a reading point.
+import { formatMoisture } from "@restoration/core/drying/units";
+import type { Edit } from "@restoration/core/records/entities";
+import { toInstant } from "@restoration/core/records/fields";
+import type { JobLog } from "@restoration/core/records/jobLog";
+import { countOf } from "@restoration/core/records/labels";
+import type { ReadingPoint } from "@restoration/core/records/readingPoint";
+import { changeOf, correctionEntry, differing, eventEntry, inChamber, isEmpty, type EditContext } from "./editContext";
+
+export type PointDetails = Pick<ReadingPoint, "name" | "material" | "dryGoal" | "dryStandard">;
+export type NewPoint = PointDetails & Pick<ReadingPoint, "chamberId" | "scale">;
+
+export const pointTitle = (log: Pick<JobLog, "chambers">, point: Pick<ReadingPoint, "name" | "chamberId">) =>
+  inChamber(log, point.name, point.chamberId);
+
+export const countReadingsAt = ({ readings }: JobLog, point: ReadingPoint) =>
+  readings.filter(({ pointId }) => pointId === point.id).length;
+
+export const addPoint = (context: EditContext, point: NewPoint, id = context.newId()): Edit[] => [
+  { entity: "readingPoint", id, fields: point },
+  eventEntry(
+    context,
+    "reading",
+    `Point added: ${pointTitle(context.log, point)}, dry goal ${formatMoisture(point.dryGoal, point.scale)}`,
+  ),
+];
+
+export function changePoint(context: EditContext, point: ReadingPoint, wanted: Partial<PointDetails>): Edit[] {
+  const fields = differing(point, wanted);
+  if (isEmpty(fields)) return [];
+  const moisture = (value: number) => formatMoisture(value, point.scale);
+  const changes = [
+    ...changeOf("name", point.name, fields.name, String),
+    ...changeOf("material", point.material, fields.material, String),
+    ...changeOf("dry goal", point.dryGoal, fields.dryGoal, moisture),
+    ...changeOf("dry standard", point.dryStandard, fields.dryStandard, moisture),
+  ];
+  const altersFigure = fields.dryGoal !== undefined || (fields.dryStandard !== undefined && point.dryStandard !== null);
+  const entry = altersFigure ? correctionEntry : eventEntry;
+  return [
+    { entity: "readingPoint", id: point.id, fields },
+    entry(context, "reading", `${pointTitle(context.log, point)} changed: ${changes.join("; ")}`),
+  ];
+}
+
+export const setPointRetired = (context: EditContext, point: ReadingPoint, retired: boolean): Edit[] => [
+  { entity: "readingPoint", id: point.id, fields: { retiredAt: retired ? toInstant(context.now) : null } },
+  eventEntry(context, "reading", `Point ${retired ? "retired" : "back in use"}: ${pointTitle(context.log, point)}`),
+];
+
+export function deletePoint(context: EditContext, point: ReadingPoint): Edit[] {
+  const readings = countReadingsAt(context.log, point);
+  const text = `Point deleted: ${pointTitle(context.log, point)}`;
+  return [
+    { entity: "readingPoint", id: point.id, fields: { deletedAt: toInstant(context.now) } },
+    readings > 0
+      ? correctionEntry(context, "reading", `${text}, with ${countOf(readings, "reading")}`)
+      : eventEntry(context, "reading", text),
+  ];
+}

@@ -1,0 +1,31 @@
+// What a phone remembers of a visit under way, so that a killed app resumes where it was.
+import { dayOf, hourMs } from "@restoration/core/drying/calendar";
+import type { Job } from "@restoration/core/records/job";
+import { z } from "zod";
+import { deviceValue } from "@/database/deviceValue";
+import type { Queries } from "@/database/LocalDatabase";
+
+const rememberedVisit = z.object({
+  touchedAt: z.number(),
+  /** Null at the summary. */
+  stepKey: z.string().nullable(),
+  field: z.int(),
+  /** By step: the reading that this visit made. Entering the step again corrects it. */
+  recordIds: z.record(z.string(), z.string()),
+  /** By step and field: text typed but not yet entered. */
+  drafts: z.record(z.string(), z.array(z.string().nullable())),
+});
+
+export type RememberedVisit = z.infer<typeof rememberedVisit>;
+
+export const visitMemory = (jobId: string) => deviceValue(`visit ${jobId}`, rememberedVisit);
+
+const longestPauseOverMidnightMs = 2 * hourMs;
+
+/** Yesterday's unfinished visit is over: today's values must not overwrite its readings. */
+export async function visitUnderWay(db: Queries, job: Pick<Job, "id" | "timeZone">, now: number) {
+  const visit = await visitMemory(job.id).read(db);
+  if (!visit) return null;
+  const sameDay = dayOf(visit.touchedAt, job.timeZone) === dayOf(now, job.timeZone);
+  return sameDay || Math.abs(now - visit.touchedAt) < longestPauseOverMidnightMs ? visit : null;
+}
