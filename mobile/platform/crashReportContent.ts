@@ -4,11 +4,12 @@ import type { ErrorEvent, Exception, StackFrame } from "@sentry/react-native";
 
 const errorKind = /^[\w.$]{1,80}$/;
 // A message of several lines is part of `error.stack`, where a line like "at 12 Elm Street" is taken for a frame.
+// So a frame keeps only its place in our bundle, and the source map gives its function's name back.
 const bundleFile = /^(?:app:\/\/\/|https?:\/\/[^/]+\/_expo\/)[\w./-]+\.(?:js|jsbundle|bundle)$/;
 
-function safeFrame({ filename, function: name, lineno, colno, in_app }: StackFrame): StackFrame[] {
+function safeFrame({ filename, lineno, colno, in_app }: StackFrame): StackFrame[] {
   if (!filename || !bundleFile.test(filename) || lineno === undefined) return [];
-  return [{ filename, function: name, lineno, colno, in_app }];
+  return [{ filename, lineno, colno, in_app }];
 }
 
 function safeException({ type, mechanism, stacktrace }: Exception): Exception {

@@ -7,11 +7,12 @@ import { timelineRows } from "@/components/activity/timelineRows";
 import { AddButton } from "@/components/shared/AddButton";
 import { EmptyMessage } from "@/components/shared/EmptyMessage";
 import { Page, useListPadding } from "@/components/shared/Page";
+import { useJobAccess } from "@/hooks/useJobAccess";
 import { useOpenJob } from "@/hooks/useJobLog";
 
 export function ActivityScreen() {
   const { job, activities } = useOpenJob();
-  const locked = false;
+  const { canEdit, lockReason } = useJobAccess(job);
   const padding = useListPadding();
   const [writing, setWriting] = useState(false);
   const [unfolded, setUnfolded] = useState<ReadonlySet<string>>(new Set());
@@ -23,7 +24,7 @@ export function ActivityScreen() {
   );
 
   return (
-    <Page scroll={false} floating={<AddButton label="Add note" disabled={locked} onPress={() => setWriting(true)} />}>
+    <Page scroll={false} floating={<AddButton label="Add note" disabled={!canEdit} onPress={() => setWriting(true)} />}>
       <FlashList
         data={rows}
         keyExtractor={(row) => row.key}
@@ -47,7 +48,7 @@ export function ActivityScreen() {
           />
         }
       />
-      {writing && <NoteSheet jobId={job.id} blockedReason={null} onClose={() => setWriting(false)} />}
+      {writing && <NoteSheet jobId={job.id} blockedReason={lockReason} onClose={() => setWriting(false)} />}
     </Page>
   );
 }

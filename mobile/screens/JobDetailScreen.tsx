@@ -1,5 +1,6 @@
 import { disclaimer } from "@restoration/core/records/labels";
 import { useEffect, useState } from "react";
+import { LockBanner } from "@/components/billing/LockBanner";
 import { Header } from "@/components/shared/Header";
 import { Loading } from "@/components/shared/Loading";
 import { Notice } from "@/components/shared/Notice";
@@ -26,6 +27,7 @@ export function JobDetailScreen({ navigation, route }: ScreenProps<"JobDetail">)
       scroll={false}
       header={<Header title={clientName ?? "Job"} subtitle={log?.job.address} onBack={navigation.goBack} />}
     >
+      {log && <LockBanner job={log.job} />}
       <Notice strip message={due ? disclaimer : null} action={{ label: "Got it", onPress: dismiss }} />
       {log ? (
         <OpenJobContext key={jobId} value={log}>

@@ -1,8 +1,10 @@
 import type { Job } from "@restoration/core/records/job";
+import { LockBanner } from "@/components/billing/LockBanner";
 import { JobForm } from "@/components/jobs/JobForm";
 import { Header } from "@/components/shared/Header";
 import { Loading } from "@/components/shared/Loading";
 import { Page } from "@/components/shared/Page";
+import { useJobAccess } from "@/hooks/useJobAccess";
 import { useJobEdits } from "@/hooks/useJobEdits";
 import { useJobLog } from "@/hooks/useJobLog";
 import type { ScreenProps } from "@/navigation/routes";
@@ -39,9 +41,13 @@ function StoredJob({ jobId, onDone }: { jobId: string; onDone: () => void }) {
 
 function EditJob({ job, onDone }: { job: Job; onDone: () => void }) {
   const edits = useJobEdits();
+  const { lockReason } = useJobAccess(job);
   return (
     <JobForm
       job={job}
+      // Unlock opens over the form, so what was typed before a lock came can still be saved afterwards.
+      banner={<LockBanner job={job} />}
+      blockedReason={lockReason && "Unlock the job to save. What you typed stays here."}
       onBack={onDone}
       onSave={async (details, notesSeen) => {
         await edits.update(job, details, notesSeen);

@@ -9,6 +9,7 @@ import { Choice } from "@/components/shared/Choice";
 import { Notice } from "@/components/shared/Notice";
 import { Page } from "@/components/shared/Page";
 import { useAction } from "@/hooks/useAction";
+import { useJobAccess } from "@/hooks/useJobAccess";
 import { useJobEdits } from "@/hooks/useJobEdits";
 import { useOpenJob } from "@/hooks/useJobLog";
 import type { JobTabProps } from "@/navigation/routes";
@@ -18,7 +19,7 @@ const workingStatuses = statusOptions.filter(({ value }) => value !== "archived"
 export function OverviewScreen({ navigation }: JobTabProps<"Overview">) {
   const log = useOpenJob();
   const { job } = log;
-  const locked = false;
+  const locked = !useJobAccess(job).canEdit;
   const edits = useJobEdits();
   const setStatus = useAction(async (status: JobStatus) => status !== job.status && edits.setStatus(job.id, status));
   const edit = () => navigation.navigate("JobForm", { jobId: job.id });

@@ -7,7 +7,8 @@ import { withoutUserContent } from "@/platform/crashReportContent";
 import { reportError, startCrashReports } from "@/platform/crashReports";
 
 jest.unmock("@sentry/react-native");
-jest.mock("react-native/Libraries/Core/Devtools/symbolicateStackTrace", () => async (stack) => ({ stack }));
+// On import, this part of tracing starts a timer that would keep jest from ending.
+jest.mock("@sentry/react-native/dist/js/tracing/timeToDisplayFallback", () => ({}));
 
 const sent = [];
 
@@ -73,8 +74,8 @@ describe("with a DSN", () => {
 test.each(["app:///main.jsbundle", "app:///index.android.bundle", "app:///index-0a1b.js"])(
   "the kind of error and its place in %s are kept",
   (filename) => {
-    const frame = { filename, function: "save", lineno: 1, colno: 4711 };
-    const stacktrace = { frames: [{ ...frame, vars: { name: "Quimby" } }] };
+    const frame = { filename, lineno: 1, colno: 4711 };
+    const stacktrace = { frames: [{ ...frame, function: "Quimby", vars: { name: "Quimby" } }] };
 
     const report = withoutUserContent({ exception: { values: [{ type: "TypeError", value: "Quimby", stacktrace }] } });
 

@@ -24,7 +24,7 @@ function Sample({ mode, when }) {
 function pick(date) {
   if (Platform.OS === "ios") {
     const { onValueChange, mode } = screen.UNSAFE_getByType(DateTimePicker).props;
-    act(() => onValueChange({}, date));
+    act(() => void onValueChange({}, date));
     return [mode];
   }
   const modes = [];

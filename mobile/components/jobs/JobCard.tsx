@@ -2,6 +2,7 @@ import { formatDay } from "@restoration/core/drying/calendar";
 import type { Job } from "@restoration/core/records/job";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
+import { LockBadge } from "@/components/billing/LockBadge";
 import { AppText } from "@/components/shared/AppText";
 import { Card } from "@/components/shared/Card";
 import { IconCircle } from "@/components/shared/IconCircle";
@@ -29,6 +30,7 @@ export const JobCard = memo(function JobCard({ job, onOpen }: Props) {
           <AppText variant="detail" color="textSecondary">
             {job.lossDate ? `Loss ${formatDay(job.lossDate)}` : "No loss date"}
           </AppText>
+          <LockBadge job={job} />
         </Row>
       </View>
     </Card>

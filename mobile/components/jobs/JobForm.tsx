@@ -41,9 +41,8 @@ export function JobForm({ job, onSave, onBack, blockedReason, banner }: Props) {
       title={job ? "Edit job" : "New job"}
       submitLabel="Save job"
       onSubmit={(details) => onSave(details, notesSeen)}
-      {...{ form, onBack, blockedReason }}
+      {...{ form, onBack, blockedReason, banner }}
     >
-      {banner}
       <Card title="Client and site">
         <TextField control={control} name="clientName" label="Client name" autoCapitalize="words" autoCorrect={false} />
         <TextField

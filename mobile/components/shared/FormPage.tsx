@@ -11,12 +11,14 @@ import { Page, pageContent } from "./Page";
 import { useFormFooter, type FormProps } from "./useFormFooter";
 
 interface Props<Typed extends FieldValues, Valid> extends FormProps<Typed, Valid>, Omit<HeaderProps, "children"> {
+  /** Strips that stay under the header. */
+  banner?: ReactNode;
   children: ReactNode;
 }
 
 /** A whole-screen form. Its footer rides on the keyboard, and the focused field scrolls clear of both. */
 export function FormPage<Typed extends FieldValues, Valid>(props: Props<Typed, Valid>) {
-  const { title, subtitle, onBack, actions, children } = props;
+  const { title, subtitle, onBack, actions, banner, children } = props;
   const { footer, unsaved, confirmDiscard } = useFormFooter(props);
   const [footerHeight, setFooterHeight] = useState(0);
   const inset = useBottomInset();
@@ -24,6 +26,7 @@ export function FormPage<Typed extends FieldValues, Valid>(props: Props<Typed, V
   return (
     <Page scroll={false} header={<Header title={title} subtitle={subtitle} onBack={onBack} actions={actions} />}>
       {onBack && <LeaveGuard unsaved={unsaved} confirmDiscard={confirmDiscard} />}
+      {banner}
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + space.lg}
         keyboardShouldPersistTaps="handled"
