@@ -1,0 +1,16 @@
+import * as Linking from "expo-linking";
+
+/** Tells the address that the app was opened with, then each later one. The function returned stops it. */
+export function watchLinks(listener: (address: string) => void): () => void {
+  const hear = (url: string | null) => {
+    if (!url) return;
+    Linking.clearInitialURL();
+    listener(url);
+  };
+  hear(Linking.getLinkingURL());
+  const subscription = Linking.addEventListener("url", ({ url }) => hear(url));
+  return () => subscription.remove();
+}
+
+/** Hands a link to the installed app. Null here, because this is the installed app. */
+export const openInApp: ((address: string) => void) | null = null;

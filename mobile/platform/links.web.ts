@@ -1,0 +1,17 @@
+import type * as phone from "./links";
+
+export const watchLinks: typeof phone.watchLinks = (listener) => {
+  const hear = () => {
+    const { href, hash, pathname } = window.location;
+    if (!hash) return;
+    // The token must not stay in the address bar, to be bookmarked or passed on.
+    window.history.replaceState(window.history.state, "", pathname);
+    listener(href);
+  };
+  hear();
+  window.addEventListener("hashchange", hear);
+  return () => window.removeEventListener("hashchange", hear);
+};
+
+/** Mail programs often make only the browser link tappable, so its page offers the way on to the app. */
+export const openInApp: typeof phone.openInApp = (address) => window.location.assign(address);

@@ -1,0 +1,120 @@
+// Holds the one sign-in, keeps the keychain in step with it, and refreshes its tokens.
+import { refreshEndpoint, type Account, type SignedIn } from "@restoration/core/protocol/accounts";
+import { hasCode } from "@restoration/core/protocol/errors";
+import { createStore } from "zustand/vanilla";
+import type { Clock } from "../ports";
+import { decodeSignIn, encodeSignIn, type SavedSignIn, type TokenVault } from "./savedSignIn";
+import type { Transport } from "./transport";
+
+const lockedRetryMs = 2_000;
+
+export type SignOutReason = "refused" | "deleted";
+
+export type SignInState =
+  | { status: "loading" | "locked" }
+  | { status: "signedOut"; reason?: SignOutReason }
+  | { status: "signedIn"; account: Account }
+  /** The account is gone from the server, and its data has yet to be erased here. */
+  | { status: "deleted"; account: Account };
+
+/** Late answers find their own sign-in through this, and so can never touch a later one. */
+export interface HeldSignIn {
+  saved: SavedSignIn;
+  refreshing?: Promise<void>;
+}
+
+export interface KeeperPorts {
+  vault: TokenVault;
+  clock: Clock;
+  reportError(error: unknown): void;
+}
+
+export class SignInKeeper {
+  readonly state = createStore<SignInState>(() => ({ status: "loading" }));
+  held: HeldSignIn | null = null;
+  private turn: Promise<unknown> = Promise.resolve();
+  private cancelRetry?: () => void;
+
+  constructor(
+    private readonly ports: KeeperPorts,
+    private readonly transport: Transport,
+  ) {}
+
+  load() {
+    return this.inTurn(async () => {
+      const text = await this.ports.vault.read().catch(() => undefined);
+      if (text !== undefined) return this.hold(decodeSignIn(text));
+      if (this.held) return;
+      // A locked keychain says nothing about who is signed in.
+      this.state.setState({ status: "locked" }, true);
+      this.cancelRetry?.();
+      this.cancelRetry = this.ports.clock.schedule(lockedRetryMs, () => void this.load());
+    });
+  }
+
+  begin(signedIn: SignedIn) {
+    return this.inTurn(async () => {
+      const saved = { ...signedIn, droppedCompanyIds: [], deletionAsked: false };
+      await this.ports.vault.write(encodeSignIn(saved));
+      this.hold(saved);
+    });
+  }
+
+  amend(held: HeldSignIn, change: (saved: SavedSignIn) => Partial<SavedSignIn>) {
+    return this.inTurn(async () => {
+      if (held !== this.held) return;
+      const next = { ...held.saved, ...change(held.saved) };
+      try {
+        await this.ports.vault.write(encodeSignIn(next));
+      } catch (error) {
+        // The keychain's refresh token dies once its successor is used, so an unsaved successor is never used.
+        next.refreshToken = held.saved.refreshToken;
+        this.ports.reportError(error);
+      }
+      held.saved = next;
+      if (this.state.getState().status === "signedIn") this.state.setState({ account: next.account });
+    });
+  }
+
+  forget(held: HeldSignIn | null, reason?: SignOutReason) {
+    return this.inTurn(async () => {
+      if (held !== this.held) return;
+      await this.ports.vault.write(null);
+      this.hold(null, reason);
+    });
+  }
+
+  markDeleted(held: HeldSignIn) {
+    if (held === this.held) this.state.setState({ status: "deleted", account: held.saved.account }, true);
+  }
+
+  /** Calls that were refused together share one refresh. */
+  async refresh(held: HeldSignIn, refusedToken: string) {
+    if (held.saved.accessToken !== refusedToken) return;
+    await (held.refreshing ??= this.exchangeTokens(held).finally(() => delete held.refreshing));
+  }
+
+  private async exchangeTokens(held: HeldSignIn) {
+    try {
+      const tokens = await this.transport.send(refreshEndpoint, { body: { refreshToken: held.saved.refreshToken } });
+      await this.amend(held, () => tokens);
+    } catch (error) {
+      if (!hasCode(error, "unauthorized")) throw error;
+      if (held.saved.deletionAsked) this.markDeleted(held);
+      else await this.forget(held, "refused");
+      throw error;
+    }
+  }
+
+  private hold(saved: SavedSignIn | null, reason?: SignOutReason) {
+    this.cancelRetry?.();
+    this.held = saved && { saved };
+    this.state.setState(saved ? { status: "signedIn", account: saved.account } : { status: "signedOut", reason }, true);
+  }
+
+  private inTurn(work: () => Promise<void>) {
+    const result = this.turn.then(work);
+    this.turn = Promise.allSettled([result]);
+    return result;
+  }
+}

@@ -1,0 +1,125 @@
+// Who is signed in on this phone, and everything that changes it.
+import {
+  accountEndpoint,
+  createCompanyEndpoint,
+  deleteAccountEndpoint,
+  magicLinkEndpoint,
+  redeemEndpoint,
+  signInEndpoint,
+  signOutEndpoint,
+  signUpEndpoint,
+  type Account,
+} from "@restoration/core/protocol/accounts";
+import type { Endpoint, RequestOf } from "@restoration/core/protocol/endpoint";
+import { AppError, hasCode } from "@restoration/core/protocol/errors";
+import { acceptInvitationEndpoint } from "@restoration/core/protocol/members";
+import type { Identity } from "../ports";
+import { createSignedApi } from "./signedApi";
+import { SignInKeeper, type HeldSignIn, type KeeperPorts, type SignInState } from "./SignInKeeper";
+import { createTransport, type TransportPorts } from "./transport";
+
+type BodyOf<Described extends Endpoint> = RequestOf<Described>["body" & keyof Described];
+
+export const identityOf = (state: SignInState): Identity | null =>
+  state.status === "signedIn" && state.account.membership
+    ? { userId: state.account.userId, ...state.account.membership }
+    : null;
+
+export function createSession(ports: TransportPorts & KeeperPorts) {
+  const transport = createTransport(ports);
+  const keeper = new SignInKeeper(ports, transport);
+  const reportUnexpected = (error: unknown) => void (error instanceof AppError || ports.reportError(error));
+  const onNoCompany = () => reloadAccount().catch(reportUnexpected);
+  const api = createSignedApi({ keeper, transport, onNoCompany });
+  let accountChanges = 0;
+
+  function requireHeld() {
+    if (!keeper.held) throw new AppError("unauthorized");
+    return keeper.held;
+  }
+
+  const keepAccount = (held: HeldSignIn, account: Account) =>
+    keeper.amend(held, ({ droppedCompanyIds }) => ({
+      account,
+      droppedCompanyIds: droppedCompanyIds.filter((id) => id !== account.membership?.companyId),
+    }));
+
+  async function reloadAccount(): Promise<void> {
+    const [held, changesBefore] = [requireHeld(), accountChanges];
+    const account = await api.call(accountEndpoint, {});
+    // A slow answer must not undo a company that was made or joined meanwhile.
+    if (changesBefore === accountChanges) await keepAccount(held, account);
+  }
+
+  /** Signing out works offline too: the phone then simply forgets the tokens. */
+  function revoke(held: HeldSignIn | null) {
+    if (held)
+      transport.send(signOutEndpoint, { body: { refreshToken: held.saved.refreshToken } }).catch(reportUnexpected);
+  }
+
+  return {
+    keeper,
+    state: keeper.state,
+    /** As whoever is signed in. A workspace takes `apiFor` instead. */
+    api,
+    apiFor: (identity: Identity) => createSignedApi({ keeper, transport, onNoCompany, identity }),
+    identity: () => identityOf(keeper.state.getState()),
+    load: () => keeper.load(),
+    reloadAccount,
+
+    signUp: async (body: BodyOf<typeof signUpEndpoint>) => keeper.begin(await api.call(signUpEndpoint, { body })),
+    signIn: async ({ email, password }: BodyOf<typeof signInEndpoint>) =>
+      keeper.begin(await api.call(signInEndpoint, { body: { email, password } })),
+    requestMail: (email: string) => api.call(magicLinkEndpoint, { body: { email } }),
+
+    async redeem(redemption: Omit<BodyOf<typeof redeemEndpoint>, "refreshToken">) {
+      const { held } = keeper;
+      await keeper.begin(
+        await api.call(redeemEndpoint, { body: { ...redemption, refreshToken: held?.saved.refreshToken } }),
+      );
+      revoke(held);
+    },
+
+    async signOut() {
+      const { held } = keeper;
+      await keeper.forget(held);
+      revoke(held);
+    },
+
+    async createCompany(body: BodyOf<typeof createCompanyEndpoint>) {
+      const held = requireHeld();
+      try {
+        const { companyId } = await api.call(createCompanyEndpoint, { body });
+        accountChanges++;
+        await keepAccount(held, { ...held.saved.account, membership: { companyId, role: "owner" } });
+      } catch (error) {
+        if (!hasCode(error, "has_company")) throw error;
+        // An earlier try made it, and its reply was lost.
+        await reloadAccount();
+      }
+    },
+
+    async acceptInvitation(id: string) {
+      const held = requireHeld();
+      const account = await api.call(acceptInvitationEndpoint, { params: { id } });
+      accountChanges++;
+      await keepAccount(held, account);
+    },
+
+    async deleteAccount(password: string) {
+      const held = requireHeld();
+      // Finds out first that the server answers and the sign-in holds, so that a later refusal can only mean "deleted".
+      await reloadAccount();
+      await keeper.amend(held, () => ({ deletionAsked: true }));
+      try {
+        await api.call(deleteAccountEndpoint, { body: { password } });
+      } catch (error) {
+        if (!hasCode(error, "offline", "unauthorized")) await keeper.amend(held, () => ({ deletionAsked: false }));
+        throw error;
+      }
+      keeper.markDeleted(held);
+    },
+  };
+}
+
+export type Session = ReturnType<typeof createSession>;

@@ -1,0 +1,81 @@
+// Keeps exactly the signed-in member's workspace open, and clears away what a user may no longer hold.
+import type { Account } from "@restoration/core/protocol/accounts";
+import { createStore } from "zustand/vanilla";
+import type { Api, Identity } from "../ports";
+import type { Session } from "./createSession";
+
+/** Names one user's data for one company on this phone. */
+export type Holder = Pick<Identity, "userId" | "companyId">;
+
+interface Closable {
+  identity: Identity;
+  close(): Promise<void>;
+}
+
+interface Dependencies<Opened> {
+  session: Session;
+  open(identity: Identity, api: Api): Promise<Opened>;
+  /** Keeps unsent work. */
+  dropSynced(holder: Holder): Promise<void>;
+  erase(holder: Holder): Promise<void>;
+  reportError(error: unknown): void;
+}
+
+export const isSameHolder = (one?: Holder | null, other?: Holder | null) =>
+  one?.userId === other?.userId && one?.companyId === other?.companyId;
+
+const companiesOf = ({ membership, formerCompanyIds }: Account) =>
+  membership ? [...formerCompanyIds, membership.companyId] : formerCompanyIds;
+
+export function createWorkspaceHost<Opened extends Closable>(dependencies: Dependencies<Opened>) {
+  const { session, open, dropSynced, erase, reportError } = dependencies;
+  const { keeper } = session;
+  const state = createStore<{ workspace: Opened | null; failure: unknown }>(() => ({ workspace: null, failure: null }));
+  let turn = Promise.resolve();
+
+  async function eraseDeletedAccount() {
+    const { held } = keeper;
+    if (!held || session.state.getState().status !== "deleted") return;
+    const { account } = held.saved;
+    for (const companyId of companiesOf(account)) await erase({ userId: account.userId, companyId });
+    await keeper.forget(held, "deleted");
+  }
+
+  /** Only on the server's word that the user has left. One that has merely been restored from a backup gives none. */
+  async function dropFormerCompanies() {
+    const { held } = keeper;
+    if (!held) return;
+    const { account, droppedCompanyIds } = held.saved;
+    for (const companyId of account.formerCompanyIds) {
+      if (companyId === account.membership?.companyId || droppedCompanyIds.includes(companyId)) continue;
+      await dropSynced({ userId: account.userId, companyId });
+      await keeper.amend(held, (saved) => ({ droppedCompanyIds: [...saved.droppedCompanyIds, companyId] }));
+    }
+  }
+
+  async function followSession() {
+    const { workspace } = state.getState();
+    if (workspace && isSameHolder(workspace.identity, session.identity())) return;
+    state.setState({ workspace: null, failure: null });
+    await workspace?.close();
+    await eraseDeletedAccount();
+    await dropFormerCompanies().catch(reportError);
+    const identity = session.identity();
+    if (identity) state.setState({ workspace: await open(identity, session.apiFor(identity)) });
+  }
+
+  const follow = () => (turn = turn.then(followSession).catch((failure: unknown) => state.setState({ failure })));
+  session.state.subscribe(() => void follow());
+
+  return {
+    state,
+    /** The open workspace, once any change under way has settled. Null for anyone but a signed-in member. */
+    async current() {
+      const { status } = session.state.getState();
+      // After a failure the keychain is read again too: in a browser, another tab may have moved its tokens on.
+      if (status === "loading" || status === "locked" || state.getState().failure) await session.load();
+      await follow();
+      return state.getState().workspace;
+    },
+  };
+}
