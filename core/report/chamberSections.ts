@@ -23,6 +23,6 @@ export const chamberSections = ({ log, company }: ReportData, allStatuses: reado
         total > 0 && `${dry} of ${countOf(total, "point")} at goal`,
       ),
     );
-    return markup`<section>${heading}${moistureGrids(statuses, log.job.timeZone)}${gridKey}
+    return markup`<section>${heading}${moistureGrids(index + 1, statuses, log.job.timeZone)}${gridKey}
       ${gallery(dryingCharts(statuses, log.job.timeZone), 3, chartsHeading)}</section>`;
   });

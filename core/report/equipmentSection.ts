@@ -19,6 +19,10 @@ const columns: Column[] = [
 /** Rounded up, so that a unit's hours never look too few for its days: 24.02 hours is 2 days. */
 const formatHours = (hours: number) => (Math.ceil(Math.round(hours * hourMs) / (hourMs / 10)) / 10).toFixed(1);
 
+/** "AM-2" comes before "AM-10". */
+const sortKey = ({ latest }: EquipmentUnit) => latest.label.replace(/\d+/g, (digits) => digits.padStart(9, "0"));
+const byLabel = (left: EquipmentUnit, right: EquipmentUnit) => sortKey(left).localeCompare(sortKey(right));
+
 function unitRows({ placements, latest, hours, days }: EquipmentUnit, { log, generatedAt }: ReportData): Content[][] {
   const totals = [formatHours(hours), markup`<b>${days}</b>`];
   const moved = placements.length > 1;
@@ -39,7 +43,10 @@ function unitRows({ placements, latest, hours, days }: EquipmentUnit, { log, gen
 export function equipmentSection(data: ReportData, units: readonly EquipmentUnit[]) {
   if (units.length === 0) return null;
   const groups = equipmentDaysByType(units).flatMap(({ type, units: count, days }) => [
-    ...units.filter(({ latest }) => latest.type === type).map((unit) => ({ rows: unitRows(unit, data) })),
+    ...units
+      .filter(({ latest }) => latest.type === type)
+      .sort(byLabel)
+      .map((unit) => ({ rows: unitRows(unit, data) })),
     { total: true, rows: [[equipmentLabels[type], countOf(count, "unit"), null, null, null, null, days]] },
   ]);
   const running = units.some((unit) => unit.running);

@@ -9,14 +9,14 @@ import { chunks, noFigure, subline, table, type Column } from "./parts";
 
 const mostDaysAcross = 8;
 
-export const gridKey = markup`<p class="key"><span class="value dry">Bold</span> is at or below the goal.
-  <span class="value dry first">Boxed</span> is the first dry reading, with none wet after it. A dash is no reading.</p>`;
+export const gridKey = markup`<p class="key"><span class="dry">Bold</span> is at or below the goal.
+  <span class="dry first">Boxed</span> is the first dry reading, with none wet after it. A dash is no reading.</p>`;
 
 function dayCell({ point, drySince }: PointStatus, readings: Reading[] | undefined, timeZone: string) {
   if (!readings) return noFigure;
   return readings.map((reading) => {
-    const marks = [meetsGoal(reading.value, point) && " dry", reading === drySince && " first"];
-    return markup`<p><span class="value${marks}">${reading.value}</span>
+    const marks = [meetsGoal(reading.value, point) && "dry", reading === drySince && " first"];
+    return markup`<p><span class="${marks}">${reading.value}</span>
       <small class="time">${formatTime(reading.takenAt, timeZone)}</small></p>`;
   });
 }
@@ -30,7 +30,7 @@ function stateCell({ point, state, drySince }: PointStatus, timeZone: string) {
 }
 
 /** A long job's days continue in further tables of about equal width. The last one ends with each point's state. */
-export function moistureGrids(statuses: readonly PointStatus[], timeZone: string) {
+export function moistureGrids(chamberNumber: number, statuses: readonly PointStatus[], timeZone: string) {
   const lines = statuses.map((status) => ({
     status,
     byDay: groupBy(status.readings, ({ takenAt }) => dayOf(takenAt, timeZone)),
@@ -42,7 +42,7 @@ export function moistureGrids(statuses: readonly PointStatus[], timeZone: string
   return spans.map((span, index) => {
     const last = index === spans.length - 1;
     const columns: Column[] = [
-      { head: "Point and material", width: span.length > 5 ? 23 : 30 },
+      { head: [subline(`Chamber ${chamberNumber}`), "Point and material"], width: span.length > 5 ? 23 : 30 },
       { head: "Dry goal", width: 13 },
       ...span.map((day) => {
         const [weekday, date] = formatWeekday(day).split(", ");

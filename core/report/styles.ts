@@ -4,6 +4,9 @@ import { footerStrip, pageMargins, printDialogClass, type Paper } from "./paper"
 
 const { top, right, bottom, left } = pageMargins;
 
+/** Wide enough that three rows of 4:3 photos fit on a Letter page under a heading. */
+const photoGap = 30;
+
 /** Only Safari's engine on iOS knows this property. */
 const onIos = markup`(-webkit-touch-callout: none)`;
 
@@ -25,7 +28,7 @@ const type = markup`
   .dry { font-weight: 700; color: var(--teal); }
   .wet { color: var(--rust); }
   .whole, tr { break-inside: avoid; }
-  section { margin-top: 24pt; }
+  section { margin-top: 24pt; break-inside: avoid; }
   .heading { display: flex; align-items: baseline; justify-content: space-between; padding-bottom: 5pt;
     border-bottom: 1.5pt solid var(--navy); break-inside: avoid; break-after: avoid; }
   .heading p { flex: none; margin-left: 16pt; color: var(--quiet); }
@@ -72,8 +75,7 @@ const tables = markup`
   .total { break-before: avoid; }
   .head-again { display: none; }
   @supports ${onIos} { .head-again { display: table-row; } }
-  .value { padding: 0 2.5pt; }
-  .first { border: 0.75pt solid var(--teal); border-radius: 2pt; background: #e3f3f5; }
+  .first { padding: 0 2.5pt; border: 0.75pt solid var(--teal); border-radius: 2pt; background: #e3f3f5; }
   .time { margin-top: 1pt; font-size: 6.5pt; }`;
 
 const pictures = markup`
@@ -88,11 +90,14 @@ const pictures = markup`
   circle { stroke: var(--navy); stroke-width: 0.8; }
   .above-goal { fill: #fff; }
   .at-goal { fill: var(--navy); }
+  .photos { break-inside: auto; }
+  .photos .of-2 > * { width: calc((100% - ${photoGap}pt) / 2); }
+  .photos .of-2 > * + * { margin-left: ${photoGap}pt; }
   .photos h3 { margin: 8pt 0 0; }
   .photos figure { padding-top: 8pt; font-size: 8.5pt; }
   .photos figcaption { padding-top: 3pt; }
-  .frame { display: flex; align-items: center; justify-content: center; height: 168pt; background: var(--tint); }
-  .of-1 .frame { height: 270pt; }
+  .frame { display: flex; align-items: center; justify-content: center; background: var(--tint); }
+  .photos .of-1 .frame { height: 270pt; }
   .frame img { max-width: 100%; max-height: 100%; }
   .frame p { padding: 24pt; text-align: center; color: var(--quiet); }`;
 
@@ -101,6 +106,7 @@ const sheet = ({ width, height }: Paper, footer: string) => markup`
   @page { size: ${width}pt ${height}pt; }
   @supports not ${onIos} { @page { margin: ${top}pt ${right}pt ${bottom}pt ${left}pt; } }
   @supports ${onIos} { body { width: ${width - left - right}pt; } }
+  .frame { height: ${((width - left - right - photoGap) / 2) * (3 / 4)}pt; }
   .footer-sheet { height: ${footerStrip.height}pt; padding: 3.5pt ${footerStrip.pageNumberWidth}pt 0 0;
     border-top: 0.5pt solid var(--rule); font-size: 7.5pt; line-height: 10.5pt; color: var(--quiet); break-after: page; }
   .footer-sheet p { display: flex; white-space: pre; }

@@ -1,6 +1,7 @@
 // What making and handing over a PDF needs from the device.
 import type { Paper } from "@restoration/core/report/paper";
 import type { ServiceBase } from "../ports";
+import type { stampFooters } from "./stampFooters";
 
 export interface PrintJob {
   jobId: string;
@@ -30,4 +31,5 @@ export interface Sharing {
 export interface PrintingPorts {
   printer: Printer;
   sharing: Sharing;
+  stampFooters: typeof stampFooters;
 }

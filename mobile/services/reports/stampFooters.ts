@@ -1,4 +1,5 @@
 // Puts the footer and "Page x of y" on every page of a printed report, the same way on every platform.
+import { grayscale, ParseSpeeds, PDFDocument, StandardFonts } from "@cantoo/pdf-lib";
 import { footerStrip, pageMargins } from "@restoration/core/report/paper";
 
 const numberSize = 7.5;
@@ -10,8 +11,6 @@ const footerGrey = 0.36;
  * cannot. It is laid on each of the other pages and then dropped.
  */
 export async function stampFooters(printed: Uint8Array, about: { title: string; author: string; at: Date }) {
-  // Evaluated on first use, so that the app's start does not pay for it.
-  const { PDFDocument, ParseSpeeds, StandardFonts, grayscale } = await import("@cantoo/pdf-lib");
   const pdf = await PDFDocument.load(printed, { parseSpeed: ParseSpeeds.Fast, updateMetadata: false });
   const [footerSheet, ...pages] = pdf.getPages();
   if (!footerSheet || pages.length === 0) throw new Error("The print engine returned no pages");

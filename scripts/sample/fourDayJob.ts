@@ -1,0 +1,125 @@
+// The sample job: a burst supply line, dried in four days. Everything in it is made up.
+import { toCelsius, toSquareMetres } from "@restoration/core/drying/units";
+import { startJob } from "./jobBuilder";
+import { drawScene, pictureSize, scenes } from "./pictures";
+
+export const sampleCompany = {
+  name: "Sample Restoration Co.",
+  phone: "(555) 010-0142",
+  email: "office@example.com",
+  address: "200 Example Avenue, Sampletown",
+  tempUnit: "F",
+  lengthUnit: "ft",
+  moistureScale: "WME",
+};
+
+const jobFields = {
+  clientName: "Sample Client",
+  clientContact: "(555) 010-0177",
+  address: "12 Example Street, Sampletown",
+  category: 1,
+  waterClass: 2,
+  cause: "Burst dishwasher supply line",
+  insurer: "Example Mutual",
+  claimNumber: "SAMPLE-20417",
+  policyNumber: "HO-000-1234",
+  adjuster: "Alex Example",
+  notes:
+    "Water ran overnight across the kitchen floor and down into the basement. The supply was shut off before we " +
+    "arrived. We extracted the standing water, set up two drying chambers and cut out the basement drywall that " +
+    "would not dry. Every remaining point was at its goal on the last visit, and all equipment was removed.",
+};
+
+/** A point is its name, material, goal, a value for each day and any further fields. Air is °F and % RH a day. */
+const chambers = [
+  {
+    name: "Kitchen",
+    squareFeet: 180,
+    points: [
+      ["Wall behind dishwasher", "Drywall", 15, [42, 29, 18, 12], { dryStandard: 11 }],
+      ["Subfloor at sink", "Plywood", 16, [36, 27, 19, 14], { dryStandard: 12 }],
+      ["Cabinet toe kick", "Particleboard", 15, [28, 19, 14, 11]],
+    ],
+    air: ["71 74", "82 46", "85 33", "84 28"],
+    outlet: ["88 27", "97 17", "99 14", "97 13"],
+  },
+  {
+    name: "Basement",
+    squareFeet: 420,
+    points: [
+      ["North wall", "Drywall", 15, [58, 54], { retired: true }],
+      ["Sill plate", "Pine framing", 16, [33, 26, 16, 13]],
+      ["Slab by the stairs", "Concrete", 180, [410, 305, 220, 165], { scale: "REF" }],
+    ],
+    air: ["64 82", "76 55", "80 39", "81 31"],
+  },
+];
+const elsewhere = { outside: ["48 66", "52 61", "45 70", "50 58"], unaffected: ["70 44", "70 43", "71 41", "70 41"] };
+const arrivalHours = [15, 10, 10, 9];
+
+const photos = [
+  [0, 0, "wetKitchen", "Standing water and the tide line on arrival"],
+  [0, 0, "wetMeter", "Wall behind the dishwasher on the first visit"],
+  [0, 1, "dryingKitchen", "Dehumidifier and air mover in place"],
+  [0, 3, "dryMeter", "The same wall at its goal"],
+  [1, 0, "wetBasement", "North wall, below the kitchen"],
+  [1, 1, "openedBasement", "Drywall cut out to 2 ft, framing exposed"],
+];
+
+function addVisits({ jobId, add, at }, chamberIds) {
+  const visitTime = (day, minute) => at(day, arrivalHours[day], minute);
+  const addAir = (figures, place, chamberId, minute) =>
+    figures.forEach((text, day) => {
+      const [tempF, rhPct] = text.split(" ").map(Number);
+      const takenAt = visitTime(day, minute);
+      add("airReading", { jobId, chamberId, place, tempC: toCelsius(tempF, "F"), rhPct, takenAt });
+    });
+
+  addAir(elsewhere.outside, "outside", null, 2);
+  addAir(elsewhere.unaffected, "unaffected", null, 5);
+  chambers.forEach(({ points, air, outlet = [] }, index) => {
+    const chamberId = chamberIds[index];
+    const minute = 10 + 20 * index;
+    addAir(air, "chamber", chamberId, minute);
+    addAir(outlet, "outlet", chamberId, 55);
+    points.forEach(([name, material, dryGoal, values, { retired, ...rest } = {}], order) => {
+      const retiredAt = retired ? visitTime(values.length - 1, 75) : null;
+      const pointId = add("readingPoint", { chamberId, name, material, dryGoal, scale: "WME", retiredAt, ...rest });
+      values.forEach((value, day) =>
+        add("reading", { pointId, value, takenAt: visitTime(day, minute + 3 + 2 * order) }),
+      );
+    });
+  });
+}
+
+function addEquipment({ add, at }, [kitchen, basement]) {
+  const place = (chamberId, type, label, more) =>
+    add("equipment", { chamberId, type, label, placedAt: at(0, 15, 45), removedAt: at(3, 10, 15), ...more });
+  place(kitchen, "dehumidifier", "DH-04");
+  place(basement, "dehumidifier", "DH-07");
+  place(kitchen, "air_mover", "AM-11");
+  place(basement, "air_mover", "AM-12");
+  const unitId = place(kitchen, "air_mover", "AM-15", { removedAt: at(1, 11, 30) });
+  place(basement, "air_mover", "AM-15", { unitId, placedAt: at(1, 11, 30) });
+  place(basement, "air_scrubber", "AS-02", { placedAt: at(1, 11), removedAt: at(2, 10, 45) });
+}
+
+export async function fourDayJob(now = Date.now()) {
+  const job = startJob(jobFields, { days: 4, now });
+  const { jobId, add, at } = job;
+  const chamberIds = chambers.map(({ name, squareFeet }) =>
+    add("chamber", { jobId, name, areaSqm: toSquareMetres(squareFeet, "ft") }),
+  );
+  addVisits(job, chamberIds);
+  addEquipment(job, chamberIds);
+  for (const [index, [chamber, day, scene, caption]] of photos.entries()) {
+    const takenAt = at(day, arrivalHours[day], day === 1 ? 80 + index : 12 + index);
+    job.addPhoto(await drawScene(scenes[scene]), { chamberId: chamberIds[chamber], caption, takenAt, ...pictureSize });
+  }
+  const note = (time, text, more) => add("activity", { jobId, kind: "note", text, at: time, ...more });
+  note(at(0, 15), "Job created", { kind: "created" });
+  note(at(1, 11, 15), "The basement's north wall is not drying. The client agreed to cutting it out to 2 ft.");
+  note(at(2, 10, 40), "Sill plate: reading changed from 61 to 16 % WME", { kind: "reading", mark: "correction" });
+  note(at(3, 10, 20), "Final walk-through with the client. All equipment removed.");
+  return job;
+}

@@ -1,0 +1,53 @@
+// The route that prints for the browser app. It exists only where it is switched on and a Chromium is installed.
+import { jobAccess } from "@restoration/core/access/jobAccess";
+import { AppError } from "@restoration/core/protocol/errors";
+import { printEndpoint, printLimits } from "@restoration/core/protocol/printing";
+import type { FastifyInstance } from "fastify";
+import { readEntitlement } from "../billing/entitlement";
+import { addRoute } from "../http/addRoute";
+import { findChromium } from "../launch/chromium";
+import { findRecord } from "../sync/readRecords";
+import { printHtml } from "./printHtml";
+
+/** Each one that waits holds its HTML in memory. */
+const mostWaiting = 8;
+
+export async function printingRoutes(app: FastifyInstance) {
+  const { context } = app;
+  const chromiumPath = context.settings.browserPrinting && findChromium();
+  if (!chromiumPath) return;
+
+  let turn: Promise<unknown> = Promise.resolve();
+  let waiting = 0;
+  const closing = new AbortController();
+  app.addHook("preClose", async () => {
+    closing.abort();
+    await turn;
+  });
+
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser("text/html", { parseAs: "buffer" }, async (_: unknown, body: Buffer) => body);
+
+  addRoute(
+    app,
+    printEndpoint,
+    async ({ caller, params, request, reply }) => {
+      const job = await findRecord(context.db, caller.companyId, "job", params.id);
+      if (!job) throw new AppError("not_found");
+      if (job.deletedAt) throw new AppError("deleted");
+      const entitlement = await readEntitlement(context, context.db, caller.companyId);
+      if (!jobAccess(job, entitlement, context.now()).canDownload) throw new AppError("unlock_required");
+
+      const html = request.body;
+      if (!Buffer.isBuffer(html)) throw new AppError("invalid", "Send the report's HTML");
+      if (waiting >= mostWaiting) throw new AppError("unavailable", "The server is busy printing. Try again shortly");
+
+      const signal = AbortSignal.any([closing.signal, AbortSignal.timeout(printLimits.deadlineMs)]);
+      waiting++;
+      const printed = turn.then(() => printHtml({ html, chromiumPath, signal })).finally(() => waiting--);
+      turn = Promise.allSettled([printed]);
+      return reply.type(printEndpoint.returns).send(await printed);
+    },
+    { bodyLimit: printLimits.htmlBytes },
+  );
+}
