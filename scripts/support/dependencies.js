@@ -9,7 +9,7 @@ export function missingPackages(folder) {
   // npm writes this record last, so an interrupted install also counts as missing.
   const installed = packagesIn(join(folder, "node_modules", ".package-lock.json"));
   return Object.entries(packagesIn(join(folder, "package-lock.json")))
-    .filter(([path, wanted]) => path.includes("node_modules/") && !wanted.optional)
+    .filter(([path, wanted]) => path.includes("node_modules/") && !wanted.optional && !wanted.extraneous)
     .filter(([path, wanted]) => installed[path]?.version !== wanted.version || !existsSync(join(folder, path)))
     .map(([path]) => path);
 }
