@@ -8,7 +8,9 @@ import { gridKey, moistureGrids } from "./moistureGrid";
 import { gallery, sectionHeading } from "./parts";
 import type { ReportData } from "./reportData";
 
-const chartsHeading = markup`<h3>Moisture over time <span class="quiet">The dashed line is the dry goal.
+const chartsHeading = (
+  chamberNumber: number,
+) => markup`<h3>Chamber ${chamberNumber} over time <span class="quiet">The dashed line is the dry goal.
   A filled dot is at or below it.</span></h3>`;
 
 export const chamberSections = ({ log, company }: ReportData, allStatuses: readonly PointStatus[]) =>
@@ -24,5 +26,5 @@ export const chamberSections = ({ log, company }: ReportData, allStatuses: reado
       ),
     );
     return markup`<section>${heading}${moistureGrids(index + 1, statuses, log.job.timeZone)}${gridKey}
-      ${gallery(dryingCharts(statuses, log.job.timeZone), 3, chartsHeading)}</section>`;
+      ${gallery(dryingCharts(statuses, log.job.timeZone), 3, chartsHeading(index + 1))}</section>`;
   });

@@ -7,6 +7,8 @@ const policy = "default-src 'none'; img-src data:; style-src 'unsafe-inline'; sa
 // Hints such as preconnect pass by both the policy and the route below, but still need a resolver.
 const resolveNothing = "--host-resolver-rules=MAP * ~NOTFOUND";
 
+const tooSlow = () => new AppError("print_failed", "Printing took too long. Try again");
+
 interface Print {
   html: Buffer;
   chromiumPath: string;
@@ -16,7 +18,7 @@ interface Print {
 
 /** Each print has a browser of its own, so that nothing is shared between companies or kept in memory. */
 export async function printHtml({ html, chromiumPath, signal }: Print): Promise<Buffer> {
-  signal.throwIfAborted();
+  if (signal.aborted) throw tooSlow();
   // Loading it takes a noticeable part of a second, which a server that never prints should not pay.
   const { chromium } = await import("playwright-core");
   const browser = await chromium.launch({
@@ -39,9 +41,9 @@ export async function printHtml({ html, chromiumPath, signal }: Print): Promise<
   }
 
   try {
-    signal.throwIfAborted();
+    if (signal.aborted) throw tooSlow();
     return await new Promise((resolve, reject) => {
-      signal.addEventListener("abort", () => reject(new AppError("print_failed", "Printing took too long")));
+      signal.addEventListener("abort", () => reject(tooSlow()));
       print().then(resolve, reject);
     });
   } finally {

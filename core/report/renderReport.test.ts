@@ -1,0 +1,155 @@
+import fc from "fast-check";
+import { describe, expect, test } from "vitest";
+import { assembleJobLog } from "../records/jobLog";
+import { sampleRecord, sampleTime } from "../testing/sampleRecords";
+import { renderReport } from "./renderReport";
+
+const hoursOn = (hours) => new Date(Date.parse(sampleTime) + hours * 3_600_000).toISOString();
+const chamber = sampleRecord("chamber", { areaSqm: 20 });
+const point = sampleRecord("readingPoint", { chamberId: chamber.id, material: "Drywall" });
+const reading = (value, hours, more) =>
+  sampleRecord("reading", { pointId: point.id, value, takenAt: hoursOn(hours), ...more });
+const placement = (fields) => sampleRecord("equipment", { chamberId: chamber.id, ...fields });
+
+const render = (records, { job, company, ...data } = {}) =>
+  renderReport({
+    log: assembleJobLog([sampleRecord("job", job), ...records]),
+    company: sampleRecord("company", company),
+    members: [sampleRecord("member")],
+    generatedAt: Date.parse(hoursOn(100)),
+    logo: null,
+    pictures: new Map(),
+    ...data,
+  });
+const textOf = (...args) =>
+  render(...args)
+    .html.split("<body>")[1]
+    .replace(/<[^>]*>/g, " ")
+    .replace(/\s+/g, " ");
+
+test("what users type adds no element or attribute anywhere", () => {
+  const tagsWith = (text) => {
+    const [name, chamberId] = [text, chamber.id];
+    const photo = sampleRecord("photo", { caption: text, chamberId });
+    const job = Object.fromEntries(
+      [
+        "clientName",
+        "clientContact",
+        "address",
+        "notes",
+        "insurer",
+        "claimNumber",
+        "policyNumber",
+        "adjuster",
+        "cause",
+      ].map((field) => [field, text]),
+    );
+    const records = [{ ...chamber, name }, { ...point, name, material: text }, reading(20, 0, { tempC: 20 }), photo];
+    const { html } = render([...records, placement({ label: text }), sampleRecord("activity", { text })], {
+      job,
+      company: { name, phone: text, address: text },
+      members: [sampleRecord("member", { email: text })],
+      pictures: new Map([[photo.id, "data:image/jpeg;base64,"]]),
+    });
+    return html.replace(/"[^"<>]*"/g, "").match(/<[^>]*>/g);
+  };
+  const pieces = fc.constantFrom("<b>", "</style>", '"', "'", "&", "\\", "<!--", "' onload='x", "}", "é", "💧");
+  const plain = tagsWith("plain");
+  fc.assert(
+    fc.property(fc.string({ unit: pieces, minLength: 1, maxLength: 4 }), (text) => {
+      expect(tagsWith(text)).toEqual(plain);
+    }),
+    { seed: 7 },
+  );
+});
+
+test("empty sections are left out, and unknown loss details are not guessed", () => {
+  const text = textOf([sampleRecord("photo")]);
+  expect(text).not.toMatch(/Air log|Equipment|Activity|Chamber|Notes|Visits/);
+  expect(text).toContain("Date of loss Not recorded Category Not recorded Class Not recorded");
+});
+
+test("paper and units follow the company", () => {
+  const records = [chamber, sampleRecord("airReading", { chamberId: chamber.id })];
+  const imperial = { company: { tempUnit: "F", lengthUnit: "ft" } };
+  expect(render(records, imperial).paper).toEqual({ width: 612, height: 792 });
+  expect(textOf(records, imperial)).toMatch(/215\.3 ft².* Basement 68\.0 50\.0 50\.8 48\.7 /);
+  expect(textOf(records, imperial)).not.toContain("g/kg");
+  expect(render(records).paper).toEqual({ width: 595, height: 842 });
+  expect(textOf(records)).toMatch(/20 m².*g\/kg.* Basement 20\.0 50\.0 50\.8 7\.3 9\.3 /);
+});
+
+describe("the moisture grid", () => {
+  test("holds several readings of one day, unrounded, in the job's time zone", () => {
+    const records = [chamber, point, reading(30, 0), reading(15.04, 13), reading(12, 15)];
+    expect(textOf(records, { job: { timeZone: "America/Chicago" } })).toContain(
+      "Mon Jan 4 Tue Jan 5 Status North wall Drywall 15 % WME 30 10:00 AM 15.04 11:00 PM 12 1:00 AM Dry Jan 5",
+    );
+  });
+
+  test("marks the reading from which a point stayed dry", () => {
+    const { html } = render([chamber, point, reading(14, 0), reading(22, 24), reading(15, 48), reading(11, 72)]);
+    expect(html.match(/(?<=class="dry first">)\d+/g)).toEqual(["15"]);
+  });
+
+  test("keeps a retired point's history, and lists a point that was never read", () => {
+    const unread = sampleRecord("readingPoint", { chamberId: chamber.id, name: "Ceiling" });
+    const text = textOf([chamber, { ...point, retiredAt: hoursOn(24) }, unread, reading(58, 0)]);
+    expect(text).toContain("58 4:00 PM Retired Jan 5 Ceiling 15 % WME – Not read");
+    expect(text).toContain("0 of 1 point at goal");
+  });
+});
+
+test("a chart places readings by their time, and gives each scale its own axis", () => {
+  const slab = sampleRecord("readingPoint", { chamberId: chamber.id, scale: "REF", dryGoal: 200 });
+  const readings = [reading(40, 0), reading(30, 24), reading(20, 96), reading(700, 0, { pointId: slab.id })];
+  const [wall, concrete] = render([chamber, point, slab, ...readings]).html.match(/<svg.*?<\/svg>/g);
+  const [first, second, third] = wall.match(/(?<=cx=")[\d.]+/g).map(Number);
+  expect((third - first) / (second - first)).toBeCloseTo(4, 1);
+  const levels = (svg) => svg.match(/(?<="end">)\d+/g);
+  expect([levels(wall), levels(concrete)].map(String)).toEqual(["0,20,40", "0,400,800"]);
+});
+
+test("the air log has the air of a point's reading, even half of it, and no dew point for dry air", () => {
+  const text = textOf([chamber, point, reading(30, 0, { tempC: 21 }), reading(30, 24, { tempC: 20, rhPct: 0 })]);
+  expect(text).toContain("Basement 21.0 – – – – Tue");
+  expect(text).toContain("Basement 20.0 0.0 0.0 0.0 – ");
+});
+
+describe("equipment", () => {
+  test("a moved unit is added up before it is rounded", () => {
+    const first = placement({ label: "DH-1", removedAt: hoursOn(25) });
+    const second = placement({ label: "DH-1", unitId: first.id, placedAt: hoursOn(25), removedAt: hoursOn(66) });
+    expect(textOf([chamber, first, second])).toMatch(/25\.0 .* 41\.0 This unit in all 66\.0 3 Dehumidifier 1 unit 3 /);
+  });
+
+  test("hours never look too few for their days", () => {
+    expect(textOf([chamber, placement({ removedAt: hoursOn(24.02) })])).toContain(" 24.1 2 ");
+    expect(textOf([chamber, placement({ removedAt: hoursOn(24) })])).toContain(" 24.0 1 ");
+  });
+
+  test("a running unit is counted to the time of the report, and the report says so", () => {
+    expect(textOf([chamber, placement()])).toMatch(/Still running 100\.0 5 .*counted up to the time/);
+  });
+});
+
+test("a photo that is left out is absent, and one with no picture is a marked gap", () => {
+  const text = textOf([
+    sampleRecord("photo", { caption: "Hidden", inReport: false }),
+    sampleRecord("photo", { caption: "Attic" }),
+  ]);
+  expect(text).toMatch(/Photos 1 photo Photo not available\..* Photo 1 Attic Jan 4, 2027, 4:00 PM/);
+  expect(text).not.toContain("Hidden");
+});
+
+test("Activity has manual entries and corrections with their authors, and nothing else", () => {
+  const text = textOf([
+    sampleRecord("activity", { text: "Called the adjuster" }),
+    sampleRecord("activity", { kind: "reading", mark: "correction", text: "61 to 16", userId: chamber.id }),
+    sampleRecord("activity", { kind: "photo", text: "Automatic" }),
+    sampleRecord("activity", { mark: "replacedNotes", text: "Automatic" }),
+  ]);
+  expect(text).toContain("4:00 PM Note owner@example.com Called the adjuster");
+  expect(text).toContain("Correction Former member 61 to 16");
+  expect(text).not.toContain("Automatic");
+});
