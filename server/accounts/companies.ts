@@ -6,6 +6,7 @@ import { companyEntity } from "@restoration/core/records/company";
 import { toInstant } from "@restoration/core/records/fields";
 import { eq } from "drizzle-orm";
 import type { ServerContext } from "../context";
+import { queueCompanyFileRemoval } from "../media/removals";
 import { createCompanyCounter, inCompanyCommit, type CompanyCommit } from "../sync/companyCommit";
 import { companyCounters } from "../sync/tables";
 import { lockUser } from "./accounts";
@@ -42,5 +43,6 @@ export function createCompany(context: ServerContext, userId: string, details: C
 
 export async function deleteCompany({ tx, companyId }: CompanyCommit) {
   await rememberDepartures(tx, await tx.select().from(memberships).where(eq(memberships.companyId, companyId)));
+  await queueCompanyFileRemoval(tx, companyId);
   await tx.delete(companyCounters).where(eq(companyCounters.companyId, companyId));
 }

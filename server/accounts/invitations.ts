@@ -2,6 +2,7 @@
 import { randomUUID } from "node:crypto";
 import { AppError } from "@restoration/core/protocol/errors";
 import { and, eq, isNull, sql } from "drizzle-orm";
+import { readEntitlement } from "../billing/entitlement";
 import type { ServerContext } from "../context";
 import type { CompanyMember } from "../http/caller";
 import { sendMail } from "../mail/mailer";
@@ -51,6 +52,10 @@ async function reasonToStay(context: ServerContext, { tx, companyId }: CompanyCo
   }
   if ((await tx.$count(memberships, eq(memberships.companyId, companyId))) > 1) {
     return "Your own company has other members or open invitations. Remove them first";
+  }
+  const { subscriptionActive, willRenew, credits } = await readEntitlement(context, tx, companyId);
+  if (subscriptionActive || willRenew || credits > 0) {
+    return "Your own company has a subscription or an unused unlock, which would be lost. Ask to be invited at another address";
   }
   return null;
 }

@@ -97,7 +97,7 @@ export class SignInKeeper {
   private async exchangeTokens(held: HeldSignIn) {
     try {
       const tokens = await this.transport.send(refreshEndpoint, { body: { refreshToken: held.saved.refreshToken } });
-      await this.amend(held, () => tokens);
+      await this.amend(held, () => ({ ...tokens, deletionAsked: false }));
     } catch (error) {
       if (!hasCode(error, "unauthorized")) throw error;
       if (held.saved.deletionAsked) this.markDeleted(held);

@@ -1,5 +1,11 @@
 // One HTTP call to our server. Anything short of a whole, valid reply within the deadline counts as being offline.
-import { addressOf, type AddressParts, type Endpoint, type ReplyOf } from "@restoration/core/protocol/endpoint";
+import {
+  addressOf,
+  type AddressParts,
+  type Endpoint,
+  type ReplyOf,
+  type RequestOf,
+} from "@restoration/core/protocol/endpoint";
 import { AppError, errorReply, isErrorCode } from "@restoration/core/protocol/errors";
 import { z } from "zod";
 import type { Clock } from "../ports";
@@ -65,9 +71,10 @@ export function createTransport({ baseUrl, fetch, clock }: TransportPorts) {
 
   async function send<Described extends Endpoint>(
     endpoint: Described,
-    { body, ...address }: AddressParts & { body?: unknown },
+    request: RequestOf<Described>,
     { headers = {}, signal }: SendOptions = {},
   ) {
+    const { body, ...address } = request as AddressParts & { body?: unknown };
     const content =
       body === undefined
         ? { headers }

@@ -1,0 +1,58 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { typedPassword } from "@restoration/core/protocol/accounts";
+import { countOf } from "@restoration/core/records/labels";
+import { useForm } from "react-hook-form";
+import { z } from "zod";
+import { AppText } from "@/components/shared/AppText";
+import { FormSheet } from "@/components/shared/FormSheet";
+import { Notice } from "@/components/shared/Notice";
+import { TextField } from "@/components/shared/TextField";
+import { useAccount } from "@/hooks/useAccount";
+import { appSession } from "@/stores/appSession";
+import { PasswordField } from "./PasswordField";
+
+const consequences = {
+  owner: "This deletes your account and your company, with every job, photo and report, for all its members.",
+  technician: "This deletes your account. What you recorded stays with the company, without your address.",
+  none: "This deletes your account.",
+};
+
+const subscriptionWarning =
+  "This does not cancel a subscription. Cancel it separately, in the store where you bought it.";
+
+const confirmation = z.string().regex(/^\s*delete\s*$/i, "Type DELETE to confirm");
+
+export function DeleteAccountSheet({ unsentCount, onClose }: { unsentCount: number; onClose: () => void }) {
+  const { membership, hasPassword } = useAccount();
+  const schema = z.object({ confirmation, password: hasPassword ? typedPassword : z.string() });
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: { confirmation: "", password: "" } });
+  const { control } = form;
+
+  return (
+    <FormSheet
+      danger
+      title="Delete account"
+      submitLabel="Delete for good"
+      form={form}
+      onClose={onClose}
+      onSubmit={({ password }) => appSession().session.deleteAccount(password)}
+    >
+      <AppText>{consequences[membership?.role ?? "none"]} It cannot be undone.</AppText>
+      {membership?.role === "owner" && <Notice tone="attention" message={subscriptionWarning} />}
+      {unsentCount > 0 && (
+        <Notice
+          tone="attention"
+          message={`You will lose ${countOf(unsentCount, "item")} that this phone has not sent.`}
+        />
+      )}
+      <TextField
+        control={control}
+        name="confirmation"
+        label="Type DELETE"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      {hasPassword && <PasswordField control={control} name="password" label="Password" />}
+    </FormSheet>
+  );
+}

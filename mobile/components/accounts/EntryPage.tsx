@@ -1,0 +1,99 @@
+// The bare column that the sign-in screens share.
+import { StatusBar } from "expo-status-bar";
+import ArrowLeft from "lucide-react-native/icons/arrow-left";
+import Droplets from "lucide-react-native/icons/droplets";
+import { useEffect, type ReactNode } from "react";
+import { BackHandler, Platform, StyleSheet, View } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { AppText } from "@/components/shared/AppText";
+import { Button } from "@/components/shared/Button";
+import { IconButton } from "@/components/shared/IconButton";
+import { Row } from "@/components/shared/Row";
+import { colors, radius, sizes, space } from "@/constants/theme";
+
+interface Props {
+  title: string;
+  intro: string;
+  onBack?: () => void;
+  /** Pinned at the foot: the way to the other screen. */
+  footer?: { question: string; label: string; onPress: () => void };
+  children?: ReactNode;
+}
+
+/** These screens are outside any navigator, so Android's back key would otherwise leave the app. */
+function useBackKey(onBack: (() => void) | undefined) {
+  useEffect(() => {
+    if (!onBack || Platform.OS !== "android") return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onBack]);
+}
+
+export function EntryPage({ title, intro, onBack, footer, children }: Props) {
+  const { top, bottom } = useSafeAreaInsets();
+  useBackKey(onBack);
+  return (
+    <View style={[styles.page, { paddingTop: top, paddingBottom: bottom }]}>
+      <StatusBar style="dark" />
+      <Row gap="md" style={styles.top}>
+        {onBack ? (
+          <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />
+        ) : (
+          <View style={styles.mark}>
+            <Droplets size={sizes.icon} color={colors.onPrimaryAccent} />
+          </View>
+        )}
+        <AppText variant="heading" color="primary">
+          Restoration Jobs
+        </AppText>
+      </Row>
+      <KeyboardAwareScrollView
+        bottomOffset={sizes.control + space.xxl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.column}
+      >
+        <View style={styles.words}>
+          <AppText role="heading" variant="display" color="primary">
+            {title}
+          </AppText>
+          <AppText color="textSecondary">{intro}</AppText>
+        </View>
+        {children}
+      </KeyboardAwareScrollView>
+      {footer && (
+        <Row wrap gap="xxs" style={styles.footer}>
+          <AppText variant="detail" color="textSecondary">
+            {footer.question}
+          </AppText>
+          <Button compact variant="link" label={footer.label} onPress={footer.onPress} />
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.card },
+  top: { paddingHorizontal: space.xl, paddingTop: space.lg, paddingBottom: space.xs },
+  mark: {
+    width: sizes.target,
+    height: sizes.target,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.card,
+    backgroundColor: colors.primary,
+  },
+  column: {
+    flexGrow: 1,
+    justifyContent: "center",
+    gap: space.lg,
+    paddingHorizontal: space.xl,
+    paddingVertical: space.lg,
+  },
+  words: { gap: space.sm, paddingBottom: space.sm },
+  footer: { justifyContent: "center", paddingVertical: space.xs, borderTopWidth: 1, borderColor: colors.neutralTint },
+});

@@ -1,0 +1,80 @@
+import type { Member } from "@restoration/core/records/member";
+import Mail from "lucide-react-native/icons/mail";
+import User from "lucide-react-native/icons/user";
+import { memo, useState } from "react";
+import { StyleSheet } from "react-native";
+import { Button } from "@/components/shared/Button";
+import { Card } from "@/components/shared/Card";
+import { useConfirm } from "@/components/shared/ConfirmDialog";
+import { ListRow } from "@/components/shared/ListRow";
+import { Notice } from "@/components/shared/Notice";
+import { Row } from "@/components/shared/Row";
+import { useAction } from "@/hooks/useAction";
+import { useMemberCalls } from "@/hooks/useMemberCalls";
+import { describeDelivery } from "./codeRequest";
+
+const roleLabels = { owner: "Owner", technician: "Technician" };
+
+const endings = {
+  invited: { verb: "Withdraw", what: "this invitation", effect: "will no longer be able to join." },
+  active: {
+    verb: "Remove",
+    what: "this technician",
+    effect:
+      "loses access at once. What they recorded stays. Work that their phone has not sent arrives only if you invite them back.",
+  },
+};
+
+export const MemberCard = memo(function MemberCard({ member }: { member: Member }) {
+  const { id, email, role, status } = member;
+  const calls = useMemberCalls();
+  const confirm = useConfirm();
+  const [resent, setResent] = useState<string | null>(null);
+  const { verb, what, effect } = endings[status];
+  const invited = status === "invited";
+
+  const resend = useAction(async () => {
+    setResent(null);
+    setResent(describeDelivery(await calls.resend(id), "the invitation", email));
+  });
+  const remove = useAction(async () => {
+    if (
+      !(await confirm({ title: `${verb} ${what}?`, message: `${email} ${effect}`, confirmLabel: verb, danger: true }))
+    )
+      return false;
+    await calls.remove(id);
+  });
+  const button = { compact: true, variant: "secondary", style: styles.button } as const;
+
+  return (
+    <Card>
+      <ListRow
+        icon={invited ? Mail : User}
+        tone={invited ? "neutral" : "progress"}
+        title={email}
+        detail={`${roleLabels[role]} · ${invited ? "Invited" : "Active"}`}
+      />
+      <Notice tone="progress" message={resent} />
+      <Notice tone="attention" message={remove.error ?? resend.error} />
+      {role !== "owner" && (
+        <Row wrap style={styles.buttons}>
+          {invited && (
+            <Button
+              {...button}
+              label="Resend"
+              aria-label={`Resend to ${email}`}
+              busy={resend.busy}
+              onPress={resend.run}
+            />
+          )}
+          <Button {...button} label={verb} aria-label={`${verb} ${email}`} busy={remove.busy} onPress={remove.run} />
+        </Row>
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  buttons: { justifyContent: "flex-end" },
+  button: { minWidth: 104 },
+});

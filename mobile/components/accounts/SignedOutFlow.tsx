@@ -1,0 +1,30 @@
+import { useState } from "react";
+import { CodeScreen } from "@/screens/CodeScreen";
+import { SignInScreen } from "@/screens/SignInScreen";
+import { SignUpScreen } from "@/screens/SignUpScreen";
+import type { SignOutReason } from "@/services/session/SignInKeeper";
+import type { CodeRequest } from "./codeRequest";
+
+const explanations: Record<SignOutReason, string> = {
+  refused:
+    "You have been signed out. Work that was not yet sent is safe on this phone, and is sent when you sign in again.",
+  deleted: "Your account has been deleted.",
+};
+
+export function SignedOutFlow({ reason }: { reason?: SignOutReason }) {
+  const [signingUp, setSigningUp] = useState(false);
+  const [email, setEmail] = useState("");
+  const [request, setRequest] = useState<CodeRequest | null>(null);
+  if (request) return <CodeScreen request={request} onBack={() => setRequest(null)} />;
+
+  const onSwitch = (typed: string) => {
+    setEmail(typed);
+    setSigningUp(!signingUp);
+  };
+  const onMailed = (mailed: CodeRequest) => {
+    setEmail(mailed.email);
+    setRequest(mailed);
+  };
+  const props = { email, onSwitch, onMailed };
+  return signingUp ? <SignUpScreen {...props} /> : <SignInScreen {...props} notice={reason && explanations[reason]} />;
+}

@@ -1,0 +1,47 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { mailedCode, newPassword } from "@restoration/core/protocol/accounts";
+import { useState } from "react";
+import { useForm } from "react-hook-form";
+import { z } from "zod";
+import { Button } from "@/components/shared/Button";
+import { Notice } from "@/components/shared/Notice";
+import { TextField } from "@/components/shared/TextField";
+import { useAction } from "@/hooks/useAction";
+import { appSession } from "@/stores/appSession";
+import { describeDelivery, type CodeRequest } from "./codeRequest";
+import { PasswordField } from "./PasswordField";
+
+/** What typing a mailed code needs, whether on the sign-in screen or in a sheet. */
+export function useCodeForm(request: CodeRequest, variant: "filled" | "underlined") {
+  const { email, setsPassword } = request;
+  const { session } = appSession();
+  const schema = z.object({ code: mailedCode, password: setsPassword ? newPassword : z.string() });
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: { code: "", password: "" } });
+  const [resent, setResent] = useState(false);
+  const resend = useAction(async () => {
+    setResent(false);
+    await session.requestMail(email);
+    setResent(true);
+  });
+  const field = { control: form.control, variant };
+
+  return {
+    form,
+    redeem: ({ code, password }: z.infer<typeof schema>) =>
+      session.redeem({ email, proof: { code }, password: password || undefined }),
+    sentTo: describeDelivery(request, "a code", email),
+    fields: (
+      <>
+        <TextField {...field} name="code" label="Code" inputMode="numeric" autoComplete="one-time-code" autoFocus />
+        {setsPassword && <PasswordField {...field} isNew name="password" label="New password" />}
+      </>
+    ),
+    resendButton: (
+      <>
+        <Button variant="link" label="Send a new code" busy={resend.busy} onPress={resend.run} />
+        <Notice tone="attention" message={resend.error} />
+        <Notice tone="progress" message={resent ? describeDelivery(request, "a new code", email) : null} />
+      </>
+    ),
+  };
+}

@@ -1,0 +1,16 @@
+import type { FieldValues, UseFormReturn } from "react-hook-form";
+import { useAction } from "@/hooks/useAction";
+
+/** `useAction` for a form that draws its own button. */
+export function useSubmit<Typed extends FieldValues, Valid>(
+  form: UseFormReturn<Typed, unknown, Valid>,
+  onValid: (values: Valid) => Promise<unknown>,
+) {
+  return useAction(async () => {
+    let outcome: unknown = false;
+    await form.handleSubmit(async (values) => {
+      outcome = await onValid(values);
+    })();
+    return outcome;
+  });
+}

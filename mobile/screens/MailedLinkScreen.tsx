@@ -1,0 +1,75 @@
+// Where a mailed link leads. Nothing happens before the tap, because mail scanners open links too.
+import { zodResolver } from "@hookform/resolvers/zod";
+import { newPassword } from "@restoration/core/protocol/accounts";
+import { appLinkBase, formatMailedLink, type MailedLink } from "@restoration/core/protocol/mailedLink";
+import { useForm } from "react-hook-form";
+import { z } from "zod";
+import { EntryPage } from "@/components/accounts/EntryPage";
+import { PasswordField } from "@/components/accounts/PasswordField";
+import { useSubmit } from "@/components/accounts/useSubmit";
+import { Button } from "@/components/shared/Button";
+import { Notice } from "@/components/shared/Notice";
+import { openInApp } from "@/platform/links";
+import { appSession } from "@/stores/appSession";
+
+const wording = {
+  signIn: { title: "Finish signing in", hint: "Forgot yours? Type a new one. That signs out your other devices." },
+  invitation: { title: "Join your team", hint: "Choose one now, or sign in by magic link each time." },
+  confirm: {
+    title: "Confirm your address",
+    hint: "The one you signed up with. Without it, that password is cancelled and your other devices are signed out.",
+  },
+};
+
+const schema = z.object({
+  password: z
+    .string()
+    .transform((typed) => typed || undefined)
+    .pipe(newPassword.optional()),
+});
+
+interface Props {
+  link: MailedLink;
+  signedInAs?: string;
+  onDone: () => void;
+}
+
+export function MailedLinkScreen({ link, signedInAs, onDone }: Props) {
+  const { reason, email, token } = link;
+  const { title, hint } = wording[reason];
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: { password: "" } });
+  const submit = useSubmit(form, ({ password }) =>
+    appSession().session.redeem({ email, proof: { token }, password }).then(onDone),
+  );
+
+  return (
+    <EntryPage title={title} intro={`You are continuing as ${email}.`} onBack={onDone}>
+      {signedInAs && signedInAs !== email && (
+        <Notice
+          tone="attention"
+          message={`This signs out ${signedInAs}. Work that is not sent yet stays on this phone until they sign in again.`}
+        />
+      )}
+      {(reason === "signIn" || signedInAs !== email) && (
+        <PasswordField
+          control={form.control}
+          name="password"
+          label="Password"
+          variant="underlined"
+          optional
+          isNew={reason !== "confirm"}
+          hint={hint}
+        />
+      )}
+      <Notice tone="attention" message={submit.error} />
+      <Button label="Continue" busy={submit.busy} onPress={submit.run} />
+      {openInApp && (
+        <Button
+          variant="link"
+          label="Open in the phone app instead"
+          onPress={() => openInApp?.(formatMailedLink(appLinkBase, link))}
+        />
+      )}
+    </EntryPage>
+  );
+}

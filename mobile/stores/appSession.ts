@@ -1,0 +1,25 @@
+// The app's one session and the workspace that follows it, shared by the screens and the background task.
+import { apiAddress } from "@/platform/apiAddress";
+import { reportError } from "@/platform/crashReports";
+import { dropDeviceSyncedData, eraseDeviceWorkspace, openDeviceWorkspace } from "@/platform/deviceWorkspace";
+import { tokenVault } from "@/platform/tokenVault";
+import { createSession } from "@/services/session/createSession";
+import { createWorkspaceHost } from "@/services/session/createWorkspaceHost";
+import { systemClock } from "@/services/systemClock";
+
+function createAppSession() {
+  const session = createSession({ baseUrl: apiAddress, fetch, vault: tokenVault, clock: systemClock, reportError });
+  const workspaces = createWorkspaceHost({
+    session,
+    open: openDeviceWorkspace,
+    dropSynced: dropDeviceSyncedData,
+    erase: eraseDeviceWorkspace,
+    reportError,
+  });
+  return { session, workspaces };
+}
+
+let created: ReturnType<typeof createAppSession> | undefined;
+
+/** Made on first use, and never twice: two would refresh the same token and open the same database. */
+export const appSession = () => (created ??= createAppSession());
