@@ -3,10 +3,16 @@ import swagger from "@fastify/swagger";
 import { AppError } from "@restoration/core/protocol/errors";
 import fastify from "fastify";
 import { jsonSchemaTransform, validatorCompiler } from "fastify-type-provider-zod";
+import { accountRoutes } from "./accounts/accountRoutes";
 import type { ServerContext } from "./context";
 import { describeForLog, replyWithError } from "./http/errorReplies";
 import { serviceRoutes } from "./http/serviceRoutes";
+import { mediaRoutes } from "./media/mediaRoutes";
 import manifest from "./package.json";
+import { printingRoutes } from "./printing/routes";
+import { reportFileRoutes } from "./reports/reportFileRoutes";
+
+const subjects = [serviceRoutes, accountRoutes, mediaRoutes, reportFileRoutes, printingRoutes];
 
 /** Not yet listening, so that the caller can add to it. Closing it leaves the context open. */
 export async function buildServer(context: ServerContext) {
@@ -36,6 +42,6 @@ export async function buildServer(context: ServerContext) {
     },
   });
 
-  for (const routes of [serviceRoutes]) await app.register(routes);
+  for (const routes of subjects) await app.register(routes);
   return app;
 }

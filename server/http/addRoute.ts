@@ -1,4 +1,5 @@
 // Serves one endpoint from core: checks the caller, parses the request, and documents both.
+import { companyHeader } from "@restoration/core/protocol/accounts";
 import type { Endpoint, ParsedRequestOf, ReplyOf } from "@restoration/core/protocol/endpoint";
 import { errorReply } from "@restoration/core/protocol/errors";
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema, RouteShorthandOptions } from "fastify";
@@ -49,7 +50,8 @@ export function addRoute<Described extends Endpoint>(
     schema: schemaOf(endpoint),
     // Before the body is read, so that a stranger cannot make the server take one in.
     onRequest: async (request) => {
-      callers.set(request, await admit(endpoint.caller, () => identify(app.context, request.headers.authorization)));
+      const { authorization, [companyHeader]: company } = request.headers;
+      callers.set(request, await admit(endpoint.caller, () => identify(app.context, authorization, company)));
     },
     handler: async (request, reply) => {
       const { params, query, body } = request;
