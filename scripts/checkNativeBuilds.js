@@ -3,6 +3,7 @@ import { cpSync, mkdtempSync, rmSync, symlinkSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { basename, join } from "node:path";
 import { announce, root, runOrExit } from "./support/commands.js";
+import { checkNativeProjects } from "./support/nativeProjects.js";
 
 const app = join(root, "mobile");
 const scratch = mkdtempSync(join(tmpdir(), "restoration-native-"));
@@ -19,3 +20,4 @@ const generated = new Set(["node_modules", "dist", ".expo", "ios", "android"]);
 cpSync(app, join(scratch, "mobile"), { recursive: true, filter: (path) => !generated.has(basename(path)) });
 for (const shared of ["node_modules", "core"]) symlinkSync(join(root, shared), join(scratch, shared));
 runOrExit("expo", ["prebuild", "--no-install"], { cwd: join(scratch, "mobile") });
+checkNativeProjects(join(scratch, "mobile"));

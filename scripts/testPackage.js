@@ -24,5 +24,5 @@ const options = {
   env: { INSTALLED_COMMAND: join(folder, "node_modules", ".bin", "restoration-job-reporting") },
   stdout: process.stdout,
 };
-runOrExit("vitest", ["run", "tests/operations/command.test.ts"], options);
+runOrExit("node", ["scripts/testPostgres.js", "operations/command", "operations/production/serve"], options);
 runOrExit("playwright", ["test", "--grep", "@package", "--output", "test-results/package"], options);
