@@ -4,6 +4,7 @@ import { colors } from "@/constants/theme";
 import { JobDetailScreen } from "@/screens/JobDetailScreen";
 import { JobFormScreen } from "@/screens/JobFormScreen";
 import { JobsScreen } from "@/screens/JobsScreen";
+import { MembersScreen } from "@/screens/MembersScreen";
 import type { StackRoutes } from "./routes";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -16,6 +17,7 @@ export function AppNavigator() {
         <Stack.Screen name="Jobs" component={JobsScreen} />
         <Stack.Screen name="JobForm" component={JobFormScreen} />
         <Stack.Screen name="JobDetail" component={JobDetailScreen} />
+        <Stack.Screen name="Members" component={MembersScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -21,7 +21,6 @@ export type StackRoutes = {
   JobDetail: { jobId: string } & Partial<NavigatorScreenParams<JobTabRoutes>>;
   Settings: undefined;
   Members: undefined;
-  DeleteAccount: undefined;
   Sync: undefined;
   Unlock: { jobId?: string } | undefined;
   TestStore: undefined;

@@ -1,7 +1,7 @@
 import type { CodeRequest } from "@/components/accounts/codeRequest";
 import { EntryPage } from "@/components/accounts/EntryPage";
 import { useCodeForm } from "@/components/accounts/useCodeForm";
-import { useSubmit } from "@/components/accounts/useSubmit";
+import { useSubmit } from "@/hooks/useSubmit";
 import { Button } from "@/components/shared/Button";
 import { Notice } from "@/components/shared/Notice";
 

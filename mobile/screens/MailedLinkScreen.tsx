@@ -6,7 +6,7 @@ import { useForm } from "react-hook-form";
 import { z } from "zod";
 import { EntryPage } from "@/components/accounts/EntryPage";
 import { PasswordField } from "@/components/accounts/PasswordField";
-import { useSubmit } from "@/components/accounts/useSubmit";
+import { useSubmit } from "@/hooks/useSubmit";
 import { Button } from "@/components/shared/Button";
 import { Notice } from "@/components/shared/Notice";
 import { openInApp } from "@/platform/links";

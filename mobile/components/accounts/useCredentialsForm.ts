@@ -5,7 +5,7 @@ import { useForm } from "react-hook-form";
 import type { z } from "zod";
 import { useAction } from "@/hooks/useAction";
 import { requestCode, type CodeRequest } from "./codeRequest";
-import { useSubmit } from "./useSubmit";
+import { useSubmit } from "@/hooks/useSubmit";
 
 type Credentials = typeof signInEndpoint.body;
 

@@ -1,5 +1,5 @@
 import { useFormState, type FieldValues, type UseFormReturn } from "react-hook-form";
-import { useAction } from "@/hooks/useAction";
+import { useSubmit } from "@/hooks/useSubmit";
 import { Button } from "./Button";
 import { useConfirm } from "./ConfirmDialog";
 import { Notice } from "./Notice";
@@ -19,13 +19,7 @@ export function useFormFooter<Typed extends FieldValues, Valid>(props: FormProps
   const { form, onSubmit, submitLabel = "Save", blockedReason, danger } = props;
   const { isDirty, errors } = useFormState({ control: form.control });
   const confirm = useConfirm();
-  const save = useAction(async () => {
-    let outcome: unknown = false;
-    await form.handleSubmit(async (values) => {
-      outcome = await onSubmit(values);
-    })();
-    return outcome;
-  });
+  const save = useSubmit(form, onSubmit);
   const invalid = Object.keys(errors).length > 0 ? "Check the marked fields." : null;
 
   return {

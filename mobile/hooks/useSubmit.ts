@@ -1,7 +1,7 @@
 import type { FieldValues, UseFormReturn } from "react-hook-form";
-import { useAction } from "@/hooks/useAction";
+import { useAction } from "./useAction";
 
-/** `useAction` for a form that draws its own button. */
+/** `useAction` for a form: it validates first, and an invalid form counts as called off. */
 export function useSubmit<Typed extends FieldValues, Valid>(
   form: UseFormReturn<Typed, unknown, Valid>,
   onValid: (values: Valid) => Promise<unknown>,
