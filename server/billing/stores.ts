@@ -1,9 +1,16 @@
 // The stores whose payments count on this server. A real store's adapter is added here.
 import { AppError } from "@restoration/core/protocol/errors";
 import type { ServerContext } from "../context";
+import { testStoreVerifier } from "../test-store/testStoreVerifier";
 import type { StoreVerifier } from "./storeVerifier";
 
-export const storesOf = (context: ServerContext): StoreVerifier[] => (context.settings.testStore ? [] : []);
+const opened = new WeakMap<ServerContext, StoreVerifier[]>();
+
+export function storesOf(context: ServerContext) {
+  const stores = opened.get(context) ?? (context.settings.testStore ? [testStoreVerifier(context)] : []);
+  opened.set(context, stores);
+  return stores;
+}
 
 export const storeNames = (context: ServerContext) => storesOf(context).map(({ name }) => name);
 

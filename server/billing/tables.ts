@@ -1,6 +1,6 @@
 // What companies set out to buy, what the stores say they bought, and the ledger of payments.
 import type { ProductId, SubscriptionStatus } from "@restoration/core/protocol/billing";
-import { boolean, index, integer, pgTable, primaryKey, text, timestamp, uuid } from "drizzle-orm/pg-core";
+import { index, integer, pgTable, primaryKey, text, timestamp, uuid } from "drizzle-orm/pg-core";
 import { companyCounters } from "../sync/tables";
 
 const time = (name: string) => timestamp(name, { withTimezone: true });
@@ -35,7 +35,6 @@ export const storePurchases = pgTable(
     userId: uuid("user_id").notNull(),
     revision: integer("revision").notNull(),
     subscription: text("subscription").$type<SubscriptionStatus>(),
-    acknowledged: boolean("acknowledged").notNull(),
     /** When to ask the store again, in case a notification is lost. Null when there is nothing to wait for. */
     checkAt: time("check_at"),
   },

@@ -3,6 +3,14 @@ CREATE TABLE `device_values` (
 	`value` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `receipts` (
+	`purchase_id` text PRIMARY KEY NOT NULL,
+	`store` text NOT NULL,
+	`receipt` text NOT NULL,
+	`job_id` text,
+	`present_again` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `records` (
 	`id` text PRIMARY KEY NOT NULL,
 	`entity` text NOT NULL,

@@ -80,7 +80,6 @@ CREATE TABLE "store_purchases" (
 	"user_id" uuid NOT NULL,
 	"revision" integer NOT NULL,
 	"subscription" text,
-	"acknowledged" boolean NOT NULL,
 	"check_at" timestamp with time zone,
 	CONSTRAINT "store_purchases_store_id_pk" PRIMARY KEY("store","id")
 );

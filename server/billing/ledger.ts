@@ -1,0 +1,90 @@
+// Brings the ledger into line with what a store says of one purchase. Doing it again changes nothing.
+import { dayMs, hourMs } from "@restoration/core/access/entitlement";
+import { hasOneOffUnlock } from "@restoration/core/access/jobAccess";
+import type { Charge } from "@restoration/core/protocol/testStore";
+import { and, eq } from "drizzle-orm";
+import { findRecord } from "../sync/readRecords";
+import { companyTime } from "../test-store/companyClock";
+import { takeBackUnlock, unlockJob, type Dealing } from "./jobUnlocks";
+import type { StorePurchase } from "./storeVerifier";
+import { ledger, purchaseIntents, storePurchases } from "./tables";
+
+export const retryMs = 60_000;
+
+export const purchaseNamed = (store: string, id: string) =>
+  and(eq(storePurchases.store, store), eq(storePurchases.id, id));
+
+export const paymentNamed = (store: string, transactionId: string) =>
+  and(eq(ledger.store, store), eq(ledger.transactionId, transactionId));
+
+const dateOrNull = (instant: string | null) => (instant === null ? null : new Date(instant));
+
+/** A running subscription is asked about daily, an hour before it ends, and as it ends. */
+export function nextCheck({ acknowledged, subscription, charges }: StorePurchase, now: number) {
+  const last = charges.at(-1);
+  if (!acknowledged && !last?.refundedAt) return new Date(now + retryMs);
+  if (!last?.until || subscription === "expired") return null;
+  const end = Date.parse(last.until);
+  if (end <= now) return new Date(now + (subscription === "hold" ? hourMs : retryMs));
+  return new Date(Math.min(now + dayMs, now < end - hourMs ? end - hourMs : end));
+}
+
+/** The job that took the unlock, or null for a credit: it may have been deleted or unlocked since it was ordered. */
+async function grantUnlock(dealing: Dealing, jobId: string | null) {
+  const { tx, companyId } = dealing.commit;
+  const job = jobId === null ? undefined : await findRecord(tx, companyId, "job", jobId);
+  if (!job || job.deletedAt || hasOneOffUnlock(job)) return null;
+  return (await unlockJob(dealing, job, "purchase")).jobId;
+}
+
+interface Report {
+  store: string;
+  purchase: StorePurchase;
+  /** The job that it was ordered for. */
+  jobId: string | null;
+}
+
+async function recordCharge(dealing: Dealing, { store, purchase, jobId }: Report, charge: Charge) {
+  const { tx, companyId } = dealing.commit;
+  const [until, refundedAt] = [dateOrNull(charge.until), dateOrNull(charge.refundedAt)];
+  const [known] = await tx.select().from(ledger).where(paymentNamed(store, charge.id));
+  if (known?.refundedAt) return;
+  if (known) {
+    await tx.update(ledger).set({ until, refundedAt }).where(paymentNamed(store, charge.id));
+    if (refundedAt && known.jobId) await takeBackUnlock(dealing, known.jobId);
+    return;
+  }
+  await tx.insert(ledger).values({
+    store,
+    transactionId: charge.id,
+    purchaseId: purchase.id,
+    companyId,
+    product: purchase.product,
+    paidAt: new Date(charge.paidAt),
+    until,
+    refundedAt,
+    jobId: purchase.product === "jobUnlock" && !refundedAt ? await grantUnlock(dealing, jobId) : null,
+  });
+}
+
+export async function recordPurchase(dealing: Dealing, report: Report) {
+  const { context, commit, userId } = dealing;
+  const { tx, companyId } = commit;
+  const { store, purchase } = report;
+  const { id, revision, subscription, accountToken } = purchase;
+
+  const [known] = await tx.select().from(storePurchases).where(purchaseNamed(store, id));
+  if (known && known.revision > revision) return;
+  const checkAt = nextCheck(purchase, await companyTime(context, tx, companyId));
+  await tx
+    .insert(storePurchases)
+    .values({ store, id, companyId, userId, revision, subscription, checkAt })
+    .onConflictDoUpdate({
+      target: [storePurchases.store, storePurchases.id],
+      set: { revision, subscription, checkAt },
+    });
+  if (known?.revision === revision) return;
+
+  for (const charge of purchase.charges) await recordCharge(dealing, report, charge);
+  await tx.update(purchaseIntents).set({ reservedUntil: null }).where(eq(purchaseIntents.accountToken, accountToken));
+}
