@@ -1,10 +1,13 @@
-import type { PrinterNeeds, PrintingPorts } from "@/services/reports/ports";
+import type { CreatePrintingPorts, PrintingPorts } from "@/services/reports/ports";
 import { createPrinter } from "./printer";
 import { sharing } from "./sharing";
 
-export const createPrintingPorts = (needs: PrinterNeeds): PrintingPorts => ({
+const loadStamping = () =>
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- So that the app's start does not evaluate pdf-lib.
+  require("@/services/reports/stampFooters") as Pick<PrintingPorts, "stampFooters">;
+
+export const createPrintingPorts: CreatePrintingPorts = (needs) => ({
   printer: createPrinter(needs),
   sharing,
-  // pdf-lib is evaluated on first use, so that the app's start does not pay for it.
-  stampFooters: async (...args) => (await import("@/services/reports/stampFooters")).stampFooters(...args),
+  stampFooters: (...args) => loadStamping().stampFooters(...args),
 });

@@ -33,3 +33,5 @@ export interface PrintingPorts {
   sharing: Sharing;
   stampFooters: typeof stampFooters;
 }
+
+export type CreatePrintingPorts = (needs: PrinterNeeds) => PrintingPorts;
