@@ -1,0 +1,179 @@
+import { randomUUID } from "node:crypto";
+import { sampleRecord } from "@restoration/core/testing/sampleRecords";
+import { describe, expect, test } from "vitest";
+import { inCompanyCommit } from "../sync/companyCommit";
+import { addTechnician, lastMailTo, removeTechnician, sampleEmail, signUpOwner, signUpUser } from "../testing/accounts";
+import { outcomeOf, shareAccountServer } from "./testing/accountServer";
+
+const shared = shareAccountServer();
+const { call, account, members, askForMail, redeemLink, redeemCode } = shared;
+const invite = (owner, email) => call("POST /members", { as: owner, body: { email } });
+const accept = (user, { body }) => call(`POST /invitations/${body.member.id}/accept`, { as: user });
+const prove = async (user) => {
+  await redeemLink(await askForMail(user.email), { refreshToken: user.refreshToken });
+  return user;
+};
+
+describe("making a company", () => {
+  test("needs only a name, makes the caller its owner, and ignores what only the server may set", async () => {
+    const user = await signUpUser(shared.server);
+    const body = { name: " Sample\0 Drying ", tempUnit: "F", freeUnlockUsed: true, logoUrl: "elsewhere" };
+    const company = (await call("POST /company", { as: user, body })).body;
+    expect(company).toMatchObject({
+      name: "Sample Drying",
+      tempUnit: "F",
+      lengthUnit: "m",
+      freeUnlockUsed: false,
+      logoUrl: null,
+    });
+    expect(await members(company)).toMatchObject([
+      { userId: user.userId, email: user.email, role: "owner", status: "active" },
+    ]);
+  });
+
+  test("happens once, however many requests arrive together", async () => {
+    const user = await signUpUser(shared.server);
+    const replies = await Promise.all(
+      [1, 2, 3].map(() => call("POST /company", { as: user, body: { name: "Sample" } })),
+    );
+    expect(replies.map(outcomeOf).sort()).toEqual(["has_company", "has_company", "ok"]);
+  });
+});
+
+describe("an invitation", () => {
+  test("names the company and its owner, and its code joins that company", async () => {
+    const [owner, email] = [await signUpOwner(shared.server, { name: "Müller & Söhne <b>" }), sampleEmail()];
+    expect((await invite(owner, email)).body.member).toMatchObject({ email, userId: null, status: "invited" });
+    const mail = lastMailTo(shared.server, email);
+    expect(mail.text).toContain(`${owner.email} has invited you to join Müller & Söhne <b>`);
+
+    const joined = (await redeemCode(mail)).body.account;
+    expect(joined).toMatchObject({ membership: { companyId: owner.companyId, role: "technician" }, invitations: [] });
+    expect(await members(owner)).toContainEqual(
+      expect.objectContaining({ email, userId: joined.userId, status: "active" }),
+    );
+  });
+
+  test("is offered to someone who signs up with a password, who must prove the address to join", async () => {
+    const [owner, email] = [await signUpOwner(shared.server), sampleEmail()];
+    const invitation = await invite(owner, email);
+    const user = await signUpUser(shared.server, email);
+    expect((await account(user)).body.invitations).toEqual([
+      { id: invitation.body.member.id, companyName: "Sample Restoration" },
+    ]);
+    expect(outcomeOf(await accept(user, invitation))).toBe("proof_required");
+    expect((await accept(await prove(user), invitation)).body.membership.companyId).toBe(owner.companyId);
+    expect(outcomeOf(await accept(user, invitation))).toBe("ok");
+  });
+
+  test("shuts out someone who had signed up with the invited address", async () => {
+    const [owner, impostor] = [await signUpOwner(shared.server), await signUpUser(shared.server)];
+    await invite(owner, impostor.email);
+    expect((await redeemLink(lastMailTo(shared.server, impostor.email))).body.account.membership.role).toBe(
+      "technician",
+    );
+    expect([await account(impostor), await shared.signIn(impostor)].map(outcomeOf)).toEqual([
+      "unauthorized",
+      "wrong_credentials",
+    ]);
+  });
+
+  test("cannot be taken by another address", async () => {
+    const invitation = await invite(await signUpOwner(shared.server), sampleEmail());
+    expect(outcomeOf(await accept(await prove(await signUpUser(shared.server)), invitation))).toBe("not_found");
+  });
+
+  test("is not repeated, but can be sent again", async () => {
+    const [owner, email] = [await signUpOwner(shared.server), sampleEmail()];
+    const replies = await Promise.all([
+      invite(owner, email),
+      invite(owner, email.toUpperCase()),
+      invite(owner, owner.email),
+    ]);
+    expect(replies.map(outcomeOf).sort()).toEqual(["already_invited", "already_invited", "ok"]);
+
+    const resend = () =>
+      call(`POST /members/${replies.find(({ status }) => status === 200).body.member.id}/resend`, { as: owner });
+    expect(outcomeOf(await resend())).toBe("ok");
+    expect((await redeemLink(lastMailTo(shared.server, email))).body.account.membership.companyId).toBe(
+      owner.companyId,
+    );
+    expect(outcomeOf(await resend())).toBe("not_found");
+  });
+
+  test("once withdrawn joins nothing, and leaves no address behind", async () => {
+    const [owner, email] = [await signUpOwner(shared.server), sampleEmail()];
+    const invitation = await invite(owner, email);
+    await call(`DELETE /members/${invitation.body.member.id}`, { as: owner });
+    const { body } = await redeemLink(lastMailTo(shared.server, email));
+    expect(body.account).toMatchObject({ membership: null, invitations: [] });
+    expect(outcomeOf(await accept(body, invitation))).toBe("not_found");
+    expect(JSON.stringify(await members(owner))).not.toContain(email);
+  });
+
+  test("is refused past 50 for one company in 15 minutes", async () => {
+    const owner = await signUpOwner(shared.server);
+    for (let sent = 0; sent < 50; sent++) expect(outcomeOf(await invite(owner, sampleEmail()))).toBe("ok");
+    expect(outcomeOf(await invite(owner, sampleEmail()))).toBe("rate_limited");
+  });
+});
+
+describe("someone who already has a company", () => {
+  const addJob = ({ companyId }) =>
+    inCompanyCommit(shared.server.context.db, companyId, (commit) =>
+      commit.write([sampleRecord("job", { id: randomUUID(), companyId })]),
+    );
+
+  test("keeps it on opening the link, and can then give up an empty one", async () => {
+    const [owner, other] = [await signUpOwner(shared.server), await signUpOwner(shared.server)];
+    const invitation = await invite(owner, other.email);
+    const opened = await redeemLink(lastMailTo(shared.server, other.email), { refreshToken: other.refreshToken });
+    expect(opened.body.account.membership.companyId).toBe(other.companyId);
+
+    const { body } = await accept(other, invitation);
+    expect(body).toMatchObject({ membership: { companyId: owner.companyId }, formerCompanyIds: [other.companyId] });
+    expect(await members(other)).toEqual([]);
+  });
+
+  test.each([
+    ["has jobs", async (other) => addJob(other)],
+    ["has other members", (other) => addTechnician(shared.server, other)],
+  ])("is told that theirs %s", async (words, fill) => {
+    const [owner, other] = [await signUpOwner(shared.server), await prove(await signUpOwner(shared.server))];
+    await fill(other);
+    const { body } = await accept(other, await invite(owner, other.email));
+    expect(body).toEqual({ code: "has_company", message: expect.stringContaining(words) });
+    expect((await account(other)).body.membership.companyId).toBe(other.companyId);
+  });
+
+  test("as a technician is told to ask its owner", async () => {
+    const technician = await addTechnician(shared.server, await signUpOwner(shared.server));
+    const { body } = await accept(technician, await invite(await signUpOwner(shared.server), technician.email));
+    expect(body.message).toContain("Ask its owner");
+  });
+});
+
+describe("removing a member", () => {
+  test("ends their access at once, keeps their name, and lets them be invited back", async () => {
+    const owner = await signUpOwner(shared.server);
+    const technician = await addTechnician(shared.server, owner);
+    await removeTechnician(shared.server, owner, technician);
+
+    expect(outcomeOf(await call("POST /sync", { as: technician, body: { cursor: null, changes: [] } }))).toBe(
+      "no_company",
+    );
+    expect((await account(technician)).body).toMatchObject({ membership: null, formerCompanyIds: [owner.companyId] });
+    const { userId, email } = technician;
+    expect(await members(owner)).toContainEqual(
+      expect.objectContaining({ userId, email, deletedAt: expect.any(String) }),
+    );
+    expect(await addTechnician(shared.server, owner, email)).toMatchObject({ userId, companyId: owner.companyId });
+  });
+
+  test("is refused for the owner", async () => {
+    const owner = await signUpOwner(shared.server);
+    const [{ id }] = await members(owner);
+    expect(outcomeOf(await call(`DELETE /members/${id}`, { as: owner }))).toBe("conflict");
+    expect((await account(owner)).body.membership.role).toBe("owner");
+  });
+});

@@ -1,0 +1,98 @@
+import { simpleParser } from "mailparser";
+import { SMTPServer } from "smtp-server";
+import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
+import { outcomeOf, shareAccountServer } from "../accounts/testing/accountServer";
+import { sampleEmail, signUpOwner, signUpUser } from "../testing/accounts";
+import { sendMail } from "./mailer";
+
+const shared = shareAccountServer();
+const { call, post } = shared;
+const received = [];
+let behaviour;
+
+const smtp = new SMTPServer({
+  disabledCommands: ["STARTTLS"],
+  allowInsecureAuth: true,
+  disableReverseLookup: true,
+  closeTimeout: 100,
+  onAuth: ({ username, password }, _, done) =>
+    password === "p@ss" ? done(null, { user: username }) : done(new Error("No")),
+  onConnect: (_, done) => behaviour.onConnect(done),
+  onRcptTo: ({ address }, _, done) => done(behaviour.refuses ? new Error(`No mailbox for ${address}`) : null),
+  async onData(stream, { envelope }, done) {
+    received.push({ ...(await simpleParser(stream)), recipients: envelope.rcptTo.map(({ address }) => address) });
+    done();
+  },
+});
+const mailTo = (email) => received.findLast(({ recipients }) => recipients.includes(email));
+
+beforeAll(() => new Promise((listening) => smtp.listen(0, "127.0.0.1", listening)));
+afterAll(() => new Promise((closed) => smtp.close(closed)));
+beforeEach(() => {
+  behaviour = { onConnect: (done) => done() };
+  shared.server.settings.smtpUrl = `smtp://app:p%40ss@127.0.0.1:${smtp.server.address().port}`;
+});
+
+test("a magic link goes by SMTP, is not printed, and its code signs in", async () => {
+  const email = sampleEmail();
+  expect((await post("/auth/magic-link", { email })).body).toEqual({ delivery: "sent" });
+  const { from, text } = mailTo(email);
+  expect(from.text).toBe("reports@example.com");
+  expect(outcomeOf(await shared.redeemCode({ email, code: /app: (\d+)/.exec(text)[1] }))).toBe("ok");
+  expect(shared.server.printed.join("")).not.toContain(email);
+});
+
+test("a company's name stays text in the subject and the body", async () => {
+  const name = '<b>"Müller" 💧</b>\nBcc: other@example.com';
+  const email = sampleEmail();
+  await call("POST /members", { as: await signUpOwner(shared.server, { name }), body: { email } });
+  expect(mailTo(email)).toMatchObject({
+    recipients: [email],
+    html: false,
+    subject: `Join ${name.replace("\n", " ")} on Restoration Jobs`,
+    text: expect.stringContaining(name),
+  });
+});
+
+test("an address with a comma is never read as a list", async () => {
+  await post("/auth/magic-link", { email: "first,second@example.com" });
+  expect(mailTo("second@example.com")).toBeUndefined();
+});
+
+test("a mail server that is down gets a clear message, and the invitation can simply be made again", async () => {
+  const owner = await signUpOwner(shared.server);
+  const invite = () => call("POST /members", { as: owner, body: { email: "retry@example.com" } });
+  behaviour.onConnect = (done) => done(new Error("Closed for repairs"));
+  expect((await invite()).body).toEqual({
+    code: "mail_failed",
+    message: "The e-mail could not be sent. Try again shortly",
+  });
+  behaviour.onConnect = (done) => done();
+  expect(outcomeOf(await invite())).toBe("ok");
+});
+
+test("a refusal is logged without the address that it quotes", async () => {
+  behaviour.refuses = true;
+  expect(outcomeOf(await post("/auth/magic-link", { email: "missing@example.com" }))).toBe("mail_failed");
+  expect(shared.server.printed.join("")).toContain("EENVELOPE");
+  expect(shared.server.printed.join("")).not.toContain("missing@");
+});
+
+test("sign-up does not wait for its mail", async () => {
+  const answer = new Promise((resolve) => (behaviour.onConnect = resolve));
+  const { email } = await signUpUser(shared.server);
+  expect(mailTo(email)).toBeUndefined();
+  (await answer)();
+  await expect.poll(() => mailTo(email)?.subject, { timeout: 20_000 }).toMatch(/^Confirm your address/);
+});
+
+test("printed mail cannot command the terminal", async () => {
+  shared.server.settings.smtpUrl = undefined;
+  const receipt = await sendMail(shared.server.context, {
+    to: "pat@example.com",
+    subject: "\u001b[2J",
+    text: "one\ntwo",
+  });
+  expect(receipt).toEqual({ delivery: "printed" });
+  expect(shared.server.printed.at(-1)).toContain("\uFFFD[2J\n\none\ntwo");
+});
