@@ -20,9 +20,8 @@ type Call<Described extends Endpoint> = ParsedRequestOf<Described> & {
   reply: FastifyReply;
 };
 
-const fileContent = (types: readonly string[]) => ({
-  content: Object.fromEntries(types.map((type) => [type, { schema: z.unknown().meta({ format: "binary" }) }])),
-});
+const fileBytes = z.unknown().meta({ type: "string", format: "binary" });
+const fileReply = (type: string) => ({ content: { [type]: { schema: fileBytes } } });
 
 function schemaOf({ summary, caller, params, query, body, accepts, reply, returns }: Endpoint): FastifySchema {
   return {
@@ -31,8 +30,8 @@ function schemaOf({ summary, caller, params, query, body, accepts, reply, return
     ...(params && { params }),
     ...(query && { querystring: query }),
     ...(body && { body }),
-    ...(accepts && { body: fileContent(accepts) }),
-    response: { 200: returns ? fileContent([returns]) : (reply ?? z.object({})), default: errorReply },
+    ...(accepts && { consumes: accepts, body: fileBytes }),
+    response: { 200: returns ? fileReply(returns) : (reply ?? z.object({})), default: errorReply },
   };
 }
 
