@@ -24,11 +24,11 @@ const sizes = [
 ] as const;
 const smallest = sizes[9];
 
-const bytesOf = (dataUri: string) => (dataUri.length * 3) / 4;
+const bytesOf = (dataUri?: string | null) => ((dataUri?.length ?? 0) * 3) / 4;
 
 /** A generous guess at what the fonts, tables, charts and logo take. */
 function bytesBesidePhotos({ readings, airReadings, photos }: JobLog, logo: string | null) {
-  return 600_000 + 250 * (readings.length + airReadings.length) + 1_000 * photos.length + 2 * bytesOf(logo ?? "");
+  return 600_000 + 250 * (readings.length + airReadings.length) + 1_000 * photos.length + 2 * bytesOf(logo);
 }
 
 /**
@@ -41,7 +41,7 @@ export function createPhotoBudget(log: JobLog, photoCount: number, logo: string 
   /** How these photos' bytes compare with the table's. */
   let detail = 1;
 
-  return async (encode: (size: PrintSize) => Promise<string>) => {
+  return async (encode: (size: PrintSize) => Promise<string | undefined>) => {
     const share = bytesLeft / photosLeft;
     // One busy photo may borrow from the many still to come.
     const ceiling = Math.min(1.5 * share, share * (1 + (photosLeft - 1) / 20));
@@ -53,7 +53,7 @@ export function createPhotoBudget(log: JobLog, photoCount: number, logo: string 
       size = sharpestWithin(bytesOf(copy) / size.bytes);
       copy = await encode(size);
     }
-    detail = 0.7 * detail + (0.3 * bytesOf(copy)) / size.bytes;
+    if (copy) detail = 0.7 * detail + (0.3 * bytesOf(copy)) / size.bytes;
     bytesLeft -= bytesOf(copy);
     photosLeft--;
     return copy;

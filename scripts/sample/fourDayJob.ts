@@ -3,20 +3,11 @@ import { toCelsius, toSquareMetres } from "@restoration/core/drying/units";
 import { startJob } from "./jobBuilder";
 import { drawScene, pictureSize, scenes } from "./pictures";
 
-export const sampleCompany = {
-  name: "Sample Restoration Co.",
-  phone: "(555) 010-0142",
-  email: "office@example.com",
-  address: "200 Example Avenue, Sampletown",
-  tempUnit: "F",
-  lengthUnit: "ft",
-  moistureScale: "WME",
-};
-
 const jobFields = {
   clientName: "Sample Client",
   clientContact: "(555) 010-0177",
   address: "12 Example Street, Sampletown",
+  status: "completed",
   category: 1,
   waterClass: 2,
   cause: "Burst dishwasher supply line",

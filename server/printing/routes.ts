@@ -20,7 +20,7 @@ export async function printingRoutes(app: FastifyInstance) {
   let turn: Promise<unknown> = Promise.resolve();
   let waiting = 0;
   const closing = new AbortController();
-  app.addHook("preClose", async () => {
+  app.addHook("onClose", async () => {
     closing.abort();
     await turn;
   });
