@@ -2,9 +2,6 @@
 import { z } from "zod";
 import { instant, recordId, toInstant } from "../records/fields";
 
-export const hourMs = 3_600_000;
-export const dayMs = 24 * hourMs;
-
 export const entitlementSchema = z.object({
   companyId: recordId,
   subscriptionActive: z.boolean(),

@@ -1,6 +1,7 @@
 // How far a phone may trust the entitlement that it last received, and its own clock.
+import { dayMs } from "../drying/calendar";
 import { AppError } from "../protocol/errors";
-import { dayMs, type Entitlement } from "./entitlement";
+import { type Entitlement } from "./entitlement";
 import { awaitsRenewal, jobAccess, type UnlockState } from "./jobAccess";
 
 export interface CachedEntitlement {

@@ -1,7 +1,8 @@
 // Who may edit a job and download its report, and when.
+import { dayMs } from "../drying/calendar";
 import type { Edit } from "../records/entities";
 import type { Job } from "../records/job";
-import { accessTime, dayMs, type Entitlement } from "./entitlement";
+import { accessTime, type Entitlement } from "./entitlement";
 
 export interface JobAccess {
   canEdit: boolean;

@@ -1,8 +1,9 @@
 // When a job can take a one-off unlock, and what it gets.
+import { dayMs } from "../drying/calendar";
 import { AppError } from "../protocol/errors";
 import { toInstant } from "../records/fields";
 import type { JobLog } from "../records/jobLog";
-import { dayMs, type Entitlement } from "./entitlement";
+import { type Entitlement } from "./entitlement";
 import { editingDays, hasOneOffUnlock } from "./jobAccess";
 
 /** Why no unlock should be spent on this job, or null. */

@@ -56,6 +56,10 @@ export const dropIntentEndpoint = defineEndpoint({
   params: z.object({ deviceId: recordId }),
 });
 
+/** What a purchase stands for now. */
+const grant = z.enum(["unlock", "credit", "subscription", "ended", "refunded"]);
+export type Grant = z.infer<typeof grant>;
+
 export const verifyEndpoint = defineEndpoint({
   method: "POST",
   path: "/purchases/verify",
@@ -68,11 +72,7 @@ export const verifyEndpoint = defineEndpoint({
     /** The job that it was bought for. Used only when a restore from backup has lost the intent. */
     jobId: recordId.nullish(),
   }),
-  reply: entitlementSchema.extend({
-    unlock: unlock.nullable(),
-    /** What the purchase stands for now. */
-    grant: z.enum(["unlock", "credit", "subscription", "ended", "refunded"]),
-  }),
+  reply: entitlementSchema.extend({ unlock: unlock.nullable(), grant }),
 });
 
 export const notificationEndpoint = defineEndpoint({

@@ -1,5 +1,6 @@
 // Works out a company's entitlement from the ledger. It is stored nowhere, so it cannot disagree with the payments.
-import { accessTime, dayMs, joinPeriods, type Entitlement } from "@restoration/core/access/entitlement";
+import { accessTime, joinPeriods, type Entitlement } from "@restoration/core/access/entitlement";
+import { dayMs } from "@restoration/core/drying/calendar";
 import { toInstant } from "@restoration/core/records/fields";
 import { and, eq, inArray, isNull } from "drizzle-orm";
 import type { ServerContext } from "../context";

@@ -1,5 +1,5 @@
 // Brings the ledger into line with what a store says of one purchase. Doing it again changes nothing.
-import { dayMs, hourMs } from "@restoration/core/access/entitlement";
+import { dayMs, hourMs } from "@restoration/core/drying/calendar";
 import { hasOneOffUnlock } from "@restoration/core/access/jobAccess";
 import type { Charge } from "@restoration/core/protocol/testStore";
 import { and, eq } from "drizzle-orm";

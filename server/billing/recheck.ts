@@ -1,5 +1,5 @@
 // Asks the stores again, because notifications get lost. Any number of processes can do it at once.
-import { hourMs } from "@restoration/core/access/entitlement";
+import { hourMs } from "@restoration/core/drying/calendar";
 import { and, eq, inArray, isNotNull, lte } from "drizzle-orm";
 import type { ServerContext } from "../context";
 import { companyTime } from "../test-store/companyClock";

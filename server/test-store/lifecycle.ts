@@ -1,5 +1,5 @@
 // The life of one purchase in the test store: what time does to it, and what people can.
-import { dayMs } from "@restoration/core/access/entitlement";
+import { dayMs } from "@restoration/core/drying/calendar";
 import { productId } from "@restoration/core/protocol/billing";
 import { charge, purchaseStatus, type Charge, type StoreAction } from "@restoration/core/protocol/testStore";
 import { instant, recordId, toInstant } from "@restoration/core/records/fields";

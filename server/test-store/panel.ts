@@ -1,5 +1,5 @@
 // The controls with which a person plays the store, the bank and the calendar for one company.
-import { dayMs, hourMs } from "@restoration/core/access/entitlement";
+import { dayMs, hourMs } from "@restoration/core/drying/calendar";
 import type { ProductId } from "@restoration/core/protocol/billing";
 import type { ParsedRequestOf } from "@restoration/core/protocol/endpoint";
 import { AppError } from "@restoration/core/protocol/errors";

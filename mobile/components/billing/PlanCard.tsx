@@ -1,0 +1,45 @@
+// One thing that can be bought: its price, what it gives, and its button.
+import type { LucideIcon } from "lucide-react-native";
+import Check from "lucide-react-native/icons/check";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/shared/AppText";
+import { Card } from "@/components/shared/Card";
+import { ListRow } from "@/components/shared/ListRow";
+import { Row } from "@/components/shared/Row";
+import { colors, sizes, space } from "@/constants/theme";
+
+interface Props {
+  icon: LucideIcon;
+  title: string;
+  detail: string;
+  badge?: ReactNode;
+  benefits: string[];
+  children?: ReactNode;
+}
+
+export function PlanCard({ icon, title, detail, badge, benefits, children }: Props) {
+  return (
+    <Card>
+      <ListRow icon={icon} tone="progress" title={title} detail={detail} trailing={badge} />
+      <View style={styles.benefits}>
+        {benefits.map((benefit) => (
+          <Row key={benefit} style={styles.benefit}>
+            <Check size={sizes.smallIcon} color={colors.progress} style={styles.tick} />
+            <AppText variant="detail" style={styles.words}>
+              {benefit}
+            </AppText>
+          </Row>
+        ))}
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  benefits: { gap: space.xs },
+  benefit: { alignItems: "flex-start" },
+  tick: { flexShrink: 0, marginTop: space.xxs },
+  words: { flex: 1 },
+});

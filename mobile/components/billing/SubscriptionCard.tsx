@@ -1,0 +1,46 @@
+import { productLabels } from "@restoration/core/protocol/billing";
+import CalendarSync from "lucide-react-native/icons/calendar-sync";
+import { AppText } from "@/components/shared/AppText";
+import { Badge } from "@/components/shared/Badge";
+import { Button } from "@/components/shared/Button";
+import { Notice } from "@/components/shared/Notice";
+import type { Plans } from "@/hooks/usePlans";
+import { describeSubscription } from "./billingWords";
+import { PlanCard } from "./PlanCard";
+
+const benefits = ["Download the report of every job, for the whole company", "Edit every job for as long as it runs"];
+
+export function SubscriptionCard({ plans, isOnlyOffer }: { plans: Plans; isOnlyOffer: boolean }) {
+  const { entitlement, overview, unavailable, busyWith } = plans;
+  const status = overview?.subscription;
+  const price = plans.priceOf("monthly");
+  const active = entitlement.subscriptionActive;
+
+  return (
+    <PlanCard
+      icon={CalendarSync}
+      title={productLabels.monthly}
+      detail={price ? `${price} a month` : "Paid monthly"}
+      badge={active && <Badge tone="progress" label="Active" />}
+      benefits={benefits}
+    >
+      <Notice
+        tone={status === "grace" || status === "hold" ? "attention" : "neutral"}
+        message={describeSubscription(entitlement, status)}
+      />
+      {!active && (
+        <Button
+          label="Subscribe monthly"
+          variant={isOnlyOffer ? "primary" : "secondary"}
+          busy={busyWith === "monthly"}
+          disabled={busyWith !== undefined || unavailable !== null || status === "hold"}
+          onPress={() => plans.buy({ product: "monthly" })}
+        />
+      )}
+      <AppText variant="detail" color="textSecondary">
+        It renews every month until you cancel it in the store. When it ends, jobs without an unlock of their own lock
+        for editing and download. Nothing is deleted.
+      </AppText>
+    </PlanCard>
+  );
+}

@@ -1,0 +1,36 @@
+// The Unlock screen as a technician sees it: where things stand, and whom to ask.
+import { hasOneOffUnlock } from "@restoration/core/access/jobAccess";
+import { unlockRefusal } from "@restoration/core/access/unlocking";
+import type { JobLog } from "@restoration/core/records/jobLog";
+import KeyRound from "lucide-react-native/icons/key-round";
+import type { ReactNode } from "react";
+import { EmptyMessage } from "@/components/shared/EmptyMessage";
+import { Notice } from "@/components/shared/Notice";
+import { Page } from "@/components/shared/Page";
+import { useRoster } from "@/hooks/useCompany";
+import { useAccess } from "@/hooks/useJobAccess";
+import { useReportAfterUnlock } from "@/hooks/useReportAfterUnlock";
+import { JobStanding } from "./JobStanding";
+
+export function TechnicianPlans({ header, log }: { header: ReactNode; log: JobLog | undefined }) {
+  const { company, members } = useRoster();
+  const subscriptionActive = useAccess((access) => access.state.getState().entitlement.subscriptionActive);
+  useReportAfterUnlock(log, true);
+  const owner = members.find(({ role }) => role === "owner")?.email ?? "the owner";
+  const takesUnlock = log !== undefined && !hasOneOffUnlock(log.job);
+  const free = takesUnlock && !company.freeUnlockUsed ? " The company's free unlock is available." : "";
+
+  return (
+    <Page header={header}>
+      {log && <JobStanding job={log.job} subscribed={subscriptionActive} />}
+      {!subscriptionActive && (
+        <EmptyMessage
+          icon={KeyRound}
+          title={takesUnlock ? "Ask the owner to unlock this job" : "Ask the owner to subscribe"}
+          message={`Only ${owner} can unlock jobs or subscribe.${free} It takes effect here at the next sync.`}
+        />
+      )}
+      {takesUnlock && !subscriptionActive && <Notice message={unlockRefusal(log, { subscriptionActive })?.message} />}
+    </Page>
+  );
+}

@@ -1,0 +1,63 @@
+// Everything that the Unlock screen knows and does.
+import type { Order } from "@restoration/core/protocol/billing";
+import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { useEffect, useState } from "react";
+import { useStore } from "zustand";
+import { describeOutcome, describeRestore } from "@/components/billing/billingWords";
+import { useAction } from "./useAction";
+import { useWorkspace } from "./useWorkspace";
+
+export const billingQueries = { queryKey: ["billing"] };
+
+type Step = "free" | "credit" | "restore" | Order["product"];
+
+export function usePlans() {
+  const { purchases, access } = useWorkspace();
+  const client = useQueryClient();
+  const entitlement = useStore(access.state, (cached) => cached.entitlement);
+  const payments = useStore(purchases.state);
+  const products = useQuery({ queryKey: [...billingQueries.queryKey, "products"], queryFn: purchases.getProducts });
+  const overview = useQuery({ queryKey: [...billingQueries.queryKey, "overview"], queryFn: purchases.readOverview });
+  const [step, setStep] = useState<Step>();
+  const [news, setNews] = useState<string | null>(null);
+
+  useEffect(() => {
+    purchases.wake();
+    return purchases.state.subscribe((now, before) => {
+      if (before.confirming && !now.confirming) void client.invalidateQueries(billingQueries);
+    });
+  }, [purchases, client]);
+
+  const { run, busy, error } = useAction(async (next: Step, work: () => Promise<string | null | false>) => {
+    setStep(next);
+    setNews(null);
+    const words = await work().finally(() => void client.invalidateQueries(billingQueries));
+    if (words) setNews(words);
+    return words;
+  });
+
+  const offered = products.data?.outcome === "done" ? products.data.value : undefined;
+  return {
+    entitlement,
+    ...payments,
+    overview: overview.data,
+    offline: products.data?.outcome === "offline",
+    /** The store's reason, when it sells nothing. */
+    unavailable: products.data?.outcome === "refused" ? products.data.reason : null,
+    priceOf: (product: Order["product"]) => offered?.find(({ id }) => id === product)?.price,
+    reload: () => void client.invalidateQueries(billingQueries),
+    busyWith: busy ? step : undefined,
+    error,
+    news,
+    spend: (jobId: string, source: "free" | "credit") =>
+      run(source, () => purchases.unlock(jobId, source).then(() => describeOutcome("unlock"))),
+    buy: (order: Order) =>
+      run(order.product, async () => {
+        const outcome = await purchases.buy(order);
+        return outcome !== "cancelled" && describeOutcome(outcome);
+      }),
+    restore: () => run("restore", () => purchases.restore().then(describeRestore)),
+  };
+}
+
+export type Plans = ReturnType<typeof usePlans>;
