@@ -4,6 +4,7 @@ import { AppError } from "@restoration/core/protocol/errors";
 import fastify from "fastify";
 import { jsonSchemaTransform, validatorCompiler } from "fastify-type-provider-zod";
 import { accountRoutes } from "./accounts/accountRoutes";
+import { billingRoutes } from "./billing/billingRoutes";
 import type { ServerContext } from "./context";
 import { describeForLog, replyWithError } from "./http/errorReplies";
 import { serviceRoutes } from "./http/serviceRoutes";
@@ -11,8 +12,17 @@ import { mediaRoutes } from "./media/mediaRoutes";
 import manifest from "./package.json";
 import { printingRoutes } from "./printing/routes";
 import { reportFileRoutes } from "./reports/reportFileRoutes";
+import { testStoreRoutes } from "./test-store/testStoreRoutes";
 
-const subjects = [serviceRoutes, accountRoutes, mediaRoutes, reportFileRoutes, printingRoutes];
+const subjects = [
+  serviceRoutes,
+  accountRoutes,
+  mediaRoutes,
+  reportFileRoutes,
+  printingRoutes,
+  billingRoutes,
+  testStoreRoutes,
+];
 
 /** Not yet listening, so that the caller can add to it. Closing it leaves the context open. */
 export async function buildServer(context: ServerContext) {
