@@ -1,10 +1,13 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { TestStoreSheet } from "@/components/billing/TestStoreSheet";
 import { colors } from "@/constants/theme";
 import { JobDetailScreen } from "@/screens/JobDetailScreen";
 import { JobFormScreen } from "@/screens/JobFormScreen";
 import { JobsScreen } from "@/screens/JobsScreen";
 import { MembersScreen } from "@/screens/MembersScreen";
+import { TestStoreScreen } from "@/screens/TestStoreScreen";
+import { UnlockScreen } from "@/screens/UnlockScreen";
 import type { StackRoutes } from "./routes";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -18,7 +21,10 @@ export function AppNavigator() {
         <Stack.Screen name="JobForm" component={JobFormScreen} />
         <Stack.Screen name="JobDetail" component={JobDetailScreen} />
         <Stack.Screen name="Members" component={MembersScreen} />
+        <Stack.Screen name="Unlock" component={UnlockScreen} />
+        <Stack.Screen name="TestStore" component={TestStoreScreen} />
       </Stack.Navigator>
+      <TestStoreSheet />
     </NavigationContainer>
   );
 }
