@@ -6,7 +6,7 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 export type JobTabRoutes = {
   Overview: undefined;
   Photos: undefined;
-  Readings: undefined;
+  Readings: { view?: "list" | "charts" | "air" } | undefined;
   Chambers: undefined;
   Activity: undefined;
   /** `generate` makes the report with no further tap. */
@@ -24,7 +24,8 @@ export type StackRoutes = {
   Sync: undefined;
   Unlock: { jobId?: string } | undefined;
   TestStore: undefined;
-  ReadingForm: { jobId: string; readingId?: string; pointId?: string };
+  /** `day` backdates a new reading. */
+  ReadingForm: { jobId: string; readingId?: string; pointId?: string; day?: string };
   AirReadingForm: { jobId: string; airReadingId?: string };
   PointForm: { jobId: string; chamberId?: string; pointId?: string };
   Visit: { jobId: string };

@@ -9,7 +9,7 @@ import type { RecordStore } from "../records/RecordStore";
 import type { EditContext } from "./editContext";
 import { enterStep, visitFinished, visitStarted, type Taken, type VisitEntry } from "./visitEdits";
 import { visitMemory, visitUnderWay } from "./visitMemory";
-import { followPlan, goToStep, leaveStep, pressNext, typeKey, type VisitState } from "./visitState";
+import { followPlan, goToStep, leaveStep, pressNext, previousStep, typeKey, type VisitState } from "./visitState";
 
 type Dependencies = Pick<ServiceBase, "clock" | "database" | "newId" | "reportError"> & { records: RecordStore };
 type Visited = Pick<EditContext, "log" | "company">;
@@ -106,6 +106,7 @@ export async function openVisit({ clock, database, records, newId, reportError }
     focus: (field: number) => state.setState({ field, problem: null }),
     next: () => move((now) => pressNext(now, toInstant(clock.now()))),
     skip: () => move(leaveStep),
+    back: () => move((now) => goToStep(now, previousStep(now)?.key ?? now.stepKey)),
     goTo: (stepKey: string | null) => move((now) => goToStep(now, stepKey)),
     /** Resolves once everything entered so far has been tried. */
     flush: storeInTurn,

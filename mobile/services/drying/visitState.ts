@@ -34,6 +34,10 @@ export const currentStep = ({ steps, stepKey }: VisitState) => steps.find(({ key
 export const positionOf = ({ steps, stepKey }: VisitState) =>
   stepKey === null ? steps.length : steps.findIndex(({ key }) => key === stepKey);
 
+export const previousStep = (state: VisitState) => state.steps[positionOf(state) - 1];
+
+export const hasDraft = ({ drafts }: VisitState, { key }: VisitStep) => drafts[key]?.some(Boolean) ?? false;
+
 export function enteredValues({ unsaved, taken }: VisitState, { key }: VisitStep) {
   const stored = taken[key];
   return unsaved.findLast(({ step }) => step.key === key)?.values ?? (stored && valuesOf(stored));

@@ -1,0 +1,68 @@
+// A chamber with its equipment, running units first.
+import { useNavigation } from "@react-navigation/native";
+import { isRunning, type EquipmentUnit } from "@restoration/core/drying/equipmentTime";
+import { formatArea } from "@restoration/core/drying/units";
+import type { Chamber } from "@restoration/core/records/chamber";
+import type { JobLog } from "@restoration/core/records/jobLog";
+import { countOf } from "@restoration/core/records/labels";
+import Pencil from "lucide-react-native/icons/pencil";
+import { StyleSheet } from "react-native";
+import { AppText } from "@/components/shared/AppText";
+import { Button } from "@/components/shared/Button";
+import { Card } from "@/components/shared/Card";
+import { IconButton } from "@/components/shared/IconButton";
+import { Row } from "@/components/shared/Row";
+import { space } from "@/constants/theme";
+import { useCompany } from "@/hooks/useCompany";
+import { PlacementRow } from "./PlacementRow";
+
+export type ChamberTask =
+  | { sheet: "chamber"; chamberId?: string }
+  | { sheet: "placement"; chamberId: string; placementId?: string }
+  | { sheet: "departure"; placementId?: string };
+
+interface Props {
+  log: JobLog;
+  chamber: Chamber;
+  units: EquipmentUnit[];
+  canEdit: boolean;
+  onOpen: (task: ChamberTask) => void;
+}
+
+export function ChamberCard({ log, chamber, units, canEdit, onOpen }: Props) {
+  const navigation = useNavigation();
+  const { lengthUnit } = useCompany();
+  const { id: chamberId, name, areaSqm } = chamber;
+  const points = log.points.filter((point) => point.chamberId === chamberId).length;
+  const placed = units
+    .flatMap((unit) => unit.placements.filter((placement) => placement.chamberId === chamberId).map((placement) => ({ placement, unit })))
+    .sort((left, right) => Number(isRunning(right.placement)) - Number(isRunning(left.placement)));
+  const facts = [areaSqm !== null && formatArea(areaSqm, lengthUnit), countOf(points, "point"), placed.length === 0 && "no equipment"];
+  const button = { variant: "secondary", compact: true, disabled: !canEdit, style: styles.button } as const;
+
+  return (
+    <Card title={name} action={<IconButton icon={Pencil} label={`Edit ${name}`} disabled={!canEdit} onPress={() => onOpen({ sheet: "chamber", chamberId })} />}>
+      <AppText variant="detail" color="textSecondary" style={styles.facts}>
+        {facts.filter(Boolean).join(" · ")}
+      </AppText>
+      {placed.map(({ placement, unit }) => (
+        <PlacementRow
+          key={placement.id}
+          {...{ placement, unit, canEdit }}
+          timeZone={log.job.timeZone}
+          onEdit={() => onOpen({ sheet: "placement", chamberId, placementId: placement.id })}
+          onTakeOut={() => onOpen({ sheet: "departure", placementId: placement.id })}
+        />
+      ))}
+      <Row wrap>
+        <Button {...button} label="Place equipment" aria-label={`Place equipment in ${name}`} onPress={() => onOpen({ sheet: "placement", chamberId })} />
+        <Button {...button} label="Add point" aria-label={`Add point in ${name}`} onPress={() => navigation.navigate("PointForm", { jobId: log.job.id, chamberId })} />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { marginTop: -space.sm },
+  button: { flexGrow: 1 },
+});

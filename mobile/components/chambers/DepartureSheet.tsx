@@ -1,0 +1,56 @@
+// Takes running units out: one, off site or to another chamber, or all of the job's at once.
+import { equipmentName, isRunning } from "@restoration/core/drying/equipmentTime";
+import { departureForm } from "@restoration/core/drying/forms";
+import { toInstant } from "@restoration/core/records/fields";
+import type { JobLog } from "@restoration/core/records/jobLog";
+import { countOf } from "@restoration/core/records/labels";
+import { useWatch } from "react-hook-form";
+import { optionsOf } from "@/components/readings/ChamberFields";
+import { TimeField } from "@/components/readings/TimeField";
+import { ChoiceField } from "@/components/shared/ChoiceField";
+import { FormSheet } from "@/components/shared/FormSheet";
+import { useJobAccess } from "@/hooks/useJobAccess";
+import { useNow } from "@/hooks/useNow";
+import { useSaveEdits } from "@/hooks/useSaveEdits";
+import { useTypedForm } from "@/hooks/useTypedForm";
+import { moveEquipment, removeEquipment } from "@/services/drying/equipmentEdits";
+
+interface Props {
+  log: JobLog;
+  /** Left out, every running unit is removed. */
+  placementId?: string;
+  onClose: () => void;
+}
+
+export function DepartureSheet({ log, placementId, onClose }: Props) {
+  const { lockReason } = useJobAccess(log.job);
+  const save = useSaveEdits(log);
+  const leaving = log.equipment.filter((placement) => isRunning(placement) && (!placementId || placement.id === placementId));
+  const one = placementId ? leaving[0] : undefined;
+  const shownNow = toInstant(useNow());
+  const lastPlaced = leaving.at(-1)?.placedAt ?? shownNow;
+  const { form } = useTypedForm((_typed, now) => departureForm(now, lastPlaced), {
+    chamberId: null,
+    at: shownNow < lastPlaced ? lastPlaced : shownNow,
+  });
+  const { control } = form;
+  const moving = useWatch({ control, name: "chamberId" }) !== null;
+  const otherChambers = one ? log.chambers.filter(({ id }) => id !== one.chamberId) : [];
+
+  return (
+    <FormSheet
+      {...{ form, onClose }}
+      title={one ? equipmentName(one) : "Remove all equipment"}
+      submitLabel={moving ? "Move" : `Remove ${countOf(leaving.length, "unit")}`}
+      blockedReason={lockReason ?? (leaving.length === 0 ? "This equipment has been removed." : null)}
+      onSubmit={({ chamberId, at }) =>
+        save((context) => (one && chamberId ? moveEquipment(context, one, chamberId, at) : removeEquipment(context, leaving, at)))
+      }
+    >
+      {otherChambers.length > 0 && (
+        <ChoiceField control={control} name="chamberId" label="Where to" variant="chips" options={[{ value: null, label: "Off site" }, ...optionsOf(otherChambers)]} />
+      )}
+      <TimeField control={control} name="at" label={moving ? "Moved" : "Removed"} timeZone={log.job.timeZone} />
+    </FormSheet>
+  );
+}

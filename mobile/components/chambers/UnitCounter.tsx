@@ -1,0 +1,31 @@
+import { mostUnitsAtOnce } from "@restoration/core/drying/forms";
+import Minus from "lucide-react-native/icons/minus";
+import Plus from "lucide-react-native/icons/plus";
+import { StyleSheet } from "react-native";
+import { AppText } from "@/components/shared/AppText";
+import { IconButton } from "@/components/shared/IconButton";
+import { Row } from "@/components/shared/Row";
+import { colors, radius, space } from "@/constants/theme";
+
+export function UnitCounter({ count, onChange }: { count: number; onChange: (count: number) => void }) {
+  return (
+    <Row>
+      <AppText variant="label" style={styles.label}>
+        How many
+      </AppText>
+      <Row style={styles.counter}>
+        <IconButton icon={Minus} label="One fewer" disabled={count <= 1} onPress={() => onChange(count - 1)} />
+        <AppText aria-live="polite" variant="figure" style={styles.count}>
+          {count}
+        </AppText>
+        <IconButton icon={Plus} label="One more" disabled={count >= mostUnitsAtOnce} onPress={() => onChange(count + 1)} />
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { flex: 1 },
+  counter: { borderRadius: radius.field, backgroundColor: colors.neutralTint },
+  count: { minWidth: space.xl, textAlign: "center" },
+});

@@ -1,0 +1,52 @@
+// Overview's first card: how far the drying has come, and the way into today's visit.
+import { useNavigation } from "@react-navigation/native";
+import { formatShortDateTime } from "@restoration/core/drying/calendar";
+import { dryingProgress } from "@restoration/core/drying/progress";
+import type { JobLog } from "@restoration/core/records/jobLog";
+import Plus from "lucide-react-native/icons/plus";
+import { AppText } from "@/components/shared/AppText";
+import { Button } from "@/components/shared/Button";
+import { Card } from "@/components/shared/Card";
+import { FigureStrip } from "@/components/shared/FigureStrip";
+import { ProgressBar } from "@/components/shared/ProgressBar";
+import { useJobAccess } from "@/hooks/useJobAccess";
+import { useNow } from "@/hooks/useNow";
+import { StartVisitButton } from "./StartVisitButton";
+
+export function DryingSummary({ log }: { log: JobLog }) {
+  const navigation = useNavigation();
+  const { canEdit } = useJobAccess(log.job);
+  const { day, dry, total, running } = dryingProgress(log, useNow());
+  const latest = log.readings.at(-1);
+  const addPoints = () => navigation.navigate("PointForm", { jobId: log.job.id });
+
+  if (log.points.length === 0 && day === null) {
+    return (
+      <Card title="Drying">
+        <AppText variant="detail" color="textSecondary">
+          Add the points that you will read each day. A visit then walks you through them.
+        </AppText>
+        <Button icon={Plus} label="Add reading points" disabled={!canEdit} onPress={addPoints} />
+        {log.chambers.length > 0 && <StartVisitButton log={log} variant="secondary" />}
+      </Card>
+    );
+  }
+  return (
+    <Card title="Drying">
+      <FigureStrip
+        figures={[
+          { caption: "Day", value: day === null ? "–" : String(day) },
+          { caption: "Points dry", value: `${dry} of ${total}`, tone: total > 0 && dry === total ? "progress" : undefined },
+          { caption: "Units running", value: String(running) },
+        ]}
+      />
+      {total > 0 && <ProgressBar label="Points dry" fraction={dry / total} />}
+      {latest && (
+        <AppText variant="detail" color="textSecondary">
+          Last read {formatShortDateTime(latest.takenAt, log.job.timeZone)}
+        </AppText>
+      )}
+      <StartVisitButton log={log} />
+    </Card>
+  );
+}

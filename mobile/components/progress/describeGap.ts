@@ -1,0 +1,39 @@
+// A gap's words and icon.
+import { formatShortDay } from "@restoration/core/drying/calendar";
+import { equipmentName } from "@restoration/core/drying/equipmentTime";
+import type { Gap } from "@restoration/core/drying/gaps";
+import { countOf } from "@restoration/core/records/labels";
+import CalendarX from "lucide-react-native/icons/calendar-x";
+import Camera from "lucide-react-native/icons/camera";
+import CircleDashed from "lucide-react-native/icons/circle-dashed";
+import Droplet from "lucide-react-native/icons/droplet";
+import Fan from "lucide-react-native/icons/fan";
+import Hash from "lucide-react-native/icons/hash";
+
+const namesShown = 3;
+
+function firstFew(names: string[]) {
+  const more = names.length - namesShown;
+  return names.slice(0, namesShown).join(", ") + (more > 0 ? ` and ${more} more` : "");
+}
+
+export function describeGap(gap: Gap) {
+  switch (gap.kind) {
+    case "unreadDays":
+      return { icon: CalendarX, title: `${countOf(gap.days.length, "day")} with equipment running and no reading`, detail: firstFew(gap.days.map(formatShortDay)) };
+    case "missedPoints":
+      return {
+        icon: CircleDashed,
+        title: `${countOf(gap.points.length, "point")} not read ${gap.day ? "on the last visit" : "yet"}`,
+        detail: firstFew(gap.points.map(({ name }) => name)),
+      };
+    case "wetPoints":
+      return { icon: Droplet, title: `${countOf(gap.points.length, "point")} still wet`, detail: firstFew(gap.points.map(({ name }) => name)) };
+    case "runningEquipment":
+      return { icon: Fan, title: `${countOf(gap.equipment.length, "unit")} never removed`, detail: firstFew(gap.equipment.map(equipmentName)) };
+    case "noPhotos":
+      return { icon: Camera, title: "No photos", detail: "Show the damage and the equipment in place" };
+    case "noClaimNumber":
+      return { icon: Hash, title: "No claim number", detail: "The insurer files the report under it" };
+  }
+}

@@ -1,0 +1,96 @@
+// One point's moisture over real time, with its goal line. One point to a chart, so scales never share an axis.
+import { dryStateLabels, meetsGoal, type PointStatus } from "@restoration/core/drying/dryStatus";
+import { formatMoisture } from "@restoration/core/drying/units";
+import { countOf } from "@restoration/core/records/labels";
+import { useState } from "react";
+import { Platform, StyleSheet, View } from "react-native";
+import { LineChart } from "react-native-gifted-charts";
+import { AppText } from "@/components/shared/AppText";
+import { colors, space, typography } from "@/constants/theme";
+import { dayLabelWidth, timeAxis, valueAxis } from "./chartLayout";
+
+const plotHeight = 120;
+const valueLabelWidth = 30;
+/** Keeps a dot or its word at either end inside the plot. */
+const inset = space.md;
+
+interface Props {
+  status: PointStatus;
+  timeZone: string;
+}
+
+export function DryingChart({ status, timeZone }: Props) {
+  const [width, setWidth] = useState(0);
+  const { point, readings, latest, state } = status;
+  const summary = `${countOf(readings.length, "reading")}, latest ${latest?.value}, goal ${formatMoisture(point.dryGoal, point.scale)}`;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Drying chart of ${point.name}: ${summary}. ${dryStateLabels[state]}`}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      style={styles.frame}
+    >
+      {width > 0 && <Plot status={status} timeZone={timeZone} width={width - valueLabelWidth} />}
+    </View>
+  );
+}
+
+function Plot({ status: { point, readings, drySince }, timeZone, width }: Props & { width: number }) {
+  const { xs, labels } = timeAxis(readings, timeZone, width - 2 * inset);
+  const dots = readings.map((reading, index) => ({
+    value: reading.value,
+    spacing: (xs[index + 1] ?? xs[index] ?? 0) - (xs[index] ?? 0),
+    dataPointColor: meetsGoal(reading.value, point) ? colors.progress : colors.attention,
+    ...(reading === drySince && { dataPointRadius: 6, dataPointText: "Dry", textShiftX: -10, textShiftY: -10 }),
+  }));
+
+  return (
+    <>
+      <LineChart
+        data={dots}
+        {...valueAxis([point.dryGoal, ...readings.map(({ value }) => value)])}
+        width={width}
+        height={plotHeight}
+        initialSpacing={inset + (xs[0] ?? 0)}
+        endSpacing={inset}
+        spacing={0}
+        disableScroll
+        color={colors.primary}
+        thickness={2}
+        dataPointsRadius={readings.length > 20 ? 2.5 : 4}
+        textColor={colors.progress}
+        textFontSize={typography.caption.fontSize}
+        fontFamily={Platform.OS === "web" ? "system-ui, sans-serif" : undefined}
+        rulesType="solid"
+        rulesColor={colors.neutralTint}
+        xAxisColor={colors.line}
+        xAxisLabelsHeight={0}
+        yAxisThickness={0}
+        yAxisLabelWidth={valueLabelWidth}
+        yAxisTextStyle={styles.valueLabel}
+        showReferenceLine1
+        referenceLine1Position={point.dryGoal}
+        referenceLine1Config={{ color: colors.progress, thickness: 1.5, dashWidth: 5, dashGap: 4, width }}
+      />
+      {labels.map(({ day, text, x }) => (
+        <AppText
+          key={day}
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={1.2}
+          numberOfLines={1}
+          style={[styles.dayLabel, { left: valueLabelWidth + inset + x - dayLabelWidth / 2 }]}
+        >
+          {text}
+        </AppText>
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { height: plotHeight + 40, pointerEvents: "none" },
+  valueLabel: { color: colors.textSecondary, fontSize: typography.caption.fontSize },
+  dayLabel: { position: "absolute", bottom: 0, width: dayLabelWidth, fontWeight: "400", textAlign: "center" },
+});

@@ -1,0 +1,44 @@
+// The end of a visit: what was read, what was passed over, and the gaps in the log.
+import { countDry, pointStatuses } from "@restoration/core/drying/dryStatus";
+import type { JobLog } from "@restoration/core/records/jobLog";
+import { GapList } from "@/components/progress/GapList";
+import { Card } from "@/components/shared/Card";
+import { FigureStrip } from "@/components/shared/FigureStrip";
+import { ListRow } from "@/components/shared/ListRow";
+import { inChamber } from "@/services/drying/editContext";
+import { enteredValues, hasDraft, type VisitState } from "@/services/drying/visitState";
+import { describeOutcome, stepTitle } from "./describeStep";
+
+interface Props {
+  log: JobLog;
+  state: VisitState;
+  onGoTo: (stepKey: string) => void;
+}
+
+export function VisitSummary({ log, state, onGoTo }: Props) {
+  const { dry, total } = countDry(pointStatuses(log));
+  const countRead = (kind: string) => {
+    const steps = state.steps.filter((step) => step.kind === kind);
+    return `${steps.filter((step) => enteredValues(state, step)).length} of ${steps.length}`;
+  };
+  // Skipped points are among the gaps below.
+  const open = state.steps.filter((step) => hasDraft(state, step) || (step.kind === "air" && !enteredValues(state, step)));
+
+  return (
+    <>
+      <Card title="This visit">
+        <FigureStrip
+          figures={[
+            { caption: "Points read", value: countRead("point") },
+            { caption: "Air read", value: countRead("air") },
+            { caption: "Points dry", value: `${dry} of ${total}`, tone: "progress" },
+          ]}
+        />
+        {open.map((step) => (
+          <ListRow key={step.key} title={inChamber(log, stepTitle(step), step.chamber?.id ?? null)} detail={describeOutcome(state, step)} onPress={() => onGoTo(step.key)} />
+        ))}
+      </Card>
+      <GapList log={log} onReadPoint={onGoTo} />
+    </>
+  );
+}

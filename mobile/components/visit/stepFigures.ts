@@ -1,0 +1,36 @@
+// What a step shows under its value: for a point, the last reading and the goal; for air, what the figures give.
+import { airLog, intakeGpp } from "@restoration/core/drying/airLog";
+import { dayOf, formatShortDay } from "@restoration/core/drying/calendar";
+import { gppOf } from "@restoration/core/drying/psychrometrics";
+import type { VisitStep } from "@restoration/core/drying/visitPlan";
+import { toInstant } from "@restoration/core/records/fields";
+import type { JobLog } from "@restoration/core/records/jobLog";
+import { depressionFigures, derivedFigures, formatGpp } from "@/components/readings/airFigures";
+import type { Figure } from "@/components/shared/FigureStrip";
+import { fieldsOf, type VisitState } from "@/services/drying/visitState";
+
+export function stepFigures(log: JobLog, state: VisitState, step: VisitStep, now: number): Figure[] {
+  const { timeZone } = log.job;
+  const ownId = state.taken[step.key]?.id;
+  const lastCaption = ({ takenAt }: { takenAt: string }) => `Last, ${formatShortDay(dayOf(takenAt, timeZone))}`;
+
+  if (step.kind === "point") {
+    const { id, dryGoal, dryStandard } = step.point;
+    const last = log.readings.findLast((reading) => reading.pointId === id && reading.id !== ownId);
+    return [
+      last ? { caption: lastCaption(last), value: String(last.value) } : { caption: "Last", value: "–" },
+      { caption: "Dry goal", value: String(dryGoal) },
+      ...(dryStandard === null ? [] : [{ caption: "Dry standard", value: String(dryStandard) }]),
+    ];
+  }
+
+  const [tempC = null, rhPct = null] = fieldsOf(state, step).map(({ value }) => value);
+  const chamberId = step.chamber?.id ?? null;
+  const last = log.airReadings.findLast((air) => air.place === step.place && air.chamberId === chamberId && air.id !== ownId);
+  const gpp = gppOf({ tempC, rhPct });
+  const today = step.place === "outlet" ? airLog({ ...log, readings: [] }).find(({ day }) => day === dayOf(now, timeZone)) : undefined;
+  const intake = today ? intakeGpp({ chamberId, takenAt: toInstant(now) }, today.entries) : null;
+  const depression = depressionFigures(intake === null || gpp === null ? null : intake - gpp);
+  const lastFigure = last ? [{ caption: lastCaption(last), value: `${formatGpp(last.gpp)} GPP` }] : [];
+  return [...derivedFigures({ tempC, rhPct }, state.tempUnit), ...(depression.length > 0 ? depression : lastFigure)];
+}

@@ -1,0 +1,19 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { touchedValues } from "@restoration/core/drying/forms";
+import { useForm, type DefaultValues, type FieldValues } from "react-hook-form";
+import type { z } from "zod";
+import { useWorkspace } from "./useWorkspace";
+
+/** A form whose rules depend on the time and on what is chosen in it, such as a unit or a scale. */
+export function useTypedForm<Typed extends FieldValues, Valid extends object>(
+  schemaFor: (typed: Typed, now: number) => z.ZodType<Valid, Typed>,
+  shown: DefaultValues<Typed>,
+) {
+  const { clock } = useWorkspace();
+  const form = useForm<Typed, unknown, Valid>({
+    defaultValues: shown,
+    resolver: (typed, context, options) => zodResolver(schemaFor(typed, clock.now()))(typed, context, options),
+  });
+  const touched = (valid: Valid) => touchedValues(valid, form.formState.defaultValues, form.getValues());
+  return { form, touched };
+}

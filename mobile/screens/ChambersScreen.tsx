@@ -1,0 +1,38 @@
+// The Chambers & Equipment tab.
+import { equipmentUnits } from "@restoration/core/drying/equipmentTime";
+import Fan from "lucide-react-native/icons/fan";
+import { useState } from "react";
+import { ChamberCard, type ChamberTask } from "@/components/chambers/ChamberCard";
+import { ChamberSheet } from "@/components/chambers/ChamberSheet";
+import { DepartureSheet } from "@/components/chambers/DepartureSheet";
+import { EquipmentTotals } from "@/components/chambers/EquipmentTotals";
+import { PlacementSheet } from "@/components/chambers/PlacementSheet";
+import { AddButton } from "@/components/shared/AddButton";
+import { EmptyMessage } from "@/components/shared/EmptyMessage";
+import { Page } from "@/components/shared/Page";
+import { useJobAccess } from "@/hooks/useJobAccess";
+import { useOpenJob } from "@/hooks/useJobLog";
+import { useNow } from "@/hooks/useNow";
+
+export function ChambersScreen() {
+  const log = useOpenJob();
+  const { canEdit } = useJobAccess(log.job);
+  const units = equipmentUnits(log.equipment, useNow());
+  const [task, setTask] = useState<ChamberTask>();
+  const sheet = { log, onClose: () => setTask(undefined) };
+
+  return (
+    <Page floating={<AddButton label="Add chamber" disabled={!canEdit} onPress={() => setTask({ sheet: "chamber" })} />}>
+      {log.chambers.length === 0 && (
+        <EmptyMessage icon={Fan} title="No chambers yet" message="Add one for each area that you dry on its own, then place equipment in it." />
+      )}
+      {units.length > 0 && <EquipmentTotals {...{ units, canEdit }} onRemoveAll={() => setTask({ sheet: "departure" })} />}
+      {log.chambers.map((chamber) => (
+        <ChamberCard key={chamber.id} {...{ log, chamber, units, canEdit }} onOpen={setTask} />
+      ))}
+      {task?.sheet === "chamber" && <ChamberSheet {...sheet} {...task} />}
+      {task?.sheet === "placement" && <PlacementSheet {...sheet} {...task} />}
+      {task?.sheet === "departure" && <DepartureSheet {...sheet} {...task} />}
+    </Page>
+  );
+}

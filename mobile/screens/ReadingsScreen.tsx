@@ -1,0 +1,92 @@
+// The Readings tab: the list by chamber and date, each point's chart, and the air log.
+import { FlashList } from "@shopify/flash-list";
+import ChartLine from "lucide-react-native/icons/chart-line";
+import Droplets from "lucide-react-native/icons/droplets";
+import Wind from "lucide-react-native/icons/wind";
+import { useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+import { StartVisitButton } from "@/components/progress/StartVisitButton";
+import { AirCard } from "@/components/readings/AirCard";
+import { GroupHeading } from "@/components/readings/GroupHeading";
+import { PointCard } from "@/components/readings/PointCard";
+import { ReadingRow } from "@/components/readings/ReadingRow";
+import { rowsOfView, type ReadingsRow } from "@/components/readings/readingRows";
+import { AddButton } from "@/components/shared/AddButton";
+import { Choice } from "@/components/shared/Choice";
+import { EmptyMessage } from "@/components/shared/EmptyMessage";
+import { Page, useListPadding } from "@/components/shared/Page";
+import { space } from "@/constants/theme";
+import { useJobAccess } from "@/hooks/useJobAccess";
+import { useOpenJob } from "@/hooks/useJobLog";
+import type { JobTabProps } from "@/navigation/routes";
+
+const views = [
+  { value: "list", label: "Moisture" },
+  { value: "charts", label: "Charts" },
+  { value: "air", label: "Air" },
+] as const;
+
+const whenEmpty = {
+  list: { icon: Droplets, title: "No readings yet", message: "Add the first reading. You can name its point as you go." },
+  charts: { icon: ChartLine, title: "No points yet", message: "Add a reading, and its point gets a drying chart here." },
+  air: { icon: Wind, title: "No air readings yet", message: "Add the air in a chamber, outside, in an unaffected area or at a dehumidifier's outlet." },
+};
+
+export function ReadingsScreen({ navigation, route }: JobTabProps<"Readings">) {
+  const log = useOpenJob();
+  const { job } = log;
+  const { canEdit } = useJobAccess(job);
+  const view = route.params?.view ?? "list";
+  const rows = useMemo(() => rowsOfView[view](log), [view, log]);
+
+  function renderRow({ item }: { item: ReadingsRow }) {
+    const { key, ...row } = item;
+    switch (row.kind) {
+      case "heading":
+        return <GroupHeading {...row} />;
+      case "reading":
+        return <ReadingRow {...row} timeZone={job.timeZone} canEdit={canEdit} />;
+      case "point":
+        return <PointCard {...row} timeZone={job.timeZone} canEdit={canEdit} />;
+      case "air":
+        return <AirCard {...row} job={job} canEdit={canEdit} />;
+    }
+  }
+
+  const addButton = (
+    <AddButton
+      label={view === "air" ? "Add air reading" : "Add reading"}
+      disabled={!canEdit}
+      onPress={() => navigation.navigate(view === "air" ? "AirReadingForm" : "ReadingForm", { jobId: job.id })}
+    />
+  );
+  return (
+    <Page scroll={false} floating={addButton}>
+      <View style={styles.views}>
+        <Choice label="View" options={views} value={view} onChange={(chosen) => navigation.setParams({ view: chosen })} />
+      </View>
+      <FlashList
+        key={view}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={({ key }) => key}
+        getItemType={({ kind }) => kind}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ ...useListPadding(), paddingTop: 0 }}
+        ListHeaderComponent={
+          log.points.length > 0 ? (
+            <View style={styles.visit}>
+              <StartVisitButton log={log} variant="secondary" />
+            </View>
+          ) : null
+        }
+        ListEmptyComponent={<EmptyMessage {...whenEmpty[view]} />}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  views: { paddingHorizontal: space.gutter, paddingVertical: space.md },
+  visit: { paddingBottom: space.md },
+});

@@ -1,0 +1,116 @@
+// The daily visit: each chamber's air, then its points, on one keypad.
+import { usePreventRemove } from "@react-navigation/native";
+import type { JobLog } from "@restoration/core/records/jobLog";
+import { countOf } from "@restoration/core/records/labels";
+import ListChecks from "lucide-react-native/icons/list-checks";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+import { LockBanner } from "@/components/billing/LockBanner";
+import { JobScreen } from "@/components/readings/JobScreen";
+import { Button } from "@/components/shared/Button";
+import { useConfirm } from "@/components/shared/ConfirmDialog";
+import { Header } from "@/components/shared/Header";
+import { IconButton } from "@/components/shared/IconButton";
+import { Loading } from "@/components/shared/Loading";
+import { Notice } from "@/components/shared/Notice";
+import { Page } from "@/components/shared/Page";
+import { ProgressBar } from "@/components/shared/ProgressBar";
+import { Keypad } from "@/components/visit/Keypad";
+import { PreviousStep } from "@/components/visit/PreviousStep";
+import { StepsSheet } from "@/components/visit/StepsSheet";
+import { StepView } from "@/components/visit/StepView";
+import { VisitSummary } from "@/components/visit/VisitSummary";
+import { colors, space } from "@/constants/theme";
+import { useAction } from "@/hooks/useAction";
+import { useJobAccess } from "@/hooks/useJobAccess";
+import { useVisit } from "@/hooks/useVisit";
+import type { ScreenProps } from "@/navigation/routes";
+import type { VisitRun } from "@/services/drying/visitRun";
+import { currentStep, enteredValues, positionOf } from "@/services/drying/visitState";
+
+type Props = Pick<ScreenProps<"Visit">, "navigation"> & { log: JobLog };
+
+export function VisitScreen({ navigation, route }: ScreenProps<"Visit">) {
+  return (
+    <JobScreen jobId={route.params.jobId} title="Visit">
+      {(log) => <OpeningVisit {...{ log, navigation }} />}
+    </JobScreen>
+  );
+}
+
+function OpeningVisit(props: Props) {
+  const visit = useVisit(props.log);
+  if (visit) return <RunningVisit {...props} visit={visit} />;
+  return (
+    <Page header={<Header title="Visit" onBack={props.navigation.goBack} />}>
+      <Loading />
+    </Page>
+  );
+}
+
+function RunningVisit({ log, navigation, visit }: Props & { visit: VisitRun }) {
+  const state = useStore(visit.state);
+  const { canEdit } = useJobAccess(log.job);
+  const [listing, setListing] = useState(false);
+  const confirm = useConfirm();
+  const finish = useAction(() => visit.finish(canEdit).then(() => navigation.goBack()));
+  const { steps, failure, unsaved } = state;
+  const step = currentStep(state);
+
+  usePreventRemove(failure !== null && unsaved.length > 0, ({ data }) => {
+    const title = `Leave with ${countOf(unsaved.length, "reading")} not saved?`;
+    void confirm({ title, confirmLabel: "Leave", cancelLabel: "Stay", danger: true }).then((leave) => leave && navigation.dispatch(data.action));
+  });
+
+  const header = (
+    <>
+      <Header
+        title={step ? `Visit · ${positionOf(state) + 1} of ${steps.length}` : "End of visit"}
+        onBack={navigation.goBack}
+        actions={<IconButton onDark icon={ListChecks} label="All steps" disabled={!canEdit} onPress={() => setListing(true)} />}
+      >
+        <View style={styles.progress}>
+          <ProgressBar onDark label="Steps read" fraction={steps.filter((each) => enteredValues(state, each)).length / steps.length} />
+        </View>
+      </Header>
+      {!canEdit && <LockBanner job={log.job} />}
+      <Notice strip tone="attention" message={failure} action={{ label: "Try again", onPress: () => void visit.flush() }} />
+      <PreviousStep state={state} onPress={visit.back} />
+    </>
+  );
+  const done = (
+    <>
+      <Notice tone="attention" message={finish.error} />
+      <Button label="Done" busy={finish.busy} onPress={finish.run} />
+    </>
+  );
+
+  return (
+    <View style={styles.screen}>
+      <Page header={header} footer={!step && done}>
+        {step ? <StepView {...{ log, state, step }} onFocus={visit.focus} /> : <VisitSummary {...{ log, state }} onGoTo={visit.goTo} />}
+      </Page>
+      {step && <Keypad visit={visit} signed={step.kind === "air" && state.field === 0} disabled={!canEdit || failure !== null} />}
+      {listing && (
+        <StepsSheet
+          state={state}
+          onClose={() => setListing(false)}
+          onChoose={(stepKey) => {
+            setListing(false);
+            visit.goTo(stepKey);
+          }}
+          onAddPoint={() => {
+            setListing(false);
+            navigation.navigate("PointForm", { jobId: log.job.id, chamberId: step?.chamber?.id });
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.page },
+  progress: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
+});
