@@ -104,7 +104,11 @@ export function touchedValues<Valid extends object>(
   typed: object,
 ): Partial<Valid> {
   const before = new Map<string, unknown>(Object.entries(shown ?? {}));
-  const touched = new Set(Object.entries(typed).flatMap(([name, value]) => (JSON.stringify(value) === JSON.stringify(before.get(name)) ? [] : [name])));
+  const touched = new Set(
+    Object.entries(typed).flatMap(([name, value]) =>
+      JSON.stringify(value) === JSON.stringify(before.get(name)) ? [] : [name],
+    ),
+  );
   if (touched.has("tempUnit")) touched.add("tempC");
   return Object.fromEntries(Object.entries(valid).filter(([name]) => touched.has(name))) as Partial<Valid>;
 }

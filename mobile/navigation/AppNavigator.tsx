@@ -2,12 +2,16 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { TestStoreSheet } from "@/components/billing/TestStoreSheet";
 import { colors } from "@/constants/theme";
+import { AirReadingFormScreen } from "@/screens/AirReadingFormScreen";
 import { JobDetailScreen } from "@/screens/JobDetailScreen";
 import { JobFormScreen } from "@/screens/JobFormScreen";
 import { JobsScreen } from "@/screens/JobsScreen";
 import { MembersScreen } from "@/screens/MembersScreen";
+import { PointFormScreen } from "@/screens/PointFormScreen";
+import { ReadingFormScreen } from "@/screens/ReadingFormScreen";
 import { TestStoreScreen } from "@/screens/TestStoreScreen";
 import { UnlockScreen } from "@/screens/UnlockScreen";
+import { VisitScreen } from "@/screens/VisitScreen";
 import type { StackRoutes } from "./routes";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -23,6 +27,10 @@ export function AppNavigator() {
         <Stack.Screen name="Members" component={MembersScreen} />
         <Stack.Screen name="Unlock" component={UnlockScreen} />
         <Stack.Screen name="TestStore" component={TestStoreScreen} />
+        <Stack.Screen name="ReadingForm" component={ReadingFormScreen} />
+        <Stack.Screen name="AirReadingForm" component={AirReadingFormScreen} />
+        <Stack.Screen name="PointForm" component={PointFormScreen} />
+        <Stack.Screen name="Visit" component={VisitScreen} />
       </Stack.Navigator>
       <TestStoreSheet />
     </NavigationContainer>

@@ -3,7 +3,9 @@ import { useIsFocused } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { OpenJobContext, useOpenJob } from "@/hooks/useJobLog";
 import { ActivityScreen } from "@/screens/ActivityScreen";
+import { ChambersScreen } from "@/screens/ChambersScreen";
 import { OverviewScreen } from "@/screens/OverviewScreen";
+import { ReadingsScreen } from "@/screens/ReadingsScreen";
 import { JobTabBar } from "./JobTabBar";
 import type { JobTabRoutes } from "./routes";
 
@@ -18,6 +20,8 @@ export function JobTabs() {
       tabBar={(props) => <JobTabBar {...props} />}
     >
       <Tabs.Screen name="Overview" component={OverviewScreen} />
+      <Tabs.Screen name="Readings" component={ReadingsScreen} />
+      <Tabs.Screen name="Chambers" component={ChambersScreen} />
       <Tabs.Screen name="Activity" component={ActivityScreen} />
     </Tabs.Navigator>
   );

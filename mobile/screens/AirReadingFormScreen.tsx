@@ -39,12 +39,15 @@ function AirReadingForm({ log, navigation, route }: ScreenProps<"AirReadingForm"
   const { record: reading, blockedReason } = useEditedRecord(log, log.airReadings, route.params.airReadingId);
   const save = useSaveEdits(log);
   const now = useNow();
-  const { form, touched } = useTypedForm<z.input<Schema>, z.output<Schema>>((typed, time) => airReadingForm(typed, time, reading?.takenAt), {
-    ...shownAir(reading, useCompany().tempUnit),
-    place: reading?.place ?? "chamber",
-    chamberId: reading ? reading.chamberId : (log.chambers[0]?.id ?? null),
-    takenAt: reading?.takenAt ?? toInstant(now),
-  });
+  const { form, touched } = useTypedForm<z.input<Schema>, z.output<Schema>>(
+    (typed, time) => airReadingForm(typed, time, reading?.takenAt),
+    {
+      ...shownAir(reading, useCompany().tempUnit),
+      place: reading?.place ?? "chamber",
+      chamberId: reading ? reading.chamberId : (log.chambers[0]?.id ?? null),
+      takenAt: reading?.takenAt ?? toInstant(now),
+    },
+  );
   const { control } = form;
   const chosenPlace = useWatch({ control, name: "place" });
 
@@ -73,7 +76,13 @@ function AirReadingForm({ log, navigation, route }: ScreenProps<"AirReadingForm"
         <Card>
           <ChoiceField control={control} name="place" label="Where" variant="chips" options={placeOptions} />
           {isInChamber(chosenPlace) && log.chambers.length > 0 && (
-            <ChoiceField control={control} name="chamberId" label="Chamber" variant="chips" options={[...optionsOf(log.chambers), { value: null, label: "None" }]} />
+            <ChoiceField
+              control={control}
+              name="chamberId"
+              label="Chamber"
+              variant="chips"
+              options={[...optionsOf(log.chambers), { value: null, label: "None" }]}
+            />
           )}
         </Card>
         <Card>

@@ -22,11 +22,19 @@ export function ChambersScreen() {
   const sheet = { log, onClose: () => setTask(undefined) };
 
   return (
-    <Page floating={<AddButton label="Add chamber" disabled={!canEdit} onPress={() => setTask({ sheet: "chamber" })} />}>
+    <Page
+      floating={<AddButton label="Add chamber" disabled={!canEdit} onPress={() => setTask({ sheet: "chamber" })} />}
+    >
       {log.chambers.length === 0 && (
-        <EmptyMessage icon={Fan} title="No chambers yet" message="Add one for each area that you dry on its own, then place equipment in it." />
+        <EmptyMessage
+          icon={Fan}
+          title="No chambers yet"
+          message="Add one for each area that you dry on its own, then place equipment in it."
+        />
       )}
-      {units.length > 0 && <EquipmentTotals {...{ units, canEdit }} onRemoveAll={() => setTask({ sheet: "departure" })} />}
+      {units.length > 0 && (
+        <EquipmentTotals {...{ units, canEdit }} onRemoveAll={() => setTask({ sheet: "departure" })} />
+      )}
       {log.chambers.map((chamber) => (
         <ChamberCard key={chamber.id} {...{ log, chamber, units, canEdit }} onOpen={setTask} />
       ))}

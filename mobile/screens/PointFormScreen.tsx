@@ -53,7 +53,11 @@ function PointForm({ log, navigation, route: { params } }: ScreenProps<"PointFor
 
   async function submit(valid: z.output<Schema>) {
     const { name, material, dryGoal, dryStandard } = touched(valid);
-    await save((context) => (point ? changePoint(context, point, { name, material, dryGoal, dryStandard }) : addPlacedPoint(context, valid).edits));
+    await save((context) =>
+      point
+        ? changePoint(context, point, { name, material, dryGoal, dryStandard })
+        : addPlacedPoint(context, valid).edits,
+    );
     navigation.goBack();
   }
 
@@ -84,7 +88,13 @@ function PointForm({ log, navigation, route: { params } }: ScreenProps<"PointFor
       >
         <Card>
           {!point && <ChamberFields log={log} />}
-          <TextField control={control} name="name" label="Point name" placeholder="North wall, under the window" hint={added && `${added} is saved. Name the next one.`} />
+          <TextField
+            control={control}
+            name="name"
+            label="Point name"
+            placeholder="North wall, under the window"
+            hint={added && `${added} is saved. Name the next one.`}
+          />
           <MaterialFields isNewPoint={!point} />
           <NumberField
             control={control}
@@ -107,7 +117,13 @@ function PointForm({ log, navigation, route: { params } }: ScreenProps<"PointFor
             />
           </>
         ) : (
-          <Button label="Save and add another" variant="secondary" disabled={disabled} busy={addAnother.busy} onPress={addAnother.run} />
+          <Button
+            label="Save and add another"
+            variant="secondary"
+            disabled={disabled}
+            busy={addAnother.busy}
+            onPress={addAnother.run}
+          />
         )}
       </FormPage>
     </FormProvider>

@@ -34,9 +34,14 @@ function ReadingForm({ log, navigation, route: { params } }: ScreenProps<"Readin
   const { form, submit, shownPoint, onChamberChosen, onPointChosen } = useReadingForm(log, reading, params);
   const { control } = form;
   const [chamberId, pointId] = useWatch({ control, name: ["chamberId", "pointId"] });
-  const points = log.points.filter((point) => point.chamberId === chamberId && (point.retiredAt === null || point.id === pointId));
+  const points = log.points.filter(
+    (point) => point.chamberId === chamberId && (point.retiredAt === null || point.id === pointId),
+  );
   const last = reading ? undefined : log.readings.findLast((earlier) => earlier.pointId === pointId);
-  const hint = last && shownPoint && `Last: ${formatMoisture(last.value, shownPoint.scale)}, ${formatShortDateTime(last.takenAt, log.job.timeZone)}`;
+  const hint =
+    last &&
+    shownPoint &&
+    `Last: ${formatMoisture(last.value, shownPoint.scale)}, ${formatShortDateTime(last.takenAt, log.job.timeZone)}`;
 
   return (
     <FormProvider {...form}>
@@ -61,7 +66,9 @@ function ReadingForm({ log, navigation, route: { params } }: ScreenProps<"Readin
                 onChosen={onPointChosen}
               />
             )}
-            {pointId === newRecord && <TextField control={control} name="name" label="Point name" placeholder="North wall, under the window" />}
+            {pointId === newRecord && (
+              <TextField control={control} name="name" label="Point name" placeholder="North wall, under the window" />
+            )}
           </Card>
         )}
         <Card>

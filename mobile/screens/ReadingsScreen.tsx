@@ -27,9 +27,21 @@ const views = [
 ] as const;
 
 const whenEmpty = {
-  list: { icon: Droplets, title: "No readings yet", message: "Add the first reading. You can name its point as you go." },
-  charts: { icon: ChartLine, title: "No points yet", message: "Add a reading, and its point gets a drying chart here." },
-  air: { icon: Wind, title: "No air readings yet", message: "Add the air in a chamber, outside, in an unaffected area or at a dehumidifier's outlet." },
+  list: {
+    icon: Droplets,
+    title: "No readings yet",
+    message: "Add the first reading. You can name its point as you go.",
+  },
+  charts: {
+    icon: ChartLine,
+    title: "No points yet",
+    message: "Add a reading, and its point gets a drying chart here.",
+  },
+  air: {
+    icon: Wind,
+    title: "No air readings yet",
+    message: "Add the air in a chamber, outside, in an unaffected area or at a dehumidifier's outlet.",
+  },
 };
 
 export function ReadingsScreen({ navigation, route }: JobTabProps<"Readings">) {
@@ -63,7 +75,12 @@ export function ReadingsScreen({ navigation, route }: JobTabProps<"Readings">) {
   return (
     <Page scroll={false} floating={addButton}>
       <View style={styles.views}>
-        <Choice label="View" options={views} value={view} onChange={(chosen) => navigation.setParams({ view: chosen })} />
+        <Choice
+          label="View"
+          options={views}
+          value={view}
+          onChange={(chosen) => navigation.setParams({ view: chosen })}
+        />
       </View>
       <FlashList
         key={view}

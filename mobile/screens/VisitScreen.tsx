@@ -60,7 +60,9 @@ function RunningVisit({ log, navigation, visit }: Props & { visit: VisitRun }) {
 
   usePreventRemove(failure !== null && unsaved.length > 0, ({ data }) => {
     const title = `Leave with ${countOf(unsaved.length, "reading")} not saved?`;
-    void confirm({ title, confirmLabel: "Leave", cancelLabel: "Stay", danger: true }).then((leave) => leave && navigation.dispatch(data.action));
+    void confirm({ title, confirmLabel: "Leave", cancelLabel: "Stay", danger: true }).then(
+      (leave) => leave && navigation.dispatch(data.action),
+    );
   });
 
   const header = (
@@ -68,14 +70,25 @@ function RunningVisit({ log, navigation, visit }: Props & { visit: VisitRun }) {
       <Header
         title={step ? `Visit · ${positionOf(state) + 1} of ${steps.length}` : "End of visit"}
         onBack={navigation.goBack}
-        actions={<IconButton onDark icon={ListChecks} label="All steps" disabled={!canEdit} onPress={() => setListing(true)} />}
+        actions={
+          <IconButton onDark icon={ListChecks} label="All steps" disabled={!canEdit} onPress={() => setListing(true)} />
+        }
       >
         <View style={styles.progress}>
-          <ProgressBar onDark label="Steps read" fraction={steps.filter((each) => enteredValues(state, each)).length / steps.length} />
+          <ProgressBar
+            onDark
+            label="Steps read"
+            fraction={steps.filter((each) => enteredValues(state, each)).length / steps.length}
+          />
         </View>
       </Header>
       {!canEdit && <LockBanner job={log.job} />}
-      <Notice strip tone="attention" message={failure} action={{ label: "Try again", onPress: () => void visit.flush() }} />
+      <Notice
+        strip
+        tone="attention"
+        message={failure}
+        action={{ label: "Try again", onPress: () => void visit.flush() }}
+      />
       <PreviousStep state={state} onPress={visit.back} />
     </>
   );
@@ -89,9 +102,19 @@ function RunningVisit({ log, navigation, visit }: Props & { visit: VisitRun }) {
   return (
     <View style={styles.screen}>
       <Page header={header} footer={!step && done}>
-        {step ? <StepView {...{ log, state, step }} onFocus={visit.focus} /> : <VisitSummary {...{ log, state }} onGoTo={visit.goTo} />}
+        {step ? (
+          <StepView {...{ log, state, step }} onFocus={visit.focus} />
+        ) : (
+          <VisitSummary {...{ log, state }} onGoTo={visit.goTo} />
+        )}
       </Page>
-      {step && <Keypad visit={visit} signed={step.kind === "air" && state.field === 0} disabled={!canEdit || failure !== null} />}
+      {step && (
+        <Keypad
+          visit={visit}
+          signed={step.kind === "air" && state.field === 0}
+          disabled={!canEdit || failure !== null}
+        />
+      )}
       {listing && (
         <StepsSheet
           state={state}

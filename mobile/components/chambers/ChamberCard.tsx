@@ -35,13 +35,31 @@ export function ChamberCard({ log, chamber, units, canEdit, onOpen }: Props) {
   const { id: chamberId, name, areaSqm } = chamber;
   const points = log.points.filter((point) => point.chamberId === chamberId).length;
   const placed = units
-    .flatMap((unit) => unit.placements.filter((placement) => placement.chamberId === chamberId).map((placement) => ({ placement, unit })))
+    .flatMap((unit) =>
+      unit.placements
+        .filter((placement) => placement.chamberId === chamberId)
+        .map((placement) => ({ placement, unit })),
+    )
     .sort((left, right) => Number(isRunning(right.placement)) - Number(isRunning(left.placement)));
-  const facts = [areaSqm !== null && formatArea(areaSqm, lengthUnit), countOf(points, "point"), placed.length === 0 && "no equipment"];
+  const facts = [
+    areaSqm !== null && formatArea(areaSqm, lengthUnit),
+    countOf(points, "point"),
+    placed.length === 0 && "no equipment",
+  ];
   const button = { variant: "secondary", compact: true, disabled: !canEdit, style: styles.button } as const;
 
   return (
-    <Card title={name} action={<IconButton icon={Pencil} label={`Edit ${name}`} disabled={!canEdit} onPress={() => onOpen({ sheet: "chamber", chamberId })} />}>
+    <Card
+      title={name}
+      action={
+        <IconButton
+          icon={Pencil}
+          label={`Edit ${name}`}
+          disabled={!canEdit}
+          onPress={() => onOpen({ sheet: "chamber", chamberId })}
+        />
+      }
+    >
       <AppText variant="detail" color="textSecondary" style={styles.facts}>
         {facts.filter(Boolean).join(" · ")}
       </AppText>
@@ -55,8 +73,18 @@ export function ChamberCard({ log, chamber, units, canEdit, onOpen }: Props) {
         />
       ))}
       <Row wrap>
-        <Button {...button} label="Place equipment" aria-label={`Place equipment in ${name}`} onPress={() => onOpen({ sheet: "placement", chamberId })} />
-        <Button {...button} label="Add point" aria-label={`Add point in ${name}`} onPress={() => navigation.navigate("PointForm", { jobId: log.job.id, chamberId })} />
+        <Button
+          {...button}
+          label="Place equipment"
+          aria-label={`Place equipment in ${name}`}
+          onPress={() => onOpen({ sheet: "placement", chamberId })}
+        />
+        <Button
+          {...button}
+          label="Add point"
+          aria-label={`Add point in ${name}`}
+          onPress={() => navigation.navigate("PointForm", { jobId: log.job.id, chamberId })}
+        />
       </Row>
     </Card>
   );

@@ -29,7 +29,9 @@ export function ChamberSheet({ log, chamberId, onClose }: { log: JobLog; chamber
       {...{ form, onClose, blockedReason }}
       title={chamber ? "Edit chamber" : "Add chamber"}
       submitLabel="Save chamber"
-      onSubmit={(valid) => save((context) => (chamber ? changeChamber(context, chamber, touched(valid)) : addChamber(context, valid)))}
+      onSubmit={(valid) =>
+        save((context) => (chamber ? changeChamber(context, chamber, touched(valid)) : addChamber(context, valid)))
+      }
     >
       <TextField control={form.control} name="name" label="Chamber name" placeholder="Basement" autoFocus={!chamber} />
       <NumberField control={form.control} name="areaSqm" label="Area" quantity={areaQuantity(lengthUnit)} optional />

@@ -5,6 +5,7 @@ import { toInstant } from "@restoration/core/records/fields";
 import type { JobLog } from "@restoration/core/records/jobLog";
 import { countOf } from "@restoration/core/records/labels";
 import { useWatch } from "react-hook-form";
+import type { z } from "zod";
 import { optionsOf } from "@/components/readings/ChamberFields";
 import { TimeField } from "@/components/readings/TimeField";
 import { ChoiceField } from "@/components/shared/ChoiceField";
@@ -14,6 +15,8 @@ import { useNow } from "@/hooks/useNow";
 import { useSaveEdits } from "@/hooks/useSaveEdits";
 import { useTypedForm } from "@/hooks/useTypedForm";
 import { moveEquipment, removeEquipment } from "@/services/drying/equipmentEdits";
+
+type Schema = ReturnType<typeof departureForm>;
 
 interface Props {
   log: JobLog;
@@ -25,11 +28,13 @@ interface Props {
 export function DepartureSheet({ log, placementId, onClose }: Props) {
   const { lockReason } = useJobAccess(log.job);
   const save = useSaveEdits(log);
-  const leaving = log.equipment.filter((placement) => isRunning(placement) && (!placementId || placement.id === placementId));
+  const leaving = log.equipment.filter(
+    (placement) => isRunning(placement) && (!placementId || placement.id === placementId),
+  );
   const one = placementId ? leaving[0] : undefined;
   const shownNow = toInstant(useNow());
   const lastPlaced = leaving.at(-1)?.placedAt ?? shownNow;
-  const { form } = useTypedForm((_typed, now) => departureForm(now, lastPlaced), {
+  const { form } = useTypedForm<z.input<Schema>, z.output<Schema>>((_typed, now) => departureForm(now, lastPlaced), {
     chamberId: null,
     at: shownNow < lastPlaced ? lastPlaced : shownNow,
   });
@@ -44,11 +49,19 @@ export function DepartureSheet({ log, placementId, onClose }: Props) {
       submitLabel={moving ? "Move" : `Remove ${countOf(leaving.length, "unit")}`}
       blockedReason={lockReason ?? (leaving.length === 0 ? "This equipment has been removed." : null)}
       onSubmit={({ chamberId, at }) =>
-        save((context) => (one && chamberId ? moveEquipment(context, one, chamberId, at) : removeEquipment(context, leaving, at)))
+        save((context) =>
+          one && chamberId ? moveEquipment(context, one, chamberId, at) : removeEquipment(context, leaving, at),
+        )
       }
     >
       {otherChambers.length > 0 && (
-        <ChoiceField control={control} name="chamberId" label="Where to" variant="chips" options={[{ value: null, label: "Off site" }, ...optionsOf(otherChambers)]} />
+        <ChoiceField
+          control={control}
+          name="chamberId"
+          label="Where to"
+          variant="chips"
+          options={[{ value: null, label: "Off site" }, ...optionsOf(otherChambers)]}
+        />
       )}
       <TimeField control={control} name="at" label={moving ? "Moved" : "Removed"} timeZone={log.job.timeZone} />
     </FormSheet>

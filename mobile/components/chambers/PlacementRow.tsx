@@ -38,7 +38,9 @@ export function PlacementRow({ placement, unit, timeZone, canEdit, onEdit, onTak
       title={name}
       detail={`${stay}\n${placement === unit.latest ? total : "Moved to another chamber"}`}
       onPress={canEdit ? onEdit : undefined}
-      trailing={running && <IconButton icon={LogOut} label={`Move or remove ${name}`} disabled={!canEdit} onPress={onTakeOut} />}
+      trailing={
+        running && <IconButton icon={LogOut} label={`Move or remove ${name}`} disabled={!canEdit} onPress={onTakeOut} />
+      }
     />
   );
 }

@@ -34,17 +34,24 @@ export function PlacementSheet({ log, chamberId, placementId, onClose }: Props) 
   const { record: placement, blockedReason } = useEditedRecord(log, log.equipment, placementId);
   const save = useSaveEdits(log);
   const now = useNow();
-  const { form, touched } = useTypedForm<z.input<Schema>, z.output<Schema>>((_typed, time) => placementForm(time, placement), {
-    type: placement?.type ?? "air_mover",
-    labels: [placement?.label ?? ""],
-    placedAt: placement?.placedAt ?? toInstant(now),
-    removedAt: placement?.removedAt ?? null,
-  });
+  const { form, touched } = useTypedForm<z.input<Schema>, z.output<Schema>>(
+    (_typed, time) => placementForm(time, placement),
+    {
+      type: placement?.type ?? "air_mover",
+      labels: [placement?.label ?? ""],
+      placedAt: placement?.placedAt ?? toInstant(now),
+      removedAt: placement?.removedAt ?? null,
+    },
+  );
   const { control } = form;
   const labels = useWatch({ control, name: "labels" });
   const { timeZone } = log.job;
   const setCount = (count: number) =>
-    form.setValue("labels", Array.from({ length: count }, (_, index) => labels[index] ?? ""), { shouldDirty: true });
+    form.setValue(
+      "labels",
+      Array.from({ length: count }, (_, index) => labels[index] ?? ""),
+      { shouldDirty: true },
+    );
 
   function submit(valid: z.output<Schema>) {
     if (!placement) return save((context) => placeEquipment(context, { ...valid, chamberId }));

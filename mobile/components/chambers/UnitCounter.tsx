@@ -18,7 +18,12 @@ export function UnitCounter({ count, onChange }: { count: number; onChange: (cou
         <AppText aria-live="polite" variant="figure" style={styles.count}>
           {count}
         </AppText>
-        <IconButton icon={Plus} label="One more" disabled={count >= mostUnitsAtOnce} onPress={() => onChange(count + 1)} />
+        <IconButton
+          icon={Plus}
+          label="One more"
+          disabled={count >= mostUnitsAtOnce}
+          onPress={() => onChange(count + 1)}
+        />
       </Row>
     </Row>
   );

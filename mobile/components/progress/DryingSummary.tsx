@@ -36,7 +36,11 @@ export function DryingSummary({ log }: { log: JobLog }) {
       <FigureStrip
         figures={[
           { caption: "Day", value: day === null ? "–" : String(day) },
-          { caption: "Points dry", value: `${dry} of ${total}`, tone: total > 0 && dry === total ? "progress" : undefined },
+          {
+            caption: "Points dry",
+            value: `${dry} of ${total}`,
+            tone: total > 0 && dry === total ? "progress" : undefined,
+          },
           { caption: "Units running", value: String(running) },
         ]}
       />

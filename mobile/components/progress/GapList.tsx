@@ -26,7 +26,8 @@ export function GapList({ log, onReadPoint }: Props) {
   const gaps = useMemo(() => findGaps(log, now), [log, now]);
   const [opened, setOpened] = useState<Gap>();
   const jobId = log.job.id;
-  const openTab = (screen: keyof JobTabRoutes) => navigation.dispatch(StackActions.popTo("JobDetail", { jobId, screen }));
+  const openTab = (screen: keyof JobTabRoutes) =>
+    navigation.dispatch(StackActions.popTo("JobDetail", { jobId, screen }));
 
   function fix(gap: Gap) {
     if (gap.kind === "runningEquipment") openTab("Chambers");
@@ -44,7 +45,12 @@ export function GapList({ log, onReadPoint }: Props) {
   return (
     <Card title="Check before sending">
       {gaps.length === 0 ? (
-        <ListRow icon={Check} tone="progress" title="No gaps found" detail="Every point is read and dry, and the equipment is out" />
+        <ListRow
+          icon={Check}
+          tone="progress"
+          title="No gaps found"
+          detail="Every point is read and dry, and the equipment is out"
+        />
       ) : (
         <AppText variant="detail" color="textSecondary">
           An insurer may ask about these. None of them stops the report.

@@ -23,10 +23,16 @@ export function GapSheet({ log, gap, onRead, onClose }: Props) {
           ? "Choose a day to enter the readings taken then. If nobody visited, say why in a note in Activity."
           : "Choose a point to read it. If its material was torn out, retire it from its chart in Readings."}
       </AppText>
-      {"days" in gap && gap.days.map((day) => <ListRow key={day} title={formatWeekday(day)} onPress={() => onRead({ day })} />)}
+      {"days" in gap &&
+        gap.days.map((day) => <ListRow key={day} title={formatWeekday(day)} onPress={() => onRead({ day })} />)}
       {"points" in gap &&
         gap.points.map(({ id, name, chamberId }) => (
-          <ListRow key={id} title={name} detail={chamberNameIn(log, chamberId)} onPress={() => onRead({ pointId: id })} />
+          <ListRow
+            key={id}
+            title={name}
+            detail={chamberNameIn(log, chamberId)}
+            onPress={() => onRead({ pointId: id })}
+          />
         ))}
     </Sheet>
   );

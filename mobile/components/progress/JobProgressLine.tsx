@@ -8,7 +8,11 @@ export function JobProgressLine({ job }: { job: Job }) {
   const progress = useJobProgress(job);
   if (!progress || progress.day === null) return null;
   const { day, dry, total, running } = progress;
-  const parts = [`Day ${day}`, total > 0 && `${dry} of ${total} dry`, running > 0 && `${countOf(running, "unit")} running`];
+  const parts = [
+    `Day ${day}`,
+    total > 0 && `${dry} of ${total} dry`,
+    running > 0 && `${countOf(running, "unit")} running`,
+  ];
   return (
     <AppText variant="label" color="progress">
       {parts.filter(Boolean).join(" · ")}

@@ -9,6 +9,12 @@ export function StartVisitButton({ log, variant }: { log: JobLog; variant?: "sec
   const navigation = useNavigation();
   const { canEdit } = useJobAccess(log.job);
   return (
-    <Button variant={variant} icon={Play} label={useVisitLabel(log)} disabled={!canEdit} onPress={() => navigation.navigate("Visit", { jobId: log.job.id })} />
+    <Button
+      variant={variant}
+      icon={Play}
+      label={useVisitLabel(log)}
+      disabled={!canEdit}
+      onPress={() => navigation.navigate("Visit", { jobId: log.job.id })}
+    />
   );
 }

@@ -20,7 +20,11 @@ function firstFew(names: string[]) {
 export function describeGap(gap: Gap) {
   switch (gap.kind) {
     case "unreadDays":
-      return { icon: CalendarX, title: `${countOf(gap.days.length, "day")} with equipment running and no reading`, detail: firstFew(gap.days.map(formatShortDay)) };
+      return {
+        icon: CalendarX,
+        title: `${countOf(gap.days.length, "day")} with equipment running and no reading`,
+        detail: firstFew(gap.days.map(formatShortDay)),
+      };
     case "missedPoints":
       return {
         icon: CircleDashed,
@@ -28,9 +32,17 @@ export function describeGap(gap: Gap) {
         detail: firstFew(gap.points.map(({ name }) => name)),
       };
     case "wetPoints":
-      return { icon: Droplet, title: `${countOf(gap.points.length, "point")} still wet`, detail: firstFew(gap.points.map(({ name }) => name)) };
+      return {
+        icon: Droplet,
+        title: `${countOf(gap.points.length, "point")} still wet`,
+        detail: firstFew(gap.points.map(({ name }) => name)),
+      };
     case "runningEquipment":
-      return { icon: Fan, title: `${countOf(gap.equipment.length, "unit")} never removed`, detail: firstFew(gap.equipment.map(equipmentName)) };
+      return {
+        icon: Fan,
+        title: `${countOf(gap.equipment.length, "unit")} never removed`,
+        detail: firstFew(gap.equipment.map(equipmentName)),
+      };
     case "noPhotos":
       return { icon: Camera, title: "No photos", detail: "Show the damage and the equipment in place" };
     case "noClaimNumber":

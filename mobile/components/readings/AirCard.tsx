@@ -36,7 +36,13 @@ export const AirCard = memo(function AirCard({ entry, chamberName, job, canEdit 
           {[formatTime(entry.takenAt, job.timeZone), chamberName].filter(Boolean).join(" · ")}
         </AppText>
       </View>
-      <FigureStrip figures={[...measuredFigures(entry, tempUnit), ...derivedFigures(entry, tempUnit), ...depressionFigures(entry.grainDepression)]} />
+      <FigureStrip
+        figures={[
+          ...measuredFigures(entry, tempUnit),
+          ...derivedFigures(entry, tempUnit),
+          ...depressionFigures(entry.grainDepression),
+        ]}
+      />
     </Card>
   );
 });

@@ -11,7 +11,8 @@ import { derivedFigures, type Air } from "./airFigures";
 
 const unitOptions = tempUnit.options.map((unit) => ({ value: unit, label: tempSymbols[unit] }));
 
-export const shownNumber = (value: number | null | undefined) => (typeof value === "number" ? formatFigure(value, 2) : "");
+export const shownNumber = (value: number | null | undefined) =>
+  typeof value === "number" ? formatFigure(value, 2) : "";
 
 export const shownAir = (air: Air | undefined, unit: TempUnit) => ({
   tempUnit: unit,

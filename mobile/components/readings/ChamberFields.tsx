@@ -4,7 +4,8 @@ import { useFormContext, useWatch } from "react-hook-form";
 import { ChoiceField } from "@/components/shared/ChoiceField";
 import { TextField } from "@/components/shared/TextField";
 
-export const optionsOf = (named: readonly { id: string; name: string }[]) => named.map(({ id, name }) => ({ value: id, label: name }));
+export const optionsOf = (named: readonly { id: string; name: string }[]) =>
+  named.map(({ id, name }) => ({ value: id, label: name }));
 
 /** A job with no chamber is offered its first, so that a reading never has to wait for one. */
 export const shownChamber = ({ chambers }: JobLog, chamberId: string | undefined) => ({
@@ -22,7 +23,9 @@ export function ChamberFields({ log, onChosen }: { log: JobLog; onChosen?: (cham
       {(log.chambers.length > 0 || chamberId !== newRecord) && (
         <ChoiceField {...{ control, options, onChosen }} name="chamberId" label="Chamber" variant="chips" />
       )}
-      {chamberId === newRecord && <TextField control={control} name="chamberName" label="Chamber name" selectTextOnFocus />}
+      {chamberId === newRecord && (
+        <TextField control={control} name="chamberName" label="Chamber name" selectTextOnFocus />
+      )}
     </>
   );
 }

@@ -24,7 +24,8 @@ export function DeleteButton({ log, what, message, build, disabled, onDeleted }:
   const save = useSaveEdits(log);
   const confirm = useConfirm();
   const { run, busy, error } = useAction(async () => {
-    if (!(await confirm({ title: `Delete this ${what}?`, message, confirmLabel: "Delete", danger: true }))) return false;
+    if (!(await confirm({ title: `Delete this ${what}?`, message, confirmLabel: "Delete", danger: true })))
+      return false;
     await save(build);
     return (onDeleted ?? navigation.goBack)();
   });

@@ -3,7 +3,7 @@ import { dryStateLabels, meetsGoal, type PointStatus } from "@restoration/core/d
 import { formatMoisture } from "@restoration/core/drying/units";
 import { countOf } from "@restoration/core/records/labels";
 import { useState } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { LineChart } from "react-native-gifted-charts";
 import { AppText } from "@/components/shared/AppText";
 import { colors, space, typography } from "@/constants/theme";
@@ -13,6 +13,9 @@ const plotHeight = 120;
 const valueLabelWidth = 30;
 /** Keeps a dot or its word at either end inside the plot. */
 const inset = space.md;
+
+/** The word goes under its dot, clear of the goal line, unless the axis is in the way. */
+const dryMarkShift = (y: number) => (y < plotHeight - space.xl ? space.lg : -space.lg);
 
 interface Props {
   status: PointStatus;
@@ -42,14 +45,21 @@ function Plot({ status: { point, readings, drySince }, timeZone, width }: Props 
     value: reading.value,
     spacing: (xs[index + 1] ?? xs[index] ?? 0) - (xs[index] ?? 0),
     dataPointColor: meetsGoal(reading.value, point) ? colors.progress : colors.attention,
-    ...(reading === drySince && { dataPointRadius: 6, dataPointText: "Dry", textShiftX: -10, textShiftY: -10 }),
+    ...(reading === drySince && { dataPointRadius: 6 }),
   }));
+
+  const axis = valueAxis([point.dryGoal, ...readings.map(({ value }) => value)]);
+  const dryAt = drySince && {
+    x: xs[readings.indexOf(drySince)] ?? 0,
+    y: plotHeight * (1 - drySince.value / axis.maxValue),
+  };
+  const centredOn = (x: number) => ({ left: valueLabelWidth + inset + x - dayLabelWidth / 2 });
 
   return (
     <>
       <LineChart
         data={dots}
-        {...valueAxis([point.dryGoal, ...readings.map(({ value }) => value)])}
+        {...axis}
         width={width}
         height={plotHeight}
         initialSpacing={inset + (xs[0] ?? 0)}
@@ -59,9 +69,6 @@ function Plot({ status: { point, readings, drySince }, timeZone, width }: Props 
         color={colors.primary}
         thickness={2}
         dataPointsRadius={readings.length > 20 ? 2.5 : 4}
-        textColor={colors.progress}
-        textFontSize={typography.caption.fontSize}
-        fontFamily={Platform.OS === "web" ? "system-ui, sans-serif" : undefined}
         rulesType="solid"
         rulesColor={colors.neutralTint}
         xAxisColor={colors.line}
@@ -73,6 +80,16 @@ function Plot({ status: { point, readings, drySince }, timeZone, width }: Props 
         referenceLine1Position={point.dryGoal}
         referenceLine1Config={{ color: colors.progress, thickness: 1.5, dashWidth: 5, dashGap: 4, width }}
       />
+      {dryAt && (
+        <AppText
+          variant="caption"
+          color="progress"
+          maxFontSizeMultiplier={1.2}
+          style={[styles.label, centredOn(dryAt.x), { top: dryAt.y + dryMarkShift(dryAt.y) }]}
+        >
+          {dryStateLabels.dry}
+        </AppText>
+      )}
       {labels.map(({ day, text, x }) => (
         <AppText
           key={day}
@@ -80,7 +97,7 @@ function Plot({ status: { point, readings, drySince }, timeZone, width }: Props 
           color="textSecondary"
           maxFontSizeMultiplier={1.2}
           numberOfLines={1}
-          style={[styles.dayLabel, { left: valueLabelWidth + inset + x - dayLabelWidth / 2 }]}
+          style={[styles.label, styles.dayLabel, centredOn(x)]}
         >
           {text}
         </AppText>
@@ -92,5 +109,6 @@ function Plot({ status: { point, readings, drySince }, timeZone, width }: Props 
 const styles = StyleSheet.create({
   frame: { height: plotHeight + 40, pointerEvents: "none" },
   valueLabel: { color: colors.textSecondary, fontSize: typography.caption.fontSize },
-  dayLabel: { position: "absolute", bottom: 0, width: dayLabelWidth, fontWeight: "400", textAlign: "center" },
+  label: { position: "absolute", width: dayLabelWidth, textAlign: "center" },
+  dayLabel: { bottom: 0, fontWeight: "400" },
 });

@@ -21,7 +21,11 @@ export function JobScreen({ jobId, title, children }: Props) {
   if (log) return children(log);
   return (
     <Page header={<Header title={title} onBack={navigation.goBack} />}>
-      {gone ? <EmptyMessage icon={Trash} title="This job has been deleted" message="Go back to choose another." /> : <Loading />}
+      {gone ? (
+        <EmptyMessage icon={Trash} title="This job has been deleted" message="Go back to choose another." />
+      ) : (
+        <Loading />
+      )}
     </Page>
   );
 }

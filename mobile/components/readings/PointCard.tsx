@@ -30,14 +30,24 @@ export const PointCard = memo(function PointCard({ status, timeZone, canEdit }: 
   const edit = () => navigation.navigate("PointForm", { jobId: point.jobId, pointId: point.id });
 
   return (
-    <Card title={point.name} action={<IconButton icon={Pencil} label={`Edit ${point.name}`} disabled={!canEdit} onPress={edit} />} style={styles.card}>
+    <Card
+      title={point.name}
+      action={<IconButton icon={Pencil} label={`Edit ${point.name}`} disabled={!canEdit} onPress={edit} />}
+      style={styles.card}
+    >
       <Row wrap>
         <DryBadge state={state} />
         <AppText variant="detail" color="textSecondary" style={styles.detail}>
           {[since && `since ${formatShortDay(dayOf(since, timeZone))}`, point.material].filter(Boolean).join(" · ")}
         </AppText>
       </Row>
-      <FigureStrip figures={[...figure("Latest", latest?.value), ...figure("Goal (dashed)", point.dryGoal), ...figure("Dry standard", point.dryStandard)]} />
+      <FigureStrip
+        figures={[
+          ...figure("Latest", latest?.value),
+          ...figure("Goal (dashed)", point.dryGoal),
+          ...figure("Dry standard", point.dryStandard),
+        ]}
+      />
       {latest && <DryingChart status={status} timeZone={timeZone} />}
     </Card>
   );

@@ -16,10 +16,16 @@ export function RetireCard({ log, point, disabled }: { log: JobLog; point: Readi
   return (
     <Card title={retiredAt ? "Retired" : "Material torn out?"}>
       <AppText variant="detail" color="textSecondary">
-        {retiredAt ? `Since ${formatDateTime(retiredAt, log.job.timeZone)}. ` : ""}A retired point keeps its history, is left out of visits and no longer counts as wet.
+        {retiredAt ? `Since ${formatDateTime(retiredAt, log.job.timeZone)}. ` : ""}A retired point keeps its history, is
+        left out of visits and no longer counts as wet.
       </AppText>
       <Notice tone="attention" message={error} />
-      <Button label={retiredAt ? "Put back in use" : "Retire point"} variant="secondary" {...{ busy, disabled }} onPress={run} />
+      <Button
+        label={retiredAt ? "Put back in use" : "Retire point"}
+        variant="secondary"
+        {...{ busy, disabled }}
+        onPress={run}
+      />
     </Card>
   );
 }

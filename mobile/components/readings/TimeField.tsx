@@ -11,5 +11,11 @@ interface Props<Typed extends FieldValues, Valid> extends BoundFieldProps<Typed,
 export function TimeField<Typed extends FieldValues, Valid>({ timeZone, hint, ...field }: Props<Typed, Valid>) {
   const time: string | null = useWatch({ control: field.control, name: field.name });
   const differs = time && time >= "1970" && offsetMs(time, timeZone) !== -new Date(time).getTimezoneOffset() * 60_000;
-  return <DateField mode="datetime" hint={differs ? `${formatShortDateTime(time, timeZone)} at the site` : hint} {...field} />;
+  return (
+    <DateField
+      mode="datetime"
+      hint={differs ? `${formatShortDateTime(time, timeZone)} at the site` : hint}
+      {...field}
+    />
+  );
 }

@@ -33,7 +33,11 @@ export const depressionFigures = (depression: number | null): Figure[] =>
 /** "68 °F · 50% RH · 51 GPP", leaving out what was not measured. */
 export function describeAir({ tempC, rhPct }: Air, unit: TempUnit) {
   const gpp = gppOf({ tempC, rhPct });
-  return [tempC !== null && formatTemperature(tempC, unit), rhPct !== null && `${formatHumidity(rhPct)} RH`, gpp !== null && `${formatGpp(gpp)} GPP`]
+  return [
+    tempC !== null && formatTemperature(tempC, unit),
+    rhPct !== null && `${formatHumidity(rhPct)} RH`,
+    gpp !== null && `${formatGpp(gpp)} GPP`,
+  ]
     .filter(Boolean)
     .join(" · ");
 }

@@ -27,6 +27,8 @@ export function timeAxis(readings: readonly Pick<Reading, "takenAt">[], timeZone
   const everyNth = Math.ceil((days.length * dayLabelWidth) / width);
   return {
     xs: times.map(xOf),
-    labels: days.filter((_, index) => index % everyNth === 0).map((day) => ({ day, text: formatShortDay(day), x: xOf(noonOf(day, timeZone)) })),
+    labels: days
+      .filter((_, index) => index % everyNth === 0)
+      .map((day) => ({ day, text: formatShortDay(day), x: xOf(noonOf(day, timeZone)) })),
   };
 }

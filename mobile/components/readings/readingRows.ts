@@ -21,11 +21,19 @@ function listRows({ job, chambers, points, readings }: JobLog) {
   return days.flatMap(([day, ofDay]) => {
     const byPoint = groupBy(ofDay, ({ pointId }) => pointId);
     return chambers.flatMap(({ id, name }): ReadingsRow[] => {
-      const read = (pointsByChamber.get(id) ?? []).flatMap((point) => (byPoint.get(point.id) ?? []).map((reading) => ({ reading, point })));
+      const read = (pointsByChamber.get(id) ?? []).flatMap((point) =>
+        (byPoint.get(point.id) ?? []).map((reading) => ({ reading, point })),
+      );
       if (read.length === 0) return [];
       return [
         { kind: "heading", key: day + id, title: name, detail: formatWeekday(day) },
-        ...read.map((row, index): ReadingsRow => ({ kind: "reading", key: row.reading.id, ...row, first: index === 0, last: index === read.length - 1 })),
+        ...read.map((row, index): ReadingsRow => ({
+          kind: "reading",
+          key: row.reading.id,
+          ...row,
+          first: index === 0,
+          last: index === read.length - 1,
+        })),
       ];
     });
   });
@@ -49,7 +57,12 @@ const airRows = (log: JobLog) =>
     .reverse()
     .flatMap(({ day, entries }): ReadingsRow[] => [
       { kind: "heading", key: day, title: formatWeekday(day) },
-      ...entries.map((entry): ReadingsRow => ({ kind: "air", key: entry.id, entry, chamberName: chamberNameIn(log, entry.chamberId) })),
+      ...entries.map((entry): ReadingsRow => ({
+        kind: "air",
+        key: entry.id,
+        entry,
+        chamberName: chamberNameIn(log, entry.chamberId),
+      })),
     ]);
 
 export const rowsOfView = { list: listRows, charts: chartRows, air: airRows };

@@ -21,7 +21,8 @@ import { shownMaterial } from "./MaterialFields";
 type Schema = ReturnType<typeof readingForm>;
 
 /** Where there are points to choose from, none is chosen: a value must not land on the wrong one by default. */
-const unchosenPoint = ({ points }: JobLog, chamberId: string) => (points.some((point) => point.chamberId === chamberId) ? "" : newRecord);
+const unchosenPoint = ({ points }: JobLog, chamberId: string) =>
+  points.some((point) => point.chamberId === chamberId) ? "" : newRecord;
 
 export function useReadingForm(log: JobLog, reading: Reading | undefined, opened: { pointId?: string; day?: string }) {
   const company = useCompany();
@@ -32,15 +33,18 @@ export function useReadingForm(log: JobLog, reading: Reading | undefined, opened
   const [shownPoint, setShownPoint] = useState(findPoint(reading?.pointId ?? opened.pointId));
 
   const chamber = shownChamber(log, (shownPoint ?? findPoint(log.readings.at(-1)?.pointId))?.chamberId);
-  const { form, touched } = useTypedForm<z.input<Schema>, z.output<Schema>>((typed, time) => readingForm(typed, time, reading?.takenAt), {
-    ...chamber,
-    ...shownMaterial(shownPoint, company.moistureScale),
-    ...shownAir(reading, company.tempUnit),
-    pointId: shownPoint?.id ?? unchosenPoint(log, chamber.chamberId),
-    name: "",
-    value: reading ? String(reading.value) : "",
-    takenAt: reading?.takenAt ?? toInstant(opened.day ? Math.min(now, noonOf(opened.day, log.job.timeZone)) : now),
-  });
+  const { form, touched } = useTypedForm<z.input<Schema>, z.output<Schema>>(
+    (typed, time) => readingForm(typed, time, reading?.takenAt),
+    {
+      ...chamber,
+      ...shownMaterial(shownPoint, company.moistureScale),
+      ...shownAir(reading, company.tempUnit),
+      pointId: shownPoint?.id ?? unchosenPoint(log, chamber.chamberId),
+      name: "",
+      value: reading ? String(reading.value) : "",
+      takenAt: reading?.takenAt ?? toInstant(opened.day ? Math.min(now, noonOf(opened.day, log.job.timeZone)) : now),
+    },
+  );
 
   function showPoint(point: ReadingPoint | undefined) {
     if (!point && !shownPoint) return;
@@ -59,12 +63,23 @@ export function useReadingForm(log: JobLog, reading: Reading | undefined, opened
       if (reading) {
         const point = livePoint(log, pointId);
         const { value, tempC, rhPct, takenAt } = edited;
-        return [...changePoint(context, point, { material, dryGoal }), ...correctReading(context, point, reading, { value, tempC, rhPct, takenAt })];
+        return [
+          ...changePoint(context, point, { material, dryGoal }),
+          ...correctReading(context, point, reading, { value, tempC, rhPct, takenAt }),
+        ];
       }
       const takenAt = edited.takenAt ?? (opened.day ? valid.takenAt : toInstant(context.now));
       const details = { value: valid.value, tempC: valid.tempC, rhPct: valid.rhPct, takenAt };
       if (pointId !== newRecord) return addReadingAtPoint(context, pointId, { material, dryGoal }, details);
-      const point = { chamberId, chamberName, name, scale, material: valid.material, dryGoal: valid.dryGoal, dryStandard: null };
+      const point = {
+        chamberId,
+        chamberName,
+        name,
+        scale,
+        material: valid.material,
+        dryGoal: valid.dryGoal,
+        dryStandard: null,
+      };
       return addReadingAtNewPoint(context, point, details);
     });
 

@@ -48,7 +48,12 @@ export const Keypad = memo(function Keypad({ visit, signed, disabled }: Props) {
           {typingRows.map((row) => (
             <View key={row[0]} style={styles.row}>
               {row.map((key) => (
-                <Key key={key} label={spokenNames[key] ?? key} disabled={disabled || (key === "-" && !signed)} onPress={() => visit.type(key)}>
+                <Key
+                  key={key}
+                  label={spokenNames[key] ?? key}
+                  disabled={disabled || (key === "-" && !signed)}
+                  onPress={() => visit.type(key)}
+                >
                   <AppText variant="display" maxFontSizeMultiplier={1.2} style={styles.digit}>
                     {key === "-" ? "−" : key}
                   </AppText>
@@ -100,7 +105,13 @@ const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: "row", gap: space.sm },
   digits: { flex: 2.7, gap: space.sm },
   commands: { flex: 1, gap: space.sm },
-  key: { flex: 1, alignItems: "center", justifyContent: "center", borderRadius: radius.card, backgroundColor: colors.neutralTint },
+  key: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.card,
+    backgroundColor: colors.neutralTint,
+  },
   digit: { fontWeight: "500" },
   skip: { borderWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
   next: { backgroundColor: colors.primary },

@@ -43,7 +43,9 @@ export function StepView({ log, state, step, onFocus }: Props) {
             active={index === state.field}
             invalid={state.problem !== null}
             onPress={() => onFocus(index)}
-            mark={step.kind === "point" && field.value !== null && <DryBadge state={dryStateOf(field.value, step.point)} />}
+            mark={
+              step.kind === "point" && field.value !== null && <DryBadge state={dryStateOf(field.value, step.point)} />
+            }
           />
         ))}
       </Row>

@@ -29,7 +29,12 @@ export function StepsSheet({ state, onChoose, onAddPoint, onClose }: Props) {
         <Fragment key={chamberId}>
           <GroupHeading title={steps[0].chamber?.name ?? "Air to compare with"} />
           {steps.map((step) => (
-            <ListRow key={step.key} title={stepTitle(step)} detail={describeOutcome(state, step)} onPress={() => onChoose(step.key)} />
+            <ListRow
+              key={step.key}
+              title={stepTitle(step)}
+              detail={describeOutcome(state, step)}
+              onPress={() => onChoose(step.key)}
+            />
           ))}
         </Fragment>
       ))}

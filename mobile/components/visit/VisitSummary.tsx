@@ -22,7 +22,9 @@ export function VisitSummary({ log, state, onGoTo }: Props) {
     return `${steps.filter((step) => enteredValues(state, step)).length} of ${steps.length}`;
   };
   // Skipped points are among the gaps below.
-  const open = state.steps.filter((step) => hasDraft(state, step) || (step.kind === "air" && !enteredValues(state, step)));
+  const open = state.steps.filter(
+    (step) => hasDraft(state, step) || (step.kind === "air" && !enteredValues(state, step)),
+  );
 
   return (
     <>
@@ -35,7 +37,12 @@ export function VisitSummary({ log, state, onGoTo }: Props) {
           ]}
         />
         {open.map((step) => (
-          <ListRow key={step.key} title={inChamber(log, stepTitle(step), step.chamber?.id ?? null)} detail={describeOutcome(state, step)} onPress={() => onGoTo(step.key)} />
+          <ListRow
+            key={step.key}
+            title={inChamber(log, stepTitle(step), step.chamber?.id ?? null)}
+            detail={describeOutcome(state, step)}
+            onPress={() => onGoTo(step.key)}
+          />
         ))}
       </Card>
       <GapList log={log} onReadPoint={onGoTo} />

@@ -9,7 +9,9 @@ import { enteredValues, hasDraft, type VisitState } from "@/services/drying/visi
 export const stepTitle = (step: VisitStep) => (step.kind === "point" ? step.point.name : airPlaceLabels[step.place]);
 
 export function describeValues(step: VisitStep, [first = 0, second = 0]: number[], unit: TempUnit) {
-  return step.kind === "point" ? formatMoisture(first, step.point.scale) : describeAir({ tempC: first, rhPct: second }, unit);
+  return step.kind === "point"
+    ? formatMoisture(first, step.point.scale)
+    : describeAir({ tempC: first, rhPct: second }, unit);
 }
 
 export function describeOutcome(state: VisitState, step: VisitStep) {

@@ -26,9 +26,14 @@ export function stepFigures(log: JobLog, state: VisitState, step: VisitStep, now
 
   const [tempC = null, rhPct = null] = fieldsOf(state, step).map(({ value }) => value);
   const chamberId = step.chamber?.id ?? null;
-  const last = log.airReadings.findLast((air) => air.place === step.place && air.chamberId === chamberId && air.id !== ownId);
+  const last = log.airReadings.findLast(
+    (air) => air.place === step.place && air.chamberId === chamberId && air.id !== ownId,
+  );
   const gpp = gppOf({ tempC, rhPct });
-  const today = step.place === "outlet" ? airLog({ ...log, readings: [] }).find(({ day }) => day === dayOf(now, timeZone)) : undefined;
+  const today =
+    step.place === "outlet"
+      ? airLog({ ...log, readings: [] }).find(({ day }) => day === dayOf(now, timeZone))
+      : undefined;
   const intake = today ? intakeGpp({ chamberId, takenAt: toInstant(now) }, today.entries) : null;
   const depression = depressionFigures(intake === null || gpp === null ? null : intake - gpp);
   const lastFigure = last ? [{ caption: lastCaption(last), value: `${formatGpp(last.gpp)} GPP` }] : [];
