@@ -1,9 +1,11 @@
 // The only way to write synced records. Writers take turns on the company's counter, so no cursor can skip a row.
+import { randomBytes } from "node:crypto";
 import { AppError } from "@restoration/core/protocol/errors";
 import { jobIdOf, type SyncedRecord } from "@restoration/core/records/entities";
 import { eq, sql } from "drizzle-orm";
 import type { Database } from "../database/openDatabase";
-import { companyCounters, records } from "./tables";
+import { sealedText } from "./seals";
+import { commits, companyCounters, records, sealKeys, type RecordHistory } from "./tables";
 
 export interface CompanyCommit {
   tx: Database;
@@ -12,36 +14,63 @@ export interface CompanyCommit {
   write(changed: readonly SyncedRecord[]): Promise<void>;
 }
 
+export interface SyncCommit extends CompanyCommit {
+  sealKey: string;
+  /** Where the counter stood when the turn began. */
+  startNumber: number;
+  /** As `write`, for records that are all different. Gives back each one's text, as devices receive it. */
+  store(entries: readonly { row: SyncedRecord; history?: RecordHistory }[]): Promise<string[]>;
+}
+
 export async function createCompanyCounter(tx: Database, companyId: string) {
   await tx.insert(companyCounters).values({ companyId });
+  await tx.insert(sealKeys).values({ companyId, key: randomBytes(32).toString("base64url") });
 }
+
+/** A whole column as one parameter, which PostgreSQL splits faster than it parses an array. JSON holds no line feed. */
+const column = (values: readonly (string | null | undefined)[]) => sql`string_to_array(${values.join("\n")}, E'\n', '')`;
 
 /** `db` may itself be a transaction. */
 export function inCompanyCommit<Result>(
   db: Database,
   companyId: string,
-  work: (commit: CompanyCommit) => Promise<Result>,
+  work: (commit: SyncCommit) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction(async (tx) => {
-    const ofCompany = eq(companyCounters.companyId, companyId);
-    const [counter] = await tx.select().from(companyCounters).where(ofCompany).for("no key update");
+    const [counter] = await tx
+      .select({ startNumber: companyCounters.lastNumber, sealKey: sealKeys.key })
+      .from(companyCounters)
+      .innerJoin(sealKeys, eq(sealKeys.companyId, companyCounters.companyId))
+      .where(eq(companyCounters.companyId, companyId))
+      .for("no key update", { of: companyCounters });
     if (!counter) throw new AppError("no_company");
 
-    let { lastNumber } = counter;
-    const write = async (changed: readonly SyncedRecord[]) => {
-      if (changed.length === 0) return;
-      const rows = changed.map((data) => {
-        return { companyId, id: data.id, entity: data.entity, jobId: jobIdOf(data), number: ++lastNumber, data };
-      });
-      await tx
-        .insert(records)
-        .values(rows)
-        .onConflictDoUpdate({
-          target: [records.companyId, records.id],
-          set: { number: sql`excluded.number`, data: sql`excluded.data` },
-        });
-      await tx.update(companyCounters).set({ lastNumber }).where(ofCompany);
+    const store: SyncCommit["store"] = async (entries) => {
+      if (entries.length === 0) return [];
+      const texts = entries.map(({ row }) => sealedText(row, counter.sealKey));
+      await tx.execute(sql`
+        with counter as (
+          update ${companyCounters} set last_number = last_number + ${entries.length}
+          where company_id = ${companyId} returning company_id, last_number
+        ), tagged as (
+          insert into ${commits} select company_id, last_number, ${randomBytes(9).toString("base64url")} from counter
+        )
+        insert into ${records} (company_id, id, entity, job_id, number, data, history)
+        select company_id, id::uuid, entity, job_id::uuid, last_number - ${entries.length} + place, data::json, history::json
+        from counter, unnest(
+          ${column(entries.map(({ row }) => row.id))},
+          ${column(entries.map(({ row }) => row.entity))},
+          ${column(entries.map(({ row }) => jobIdOf(row)))},
+          ${column(texts)},
+          ${column(entries.map(({ history }) => history && JSON.stringify(history)))}
+        ) with ordinality as given (id, entity, job_id, data, history, place)
+        on conflict (company_id, id) do update
+        set number = excluded.number, data = excluded.data, history = coalesce(excluded.history, records.history)`);
+      return texts;
     };
-    return work({ tx, companyId, write });
+    const write = async (changed: readonly SyncedRecord[]) => {
+      await store([...new Map(changed.map((row) => [row.id, { row }])).values()]);
+    };
+    return work({ tx, companyId, write, store, ...counter });
   });
 }

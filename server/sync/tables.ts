@@ -1,6 +1,6 @@
 // Every synced record, and the counter that orders one company's changes.
 import type { EntityName, SyncedRecord } from "@restoration/core/records/entities";
-import { bigint, index, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import { bigint, index, json, pgTable, primaryKey, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 
 /** One row a company. Deleting it deletes everything that refers to it. */
 export const companyCounters = pgTable("company_counters", {
@@ -8,17 +8,49 @@ export const companyCounters = pgTable("company_counters", {
   lastNumber: bigint("last_number", { mode: "number" }).notNull().default(0),
 });
 
+const companyId = () =>
+  uuid("company_id")
+    .notNull()
+    .references(() => companyCounters.companyId, { onDelete: "cascade" });
+
+/** What the company's rows are sealed with. It never leaves the server. */
+export const sealKeys = pgTable("seal_keys", {
+  companyId: companyId().primaryKey(),
+  key: text("key").notNull(),
+});
+
+/** A random tag for each value that the counter has stood at. After a restore the numbers repeat; the tags do not. */
+export const commits = pgTable(
+  "commits",
+  {
+    companyId: companyId(),
+    number: bigint("number", { mode: "number" }).notNull(),
+    tag: text("tag").notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.companyId, table.number] })],
+);
+
+/** What the server remembers of one record and never sends. */
+export interface RecordHistory {
+  /** Change ids, by outcome, so that a retry changes nothing. */
+  applied?: string[];
+  superseded?: string[];
+  /** The revisions of a job's notes that it has held, and the newest that came back from a phone after a restore. */
+  notesHeld?: number[];
+  notesRecovered?: number;
+}
+
 export const records = pgTable(
   "records",
   {
-    companyId: uuid("company_id")
-      .notNull()
-      .references(() => companyCounters.companyId, { onDelete: "cascade" }),
+    companyId: companyId(),
     id: uuid("id").notNull(),
     entity: text("entity").$type<EntityName>().notNull(),
     jobId: uuid("job_id"),
     number: bigint("number", { mode: "number" }).notNull(),
-    data: jsonb("data").$type<SyncedRecord>().notNull(),
+    // Not jsonb: the text is sent on as it is, and its seal covers the order of its keys.
+    data: json("data").$type<SyncedRecord>().notNull(),
+    history: json("history").$type<RecordHistory>(),
   },
   (table) => [
     primaryKey({ columns: [table.companyId, table.id] }),

@@ -1,0 +1,97 @@
+// The one call by which a device sends its changes and receives everybody's.
+import { z } from "zod";
+import { entitlementSchema } from "../access/entitlement";
+import { refusalCode } from "../records/applyEdit";
+import type { SyncedRecord } from "../records/entities";
+import { recordId } from "../records/fields";
+import { defineEndpoint } from "./endpoint";
+
+export const largestPage = 5_000;
+
+/** Looser than a record's times, because a wrong clock may say anything. */
+const deviceTime = z
+  .string()
+  .meta({ format: "date-time" })
+  .refine((time) => /^[+-]?\d{4,6}-/.test(time) && !Number.isNaN(Date.parse(time)), "Give an ISO 8601 time");
+
+export const changeSchema = z.object({
+  changeId: z.string().regex(/^[\x20-\x7e]{1,100}$/, "Use 1 to 100 plain characters"),
+  entity: z.string(),
+  id: recordId,
+  updatedAt: deviceTime,
+  fields: z.looseObject({}),
+  sequence: z.int().optional().describe("Rises with each change that the device makes"),
+  seenRevision: z.number().optional().describe("The record's newest revision that the device held; left out to create"),
+  clock: z
+    .object({ serverTime: z.number(), offsetMs: z.number() })
+    .optional()
+    .describe("What the device's last sync before the edit said of the time"),
+});
+
+export type Change = z.infer<typeof changeSchema>;
+
+const { $schema: _dialect, ...changeDescription } = z.toJSONSchema(changeSchema, { io: "input" });
+
+const changeResult = z.object({
+  changeId: z.string().nullable(),
+  outcome: z.enum(["applied", "superseded", "rejected"]),
+  reason: z.string().optional(),
+  code: refusalCode.optional(),
+  causeId: z.string().optional().describe("The record that is deleted, missing or locked"),
+});
+
+export type ChangeResult = z.infer<typeof changeResult>;
+
+export const isRow = (row: unknown): row is SyncedRecord =>
+  typeof row === "object" &&
+  row !== null &&
+  "id" in row &&
+  typeof row.id === "string" &&
+  "entity" in row &&
+  typeof row.entity === "string";
+
+// Rows pass through untouched: a seal covers their exact form, and a newer server's fields must be kept.
+const rowList = z
+  .custom<SyncedRecord[]>((rows) => Array.isArray(rows) && rows.every(isRow))
+  .meta({ type: "array", items: { type: "object", required: ["entity", "id"] } });
+
+const cursor = z.string().max(200);
+
+export const syncEndpoint = defineEndpoint({
+  method: "POST",
+  path: "/sync",
+  summary: "Judges each change alone, and returns the records changed since the cursor",
+  caller: "member",
+  body: z.object({
+    cursor: cursor.nullable().default(null),
+    deviceNow: deviceTime.optional(),
+    // Each is parsed by itself later, so that a malformed one is rejected alone.
+    changes: z.array(z.unknown().meta(changeDescription)).default([]),
+    deviceId: recordId.optional(),
+    companyId: recordId.optional().describe("Refuses the call if the caller now belongs to another company"),
+    pageSize: z.int().min(1).max(largestPage).default(1_000),
+    recovered: rowList.optional().describe("Rows, exactly as received, that a restored server has lost"),
+  }),
+  reply: z.object({
+    results: z.array(changeResult),
+    rows: rowList,
+    cursor,
+    hasMore: z.boolean(),
+    progress: z.number().describe("How far the cursor has come, from 0 to 1"),
+    restored: z.boolean().describe("The cursor is from history that the server no longer has, so rows start again"),
+    serverTime: z.iso.datetime(),
+    entitlement: entitlementSchema,
+  }),
+});
+
+export type SyncRequest = z.output<typeof syncEndpoint.body>;
+export type SyncReply = z.output<typeof syncEndpoint.reply>;
+
+export const cursorCheckEndpoint = defineEndpoint({
+  method: "POST",
+  path: "/sync/cursor-check",
+  summary: "Tells a former member's device whether the server has all that the device received, so that it may drop it",
+  caller: "user",
+  body: z.object({ companyId: recordId, cursor }),
+  reply: z.object({ known: z.boolean() }),
+});

@@ -1,0 +1,75 @@
+// Turns the times of a phone whose clock may be wrong, and may have jumped since, into the server's.
+import { dayMs } from "../access/entitlement";
+import type { Edit } from "../records/entities";
+import { toInstant } from "../records/fields";
+
+/** What one sync said of the time. The offset is the server's clock less the phone's. */
+export interface ClockReading {
+  serverTime: number;
+  offsetMs: number;
+}
+
+/** A request may take this long to arrive, so a phone that seems no further behind is taken to be right. */
+const slowestRequestMs = 30_000;
+/** Records saved together are stamped a millisecond apart, and so run a little ahead of the clock. */
+export const allowedLeadMs = 2_000;
+
+export const significantOffset = (offsetMs: number) =>
+  offsetMs >= -allowedLeadMs && offsetMs <= slowestRequestMs ? 0 : offsetMs;
+
+/** The server answered at some moment between sending and receiving; the smallest offset that fits is believed. */
+export function readClock(serverTime: number, sentAt: number, receivedAt: number): ClockReading {
+  const smallest = Math.min(Math.max(0, serverTime - receivedAt), serverTime - sentAt);
+  return { serverTime, offsetMs: significantOffset(smallest) };
+}
+
+/** The phone's own guess, good for showing an edit until the server has judged it. */
+export function likelyOffset(deviceNow: number, last: ClockReading | undefined) {
+  if (!last) return 0;
+  const isAfterLastSync = (offsetMs: number) => deviceNow + offsetMs >= last.serverTime - slowestRequestMs;
+  const wasSetRight = last.offsetMs > dayMs && isAfterLastSync(0);
+  return isAfterLastSync(last.offsetMs) && !wasSetRight ? last.offsetMs : 0;
+}
+
+/**
+ * An edit was made between the phone's last sync before it and now. The offset of that sync is believed if it puts the
+ * edit there, and otherwise this request's. If the clock jumped twice neither does, and the nearer end is taken, but
+ * always after the phone's previous edit.
+ */
+export function trueEditTime(
+  stampedAt: number,
+  last: ClockReading | undefined,
+  request: ClockReading,
+  previousEditAt: number,
+) {
+  const earliest = last ? Math.min(last.serverTime, request.serverTime) : 0;
+  const latest = request.serverTime + allowedLeadMs;
+  for (const { offsetMs } of last ? [last, request] : [request]) {
+    const time = stampedAt + offsetMs;
+    if (time >= Math.max(0, earliest - slowestRequestMs) && time <= latest) return time;
+  }
+  const nearerEnd = stampedAt + request.offsetMs > latest ? request.serverTime : earliest;
+  return Math.min(latest, Math.max(0, nearerEnd, previousEditAt + 1));
+}
+
+const pastTimes = ["takenAt", "at", "deletedAt"];
+const recordTimes = [...pastTimes, "placedAt", "removedAt", "retiredAt"];
+
+/**
+ * Moves the edit's own times by as much as its stamp was wrong, and brings what cannot lie ahead back to `now`.
+ * A time far from the stamp and nearer the truth came from a calendar or a photo, not from the clock, and stays.
+ */
+export function correctTimes(edit: Edit, stampedAt: number, madeAt: number, now = Infinity): Edit {
+  const given: Record<string, unknown> = edit.fields;
+  let fields = given;
+  for (const name of recordTimes) {
+    const text = given[name];
+    if (typeof text !== "string") continue;
+    const time = Date.parse(text);
+    const isFromClock = Math.abs(time - stampedAt) <= Math.max(dayMs / 2, Math.abs(time - madeAt));
+    const moved = isFromClock ? Math.max(0, time + madeAt - stampedAt) : time;
+    const corrected = pastTimes.includes(name) && moved > now + allowedLeadMs ? now : moved;
+    if (corrected !== time) fields = { ...fields, [name]: toInstant(corrected) };
+  }
+  return fields === given ? edit : ({ ...edit, fields } as Edit);
+}

@@ -1,0 +1,70 @@
+// Whether the work is safe on the server, with the count of what is not. It opens the Sync screen.
+import { useNavigation } from "@react-navigation/native";
+import { countOf } from "@restoration/core/records/labels";
+import CloudAlert from "lucide-react-native/icons/cloud-alert";
+import CloudCheck from "lucide-react-native/icons/cloud-check";
+import CloudDownload from "lucide-react-native/icons/cloud-download";
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import CloudUpload from "lucide-react-native/icons/cloud-upload";
+import { StyleSheet } from "react-native";
+import { AppText } from "@/components/shared/AppText";
+import { Touchable } from "@/components/shared/Touchable";
+import { colors, radius, sizes, space } from "@/constants/theme";
+import { useSyncState } from "@/hooks/useSyncState";
+import { useUnsent } from "@/hooks/useUnsentCount";
+
+interface Props {
+  /** Counts only this job's work. */
+  jobId?: string;
+  onDark?: boolean;
+}
+
+function useAppearance({ jobId, onDark }: Props) {
+  const { waiting, rejected } = useUnsent(jobId);
+  // A list would say these on every row, so only a header does.
+  const isFailing = useSyncState((state) => Boolean(onDark && state.failure));
+  const isReceiving = useSyncState((state) => Boolean(onDark && !state.pullComplete));
+  const count = waiting + rejected;
+
+  if (rejected > 0) {
+    const alsoWaiting = waiting > 0 ? `, ${waiting} pending` : "";
+    return { Icon: CloudAlert, count, words: `${countOf(rejected, "change")} not accepted${alsoWaiting}` };
+  }
+  if (waiting > 0) return { Icon: isFailing ? CloudOff : CloudUpload, count, words: `${waiting} pending` };
+  if (isFailing) return { Icon: CloudOff, count, words: "not connected, nothing waiting" };
+  return isReceiving ? { Icon: CloudDownload, count, words: "receiving" } : { Icon: CloudCheck, count, words: "up to date" };
+}
+
+export function SyncIcon({ jobId, onDark }: Props) {
+  const navigation = useNavigation();
+  const { Icon, count, words } = useAppearance({ jobId, onDark });
+  const [calm, urgent] = onDark ? [colors.onPrimary, colors.onPrimaryAccent] : [colors.progress, colors.attention];
+  const color = count > 0 ? urgent : calm;
+
+  return (
+    <Touchable
+      aria-label={`Sync: ${words}`}
+      onPress={() => navigation.navigate("Sync")}
+      style={[styles.button, onDark && styles.onDark]}
+    >
+      <Icon size={sizes.icon} color={color} />
+      {count > 0 && (
+        <AppText variant="label" style={{ color: onDark ? calm : urgent }}>
+          {count > 99 ? "99+" : count}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    borderRadius: radius.pill,
+  },
+  onDark: { backgroundColor: colors.onPrimaryFill },
+});

@@ -1,0 +1,32 @@
+// Rebuilds what screens show of some records: the server's row, with the edits still to be sent laid on top.
+import type { SyncedRecord } from "@restoration/core/records/entities";
+import { mergeEdit, type Author } from "@restoration/core/records/mergeEdit";
+import { and } from "drizzle-orm";
+import type { Queries } from "@/database/LocalDatabase";
+import { localRecords, queuedChanges } from "@/database/tables/records";
+import { asShown, isPending, readQueue } from "./changeQueue";
+import { isAmong, removeRows, serverRowText, writeEditedRows, writeServerRows } from "./localRows";
+
+/** Gives the records as they now stand. Rejected changes are not laid on: the Sync screen shows those. */
+export async function layUnsentEdits(db: Queries, author: Author, ids: readonly string[]) {
+  if (ids.length === 0) return [];
+  const held = await db.select({ text: serverRowText }).from(localRecords).where(isAmong(localRecords.id, ids));
+  const serverRows = new Map(
+    held.flatMap(({ text }) => (JSON.parse(text) as SyncedRecord | null) ?? []).map((row) => [row.id, row]),
+  );
+
+  const edited = new Map<string, SyncedRecord>();
+  for (const entry of await readQueue(db, and(isPending, isAmong(queuedChanges.recordId, ids)))) {
+    const current = edited.get(entry.recordId) ?? serverRows.get(entry.recordId);
+    if (entry.creates === (current !== undefined)) continue;
+    const { edit, madeAt } = asShown(entry.change);
+    edited.set(entry.recordId, mergeEdit(current, edit, { author, madeAt, jobId: entry.jobId }));
+  }
+
+  const unedited = [...serverRows.values()].filter(({ id }) => !edited.has(id));
+  const goneIds = ids.filter((id) => !edited.has(id) && !serverRows.has(id));
+  await writeServerRows(db, unedited);
+  await writeEditedRows(db, [...edited.values()]);
+  const gone = goneIds.length > 0 ? await removeRows(db, isAmong(localRecords.id, goneIds)) : [];
+  return [...unedited, ...edited.values(), ...gone];
+}

@@ -1,0 +1,50 @@
+// Reads and writes the local records in bulk: one statement and one parameter, however many rows.
+import { jobIdOf, type SyncedRecord } from "@restoration/core/records/entities";
+import type { Row } from "@restoration/core/sync/stamps";
+import { sql, type SQLWrapper } from "drizzle-orm";
+import type { Queries } from "@/database/LocalDatabase";
+import { localRecords } from "@/database/tables/records";
+import { jobListColumns } from "../jobs/jobListColumns";
+
+export const isAmong = (column: SQLWrapper, values: readonly (string | number)[]) =>
+  sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
+
+export async function selectRows(db: Queries, where: SQLWrapper | undefined) {
+  const found = await db.values<[string]>(sql`select data from ${localRecords} where ${where}`);
+  return found.map(([data]) => JSON.parse(data) as Row);
+}
+
+/** The server's own row, whatever is laid over it. It reads "null" for a record that the server does not have. */
+export const serverRowText = sql<string>`coalesce(${localRecords.serverCopy}, ${localRecords.data})`;
+
+async function updateJobsList(db: Queries, rows: readonly SyncedRecord[]) {
+  const jobs = rows.filter((row) => row.entity === "job").map((job) => ({ id: job.id, ...jobListColumns(job) }));
+  if (jobs.length === 0) return;
+  await db.run(sql`
+    update ${localRecords}
+    set list_status = value ->> 'listStatus', list_order = value ->> 'listOrder', list_text = value ->> 'listText'
+    from json_each(${JSON.stringify(jobs)}) where records.id = value ->> 'id'`);
+}
+
+async function upsert(db: Queries, rows: readonly SyncedRecord[], copyOfNew: string | null, copyOfHeld: SQLWrapper) {
+  if (rows.length === 0) return;
+  const columns = rows.map((row) => [row.id, row.entity, jobIdOf(row), Number(Boolean(row.deletedAt)), row]);
+  await db.run(sql`
+    insert into ${localRecords} (id, entity, job_id, deleted, data, server_copy)
+    select value ->> 0, value ->> 1, value ->> 2, value ->> 3, value -> 4, ${copyOfNew}
+    from json_each(${JSON.stringify(columns)}) where true
+    on conflict (id) do update set deleted = excluded.deleted, data = excluded.data, server_copy = ${copyOfHeld}`);
+  await updateJobsList(db, rows);
+}
+
+export const writeServerRows = (db: Queries, rows: readonly SyncedRecord[]) => upsert(db, rows, null, sql`null`);
+
+/** Keeps the server's row underneath. */
+export const writeEditedRows = (db: Queries, rows: readonly SyncedRecord[]) => upsert(db, rows, "null", serverRowText);
+
+/** Gives the records as listeners should hear of them: deleted. */
+export async function removeRows(db: Queries, where: SQLWrapper): Promise<SyncedRecord[]> {
+  const rows = await selectRows(db, where);
+  await db.run(sql`delete from ${localRecords} where ${where}`);
+  return rows.map((row) => ({ ...row, deletedAt: row.deletedAt ?? row.updatedAt }));
+}

@@ -1,0 +1,18 @@
+// Where this phone's sync stands. It is saved in the same transaction as the rows that it accounts for.
+import { z } from "zod";
+import { deviceValue } from "@/database/deviceValue";
+
+const progressSchema = z.object({
+  cursor: z.string(),
+  pullComplete: z.boolean(),
+  /** The server was restored from a backup, and this phone has yet to hand back all that it lost. */
+  recovering: z.boolean(),
+  clock: z.object({ serverTime: z.number(), offsetMs: z.number() }),
+  /** By the phone's clock. */
+  lastSuccessAt: z.number().nullable(),
+});
+
+export type SyncProgress = z.infer<typeof progressSchema>;
+
+export const savedProgress = deviceValue("syncProgress", progressSchema);
+export const savedDeviceId = deviceValue("deviceId", z.string());

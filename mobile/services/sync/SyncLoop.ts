@@ -1,0 +1,66 @@
+// When sync runs: one run at a time, at once on a wake, on a timer, and after a failure for ever with backoff.
+import { AppError } from "@restoration/core/protocol/errors";
+import { backoffDelay } from "../backoff";
+import type { ServiceBase } from "../ports";
+
+export const pollIntervalMs = 30_000;
+
+export class SyncLoop {
+  private isStarted = false;
+  private failures = 0;
+  private stopping = new AbortController();
+  private latest: Promise<unknown> = Promise.resolve();
+  private waiting: Promise<void> | undefined;
+  private cancelTimer: (() => void) | undefined;
+
+  constructor(
+    private readonly base: Pick<ServiceBase, "clock" | "random" | "reportError">,
+    private readonly run: (signal: AbortSignal) => Promise<void>,
+  ) {}
+
+  start() {
+    this.isStarted = true;
+    this.wake();
+  }
+
+  async stop() {
+    this.isStarted = false;
+    this.cancelTimer?.();
+    this.stopping.abort();
+    await this.latest;
+    this.stopping = new AbortController();
+  }
+
+  wake() {
+    // The failure is shown by the state, and the retry is already scheduled.
+    if (this.isStarted) void Promise.allSettled([this.runToEnd()]);
+  }
+
+  /** Waits for a run that begins after this call, so that it covers whatever the caller has just done. */
+  runToEnd() {
+    if (!this.waiting) {
+      const { signal } = this.stopping;
+      this.waiting = this.latest.then(() => this.attempt(signal));
+      this.latest = Promise.allSettled([this.waiting]);
+    }
+    return this.waiting;
+  }
+
+  private async attempt(signal: AbortSignal) {
+    const { clock, random, reportError } = this.base;
+    this.waiting = undefined;
+    this.cancelTimer?.();
+    try {
+      if (signal.aborted) throw new AppError("offline");
+      await this.run(signal);
+      this.failures = 0;
+    } catch (error) {
+      this.failures++;
+      if (!(error instanceof AppError)) reportError(error);
+      throw error;
+    } finally {
+      const delayMs = this.failures === 0 ? pollIntervalMs : backoffDelay(this.failures - 1, random);
+      if (this.isStarted) this.cancelTimer = clock.schedule(delayMs, () => this.wake());
+    }
+  }
+}

@@ -1,0 +1,145 @@
+// One run: requests until nothing is left to send or receive. Each leaves while the reply before it is being written.
+import { hasCode } from "@restoration/core/protocol/errors";
+import { largestPage, syncEndpoint, type SyncReply } from "@restoration/core/protocol/sync";
+import { toInstant } from "@restoration/core/records/fields";
+import { readClock, type ClockReading } from "@restoration/core/sync/clocks";
+import type { Queries, Transaction } from "@/database/LocalDatabase";
+import type { ServiceBase } from "../ports";
+import type { SyncedRecordStore } from "../records/createRecordStore";
+import { layUnsentEdits } from "../records/layUnsentEdits";
+import { savedDeviceId, savedProgress, type SyncProgress } from "../records/syncProgress";
+import { applyReply, assertAnswers, markRejected } from "./applyReply";
+import { sequencesWithClearedCause } from "./clearedCauses";
+import { emptyBatch, nextChanges, nextRecovered, type Batch } from "./nextBatch";
+import { dropUnrecovered, rowsToOffer } from "./recovery";
+import { requeueRejected } from "./rejectedChanges";
+import type { RequestSize } from "./RequestSize";
+
+export interface RunDependencies extends Pick<ServiceBase, "identity" | "api" | "clock" | "database" | "newId"> {
+  records: SyncedRecordStore;
+  size: RequestSize;
+  signal: AbortSignal;
+  /** Each is called inside the reply's transaction. */
+  onReply(tx: Transaction, reply: SyncReply, progress: SyncProgress): Promise<void>;
+  onRecovered(tx: Transaction): Promise<void>;
+}
+
+interface Answered {
+  sent: Batch;
+  reply: SyncReply;
+  clock: ClockReading;
+}
+
+export class SyncRun {
+  private deviceId = "";
+  private progress: SyncProgress | undefined;
+  private isAnswered = false;
+  /** A change goes back by itself once in a run at most, so a phone that disagrees with the server cannot spin. */
+  private readonly requeued = new Set<number>();
+
+  constructor(private readonly deps: RunDependencies) {}
+
+  async toEnd() {
+    await this.load();
+    for (;;) {
+      const batch = await this.deps.database.read((db) => this.batchAtRest(db));
+      const isEmpty = batch.changes.length + batch.recovered.length === 0;
+      if (isEmpty && this.isAnswered && this.progress?.pullComplete) return;
+      await this.stream(batch);
+    }
+  }
+
+  private async load() {
+    const { database, newId } = this.deps;
+    this.progress = await database.read(savedProgress.read);
+    this.deviceId = (await database.read(savedDeviceId.read)) ?? "";
+    if (this.deviceId) return;
+    this.deviceId = newId();
+    await database.write(({ db }) => savedDeviceId.write(db, this.deviceId));
+  }
+
+  private async batchAtRest(db: Queries) {
+    const { share } = this.deps.size;
+    if (!this.progress?.recovering) return nextChanges(db, share);
+    return this.progress.pullComplete ? nextRecovered(db, share) : emptyBatch;
+  }
+
+  /** Gives nothing when the batch was too large and must be made again. */
+  private async send(sent: Batch, cursor: string | null): Promise<Answered | undefined> {
+    const { api, clock, identity, size, signal } = this.deps;
+    const sentAt = clock.now();
+    const pageSize = Math.ceil(largestPage * size.share);
+    const sender = { deviceId: this.deviceId, companyId: identity.companyId, deviceNow: toInstant(sentAt) };
+    try {
+      const reply = await api.call(syncEndpoint, { body: { cursor, pageSize, ...sender, ...sent } }, { signal });
+      assertAnswers(reply, sent);
+      this.isAnswered = true;
+      return { sent, reply, clock: readClock(Date.parse(reply.serverTime), sentAt, clock.now()) };
+    } catch (error) {
+      if (!hasCode(error, "too_large")) throw error;
+      await this.makeSmaller(error, sent);
+      return undefined;
+    }
+  }
+
+  /** If a write fails, the reply after it is dropped unread; its changes are still queued, and a retry is harmless. */
+  private async stream(first: Batch) {
+    const { database, size } = this.deps;
+    let answered = await this.send(first, this.progress?.cursor ?? null);
+    let sentUpTo = 0;
+    while (answered) {
+      const current: Answered = answered;
+      const { reply, sent } = current;
+      size.grow();
+      sentUpTo = sent.changes.at(-1)?.sequence ?? sentUpTo;
+      const isHeldBack = reply.restored || this.progress?.recovering;
+      const batch = isHeldBack ? emptyBatch : await database.read((db) => nextChanges(db, size.share, sentUpTo));
+      const next = reply.hasMore || batch.changes.length > 0 ? this.send(batch, reply.cursor) : undefined;
+      const [written, sending] = await Promise.allSettled([database.write((tx) => this.takeIn(tx, current)), next]);
+      if (written.status === "rejected") throw written.reason;
+      if (sending.status === "rejected") throw sending.reason;
+      answered = sending.value;
+    }
+  }
+
+  private async takeIn(tx: Transaction, { sent, reply, clock }: Answered) {
+    const { identity, records, onReply, onRecovered } = this.deps;
+    const { db } = tx;
+    let recovering = reply.restored || (this.progress?.recovering ?? false);
+    records.announce(tx, await applyReply(db, identity, sent, reply, recovering));
+
+    if (recovering && !reply.hasMore && (await rowsToOffer(db, 1)).length === 0) {
+      recovering = false;
+      await onRecovered(tx);
+      records.announce(tx, await dropUnrecovered(db, identity));
+    }
+    const isCaughtUp = !reply.hasMore && !recovering;
+    if (isCaughtUp) await this.requeueCleared(tx, reply);
+
+    const lastSuccessAt = isCaughtUp ? this.deps.clock.now() : (this.progress?.lastSuccessAt ?? null);
+    const progress = { cursor: reply.cursor, pullComplete: !reply.hasMore, recovering, clock, lastSuccessAt };
+    await savedProgress.write(db, progress);
+    await onReply(tx, reply, progress);
+    tx.afterCommit(() => (this.progress = progress));
+  }
+
+  private async requeueCleared(tx: Transaction, reply: SyncReply) {
+    const cleared = (await sequencesWithClearedCause(tx.db, reply)).filter((each) => !this.requeued.has(each));
+    if (cleared.length === 0) return;
+    for (const sequence of cleared) this.requeued.add(sequence);
+    this.deps.records.announce(tx, await requeueRejected(tx.db, this.deps.identity, cleared));
+  }
+
+  /** Something on the way has a lower limit than ours. A change that cannot pass even alone steps aside. */
+  private async makeSmaller(error: Error, { changes, recovered }: Batch) {
+    const { database, identity, records, size } = this.deps;
+    const count = changes.length + recovered.length;
+    if (count > 1) return size.keepBelow(count);
+    const [first] = changes;
+    if (!first) throw error;
+    await database.write(async (tx) => {
+      await markRejected(tx.db, [{ sequence: first.sequence, reason: "It is too large for this connection to carry" }]);
+      records.announce(tx, await layUnsentEdits(tx.db, identity, [first.id]));
+    });
+  }
+}

@@ -1,0 +1,66 @@
+// Takes in one reply: verdicts, rows, and unsent edits laid back on top. The caller makes it one transaction.
+import { AppError } from "@restoration/core/protocol/errors";
+import type { ChangeResult, SyncReply } from "@restoration/core/protocol/sync";
+import type { SyncedRecord } from "@restoration/core/records/entities";
+import type { Author } from "@restoration/core/records/mergeEdit";
+import { and, sql } from "drizzle-orm";
+import type { Queries } from "@/database/LocalDatabase";
+import { queuedChanges } from "@/database/tables/records";
+import { isPending } from "../records/changeQueue";
+import { layUnsentEdits } from "../records/layUnsentEdits";
+import { isAmong, writeServerRows } from "../records/localRows";
+import type { Batch } from "./nextBatch";
+import { doubtEverything, settleDoubts } from "./recovery";
+
+/** Whether the reply judges exactly the changes that were sent. Anything else is some other request's reply. */
+export function assertAnswers({ results, restored }: SyncReply, { changes }: Batch) {
+  if (!restored && changes.some(({ changeId }, index) => results[index]?.changeId !== changeId)) {
+    throw new AppError("offline");
+  }
+}
+
+export async function markRejected(
+  db: Queries,
+  rejections: readonly (Pick<ChangeResult, "code" | "reason" | "causeId"> & { sequence: number })[],
+) {
+  if (rejections.length === 0) return;
+  await db.run(sql`
+    update ${queuedChanges}
+    set refusal_code = coalesce(value ->> 'code', 'invalid'), refusal_reason = value ->> 'reason', cause_id = value ->> 'causeId'
+    from json_each(${JSON.stringify(rejections)}) where sequence = value ->> 'sequence'`);
+}
+
+/** By change, never by record: an edit made while the request was away is still to be sent. */
+async function acknowledge(db: Queries, { changes }: Batch, results: readonly ChangeResult[]) {
+  if (results.length === 0) return;
+  const judged = changes.map(({ sequence }, index) => ({ sequence, ...results[index] }));
+  const settled = judged.filter(({ outcome }) => outcome !== "rejected").map(({ sequence }) => sequence);
+  await db.delete(queuedChanges).where(isAmong(queuedChanges.sequence, settled));
+  await markRejected(db, judged.filter(({ outcome }) => outcome === "rejected"));
+}
+
+async function idsWithUnsentEdits(db: Queries, ids: readonly string[]) {
+  const [anyQueued] = await db.select({ id: queuedChanges.recordId }).from(queuedChanges).limit(1);
+  if (!anyQueued) return [];
+  const entries = await db
+    .select({ id: queuedChanges.recordId })
+    .from(queuedChanges)
+    .where(and(isPending, isAmong(queuedChanges.recordId, ids)));
+  return entries.map(({ id }) => id);
+}
+
+/** Gives the records that changed, each as it now stands. */
+export async function applyReply(db: Queries, author: Author, sent: Batch, reply: SyncReply, recovering: boolean) {
+  if (reply.restored) await doubtEverything(db);
+  const offeredIds = reply.restored ? [] : sent.recovered.map(({ id }) => id);
+  const rows: readonly SyncedRecord[] = recovering ? await settleDoubts(db, reply.rows, offeredIds) : reply.rows;
+
+  await acknowledge(db, sent, reply.results);
+  await writeServerRows(db, rows);
+
+  const changed = new Map(rows.map((row) => [row.id, row]));
+  const unanswered = sent.changes.map(({ id }) => id).filter((id) => !changed.has(id));
+  const toRebuild = new Set([...unanswered, ...(await idsWithUnsentEdits(db, [...changed.keys()]))]);
+  for (const record of await layUnsentEdits(db, author, [...toRebuild])) changed.set(record.id, record);
+  return [...changed.values()];
+}

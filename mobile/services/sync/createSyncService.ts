@@ -1,0 +1,114 @@
+// Sends this phone's changes and receives everybody's, for as long as it is started.
+import { AppError, hasCode, messageFor } from "@restoration/core/protocol/errors";
+import type { SyncReply } from "@restoration/core/protocol/sync";
+import type { Refusal } from "@restoration/core/records/applyEdit";
+import type { Edit } from "@restoration/core/records/entities";
+import { toInstant } from "@restoration/core/records/fields";
+import { createStore } from "zustand/vanilla";
+import type { Transaction } from "@/database/LocalDatabase";
+import type { ServiceBase } from "../ports";
+import type { SyncedRecordStore } from "../records/createRecordStore";
+import { savedProgress } from "../records/syncProgress";
+import { forgetCompany } from "./forgetCompany";
+import { countQueue } from "./queueCounts";
+import { addRejected, discardRejected, requeueRejected } from "./rejectedChanges";
+import { RequestSize } from "./RequestSize";
+import { SyncLoop } from "./SyncLoop";
+import { SyncRun } from "./SyncRun";
+import { initialSyncState, stateOfProgress, type SyncState } from "./syncState";
+
+type Hook<Args extends unknown[] = []> = (tx: Transaction, ...args: Args) => Promise<unknown>;
+
+export type SyncService = ReturnType<typeof createSyncService>;
+
+export function createSyncService(deps: ServiceBase & { records: SyncedRecordStore }) {
+  const { identity, clock, database, newId, records } = deps;
+  const state = createStore<SyncState>(() => initialSyncState);
+  const size = new RequestSize();
+  const replyHooks: Hook<[SyncReply]>[] = [];
+  const restoreHooks: Hook[] = [];
+  const discardHooks: Hook[] = [];
+
+  async function callHooks<Args extends unknown[]>(hooks: Hook<Args>[], tx: Transaction, ...args: Args) {
+    for (const hook of hooks) await hook(tx, ...args);
+  }
+
+  async function publish(tx: Transaction, more: Partial<SyncState> = {}) {
+    const counts = await countQueue(tx.db);
+    tx.afterCommit(() => state.setState({ ...counts, ...more }));
+  }
+
+  const load = () =>
+    database.read(async (db) => state.setState({ ...stateOfProgress(await savedProgress.read(db)), ...(await countQueue(db)) }));
+
+  async function run(signal: AbortSignal) {
+    state.setState({ isRunning: true });
+    try {
+      await new SyncRun({
+        ...deps,
+        size,
+        signal,
+        onRecovered: (tx) => callHooks(restoreHooks, tx),
+        async onReply(tx, reply, progress) {
+          await callHooks(replyHooks, tx, reply);
+          await publish(tx, { ...stateOfProgress(progress), pullProgress: reply.progress, failure: null });
+        },
+      }).toEnd();
+    } catch (error) {
+      size.shrink();
+      state.setState({ failure: { code: error instanceof AppError ? error.code : "internal", message: messageFor(error) } });
+      if (hasCode(error, "no_company") && (await forgetCompany(deps))) await load();
+      throw error;
+    } finally {
+      state.setState({ isRunning: false });
+    }
+  }
+
+  const loop = new SyncLoop(deps, run);
+
+  async function changeQueue(work: (tx: Transaction) => Promise<unknown>) {
+    await database.write(async (tx) => {
+      await work(tx);
+      await publish(tx);
+    });
+    loop.wake();
+  }
+
+  records.onSaved(() => {
+    load().catch(deps.reportError);
+    loop.wake();
+  });
+
+  return {
+    state,
+    /** Resolves once `state` holds what was saved before. It does not wait for the network. */
+    async start() {
+      await load();
+      loop.start();
+    },
+    stop: () => loop.stop(),
+    wake: () => loop.wake(),
+    /** Resolves once everything sendable is sent and everything new is received. Throws when that cannot be done. */
+    runToEnd: () => loop.runToEnd(),
+
+    /** Runs inside each reply's transaction, after its rows are written. */
+    onReply: (hook: Hook<[SyncReply]>) => void replyHooks.push(hook),
+    /** Runs once the records that a restore lost are back on the server, while the lost reports' rows are still here. */
+    onServerRestored: (hook: Hook) => void restoreHooks.push(hook),
+    /** Runs inside the transaction in which the user discards rejected changes. */
+    onDiscarded: (hook: Hook) => void discardHooks.push(hook),
+
+    /** For work that the server refused by another road, such as a photo's bytes under a deleted job. */
+    async addRejected(tx: Transaction, edit: Edit, jobId: string, refusal: Refusal) {
+      await addRejected(tx.db, { ...edit, changeId: newId(), updatedAt: toInstant(clock.now()) }, jobId, refusal);
+      await publish(tx);
+    },
+    retry: (sequences: readonly number[]) =>
+      changeQueue(async (tx) => records.announce(tx, await requeueRejected(tx.db, identity, sequences))),
+    discard: (sequences: readonly number[]) =>
+      changeQueue(async (tx) => {
+        await discardRejected(tx.db, sequences);
+        await callHooks(discardHooks, tx);
+      }),
+  };
+}

@@ -1,0 +1,59 @@
+// The records that one request touches, held in memory while its changes are judged and then written at once.
+import { loadWithLineage } from "@restoration/core/records/loadWithLineage";
+import type { Row } from "@restoration/core/sync/stamps";
+import { sql } from "drizzle-orm";
+import { queueFileRemoval } from "../media/removals";
+import type { SyncCommit } from "./companyCommit";
+import { records, type RecordHistory } from "./tables";
+
+interface Entry {
+  row: Row;
+  history: RecordHistory;
+  /** Where it stands in the company's order. Null once this request has changed it. */
+  number: number | null;
+}
+
+export class Draft {
+  private readonly entries = new Map<string, Entry>();
+  private readonly changed = new Set<Entry>();
+  private readonly deleted: Row[] = [];
+
+  constructor(private readonly commit: SyncCommit) {}
+
+  async load(ids: Iterable<string>) {
+    const { tx, companyId } = this.commit;
+    await loadWithLineage(ids, async (wanted) => {
+      // One probe of the primary key for each id, whatever the planner believes about a table that has just grown.
+      const found = await tx
+        .select({
+          row: sql<Row>`data`,
+          history: sql<RecordHistory | null>`history`,
+          number: sql`number`.mapWith(Number),
+        })
+        .from(
+          sql`unnest(${`{${wanted.join()}}`}::uuid[]) as wanted, lateral (
+            select data, history, number from ${records} where company_id = ${companyId} and id = wanted limit 1
+          ) as found`,
+        );
+      for (const { row, history, number } of found) this.entries.set(row.id, { row, history: history ?? {}, number });
+      return found.map(({ row }) => row);
+    });
+  }
+
+  readonly find = (id: string) => this.entries.get(id)?.row;
+  readonly historyOf = (id: string) => this.entries.get(id)?.history ?? {};
+  readonly numberOf = (id: string) => this.entries.get(id)?.number ?? null;
+
+  put(row: Row, history = this.historyOf(row.id)) {
+    if (row.deletedAt && !this.find(row.id)?.deletedAt) this.deleted.push(row);
+    const entry = Object.assign(this.entries.get(row.id) ?? {}, { row, history, number: null });
+    this.entries.set(row.id, entry);
+    this.changed.add(entry);
+  }
+
+  /** Gives the text of every record written. */
+  async save() {
+    await queueFileRemoval(this.commit, this.deleted);
+    return this.commit.store([...this.changed]);
+  }
+}

@@ -1,0 +1,58 @@
+// One sync call, from its request to the text of its reply.
+import { AppError } from "@restoration/core/protocol/errors";
+import type { SyncReply, SyncRequest } from "@restoration/core/protocol/sync";
+import { toInstant } from "@restoration/core/records/fields";
+import { limits } from "@restoration/core/records/limits";
+import { readEntitlement } from "../billing/entitlement";
+import { recheckCompany } from "../billing/recheck";
+import type { ServerContext } from "../context";
+import type { CompanyMember } from "../http/caller";
+import { inCompanyCommit } from "./companyCommit";
+import { formatCursor, isKnownCursor, parseCursor } from "./cursor";
+import { readChanges } from "./readChanges";
+import { readPage } from "./readPage";
+import { takeChanges } from "./takeChanges";
+
+async function pull(context: ServerContext, { companyId }: CompanyMember, request: SyncRequest, position: number) {
+  const page = await readPage(context.db, companyId, { after: position, size: request.pageSize });
+  return { ...page, results: [], entitlement: await readEntitlement(context, context.db, companyId) };
+}
+
+function pushAndPull(context: ServerContext, author: CompanyMember, request: SyncRequest, position: number, now: number) {
+  const changes = readChanges(request, author.userId, now);
+  return inCompanyCommit(context.db, author.companyId, async (commit) => {
+    const entitlement = await readEntitlement(context, commit.tx, author.companyId);
+    return { entitlement, ...(await takeChanges(commit, request, changes, { author, entitlement, now, position })) };
+  });
+}
+
+export async function exchange(context: ServerContext, caller: CompanyMember, request: SyncRequest) {
+  const now = context.now();
+  const { companyId } = caller;
+  if (request.companyId && request.companyId !== companyId) throw new AppError("no_company");
+  const sentCount = request.changes.length + (request.recovered?.length ?? 0);
+  if (sentCount > limits.syncChanges) {
+    throw new AppError("too_large", `Send at most ${limits.syncChanges.toLocaleString("en-US")} changes at a time`);
+  }
+
+  const given = parseCursor(request.cursor);
+  await recheckCompany(context, companyId);
+  const restored = !(await isKnownCursor(context.db, companyId, given));
+  const position = restored ? 0 : given.position;
+  // The app first hands back what was lost, so that its changes are judged against the records they were made on.
+  const isPutOff = restored && request.deviceId !== undefined;
+  const { text, cursor, ...outcome } =
+    sentCount === 0 || isPutOff
+      ? await pull(context, caller, request, position)
+      : await pushAndPull(context, caller, request, position, now);
+
+  const reply: Omit<SyncReply, "rows"> = {
+    ...outcome,
+    cursor: formatCursor(cursor),
+    hasMore: cursor.position < cursor.head,
+    progress: cursor.head === 0 ? 1 : cursor.position / cursor.head,
+    restored,
+    serverTime: toInstant(now),
+  };
+  return `${JSON.stringify(reply).slice(0, -1)},"rows":[${text ?? ""}]}`;
+}

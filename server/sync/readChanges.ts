@@ -1,0 +1,48 @@
+// Parses a request's changes one by one, and puts their times on the server's clock.
+import { changeSchema, type SyncRequest } from "@restoration/core/protocol/sync";
+import { parseEdit, Refusal, refusalOfIssues } from "@restoration/core/records/applyEdit";
+import type { Edit } from "@restoration/core/records/entities";
+import { correctTimes, significantOffset, trueEditTime } from "@restoration/core/sync/clocks";
+import type { Contender } from "@restoration/core/sync/stamps";
+
+export interface ReadChange {
+  changeId: string;
+  edit: Edit;
+  madeAt: number;
+  contender: Contender;
+}
+
+export interface MalformedChange {
+  changeId: string | null;
+  refusal: Refusal;
+}
+
+function changeIdOf(given: unknown) {
+  const changeId = typeof given === "object" && given !== null && "changeId" in given && given.changeId;
+  return typeof changeId === "string" ? changeId : null;
+}
+
+export function readChanges({ changes, deviceNow, deviceId }: SyncRequest, userId: string, now: number) {
+  const requestClock = { serverTime: now, offsetMs: deviceNow ? significantOffset(now - Date.parse(deviceNow)) : 0 };
+  let madeAt = 0;
+
+  return changes.map((given): ReadChange | MalformedChange => {
+    const parsed = changeSchema.safeParse(given);
+    if (!parsed.success) return { changeId: changeIdOf(given), refusal: refusalOfIssues(parsed.error.issues) };
+    const { changeId, updatedAt, clock, sequence, seenRevision } = parsed.data;
+    const edit = parseEdit(parsed.data);
+    if (edit instanceof Refusal) return { changeId, refusal: edit };
+    if (Object.keys(edit.fields).length === 0) {
+      return { changeId, refusal: new Refusal("invalid", "fields: None of them is one that a device may write") };
+    }
+
+    const stampedAt = Date.parse(updatedAt);
+    madeAt = trueEditTime(stampedAt, clock, requestClock, madeAt);
+    return {
+      changeId,
+      edit: correctTimes(edit, stampedAt, madeAt, now),
+      madeAt,
+      contender: { at: Math.min(madeAt, now), by: deviceId ?? userId, userId, sequence, seenRevision },
+    };
+  });
+}

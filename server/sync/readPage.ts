@@ -1,0 +1,49 @@
+// The next rows after a position, joined into text by the database so that none is parsed on its way out.
+import { AppError } from "@restoration/core/protocol/errors";
+import { limits } from "@restoration/core/records/limits";
+import { and, eq, sql } from "drizzle-orm";
+import type { Database } from "../database/openDatabase";
+import type { Cursor } from "./cursor";
+import { commits, companyCounters, records } from "./tables";
+
+export interface Page {
+  /** JSON objects with commas between them. */
+  text: string | null;
+  cursor: Cursor;
+}
+
+/** One statement, and so one snapshot. Rows after `upTo` are left out: the caller sends those itself. */
+export async function readPage(
+  db: Database,
+  companyId: string,
+  { after, size, upTo = Number.MAX_SAFE_INTEGER }: { after: number; size: number; upTo?: number },
+): Promise<Page> {
+  const { lastNumber } = companyCounters;
+  const [page] = await db
+    .select({
+      head: lastNumber,
+      tag: commits.tag,
+      text: sql<string | null>`page.text`,
+      last: sql`page.last`.mapWith(Number),
+      isFull: sql<boolean | null>`page.is_full`,
+    })
+    .from(companyCounters)
+    .leftJoin(commits, and(eq(commits.companyId, companyCounters.companyId), eq(commits.number, lastNumber)))
+    .crossJoin(
+      sql`(
+        select string_agg(text, ',') as text, max(number) as last,
+          count(*) = ${size} or max(bytes) >= ${limits.syncBytes} as is_full
+        from (
+          select number, data::text as text, sum(octet_length(data::text)) over (order by number rows unbounded preceding) as bytes
+          from ${records} where company_id = ${companyId} and number > ${after} and number <= ${upTo}
+          order by number limit ${size}
+        ) as next_rows
+        where bytes - octet_length(text) < ${limits.syncBytes}
+      ) as page`,
+    )
+    .where(eq(companyCounters.companyId, companyId));
+  if (!page) throw new AppError("no_company");
+
+  const { head, tag, text, last, isFull } = page;
+  return { text, cursor: { position: isFull && last < upTo ? last : head, head, tag: tag ?? "" } };
+}

@@ -1,0 +1,53 @@
+// Takes back a sealed row that a restore from backup lost.
+import { gppOf } from "@restoration/core/drying/psychrometrics";
+import type { Job } from "@restoration/core/records/job";
+import { isLater, stampOf, type Row } from "@restoration/core/sync/stamps";
+import { keepRecoveredNotes } from "./collidingNotes";
+import type { Draft } from "./Draft";
+
+const notUnlocked = { unlockType: "none", unlockedAt: null, editUntil: null } as const;
+
+/** Files and paid unlocks come back by their own roads, an upload and a receipt, so a row's word is not taken for them. */
+function withoutGrants(row: Row): Row {
+  if (row.entity === "photo") return { ...row, remoteKey: null };
+  return row.entity === "job" ? { ...row, ...notUnlocked } : row;
+}
+
+/** Gives `current` itself when the other row holds nothing newer. */
+function withLaterFields(current: Row, recovered: Row): Row {
+  const fields: Record<string, unknown> = recovered;
+  let merged = current;
+  for (const [name, stamp] of Object.entries(recovered.stamps ?? {})) {
+    const held = current.stamps?.[name];
+    if (held && !isLater(stamp, stampOf(current, name))) continue;
+    merged = { ...merged, [name]: fields[name], stamps: { ...merged.stamps, [name]: stamp } };
+  }
+  if (merged === current) return current;
+  if (recovered.updatedAt > merged.updatedAt) merged.updatedAt = recovered.updatedAt;
+  if (merged.entity === "reading" || merged.entity === "airReading") merged.gpp = gppOf(merged);
+  return merged;
+}
+
+/** The free unlock has no receipt. It is taken back as it was, unless it has been spent again since. */
+function recoverFreeUnlock(draft: Draft, { id, companyId, unlockType, unlockedAt, editUntil }: Job) {
+  const company = draft.find(companyId);
+  const job = draft.find(id);
+  if (unlockType !== "free" || company?.entity !== "company" || company.freeUnlockUsed) return;
+  if (job?.entity !== "job" || job.unlockType !== "none") return;
+  draft.put({ ...job, unlockType, unlockedAt, editUntil });
+  draft.put({ ...company, freeUnlockUsed: true });
+}
+
+export function recoverRow(draft: Draft, recovered: Row, now: number) {
+  // A member stands for an account, and a report for a file: neither can be made from a row.
+  if (recovered.entity === "member" || recovered.entity === "report") return;
+  const current = draft.find(recovered.id);
+  if (current && current.entity !== recovered.entity) return;
+
+  const merged = current ? withLaterFields(current, recovered) : withoutGrants(recovered);
+  if (current?.entity === "job" && recovered.entity === "job" && merged.entity === "job") {
+    keepRecoveredNotes(draft, current, recovered, merged, now);
+  }
+  if (merged !== current) draft.put(merged);
+  if (recovered.entity === "job") recoverFreeUnlock(draft, recovered);
+}

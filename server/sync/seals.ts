@@ -1,0 +1,18 @@
+// Every row carries a seal, so that after a restore a phone can hand it back, author and all, but cannot alter it.
+import { createHmac, timingSafeEqual } from "node:crypto";
+import type { Row } from "@restoration/core/sync/stamps";
+
+const sealLength = 16;
+
+/** The row as JSON, with its seal as the last key. */
+export function sealedText(row: Row, key: string) {
+  const text = JSON.stringify("seal" in row ? { ...row, seal: undefined } : row);
+  const seal = createHmac("sha256", key).update(text).digest("base64url").slice(0, sealLength);
+  return `${text.slice(0, -1)},"seal":"${seal}"}`;
+}
+
+export function isSealed(row: Row, key: string) {
+  const given = Buffer.from(JSON.stringify(row));
+  const expected = Buffer.from(sealedText(row, key));
+  return given.length === expected.length && timingSafeEqual(given, expected);
+}

@@ -1,0 +1,66 @@
+// Judges a request's changes and recovered rows in one turn on the company's counter.
+import type { ChangeResult, SyncRequest } from "@restoration/core/protocol/sync";
+import { Refusal } from "@restoration/core/records/applyEdit";
+import { referencesOf } from "@restoration/core/records/loadWithLineage";
+import type { SyncCommit } from "./companyCommit";
+import { Draft } from "./Draft";
+import { judgeChange, type Judging, type Verdict } from "./judgeChange";
+import type { MalformedChange, ReadChange } from "./readChanges";
+import { readPage } from "./readPage";
+import { recoverRow } from "./recoverRow";
+import { isSealed } from "./seals";
+
+type Changes = readonly (ReadChange | MalformedChange)[];
+
+/** A job, a chamber, a point, a reading and an edit to it, sent in the worst order. */
+const mostRounds = 5;
+
+/** A change that came before its parent is judged again after it. */
+function judgeAll(judging: Judging, changes: Changes) {
+  const verdicts: Verdict[] = [];
+  for (let round = 0, progressed = true; progressed && round < mostRounds; round++) {
+    progressed = false;
+    for (const [index, change] of changes.entries()) {
+      const earlier = verdicts[index];
+      const isWaiting = earlier instanceof Refusal && "edit" in change && isEarly(earlier, change, judging);
+      if (earlier && !isWaiting) continue;
+      verdicts[index] = "edit" in change ? judgeChange(judging, change) : change.refusal;
+      progressed ||= !(verdicts[index] instanceof Refusal);
+    }
+  }
+  return verdicts;
+}
+
+const isEarly = ({ causeId }: Refusal, { edit }: ReadChange, { draft }: Judging) =>
+  draft.find(causeId ?? edit.id) !== undefined;
+
+const resultOf = (changeId: string | null, verdict: Verdict): ChangeResult =>
+  verdict instanceof Refusal ? { changeId, outcome: "rejected", ...verdict } : { changeId, outcome: verdict };
+
+export async function takeChanges(
+  commit: SyncCommit,
+  { recovered = [], pageSize }: SyncRequest,
+  changes: Changes,
+  terms: Omit<Judging, "draft">,
+) {
+  const { tx, companyId, sealKey, startNumber } = commit;
+  const genuine = recovered.filter((row) => isSealed(row, sealKey));
+  const edits = changes.flatMap((change) => ("edit" in change ? change.edit : []));
+  const touched = new Set([...genuine, ...edits].map(({ id }) => id));
+
+  const draft = new Draft(commit);
+  await draft.load([companyId, ...touched, ...edits.flatMap(({ fields }) => referencesOf(fields))]);
+  for (const row of genuine) recoverRow(draft, row, terms.now);
+  const verdicts = judgeAll({ ...terms, draft }, changes);
+  const written = await draft.save();
+
+  // Every record that the request named comes back with its verdict, however far behind the caller's paging is.
+  const { text, cursor } = await readPage(tx, companyId, { after: terms.position, size: pageSize, upTo: startNumber });
+  const unchanged = [...touched].filter((id) => {
+    const number = draft.numberOf(id);
+    return number !== null && (number <= terms.position || number > cursor.position);
+  });
+  const rows = [...(text ? [text] : []), ...unchanged.map((id) => JSON.stringify(draft.find(id))), ...written];
+  const results = verdicts.map((verdict, index) => resultOf(changes[index]?.changeId ?? null, verdict));
+  return { results, text: rows.join(), cursor };
+}

@@ -1,0 +1,43 @@
+// Real SQLite for tests, in memory, behind the same connection that the phone has.
+import initSqlJs from "sql.js";
+
+/** A database that outlives its connections, as a file does. Opening it again undoes an unfinished transaction. */
+export async function createSqliteFile() {
+  const { Database } = await initSqlJs();
+  const database = new Database();
+  let current;
+
+  function run(sql, params = []) {
+    const statement = database.prepare(sql, params);
+    try {
+      const rows = [];
+      while (statement.step()) rows.push(statement.get());
+      return rows;
+    } finally {
+      statement.free();
+    }
+  }
+
+  return {
+    /** Any earlier connection is dead from here on, like that of a killed app. */
+    open() {
+      // A savepoint starts a transaction if none is open, so that there is always one to roll back.
+      database.exec("savepoint reopening; rollback");
+      const connection = {
+        async query(sql, params) {
+          if (current !== connection) throw new Error("The database connection is closed");
+          return run(sql, params);
+        },
+        async close() {
+          if (current === connection) current = undefined;
+        },
+      };
+      return (current = connection);
+    },
+    /** For a test's own look at the tables. */
+    run,
+    delete: () => database.close(),
+  };
+}
+
+export const openMemorySqlite = async () => (await createSqliteFile()).open();
