@@ -86,12 +86,3 @@ export const syncEndpoint = defineEndpoint({
 
 export type SyncRequest = z.output<typeof syncEndpoint.body>;
 export type SyncReply = z.output<typeof syncEndpoint.reply>;
-
-export const cursorCheckEndpoint = defineEndpoint({
-  method: "POST",
-  path: "/sync/cursor-check",
-  summary: "Tells a former member's device whether the server has all that the device received, so that it may drop it",
-  caller: "user",
-  body: z.object({ companyId: recordId, cursor }),
-  reply: z.object({ known: z.boolean() }),
-});

@@ -1,10 +1,9 @@
 import { constants } from "node:zlib";
 import compress from "@fastify/compress";
-import { cursorCheckEndpoint, syncEndpoint } from "@restoration/core/protocol/sync";
+import { syncEndpoint } from "@restoration/core/protocol/sync";
 import { limits } from "@restoration/core/records/limits";
 import type { FastifyInstance } from "fastify";
 import { addRoute } from "../http/addRoute";
-import { isKnownCursor, parseCursor } from "./cursor";
 import { exchange } from "./exchange";
 
 export async function syncRoutes(app: FastifyInstance) {
@@ -23,8 +22,4 @@ export async function syncRoutes(app: FastifyInstance) {
     async ({ caller, body, reply }) => reply.type("application/json").send(await exchange(context, caller, body)),
     { bodyLimit: limits.syncBytes },
   );
-
-  addRoute(app, cursorCheckEndpoint, async ({ body }) => ({
-    known: await isKnownCursor(context.db, body.companyId, parseCursor(body.cursor)),
-  }));
 }

@@ -1,5 +1,5 @@
 // Sends this phone's changes and receives everybody's, for as long as it is started.
-import { AppError, hasCode, messageFor } from "@restoration/core/protocol/errors";
+import { AppError, messageFor } from "@restoration/core/protocol/errors";
 import type { SyncReply } from "@restoration/core/protocol/sync";
 import type { Refusal } from "@restoration/core/records/applyEdit";
 import type { Edit } from "@restoration/core/records/entities";
@@ -9,7 +9,6 @@ import type { Transaction } from "@/database/LocalDatabase";
 import type { ServiceBase } from "../ports";
 import type { SyncedRecordStore } from "../records/createRecordStore";
 import { savedProgress } from "../records/syncProgress";
-import { forgetCompany } from "./forgetCompany";
 import { countQueue } from "./queueCounts";
 import { addRejected, discardRejected, requeueRejected } from "./rejectedChanges";
 import { RequestSize } from "./RequestSize";
@@ -57,7 +56,6 @@ export function createSyncService(deps: ServiceBase & { records: SyncedRecordSto
     } catch (error) {
       size.shrink();
       state.setState({ failure: { code: error instanceof AppError ? error.code : "internal", message: messageFor(error) } });
-      if (hasCode(error, "no_company") && (await forgetCompany(deps))) await load();
       throw error;
     } finally {
       state.setState({ isRunning: false });
