@@ -12,11 +12,13 @@ import { mediaRoutes } from "./media/mediaRoutes";
 import manifest from "./package.json";
 import { printingRoutes } from "./printing/routes";
 import { reportFileRoutes } from "./reports/reportFileRoutes";
+import { syncRoutes } from "./sync/syncRoutes";
 import { testStoreRoutes } from "./test-store/testStoreRoutes";
 
 const subjects = [
   serviceRoutes,
   accountRoutes,
+  syncRoutes,
   mediaRoutes,
   reportFileRoutes,
   printingRoutes,

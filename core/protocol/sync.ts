@@ -68,7 +68,6 @@ export const syncEndpoint = defineEndpoint({
     // Each is parsed by itself later, so that a malformed one is rejected alone.
     changes: z.array(z.unknown().meta(changeDescription)).default([]),
     deviceId: recordId.optional(),
-    companyId: recordId.optional().describe("Refuses the call if the caller now belongs to another company"),
     pageSize: z.int().min(1).max(largestPage).default(1_000),
     recovered: rowList.optional().describe("Rows, exactly as received, that a restored server has lost"),
   }),

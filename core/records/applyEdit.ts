@@ -51,7 +51,12 @@ function lineageOf(entity: EntityName, fields: Fields, find: FindRecord): Synced
 }
 
 /** A record never leaves its job, and names only that job's chambers and points. */
-function placementRefusal(record: SyncedRecord, jobId: string | null, parent: SyncedRecord | undefined, find: FindRecord) {
+function placementRefusal(
+  record: SyncedRecord,
+  jobId: string | null,
+  parent: SyncedRecord | undefined,
+  find: FindRecord,
+) {
   const chamber = record.entity === "photo" && record.chamberId ? findOf(find, "chamber", record.chamberId) : undefined;
   if (chamber instanceof Refusal) return chamber;
   const isInOneJob = [record, parent, chamber].every((each) => !each || jobIdOf(each) === jobId);

@@ -12,7 +12,7 @@ export async function loadWithLineage(
 ) {
   const asked = new Set(ids);
   const found = new Map<string, SyncedRecord>();
-  for (let wanted = [...asked]; wanted.length > 0; ) {
+  for (let wanted = [...asked]; wanted.length > 0;) {
     const loaded = await load(wanted);
     wanted = [...new Set(loaded.flatMap(referencesOf))].filter((id) => !asked.has(id));
     for (const record of loaded) found.set(record.id, record);

@@ -19,7 +19,15 @@ function keepLosingText(draft: Draft, job: Job, loser: { text: string; userId: s
   if (job.notes.includes(loser.text)) return;
   const at = toInstant(now);
   const shared = { id, companyId: job.companyId, createdAt: at, updatedAt: at, deletedAt: null };
-  const entry: Activity = { entity: "activity", ...shared, jobId: job.id, kind: "note", mark: "replacedNotes", at, ...loser };
+  const entry: Activity = {
+    entity: "activity",
+    ...shared,
+    jobId: job.id,
+    kind: "note",
+    mark: "replacedNotes",
+    at,
+    ...loser,
+  };
   draft.put(entry);
 }
 

@@ -28,7 +28,8 @@ export async function createCompanyCounter(tx: Database, companyId: string) {
 }
 
 /** A whole column as one parameter, which PostgreSQL splits faster than it parses an array. JSON holds no line feed. */
-const column = (values: readonly (string | null | undefined)[]) => sql`string_to_array(${values.join("\n")}, E'\n', '')`;
+const column = (values: readonly (string | null | undefined)[]) =>
+  sql`string_to_array(${values.join("\n")}, E'\n', '')`;
 
 /** `db` may itself be a transaction. */
 export function inCompanyCommit<Result>(

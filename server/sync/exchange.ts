@@ -18,7 +18,13 @@ async function pull(context: ServerContext, { companyId }: CompanyMember, reques
   return { ...page, results: [], entitlement: await readEntitlement(context, context.db, companyId) };
 }
 
-function pushAndPull(context: ServerContext, author: CompanyMember, request: SyncRequest, position: number, now: number) {
+function pushAndPull(
+  context: ServerContext,
+  author: CompanyMember,
+  request: SyncRequest,
+  position: number,
+  now: number,
+) {
   const changes = readChanges(request, author.userId, now);
   return inCompanyCommit(context.db, author.companyId, async (commit) => {
     const entitlement = await readEntitlement(context, commit.tx, author.companyId);
@@ -29,7 +35,6 @@ function pushAndPull(context: ServerContext, author: CompanyMember, request: Syn
 export async function exchange(context: ServerContext, caller: CompanyMember, request: SyncRequest) {
   const now = context.now();
   const { companyId } = caller;
-  if (request.companyId && request.companyId !== companyId) throw new AppError("no_company");
   const sentCount = request.changes.length + (request.recovered?.length ?? 0);
   if (sentCount > limits.syncChanges) {
     throw new AppError("too_large", `Send at most ${limits.syncChanges.toLocaleString("en-US")} changes at a time`);

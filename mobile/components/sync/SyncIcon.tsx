@@ -32,7 +32,9 @@ function useAppearance({ jobId, onDark }: Props) {
   }
   if (waiting > 0) return { Icon: isFailing ? CloudOff : CloudUpload, count, words: `${waiting} pending` };
   if (isFailing) return { Icon: CloudOff, count, words: "not connected, nothing waiting" };
-  return isReceiving ? { Icon: CloudDownload, count, words: "receiving" } : { Icon: CloudCheck, count, words: "up to date" };
+  return isReceiving
+    ? { Icon: CloudDownload, count, words: "receiving" }
+    : { Icon: CloudCheck, count, words: "up to date" };
 }
 
 export function SyncIcon({ jobId, onDark }: Props) {

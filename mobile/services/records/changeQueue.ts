@@ -26,7 +26,12 @@ export const isRejected = sql`${queuedChanges.refusalCode} is not null`;
 
 /** Oldest first. */
 export async function readQueue(db: Queries, where: SQLWrapper | undefined, limit = -1) {
-  const entries = await db.select().from(queuedChanges).where(where?.getSQL()).orderBy(queuedChanges.sequence).limit(limit);
+  const entries = await db
+    .select()
+    .from(queuedChanges)
+    .where(where?.getSQL())
+    .orderBy(queuedChanges.sequence)
+    .limit(limit);
   return entries.map((entry) => ({ ...entry, change: JSON.parse(entry.change) as QueuedChange }));
 }
 

@@ -24,7 +24,9 @@ function editedPart(edit: Edit, current: Record<string, unknown> = {}) {
 /** Gives the records as they now stand. */
 export async function saveChanges(db: Queries, author: Author, changes: readonly QueuedChange[]) {
   const named = changes.flatMap(({ id, fields }) => [id, ...referencesOf(fields)]);
-  const known = await loadWithLineage([author.companyId, ...named], (ids) => selectRows(db, isAmong(localRecords.id, ids)));
+  const known = await loadWithLineage([author.companyId, ...named], (ids) =>
+    selectRows(db, isAmong(localRecords.id, ids)),
+  );
   const changed = new Map<string, SyncedRecord>();
 
   const entries = changes.flatMap((given) => {

@@ -66,10 +66,10 @@ export class SyncRun {
 
   /** Gives nothing when the batch was too large and must be made again. */
   private async send(sent: Batch, cursor: string | null): Promise<Answered | undefined> {
-    const { api, clock, identity, size, signal } = this.deps;
+    const { api, clock, size, signal } = this.deps;
     const sentAt = clock.now();
     const pageSize = Math.ceil(largestPage * size.share);
-    const sender = { deviceId: this.deviceId, companyId: identity.companyId, deviceNow: toInstant(sentAt) };
+    const sender = { deviceId: this.deviceId, deviceNow: toInstant(sentAt) };
     try {
       const reply = await api.call(syncEndpoint, { body: { cursor, pageSize, ...sender, ...sent } }, { signal });
       assertAnswers(reply, sent);

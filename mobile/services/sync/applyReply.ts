@@ -36,7 +36,10 @@ async function acknowledge(db: Queries, { changes }: Batch, results: readonly Ch
   const judged = changes.map(({ sequence }, index) => ({ sequence, ...results[index] }));
   const settled = judged.filter(({ outcome }) => outcome !== "rejected").map(({ sequence }) => sequence);
   await db.delete(queuedChanges).where(isAmong(queuedChanges.sequence, settled));
-  await markRejected(db, judged.filter(({ outcome }) => outcome === "rejected"));
+  await markRejected(
+    db,
+    judged.filter(({ outcome }) => outcome === "rejected"),
+  );
 }
 
 async function idsWithUnsentEdits(db: Queries, ids: readonly string[]) {

@@ -38,7 +38,9 @@ export function createSyncService(deps: ServiceBase & { records: SyncedRecordSto
   }
 
   const load = () =>
-    database.read(async (db) => state.setState({ ...stateOfProgress(await savedProgress.read(db)), ...(await countQueue(db)) }));
+    database.read(async (db) =>
+      state.setState({ ...stateOfProgress(await savedProgress.read(db)), ...(await countQueue(db)) }),
+    );
 
   async function run(signal: AbortSignal) {
     state.setState({ isRunning: true });
@@ -55,7 +57,9 @@ export function createSyncService(deps: ServiceBase & { records: SyncedRecordSto
       }).toEnd();
     } catch (error) {
       size.shrink();
-      state.setState({ failure: { code: error instanceof AppError ? error.code : "internal", message: messageFor(error) } });
+      state.setState({
+        failure: { code: error instanceof AppError ? error.code : "internal", message: messageFor(error) },
+      });
       throw error;
     } finally {
       state.setState({ isRunning: false });

@@ -21,11 +21,21 @@ export async function settleDoubts(db: Queries, rows: readonly Row[], offeredIds
     .select({ id: doubtedRecords.id, offered: doubtedRecords.offered, seal: sql<string>`${serverRowText} ->> 'seal'` })
     .from(doubtedRecords)
     .innerJoin(localRecords, eq(localRecords.id, doubtedRecords.id))
-    .where(isAmong(doubtedRecords.id, rows.map(({ id }) => id)));
+    .where(
+      isAmong(
+        doubtedRecords.id,
+        rows.map(({ id }) => id),
+      ),
+    );
 
   const unofferedSeals = new Map(doubted.filter(({ offered }) => !offered).map(({ id, seal }) => [id, seal]));
   const accepted = rows.filter(({ id, seal }) => (unofferedSeals.get(id) ?? seal) === seal);
-  await db.delete(doubtedRecords).where(isAmong(doubtedRecords.id, accepted.map(({ id }) => id)));
+  await db.delete(doubtedRecords).where(
+    isAmong(
+      doubtedRecords.id,
+      accepted.map(({ id }) => id),
+    ),
+  );
   return accepted;
 }
 

@@ -9,7 +9,8 @@ import { layUnsentEdits } from "../records/layUnsentEdits";
 import { isAmong } from "../records/localRows";
 import { markRejected } from "./applyReply";
 
-export const rejectedAmong = (sequences: readonly number[]) => and(isRejected, isAmong(queuedChanges.sequence, sequences));
+export const rejectedAmong = (sequences: readonly number[]) =>
+  and(isRejected, isAmong(queuedChanges.sequence, sequences));
 
 export async function requeueRejected(db: Queries, author: Author, sequences: readonly number[]) {
   const entries = await db

@@ -90,6 +90,13 @@ CREATE TABLE "file_removals" (
 	"failed_at" timestamp with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "commits" (
+	"company_id" uuid NOT NULL,
+	"number" bigint NOT NULL,
+	"tag" text NOT NULL,
+	CONSTRAINT "commits_company_id_number_pk" PRIMARY KEY("company_id","number")
+);
+--> statement-breakpoint
 CREATE TABLE "company_counters" (
 	"company_id" uuid PRIMARY KEY NOT NULL,
 	"last_number" bigint DEFAULT 0 NOT NULL
@@ -101,8 +108,14 @@ CREATE TABLE "records" (
 	"entity" text NOT NULL,
 	"job_id" uuid,
 	"number" bigint NOT NULL,
-	"data" jsonb NOT NULL,
+	"data" json NOT NULL,
+	"history" json,
 	CONSTRAINT "records_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "seal_keys" (
+	"company_id" uuid PRIMARY KEY NOT NULL,
+	"key" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "test_store_notifications" (
@@ -134,7 +147,9 @@ ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "ledger" ADD CONSTRAINT "ledger_company_id_company_counters_company_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."company_counters"("company_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchase_intents" ADD CONSTRAINT "purchase_intents_company_id_company_counters_company_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."company_counters"("company_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "store_purchases" ADD CONSTRAINT "store_purchases_company_id_company_counters_company_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."company_counters"("company_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "commits" ADD CONSTRAINT "commits_company_id_company_counters_company_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."company_counters"("company_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_company_id_company_counters_company_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."company_counters"("company_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "seal_keys" ADD CONSTRAINT "seal_keys_company_id_company_counters_company_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."company_counters"("company_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "memberships_by_email" ON "memberships" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "proofs_by_email" ON "proofs" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "sign_ins_by_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
