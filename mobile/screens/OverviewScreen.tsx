@@ -3,6 +3,7 @@ import Pencil from "lucide-react-native/icons/pencil";
 import { JobEnding } from "@/components/jobs/JobEnding";
 import { JobFacts } from "@/components/jobs/JobFacts";
 import { statusOptions } from "@/components/jobs/jobLooks";
+import { DryingSummary } from "@/components/progress/DryingSummary";
 import { Button } from "@/components/shared/Button";
 import { Card } from "@/components/shared/Card";
 import { Choice } from "@/components/shared/Choice";
@@ -26,6 +27,7 @@ export function OverviewScreen({ navigation }: JobTabProps<"Overview">) {
 
   return (
     <Page>
+      <DryingSummary log={log} />
       <Card title="Status">
         <Notice
           message={

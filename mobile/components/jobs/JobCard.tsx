@@ -3,6 +3,7 @@ import type { Job } from "@restoration/core/records/job";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { LockBadge } from "@/components/billing/LockBadge";
+import { JobProgressLine } from "@/components/progress/JobProgressLine";
 import { AppText } from "@/components/shared/AppText";
 import { Card } from "@/components/shared/Card";
 import { IconCircle } from "@/components/shared/IconCircle";
@@ -32,6 +33,7 @@ export const JobCard = memo(function JobCard({ job, onOpen }: Props) {
           </AppText>
           <LockBadge job={job} />
         </Row>
+        <JobProgressLine job={job} />
       </View>
     </Card>
   );
