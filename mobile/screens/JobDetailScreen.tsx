@@ -5,6 +5,7 @@ import { Header } from "@/components/shared/Header";
 import { Loading } from "@/components/shared/Loading";
 import { Notice } from "@/components/shared/Notice";
 import { Page } from "@/components/shared/Page";
+import { SyncIcon } from "@/components/sync/SyncIcon";
 import { useDisclaimer } from "@/hooks/useDisclaimer";
 import { OpenJobContext, useJobLogState } from "@/hooks/useJobLog";
 import { JobTabs } from "@/navigation/JobTabs";
@@ -25,7 +26,14 @@ export function JobDetailScreen({ navigation, route }: ScreenProps<"JobDetail">)
   return (
     <Page
       scroll={false}
-      header={<Header title={clientName ?? "Job"} subtitle={log?.job.address} onBack={navigation.goBack} />}
+      header={
+        <Header
+          title={clientName ?? "Job"}
+          subtitle={log?.job.address}
+          onBack={navigation.goBack}
+          actions={<SyncIcon onDark jobId={jobId} />}
+        />
+      }
     >
       {log && <LockBanner job={log.job} />}
       <Notice strip message={due ? disclaimer : null} action={{ label: "Got it", onPress: dismiss }} />

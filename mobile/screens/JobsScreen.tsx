@@ -15,6 +15,7 @@ import { IconButton } from "@/components/shared/IconButton";
 import { Notice } from "@/components/shared/Notice";
 import { Page, useListPadding } from "@/components/shared/Page";
 import { SearchBox } from "@/components/shared/SearchBox";
+import { SyncIcon } from "@/components/sync/SyncIcon";
 import { space } from "@/constants/theme";
 import { useCompany } from "@/hooks/useCompany";
 import { useJobList } from "@/hooks/useJobList";
@@ -36,6 +37,7 @@ export function JobsScreen({ navigation, route }: ScreenProps<"Jobs">) {
       subtitle={company.name}
       actions={
         <>
+          <SyncIcon onDark />
           <IconButton onDark icon={Settings} label="Settings" onPress={() => navigation.navigate("Settings")} />
         </>
       }

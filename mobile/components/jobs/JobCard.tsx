@@ -8,7 +8,8 @@ import { AppText } from "@/components/shared/AppText";
 import { Card } from "@/components/shared/Card";
 import { IconCircle } from "@/components/shared/IconCircle";
 import { Row } from "@/components/shared/Row";
-import { space } from "@/constants/theme";
+import { SyncIcon } from "@/components/sync/SyncIcon";
+import { sizes, space } from "@/constants/theme";
 import { statusLooks } from "./jobLooks";
 
 interface Props {
@@ -18,29 +19,38 @@ interface Props {
 
 export const JobCard = memo(function JobCard({ job, onOpen }: Props) {
   return (
-    <Card onPress={() => onOpen(job.id)} style={styles.card}>
-      <IconCircle {...statusLooks[job.status]} />
-      <View style={styles.words}>
-        <AppText variant="heading" numberOfLines={2}>
-          {job.clientName}
-        </AppText>
-        <AppText variant="detail" color="textSecondary" numberOfLines={2}>
-          {job.address}
-        </AppText>
-        <Row wrap style={styles.facts}>
-          <AppText variant="detail" color="textSecondary">
-            {job.lossDate ? `Loss ${formatDay(job.lossDate)}` : "No loss date"}
+    <View style={styles.row}>
+      <Card onPress={() => onOpen(job.id)} style={styles.card}>
+        <IconCircle {...statusLooks[job.status]} />
+        <View style={styles.words}>
+          <AppText variant="heading" numberOfLines={2} style={styles.name}>
+            {job.clientName}
           </AppText>
-          <LockBadge job={job} />
-        </Row>
-        <JobProgressLine job={job} />
+          <AppText variant="detail" color="textSecondary" numberOfLines={2}>
+            {job.address}
+          </AppText>
+          <Row wrap style={styles.facts}>
+            <AppText variant="detail" color="textSecondary">
+              {job.lossDate ? `Loss ${formatDay(job.lossDate)}` : "No loss date"}
+            </AppText>
+            <LockBadge job={job} />
+          </Row>
+          <JobProgressLine job={job} />
+        </View>
+      </Card>
+      {/* Laid over the card, because a button may not hold another. */}
+      <View style={styles.sync}>
+        <SyncIcon jobId={job.id} />
       </View>
-    </Card>
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", alignItems: "flex-start", marginBottom: space.md },
+  row: { marginBottom: space.md },
+  card: { flexDirection: "row", alignItems: "flex-start" },
+  sync: { position: "absolute", top: space.xs, right: space.xs },
+  name: { marginRight: sizes.target + space.xs },
   words: { flex: 1, gap: space.xxs },
   facts: { marginTop: space.xs },
 });
