@@ -4,14 +4,14 @@ import type { createCompanyEndpoint } from "@restoration/core/protocol/accounts"
 import type { ParsedRequestOf } from "@restoration/core/protocol/endpoint";
 import { companyEntity } from "@restoration/core/records/company";
 import { toInstant } from "@restoration/core/records/fields";
-import { eq } from "drizzle-orm";
+import { eq, inArray } from "drizzle-orm";
 import type { ServerContext } from "../context";
 import { queueCompanyFileRemoval } from "../media/removals";
 import { createCompanyCounter, inCompanyCommit, type CompanyCommit } from "../sync/companyCommit";
 import { companyCounters } from "../sync/tables";
 import { lockUser } from "./accounts";
 import { addMember, rememberDepartures } from "./memberships";
-import { memberships } from "./tables";
+import { memberships, proofs } from "./tables";
 
 type CompanyDetails = ParsedRequestOf<typeof createCompanyEndpoint>["body"];
 
@@ -42,7 +42,10 @@ export function createCompany(context: ServerContext, userId: string, details: C
 }
 
 export async function deleteCompany({ tx, companyId }: CompanyCommit) {
-  await rememberDepartures(tx, await tx.select().from(memberships).where(eq(memberships.companyId, companyId)));
+  const departing = await tx.select().from(memberships).where(eq(memberships.companyId, companyId));
+  await rememberDepartures(tx, departing);
+  const ids = departing.map(({ id }) => id);
+  await tx.delete(proofs).where(inArray(proofs.invitationId, ids));
   await queueCompanyFileRemoval(tx, companyId);
   await tx.delete(companyCounters).where(eq(companyCounters.companyId, companyId));
 }

@@ -1,8 +1,8 @@
 // Backs up a test server's database and puts it back, on either kind of PostgreSQL.
 import { sql } from "drizzle-orm";
 
-/** Resolves to the function that restores this moment. Files are left as they are. */
-export async function backUpDatabase(server) {
+/** Every table's rows, as JSON text. */
+export async function copyTables(server) {
   const { rows: tables } = await server.context.db.execute(
     sql`select tablename from pg_tables where schemaname = 'public'`,
   );
@@ -12,9 +12,14 @@ export async function backUpDatabase(server) {
     const { rows } = await server.context.db.execute(
       sql`select coalesce(json_agg(t), '[]')::text as json from ${table} t`,
     );
-    copies.push({ table, json: rows[0].json });
+    copies.push({ name: tablename, table, json: rows[0].json });
   }
+  return copies;
+}
 
+/** Resolves to the function that restores this moment. Files are left as they are. */
+export async function backUpDatabase(server) {
+  const copies = await copyTables(server);
   return () =>
     server.context.db.transaction(async (tx) => {
       // Foreign keys are not checked in this role, so the tables can go back in any order.
