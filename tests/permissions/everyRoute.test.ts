@@ -16,7 +16,9 @@ async function holdingsOf(owner) {
 
 test("every route in the OpenAPI document has a stated expectation", async () => {
   const { paths } = (await shared.call("GET /openapi.json")).body;
-  const routes = Object.entries(paths).flatMap(([path, methods]) => Object.keys(methods).map((method) => `${method.toUpperCase()} ${path}`));
+  const routes = Object.entries(paths).flatMap(([path, methods]) =>
+    Object.keys(methods).map((method) => `${method.toUpperCase()} ${path}`),
+  );
   expect(Object.keys(expectations).sort()).toEqual(routes.sort());
 });
 

@@ -20,19 +20,31 @@ export const expectations = {
   "POST /auth/signup": [anyone("ok"), stranger],
   "POST /auth/signin": [anyone("wrong_credentials"), stranger],
   "POST /auth/magic-link": [anyone("ok"), stranger],
-  "POST /auth/redeem": [anyone("link_invalid"), ({ invited }) => ({ body: { email: invited.email, proof: { token: "guess" } } })],
+  "POST /auth/redeem": [
+    anyone("link_invalid"),
+    ({ invited }) => ({ body: { email: invited.email, proof: { token: "guess" } } }),
+  ],
   "POST /auth/refresh": [anyone("unauthorized"), unknownToken],
   "POST /auth/signout": [anyone("unauthorized"), unknownToken],
 
   "GET /account": [users("ok", "ok", "ok"), noRequest],
-  "DELETE /account": [users("wrong_password", "wrong_password", "wrong_password"), () => ({ body: { password: "a-guess" } })],
+  "DELETE /account": [
+    users("wrong_password", "wrong_password", "wrong_password"),
+    () => ({ body: { password: "a-guess" } }),
+  ],
   "POST /company": [users("has_company", "ok", "has_company"), () => ({ body: { name: "Another" } })],
   "POST /members": [owners("ok"), stranger],
   "POST /members/{id}/resend": [owners("not_found"), ({ invited }) => ({ id: invited.id })],
   "DELETE /members/{id}": [owners("not_found"), ({ invited }) => ({ id: invited.id })],
-  "POST /invitations/{id}/accept": [users("not_found", "not_found", "not_found"), ({ invited }) => ({ id: invited.id })],
+  "POST /invitations/{id}/accept": [
+    users("not_found", "not_found", "not_found"),
+    ({ invited }) => ({ id: invited.id }),
+  ],
 
-  "POST /sync": [members("ok"), ({ jobId }) => ({ body: { cursor: null, changes: [changeOf("job", { notes: "Mine now" }, jobId)] } })],
+  "POST /sync": [
+    members("ok"),
+    ({ jobId }) => ({ body: { cursor: null, changes: [changeOf("job", { notes: "Mine now" }, jobId)] } }),
+  ],
 
   "PUT /photos/{id}": [members("not_found"), ({ photoId, jpeg }) => ({ id: photoId, body: jpeg, type: "image/jpeg" })],
   "GET /photos/{id}": [members("not_found"), ({ photoId }) => ({ id: photoId })],
@@ -40,7 +52,10 @@ export const expectations = {
   "PUT /company/logo": [owners("ok"), ({ png }) => ({ body: png, type: "image/png" })],
   "GET /company/logo": [members("file_missing"), noRequest],
   "DELETE /company/logo": [owners("ok"), noRequest],
-  "POST /jobs/{id}/report": [members("not_found"), ({ jobId, pdf }) => ({ id: jobId, body: pdf, type: "application/pdf" })],
+  "POST /jobs/{id}/report": [
+    members("not_found"),
+    ({ jobId, pdf }) => ({ id: jobId, body: pdf, type: "application/pdf" }),
+  ],
   "GET /jobs/{id}/report": [members("not_found"), ({ jobId }) => ({ id: jobId })],
   "POST /jobs/{id}/print": [
     members("not_found", "unlock_required"),
@@ -52,13 +67,23 @@ export const expectations = {
   "POST /purchases/intents": [owners("not_found"), ({ order, deviceId }) => ({ body: { order, deviceId } })],
   "DELETE /purchases/intents/{deviceId}": [owners("ok"), ({ deviceId }) => ({ id: deviceId })],
   "POST /purchases/verify": [owners("receipt_refused"), ({ purchase }) => ({ body: { receipt: purchase.receipt } })],
-  "POST /purchases/notifications/{store}": [anyone("receipt_refused"), () => ({ id: "test", body: { signedPayload: "unsigned" } })],
+  "POST /purchases/notifications/{store}": [
+    anyone("receipt_refused"),
+    () => ({ id: "test", body: { signedPayload: "unsigned" } }),
+  ],
 
   "GET /test-store/products": [members("ok"), noRequest],
   "GET /test-store/panel": [owners("ok"), noRequest],
   "POST /test-store/panel": [owners("ok"), () => ({ body: { advanceHours: 1_000 } })],
   "GET /test-store/purchases": [owners("ok"), () => ({ query: `?account=${randomUUID()}` })],
-  "POST /test-store/purchases": [owners("ok"), () => ({ body: { account: randomUUID(), product: "monthly", accountToken: randomUUID() } })],
-  "POST /test-store/purchases/{id}/finish": [owners("not_found"), ({ purchase }) => ({ id: purchase.purchaseId })],
-  "POST /test-store/purchases/{id}/actions": [owners("not_found"), ({ purchase }) => ({ id: purchase.purchaseId, body: { action: "refund" } })],
+  "POST /test-store/purchases": [
+    owners("ok"),
+    () => ({ body: { account: randomUUID(), product: "monthly", accountToken: randomUUID() } }),
+  ],
+  // A purchase belongs to a store account, which can serve two companies. Finishing one grants nothing.
+  "POST /test-store/purchases/{id}/finish": [owners("ok"), ({ purchase }) => ({ id: purchase.purchaseId })],
+  "POST /test-store/purchases/{id}/actions": [
+    owners("not_found"),
+    ({ purchase }) => ({ id: purchase.purchaseId, body: { action: "refund" } }),
+  ],
 };

@@ -23,15 +23,30 @@ export async function createSampleCompany(server) {
   await asOwner(`POST /jobs/${jobId}/report`, pdf, "application/pdf");
 
   const deviceId = randomUUID();
-  const order = { product: "jobUnlock", jobId: lockedJob.jobId };
+  const order = { product: "jobUnlock", jobId: (await seedJob(server, owner, { days: 1 })).jobId };
   const { accountToken } = await asOwner("POST /purchases/intents", { order, deviceId });
   const storeAccount = randomUUID();
-  const purchase = await asOwner("POST /test-store/purchases", { account: storeAccount, product: order.product, accountToken });
+  const purchase = await asOwner("POST /test-store/purchases", {
+    account: storeAccount,
+    product: order.product,
+    accountToken,
+  });
   const { member: invited } = await asOwner("POST /members", { email: sampleEmail() });
 
   return {
     owner,
     callers: { nobody: undefined, technician, removed, outsider: await signUpOwner(server) },
-    things: { jobId, lockedJobId: lockedJob.jobId, photoId: photoIds[0], jpeg, png, pdf, deviceId, order, purchase, invited },
+    things: {
+      jobId,
+      lockedJobId: lockedJob.jobId,
+      photoId: photoIds[0],
+      jpeg,
+      png,
+      pdf,
+      deviceId,
+      order,
+      purchase,
+      invited,
+    },
   };
 }

@@ -2,7 +2,13 @@ import { existsSync } from "node:fs";
 import { authorName } from "@restoration/core/records/labels";
 import { outcomeOf, shareAccountServer } from "@restoration/server/accounts/testing/accountServer";
 import { storedPath } from "@restoration/server/media/mediaFolder";
-import { addTechnician, removeTechnician, sampleEmail, signUpOwner, signUpUser } from "@restoration/server/testing/accounts";
+import {
+  addTechnician,
+  removeTechnician,
+  sampleEmail,
+  signUpOwner,
+  signUpUser,
+} from "@restoration/server/testing/accounts";
 import { copyTables } from "@restoration/server/testing/backup";
 import { expect, test } from "vitest";
 import { createSampleCompany } from "../../permissions/sampleCompany";
@@ -10,8 +16,10 @@ import { seedJob } from "../../support/sampleJob";
 import { pullRecords } from "../../support/seedRecords";
 
 const shared = shareAccountServer();
-const deleteAccount = (user, password = user.password) => shared.call("DELETE /account", { as: user, body: { password } });
-const tablesHolding = async (text) => (await copyTables(shared.server)).filter(({ json }) => json.includes(text)).map(({ name }) => name);
+const deleteAccount = (user, password = user.password) =>
+  shared.call("DELETE /account", { as: user, body: { password } });
+const tablesHolding = async (text) =>
+  (await copyTables(shared.server)).filter(({ json }) => json.includes(text)).map(({ name }) => name);
 
 test("an owner's deletion takes the company, its records and its files, and nobody else's", async () => {
   const { owner, callers, things } = await createSampleCompany(shared.server);
@@ -20,11 +28,18 @@ test("an owner's deletion takes the company, its records and its files, and nobo
   expect(existsSync(folder)).toBe(true);
 
   expect(outcomeOf(await deleteAccount(owner))).toBe("ok");
-  expect([await shared.account(owner), await shared.refresh(owner)].map(outcomeOf)).toEqual(["unauthorized", "unauthorized"]);
+  expect([await shared.account(owner), await shared.refresh(owner)].map(outcomeOf)).toEqual([
+    "unauthorized",
+    "unauthorized",
+  ]);
   await expect.poll(() => existsSync(folder), { timeout: 60_000 }).toBe(false);
-  for (const trace of [owner.email, owner.userId, things.jobId, things.invited.email]) expect(await tablesHolding(trace)).toEqual([]);
+  for (const trace of [owner.email, owner.userId, things.jobId, things.invited.email])
+    expect(await tablesHolding(trace)).toEqual([]);
 
-  expect((await shared.account(callers.technician)).body).toMatchObject({ membership: null, formerCompanyIds: [owner.companyId] });
+  expect((await shared.account(callers.technician)).body).toMatchObject({
+    membership: null,
+    formerCompanyIds: [owner.companyId],
+  });
   expect(outcomeOf(await shared.call(`GET /photos/${photoIds[0]}`, { as: callers.outsider }))).toBe("ok");
   expect((await signUpUser(shared.server, owner.email)).userId).not.toBe(owner.userId);
 });
