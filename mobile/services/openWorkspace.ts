@@ -1,15 +1,40 @@
-// Everything that one user in one company works with, put together and started.
+// Everything that one user in one company works with, put together.
 import { LocalDatabase, type SqliteConnection } from "@/database/LocalDatabase";
+import { createAccessService } from "./access/createAccessService";
+import { createPurchaseService } from "./billing/createPurchaseService";
 import type { ServiceBase } from "./ports";
-import type { RecordStore } from "./records/RecordStore";
+import { createRecordStore } from "./records/createRecordStore";
+import { createSyncService } from "./sync/createSyncService";
 
 export interface WorkspacePorts extends Omit<ServiceBase, "database"> {
   sqlite: SqliteConnection;
 }
 
-export type Workspace = ServiceBase & { records: RecordStore; close(): Promise<void> };
-
+/** Nothing is sent or received until `start`. */
 export async function openWorkspace({ sqlite, ...ports }: WorkspacePorts) {
-  const database = await LocalDatabase.open(sqlite);
-  return { ...ports, database, close: () => database.close() };
+  const base = { ...ports, database: await LocalDatabase.open(sqlite) };
+  const records = createRecordStore(base);
+  const sync = createSyncService({ ...base, records });
+  const access = await createAccessService({ ...base, sync });
+  const purchases = createPurchaseService({ ...base, records, sync, access });
+  const loops = [sync, purchases];
+
+  return {
+    ...base,
+    records,
+    sync,
+    access,
+    purchases,
+    async start() {
+      for (const loop of loops) await loop.start();
+    },
+    /** For when the app comes to the front, or the signal returns. */
+    wake: () => loops.forEach((loop) => loop.wake()),
+    async close() {
+      await Promise.all(loops.map((loop) => loop.stop()));
+      await base.database.close();
+    },
+  };
 }
+
+export type Workspace = Awaited<ReturnType<typeof openWorkspace>>;

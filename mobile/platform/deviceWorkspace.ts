@@ -1,0 +1,40 @@
+// A workspace on this device's own database, files and printer.
+import { deleteDatabaseAsync } from "expo-sqlite";
+import { LocalDatabase } from "@/database/LocalDatabase";
+import { openWorkspace, type Workspace } from "@/services/openWorkspace";
+import type { Api, Identity } from "@/services/ports";
+import type { Holder } from "@/services/session/createWorkspaceHost";
+import { dropSyncedData } from "@/services/sync/dropSyncedData";
+import { systemClock } from "@/services/systemClock";
+import { reportError } from "./crashReports";
+import { newId } from "./ids";
+import { openSqlite } from "./sqlite";
+
+/** Without dashes, because the browser's SQLite has a short limit on names. */
+const databaseName = ({ userId, companyId }: Holder) => `${userId.slice(-12)}${companyId.slice(-12)}.db`;
+
+export async function openDeviceWorkspace(identity: Identity, api: Api): Promise<Workspace> {
+  const sqlite = await openSqlite(databaseName(identity));
+  const workspace = await openWorkspace({
+    identity,
+    api,
+    sqlite,
+    clock: systemClock,
+    newId,
+    random: Math.random,
+    reportError,
+  });
+  await workspace.start();
+  return workspace;
+}
+
+export async function dropDeviceSyncedData(holder: Holder) {
+  const database = await LocalDatabase.open(await openSqlite(databaseName(holder)));
+  await dropSyncedData(database).finally(() => database.close());
+}
+
+export async function eraseDeviceWorkspace(holder: Holder) {
+  // Opening it first makes it exist: deleting a missing database is an error.
+  await (await openSqlite(databaseName(holder))).close();
+  await deleteDatabaseAsync(databaseName(holder));
+}
