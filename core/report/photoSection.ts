@@ -2,9 +2,9 @@
 import { formatDateTime } from "../drying/calendar";
 import { countOf } from "../records/labels";
 import type { Photo } from "../records/photo";
-import { markup, typed } from "./markup";
+import { dotted, markup, typed } from "./markup";
 import { gallery, sectionHeading, subline } from "./parts";
-import { reportPhotos, type ReportData } from "./reportData";
+import { chamberName, reportPhotos, type ReportData } from "./reportData";
 
 const gap = markup`<p>Photo not available.<br>Its picture was not on this device when the report was generated.</p>`;
 
@@ -13,11 +13,11 @@ export function photoSection({ log, pictures }: ReportData) {
   if (photos.length === 0) return null;
 
   let number = 0;
-  const figure = ({ id, caption, takenAt }: Photo) => {
+  const figure = ({ id, caption, takenAt, chamberId }: Photo) => {
     const picture = pictures.get(id);
     return markup`<figure><div class="frame">${picture ? markup`<img src="${picture}" alt="${caption}">` : gap}</div>
       <figcaption><p class="typed"><b>Photo ${++number}</b>  ${typed(caption)}</p>
-        ${subline(formatDateTime(takenAt, log.job.timeZone))}</figcaption></figure>`;
+        ${subline(dotted(formatDateTime(takenAt, log.job.timeZone), typed(chamberName(log, chamberId))))}</figcaption></figure>`;
   };
 
   const groups = [...log.chambers, { id: null, name: "General" }]

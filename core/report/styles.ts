@@ -76,7 +76,8 @@ const tables = markup`
   .head-again { display: none; }
   @supports ${onIos} { .head-again { display: table-row; } }
   .first { padding: 0 2.5pt; border: 0.75pt solid var(--teal); border-radius: 2pt; background: #e3f3f5; }
-  .time { margin-top: 1pt; font-size: 6.5pt; }`;
+  .time { margin-top: 1.5pt; font-size: 6.5pt; line-height: 1.2; }
+  td > p + p { margin-top: 3pt; }`;
 
 const pictures = markup`
   .of-3 figure { display: flex; flex-direction: column; justify-content: space-between; padding: 3pt 0 5pt; font-size: 8.5pt; }

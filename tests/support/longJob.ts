@@ -27,7 +27,7 @@ async function texture(side) {
 }
 
 /** Each photo is another window on one texture, and every fourth is upright. */
-export async function addDetailedPhotos(job, count, chamberIds = [null], days = 1) {
+async function addDetailedPhotos(job, count, chamberIds, days) {
   const openTexture = await texture(2600);
   for (let index = 0; index < count; index++) {
     const { width, height } = index % 4 === 3 ? { width: size.height, height: size.width } : size;
@@ -62,14 +62,13 @@ function addChamber({ jobId, add, at }, name, order, days) {
     }
   }
   for (const [type, tag] of Object.entries({ dehumidifier: "DH", air_mover: "AM", heater: "HT" })) {
-    const removedAt = order === 0 ? null : at(days - order, 9);
+    const removedAt = order === 0 ? null : at(Math.max(1, days - order), 9);
     add("equipment", { chamberId, type, label: `${tag}-${order + 1}`, placedAt: at(0, 16), removedAt });
   }
   return chamberId;
 }
 
-export async function longJob({ photos = 200 } = {}) {
-  const days = 30;
+export async function longJob({ photos = 200, days = 30 } = {}) {
   const fields = {
     clientName: "Sample Müller-李 «Иванова» محمد 🏠",
     address: "見本町 1-2-3\nExample Street 5",
