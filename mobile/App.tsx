@@ -1,18 +1,53 @@
 import { StatusBar } from "expo-status-bar";
+import { StyleSheet, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { SessionGate } from "@/components/accounts/SessionGate";
 import { ConfirmProvider } from "@/components/shared/ConfirmDialog";
-import { Header } from "@/components/shared/Header";
+import { ErrorBoundary } from "@/components/shared/ErrorBoundary";
+import { QueryProvider } from "@/components/shared/QueryProvider";
+import { colors, sizes } from "@/constants/theme";
+import { AppNavigator } from "@/navigation/AppNavigator";
+import { CompanyGate } from "@/navigation/CompanyGate";
 
 export function App() {
   return (
-    <SafeAreaProvider>
-      <KeyboardProvider>
-        <ConfirmProvider>
+    <GestureHandlerRootView style={styles.window}>
+      <SafeAreaProvider>
+        <KeyboardProvider>
           <StatusBar style="light" />
-          <Header title="Jobs" />
-        </ConfirmProvider>
-      </KeyboardProvider>
-    </SafeAreaProvider>
+          <View style={styles.column}>
+            <ErrorBoundary wayBack="Start again">
+              <QueryProvider>
+                <ConfirmProvider>
+                  <SessionGate>
+                    <MemberApp />
+                  </SessionGate>
+                </ConfirmProvider>
+              </QueryProvider>
+            </ErrorBoundary>
+          </View>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
   );
 }
+
+/** Its own boundary keeps sync running through a screen's crash, and its own cache ends with the sign-in. */
+function MemberApp() {
+  return (
+    <ErrorBoundary wayBack="Back to jobs">
+      <QueryProvider>
+        <CompanyGate>
+          <AppNavigator />
+        </CompanyGate>
+      </QueryProvider>
+    </ErrorBoundary>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, backgroundColor: colors.primary },
+  column: { flex: 1, width: "100%", maxWidth: sizes.column, alignSelf: "center" },
+});
