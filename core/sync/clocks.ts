@@ -1,5 +1,5 @@
 // Turns the times of a phone whose clock may be wrong, and may have jumped since, into the server's.
-import { dayMs } from "../access/entitlement";
+import { dayMs } from "../drying/calendar";
 import type { Edit } from "../records/entities";
 import { toInstant } from "../records/fields";
 

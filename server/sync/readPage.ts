@@ -1,7 +1,7 @@
 // The next rows after a position, joined into text by the database so that none is parsed on its way out.
 import { AppError } from "@restoration/core/protocol/errors";
 import { limits } from "@restoration/core/records/limits";
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq, isNull, sql } from "drizzle-orm";
 import type { Database } from "../database/openDatabase";
 import type { Cursor } from "./cursor";
 import { commits, companyCounters, records } from "./tables";
@@ -46,4 +46,13 @@ export async function readPage(
 
   const { head, tag, text, last, isFull } = page;
   return { text, cursor: { position: isFull && last < upTo ? last : head, head, tag: tag ?? "" } };
+}
+
+/** The company and its members. The app cannot start without them, so its first page has them wherever they stand. */
+export async function readRoster(db: Database, companyId: string) {
+  const rows = await db
+    .select({ text: sql<string>`data::text` })
+    .from(records)
+    .where(and(eq(records.companyId, companyId), isNull(records.jobId)));
+  return rows.map(({ text }) => text);
 }

@@ -8,11 +8,11 @@ import type { ServiceBase } from "../ports";
 import type { SyncedRecordStore } from "../records/createRecordStore";
 import { layUnsentEdits } from "../records/layUnsentEdits";
 import { savedDeviceId, savedProgress, type SyncProgress } from "../records/syncProgress";
-import { applyReply, assertAnswers, markRejected } from "./applyReply";
+import { applyReply, assertAnswers } from "./applyReply";
 import { sequencesWithClearedCause } from "./clearedCauses";
 import { emptyBatch, nextChanges, nextRecovered, type Batch } from "./nextBatch";
 import { dropUnrecovered, rowsToOffer } from "./recovery";
-import { requeueRejected } from "./rejectedChanges";
+import { markRejected, requeueRejected } from "./rejectedChanges";
 import type { RequestSize } from "./RequestSize";
 
 export interface RunDependencies extends Pick<ServiceBase, "identity" | "api" | "clock" | "database" | "newId"> {

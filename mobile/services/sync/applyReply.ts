@@ -3,7 +3,7 @@ import { AppError } from "@restoration/core/protocol/errors";
 import type { ChangeResult, SyncReply } from "@restoration/core/protocol/sync";
 import type { SyncedRecord } from "@restoration/core/records/entities";
 import type { Author } from "@restoration/core/records/mergeEdit";
-import { and, sql } from "drizzle-orm";
+import { and } from "drizzle-orm";
 import type { Queries } from "@/database/LocalDatabase";
 import { queuedChanges } from "@/database/tables/records";
 import { isPending } from "../records/changeQueue";
@@ -11,23 +11,13 @@ import { layUnsentEdits } from "../records/layUnsentEdits";
 import { isAmong, writeServerRows } from "../records/localRows";
 import type { Batch } from "./nextBatch";
 import { doubtEverything, settleDoubts } from "./recovery";
+import { markRejected, rejectDependants } from "./rejectedChanges";
 
 /** Whether the reply judges exactly the changes that were sent. Anything else is some other request's reply. */
 export function assertAnswers({ results, restored }: SyncReply, { changes }: Batch) {
   if (!restored && changes.some(({ changeId }, index) => results[index]?.changeId !== changeId)) {
     throw new AppError("offline");
   }
-}
-
-export async function markRejected(
-  db: Queries,
-  rejections: readonly (Pick<ChangeResult, "code" | "reason" | "causeId"> & { sequence: number })[],
-) {
-  if (rejections.length === 0) return;
-  await db.run(sql`
-    update ${queuedChanges}
-    set refusal_code = coalesce(value ->> 'code', 'invalid'), refusal_reason = value ->> 'reason', cause_id = value ->> 'causeId'
-    from json_each(${JSON.stringify(rejections)}) where sequence = value ->> 'sequence'`);
 }
 
 /** By change, never by record: an edit made while the request was away is still to be sent. */
@@ -60,10 +50,11 @@ export async function applyReply(db: Queries, author: Author, sent: Batch, reply
 
   await acknowledge(db, sent, reply.results);
   await writeServerRows(db, rows);
+  const orphaned = reply.results.some(({ outcome }) => outcome === "rejected") ? await rejectDependants(db) : [];
 
   const changed = new Map(rows.map((row) => [row.id, row]));
   const unanswered = sent.changes.map(({ id }) => id).filter((id) => !changed.has(id));
-  const toRebuild = new Set([...unanswered, ...(await idsWithUnsentEdits(db, [...changed.keys()]))]);
+  const toRebuild = new Set([...unanswered, ...orphaned, ...(await idsWithUnsentEdits(db, [...changed.keys()]))]);
   for (const record of await layUnsentEdits(db, author, [...toRebuild])) changed.set(record.id, record);
   return [...changed.values()];
 }

@@ -9,6 +9,7 @@ import type { Transaction } from "@/database/LocalDatabase";
 import type { ServiceBase } from "../ports";
 import type { SyncedRecordStore } from "../records/createRecordStore";
 import { savedProgress } from "../records/syncProgress";
+import { moveRejected, type MoveTarget } from "./moveRejected";
 import { countQueue } from "./queueCounts";
 import { addRejected, discardRejected, requeueRejected } from "./rejectedChanges";
 import { RequestSize } from "./RequestSize";
@@ -97,7 +98,7 @@ export function createSyncService(deps: ServiceBase & { records: SyncedRecordSto
     onReply: (hook: Hook<[SyncReply]>) => void replyHooks.push(hook),
     /** Runs once the records that a restore lost are back on the server, while the lost reports' rows are still here. */
     onServerRestored: (hook: Hook) => void restoreHooks.push(hook),
-    /** Runs inside the transaction in which the user discards rejected changes. */
+    /** Runs inside the transaction in which the user discards or moves rejected changes. */
     onDiscarded: (hook: Hook) => void discardHooks.push(hook),
 
     /** For work that the server refused by another road, such as a photo's bytes under a deleted job. */
@@ -107,6 +108,12 @@ export function createSyncService(deps: ServiceBase & { records: SyncedRecordSto
     },
     retry: (sequences: readonly number[]) =>
       changeQueue(async (tx) => records.announce(tx, await requeueRejected(tx.db, identity, sequences))),
+    /** Saves the work again in another job or chamber. What cannot move, such as an edit to a deleted record, stays. */
+    move: (sequences: readonly number[], target: MoveTarget) =>
+      changeQueue(async (tx) => {
+        records.announce(tx, await moveRejected(tx.db, deps, sequences, target));
+        await callHooks(discardHooks, tx);
+      }),
     discard: (sequences: readonly number[]) =>
       changeQueue(async (tx) => {
         await discardRejected(tx.db, sequences);

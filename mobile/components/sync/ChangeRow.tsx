@@ -1,0 +1,56 @@
+// One unsent change, with what it holds.
+import type { EntityName } from "@restoration/core/records/entities";
+import type { LucideIcon } from "lucide-react-native";
+import Box from "lucide-react-native/icons/box";
+import Camera from "lucide-react-native/icons/camera";
+import ClipboardList from "lucide-react-native/icons/clipboard-list";
+import Droplet from "lucide-react-native/icons/droplet";
+import Fan from "lucide-react-native/icons/fan";
+import MapPin from "lucide-react-native/icons/map-pin";
+import Thermometer from "lucide-react-native/icons/thermometer";
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/shared/AppText";
+import { IconCircle } from "@/components/shared/IconCircle";
+import { space } from "@/constants/theme";
+import { formatMoment, type DescribedChange } from "@/services/sync/describeChange";
+
+const icons: Partial<Record<EntityName, LucideIcon>> = {
+  photo: Camera,
+  chamber: Box,
+  equipment: Fan,
+  readingPoint: MapPin,
+  reading: Droplet,
+  airReading: Thermometer,
+};
+
+interface Props {
+  change: DescribedChange & { jobName?: string };
+  /** Shows all of the content, and lets it be copied. */
+  whole?: boolean;
+}
+
+export const ChangeRow = memo(function ChangeRow({ change, whole }: Props) {
+  const { entity, title, content, madeAt, jobName } = change;
+  return (
+    <View style={styles.row}>
+      <IconCircle icon={icons[entity] ?? ClipboardList} />
+      <View style={styles.words}>
+        <AppText variant="strong">{title}</AppText>
+        {content ? (
+          <AppText variant="detail" selectable={whole} numberOfLines={whole ? undefined : 2}>
+            {content}
+          </AppText>
+        ) : null}
+        <AppText variant="caption" color="textSecondary">
+          {[entity !== "job" && jobName, formatMoment(madeAt)].filter(Boolean).join(" · ")}
+        </AppText>
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "flex-start", gap: space.md },
+  words: { flex: 1, gap: space.xxs },
+});

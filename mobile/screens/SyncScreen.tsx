@@ -1,0 +1,47 @@
+// What is waiting, what was not accepted and why, and when the phone last synced.
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import { AppText } from "@/components/shared/AppText";
+import { Button } from "@/components/shared/Button";
+import { Card } from "@/components/shared/Card";
+import { Header } from "@/components/shared/Header";
+import { Page } from "@/components/shared/Page";
+import { ChangeRow } from "@/components/sync/ChangeRow";
+import { RejectedCard } from "@/components/sync/RejectedCard";
+import { SyncSummary } from "@/components/sync/SyncSummary";
+import { useAction } from "@/hooks/useAction";
+import { useSyncState } from "@/hooks/useSyncState";
+import { useUnsentWork } from "@/hooks/useUnsentWork";
+import { useWorkspace } from "@/hooks/useWorkspace";
+import type { ScreenProps } from "@/navigation/routes";
+
+export function SyncScreen({ navigation }: ScreenProps<"Sync">) {
+  const { sync } = useWorkspace();
+  const { waiting = [], rejected = [] } = useUnsentWork() ?? {};
+  const unlisted = useSyncState((state) => state.pendingCount) - waiting.length;
+  const syncAtOnce = useAction(() => sync.runToEnd());
+
+  return (
+    <Page
+      header={<Header title="Sync" onBack={navigation.goBack} />}
+      footer={<Button label="Sync now" icon={RefreshCw} busy={syncAtOnce.busy} onPress={syncAtOnce.run} />}
+    >
+      <SyncSummary />
+      {rejected.length > 0 && (
+        <AppText role="heading" variant="label" color="textSecondary">
+          Not accepted, and kept on this phone
+        </AppText>
+      )}
+      {rejected.map((group) => (
+        <RejectedCard key={group.key} group={group} />
+      ))}
+      {waiting.length > 0 && (
+        <Card title="Waiting to be sent">
+          {waiting.map((change) => (
+            <ChangeRow key={change.sequence} change={change} />
+          ))}
+          {unlisted > 0 && <AppText variant="detail" color="textSecondary">{`And ${unlisted.toLocaleString("en-US")} more`}</AppText>}
+        </Card>
+      )}
+    </Page>
+  );
+}

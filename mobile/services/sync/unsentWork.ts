@@ -1,0 +1,70 @@
+// What the Sync screen lists: the oldest waiting changes, and the rejected ones gathered under their cause.
+import type { FindRecord } from "@restoration/core/records/applyEdit";
+import { entityNouns } from "@restoration/core/records/entityNouns";
+import type { Author } from "@restoration/core/records/mergeEdit";
+import { and, eq } from "drizzle-orm";
+import type { Queries } from "@/database/LocalDatabase";
+import { queuedChanges } from "@/database/tables/records";
+import { isPending, isRejected, readQueue, type QueueEntry } from "../records/changeQueue";
+import { describeChange, nameOfRecord, type Units } from "./describeChange";
+import { movableAmong } from "./moveRejected";
+import { recordsBehind } from "./queueContext";
+
+const mostWaitingListed = 30;
+
+/** Each group is led by the change whose rejection explains the rest. */
+function groupByCause(rejected: readonly QueueEntry[]) {
+  const creations = new Map(rejected.filter(({ creates }) => creates).map((entry) => [entry.recordId, entry]));
+  const leaderOf = (entry: QueueEntry): QueueEntry => {
+    const parent = entry.refusalCode === "not_found" ? creations.get(entry.causeId ?? "") : undefined;
+    return parent && parent.sequence < entry.sequence ? leaderOf(parent) : entry;
+  };
+
+  const groups = new Map<string, { leader: QueueEntry; entries: QueueEntry[] }>();
+  for (const entry of rejected) {
+    const leader = leaderOf(entry);
+    const key = `${leader.refusalCode} ${leader.causeId ?? leader.sequence}`;
+    const group = groups.get(key) ?? { leader, entries: [] };
+    group.entries.push(entry);
+    groups.set(key, group);
+  }
+  return [...groups.values()];
+}
+
+function explanationOf({ refusalCode, refusalReason, causeId }: QueueEntry, find: FindRecord) {
+  const cause = find(causeId ?? "");
+  const reason = (refusalReason ?? "The server gave no reason").replace(/\.$/, "");
+  if (refusalCode === "deleted" && cause) {
+    return `The ${entityNouns[cause.entity]} “${nameOfRecord(causeId, find) ?? cause.entity}” was deleted before this work was sent.`;
+  }
+  if (refusalCode === "job_locked") return `${reason}. This work is sent by itself once the job can be edited again.`;
+  return refusalCode === "not_found" ? `${reason}. This work is sent by itself when that arrives.` : `${reason}.`;
+}
+
+export async function readUnsentWork(db: Queries, author: Author, units: Units) {
+  const rejected = await readQueue(db, isRejected);
+  const waiting = await readQueue(db, and(isPending, eq(queuedChanges.automatic, false)), mostWaitingListed);
+  const known = await recordsBehind(db, author, [...rejected, ...waiting]);
+  const find = (id: string) => known.get(id);
+  const describe = (entry: QueueEntry) => describeChange(entry, find, units);
+
+  return {
+    waiting: waiting.map((entry) => ({ ...describe(entry), jobName: nameOfRecord(entry.jobId, find) })),
+    rejected: groupByCause(rejected).map(({ leader, entries }) => {
+      const byHand = entries.filter(({ automatic }) => !automatic);
+      return {
+        key: leader.sequence,
+        code: leader.refusalCode,
+        jobId: leader.jobId,
+        title: nameOfRecord(leader.jobId, find) ?? (leader.jobId ? "Job" : "Company details"),
+        explanation: explanationOf(leader, find),
+        canMove: leader.refusalCode === "deleted" && movableAmong(entries).length > 0,
+        sequences: entries.map(({ sequence }) => sequence),
+        changes: (byHand.length > 0 ? byHand : entries).map(describe),
+      };
+    }),
+  };
+}
+
+export type UnsentWork = Awaited<ReturnType<typeof readUnsentWork>>;
+export type RejectedGroup = UnsentWork["rejected"][number];
