@@ -9,6 +9,7 @@ import { JobsScreen } from "@/screens/JobsScreen";
 import { MembersScreen } from "@/screens/MembersScreen";
 import { PointFormScreen } from "@/screens/PointFormScreen";
 import { ReadingFormScreen } from "@/screens/ReadingFormScreen";
+import { SyncScreen } from "@/screens/SyncScreen";
 import { TestStoreScreen } from "@/screens/TestStoreScreen";
 import { UnlockScreen } from "@/screens/UnlockScreen";
 import { VisitScreen } from "@/screens/VisitScreen";
@@ -25,6 +26,7 @@ export function AppNavigator() {
         <Stack.Screen name="JobForm" component={JobFormScreen} />
         <Stack.Screen name="JobDetail" component={JobDetailScreen} />
         <Stack.Screen name="Members" component={MembersScreen} />
+        <Stack.Screen name="Sync" component={SyncScreen} />
         <Stack.Screen name="Unlock" component={UnlockScreen} />
         <Stack.Screen name="TestStore" component={TestStoreScreen} />
         <Stack.Screen name="ReadingForm" component={ReadingFormScreen} />

@@ -39,7 +39,9 @@ export function SyncScreen({ navigation }: ScreenProps<"Sync">) {
           {waiting.map((change) => (
             <ChangeRow key={change.sequence} change={change} />
           ))}
-          {unlisted > 0 && <AppText variant="detail" color="textSecondary">{`And ${unlisted.toLocaleString("en-US")} more`}</AppText>}
+          {unlisted > 0 && (
+            <AppText variant="detail" color="textSecondary">{`And ${unlisted.toLocaleString("en-US")} more`}</AppText>
+          )}
         </Card>
       )}
     </Page>

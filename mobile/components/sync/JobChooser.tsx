@@ -19,8 +19,12 @@ export function JobChooser({ onChoose }: { onChoose: (jobId: string) => void }) 
       {list?.jobs.map(({ id, clientName, address }) => (
         <ListRow key={id} title={clientName} detail={address} onPress={() => onChoose(id)} />
       ))}
-      {list?.jobs.length === 0 && <Notice message="No jobs here. Choose another status, or create a job and come back." />}
-      {list && list.jobs.length < list.counts[list.status] && <Button variant="link" label="Show more" onPress={loadMore} />}
+      {list?.jobs.length === 0 && (
+        <Notice message="No jobs here. Choose another status, or create a job and come back." />
+      )}
+      {list && list.jobs.length < list.counts[list.status] && (
+        <Button variant="link" label="Show more" onPress={loadMore} />
+      )}
     </>
   );
 }

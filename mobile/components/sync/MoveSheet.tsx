@@ -29,7 +29,11 @@ function ChamberStep({ group, log, onChangeJob, onClose }: Props & { log: JobLog
     await sync.move(group.sequences, { jobId: job.id, chamberId });
     onClose();
   });
-  const asBefore = { value: undefined, label: "As before", detail: "Chambers and points that this job lacks are added" };
+  const asBefore = {
+    value: undefined,
+    label: "As before",
+    detail: "Chambers and points that this job lacks are added",
+  };
 
   return (
     <>

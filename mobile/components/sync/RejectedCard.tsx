@@ -43,7 +43,12 @@ export function RejectedCard({ group }: { group: RejectedGroup }) {
         <ChangeRow key={change.sequence} change={change} whole />
       ))}
       {changes.length > shown && (
-        <Button variant="link" compact label={`Show more (${changes.length - shown})`} onPress={() => setShown(shown + moreShown)} />
+        <Button
+          variant="link"
+          compact
+          label={`Show more (${changes.length - shown})`}
+          onPress={() => setShown(shown + moreShown)}
+        />
       )}
       {canMove && <Button label="Move this work" onPress={() => setMoving(true)} />}
       {code === "job_locked" && jobId && (

@@ -20,7 +20,9 @@ export interface MoveTarget {
 
 /** New records, and later edits to them. An edit to a record that the server has cannot go anywhere else. */
 export function movableAmong(entries: readonly QueueEntry[]) {
-  const created = new Set(entries.filter(({ creates, entity }) => creates && entity !== "job").map((each) => each.recordId));
+  const created = new Set(
+    entries.filter(({ creates, entity }) => creates && entity !== "job").map((each) => each.recordId),
+  );
   return entries.filter(({ recordId }) => created.has(recordId));
 }
 
@@ -81,7 +83,8 @@ class Move {
     if (source.entity !== "readingPoint") return undefined;
     const chamberId = this.placeOf(source.chamberId, stamp);
     const traits = ["name", "material", "scale"] as const;
-    return points.find((point) => point.chamberId === chamberId && traits.every((name) => point[name] === source[name]))?.id;
+    return points.find((point) => point.chamberId === chamberId && traits.every((name) => point[name] === source[name]))
+      ?.id;
   }
 }
 
@@ -98,6 +101,9 @@ export async function moveRejected(
   const entries = movableAmong(await readQueue(db, rejectedAmong(sequences)));
   const move = new Move(await recordsBehind(db, identity, entries), log, chamberId, newId);
   for (const entry of entries) move.add(entry);
-  await discardRejected(db, entries.map(({ sequence }) => sequence));
+  await discardRejected(
+    db,
+    entries.map(({ sequence }) => sequence),
+  );
   return saveChanges(db, identity, move.changes);
 }
