@@ -1,11 +1,12 @@
 // A report's PDF, up and down. The upload makes the report's record.
-import { jobAccess } from "@restoration/core/access/jobAccess";
+import { wasOrIsAllowed } from "@restoration/core/access/jobAccess";
 import { AppError } from "@restoration/core/protocol/errors";
 import { getReportEndpoint, postReportEndpoint } from "@restoration/core/protocol/media";
 import { toInstant } from "@restoration/core/records/fields";
 import { byTime } from "@restoration/core/records/jobLog";
 import type { FastifyInstance } from "fastify";
 import { readEntitlement } from "../billing/entitlement";
+import { recheckCompany } from "../billing/recheck";
 import type { ServerContext } from "../context";
 import { addRoute } from "../http/addRoute";
 import { reportKind } from "../media/fileKinds";
@@ -17,10 +18,13 @@ import { inCompanyCommit } from "../sync/companyCommit";
 import { listRecords } from "../sync/readRecords";
 import { recordReport } from "./recordReport";
 
-async function requireDownloadRight(context: ServerContext, companyId: string, jobId: string, atAnyOf: number[]) {
+async function requireDownloadRight(context: ServerContext, companyId: string, jobId: string, madeAt: number) {
   const job = await liveJob(context.db, companyId, jobId);
+  await recheckCompany(context, companyId);
   const entitlement = await readEntitlement(context, context.db, companyId);
-  if (!atAnyOf.some((time) => jobAccess(job, entitlement, time).canDownload)) throw new AppError("unlock_required");
+  if (!wasOrIsAllowed("canDownload", job, entitlement, { madeAt, now: context.now() })) {
+ throw new AppError("unlock_required");
+}
 }
 
 export async function reportFileRoutes(app: FastifyInstance) {
@@ -31,7 +35,7 @@ export async function reportFileRoutes(app: FastifyInstance) {
     const now = context.now();
     // A time in the future would stay the newest for ever.
     const generatedAt = query.generatedAt ? Math.min(Date.parse(query.generatedAt), now) : now;
-    await requireDownloadRight(context, companyId, jobId, [generatedAt, now]);
+    await requireDownloadRight(context, companyId, jobId, generatedAt);
 
     return receiveFile(request, reportKind, query.sha256, (draft, sha256) =>
       inCompanyCommit(context.db, companyId, async (commit) => {
@@ -45,7 +49,7 @@ export async function reportFileRoutes(app: FastifyInstance) {
   });
 
   addRoute(app, getReportEndpoint, async ({ caller: { companyId }, params: { id: jobId }, query, reply }) => {
-    await requireDownloadRight(context, companyId, jobId, [context.now()]);
+    await requireDownloadRight(context, companyId, jobId, context.now());
     const reports = (await listRecords(context.db, companyId, "report", jobId)).sort(byTime("generatedAt"));
     const report = reports.findLast(({ id }) => id === (query.id ?? id));
     if (!report) throw new AppError("not_found", "That report has not been uploaded");

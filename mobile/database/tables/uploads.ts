@@ -17,3 +17,5 @@ export const uploadRows = sqliteTable("uploads", {
   /** Whole pulls since it was sent that did not show it on the server. Null once one has. */
   pullsUnseen: integer("pulls_unseen"),
 });
+
+export type UploadRow = typeof uploadRows.$inferSelect;

@@ -5,7 +5,6 @@ export type Bytes = Uint8Array<ArrayBuffer>;
 
 /**
  * One user's files in one company. Paths are relative, as "folder/name", because iOS moves the app's folder.
- * A full disk is an AppError, "storage_full".
  */
 export interface FileStore {
   /** The file appears whole or not at all. */
@@ -61,8 +60,9 @@ export interface Images {
 export interface PickedImage {
   uri: string;
   name: string;
-  /** When it was taken, if the file says. */
-  takenAt: string | null;
+  /** Its EXIF DateTimeOriginal and OffsetTimeOriginal, as written. */
+  exifTime?: string;
+  exifOffset?: string;
 }
 
 /** Each gives no images when the user backs out. */

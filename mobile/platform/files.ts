@@ -1,0 +1,32 @@
+// Photos, logos and reports live in the documents folder, which the system never clears as it does the cache.
+import { Directory, File, Paths } from "expo-file-system";
+import type { Identity } from "@/services/ports";
+import type { FileStore } from "@/services/uploads/ports";
+
+export function openFileStore({ userId, companyId }: Pick<Identity, "userId" | "companyId">): FileStore {
+  const root = () => new Directory(Paths.document, "media", `${userId}-${companyId}`);
+  const existing = (path: string) => {
+    const file = new File(root(), path);
+    return file.exists ? file : undefined;
+  };
+
+  return {
+    async write(path, bytes) {
+      // Beside its target, so that the move is a rename and a draft left by a crash is tidied like any stray.
+      const draft = new File(root(), `${path}.draft`);
+      draft.create({ intermediates: true, overwrite: true });
+      draft.write(bytes);
+      await draft.move(new File(root(), path), { overwrite: true });
+    },
+    read: async (path) => existing(path)?.bytes(),
+    uriOf: async (path) => existing(path)?.uri,
+    async list(name) {
+      const folder = new Directory(root(), name);
+      return folder.exists ? folder.list().map((entry) => `${name}/${entry.name}`) : [];
+    },
+    remove: async (path) => existing(path)?.delete(),
+    async eraseAll() {
+      if (root().exists) root().delete();
+    },
+  };
+}

@@ -1,0 +1,147 @@
+// Adding photos to a job. Each is saved the moment it is picked; its batch stays open for a chamber and captions.
+import { AppError, hasCode } from "@restoration/core/protocol/errors";
+import { toInstant } from "@restoration/core/records/fields";
+import { counted } from "@restoration/core/records/labels";
+import { createStore } from "zustand/vanilla";
+import type { PickedImage } from "../uploads/ports";
+import { explainFullDisk } from "../uploads/storageFailure";
+import { takeTurns } from "../uploads/takeTurns";
+import { openBatch, type Batch } from "./openBatch";
+import { savePhoto, type PhotoDependencies } from "./savePhoto";
+
+export interface CaptureState {
+  batch: Batch | null;
+  progress: { done: number; total: number } | null;
+  /** Why some of the batch's images were not added. */
+  problems: string[];
+  /** What became of a batch that the app was closed in the middle of. */
+  recovery: { jobId: string; message: string } | null;
+}
+
+export function createCapture(dependencies: PhotoDependencies) {
+  const { clock, database, media, newId, records, reportError } = dependencies;
+  const state = createStore<CaptureState>(() => ({ batch: null, progress: null, problems: [], recovery: null }));
+  const inOrder = takeTurns(1);
+  let recovered = false;
+
+  const tell = (problem: string) => state.setState(({ problems }) => ({ problems: [...problems, problem] }));
+
+  async function remember(batch: Batch) {
+    await database.write(({ db }) => openBatch.write(db, batch)).catch((error) => Promise.reject(explainFullDisk(error)));
+    state.setState({ batch });
+    return batch;
+  }
+
+  async function liveJob(jobId: string) {
+    const job = await records.find("job", jobId);
+    return job?.deletedAt ? undefined : job;
+  }
+
+  async function saveNext(batch: Batch, picked: PickedImage) {
+    const id = newId();
+    const rest = { ...batch, waiting: batch.waiting.slice(1), recoveries: 0 };
+    const saved = { ...rest, savedIds: [...batch.savedIds, id] };
+    try {
+      const job = await liveJob(batch.jobId);
+      if (!job) throw new AppError("deleted", "The job has been deleted");
+      await savePhoto(dependencies, { id, job, picked }, ({ db }) => openBatch.write(db, saved));
+      return saved;
+    } catch (failure) {
+      const error = explainFullDisk(failure);
+      if (hasCode(error, "file_unreadable")) tell(error.message);
+      else if (error instanceof AppError) tell(`“${picked.name}” was not saved. ${error.message}.`);
+      else {
+        reportError(error);
+        tell(`“${picked.name}” could not be saved. Check that this phone has free space.`);
+      }
+      return rest;
+    } finally {
+      media.sources.release(picked);
+    }
+  }
+
+  async function saveAll(start: Batch, images: PickedImage[]) {
+    let batch = await remember({ ...start, waiting: images, away: null });
+    for (const [done, picked] of images.entries()) {
+      state.setState({ batch, progress: { done, total: images.length } });
+      batch = await saveNext(batch, picked);
+    }
+    state.setState({ batch, progress: null });
+    return batch;
+  }
+
+  async function close({ jobId, savedIds }: Batch) {
+    const text = `Added ${counted(savedIds.length, "photo")}`;
+    const isWorthNoting = savedIds.length > 0 && (await liveJob(jobId));
+    await database.write(async (tx) => {
+      const fields = { jobId, kind: "photo", text, at: toInstant(clock.now()) } as const;
+      if (isWorthNoting) await records.saveWithin(tx, [{ entity: "activity", id: newId(), fields }]);
+      await openBatch.clear(tx.db);
+    });
+    state.setState({ batch: null, problems: [] });
+  }
+
+  async function recover() {
+    const found = recovered ? undefined : await database.read(openBatch.read);
+    if (found) {
+      const images = [...found.waiting, ...(found.away ? await media.sources.takeInterrupted() : [])];
+      // An image that has twice been in hand when the app died may be what kills it.
+      if (found.recoveries > 0 && images[0]) tell(`“${images.shift()?.name}” could not be opened.`);
+      const batch = await saveAll({ ...found, recoveries: found.recoveries + 1 }, images);
+      const { length: saved } = batch.savedIds.slice(found.savedIds.length);
+      const news = [
+        ...(saved > 0 ? [`${counted(saved, "photo")} saved since.`] : []),
+        ...(found.away === "camera" && images.length === 0 ? ["If you had just taken one, take it again."] : []),
+        ...state.getState().problems,
+      ];
+      await close(batch);
+      const job = await liveJob(found.jobId);
+      const message = [`The app was closed while adding photos for ${job?.clientName ?? "a deleted job"}.`, ...news];
+      if (news.length > 0) state.setState({ recovery: { jobId: found.jobId, message: message.join(" ") } });
+    }
+    recovered = true;
+  }
+
+  async function batchFor(jobId: string): Promise<Batch> {
+    await recover();
+    const { batch } = state.getState();
+    if (batch?.jobId === jobId) return batch;
+    if (batch) await close(batch);
+    return { jobId, savedIds: [], waiting: [], away: null, recoveries: 0 };
+  }
+
+  async function finishBatch() {
+    const { batch } = state.getState();
+    if (batch) await close(batch);
+  }
+
+  return {
+    state,
+
+    /** Saves images that are already at hand, into the job's open batch. */
+    add: (jobId: string, images: PickedImage[]) => inOrder(async () => saveAll(await batchFor(jobId), images)),
+
+    /** Opens the camera or the library, having noted which job for. Resolves to false if the user backs out. */
+    addFrom: (away: "camera" | "library", jobId: string) =>
+      inOrder(async () => {
+        const { sources } = media;
+        const batch = await remember({ ...(await batchFor(jobId)), away });
+        let images: PickedImage[] = [];
+        try {
+          images = await (away === "camera" ? sources.takePhoto() : sources.pickFromLibrary({ many: true }));
+        } finally {
+          await saveAll(batch, images);
+          if (images.length + batch.savedIds.length === 0) await finishBatch();
+        }
+        return images.length > 0;
+      }),
+
+    /** Ends the open batch with its one Activity entry. */
+    finishBatch: () => inOrder(finishBatch),
+
+    /** Finishes a batch that the last run of the app left open. Adding photos does this first by itself. */
+    recover: () => inOrder(recover),
+
+    dismissRecovery: () => state.setState({ recovery: null }),
+  };
+}

@@ -1,0 +1,93 @@
+// Decides which files go next: two at a time, a backoff for each that fails, and one pause for all while offline.
+import type { UploadRow } from "@/database/tables/uploads";
+import { backoffDelay } from "../backoff";
+import type { ServiceBase } from "../ports";
+
+export type Attempt = { outcome: "sent" | "offline" } | { outcome: "failed"; attempts: number };
+
+interface Dependencies extends Pick<ServiceBase, "clock" | "random" | "reportError"> {
+  /** The files that may be sent, oldest first. */
+  ready(): Iterable<UploadRow>;
+  attempt(row: UploadRow, signal: AbortSignal): Promise<Attempt>;
+  onIdle(): void;
+}
+
+const atOnce = 2;
+
+/** Waits are timers, not stored times, so neither a restart nor a wrong clock can strand a file. */
+export class UploadScheduler {
+  private running = false;
+  private readonly active = new Map<string, { controller: AbortController; finished: Promise<void> }>();
+  private readonly resting = new Map<string, () => void>();
+  private cancelPause: (() => void) | undefined;
+  private pausesInARow = 0;
+
+  constructor(private readonly dependencies: Dependencies) {}
+
+  start() {
+    this.running = true;
+    this.advance();
+  }
+
+  async stop() {
+    this.running = false;
+    this.retry();
+    for (const { controller } of this.active.values()) controller.abort();
+    await this.idle();
+  }
+
+  async idle() {
+    while (this.active.size > 0) await Promise.all([...this.active.values()].map(({ finished }) => finished));
+  }
+
+  /** The server is known to answer again. */
+  resume() {
+    this.cancelPause?.();
+    this.cancelPause = undefined;
+    this.advance();
+  }
+
+  /** Ends the wait of one file, or of all. */
+  retry(id?: string) {
+    for (const restingId of id ? [id] : [...this.resting.keys()]) {
+      this.resting.get(restingId)?.();
+      this.resting.delete(restingId);
+    }
+    this.resume();
+  }
+
+  abortUnless(isWanted: (id: string) => boolean) {
+    for (const [id, { controller }] of this.active) if (!isWanted(id)) controller.abort();
+  }
+
+  advance() {
+    if (!this.running || this.cancelPause) return;
+    for (const row of this.dependencies.ready()) {
+      if (this.active.size >= atOnce) return;
+      if (this.active.has(row.id) || this.resting.has(row.id)) continue;
+      const controller = new AbortController();
+      this.active.set(row.id, { controller, finished: this.run(row, controller.signal) });
+    }
+  }
+
+  private async run(row: UploadRow, signal: AbortSignal) {
+    const { attempt, clock, random, reportError, onIdle } = this.dependencies;
+    const result = await attempt(row, signal).catch((error: unknown): Attempt => {
+      reportError(error);
+      return { outcome: "offline" };
+    });
+    this.active.delete(row.id);
+    if (!this.running) return;
+
+    if (result.outcome === "failed") {
+      const cancel = clock.schedule(backoffDelay(result.attempts, random), () => this.retry(row.id));
+      this.resting.set(row.id, cancel);
+    } else if (result.outcome === "sent") {
+      this.pausesInARow = 0;
+    } else if (!signal.aborted) {
+      this.cancelPause ??= clock.schedule(backoffDelay(++this.pausesInARow, random), () => this.resume());
+    }
+    this.advance();
+    if (this.active.size === 0 && result.outcome === "sent") onIdle();
+  }
+}
