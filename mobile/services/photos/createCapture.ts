@@ -1,7 +1,7 @@
 // Adding photos to a job. Each is saved the moment it is picked; its batch stays open for a chamber and captions.
 import { AppError, hasCode } from "@restoration/core/protocol/errors";
 import { toInstant } from "@restoration/core/records/fields";
-import { counted } from "@restoration/core/records/labels";
+import { countOf } from "@restoration/core/records/labels";
 import { createStore } from "zustand/vanilla";
 import type { PickedImage } from "../uploads/ports";
 import { explainFullDisk } from "../uploads/storageFailure";
@@ -71,7 +71,7 @@ export function createCapture(dependencies: PhotoDependencies) {
   }
 
   async function close({ jobId, savedIds }: Batch) {
-    const text = `Added ${counted(savedIds.length, "photo")}`;
+    const text = `Added ${countOf(savedIds.length, "photo")}`;
     const isWorthNoting = savedIds.length > 0 && (await liveJob(jobId));
     await database.write(async (tx) => {
       const fields = { jobId, kind: "photo", text, at: toInstant(clock.now()) } as const;
@@ -90,7 +90,7 @@ export function createCapture(dependencies: PhotoDependencies) {
       const batch = await saveAll({ ...found, recoveries: found.recoveries + 1 }, images);
       const { length: saved } = batch.savedIds.slice(found.savedIds.length);
       const news = [
-        ...(saved > 0 ? [`${counted(saved, "photo")} saved since.`] : []),
+        ...(saved > 0 ? [`${countOf(saved, "photo")} saved since.`] : []),
         ...(found.away === "camera" && images.length === 0 ? ["If you had just taken one, take it again."] : []),
         ...state.getState().problems,
       ];

@@ -1,0 +1,61 @@
+// What the viewer says about a photo, and the two things that can be changed about it.
+import type { Photo } from "@restoration/core/records/photo";
+import Eye from "lucide-react-native/icons/eye";
+import EyeOff from "lucide-react-native/icons/eye-off";
+import Pencil from "lucide-react-native/icons/pencil";
+import { ScrollView, StyleSheet } from "react-native";
+import { AppText } from "@/components/shared/AppText";
+import { Badge } from "@/components/shared/Badge";
+import { Button } from "@/components/shared/Button";
+import { Notice } from "@/components/shared/Notice";
+import { Row } from "@/components/shared/Row";
+import { useAction } from "@/hooks/useAction";
+import { useUpload } from "@/hooks/useUpload";
+import { useWorkspace } from "@/hooks/useWorkspace";
+import { uploadLooks } from "./uploadLooks";
+
+interface Props {
+  photo: Photo;
+  chamberName: string;
+  canEdit: boolean;
+  onEdit: () => void;
+}
+
+export function PhotoFacts({ photo: { id, caption, inReport, remoteKey }, chamberName, canEdit, onEdit }: Props) {
+  const { photos, uploads } = useWorkspace();
+  const upload = useUpload(id);
+  const toggleInReport = useAction(() => photos.edit({ [id]: { inReport: !inReport } }));
+
+  return (
+    <>
+      <ScrollView tabIndex={0} style={styles.caption}>
+        <AppText color={caption ? "text" : "textSecondary"}>{caption || "No caption"}</AppText>
+      </ScrollView>
+      <Row wrap>
+        <Badge label={chamberName} />
+        {upload || remoteKey ? <Badge {...uploadLooks[upload?.state ?? "done"]} /> : null}
+        {!inReport && <Badge icon={EyeOff} tone="attention" label="Not in the report" />}
+      </Row>
+      {upload?.state === "failed" && (
+        <Notice tone="attention" message={upload.reason} action={{ label: "Retry", onPress: () => uploads.retry(id) }} />
+      )}
+      <Notice tone="attention" message={toggleInReport.error} />
+      <Row>
+        <Button compact icon={Pencil} label="Edit" aria-label="Edit caption and chamber" disabled={!canEdit} onPress={onEdit} />
+        <Button
+          compact
+          variant="secondary"
+          icon={inReport ? EyeOff : Eye}
+          label={inReport ? "Leave out of report" : "Put back in report"}
+          onPress={toggleInReport.run}
+          style={styles.wide}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { maxHeight: 88, flexGrow: 0 },
+  wide: { flex: 1 },
+});

@@ -1,0 +1,51 @@
+import { Image } from "expo-image";
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import Smartphone from "lucide-react-native/icons/smartphone";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/shared/AppText";
+import { colors, radius, sizes, space } from "@/constants/theme";
+import { usePhotoUri } from "@/hooks/usePhotoUri";
+import type { ShownPhoto } from "@/services/photos/createPhotoFiles";
+
+const absences = {
+  elsewhere: { Icon: Smartphone, words: "On a colleague's phone" },
+  unavailable: { Icon: CloudOff, words: "Connect to see it" },
+};
+
+interface Props {
+  photo: ShownPhoto;
+  /** Without one it is a square as wide as its parent, with room to say why a photo is missing. */
+  size?: number;
+}
+
+export function PhotoThumbnail({ photo, size }: Props) {
+  const { uri, absence } = usePhotoUri(photo, "thumbnail");
+  const missing = absence && absences[absence];
+  return (
+    <View style={[styles.frame, { width: size ?? "100%" }]}>
+      {uri ? (
+        <Image source={uri} accessibilityLabel="" recyclingKey={photo.id} cachePolicy="memory" style={styles.image} />
+      ) : null}
+      {missing && <missing.Icon size={sizes.icon} color={colors.textSecondary} />}
+      {missing && !size && (
+        <AppText variant="caption" color="textSecondary" style={styles.words}>
+          {missing.words}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    aspectRatio: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.xs,
+    overflow: "hidden",
+    borderRadius: radius.field,
+    backgroundColor: colors.neutralTint,
+  },
+  image: { width: "100%", height: "100%" },
+  words: { paddingHorizontal: space.xs, textAlign: "center" },
+});

@@ -1,0 +1,76 @@
+import { useQuery } from "@tanstack/react-query";
+import FileText from "lucide-react-native/icons/file-text";
+import ImageIcon from "lucide-react-native/icons/image";
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/shared/AppText";
+import { Badge } from "@/components/shared/Badge";
+import { Button } from "@/components/shared/Button";
+import { useConfirm } from "@/components/shared/ConfirmDialog";
+import { IconCircle } from "@/components/shared/IconCircle";
+import { Notice } from "@/components/shared/Notice";
+import { ProgressBar } from "@/components/shared/ProgressBar";
+import { Row } from "@/components/shared/Row";
+import { sizes, space } from "@/constants/theme";
+import { useAction } from "@/hooks/useAction";
+import { useUpload } from "@/hooks/useUpload";
+import { useWorkspace } from "@/hooks/useWorkspace";
+import type { Upload } from "@/services/uploads/UploadBoard";
+import { PhotoThumbnail } from "./PhotoThumbnail";
+import { uploadLooks } from "./uploadLooks";
+
+const names = { photo: "Photo", logo: "Company logo", report: "Report" };
+
+export const UploadItem = memo(function UploadItem({ upload }: { upload: Upload }) {
+  const { id, kind, jobId, sha256, state, reason } = upload;
+  const { photos, records, uploads } = useWorkspace();
+  const confirm = useConfirm();
+  const progress = useUpload(id)?.progress ?? 0;
+  const { data: clientName } = useQuery({
+    queryKey: ["clientName", jobId],
+    queryFn: async () => (jobId && (await records.find("job", jobId))?.clientName) ?? null,
+    gcTime: 0,
+  });
+  const discard = useAction(async () => {
+    const title = `Discard this ${names[kind].toLowerCase()}?`;
+    const message = "It is only on this phone, and cannot be brought back.";
+    if (!(await confirm({ title, message, confirmLabel: "Discard", danger: true }))) return false;
+    return kind === "photo" ? photos.remove([id]) : uploads.discard(id);
+  });
+
+  return (
+    <View style={styles.item}>
+      <Row gap="md">
+        {kind === "photo" ? (
+          <PhotoThumbnail photo={{ id, sha256, remoteKey: null }} size={sizes.target} />
+        ) : (
+          <IconCircle icon={kind === "report" ? FileText : ImageIcon} size={sizes.target} />
+        )}
+        <View style={styles.words}>
+          <AppText variant="strong">{names[kind]}</AppText>
+          {clientName ? (
+            <AppText variant="detail" color="textSecondary" numberOfLines={1}>
+              {clientName}
+            </AppText>
+          ) : null}
+        </View>
+        <Badge {...uploadLooks[state]} />
+      </Row>
+      {state === "uploading" && <ProgressBar label={`Uploading ${names[kind]}`} fraction={progress} />}
+      {state === "failed" && (
+        <>
+          <Notice tone="attention" message={discard.error ?? `${reason}. It will be tried again.`} />
+          <Row>
+            <Button compact variant="secondary" label="Retry" onPress={() => uploads.retry(id)} />
+            <Button compact variant="link" label="Discard" onPress={discard.run} />
+          </Row>
+        </>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  item: { gap: space.sm },
+  words: { flex: 1 },
+});

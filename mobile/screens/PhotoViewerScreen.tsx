@@ -1,0 +1,91 @@
+import { formatDateTime } from "@restoration/core/drying/calendar";
+import type { JobLog } from "@restoration/core/records/jobLog";
+import ImageOff from "lucide-react-native/icons/image-off";
+import Trash from "lucide-react-native/icons/trash";
+import { useMemo, useState } from "react";
+import { PhotoDetailsSheet } from "@/components/photos/PhotoDetailsSheet";
+import { PhotoFacts } from "@/components/photos/PhotoFacts";
+import { noChamber, photoGroups } from "@/components/photos/photoGroups";
+import { PhotoStage } from "@/components/photos/PhotoStage";
+import { useConfirm } from "@/components/shared/ConfirmDialog";
+import { EmptyMessage } from "@/components/shared/EmptyMessage";
+import { Header } from "@/components/shared/Header";
+import { IconButton } from "@/components/shared/IconButton";
+import { Notice } from "@/components/shared/Notice";
+import { Page } from "@/components/shared/Page";
+import { useAction } from "@/hooks/useAction";
+import { useJobAccess } from "@/hooks/useJobAccess";
+import { useJobLog } from "@/hooks/useJobLog";
+import { useWorkspace } from "@/hooks/useWorkspace";
+import type { ScreenProps } from "@/navigation/routes";
+
+export function PhotoViewerScreen(props: ScreenProps<"PhotoViewer">) {
+  const log = useJobLog(props.route.params.jobId);
+  return log ? <Viewer log={log} {...props} /> : <Page header={<Header title="Photo" onBack={props.navigation.goBack} />} />;
+}
+
+function Viewer({ log: { job, chambers, photos }, navigation, route }: ScreenProps<"PhotoViewer"> & { log: JobLog }) {
+  const library = useWorkspace().photos;
+  const confirm = useConfirm();
+  const { canEdit, lockReason } = useJobAccess(job);
+  const [editing, setEditing] = useState(false);
+  const ordered = useMemo(() => photoGroups({ chambers, photos }).flatMap((group) => group.photos), [chambers, photos]);
+  const { photoId } = route.params;
+  const index = ordered.findIndex(({ id }) => id === photoId);
+  const photo = ordered[index];
+
+  function step(by: number) {
+    const neighbour = ordered[index + by];
+    if (neighbour) navigation.setParams({ photoId: neighbour.id });
+    return neighbour !== undefined;
+  }
+
+  const remove = useAction(async () => {
+    const message = "It is removed from the job on every phone. Reports that were already made keep it.";
+    if (!(await confirm({ title: "Delete this photo?", message, confirmLabel: "Delete photo", danger: true }))) return false;
+    await library.remove([photoId]);
+    if (!step(1) && !step(-1)) navigation.goBack();
+  });
+
+  if (!photo) {
+    return (
+      <Page header={<Header title="Photo" onBack={navigation.goBack} />}>
+        <EmptyMessage icon={ImageOff} title="This photo has been deleted" message="Go back to see the others." />
+      </Page>
+    );
+  }
+
+  return (
+    <Page
+      scroll={false}
+      header={
+        <Header
+          title={`Photo ${index + 1} of ${ordered.length}`}
+          subtitle={formatDateTime(photo.takenAt, job.timeZone)}
+          onBack={navigation.goBack}
+          actions={<IconButton onDark icon={Trash} label="Delete photo" disabled={!canEdit} onPress={remove.run} />}
+        />
+      }
+      footer={
+        <PhotoFacts
+          photo={photo}
+          chamberName={chambers.find(({ id }) => id === photo.chamberId)?.name ?? noChamber}
+          canEdit={canEdit}
+          onEdit={() => setEditing(true)}
+        />
+      }
+    >
+      <Notice strip tone={remove.error ? "attention" : "neutral"} message={remove.error ?? lockReason} />
+      <PhotoStage photo={photo} hasPrevious={index > 0} hasNext={index < ordered.length - 1} onStep={step} />
+      {editing && (
+        <PhotoDetailsSheet
+          title="Edit photo"
+          photos={[photo]}
+          chambers={chambers}
+          blockedReason={lockReason}
+          onClose={() => setEditing(false)}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,109 @@
+import { countOf } from "@restoration/core/records/labels";
+import Camera from "lucide-react-native/icons/camera";
+import Images from "lucide-react-native/icons/images";
+import { useCallback, useState } from "react";
+import { StyleSheet } from "react-native";
+import { useStore } from "zustand";
+import { CameraDeniedSheet } from "@/components/photos/CameraDeniedSheet";
+import { PhotoDetailsSheet } from "@/components/photos/PhotoDetailsSheet";
+import { PhotoGrid } from "@/components/photos/PhotoGrid";
+import { UploadSummary } from "@/components/photos/UploadSummary";
+import { AppText } from "@/components/shared/AppText";
+import { Button } from "@/components/shared/Button";
+import { EmptyMessage } from "@/components/shared/EmptyMessage";
+import { Notice } from "@/components/shared/Notice";
+import { Page } from "@/components/shared/Page";
+import { ProgressBar } from "@/components/shared/ProgressBar";
+import { Row } from "@/components/shared/Row";
+import { useAction } from "@/hooks/useAction";
+import { useJobAccess } from "@/hooks/useJobAccess";
+import { useOpenJob } from "@/hooks/useJobLog";
+import { useWorkspace } from "@/hooks/useWorkspace";
+import type { JobTabProps } from "@/navigation/routes";
+
+export function PhotosScreen({ navigation }: JobTabProps<"Photos">) {
+  const log = useOpenJob();
+  const jobId = log.job.id;
+  const { photos, media } = useWorkspace();
+  const { canEdit, lockReason } = useJobAccess(log.job);
+  const { batch, progress, problems } = useStore(photos.state);
+  const [source, setSource] = useState<"camera" | "library">("library");
+  // It stays up while the library is open over it: iOS drops a picker that is opened as a sheet closes.
+  const [cameraDenied, setCameraDenied] = useState(false);
+  const [isTakingAnother, setTakingAnother] = useState(false);
+
+  const add = useAction(async (from: "camera" | "library") => {
+    if (from === "camera" && !(await media.sources.mayUseCamera())) {
+      setCameraDenied(true);
+      return false;
+    }
+    setSource(from);
+    setTakingAnother(Boolean(batch?.savedIds.length));
+    return photos.addFrom(from, jobId).finally(() => setCameraDenied(false));
+  });
+  const finish = useAction(photos.finishBatch);
+  const open = useCallback((photoId: string) => navigation.navigate("PhotoViewer", { jobId, photoId }), [jobId, navigation]);
+
+  const ownBatch = batch?.jobId === jobId ? batch : null;
+  const added = (ownBatch?.savedIds ?? []).flatMap((id) => log.photos.filter((photo) => photo.id === id));
+  const isAsking = added.length > 0 && (add.busy ? isTakingAnother : !progress) && !finish.busy && !finish.error;
+
+  const footer =
+    progress && ownBatch ? (
+      <>
+        <AppText role="status" variant="label">
+          Saving photo {progress.done + 1} of {progress.total}
+        </AppText>
+        <ProgressBar label="Saving photos" fraction={progress.done / progress.total} />
+      </>
+    ) : (
+      <>
+        <Notice
+          tone="attention"
+          message={add.error ?? finish.error ?? (ownBatch && added.length === 0 ? problems.join("\n") : null)}
+          action={ownBatch ? { label: "OK", onPress: finish.run } : undefined}
+        />
+        <Row>
+          <Button icon={Camera} label="Camera" disabled={!canEdit} onPress={() => add.run("camera")} style={styles.half} />
+          <Button
+            icon={Images}
+            variant="secondary"
+            label="Library"
+            disabled={!canEdit}
+            onPress={() => add.run("library")}
+            style={styles.half}
+          />
+        </Row>
+      </>
+    );
+
+  return (
+    <Page scroll={log.photos.length === 0} footer={footer}>
+      {log.photos.length === 0 ? (
+        <EmptyMessage
+          icon={Camera}
+          title="No photos yet"
+          message="Photograph the damage before you move anything, then each room as it dries. No connection is needed."
+        />
+      ) : (
+        <PhotoGrid log={log} header={<UploadSummary jobId={jobId} />} onOpen={open} />
+      )}
+      {cameraDenied && !progress && (
+        <CameraDeniedSheet onLibrary={() => add.run("library")} onClose={() => setCameraDenied(false)} />
+      )}
+      {isAsking && (
+        <PhotoDetailsSheet
+          title={`${countOf(added.length, "photo")} saved`}
+          photos={added}
+          chambers={log.chambers}
+          problems={problems}
+          blockedReason={lockReason}
+          onTakeAnother={source === "camera" ? () => add.run("camera") : undefined}
+          onClose={finish.run}
+        />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ half: { flex: 1 } });
