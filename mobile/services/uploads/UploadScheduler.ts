@@ -16,7 +16,9 @@ const atOnce = 2;
 
 /** Waits are timers, not stored times, so neither a restart nor a wrong clock can strand a file. */
 export class UploadScheduler {
-  private running = false;
+  private isStarted = false;
+  private isStopped = false;
+  private runsToEnd = 0;
   private readonly active = new Map<string, { controller: AbortController; finished: Promise<void> }>();
   private readonly resting = new Map<string, () => void>();
   private cancelPause: (() => void) | undefined;
@@ -25,18 +27,30 @@ export class UploadScheduler {
   constructor(private readonly dependencies: Dependencies) {}
 
   start() {
-    this.running = true;
+    this.isStarted = true;
     this.advance();
   }
 
   async stop() {
-    this.running = false;
+    this.isStopped = true;
     this.retry();
     for (const { controller } of this.active.values()) controller.abort();
     await this.idle();
   }
 
-  async idle() {
+  /** One try for each file, whether or not the scheduler has been started. */
+  async runToEnd() {
+    this.runsToEnd++;
+    this.retry();
+    await this.idle();
+    this.runsToEnd--;
+  }
+
+  private get isOn() {
+    return !this.isStopped && (this.isStarted || this.runsToEnd > 0);
+  }
+
+  private async idle() {
     while (this.active.size > 0) await Promise.all([...this.active.values()].map(({ finished }) => finished));
   }
 
@@ -61,7 +75,7 @@ export class UploadScheduler {
   }
 
   advance() {
-    if (!this.running || this.cancelPause) return;
+    if (!this.isOn || this.cancelPause) return;
     for (const row of this.dependencies.ready()) {
       if (this.active.size >= atOnce) return;
       if (this.active.has(row.id) || this.resting.has(row.id)) continue;
@@ -77,7 +91,7 @@ export class UploadScheduler {
       return { outcome: "offline" };
     });
     this.active.delete(row.id);
-    if (!this.running) return;
+    if (!this.isOn) return;
 
     if (result.outcome === "failed") {
       const cancel = clock.schedule(backoffDelay(result.attempts, random), () => this.retry(row.id));

@@ -1,37 +1,47 @@
 // Every file reaches the phone's folder through here, and leaves it when nothing refers to it any more.
-import type { Transaction } from "@/database/LocalDatabase";
+import { eq } from "drizzle-orm";
+import type { LocalDatabase, Transaction } from "@/database/LocalDatabase";
+import { uploadRows } from "@/database/tables/uploads";
 import type { ServiceBase } from "../ports";
 import { download, type RemoteFile } from "./download";
 import { folders } from "./paths";
-import type { Bytes, MediaPorts } from "./ports";
+import type { Bytes, FileStore, MediaPorts } from "./ports";
 import { explainFullDisk } from "./storageFailure";
 import { takeTurns } from "./takeTurns";
+import { wantedPaths } from "./uploadLedger";
 
-interface Dependencies extends Pick<ServiceBase, "api" | "clock" | "database" | "reportError"> {
+interface Dependencies extends Pick<ServiceBase, "api" | "clock" | "database" | "identity" | "reportError"> {
   media: MediaPorts;
-  /** Nothing while that cannot be known. */
-  wantedPaths(): Promise<ReadonlySet<string> | undefined>;
+}
+
+async function removeStrays(database: LocalDatabase, files: FileStore, companyId: string) {
+  const wanted = await database.read((db) => wantedPaths(db, companyId));
+  for (const folder of folders) {
+    for (const path of await files.list(folder)) if (!wanted.has(path)) await files.remove(path);
+  }
+}
+
+/** For a removed member's phone, once its synced records are dropped: only the files still to be sent stay. */
+export async function dropSyncedFiles(database: LocalDatabase, files: FileStore, companyId: string) {
+  await database.write(({ db }) => db.delete(uploadRows).where(eq(uploadRows.state, "done")));
+  await removeStrays(database, files, companyId);
 }
 
 export function createFileKeeper(dependencies: Dependencies) {
-  const { database, media, wantedPaths, reportError } = dependencies;
+  const { database, identity, media, reportError } = dependencies;
   // Tidying between a file's write and its row's commit would take the file for a stray.
   const alone = takeTurns(1);
   const closing = new AbortController();
   let nextTidy: Promise<void> | undefined;
   let tidies = 0;
 
-  async function removeStrays() {
+  async function tidyInTurn() {
     nextTidy = undefined;
     tidies++;
-    const wanted = closing.signal.aborted ? undefined : await wantedPaths();
-    if (!wanted) return;
-    for (const folder of folders) {
-      for (const path of await media.files.list(folder)) if (!wanted.has(path)) await media.files.remove(path);
-    }
+    if (!closing.signal.aborted) await removeStrays(database, media.files, identity.companyId);
   }
 
-  const tidy = () => (nextTidy ??= alone(removeStrays).catch(reportError));
+  const tidy = () => (nextTidy ??= alone(tidyInTurn).catch(reportError));
 
   /** The files first, then whatever refers to them: a failure at any point leaves no record without its file. */
   async function keep(files: Record<string, Bytes>, commit?: (tx: Transaction) => Promise<unknown>) {

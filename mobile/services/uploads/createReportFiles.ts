@@ -33,7 +33,7 @@ export function createReportFiles({ media, uploads }: { media: MediaPorts; uploa
       });
     },
 
-    /** The PDF and its address. One that is on the phone needs neither a connection nor the right to download. */
+    /** A PDF that is on the phone needs neither a connection nor the right to download. */
     async open({ id, jobId, generatedAt, sha256 }: NamedReport & { sha256: string | null }) {
       const path = reportPath(id);
       if (!(await has({ id }))) {
@@ -42,9 +42,9 @@ export function createReportFiles({ media, uploads }: { media: MediaPorts; uploa
         const row = { kind: "report", id, jobId, sha256, madeAt: generatedAt, state: "done" } as const;
         await uploads.fetchAndKeep(path, remote, ({ db }) => db.insert(uploadRows).values(row).onConflictDoNothing());
       }
-      const [bytes, uri] = await Promise.all([media.files.read(path), media.files.uriOf(path)]);
-      if (!bytes || !uri) throw new AppError("deleted");
-      return { bytes, uri };
+      const bytes = await media.files.read(path);
+      if (!bytes) throw new AppError("deleted");
+      return { bytes };
     },
   };
 }

@@ -1,0 +1,165 @@
+// The one queue for photos, the logo and reports. It follows the records: whichever phone holds a photo that the
+// server lacks sends it, so a moved photo and a restored server need no steps of their own.
+import type { SyncedRecord } from "@restoration/core/records/entities";
+import { toInstant } from "@restoration/core/records/fields";
+import { eq } from "drizzle-orm";
+import type { Transaction } from "@/database/LocalDatabase";
+import { uploadRows, type UploadRow } from "@/database/tables/uploads";
+import type { ServiceBase } from "../ports";
+import type { RecordStore } from "../records/RecordStore";
+import type { SyncService } from "../sync/createSyncService";
+import { attemptUpload } from "./attemptUpload";
+import { createFileKeeper } from "./createFileKeeper";
+import { photoPath } from "./paths";
+import type { MediaPorts } from "./ports";
+import { confirmArrivals, dropUnwanted, rejectStranded } from "./settleRows";
+import { UploadBoard } from "./UploadBoard";
+import { keptPhotos, readLedger, type LedgerEntry } from "./uploadLedger";
+import { UploadScheduler, type Attempt } from "./UploadScheduler";
+
+type NewUpload = Pick<UploadRow, "kind" | "id" | "jobId" | "sha256" | "madeAt">;
+
+/** Reading every photo's record would hold up the first screen. */
+const startUpReviewDelayMs = 10_000;
+
+export function createUploadQueue(deps: ServiceBase & { media: MediaPorts; records: RecordStore; sync: SyncService }) {
+  const { clock, database, identity, media, records, sync, reportError } = deps;
+  const board = new UploadBoard();
+  const keeper = createFileKeeper(deps);
+  const scheduler = new UploadScheduler({ ...deps, ready: () => board.ready(), attempt, onIdle: sync.wake });
+  const chores = new Set<Promise<unknown>>();
+  let undoStart: (() => void)[] = [];
+
+  function inBackground(work: Promise<unknown>) {
+    const chore = work.catch(reportError).finally(() => chores.delete(chore));
+    chores.add(chore);
+  }
+
+  async function attempt(row: UploadRow, signal: AbortSignal): Promise<Attempt> {
+    board.begin(row.id);
+    const onProgress = (fraction: number) => board.showProgress(row.id, fraction);
+    const changes = await attemptUpload(deps, row, { signal, onProgress });
+    try {
+      if (!changes) return { outcome: "offline" };
+      await database.read((db) => db.update(uploadRows).set(changes).where(eq(uploadRows.id, row.id)));
+      return changes.attempts ? { outcome: "failed", attempts: changes.attempts } : { outcome: "sent" };
+    } finally {
+      board.end(row.id, changes);
+    }
+  }
+
+  function show(tx: Transaction, open: LedgerEntry[]) {
+    tx.afterCommit(() => {
+      board.replace(open);
+      scheduler.abortUnless((id) => board.has(id));
+      scheduler.advance();
+    });
+  }
+
+  async function review(tx: Transaction) {
+    await dropUnwanted(tx.db, await readLedger(tx.db, "all"), identity.companyId);
+    show(tx, await readLedger(tx.db, "open"));
+  }
+
+  async function insert({ db }: Transaction, upload: NewUpload) {
+    const row: UploadRow = { ...upload, state: "pending", attempts: 0, reason: null, pullsUnseen: null };
+    await db.insert(uploadRows).values(row).onConflictDoNothing();
+    return row;
+  }
+
+  async function adopt(photos: (Omit<NewUpload, "kind" | "madeAt"> & { remoteKey: string | null })[]) {
+    const held: NewUpload[] = [];
+    for (const { id, jobId, sha256, remoteKey } of photos) {
+      if (remoteKey || !(await media.files.uriOf(photoPath({ id, sha256 }))) || board.has(id)) continue;
+      held.push({ kind: "photo", id, jobId, sha256, madeAt: toInstant(clock.now()) });
+    }
+    if (held.length === 0) return;
+    await database.write(async (tx) => {
+      for (const upload of held) await insert(tx, upload);
+      await review(tx);
+    });
+  }
+
+  async function reviewEverything() {
+    await adopt(await database.read(keptPhotos));
+    await database.write(review);
+    await keeper.tidy();
+  }
+
+  function follow(changed: readonly SyncedRecord[]) {
+    const photos = changed.filter((record) => record.entity === "photo");
+    inBackground(adopt(photos.filter(({ deletedAt }) => !deletedAt)));
+    const mayFreeFiles = ({ entity, deletedAt }: SyncedRecord) =>
+      entity === "company" || (deletedAt && (entity === "job" || entity === "photo"));
+    if (changed.some(mayFreeFiles)) inBackground(database.write(review).then(keeper.tidy));
+  }
+
+  sync.onReply(async (tx) => {
+    const open = await readLedger(tx.db, "open");
+    if (open.length === 0) return;
+    await rejectStranded(deps, tx, open);
+    const wanted = await dropUnwanted(tx.db, open, identity.companyId);
+    await confirmArrivals(tx.db, wanted, identity.companyId);
+    show(tx, wanted.some(({ row }) => row.state === "done") ? await readLedger(tx.db, "open") : wanted);
+    tx.afterCommit(() => scheduler.resume());
+  });
+  sync.onServerRestored(({ db }) =>
+    db.update(uploadRows).set({ state: "pending", pullsUnseen: null }).where(eq(uploadRows.state, "done")),
+  );
+  sync.onDiscarded(async (tx) => tx.afterCommit(() => inBackground(keeper.tidy())));
+
+  async function choresDone() {
+    while (chores.size > 0) await Promise.all(chores);
+  }
+
+  return {
+    state: board.state,
+    keep: keeper.keep,
+    fetchAndKeep: keeper.fetchAndKeep,
+
+    /** Resolves once `state` holds what was queued before. It does not wait for the network. */
+    async start() {
+      await database.write(review);
+      undoStart = [
+        records.subscribe(follow),
+        clock.schedule(startUpReviewDelayMs, () => inBackground(reviewEverything())),
+      ];
+      scheduler.start();
+    },
+
+    async stop() {
+      for (const undo of undoStart) undo();
+      await Promise.all([scheduler.stop(), keeper.close()]);
+      await choresDone();
+    },
+
+    /** Call it inside `keep`'s transaction. A new logo takes the place of any earlier one. */
+    async enqueue(tx: Transaction, upload: NewUpload) {
+      if (upload.kind === "logo") await tx.db.delete(uploadRows).where(eq(uploadRows.kind, "logo"));
+      const row = await insert(tx, upload);
+      if (upload.kind === "photo") tx.afterCommit(() => board.addWaiting(row));
+      else await review(tx);
+    },
+
+    /** Ends the backoff of one file, or of all. */
+    retry: (id?: string) => scheduler.retry(id),
+
+    /** Gives up a report or a logo. A photo is given up by deleting it. */
+    async discard(id: string) {
+      await database.write(async (tx) => {
+        await tx.db.delete(uploadRows).where(eq(uploadRows.id, id));
+        await review(tx);
+      });
+      await keeper.tidy();
+    },
+
+    /** Tries every file now, and resolves when nothing more can be sent. Sync first: bytes wait for their records. */
+    async runToEnd() {
+      await choresDone();
+      await reviewEverything();
+      await scheduler.runToEnd();
+    },
+  };
+}
+
+export type UploadQueue = ReturnType<typeof createUploadQueue>;
