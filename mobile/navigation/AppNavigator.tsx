@@ -7,6 +7,7 @@ import { JobDetailScreen } from "@/screens/JobDetailScreen";
 import { JobFormScreen } from "@/screens/JobFormScreen";
 import { JobsScreen } from "@/screens/JobsScreen";
 import { MembersScreen } from "@/screens/MembersScreen";
+import { PhotoViewerScreen } from "@/screens/PhotoViewerScreen";
 import { PointFormScreen } from "@/screens/PointFormScreen";
 import { ReadingFormScreen } from "@/screens/ReadingFormScreen";
 import { SyncScreen } from "@/screens/SyncScreen";
@@ -32,6 +33,7 @@ export function AppNavigator() {
         <Stack.Screen name="ReadingForm" component={ReadingFormScreen} />
         <Stack.Screen name="AirReadingForm" component={AirReadingFormScreen} />
         <Stack.Screen name="PointForm" component={PointFormScreen} />
+        <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
         <Stack.Screen name="Visit" component={VisitScreen} />
       </Stack.Navigator>
       <TestStoreSheet />

@@ -5,6 +5,7 @@ import { OpenJobContext, useOpenJob } from "@/hooks/useJobLog";
 import { ActivityScreen } from "@/screens/ActivityScreen";
 import { ChambersScreen } from "@/screens/ChambersScreen";
 import { OverviewScreen } from "@/screens/OverviewScreen";
+import { PhotosScreen } from "@/screens/PhotosScreen";
 import { ReadingsScreen } from "@/screens/ReadingsScreen";
 import { JobTabBar } from "./JobTabBar";
 import type { JobTabRoutes } from "./routes";
@@ -20,6 +21,7 @@ export function JobTabs() {
       tabBar={(props) => <JobTabBar {...props} />}
     >
       <Tabs.Screen name="Overview" component={OverviewScreen} />
+      <Tabs.Screen name="Photos" component={PhotosScreen} />
       <Tabs.Screen name="Readings" component={ReadingsScreen} />
       <Tabs.Screen name="Chambers" component={ChambersScreen} />
       <Tabs.Screen name="Activity" component={ActivityScreen} />

@@ -21,7 +21,11 @@ import type { ScreenProps } from "@/navigation/routes";
 
 export function PhotoViewerScreen(props: ScreenProps<"PhotoViewer">) {
   const log = useJobLog(props.route.params.jobId);
-  return log ? <Viewer log={log} {...props} /> : <Page header={<Header title="Photo" onBack={props.navigation.goBack} />} />;
+  return log ? (
+    <Viewer log={log} {...props} />
+  ) : (
+    <Page header={<Header title="Photo" onBack={props.navigation.goBack} />} />
+  );
 }
 
 function Viewer({ log: { job, chambers, photos }, navigation, route }: ScreenProps<"PhotoViewer"> & { log: JobLog }) {
@@ -42,7 +46,8 @@ function Viewer({ log: { job, chambers, photos }, navigation, route }: ScreenPro
 
   const remove = useAction(async () => {
     const message = "It is removed from the job on every phone. Reports that were already made keep it.";
-    if (!(await confirm({ title: "Delete this photo?", message, confirmLabel: "Delete photo", danger: true }))) return false;
+    if (!(await confirm({ title: "Delete this photo?", message, confirmLabel: "Delete photo", danger: true })))
+      return false;
     await library.remove([photoId]);
     if (!step(1) && !step(-1)) navigation.goBack();
   });

@@ -42,7 +42,10 @@ export function PhotosScreen({ navigation }: JobTabProps<"Photos">) {
     return photos.addFrom(from, jobId).finally(() => setCameraDenied(false));
   });
   const finish = useAction(photos.finishBatch);
-  const open = useCallback((photoId: string) => navigation.navigate("PhotoViewer", { jobId, photoId }), [jobId, navigation]);
+  const open = useCallback(
+    (photoId: string) => navigation.navigate("PhotoViewer", { jobId, photoId }),
+    [jobId, navigation],
+  );
 
   const ownBatch = batch?.jobId === jobId ? batch : null;
   const added = (ownBatch?.savedIds ?? []).flatMap((id) => log.photos.filter((photo) => photo.id === id));
@@ -64,7 +67,13 @@ export function PhotosScreen({ navigation }: JobTabProps<"Photos">) {
           action={ownBatch ? { label: "OK", onPress: finish.run } : undefined}
         />
         <Row>
-          <Button icon={Camera} label="Camera" disabled={!canEdit} onPress={() => add.run("camera")} style={styles.half} />
+          <Button
+            icon={Camera}
+            label="Camera"
+            disabled={!canEdit}
+            onPress={() => add.run("camera")}
+            style={styles.half}
+          />
           <Button
             icon={Images}
             variant="secondary"

@@ -23,8 +23,8 @@ async function requireDownloadRight(context: ServerContext, companyId: string, j
   await recheckCompany(context, companyId);
   const entitlement = await readEntitlement(context, context.db, companyId);
   if (!wasOrIsAllowed("canDownload", job, entitlement, { madeAt, now: context.now() })) {
- throw new AppError("unlock_required");
-}
+    throw new AppError("unlock_required");
+  }
 }
 
 export async function reportFileRoutes(app: FastifyInstance) {

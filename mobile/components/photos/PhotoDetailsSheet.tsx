@@ -74,7 +74,13 @@ export function PhotoDetailsSheet({ photos, chambers, problems = [], onTakeAnoth
         <Button icon={Camera} variant="secondary" label="Take another" onPress={() => takeAnother.run()} />
       )}
       {chambers.length > 0 && (
-        <ChoiceField control={control} name="chamberId" label="Chamber" variant="chips" options={chamberOptions(chambers)} />
+        <ChoiceField
+          control={control}
+          name="chamberId"
+          label="Chamber"
+          variant="chips"
+          options={chamberOptions(chambers)}
+        />
       )}
       {photos.length > 1 && (
         <TextField

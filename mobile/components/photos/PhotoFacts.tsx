@@ -37,11 +37,22 @@ export function PhotoFacts({ photo: { id, caption, inReport, remoteKey }, chambe
         {!inReport && <Badge icon={EyeOff} tone="attention" label="Not in the report" />}
       </Row>
       {upload?.state === "failed" && (
-        <Notice tone="attention" message={upload.reason} action={{ label: "Retry", onPress: () => uploads.retry(id) }} />
+        <Notice
+          tone="attention"
+          message={upload.reason}
+          action={{ label: "Retry", onPress: () => uploads.retry(id) }}
+        />
       )}
       <Notice tone="attention" message={toggleInReport.error} />
       <Row>
-        <Button compact icon={Pencil} label="Edit" aria-label="Edit caption and chamber" disabled={!canEdit} onPress={onEdit} />
+        <Button
+          compact
+          icon={Pencil}
+          label="Edit"
+          aria-label="Edit caption and chamber"
+          disabled={!canEdit}
+          onPress={onEdit}
+        />
         <Button
           compact
           variant="secondary"

@@ -27,7 +27,9 @@ export function createCapture(dependencies: PhotoDependencies) {
   const tell = (problem: string) => state.setState(({ problems }) => ({ problems: [...problems, problem] }));
 
   async function remember(batch: Batch) {
-    await database.write(({ db }) => openBatch.write(db, batch)).catch((error) => Promise.reject(explainFullDisk(error)));
+    await database
+      .write(({ db }) => openBatch.write(db, batch))
+      .catch((error) => Promise.reject(explainFullDisk(error)));
     state.setState({ batch });
     return batch;
   }

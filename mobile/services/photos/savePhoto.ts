@@ -11,7 +11,10 @@ import { captureTime } from "./captureTime";
 import { renditions } from "./renditions";
 import { withImage } from "./withImage";
 
-export interface PhotoDependencies extends Pick<ServiceBase, "clock" | "database" | "identity" | "newId" | "reportError"> {
+export interface PhotoDependencies extends Pick<
+  ServiceBase,
+  "clock" | "database" | "identity" | "newId" | "reportError"
+> {
   media: MediaPorts;
   records: RecordStore;
   uploads: UploadQueue;

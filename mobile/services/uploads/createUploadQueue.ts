@@ -28,7 +28,7 @@ export function createUploadQueue(deps: ServiceBase & { media: MediaPorts; recor
   const keeper = createFileKeeper(deps);
   const scheduler = new UploadScheduler({ ...deps, ready: () => board.ready(), attempt, onIdle: sync.wake });
   const chores = new Set<Promise<unknown>>();
-  let undoStart: (() => void)[] = [];
+  let cancelReview: (() => void) | undefined;
 
   function inBackground(work: Promise<unknown>) {
     const chore = work.catch(reportError).finally(() => chores.delete(chore));
@@ -94,6 +94,9 @@ export function createUploadQueue(deps: ServiceBase & { media: MediaPorts; recor
     if (changed.some(mayFreeFiles)) inBackground(database.write(review).then(keeper.tidy));
   }
 
+  const unsubscribe = records.subscribe(follow);
+  // Ahead of any reply, which could not tell a deletion made here just before the app closed from a colleague's.
+  inBackground(database.write(review));
   sync.onReply(async (tx) => {
     const open = await readLedger(tx.db, "open");
     if (open.length === 0) return;
@@ -119,16 +122,14 @@ export function createUploadQueue(deps: ServiceBase & { media: MediaPorts; recor
 
     /** Resolves once `state` holds what was queued before. It does not wait for the network. */
     async start() {
-      await database.write(review);
-      undoStart = [
-        records.subscribe(follow),
-        clock.schedule(startUpReviewDelayMs, () => inBackground(reviewEverything())),
-      ];
+      await choresDone();
+      cancelReview = clock.schedule(startUpReviewDelayMs, () => inBackground(reviewEverything()));
       scheduler.start();
     },
 
     async stop() {
-      for (const undo of undoStart) undo();
+      unsubscribe();
+      cancelReview?.();
       await Promise.all([scheduler.stop(), keeper.close()]);
       await choresDone();
     },
@@ -140,6 +141,8 @@ export function createUploadQueue(deps: ServiceBase & { media: MediaPorts; recor
       if (upload.kind === "photo") tx.afterCommit(() => board.addWaiting(row));
       else await review(tx);
     },
+
+    wake: () => scheduler.resume(),
 
     /** Ends the backoff of one file, or of all. */
     retry: (id?: string) => scheduler.retry(id),

@@ -21,7 +21,9 @@ export const readLedger = (db: Queries, which: "open" | "all") =>
       remoteKey: field("remoteKey"),
       isUnsynced: sql`${localRecords.serverCopy} is 'null' or ${jobs.serverCopy} is 'null'`.mapWith(Boolean),
       jobDeleted: jobs.deleted,
-      isJobDeletionUnsent: sql`${jobs.serverCopy} is not null and ${jobs.serverCopy} ->> 'deletedAt' is null`.mapWith(Boolean),
+      isJobDeletionUnsent: sql`${jobs.serverCopy} is not null and ${jobs.serverCopy} ->> 'deletedAt' is null`.mapWith(
+        Boolean,
+      ),
     })
     .from(uploadRows)
     .leftJoin(localRecords, eq(localRecords.id, uploadRows.id))
@@ -38,7 +40,11 @@ export async function dropRows(db: Queries, entries: readonly LedgerEntry[]) {
 }
 
 export async function updateRows(db: Queries, entries: readonly LedgerEntry[], values: Partial<UploadRow>) {
-  if (entries.length > 0) await db.update(uploadRows).set(values).where(isAmong(uploadRows.id, idsOf(entries)));
+  if (entries.length > 0)
+    await db
+      .update(uploadRows)
+      .set(values)
+      .where(isAmong(uploadRows.id, idsOf(entries)));
 }
 
 /** The photos that no deletion hides. One deleted here still counts until the server, which may refuse, agrees. */
