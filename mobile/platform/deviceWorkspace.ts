@@ -10,7 +10,7 @@ import { reportError } from "./crashReports";
 import { newId } from "./ids";
 import { openSqlite } from "./sqlite";
 
-/** Without dashes, because the browser's SQLite has a short limit on names. */
+/** The ids are shortened because SQLite in the browser takes paths of at most 64 characters. */
 const databaseName = ({ userId, companyId }: Holder) => `${userId.slice(-12)}${companyId.slice(-12)}.db`;
 
 export async function openDeviceWorkspace(identity: Identity, api: Api): Promise<Workspace> {
