@@ -6,8 +6,11 @@ import type { Api, Identity } from "@/services/ports";
 import type { Holder } from "@/services/session/createWorkspaceHost";
 import { dropSyncedData } from "@/services/sync/dropSyncedData";
 import { systemClock } from "@/services/systemClock";
+import { dropSyncedFiles } from "@/services/uploads/createFileKeeper";
 import { reportError } from "./crashReports";
+import { openFileStore } from "./files";
 import { newId } from "./ids";
+import { createMediaPorts } from "./mediaPorts";
 import { openSqlite } from "./sqlite";
 
 /** The ids are shortened because SQLite in the browser takes paths of at most 64 characters. */
@@ -19,6 +22,7 @@ export async function openDeviceWorkspace(identity: Identity, api: Api): Promise
     identity,
     api,
     sqlite,
+    media: createMediaPorts(identity),
     clock: systemClock,
     newId,
     random: Math.random,
@@ -30,10 +34,16 @@ export async function openDeviceWorkspace(identity: Identity, api: Api): Promise
 
 export async function dropDeviceSyncedData(holder: Holder) {
   const database = await LocalDatabase.open(await openSqlite(databaseName(holder)));
-  await dropSyncedData(database).finally(() => database.close());
+  try {
+    await dropSyncedData(database);
+    await dropSyncedFiles(database, openFileStore(holder), holder.companyId);
+  } finally {
+    await database.close();
+  }
 }
 
 export async function eraseDeviceWorkspace(holder: Holder) {
+  await openFileStore(holder).eraseAll();
   // Opening it first makes it exist: deleting a missing database is an error.
   await (await openSqlite(databaseName(holder))).close();
   await deleteDatabaseAsync(databaseName(holder));

@@ -2,12 +2,17 @@
 import { LocalDatabase, type SqliteConnection } from "@/database/LocalDatabase";
 import { createAccessService } from "./access/createAccessService";
 import { createPurchaseService } from "./billing/createPurchaseService";
+import { createPhotoLibrary } from "./photos/createPhotoLibrary";
 import type { ServiceBase } from "./ports";
 import { createRecordStore } from "./records/createRecordStore";
 import { createSyncService } from "./sync/createSyncService";
+import { createReportFiles } from "./uploads/createReportFiles";
+import { createUploadQueue } from "./uploads/createUploadQueue";
+import type { MediaPorts } from "./uploads/ports";
 
 export interface WorkspacePorts extends Omit<ServiceBase, "database"> {
   sqlite: SqliteConnection;
+  media: MediaPorts;
 }
 
 /** Nothing is sent or received until `start`. */
@@ -17,7 +22,10 @@ export async function openWorkspace({ sqlite, ...ports }: WorkspacePorts) {
   const sync = createSyncService({ ...base, records });
   const access = await createAccessService({ ...base, sync });
   const purchases = createPurchaseService({ ...base, records, sync, access });
-  const loops = [sync, purchases];
+  const uploads = createUploadQueue({ ...base, records, sync });
+  const photos = createPhotoLibrary({ ...base, records, uploads });
+  const reportFiles = createReportFiles({ ...base, uploads });
+  const loops = [sync, uploads, purchases];
 
   return {
     ...base,
@@ -25,6 +33,9 @@ export async function openWorkspace({ sqlite, ...ports }: WorkspacePorts) {
     sync,
     access,
     purchases,
+    uploads,
+    photos,
+    reportFiles,
     async start() {
       for (const loop of loops) await loop.start();
     },

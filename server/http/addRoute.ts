@@ -55,7 +55,9 @@ export function addRoute<Described extends Endpoint>(
     handler: async (request, reply) => {
       const { params, query, body } = request;
       const call = { params, query, body, caller: callers.get(request), request, reply };
-      return (await handle(call as unknown as Call<Described>)) ?? {};
+      const answer = await handle(call as unknown as Call<Described>);
+      // A handler that returns `reply` has answered by itself, and awaiting it waited for that answer's end.
+      if (!reply.sent && !reply.raw.destroyed) return answer ?? {};
     },
   });
 }

@@ -1,8 +1,12 @@
 // A phone in Node: the app's real session and services, on real SQLite, against a real server.
 import { randomUUID } from "node:crypto";
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
 import { openWorkspace } from "@/services/openWorkspace";
 import { createSession } from "@/services/session/createSession";
 import { systemClock } from "@/services/systemClock";
+import { createNodeMedia } from "./nodeMedia";
 import { createSqliteFile } from "./nodeSqlite";
 
 const never = () => new Promise(() => {});
@@ -29,6 +33,8 @@ export async function openDevice(server, account, { idle = false, ...ports } = {
   const device = {
     account,
     sqliteFile,
+    /** The app's own folder. Move it between a kill and a launch, as iOS may. */
+    folder: await mkdtemp(join(tmpdir(), "restoration-phone-")),
     online: true,
     /** What the app would have sent to its crash reporter. */
     errors: [],
@@ -62,13 +68,16 @@ export async function openDevice(server, account, { idle = false, ...ports } = {
       const connection = whileAlive(own, sqliteFile.open());
       const query = (sql, params) => (own.killed || device.beforeStatement(sql), connection.query(sql, params));
 
+      const media = createNodeMedia({ folder: device.folder, ...network });
+      media.files = whileAlive(own, media.files);
+
       const session = createSession({ baseUrl: server.url, ...network, vault, clock: ownClock, reportError });
       await session.load();
       if (!session.identity()) await session.signIn(account);
       const identity = session.identity();
       const api = session.apiFor(identity);
       const base = { identity, api, clock: ownClock, newId, random, reportError };
-      const workspace = await openWorkspace({ ...base, sqlite: { ...connection, query } });
+      const workspace = await openWorkspace({ ...base, media, sqlite: { ...connection, query } });
       Object.assign(device, { session, workspace });
       if (!idle) await workspace.start();
       return workspace;
@@ -83,6 +92,7 @@ export async function openDevice(server, account, { idle = false, ...ports } = {
       if (!life.killed) await device.workspace.close();
       device.kill();
       sqliteFile.delete();
+      await rm(device.folder, { recursive: true, force: true, maxRetries: 3 });
     },
   };
   await device.launch();
