@@ -1,42 +1,30 @@
-import { tempSymbols } from "@restoration/core/drying/units";
-import type { Control } from "react-hook-form";
+import { LogoField } from "@/components/photos/LogoField";
 import { Card } from "@/components/shared/Card";
 import { ChoiceField } from "@/components/shared/ChoiceField";
 import { TextField } from "@/components/shared/TextField";
-import type { CompanyValues } from "./companyForm";
 import { EmailField } from "./EmailField";
+import { unitLabels } from "./unitLabels";
+import type { CompanyForm } from "./useCompanyForm";
 
-const optionsOf = (labels: Record<string, string>) =>
-  Object.entries(labels).map(([value, label]) => ({ value, label }));
-
-export const lengthLabels = { m: "Metres", ft: "Feet" };
-export const scaleLabels = { WME: "% WME", REF: "Reference" };
-
-export function CompanyFields({ control }: { control: Control<CompanyValues, unknown, CompanyValues> }) {
+export function CompanyFields({ company, savedLogoUri }: { company: CompanyForm; savedLogoUri?: string | null }) {
+  const { control } = company.form;
+  const unit = (name: keyof typeof unitLabels) => {
+    const options = Object.entries(unitLabels[name]).map(([value, label]) => ({ value, label }));
+    return { control, name, options };
+  };
   return (
     <>
       <Card title="Company">
-        <TextField
-          control={control}
-          name="name"
-          label="Company name"
-          autoCapitalize="words"
-          autoComplete="organization"
-        />
+        <TextField control={control} name="name" label="Company name" autoCapitalize="words" autoComplete="organization" />
         <TextField control={control} name="phone" label="Phone" optional inputMode="tel" autoComplete="tel" />
         <EmailField control={control} name="email" label="E-mail" optional />
         <TextField control={control} name="address" label="Address" optional multiline autoComplete="street-address" />
+        <LogoField value={company.logo} onChange={company.chooseLogo} savedUri={savedLogoUri} />
       </Card>
       <Card title="Units">
-        <ChoiceField control={control} name="tempUnit" label="Temperature" options={optionsOf(tempSymbols)} />
-        <ChoiceField control={control} name="lengthUnit" label="Length" options={optionsOf(lengthLabels)} />
-        <ChoiceField
-          control={control}
-          name="moistureScale"
-          label="Moisture scale"
-          hint="For new reading points. Each point keeps the scale that it started with."
-          options={optionsOf(scaleLabels)}
-        />
+        <ChoiceField {...unit("tempUnit")} label="Temperature" />
+        <ChoiceField {...unit("lengthUnit")} label="Length" />
+        <ChoiceField {...unit("moistureScale")} label="Moisture scale" hint="For new reading points. Each point keeps the scale that it started with." />
       </Card>
     </>
   );

@@ -1,0 +1,25 @@
+import { AccountCard } from "@/components/accounts/AccountCard";
+import { CompanySummary } from "@/components/accounts/CompanySummary";
+import { InvitationOffers } from "@/components/accounts/InvitationOffers";
+import { OwnerSettings } from "@/components/accounts/OwnerSettings";
+import { Header } from "@/components/shared/Header";
+import { Page } from "@/components/shared/Page";
+import { useUnsentCount } from "@/hooks/useUnsentCount";
+import { useWorkspace } from "@/hooks/useWorkspace";
+import type { ScreenProps } from "@/navigation/routes";
+
+export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
+  const { identity } = useWorkspace();
+  const unsentCount = useUnsentCount();
+  const offers = <InvitationOffers unsentCount={unsentCount} />;
+  const account = <AccountCard unsentCount={unsentCount} />;
+  if (identity.role === "owner") return <OwnerSettings offers={offers} account={account} />;
+
+  return (
+    <Page header={<Header title="Settings" onBack={navigation.goBack} />}>
+      {offers}
+      <CompanySummary />
+      {account}
+    </Page>
+  );
+}
