@@ -10,6 +10,7 @@ import { MembersScreen } from "@/screens/MembersScreen";
 import { PhotoViewerScreen } from "@/screens/PhotoViewerScreen";
 import { PointFormScreen } from "@/screens/PointFormScreen";
 import { ReadingFormScreen } from "@/screens/ReadingFormScreen";
+import { SettingsScreen } from "@/screens/SettingsScreen";
 import { SyncScreen } from "@/screens/SyncScreen";
 import { TestStoreScreen } from "@/screens/TestStoreScreen";
 import { UnlockScreen } from "@/screens/UnlockScreen";
@@ -26,6 +27,7 @@ export function AppNavigator() {
         <Stack.Screen name="Jobs" component={JobsScreen} />
         <Stack.Screen name="JobForm" component={JobFormScreen} />
         <Stack.Screen name="JobDetail" component={JobDetailScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Members" component={MembersScreen} />
         <Stack.Screen name="Sync" component={SyncScreen} />
         <Stack.Screen name="Unlock" component={UnlockScreen} />

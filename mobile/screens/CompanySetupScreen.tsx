@@ -44,7 +44,13 @@ export function CompanySetupScreen() {
   }
 
   return (
-    <FormPage title="Company Setup" subtitle="These details head your reports" form={company.form} submitLabel="Save and continue" onSubmit={create}>
+    <FormPage
+      title="Company Setup"
+      subtitle="These details head your reports"
+      form={company.form}
+      submitLabel="Save and continue"
+      onSubmit={create}
+    >
       {formerCompanyIds.length > 0 && <Notice message={leftCompany} />}
       <InvitationOffers />
       <CompanyFields company={company} />

@@ -18,8 +18,11 @@ const asUser = ({ accessToken, refreshToken, account: { userId, email, membershi
 
 /** The newest mail that the server printed for an address: its text, its code and what its link holds. */
 export function lastMailTo(server, email) {
-  const text = server.printed.findLast((printed) => printed.includes(`Mail to ${email} `));
-  if (!text) throw new Error(`No mail was printed for ${email}`);
+  const heading = `Mail to ${email} `;
+  const printed = server.printed.findLast((chunk) => chunk.includes(heading));
+  if (!printed) throw new Error(`No mail was printed for ${email}`);
+  // A server in another process can deliver several mails in one chunk.
+  const text = printed.slice(printed.lastIndexOf(heading));
   return { text, code: /code in the app: (\d+)/.exec(text)[1], ...parseMailedLink(text) };
 }
 

@@ -43,7 +43,12 @@ test("a password is changed from Settings without leaving it", async ({ server, 
   expect(status).toBe(200);
 });
 
-test("the owner invites, resends and withdraws, and a technician joins by link", async ({ server, owner, page, openDevice }) => {
+test("the owner invites, resends and withdraws, and a technician joins by link", async ({
+  server,
+  owner,
+  page,
+  openDevice,
+}) => {
   const [joining, withdrawn] = [sampleEmail("technician"), sampleEmail("a-rather-long-address-for-a-small-phone")];
   await seedJob(server, owner);
   await openSettings(page, owner);
@@ -70,7 +75,11 @@ test("the owner invites, resends and withdraws, and a technician joins by link",
   await reviewScreen(phone, "settings-technician");
 });
 
-test("an invited user who signs up with a password is offered the invitation first", async ({ server, owner, page }) => {
+test("an invited user who signs up with a password is offered the invitation first", async ({
+  server,
+  owner,
+  page,
+}) => {
   const email = sampleEmail();
   await server.call("POST /members", { as: owner, body: { email } });
   await mailAfter(server, email, () => signUp(page, email, samplePassword));
@@ -83,7 +92,12 @@ test("an invited user who signs up with a password is offered the invitation fir
   expect((await server.call("POST /auth/signin", { body: { email, password: samplePassword } })).status).toBe(200);
 });
 
-test("a removed technician's phone loses the jobs, and sends its unsent one when invited back", async ({ server, owner, page, openDevice }) => {
+test("a removed technician's phone loses the jobs, and sends its unsent one when invited back", async ({
+  server,
+  owner,
+  page,
+  openDevice,
+}) => {
   const technician = await addTechnician(server, owner);
   await seedJob(server, owner);
   const phone = await openDevice(technician);
@@ -112,14 +126,19 @@ const isStored = (page, text) =>
   page.evaluate(async (wanted) => {
     async function holds(folder) {
       for await (const entry of folder.values()) {
-        if (entry.kind === "directory" ? await holds(entry) : (await (await entry.getFile()).text()).includes(wanted)) return true;
+        if (entry.kind === "directory" ? await holds(entry) : (await (await entry.getFile()).text()).includes(wanted))
+          return true;
       }
       return false;
     }
     return holds(await navigator.storage.getDirectory());
   }, text);
 
-test("an owner deletes the account after a typed confirmation, and the phone forgets the company", async ({ server, owner, page }) => {
+test("an owner deletes the account after a typed confirmation, and the phone forgets the company", async ({
+  server,
+  owner,
+  page,
+}) => {
   await seedJob(server, owner);
   await signIn(page, owner);
   await expect(page.getByRole("button", { name: "Sample Client" })).toBeVisible();

@@ -48,7 +48,12 @@ test("a wrong password and an unreachable server each say so, and keep what was 
   await expect(field(page, "E-mail")).toHaveValue(owner.email);
 });
 
-test("a magic link signs in on a tap, once, and leaves the address bar clean", async ({ server, owner, page, openDevice }) => {
+test("a magic link signs in on a tap, once, and leaves the address bar clean", async ({
+  server,
+  owner,
+  page,
+  openDevice,
+}) => {
   await page.goto("/");
   await field(page, "E-mail").fill(owner.email);
   const { link } = await mailAfter(server, owner.email, () => tap(page, "Send me a magic link"));
@@ -68,7 +73,12 @@ test("a magic link signs in on a tap, once, and leaves the address bar clean", a
   await expect(scanner.getByText("That link or code is wrong, used or expired")).toBeVisible();
 });
 
-test("a forgotten password is replaced by code, and the old phone's unsent job is sent after it signs in again", async ({ server, owner, page, openDevice }) => {
+test("a forgotten password is replaced by code, and the old phone's unsent job is sent after it signs in again", async ({
+  server,
+  owner,
+  page,
+  openDevice,
+}) => {
   const oldPhone = await openDevice(owner);
   await expect(oldPhone.getByText(emptyState)).toBeVisible();
   await cutApi(oldPhone);
@@ -123,7 +133,11 @@ test("signing out warns of unsent work, which the next user never sees", async (
   await expect.poll(async () => JSON.stringify(await pullRecords(server, owner))).toContain("Unsent Client");
 });
 
-test("a second tab says that the app is open elsewhere, and takes over when the first closes", async ({ owner, page, context }) => {
+test("a second tab says that the app is open elsewhere, and takes over when the first closes", async ({
+  owner,
+  page,
+  context,
+}) => {
   await signIn(page, owner);
   const second = await context.newPage();
   await second.goto("/");

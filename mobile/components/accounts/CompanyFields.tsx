@@ -15,7 +15,13 @@ export function CompanyFields({ company, savedLogoUri }: { company: CompanyForm;
   return (
     <>
       <Card title="Company">
-        <TextField control={control} name="name" label="Company name" autoCapitalize="words" autoComplete="organization" />
+        <TextField
+          control={control}
+          name="name"
+          label="Company name"
+          autoCapitalize="words"
+          autoComplete="organization"
+        />
         <TextField control={control} name="phone" label="Phone" optional inputMode="tel" autoComplete="tel" />
         <EmailField control={control} name="email" label="E-mail" optional />
         <TextField control={control} name="address" label="Address" optional multiline autoComplete="street-address" />
@@ -24,7 +30,11 @@ export function CompanyFields({ company, savedLogoUri }: { company: CompanyForm;
       <Card title="Units">
         <ChoiceField {...unit("tempUnit")} label="Temperature" />
         <ChoiceField {...unit("lengthUnit")} label="Length" />
-        <ChoiceField {...unit("moistureScale")} label="Moisture scale" hint="For new reading points. Each point keeps the scale that it started with." />
+        <ChoiceField
+          {...unit("moistureScale")}
+          label="Moisture scale"
+          hint="For new reading points. Each point keeps the scale that it started with."
+        />
       </Card>
     </>
   );

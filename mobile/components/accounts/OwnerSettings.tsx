@@ -25,8 +25,20 @@ export function OwnerSettings({ offers, account }: { offers: ReactNode; account:
     <FormPage title="Settings" form={company.form} onSubmit={save} onBack={navigation.goBack}>
       {offers}
       <Card>
-        <ListRow icon={Users} tone="progress" title="Members" detail="Invite and remove technicians" onPress={() => navigation.navigate("Members")} />
-        <ListRow icon={CreditCard} tone="progress" title="Plans and purchases" detail="Unlocks and the subscription" onPress={() => navigation.navigate("Unlock")} />
+        <ListRow
+          icon={Users}
+          tone="progress"
+          title="Members"
+          detail="Invite and remove technicians"
+          onPress={() => navigation.navigate("Members")}
+        />
+        <ListRow
+          icon={CreditCard}
+          tone="progress"
+          title="Plans and purchases"
+          detail="Unlocks and the subscription"
+          onPress={() => navigation.navigate("Unlock")}
+        />
       </Card>
       <CompanyFields company={company} savedLogoUri={savedLogoUri} />
       {account}

@@ -28,7 +28,9 @@ export function useCompanyForm(start: Partial<Details>) {
     /** Only these are saved, so that what another device changed meanwhile is not overwritten. */
     editedIn: (values: CompanyValues): Partial<Details> =>
       Object.fromEntries(
-        companyEntity.fields.keyof().options.flatMap((name) => (values[name] === defaultValues[name] ? [] : [[name, values[name]]])),
+        companyEntity.fields
+          .keyof()
+          .options.flatMap((name) => (values[name] === defaultValues[name] ? [] : [[name, values[name]]])),
       ),
   };
 }

@@ -5,13 +5,14 @@ import { lastMailTo } from "@restoration/server/testing/accounts";
 export const tap = (page, name) => page.getByRole("button", { name, exact: typeof name === "string" }).click();
 export const field = (page, name) => page.getByRole("textbox", { name, exact: true });
 export const expectScreen = (page, name) => expect(page.getByRole("heading", { name, exact: true })).toBeVisible();
-export const answer = (page, name) => page.getByRole("dialog").last().getByRole("button", { name, exact: true }).click();
+export const answer = (page, name) =>
+  page.getByRole("dialog").last().getByRole("button", { name, exact: true }).click();
 
 /** The mail that `ask` makes the server print, with its browser link. */
 export async function mailAfter(server, email, ask) {
   const earlier = server.printed.length;
   await ask();
-  const newest = () => lastMailTo({ printed: [server.printed.slice(earlier).join("")] }, email);
+  const newest = () => lastMailTo({ printed: server.printed.slice(earlier) }, email);
   await expect(async () => newest()).toPass();
   const mail = newest();
   return { ...mail, link: /http\S+/.exec(mail.text)[0] };

@@ -30,5 +30,10 @@ test("offline error, sign-out, data wiped: queued readings sync after signing in
 
   await (await device.restart()).sync.runToEnd();
   const stored = await pullRecords(shared.server, (await shared.signIn(owner)).body);
-  expect(stored.filter(({ value }) => value === 21.5).map(({ id }) => id).sort()).toEqual(readings.map(({ id }) => id).sort());
+  expect(
+    stored
+      .filter(({ value }) => value === 21.5)
+      .map(({ id }) => id)
+      .sort(),
+  ).toEqual(readings.map(({ id }) => id).sort());
 });
