@@ -5,6 +5,7 @@ import { pageMargins } from "@restoration/core/report/paper";
 import { File } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
 import type { CreatePrinter, PrintJob } from "@/services/reports/ports";
+import { takeTurns } from "@/services/uploads/takeTurns";
 
 async function printToBytes({ html, paper }: PrintJob) {
   // iOS takes its margins from here and Android from the HTML. Android would also apply the phone's font size.
@@ -19,7 +20,7 @@ async function printToBytes({ html, paper }: PrintJob) {
 
 /** expo-print has no deadline of its own, and two prints at once can hang it. */
 export const createPrinter: CreatePrinter = ({ clock }) => {
-  let turn: Promise<unknown> = Promise.resolve();
+  const alone = takeTurns(1);
 
   const printInTime = (job: PrintJob) =>
     new Promise<Uint8Array>((resolve, reject) => {
@@ -29,11 +30,5 @@ export const createPrinter: CreatePrinter = ({ clock }) => {
       printToBytes(job).then(resolve, reject).finally(cancel);
     });
 
-  return {
-    print(job) {
-      const printed = turn.then(() => printInTime(job));
-      turn = Promise.allSettled([printed]);
-      return printed;
-    },
-  };
+  return { print: (job) => alone(() => printInTime(job)) };
 };

@@ -1,9 +1,10 @@
 // Puts the footer and "Page x of y" on every page of a printed report, the same way on every platform.
 import { grayscale, ParseSpeeds, PDFDocument, StandardFonts } from "@cantoo/pdf-lib";
 import { footerStrip, pageMargins } from "@restoration/core/report/paper";
+import type { Bytes } from "../uploads/ports";
 
 const numberSize = 7.5;
-const numberBaseline = 16.5;
+const numberBaseline = 16;
 const footerGrey = 0.36;
 
 /**
@@ -36,5 +37,6 @@ export async function stampFooters(printed: Uint8Array, about: { title: string; 
   pdf.setAuthor(about.author);
   pdf.setCreationDate(about.at);
   pdf.setModificationDate(about.at);
-  return pdf.save({ useObjectStreams: false, updateFieldAppearances: false, objectsPerTick: ParseSpeeds.Fast });
+  const options = { useObjectStreams: false, updateFieldAppearances: false, objectsPerTick: ParseSpeeds.Fast };
+  return (await pdf.save(options)) as Bytes;
 }

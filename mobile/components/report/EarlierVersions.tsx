@@ -1,0 +1,30 @@
+import { formatDateTime } from "@restoration/core/drying/calendar";
+import FileText from "lucide-react-native/icons/file-text";
+import { Card } from "@/components/shared/Card";
+import { ListRow } from "@/components/shared/ListRow";
+import { versionName, type ReportVersion } from "@/services/reports/versions";
+import { UnsentBadge } from "./UnsentBadge";
+
+interface Props {
+  versions: ReportVersion[];
+  timeZone: string;
+  onOpen: (version: ReportVersion) => void;
+}
+
+export function EarlierVersions({ versions, timeZone, onOpen }: Props) {
+  if (versions.length === 0) return null;
+  return (
+    <Card title="Earlier versions">
+      {versions.map((version) => (
+        <ListRow
+          key={version.id}
+          icon={FileText}
+          title={versionName(version)}
+          detail={formatDateTime(version.generatedAt, timeZone)}
+          trailing={version.number === null && <UnsentBadge version={version} />}
+          onPress={() => onOpen(version)}
+        />
+      ))}
+    </Card>
+  );
+}

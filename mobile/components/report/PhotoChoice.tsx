@@ -1,0 +1,51 @@
+import type { Photo } from "@restoration/core/records/photo";
+import Square from "lucide-react-native/icons/square";
+import SquareCheck from "lucide-react-native/icons/square-check";
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import { PhotoThumbnail } from "@/components/photos/PhotoThumbnail";
+import { AppText } from "@/components/shared/AppText";
+import { Touchable } from "@/components/shared/Touchable";
+import { colors, radius, space } from "@/constants/theme";
+
+const thumbnailSize = 72;
+const boxSize = 28;
+
+interface Props {
+  photo: Photo;
+  title: string;
+  detail: string;
+  onChange: (photos: Photo[], inReport: boolean) => void;
+}
+
+export const PhotoChoice = memo(function PhotoChoice({ photo, title, detail, onChange }: Props) {
+  const { inReport } = photo;
+  const Box = inReport ? SquareCheck : Square;
+  return (
+    <Touchable role="checkbox" aria-checked={inReport} onPress={() => onChange([photo], !inReport)} style={styles.row}>
+      <PhotoThumbnail photo={photo} size={thumbnailSize} />
+      <View style={styles.words}>
+        <AppText variant="strong" numberOfLines={2}>
+          {title}
+        </AppText>
+        <AppText variant="detail" color="textSecondary">
+          {inReport ? detail : `Left out · ${detail}`}
+        </AppText>
+      </View>
+      <Box size={boxSize} color={inReport ? colors.progress : colors.textSecondary} />
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    marginVertical: space.xs,
+    padding: space.sm,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,6 @@
+import CloudUpload from "lucide-react-native/icons/cloud-upload";
+import { Badge } from "@/components/shared/Badge";
+import type { ReportVersion } from "@/services/reports/versions";
+
+export const UnsentBadge = ({ version }: { version: ReportVersion }) =>
+  version.number === null && <Badge icon={CloudUpload} label="Not uploaded" />;

@@ -1,0 +1,73 @@
+// Makes a job's PDF, keeps it on the phone and in the upload queue, and hands versions over.
+import { AppError } from "@restoration/core/protocol/errors";
+import { toInstant } from "@restoration/core/records/fields";
+import type { Job } from "@restoration/core/records/job";
+import { reportFileName } from "@restoration/core/report/fileName";
+import { renderReport } from "@restoration/core/report/renderReport";
+import { createStore } from "zustand/vanilla";
+import type { PhotoLibrary } from "../photos/createPhotoLibrary";
+import { toBase64 } from "../photos/dataUri";
+import type { ServiceBase } from "../ports";
+import type { ReportFiles } from "../uploads/createReportFiles";
+import { gatherPictures, type MissingPictures, type ReportProgress } from "./gatherPictures";
+import type { PrintingPorts, Sharing } from "./ports";
+import { readReportable, type ReportSources } from "./readReportable";
+import type { ReportFile } from "./versions";
+
+interface Dependencies extends ReportSources, Pick<ServiceBase, "newId"> {
+  photos: PhotoLibrary;
+  reportFiles: ReportFiles;
+  printing: PrintingPorts;
+}
+
+/** Asked before anything is printed. False calls the report off. */
+type AcceptMissing = (missing: MissingPictures) => Promise<boolean>;
+
+export function createReportService(dependencies: Dependencies) {
+  const { clock, newId, records, photos, reportFiles, printing } = dependencies;
+  // One report at a time, because each holds all its photos in memory.
+  const state = createStore<{ making: (ReportProgress & { jobId: string }) | null }>(() => ({ making: null }));
+
+  async function make(jobId: string, acceptMissing: AcceptMissing) {
+    const tell = (progress: ReportProgress) => state.setState({ making: { jobId, ...progress } });
+    tell({ step: "checking" });
+    const data = await readReportable(dependencies, jobId);
+    const { missing, ...images } = await gatherPictures(photos, data.log, tell);
+    if ((missing.photos > 0 || missing.logo) && !(await acceptMissing(missing))) return "calledOff";
+
+    tell({ step: "printing" });
+    const { html, paper, title } = renderReport({ ...data, ...images });
+    images.pictures.clear();
+    const printed = await printing.printer.print({ jobId, html, paper });
+    if (!printed) return "printDialog";
+
+    tell({ step: "saving" });
+    const about = { title, author: data.company.name, at: new Date(data.generatedAt) };
+    const bytes = await printing.stampFooters(printed, about);
+    const report: ReportFile = { id: newId(), jobId, generatedAt: toInstant(data.generatedAt), sha256: null };
+    const fields = { jobId, kind: "report", text: "Report generated", at: toInstant(clock.now()) } as const;
+    await reportFiles.keep({ ...report, bytes }, (tx) =>
+      records.saveWithin(tx, [{ entity: "activity", id: newId(), fields }]),
+    );
+    return report;
+  }
+
+  return {
+    state,
+
+    /** Gives the new report, or why there is none although nothing failed. */
+    async generate(jobId: string, acceptMissing: AcceptMissing) {
+      if (state.getState().making) throw new AppError("conflict", "Another report is being made. Try again after it");
+      return make(jobId, acceptMissing).finally(() => state.setState({ making: null }));
+    },
+
+    /** Resolves to false if the user calls it off. */
+    async handOver(way: keyof Sharing, job: Job, report: ReportFile) {
+      const { bytes } = await reportFiles.open(report);
+      return printing.sharing[way]({ fileName: reportFileName(job, report.generatedAt), bytes });
+    },
+
+    /** For the preview, whose WebView takes only text. */
+    readBase64: async (report: ReportFile) => toBase64((await reportFiles.open(report)).bytes),
+  };
+}

@@ -1,0 +1,115 @@
+// Three whole reports, made by the app's services and read back as PDFs. REPORTS names a folder to keep them in.
+import { mkdir, writeFile } from "node:fs/promises";
+import { dayOf, formatShortDay, formatTime } from "@restoration/core/drying/calendar";
+import { assembleJobLog } from "@restoration/core/records/jobLog";
+import { pageMargins } from "@restoration/core/report/paper";
+import { signUpOwner } from "@restoration/server/testing/accounts";
+import { startTestServer } from "@restoration/server/testing/testServer";
+import { afterAll, beforeAll, expect, onTestFinished, test } from "vitest";
+import { sendJob } from "../../../scripts/sample/jobBuilder";
+import { addSampleCompany } from "../../../scripts/sample/sampleCompany";
+import { openDevice } from "../../support/device";
+import { longJob } from "../../support/longJob";
+import { pictureSizes, readPdf } from "../../support/pdf";
+import { seedJob } from "../../support/sampleJob";
+import { callOrThrow } from "../../support/seedRecords";
+
+let server;
+beforeAll(async () => void (server = await startTestServer()));
+afterAll(() => server.close());
+
+async function reportOf(name, owner, jobId) {
+  await callOrThrow(server, `POST /jobs/${jobId}/unlock`, { as: owner, body: { source: "free" } });
+  const device = await openDevice(server, owner, { idle: true });
+  onTestFinished(() => device.close());
+  const { reports, reportFiles, records } = device.workspace;
+  const { bytes } = await reportFiles.open(await reports.generate(jobId, async () => false));
+  if (process.env.REPORTS) {
+    await mkdir(process.env.REPORTS, { recursive: true });
+    await writeFile(`${process.env.REPORTS}/${name}.pdf`, bytes);
+  }
+  return { bytes, log: assembleJobLog(await records.ofJob(jobId)), ...(await readPdf(bytes)) };
+}
+
+function expectWholePages({ pages }, footer) {
+  for (const [index, { text, runs, width }] of pages.entries()) {
+    expect(text).toMatch(footer);
+    expect(text).toContain(`Page ${index + 1} of ${pages.length}`);
+    expect(
+      runs.filter(({ left, right }) => left < pageMargins.left - 1 || right > width - pageMargins.right + 1),
+    ).toEqual([]);
+  }
+}
+
+/** Each grid cell as a reader finds it: the name that starts its row, the day over its column, its value and time. */
+function gridCells({ pages }, pointNames) {
+  const middle = ({ left, right }) => (left + right) / 2;
+  return pages.flatMap(({ runs }) =>
+    runs.flatMap((time, index) => {
+      const value = runs[index - 1];
+      if (!/^\d+:\d\d [AP]M$/.test(time.text) || !value || Math.abs(middle(value) - middle(time)) > 1) return [];
+      const before = runs.slice(0, index);
+      const day = before.findLast((run) => /^\w{3} \d+$/.test(run.text) && Math.abs(middle(run) - middle(time)) < 1);
+      const row = before.findLast(({ text }) => pointNames.includes(text.slice(0, 10).trim()));
+      return day && row ? [[row.text.slice(0, 10).trim(), day.text, time.text, value.text].join()] : [];
+    }),
+  );
+}
+
+function expectEveryReading(report) {
+  const { job, points, readings } = report.log;
+  const names = new Map(points.map(({ id, name }) => [id, name.slice(0, 10).trim()]));
+  const expected = readings.map(({ pointId, takenAt, value }) =>
+    [names.get(pointId), formatShortDay(dayOf(takenAt, job.timeZone)), formatTime(takenAt, job.timeZone), value].join(),
+  );
+  expect(gridCells(report, [...names.values()]).sort()).toEqual(expected.sort());
+}
+
+test("a job with one photo is one page", async () => {
+  const owner = await signUpOwner(server);
+  const { jobId } = await seedJob(server, owner, { chambers: 0, photos: 1 });
+  const report = await reportOf("one-photo", owner, jobId);
+
+  expect(report.pages).toHaveLength(1);
+  expectWholePages(report, /Sample Client · 1 Example Street/);
+  expect(report.text).toContain("not a substitute for professional training");
+  expect(report.info.Title).toBe("Water damage drying report: Sample Client");
+  expect(await pictureSizes(report.bytes)).toEqual([{ width: 800, height: 600 }]);
+});
+
+test("the sample job's report has its figures, on Letter paper", async () => {
+  const { owner, jobId } = await addSampleCompany(server, { email: "sample@example.com", password: "sample password" });
+  const report = await reportOf("four-days", owner, jobId);
+
+  expect(report.pages[0]).toMatchObject({ width: 612, height: 792 });
+  expectWholePages(report, /Claim SAMPLE-20417 Sample Restoration Co\. · Generated/);
+  expectEveryReading(report);
+  expect(report.log.readings).toHaveLength(22);
+  expect(report.pages[0].text).toMatch(/5 of 5 Points at dry goal.* Dehumidifier 2 6 Air mover 3 9 Air scrubber 1 1/);
+  expect(report.text).toContain("Chamber air · Kitchen 71.0 74.0 84.0 62.3");
+  expect(report.text).toContain("Dehumidifier outlet · Kitchen 88.0 27.0 53.1 49.8 30.9");
+  expect(report.text).toContain("Correction sample@example.com Sill plate: reading changed from 61 to 16");
+  expect((await pictureSizes(report.bytes)).map(({ width }) => width)).toEqual([384, ...Array(6).fill(1600)]);
+});
+
+test("30 days, 60 points and 200 photos are all there, within 10 MB", { timeout: 400_000 }, async () => {
+  const owner = await signUpOwner(server, { tempUnit: "C", lengthUnit: "m" });
+  const report = await reportOf("thirty-days", owner, await sendJob(server, owner, await longJob()));
+  const { bytes, text, pages, log } = report;
+
+  expect(bytes.length).toBeLessThanOrEqual(10_000_000);
+  expectWholePages(report, /Sample Müller-李 «Иванова»/);
+  expectEveryReading(report);
+  expect(log.readings).toHaveLength(1_830);
+  for (const { tempC, rhPct, gpp } of [...log.airReadings, ...log.readings.filter(({ gpp }) => gpp !== null)]) {
+    expect(text).toContain([tempC, rhPct, gpp].map((figure) => figure.toFixed(1)).join(" "));
+  }
+  expect(log.job.notes).toHaveLength(20_000);
+  for (const words of ["End of notes", "Küche & <b>Flur</b>", "地下室", "Подвал", "Σοβάς", "Photo 200"]) {
+    expect(text).toContain(words);
+  }
+  expect(text).not.toContain("not available");
+  const airPages = pages.filter((page) => page.text.includes("Chamber air"));
+  expect(airPages.length).toBeGreaterThan(1);
+  for (const page of airPages) expect(page.text).toContain("Time Place");
+});
