@@ -71,7 +71,9 @@ test("a forged, altered, unsigned, oversized or foreign receipt grants nothing a
   expect(codeOf(await company.verify({ receipt }))).toBe("invalid");
   expect(codeOf(await company.call("POST /purchases/verify", { receipt, store: "other" }))).toBe("receipt_refused");
   expect(codeOf(await notify(receipt))).toBe("receipt_refused");
-  expect(codeOf(await notify(await sign(otherDeployment, "notification", { sub: purchaseId })))).toBe("receipt_refused");
+  expect(codeOf(await notify(await sign(otherDeployment, "notification", { sub: purchaseId })))).toBe(
+    "receipt_refused",
+  );
   expect((await company.overview()).payments).toEqual([]);
 });
 
@@ -146,7 +148,7 @@ test("a deleted company's purchases go to no one, and do not break the store or 
   const subscription = await company.subscribe();
   await company.act(bought, "refund");
   const heir = await newCustomer(server);
-  expect(codeOf(await company.call("POST /account/delete", { password: samplePassword }))).toBe("ok");
+  expect(codeOf(await company.call("DELETE /account", { password: samplePassword }))).toBe("ok");
 
   server.printed.length = 0;
   await recheckStores(server.context);

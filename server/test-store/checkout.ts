@@ -2,6 +2,7 @@
 import { randomUUID } from "node:crypto";
 import type { ProductId } from "@restoration/core/protocol/billing";
 import type { ParsedRequestOf, ReplyOf } from "@restoration/core/protocol/endpoint";
+import { AppError } from "@restoration/core/protocol/errors";
 import type { checkoutEndpoint } from "@restoration/core/protocol/testStore";
 import { toInstant } from "@restoration/core/records/fields";
 import { and, eq, sql } from "drizzle-orm";
@@ -74,4 +75,12 @@ export async function holdingsOf(context: ServerContext, account: string) {
     subscriptions: await receipts(isRunning),
     pending: purchases.flatMap(({ status, product }): ProductId[] => (status === "pending" ? [product] : [])),
   };
+}
+
+export async function finishPurchase(context: ServerContext, account: string, id: string) {
+  const which = and(eq(testPurchases.account, account), eq(testPurchases.id, id));
+  const found = await openPurchases(context, context.db, which, (purchase) =>
+    purchase.charges.length > 0 ? { ...purchase, acknowledged: true, finished: true } : purchase,
+  );
+  if (found.length === 0) throw new AppError("not_found");
 }

@@ -77,7 +77,7 @@ export function customerFor(server, owner) {
     async buy(jobId) {
       const sale = await customer.pay(jobId);
       const verified = await succeed("POST /purchases/verify", { receipt: sale.receipt });
-      await succeed(`POST /test-store/purchases/${sale.purchaseId}/finish`);
+      await succeed(`POST /test-store/purchases/${sale.purchaseId}/finish`, { account: owner.userId });
       return { ...sale, ...verified };
     },
     subscribe: () => customer.buy(undefined),

@@ -80,8 +80,10 @@ export const expectations = {
     owners("ok"),
     () => ({ body: { account: randomUUID(), product: "monthly", accountToken: randomUUID() } }),
   ],
-  // A purchase belongs to a store account, which can serve two companies. Finishing one grants nothing.
-  "POST /test-store/purchases/{id}/finish": [owners("ok"), ({ purchase }) => ({ id: purchase.purchaseId })],
+  "POST /test-store/purchases/{id}/finish": [
+    owners("not_found"),
+    ({ purchase }) => ({ id: purchase.purchaseId, body: { account: randomUUID() } }),
+  ],
   "POST /test-store/purchases/{id}/actions": [
     owners("not_found"),
     ({ purchase }) => ({ id: purchase.purchaseId, body: { action: "refund" } }),

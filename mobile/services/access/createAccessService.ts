@@ -13,9 +13,10 @@ import { createStore } from "zustand/vanilla";
 import { deviceValue } from "@/database/deviceValue";
 import type { Transaction } from "@/database/LocalDatabase";
 import type { ServiceBase } from "@/services/ports";
+import type { SyncService } from "@/services/sync/createSyncService";
 
 interface Dependencies extends Pick<ServiceBase, "identity" | "database" | "clock" | "reportError"> {
-  sync: { onReply(hook: (tx: Transaction, reply: { entitlement: Entitlement }) => Promise<void>): unknown };
+  sync: Pick<SyncService, "onReply">;
 }
 
 const savedCache = deviceValue<CachedEntitlement>(
@@ -61,6 +62,7 @@ export async function createAccessService({ identity, database, clock, sync, rep
     for (const watcher of watchers) watcher();
   }
 
+  noteTime();
   sync.onReply((tx, reply) => keepWithin(tx, reply.entitlement));
   const now = () => judgingTime(state.getState(), clock.now());
 

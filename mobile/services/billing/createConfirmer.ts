@@ -8,13 +8,14 @@ import type { Transaction } from "@/database/LocalDatabase";
 import { keptReceipts } from "@/database/tables/receipts";
 import type { AccessService } from "@/services/access/createAccessService";
 import type { ServiceBase } from "@/services/ports";
+import type { SyncService } from "@/services/sync/createSyncService";
 import type { Billing, Receipt } from "./Billing";
 import { valueOf } from "./billingResults";
 
 interface Dependencies extends Pick<ServiceBase, "api" | "database"> {
   billing: Billing;
   access: Pick<AccessService, "keep">;
-  sync: { runToEnd(): Promise<void> };
+  sync: Pick<SyncService, "runToEnd">;
 }
 
 interface Payments {

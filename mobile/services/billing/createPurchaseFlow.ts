@@ -2,11 +2,11 @@
 import { hasOneOffUnlock } from "@restoration/core/access/jobAccess";
 import { purchasesEndpoint, unlockEndpoint, type Grant, type Order } from "@restoration/core/protocol/billing";
 import { AppError, hasCode } from "@restoration/core/protocol/errors";
-import type { Transaction } from "@/database/LocalDatabase";
 import type { AccessService } from "@/services/access/createAccessService";
 import { backoffDelay } from "@/services/backoff";
 import type { ServiceBase } from "@/services/ports";
 import type { RecordStore } from "@/services/records/RecordStore";
+import type { SyncService } from "@/services/sync/createSyncService";
 import type { Billing, Receipt } from "./Billing";
 import { asError, asResult, connectToVerify, valueOf } from "./billingResults";
 import { createConfirmer } from "./createConfirmer";
@@ -14,11 +14,7 @@ import { createConfirmer } from "./createConfirmer";
 export interface PurchaseDependencies extends ServiceBase {
   records: Pick<RecordStore, "find">;
   access: AccessService;
-  sync: {
-    wake(): void;
-    runToEnd(): Promise<void>;
-    onServerRestored(hook: (tx: Transaction) => Promise<void>): unknown;
-  };
+  sync: Pick<SyncService, "wake" | "runToEnd" | "onServerRestored">;
 }
 
 interface Dependencies extends PurchaseDependencies {
