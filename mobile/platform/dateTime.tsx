@@ -10,6 +10,7 @@ export interface DateTimeInputProps {
   label: string;
   mode: "date" | "datetime";
   value: Date | null;
+  /** Gets an invalid date for one that is half typed, which only a browser allows. */
   onChange: (value: Date | null) => void;
 }
 

@@ -1,6 +1,5 @@
 // The browser's own date and time input.
 import { format } from "date-fns/format";
-import { isValid } from "date-fns/isValid";
 import { parseISO } from "date-fns/parseISO";
 import type { CSSProperties } from "react";
 import { colors, radius, sizes, space, typography } from "@/constants/theme";
@@ -13,6 +12,8 @@ const inputs = {
 
 export function DateTimeInput({ label, mode, value, onChange }: DateTimeInputProps) {
   const { type, pattern, max } = inputs[mode];
+  const report = ({ target }: { target: HTMLInputElement }) =>
+    onChange(target.value === "" && !target.validity.badInput ? null : parseISO(target.value));
   return (
     <input
       aria-label={label}
@@ -20,10 +21,9 @@ export function DateTimeInput({ label, mode, value, onChange }: DateTimeInputPro
       max={max}
       style={style}
       value={value ? format(value, pattern) : ""}
-      onChange={({ target }) => {
-        const typed = parseISO(target.value);
-        onChange(isValid(typed) ? typed : null);
-      }}
+      onChange={report}
+      // Filling in only part of an empty input is no change to the browser.
+      onBlur={(event) => event.target.value === "" && report(event)}
     />
   );
 }
@@ -37,6 +37,6 @@ const style: CSSProperties = {
   borderRadius: radius.field,
   background: colors.clear,
   color: colors.text,
-  fontFamily: "system-ui, sans-serif",
+  fontFamily: "-apple-system, BlinkMacSystemFont, Segoe UI, Roboto, Helvetica, Arial, sans-serif",
   fontSize: typography.body.fontSize,
 };

@@ -1,12 +1,10 @@
-import { disclaimer } from "@restoration/core/records/labels";
 import { useEffect, useState } from "react";
 import { LockBanner } from "@/components/billing/LockBanner";
+import { DisclaimerBanner } from "@/components/jobs/DisclaimerBanner";
 import { Header } from "@/components/shared/Header";
 import { Loading } from "@/components/shared/Loading";
-import { Notice } from "@/components/shared/Notice";
 import { Page } from "@/components/shared/Page";
 import { SyncIcon } from "@/components/sync/SyncIcon";
-import { useDisclaimer } from "@/hooks/useDisclaimer";
 import { OpenJobContext, useJobLogState } from "@/hooks/useJobLog";
 import { JobTabs } from "@/navigation/JobTabs";
 import type { ScreenProps } from "@/navigation/routes";
@@ -14,7 +12,6 @@ import type { ScreenProps } from "@/navigation/routes";
 export function JobDetailScreen({ navigation, route }: ScreenProps<"JobDetail">) {
   const { jobId } = route.params;
   const { log, gone } = useJobLogState(jobId);
-  const { due, dismiss } = useDisclaimer();
   // Outlives the job, so that the list can say which one was deleted, here or by a colleague.
   const [clientName, setClientName] = useState<string>();
   if (log && log.job.clientName !== clientName) setClientName(log.job.clientName);
@@ -36,7 +33,7 @@ export function JobDetailScreen({ navigation, route }: ScreenProps<"JobDetail">)
       }
     >
       {log && <LockBanner job={log.job} />}
-      <Notice strip message={due ? disclaimer : null} action={{ label: "Got it", onPress: dismiss }} />
+      <DisclaimerBanner />
       {log ? (
         <OpenJobContext key={jobId} value={log}>
           <JobTabs />

@@ -3,10 +3,11 @@ import { countOf, statusLabels } from "@restoration/core/records/labels";
 import { FlashList } from "@shopify/flash-list";
 import Settings from "lucide-react-native/icons/settings";
 import { useCallback, useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { JobCard } from "@/components/jobs/JobCard";
 import { statusOptions } from "@/components/jobs/jobLooks";
 import { NoJobs } from "@/components/jobs/NoJobs";
+import { CaptureRecoveryNotice } from "@/components/photos/CaptureRecoveryNotice";
 import { AddButton } from "@/components/shared/AddButton";
 import { AppText } from "@/components/shared/AppText";
 import { CountedTabs } from "@/components/shared/CountedTabs";
@@ -15,10 +16,12 @@ import { IconButton } from "@/components/shared/IconButton";
 import { Notice } from "@/components/shared/Notice";
 import { Page, useListPadding } from "@/components/shared/Page";
 import { SearchBox } from "@/components/shared/SearchBox";
+import { PullProgress } from "@/components/sync/PullProgress";
 import { SyncIcon } from "@/components/sync/SyncIcon";
 import { space } from "@/constants/theme";
 import { useCompany } from "@/hooks/useCompany";
 import { useJobList } from "@/hooks/useJobList";
+import { useSyncState } from "@/hooks/useSyncState";
 import type { ScreenProps } from "@/navigation/routes";
 
 export function JobsScreen({ navigation, route }: ScreenProps<"Jobs">) {
@@ -26,6 +29,7 @@ export function JobsScreen({ navigation, route }: ScreenProps<"Jobs">) {
   const [status, setStatus] = useState<JobStatus>("open");
   const [search, setSearch] = useState("");
   const { list, loadMore } = useJobList(status, search.trim());
+  const pullComplete = useSyncState((state) => state.pullComplete);
   const padding = useListPadding();
   const deletedClient = route.params?.deletedClient;
   const forgetDeleted = () => navigation.setParams({ deletedClient: undefined });
@@ -67,6 +71,12 @@ export function JobsScreen({ navigation, route }: ScreenProps<"Jobs">) {
         message={deletedClient && `The job for ${deletedClient} was deleted.`}
         action={{ label: "Dismiss", onPress: forgetDeleted }}
       />
+      <CaptureRecoveryNotice />
+      {!pullComplete && (
+        <View style={styles.pull}>
+          <PullProgress />
+        </View>
+      )}
       {list && (
         <FlashList
           // Another tab or search starts from the top.
@@ -98,5 +108,6 @@ export function JobsScreen({ navigation, route }: ScreenProps<"Jobs">) {
 }
 
 const styles = StyleSheet.create({
+  pull: { paddingHorizontal: space.gutter, paddingTop: space.md },
   count: { marginBottom: space.md },
 });

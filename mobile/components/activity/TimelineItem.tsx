@@ -47,7 +47,7 @@ export const TimelineItem = memo(function TimelineItem({ row, timeZone, endsDay,
   if (row.type === "day") {
     return (
       <AppText role="heading" variant="label" color="textSecondary" style={styles.day}>
-        {formatWeekday(row.day)}
+        {formatWeekday(row.day)}, {row.day.slice(0, 4)}
       </AppText>
     );
   }

@@ -9,7 +9,7 @@ import { Card } from "@/components/shared/Card";
 import { IconCircle } from "@/components/shared/IconCircle";
 import { Row } from "@/components/shared/Row";
 import { SyncIcon } from "@/components/sync/SyncIcon";
-import { sizes, space } from "@/constants/theme";
+import { colors, sizes, space } from "@/constants/theme";
 import { statusLooks } from "./jobLooks";
 
 interface Props {
@@ -21,22 +21,24 @@ export const JobCard = memo(function JobCard({ job, onOpen }: Props) {
   return (
     <View style={styles.row}>
       <Card onPress={() => onOpen(job.id)} style={styles.card}>
-        <IconCircle {...statusLooks[job.status]} />
-        <View style={styles.words}>
-          <AppText variant="heading" numberOfLines={2} style={styles.name}>
-            {job.clientName}
-          </AppText>
-          <AppText variant="detail" color="textSecondary" numberOfLines={2}>
-            {job.address}
-          </AppText>
-          <Row wrap style={styles.facts}>
-            <AppText variant="detail" color="textSecondary">
-              {job.lossDate ? `Loss ${formatDay(job.lossDate)}` : "No loss date"}
+        <Row gap="md" style={styles.top}>
+          <IconCircle {...statusLooks[job.status]} />
+          <View style={styles.words}>
+            <AppText variant="heading" numberOfLines={2} style={styles.name}>
+              {job.clientName}
             </AppText>
-            <LockBadge job={job} />
-          </Row>
-          <JobProgressLine job={job} />
-        </View>
+            <AppText variant="detail" color="textSecondary" numberOfLines={2}>
+              {job.address}
+            </AppText>
+          </View>
+        </Row>
+        <Row wrap style={styles.facts}>
+          <AppText variant="detail" color="textSecondary">
+            {job.lossDate ? `Loss ${formatDay(job.lossDate)}` : "No loss date"}
+          </AppText>
+          <LockBadge job={job} />
+        </Row>
+        <JobProgressLine job={job} />
       </Card>
       {/* Laid over the card, because a button may not hold another. */}
       <View style={styles.sync}>
@@ -48,9 +50,16 @@ export const JobCard = memo(function JobCard({ job, onOpen }: Props) {
 
 const styles = StyleSheet.create({
   row: { marginBottom: space.md },
-  card: { flexDirection: "row", alignItems: "flex-start" },
+  card: { gap: space.sm },
+  top: { alignItems: "flex-start" },
   sync: { position: "absolute", top: space.xs, right: space.xs },
   name: { marginRight: sizes.target + space.xs },
   words: { flex: 1, gap: space.xxs },
-  facts: { marginTop: space.xs },
+  facts: {
+    justifyContent: "space-between",
+    paddingTop: space.sm,
+    borderTopWidth: 1,
+    borderColor: colors.neutralTint,
+    marginTop: space.xs,
+  },
 });

@@ -10,16 +10,20 @@ import { useAction } from "@/hooks/useAction";
 import { useJobEdits } from "@/hooks/useJobEdits";
 
 function deletionWarning({ job, photos, readings, airReadings, chambers, reports }: JobLog) {
-  const contents = [
-    countOf(photos.length, "photo"),
-    countOf(readings.length + airReadings.length, "reading"),
-    countOf(chambers.length, "chamber"),
-  ].join(", ");
-  const unlock = job.unlockType === "none" ? "" : " Its unlock is not given back.";
-  return (
-    `The job for ${job.clientName} will be deleted for the whole company, with its ${contents} and ` +
-    `${countOf(reports.length, "stored report")}. This cannot be undone.${unlock}`
-  );
+  const counts = {
+    photo: photos.length,
+    reading: readings.length + airReadings.length,
+    chamber: chambers.length,
+    report: reports.length,
+  };
+  const contents = Object.entries(counts).flatMap(([noun, count]) => (count > 0 ? [countOf(count, noun)] : []));
+  return [
+    `The job for ${job.clientName} will be deleted for the whole company. This cannot be undone.`,
+    contents.length > 0 && `Deleted with it: ${contents.join(", ")}.`,
+    job.unlockType !== "none" && "Its unlock is not given back.",
+  ]
+    .filter(Boolean)
+    .join("\n\n");
 }
 
 export function JobEnding({ log, locked }: { log: JobLog; locked: boolean }) {

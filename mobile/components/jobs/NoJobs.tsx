@@ -4,6 +4,8 @@ import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import SearchX from "lucide-react-native/icons/search-x";
 import { Button } from "@/components/shared/Button";
 import { EmptyMessage } from "@/components/shared/EmptyMessage";
+import { Loading } from "@/components/shared/Loading";
+import { useSyncState } from "@/hooks/useSyncState";
 import type { JobCounts } from "@/services/jobs/jobList";
 import { statusLooks } from "./jobLooks";
 
@@ -16,6 +18,7 @@ interface Props {
 
 /** An empty tab, and the way to the tabs that are not. */
 export function NoJobs({ status, search, counts, onShow }: Props) {
+  const receiving = useSyncState((state) => !state.pullComplete && state.isRunning);
   const elsewhere = jobStatus.options.filter((other) => counts[other] > 0);
   const links = elsewhere.map((other) => (
     <Button
@@ -35,6 +38,7 @@ export function NoJobs({ status, search, counts, onShow }: Props) {
       </EmptyMessage>
     );
   }
+  if (receiving) return <Loading />;
   return search ? (
     <EmptyMessage
       icon={SearchX}

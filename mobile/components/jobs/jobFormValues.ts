@@ -8,10 +8,12 @@ export type JobFormState = UseFormReturn<JobDetails, unknown, JobDetails>;
 /** A loss date already saved is left alone: where it was entered, it may have been today. */
 export const jobFormSchema = (job: Job | undefined, now: () => number) =>
   jobDetails.extend({
-    lossDate: jobDetails.shape.lossDate.refine(
-      (day) => day === null || day === job?.lossDate || day <= format(now(), "yyyy-MM-dd"),
-      "The loss date cannot be in the future",
-    ),
+    lossDate: jobDetails.shape.lossDate
+      .refine(
+        (day) => day === null || day === job?.lossDate || day <= format(now(), "yyyy-MM-dd"),
+        "The loss date cannot be in the future",
+      )
+      .refine((day) => day === null || day >= "1970", "Enter the year in full"),
   });
 
 const blankJob = { ...jobEntity.defaults, clientName: "", address: "" };

@@ -4,12 +4,12 @@ import { statusLabels } from "@restoration/core/records/labels";
 import type { LucideIcon } from "lucide-react-native";
 import Archive from "lucide-react-native/icons/archive";
 import CircleCheck from "lucide-react-native/icons/circle-check";
-import Droplet from "lucide-react-native/icons/droplet";
+import House from "lucide-react-native/icons/house";
 import Wind from "lucide-react-native/icons/wind";
 import type { Tone } from "@/constants/theme";
 
 export const statusLooks: Record<JobStatus, { icon: LucideIcon; tone: Tone }> = {
-  open: { icon: Droplet, tone: "attention" },
+  open: { icon: House, tone: "attention" },
   drying: { icon: Wind, tone: "progress" },
   completed: { icon: CircleCheck, tone: "progress" },
   archived: { icon: Archive, tone: "neutral" },

@@ -1,14 +1,21 @@
 import { format } from "date-fns/format";
+import { isValid } from "date-fns/isValid";
 import { parseISO } from "date-fns/parseISO";
 import X from "lucide-react-native/icons/x";
 import { useController, type FieldValues } from "react-hook-form";
-import { DateTimeInput } from "@/platform/dateTime";
+import { DateTimeInput, type DateTimeInputProps } from "@/platform/dateTime";
 import { FieldFrame, type BoundFieldProps } from "./FieldFrame";
 import { IconButton } from "./IconButton";
 
 interface Props<Typed extends FieldValues, Valid> extends BoundFieldProps<Typed, Valid> {
   /** A date is held as "2026-03-14", a date and time as an ISO instant, and nothing as null. */
-  mode?: "date" | "datetime";
+  mode?: DateTimeInputProps["mode"];
+}
+
+/** A half-typed date is held as "", which every schema refuses, so that it is never saved as no date. */
+function heldForm(picked: Date, mode: DateTimeInputProps["mode"]) {
+  if (!isValid(picked)) return "";
+  return mode === "date" ? format(picked, "yyyy-MM-dd") : picked.toISOString();
 }
 
 export function DateField<Typed extends FieldValues, Valid>({
@@ -19,8 +26,7 @@ export function DateField<Typed extends FieldValues, Valid>({
 }: Props<Typed, Valid>) {
   const { field, fieldState } = useController({ control, name });
   const held: string | null = field.value;
-  const hold = (picked: Date | null) =>
-    field.onChange(picked && (mode === "date" ? format(picked, "yyyy-MM-dd") : picked.toISOString()));
+  const hold = (picked: Date | null) => field.onChange(picked && heldForm(picked, mode));
 
   return (
     <FieldFrame {...frame} box="filled" error={fieldState.error?.message}>

@@ -1,0 +1,26 @@
+import { disclaimer } from "@restoration/core/records/labels";
+import { StyleSheet } from "react-native";
+import { AppText } from "@/components/shared/AppText";
+import { Button } from "@/components/shared/Button";
+import { Row } from "@/components/shared/Row";
+import { colors, space } from "@/constants/theme";
+import { useDisclaimer } from "@/hooks/useDisclaimer";
+
+/** Smaller than a Notice: on a small phone its words would otherwise take a third of the screen. */
+export function DisclaimerBanner() {
+  const { due, dismiss } = useDisclaimer();
+  if (!due) return null;
+  return (
+    <Row gap="md" style={styles.banner}>
+      <AppText variant="caption" style={styles.words}>
+        {disclaimer}
+      </AppText>
+      <Button compact variant="secondary" label="Got it" onPress={dismiss} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: space.gutter, paddingVertical: space.md, backgroundColor: colors.progressTint },
+  words: { flex: 1, fontWeight: "400" },
+});
