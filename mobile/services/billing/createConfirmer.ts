@@ -1,6 +1,6 @@
 // Takes receipts to our server. A purchase is finished in the store only after the server has granted it, so
 // whenever the app dies, the store delivers the receipt again.
-import { verifyEndpoint, type ProductId } from "@restoration/core/protocol/billing";
+import { verifyEndpoint, type Grant, type ProductId } from "@restoration/core/protocol/billing";
 import { hasCode } from "@restoration/core/protocol/errors";
 import { eq } from "drizzle-orm";
 import { createStore } from "zustand/vanilla";
@@ -47,7 +47,7 @@ export function createConfirmer({ api, database, billing, access, sync }: Depend
 
   /** Gives the grant of each receipt that the server honoured, and whether the store still has to be told of any. */
   async function confirm(receipts: Receipt[]) {
-    const grants = [];
+    const grants: Grant[] = [];
     let allFinished = true;
     state.setState({ confirming: receipts.length > 0 });
     for (const receipt of receipts) {
