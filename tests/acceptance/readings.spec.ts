@@ -1,0 +1,128 @@
+import { signUpOwner } from "@restoration/server/testing/accounts";
+import { seedJob } from "../support/sampleJob";
+import { changeOf, pullRecords, seedChanges } from "../support/seedRecords";
+import { openJob, signIn } from "./support/device";
+import { expect, test } from "./support/fixtures";
+import { reviewScreen } from "./support/screens";
+
+const button = (page, name) => page.getByRole("button", { name });
+const choose = (page, name) => page.getByRole("radio", { name, exact: true }).click();
+const field = (page, label) => page.getByLabel(label, { exact: true });
+
+async function fill(page, values) {
+  for (const [label, value] of Object.entries(values)) await field(page, label).fill(value);
+}
+
+async function openReadings(server, page, shape, prepare) {
+  const owner = await signUpOwner(server, { tempUnit: "F" });
+  const job = await seedJob(server, owner, shape);
+  if (prepare) await seedChanges(server, owner, prepare(job));
+  await signIn(page, owner);
+  await openJob(page, "Sample Client", "Readings");
+  const stored = async (entity) => (await pullRecords(server, owner)).filter((row) => row.entity === entity);
+  return { ...job, stored };
+}
+
+test("check 3: a reading at 20 °C and 50% RH shows 68 °F and about 51 GPP", async ({ server, page }) => {
+  const { stored } = await openReadings(server, page, { chambers: 0 });
+  await reviewScreen(page, "readings-empty");
+  await button(page, "Add reading").click();
+  await fill(page, { "Point name": "North wall", "Moisture value": "28,5", Material: "Drywall", "Dry goal": "15" });
+  await fill(page, { Temperature: "20", "Relative humidity": "50%" });
+  await choose(page, "°C");
+  await expect(page.getByText("51", { exact: true })).toBeVisible();
+  await reviewScreen(page, "reading-form-air");
+  await button(page, "Save reading").click();
+
+  await expect(page.getByText("68 °F · 50% RH · 51 GPP")).toBeVisible();
+  await expect.poll(() => stored("reading")).toMatchObject([{ value: 28.5, tempC: 20, gpp: expect.closeTo(50.82, 2) }]);
+});
+
+test("check 10: entering 14 against a dry goal of 15 marks the point dry on the chart", async ({ server, page }) => {
+  await openReadings(server, page, { points: 2, days: 4 });
+  await reviewScreen(page, "readings-list");
+  await choose(page, "Charts");
+  await button(page, "Add reading").click();
+  await choose(page, "North wall");
+  await expect(field(page, "Dry goal")).toHaveValue("15");
+  await fill(page, { "Moisture value": "19" });
+  await button(page, "Save reading").click();
+  const chart = page.getByRole("img", { name: "Drying chart of North wall" });
+  await expect(chart).toHaveAccessibleName(/latest 19.*Wet$/);
+  await expect(chart).not.toContainText("Dry");
+
+  await button(page, "Add reading").click();
+  await choose(page, "North wall");
+  await fill(page, { "Moisture value": "14" });
+  await reviewScreen(page, "reading-form");
+  await button(page, "Save reading").click();
+  await expect(chart).toHaveAccessibleName(/latest 14.*Dry$/);
+  await expect(chart).toContainText("Dry");
+  await reviewScreen(page, "readings-charts");
+});
+
+test("a correction changes only what was touched, and leaves both figures in Activity", async ({ server, page }) => {
+  const original = { value: 41, tempC: 21.123456, rhPct: 55.555, takenAt: "2026-01-05T15:00:17.250Z" };
+  const { stored } = await openReadings(server, page, { points: 1, days: 0 }, ({ pointIds }) => [changeOf("reading", { pointId: pointIds[0], ...original })]);
+  await button(page, "North wall").click();
+  await fill(page, { "Moisture value": "wet", Taken: "2099-01-01T09:00" });
+  await button(page, "Save reading").click();
+  await expect(page.getByText("Enter a number, such as 14.5")).toBeVisible();
+  await expect(page.getByText("That time is in the future")).toBeVisible();
+  await expect(field(page, "Moisture value")).toHaveValue("wet");
+  await button(page, "Back").click();
+  await button(page, "Discard").click();
+
+  await button(page, "North wall").click();
+  await fill(page, { "Moisture value": "14", "Dry goal": "16" });
+  await button(page, "Save reading").click();
+  await expect.poll(() => stored("reading")).toMatchObject([{ ...original, value: 14 }]);
+
+  await button(page, "North wall").click();
+  await fill(page, { "Relative humidity": "1" });
+  await button(page, "Delete reading").click();
+  await page.getByRole("button", { name: "Delete", exact: true }).click();
+  await expect(page.getByText("No readings yet")).toBeVisible();
+  await page.getByRole("tab", { name: "Activity" }).click();
+  for (const text of ["value from 41 % WME to 14 % WME", "dry goal from 15 % WME to 16 % WME", "deleted: it was 14 % WME"]) {
+    await expect(page.getByText(text)).toBeVisible();
+  }
+});
+
+test("outlet air shows its grain depression", async ({ server, page }) => {
+  await openReadings(server, page, { points: 0 });
+  await choose(page, "Air");
+  for (const [place, temperature, humidity] of [["Chamber air", "80", "60"], ["Dehumidifier outlet", "95", "20"]]) {
+    await button(page, "Add air reading").click();
+    await choose(page, place);
+    await fill(page, { Temperature: temperature, "Relative humidity": humidity });
+    await reviewScreen(page, "air-form");
+    await button(page, "Save air reading").click();
+  }
+  await expect(button(page, "Chamber air")).toContainText("GPP92Dew point64.9 °F");
+  await expect(button(page, "Dehumidifier outlet")).toContainText("Grain depression43 GPP");
+  await reviewScreen(page, "readings-air");
+});
+
+test("points are added one after another, and a retired one no longer counts", async ({ server, page }) => {
+  const { stored } = await openReadings(server, page, { chambers: 0 });
+  await page.getByRole("tab", { name: "Overview" }).click();
+  await button(page, "Add reading points").click();
+  await fill(page, { "Point name": "Sill plate", Material: "Pine", "Dry goal": "16", "Dry standard": "12" });
+  await button(page, "Save and add another").click();
+  await expect(page.getByText("Sill plate is saved")).toBeVisible();
+  await page.keyboard.type("Stud");
+  await reviewScreen(page, "point-form");
+  await button(page, "Save point").click();
+  await expect(page.getByText("0 of 2", { exact: true })).toBeVisible();
+
+  await page.getByRole("tab", { name: "Readings" }).click();
+  await choose(page, "Charts");
+  await button(page, "Edit Stud").click();
+  await button(page, "Retire point").click();
+  await expect(button(page, "Put back in use")).toBeVisible();
+  await reviewScreen(page, "point-retired");
+  await button(page, "Back").click();
+  await expect(page.getByText("0 of 1 dry", { exact: true })).toBeVisible();
+  await expect.poll(() => stored("chamber")).toMatchObject([{ name: "Affected area" }]);
+});

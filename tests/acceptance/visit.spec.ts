@@ -1,0 +1,98 @@
+import { changeOf, pullRecords, seedChanges } from "../support/seedRecords";
+import { enterOnKeypad, keypadKey, seedVisitJob } from "../support/visitJob";
+import { cutApi, openJob, restartApp, restoreApi, signIn } from "./support/device";
+import { expect, test } from "./support/fixtures";
+import { reviewScreen } from "./support/screens";
+
+const button = (page, name) => page.getByRole("button", { name });
+const expectStep = (page, name) => expect(page.getByRole("heading", { name, exact: true })).toBeVisible();
+
+async function startVisit({ server, owner, page }) {
+  const job = await seedVisitJob(server, owner, { chambers: 1, points: 3 });
+  await signIn(page, owner);
+  await openJob(page, "Sample Client");
+  await button(page, "Start visit").click();
+  await expectStep(page, "Chamber air");
+  return job;
+}
+
+/** The seeded readings all carry a temperature; a visit's do not. */
+async function valuesOfVisit(server, owner, pointIds) {
+  const made = (await pullRecords(server, owner)).filter(({ entity, tempC }) => entity === "reading" && tempC === null);
+  return pointIds.map((id) => made.filter(({ pointId }) => pointId === id).map(({ value }) => value));
+}
+
+test("a visit walks the air and the points, takes a slip back, and ends with the gaps", async ({ server, owner, page }) => {
+  const { pointIds } = await startVisit({ server, owner, page });
+  await enterOnKeypad(page, 20, 150);
+  await expect(page.getByText("Enter 0 to 100 %")).toBeVisible();
+  await reviewScreen(page, "visit-air");
+  for (let digit = 0; digit < 3; digit++) await keypadKey(page, "Erase").click();
+  await enterOnKeypad(page, 50, 35);
+  await page.keyboard.type("10");
+  await expect(page.getByText("26 GPP", { exact: true })).toBeVisible();
+  await reviewScreen(page, "visit-outlet");
+  await page.keyboard.press("Enter");
+
+  await expectStep(page, "North wall");
+  await keypadKey(page, "Next").click();
+  await expect(page.getByText("Type the value, or tap Skip")).toBeVisible();
+  await enterOnKeypad(page, 41);
+  await button(page, "Previous: North wall. Saved 41 % WME").click();
+  await page.keyboard.type("14");
+  await expect(button(page, "Moisture: 14")).toContainText("Dry");
+  await reviewScreen(page, "visit-point");
+  await page.keyboard.press("Enter");
+  await keypadKey(page, "Skip").click();
+  await enterOnKeypad(page, 22.5, 21, 40);
+  await button(page, "All steps").click();
+  await reviewScreen(page, "visit-steps");
+  await button(page, "Finish visit").click();
+
+  await expectStep(page, "End of visit");
+  await reviewScreen(page, "visit-end");
+  await button(page, "1 point not read on the last visit").click();
+  await page.getByRole("dialog").getByRole("button", { name: "Subfloor" }).click();
+  await enterOnKeypad(page, 18, -5, 80);
+  await button(page, "Done").click();
+
+  await expect(page.getByText("1 of 3", { exact: true })).toBeVisible();
+  await reviewScreen(page, "overview-drying");
+  await expect.poll(() => valuesOfVisit(server, owner, pointIds)).toEqual([[14], [18], [22.5]]);
+  await page.getByRole("tab", { name: "Activity" }).click();
+  await expect(page.getByText("value from 41 % WME to 14 % WME")).toBeVisible();
+  await expect(page.getByText("Visit finished: 3 moisture readings, 4 air readings")).toBeVisible();
+});
+
+test("a killed app resumes its visit where it was, with no network", async ({ server, owner, page }) => {
+  const { pointIds } = await startVisit({ server, owner, page });
+  await cutApi(page);
+  await enterOnKeypad(page, 20, 50, 35, 10, 31);
+  await expect(button(page, "Saved 31")).toBeVisible();
+
+  await restartApp(page);
+  await expect(page.getByText("0 of 3 dry · 1 unit running")).toBeVisible();
+  await openJob(page, "Sample Client");
+  await button(page, "Resume visit").click();
+  await expectStep(page, "Subfloor");
+  await page.keyboard.press("ArrowLeft");
+  await restoreApi(page);
+  await enterOnKeypad(page, 13, 16);
+  await expect.poll(() => valuesOfVisit(server, owner, pointIds), { timeout: 60_000 }).toEqual([[13], [16], []]);
+});
+
+test("digits meant for a point that a colleague deletes reach no other point", async ({ server, owner, page }) => {
+  const { pointIds, chamberIds } = await startVisit({ server, owner, page });
+  const added = changeOf("readingPoint", { chamberId: chamberIds[0], name: "Stair tread", dryGoal: 12 });
+  await seedChanges(server, owner, [changeOf("readingPoint", { deletedAt: new Date().toISOString() }, pointIds[0]), added]);
+  await cutApi(page);
+  await enterOnKeypad(page, 20, 50, 35, 10);
+  await page.keyboard.type("2");
+  await restoreApi(page);
+
+  await expect(page.getByText("This was deleted or retired during the visit")).toBeVisible({ timeout: 60_000 });
+  await enterOnKeypad(page, 5, 17, 18);
+  await expectStep(page, "Stair tread");
+  await enterOnKeypad(page, 11);
+  await expect.poll(() => valuesOfVisit(server, owner, [...pointIds, added.id])).toEqual([[], [17], [18], [11]]);
+});
