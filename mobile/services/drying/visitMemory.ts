@@ -23,9 +23,10 @@ export const visitMemory = (jobId: string) => deviceValue(`visit ${jobId}`, reme
 const longestPauseOverMidnightMs = 2 * hourMs;
 
 /** Yesterday's unfinished visit is over: today's values must not overwrite its readings. */
+export const isSameVisit = (then: number, now: number, timeZone: string) =>
+  dayOf(then, timeZone) === dayOf(now, timeZone) || Math.abs(now - then) < longestPauseOverMidnightMs;
+
 export async function visitUnderWay(db: Queries, job: Pick<Job, "id" | "timeZone">, now: number) {
   const visit = await visitMemory(job.id).read(db);
-  if (!visit) return null;
-  const sameDay = dayOf(visit.touchedAt, job.timeZone) === dayOf(now, job.timeZone);
-  return sameDay || Math.abs(now - visit.touchedAt) < longestPauseOverMidnightMs ? visit : null;
+  return visit && isSameVisit(visit.touchedAt, now, job.timeZone) ? visit : null;
 }

@@ -8,7 +8,7 @@ import type { ServiceBase } from "../ports";
 import type { RecordStore } from "../records/RecordStore";
 import type { EditContext } from "./editContext";
 import { enterStep, visitFinished, visitStarted, type Taken, type VisitEntry } from "./visitEdits";
-import { visitMemory, visitUnderWay } from "./visitMemory";
+import { isSameVisit, visitMemory, visitUnderWay } from "./visitMemory";
 import { followPlan, goToStep, leaveStep, pressNext, previousStep, typeKey, type VisitState } from "./visitState";
 
 type Dependencies = Pick<ServiceBase, "clock" | "database" | "newId" | "reportError"> & { records: RecordStore };
@@ -34,6 +34,7 @@ export async function openVisit({ clock, database, records, newId, reportError }
   const { job, readings, airReadings } = opened.log;
   const memory = visitMemory(job.id);
   const remembered = await database.read((db) => visitUnderWay(db, job, clock.now()));
+  let movedAt = clock.now();
   let recordIds = remembered?.recordIds ?? {};
 
   const steps = planVisit(opened.log);
@@ -71,7 +72,7 @@ export async function openVisit({ clock, database, records, newId, reportError }
     try {
       await database.write(async (tx) => {
         if (edits.length > 0) await records.saveWithin(tx, edits);
-        await memory.write(tx.db, { touchedAt: context.now, stepKey, field, drafts, recordIds });
+        await memory.write(tx.db, { touchedAt: movedAt, stepKey, field, drafts, recordIds });
       });
       state.setState((now) => ({ unsaved: now.unsaved.filter((entry) => !unsaved.includes(entry)), failure: null }));
     } catch (error) {
@@ -96,6 +97,12 @@ export async function openVisit({ clock, database, records, newId, reportError }
   const storeInTurn = () => (stored = stored.then(() => (finished ? undefined : store())));
   function move(change: (now: VisitState) => Partial<VisitState>) {
     if (state.getState().failure) return;
+    // The screen can be left open overnight.
+    if (!isSameVisit(movedAt, clock.now(), job.timeZone)) {
+      recordIds = {};
+      state.setState({ taken: {} });
+    }
+    movedAt = clock.now();
     state.setState(change);
     void storeInTurn();
   }
