@@ -9,11 +9,20 @@ const air = (fields) => sampleRecord("airReading", { chamberId: kitchen.id, take
 const outlet = (fields) => air({ place: "outlet", tempC: 35, rhPct: 20, ...fields });
 const reading = (fields) => sampleRecord("reading", { pointId: point.id, takenAt: january(4), ...fields });
 const visitsOf = (records, job) => airLog(logOf([kitchen, hall, point, ...records], job));
-const depressionIn = (records) => visitsOf(records).flatMap(({ entries }) => entries).find(({ place }) => place === "outlet").grainDepression;
+const depressionIn = (records) =>
+  visitsOf(records)
+    .flatMap(({ entries }) => entries)
+    .find(({ place }) => place === "outlet").grainDepression;
 
 test("visits are the site's calendar days", () => {
-  const visits = visitsOf([january(4, 20), january(5, 3), january(5, 15)].map((takenAt) => air({ takenAt })), { timeZone: "America/Chicago" });
-  expect(visits.map(({ day, entries }) => [day, entries.length])).toEqual([["2027-01-04", 2], ["2027-01-05", 1]]);
+  const visits = visitsOf(
+    [january(4, 20), january(5, 3), january(5, 15)].map((takenAt) => air({ takenAt })),
+    { timeZone: "America/Chicago" },
+  );
+  expect(visits.map(({ day, entries }) => [day, entries.length])).toEqual([
+    ["2027-01-04", 2],
+    ["2027-01-05", 1],
+  ]);
 });
 
 test("air entered with points is listed once for each chamber and visit, and half of it has no GPP", () => {

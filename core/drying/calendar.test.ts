@@ -2,7 +2,15 @@ import fc from "fast-check";
 import { afterEach, expect, test, vi } from "vitest";
 import { addDays, dayOf, daysFromTo, formatDateTime, formatDay, formatTime, formatWeekday, noonOf } from "./calendar";
 
-const zones = ["America/Chicago", "Europe/London", "Asia/Kathmandu", "Australia/Lord_Howe", "Pacific/Kiritimati", "Pacific/Pago_Pago", "America/Santiago"];
+const zones = [
+  "America/Chicago",
+  "Europe/London",
+  "Asia/Kathmandu",
+  "Australia/Lord_Howe",
+  "Pacific/Kiritimati",
+  "Pacific/Pago_Pago",
+  "America/Santiago",
+];
 const anyTime = fc.integer({ min: Date.UTC(2020, 0), max: Date.UTC(2030, 0) });
 const holds = (check) => fc.assert(fc.property(anyTime, fc.constantFrom(...zones), check), { seed: 7, numRuns: 400 });
 

@@ -36,7 +36,9 @@ describe("dry status", () => {
 
   test("a retired point keeps its history and is neither wet nor counted", () => {
     const retired = pointWith({ retiredAt: january(6) });
-    const statuses = pointStatuses(logOf([chamber, point, retired, ...dailyReadings(point, [12]), ...dailyReadings(retired, [40, 38])]));
+    const statuses = pointStatuses(
+      logOf([chamber, point, retired, ...dailyReadings(point, [12]), ...dailyReadings(retired, [40, 38])]),
+    );
     expect(statuses[1]).toMatchObject({ state: "retired", readings: { length: 2 } });
     expect(countDry(statuses)).toEqual({ dry: 1, total: 1 });
   });
@@ -61,7 +63,8 @@ describe("progress", () => {
 });
 
 describe("gaps", () => {
-  const gapsIn = (records, now) => findGaps(logOf([chamber, sampleRecord("photo"), ...records], { claimNumber: "C-1" }), now);
+  const gapsIn = (records, now) =>
+    findGaps(logOf([chamber, sampleRecord("photo"), ...records], { claimNumber: "C-1" }), now);
 
   test("a whole log has none", () => {
     expect(gapsIn([point, ...dailyReadings(point, [30, 20, 14]), unit({ removedAt: january(6) })], at(20))).toEqual([]);
@@ -88,7 +91,11 @@ describe("gaps", () => {
 
   test("names the points missed on the last visit and those still wet, but no retired one", () => {
     const [missed, neverRead, retired] = [pointWith(), pointWith(), pointWith({ retiredAt: january(5) })];
-    const readings = [...dailyReadings(point, [30, 20]), ...dailyReadings(missed, [12]), ...dailyReadings(retired, [50])];
+    const readings = [
+      ...dailyReadings(point, [30, 20]),
+      ...dailyReadings(missed, [12]),
+      ...dailyReadings(retired, [50]),
+    ];
     expect(gapsIn([point, missed, neverRead, retired, ...readings], at(5))).toEqual([
       { kind: "missedPoints", day: "2027-01-05", points: [missed, neverRead] },
       { kind: "wetPoints", points: [point] },

@@ -4,8 +4,10 @@ import { sampleRecord } from "../testing/sampleRecords";
 import { equipmentDaysByType, equipmentUnits } from "./equipmentTime";
 
 const chamberId = sampleRecord("chamber").id;
-const placed = (placedAt, removedAt, fields) => sampleRecord("equipment", { chamberId, placedAt, removedAt, ...fields });
-const timesOf = (placements, now = january(20)) => equipmentUnits(placements, Date.parse(now)).map(({ hours, days }) => [hours, days]);
+const placed = (placedAt, removedAt, fields) =>
+  sampleRecord("equipment", { chamberId, placedAt, removedAt, ...fields });
+const timesOf = (placements, now = january(20)) =>
+  equipmentUnits(placements, Date.parse(now)).map(({ hours, days }) => [hours, days]);
 
 test("Monday 16:00 to Thursday 10:00 is 66 hours and 3 days, even with a move on Tuesday", () => {
   const first = placed(january(4, 16), january(5, 18));
@@ -21,16 +23,25 @@ test("a day starts with its first minute", () => {
 test("a change of daylight-saving time does not alter the hours run", () => {
   const spring = placed("2027-03-13T12:00:00-06:00", "2027-03-14T12:00:00-05:00");
   const autumn = placed("2027-11-06T12:00:00-05:00", "2027-11-07T12:00:00-06:00");
-  expect(timesOf([spring, autumn])).toEqual([[23, 1], [25, 2]]);
+  expect(timesOf([spring, autumn])).toEqual([
+    [23, 1],
+    [25, 2],
+  ]);
 });
 
 test("a running unit counts until now, and never below zero", () => {
-  expect(timesOf([placed(january(4), null), placed(january(6), null)], january(5, 18))).toEqual([[30, 2], [0, 1]]);
+  expect(timesOf([placed(january(4), null), placed(january(6), null)], january(5, 18))).toEqual([
+    [30, 2],
+    [0, 1],
+  ]);
 });
 
 test("a unit that two phones moved at once is not billed twice", () => {
   const first = placed(january(4), january(5));
-  const moves = [placed(january(5), january(7), { unitId: first.id }), placed(january(5, 13), january(7), { unitId: first.id })];
+  const moves = [
+    placed(january(5), january(7), { unitId: first.id }),
+    placed(january(5, 13), january(7), { unitId: first.id }),
+  ];
   expect(timesOf([first, ...moves])).toEqual([[72, 3]]);
 });
 

@@ -3,9 +3,24 @@ import { january } from "../testing/sampleLog";
 import { departureForm, newRecord, placementForm, readingForm, touchedValues } from "./forms";
 
 const now = Date.parse(january(6));
-const typed = { chamberId: "c", chamberName: "", pointId: "p", name: "", material: "", scale: "WME", dryGoal: "15", value: "14,5", tempUnit: "F", tempC: "68", rhPct: "", takenAt: january(6) };
-const parseReading = (changes, heldTime) => readingForm({ ...typed, ...changes }, now, heldTime).safeParse({ ...typed, ...changes });
-const problemsOf = ({ error }) => Object.fromEntries((error?.issues ?? []).map(({ path, message }) => [path[0], message]));
+const typed = {
+  chamberId: "c",
+  chamberName: "",
+  pointId: "p",
+  name: "",
+  material: "",
+  scale: "WME",
+  dryGoal: "15",
+  value: "14,5",
+  tempUnit: "F",
+  tempC: "68",
+  rhPct: "",
+  takenAt: january(6),
+};
+const parseReading = (changes, heldTime) =>
+  readingForm({ ...typed, ...changes }, now, heldTime).safeParse({ ...typed, ...changes });
+const problemsOf = ({ error }) =>
+  Object.fromEntries((error?.issues ?? []).map(({ path, message }) => [path[0], message]));
 
 test("a reading is stored in °C, with an empty humidity as no value", () => {
   expect(parseReading().data).toMatchObject({ value: 14.5, tempC: 20, rhPct: null });
@@ -17,7 +32,10 @@ test.each([
   [{ value: "101", scale: "REF" }, {}],
   [{ tempC: "68", tempUnit: "C" }, { tempC: "Enter -20 to 60 °C" }],
   [{ pointId: "" }, { pointId: "Choose a point" }],
-  [{ pointId: newRecord, chamberId: newRecord }, { name: "Enter the point's name", chamberName: "Enter the chamber's name" }],
+  [
+    { pointId: newRecord, chamberId: newRecord },
+    { name: "Enter the point's name", chamberName: "Enter the chamber's name" },
+  ],
   [{ takenAt: january(6, 12, 1) }, { takenAt: "That time is in the future" }],
   [{ takenAt: null }, { takenAt: "Enter a date and time" }],
 ])("a reading with %j gets %j", (changes, problems) => {
@@ -29,15 +47,19 @@ test("a time that a fast clock stamped does not block a correction", () => {
 });
 
 test("a removal cannot be before its placement or in the future", () => {
-  const removedAt = (time) => problemsOf(placementForm(now).safeParse({ type: "heater", labels: [""], placedAt: january(5), removedAt: time }));
+  const removedAt = (time) =>
+    problemsOf(placementForm(now).safeParse({ type: "heater", labels: [""], placedAt: january(5), removedAt: time }));
   expect(removedAt(null)).toEqual({});
   expect(removedAt(january(4))).toEqual({ removedAt: "The removal cannot be before the placement" });
   expect(removedAt(january(7))).toEqual({ removedAt: "That time is in the future" });
-  expect(problemsOf(departureForm(now, january(5)).safeParse({ chamberId: null, at: january(4) }))).toEqual({ at: "The removal cannot be before the placement" });
+  expect(problemsOf(departureForm(now, january(5)).safeParse({ chamberId: null, at: january(4) }))).toEqual({
+    at: "The removal cannot be before the placement",
+  });
 });
 
 test("only touched fields are saved, and switching the unit touches the temperature", () => {
-  const touchedBy = (changes) => touchedValues(parseReading(changes).data, { ...typed, tempC: "50" }, { ...typed, ...changes });
+  const touchedBy = (changes) =>
+    touchedValues(parseReading(changes).data, { ...typed, tempC: "50" }, { ...typed, ...changes });
   expect(touchedBy({ tempC: "50", value: "12" })).toEqual({ value: 12 });
   expect(touchedBy({ tempC: "50", tempUnit: "C" })).toEqual({ tempC: 50, tempUnit: "C" });
 });

@@ -1,6 +1,15 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { formatArea, formatFigure, formatMoisture, formatTemperature, fromCelsius, fromSquareMetres, toCelsius, toSquareMetres } from "./units";
+import {
+  formatArea,
+  formatFigure,
+  formatMoisture,
+  formatTemperature,
+  fromCelsius,
+  fromSquareMetres,
+  toCelsius,
+  toSquareMetres,
+} from "./units";
 
 const holds = (...parts) => fc.assert(fc.property(...parts), { seed: 7, numRuns: 500 });
 const tenths = (min, max) => fc.integer({ min: min * 10, max: max * 10 }).map((count) => count / 10);

@@ -91,6 +91,7 @@ function AirReadingForm({ log, navigation, route }: ScreenProps<"AirReadingForm"
         </Card>
         {reading && (
           <DeleteButton
+            form={form}
             log={log}
             what="air reading"
             message="Its figures will be noted in Activity and in the report."

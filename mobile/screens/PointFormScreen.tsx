@@ -110,6 +110,7 @@ function PointForm({ log, navigation, route: { params } }: ScreenProps<"PointFor
           <>
             <RetireCard {...{ log, point, disabled }} />
             <DeleteButton
+              form={form}
               {...{ log, disabled }}
               what="point"
               message={`${point.name} will be deleted with its ${countOf(countReadingsAt(log, point), "reading")}. To keep its history, retire it instead.`}

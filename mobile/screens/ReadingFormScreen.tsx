@@ -83,6 +83,7 @@ function ReadingForm({ log, navigation, route: { params } }: ScreenProps<"Readin
         </Card>
         {reading && shownPoint && (
           <DeleteButton
+            form={form}
             log={log}
             what="reading"
             message="Its value will be noted in Activity and in the report."

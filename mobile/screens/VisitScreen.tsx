@@ -21,7 +21,7 @@ import { PreviousStep } from "@/components/visit/PreviousStep";
 import { StepsSheet } from "@/components/visit/StepsSheet";
 import { StepView } from "@/components/visit/StepView";
 import { VisitSummary } from "@/components/visit/VisitSummary";
-import { colors, space } from "@/constants/theme";
+import { space } from "@/constants/theme";
 import { useAction } from "@/hooks/useAction";
 import { useJobAccess } from "@/hooks/useJobAccess";
 import { useVisit } from "@/hooks/useVisit";
@@ -101,19 +101,20 @@ function RunningVisit({ log, navigation, visit }: Props & { visit: VisitRun }) {
 
   return (
     <View style={styles.screen}>
-      <Page header={header} footer={!step && done}>
-        {step ? (
+      {header}
+      {step ? (
+        <>
           <StepView {...{ log, state, step }} onFocus={visit.focus} />
-        ) : (
+          <Keypad
+            visit={visit}
+            signed={step.kind === "air" && state.field === 0}
+            disabled={!canEdit || failure !== null}
+          />
+        </>
+      ) : (
+        <Page footer={done}>
           <VisitSummary {...{ log, state }} onGoTo={visit.goTo} />
-        )}
-      </Page>
-      {step && (
-        <Keypad
-          visit={visit}
-          signed={step.kind === "air" && state.field === 0}
-          disabled={!canEdit || failure !== null}
-        />
+        </Page>
       )}
       {listing && (
         <StepsSheet
@@ -134,6 +135,6 @@ function RunningVisit({ log, navigation, visit }: Props & { visit: VisitRun }) {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.page },
+  screen: { flex: 1 },
   progress: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
 });

@@ -8,7 +8,11 @@ const field = (page, label) => page.getByLabel(label, { exact: true });
 
 test.use({ timezoneId: "America/Chicago" });
 
-test("equipment is placed together, moved and removed together, and its days add up", async ({ server, owner, page }) => {
+test("equipment is placed together, moved and removed together, and its days add up", async ({
+  server,
+  owner,
+  page,
+}) => {
   await seedJob(server, owner, { chambers: 0 });
   await signIn(page, owner);
   await openJob(page, "Sample Client", "Chambers");
@@ -27,7 +31,7 @@ test("equipment is placed together, moved and removed together, and its days add
   await reviewScreen(page, "place-equipment");
   await button(page, "Place 2 units").click();
 
-  await button(page, "Move or remove Air mover AM-2").click();
+  await button(page, "Take out Air mover AM-2").click();
   await page.getByRole("radio", { name: "Hallway" }).click();
   await field(page, "Moved").fill("2026-01-06T18:00");
   await reviewScreen(page, "move-equipment");

@@ -63,14 +63,16 @@ test("check 10: entering 14 against a dry goal of 15 marks the point dry on the 
 
 test("a correction changes only what was touched, and leaves both figures in Activity", async ({ server, page }) => {
   const original = { value: 41, tempC: 21.123456, rhPct: 55.555, takenAt: "2026-01-05T15:00:17.250Z" };
-  const { stored } = await openReadings(server, page, { points: 1, days: 0 }, ({ pointIds }) => [changeOf("reading", { pointId: pointIds[0], ...original })]);
+  const { stored } = await openReadings(server, page, { points: 1, days: 0 }, ({ pointIds }) => [
+    changeOf("reading", { pointId: pointIds[0], ...original }),
+  ]);
   await button(page, "North wall").click();
   await fill(page, { "Moisture value": "wet", Taken: "2099-01-01T09:00" });
   await button(page, "Save reading").click();
   await expect(page.getByText("Enter a number, such as 14.5")).toBeVisible();
   await expect(page.getByText("That time is in the future")).toBeVisible();
   await expect(field(page, "Moisture value")).toHaveValue("wet");
-  await button(page, "Back").click();
+  await button(page, /^Back$/).click();
   await button(page, "Discard").click();
 
   await button(page, "North wall").click();
@@ -84,7 +86,11 @@ test("a correction changes only what was touched, and leaves both figures in Act
   await page.getByRole("button", { name: "Delete", exact: true }).click();
   await expect(page.getByText("No readings yet")).toBeVisible();
   await page.getByRole("tab", { name: "Activity" }).click();
-  for (const text of ["value from 41 % WME to 14 % WME", "dry goal from 15 % WME to 16 % WME", "deleted: it was 14 % WME"]) {
+  for (const text of [
+    "value from 41 % WME to 14 % WME",
+    "dry goal from 15 % WME to 16 % WME",
+    "deleted: it was 14 % WME",
+  ]) {
     await expect(page.getByText(text)).toBeVisible();
   }
 });
@@ -92,7 +98,10 @@ test("a correction changes only what was touched, and leaves both figures in Act
 test("outlet air shows its grain depression", async ({ server, page }) => {
   await openReadings(server, page, { points: 0 });
   await choose(page, "Air");
-  for (const [place, temperature, humidity] of [["Chamber air", "80", "60"], ["Dehumidifier outlet", "95", "20"]]) {
+  for (const [place, temperature, humidity] of [
+    ["Chamber air", "80", "60"],
+    ["Dehumidifier outlet", "95", "20"],
+  ]) {
     await button(page, "Add air reading").click();
     await choose(page, place);
     await fill(page, { Temperature: temperature, "Relative humidity": humidity });
@@ -122,7 +131,7 @@ test("points are added one after another, and a retired one no longer counts", a
   await button(page, "Retire point").click();
   await expect(button(page, "Put back in use")).toBeVisible();
   await reviewScreen(page, "point-retired");
-  await button(page, "Back").click();
+  await button(page, /^Back$/).click();
   await expect(page.getByText("0 of 1 dry", { exact: true })).toBeVisible();
   await expect.poll(() => stored("chamber")).toMatchObject([{ name: "Affected area" }]);
 });

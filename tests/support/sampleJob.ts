@@ -9,6 +9,12 @@ const times = (count, make) => Array.from({ length: count }, (_, index) => make(
 const numbered = (names, index) =>
   names[index % names.length] + (index < names.length ? "" : ` ${Math.floor(index / names.length) + 1}`);
 
+/** A millisecond apart, as a phone stamps them, so that chambers and points keep their order. */
+function inOrder(changes) {
+  const start = Date.now() - changes.length;
+  return changes.map((change, index) => ({ ...change, updatedAt: new Date(start + index).toISOString() }));
+}
+
 /** A JPEG that differs for each number. */
 export function sampleJpeg(number, { width = 800, height = 600 } = {}) {
   const picture = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 8 6" width="${width}" height="${height}">
@@ -48,7 +54,7 @@ export function sampleJobChanges({ chambers = 1, points = 2, days = 3, ...jobFie
     jobId: job.id,
     chamberIds: idsOf(chamberChanges),
     pointIds: idsOf(pointChanges),
-    changes: [job, ...chamberChanges, ...pointChanges, ...equipment, ...readings],
+    changes: inOrder([job, ...chamberChanges, ...pointChanges, ...equipment, ...readings]),
   };
 }
 

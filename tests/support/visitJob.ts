@@ -10,7 +10,8 @@ export async function seedVisitJob(server, account, shape = {}) {
   return ids;
 }
 
-export const keypadKey = (page, name) => page.getByRole("group", { name: "Keypad" }).getByRole("button", { name, exact: true });
+export const keypadKey = (page, name) =>
+  page.getByRole("group", { name: "Keypad" }).getByRole("button", { name, exact: true });
 
 /** Types each figure on the keypad and taps Next after it. */
 export async function enterOnKeypad(page, ...figures) {

@@ -37,6 +37,7 @@ export function ChamberSheet({ log, chamberId, onClose }: { log: JobLog; chamber
       <NumberField control={form.control} name="areaSqm" label="Area" quantity={areaQuantity(lengthUnit)} optional />
       {chamber && (
         <DeleteButton
+          form={form}
           log={log}
           what="chamber"
           message={`${chamber.name} will be deleted${contents ? ` with ${contents}` : ""}. Its photos stay with the job. This cannot be undone.`}

@@ -10,8 +10,11 @@ import Fan from "lucide-react-native/icons/fan";
 import Heater from "lucide-react-native/icons/heater";
 import LogOut from "lucide-react-native/icons/log-out";
 import Plug from "lucide-react-native/icons/plug";
-import { IconButton } from "@/components/shared/IconButton";
+import { StyleSheet } from "react-native";
+import { AppText } from "@/components/shared/AppText";
 import { ListRow } from "@/components/shared/ListRow";
+import { Touchable } from "@/components/shared/Touchable";
+import { colors, sizes, space } from "@/constants/theme";
 
 const icons = { dehumidifier: DropletOff, air_mover: Fan, air_scrubber: AirVent, heater: Heater, other: Plug };
 
@@ -31,6 +34,20 @@ export function PlacementRow({ placement, unit, timeZone, canEdit, onEdit, onTak
   const stay = removedAt ? `${time(placedAt)} to ${time(removedAt)}` : `Running since ${time(placedAt)}`;
   const total = `${formatFigure(unit.hours)} h · ${countOf(unit.days, "day")}${unit.placements.length > 1 ? " in all" : ""}`;
   const running = isRunning(placement);
+  const takeOut = (
+    <Touchable
+      aria-label={`Take out ${name}`}
+      accessibilityHint="Move it to another chamber, or remove it"
+      disabled={!canEdit}
+      onPress={onTakeOut}
+      style={styles.takeOut}
+    >
+      <LogOut size={sizes.icon} color={colors.progress} />
+      <AppText variant="caption" color="progress">
+        Take out
+      </AppText>
+    </Touchable>
+  );
   return (
     <ListRow
       icon={icons[type]}
@@ -38,9 +55,11 @@ export function PlacementRow({ placement, unit, timeZone, canEdit, onEdit, onTak
       title={name}
       detail={`${stay}\n${placement === unit.latest ? total : "Moved to another chamber"}`}
       onPress={canEdit ? onEdit : undefined}
-      trailing={
-        running && <IconButton icon={LogOut} label={`Move or remove ${name}`} disabled={!canEdit} onPress={onTakeOut} />
-      }
+      trailing={running && takeOut}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  takeOut: { alignItems: "center", justifyContent: "center", gap: space.xxs },
+});

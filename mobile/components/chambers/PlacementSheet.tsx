@@ -83,6 +83,7 @@ export function PlacementSheet({ log, chamberId, placementId, onClose }: Props) 
       <TimeField {...{ control, timeZone }} name="removedAt" label="Removed" optional />
       {placement && (
         <DeleteButton
+          form={form}
           log={log}
           what="placement"
           message="Its hours will no longer be counted. If the unit ran and was taken out, give it a removal time instead."

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { JobLog } from "@restoration/core/records/jobLog";
 import Trash from "lucide-react-native/icons/trash";
+import type { KeepStateOptions } from "react-hook-form";
 import { Button } from "@/components/shared/Button";
 import { useConfirm } from "@/components/shared/ConfirmDialog";
 import { Notice } from "@/components/shared/Notice";
@@ -8,6 +9,7 @@ import { useAction } from "@/hooks/useAction";
 import { useSaveEdits, type BuildEdits } from "@/hooks/useSaveEdits";
 
 interface Props {
+  form: { reset(values: undefined, options: KeepStateOptions): void };
   log: JobLog;
   /** A noun, such as "reading". */
   what: string;
@@ -19,13 +21,15 @@ interface Props {
   onDeleted?: () => void;
 }
 
-export function DeleteButton({ log, what, message, build, disabled, onDeleted }: Props) {
+export function DeleteButton({ form, log, what, message, build, disabled, onDeleted }: Props) {
   const navigation = useNavigation();
   const save = useSaveEdits(log);
   const confirm = useConfirm();
   const { run, busy, error } = useAction(async () => {
     if (!(await confirm({ title: `Delete this ${what}?`, message, confirmLabel: "Delete", danger: true })))
       return false;
+    // The form is going with its record, so leaving it needs no second question.
+    form.reset(undefined, { keepValues: true });
     await save(build);
     return (onDeleted ?? navigation.goBack)();
   });

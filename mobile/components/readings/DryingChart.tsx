@@ -70,6 +70,8 @@ function Plot({ status: { point, readings, drySince }, timeZone, width }: Props 
         thickness={2}
         dataPointsRadius={readings.length > 20 ? 2.5 : 4}
         rulesType="solid"
+        rulesLength={width}
+        xAxisLength={width}
         rulesColor={colors.neutralTint}
         xAxisColor={colors.line}
         xAxisLabelsHeight={0}
@@ -78,7 +80,14 @@ function Plot({ status: { point, readings, drySince }, timeZone, width }: Props 
         yAxisTextStyle={styles.valueLabel}
         showReferenceLine1
         referenceLine1Position={point.dryGoal}
-        referenceLine1Config={{ color: colors.progress, thickness: 1.5, dashWidth: 5, dashGap: 4, width }}
+        referenceLine1Config={{
+          color: colors.progress,
+          thickness: 1.5,
+          type: "dashed",
+          dashWidth: 5,
+          dashGap: 4,
+          width,
+        }}
       />
       {dryAt && (
         <AppText

@@ -1,18 +1,22 @@
 // The point or air being read.
 import type { VisitStep } from "@restoration/core/drying/visitPlan";
 import type { JobLog } from "@restoration/core/records/jobLog";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { DryBadge, dryStateOf } from "@/components/readings/DryBadge";
 import { AppText } from "@/components/shared/AppText";
 import { FigureStrip } from "@/components/shared/FigureStrip";
 import { Notice } from "@/components/shared/Notice";
 import { Row } from "@/components/shared/Row";
-import { space } from "@/constants/theme";
+import { colors, space } from "@/constants/theme";
 import { useNow } from "@/hooks/useNow";
-import { fieldsOf, type VisitState } from "@/services/drying/visitState";
-import { stepTitle } from "./describeStep";
+import { inChamber } from "@/services/drying/editContext";
+import { fieldsOf, followingStep, type VisitState } from "@/services/drying/visitState";
+import { stepPlace, stepTitle } from "./describeStep";
 import { stepFigures } from "./stepFigures";
 import { ValueBox } from "./ValueBox";
+
+/** On a shorter screen the step is set small, so that it fits above the keypad. */
+const roomyHeight = 740;
 
 interface Props {
   log: JobLog;
@@ -23,15 +27,17 @@ interface Props {
 
 export function StepView({ log, state, step, onFocus }: Props) {
   const now = useNow();
-  const where = [step.chamber?.name ?? "Air to compare with", step.kind === "point" && step.point.material];
+  const roomy = useWindowDimensions().height >= roomyHeight;
+  const following = followingStep(state);
   const problem = state.withdrawn ? "This was deleted or retired during the visit. Tap Next to go on." : state.problem;
+
   return (
-    <View style={styles.step}>
+    <ScrollView style={styles.page} contentContainerStyle={[styles.step, roomy && styles.roomy]}>
       <View aria-live="polite">
         <AppText variant="label" color="textSecondary" numberOfLines={1}>
-          {where.filter(Boolean).join(" · ")}
+          {[stepPlace(step), step.kind === "point" && step.point.material].filter(Boolean).join(" · ")}
         </AppText>
-        <AppText role="heading" variant="title" numberOfLines={2}>
+        <AppText role="heading" variant={roomy && stepTitle(step).length <= 20 ? "display" : "title"} numberOfLines={2}>
           {stepTitle(step)}
         </AppText>
       </View>
@@ -39,7 +45,7 @@ export function StepView({ log, state, step, onFocus }: Props) {
         {fieldsOf(state, step).map((field, index) => (
           <ValueBox
             key={field.label}
-            field={field}
+            {...{ field, roomy }}
             active={index === state.field}
             invalid={state.problem !== null}
             onPress={() => onFocus(index)}
@@ -49,12 +55,25 @@ export function StepView({ log, state, step, onFocus }: Props) {
           />
         ))}
       </Row>
-      <Notice tone="attention" message={problem} />
-      <FigureStrip figures={stepFigures(log, state, step, now)} />
-    </View>
+      {problem ? (
+        <Notice tone="attention" message={problem} />
+      ) : (
+        <FigureStrip figures={stepFigures(log, state, step, now)} />
+      )}
+      {roomy && (
+        <AppText variant="detail" color="textSecondary" numberOfLines={1} style={styles.following}>
+          {following
+            ? `Then: ${inChamber(log, stepTitle(following), following.chamber === step.chamber ? null : (following.chamber?.id ?? null))}`
+            : "This is the last step"}
+        </AppText>
+      )}
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  step: { gap: space.sm },
+  page: { flex: 1, backgroundColor: colors.card },
+  step: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.sm },
+  roomy: { gap: space.md, paddingTop: space.gutter, paddingBottom: space.md },
+  following: { marginTop: "auto" },
 });

@@ -6,7 +6,7 @@ import { Button } from "@/components/shared/Button";
 import { ListRow } from "@/components/shared/ListRow";
 import { Sheet } from "@/components/shared/Sheet";
 import type { VisitState } from "@/services/drying/visitState";
-import { describeOutcome, stepTitle } from "./describeStep";
+import { describeOutcome, stepPlace, stepTitle } from "./describeStep";
 
 interface Props {
   state: VisitState;
@@ -27,7 +27,7 @@ export function StepsSheet({ state, onChoose, onAddPoint, onClose }: Props) {
     <Sheet title="All steps" {...{ onClose, footer }}>
       {[...groupBy(state.steps, ({ chamber }) => chamber?.id ?? "")].map(([chamberId, steps]) => (
         <Fragment key={chamberId}>
-          <GroupHeading title={steps[0].chamber?.name ?? "Air to compare with"} />
+          <GroupHeading title={stepPlace(steps[0])} />
           {steps.map((step) => (
             <ListRow
               key={step.key}

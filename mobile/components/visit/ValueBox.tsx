@@ -11,24 +11,29 @@ interface Props {
   field: VisitField;
   active: boolean;
   invalid: boolean;
+  roomy: boolean;
   onPress: () => void;
-  /** Beside the label. */
+  /** At the right. */
   mark?: ReactNode;
 }
 
-export function ValueBox({ field: { label, text, quantity }, active, invalid, onPress, mark }: Props) {
+export function ValueBox({ field: { label, text, quantity }, active, invalid, roomy, onPress, mark }: Props) {
   return (
     <Touchable
       aria-label={`${label}: ${text || "empty"} ${quantity.unit}${active ? ", typing" : ""}`}
       onPress={onPress}
-      style={[styles.box, active && (invalid ? styles.invalid : styles.active)]}
+      style={[styles.box, roomy && styles.tall, active && (invalid ? styles.invalid : styles.active)]}
     >
       <View style={styles.words}>
         <AppText variant="caption" color="textSecondary" numberOfLines={1}>
           {label}
         </AppText>
-        <Row gap="xxs">
-          <AppText variant="display" maxFontSizeMultiplier={1.3} style={[styles.value, text.length > 4 && styles.long]}>
+        <Row gap="xxs" style={styles.words}>
+          <AppText
+            variant="display"
+            maxFontSizeMultiplier={1.3}
+            style={[styles.value, roomy && text.length < 4 && styles.large, text.length > 4 && styles.long]}
+          >
             {text}
           </AppText>
           <View style={[styles.caret, active && styles.caretShown]} />
@@ -56,7 +61,9 @@ const styles = StyleSheet.create({
   },
   active: { borderColor: colors.progress },
   invalid: { borderColor: colors.attention },
-  words: { flex: 1 },
+  tall: { minHeight: 104 },
+  words: { flexGrow: 1, flexShrink: 1, alignSelf: "stretch" },
+  large: { fontSize: 52, lineHeight: 60 },
   value: { fontVariant: ["tabular-nums"] },
   long: { fontSize: typography.title.fontSize },
   caret: { width: 2, height: typography.display.lineHeight, marginRight: space.xs },

@@ -8,6 +8,8 @@ import { enteredValues, hasDraft, type VisitState } from "@/services/drying/visi
 
 export const stepTitle = (step: VisitStep) => (step.kind === "point" ? step.point.name : airPlaceLabels[step.place]);
 
+export const stepPlace = ({ chamber }: VisitStep) => chamber?.name ?? "Around the site";
+
 export function describeValues(step: VisitStep, [first = 0, second = 0]: number[], unit: TempUnit) {
   return step.kind === "point"
     ? formatMoisture(first, step.point.scale)

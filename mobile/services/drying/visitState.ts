@@ -95,11 +95,14 @@ export function goToStep(state: VisitState, stepKey: string | null): Partial<Vis
   return { steps, stepKey, field: 0, withdrawn: false, problem: null };
 }
 
-/** Forgets what was typed, and moves to the next step that has no value yet. */
+/** The next step that has no value yet, so that fixing a slip leads back to where the visit was. */
+export const followingStep = (state: VisitState) =>
+  state.steps.slice(positionOf(state) + 1).find((step) => !enteredValues(state, step));
+
+/** Forgets what was typed, and moves on. */
 export function leaveStep(state: VisitState): Partial<VisitState> {
-  const following = state.steps.slice(positionOf(state) + 1).find((step) => !enteredValues(state, step));
   const drafts = Object.fromEntries(Object.entries(state.drafts).filter(([key]) => key !== state.stepKey));
-  return { ...goToStep(state, following?.key ?? null), drafts };
+  return { ...goToStep(state, followingStep(state)?.key ?? null), drafts };
 }
 
 /** With nothing typed it stays put: a double tap must not skip a point and shift every value after it. */

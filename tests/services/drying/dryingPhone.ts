@@ -42,4 +42,5 @@ export function dryingPhones() {
   };
 }
 
-export const correctionsIn = ({ activities }) => activities.filter(({ mark }) => mark === "correction").map(({ text }) => text);
+export const correctionsIn = ({ activities }) =>
+  activities.filter(({ mark }) => mark === "correction").map(({ text }) => text);

@@ -16,7 +16,15 @@ const details = { value: 41, tempC: 20, rhPct: null, takenAt: monday };
 
 test("one save makes a chamber, a point and its reading, and the server takes them", async () => {
   const phone = await openPhone({ chambers: 0 });
-  const point = { chamberId: newRecord, chamberName: "Den", name: "Sill", material: "Pine", dryGoal: 180, dryStandard: null, scale: "REF" };
+  const point = {
+    chamberId: newRecord,
+    chamberName: "Den",
+    name: "Sill",
+    material: "Pine",
+    dryGoal: 180,
+    dryStandard: null,
+    scale: "REF",
+  };
   const log = await phone.save((context) => addReadingAtNewPoint(context, point, { ...details, value: 640 }));
   await phone.device.workspace.sync.runToEnd();
   expect(log).toMatchObject({ chambers: [{ name: "Den" }], points: [{ scale: "REF" }], readings: [{ value: 640 }] });
@@ -27,7 +35,9 @@ test("a correction gives the old and new figures in the company's units and the 
   const phone = await openPhone({ points: 1, days: 0 });
   await phone.save((context, { points }) => addReadingAtPoint(context, points[0].id, { dryGoal: 16 }, details));
   const wanted = { value: 14, tempC: 25, rhPct: 40, takenAt: "2026-01-04T15:00:00.000Z" };
-  const log = await phone.save((context, { points, readings }) => correctReading(context, points[0], readings[0], wanted));
+  const log = await phone.save((context, { points, readings }) =>
+    correctReading(context, points[0], readings[0], wanted),
+  );
   expect(correctionsIn(log)).toEqual([
     "North wall in Kitchen changed: dry goal from 15 % WME to 16 % WME",
     "Reading of Jan 5, 2026, 4:00 PM at North wall in Kitchen corrected: value from 41 % WME to 14 % WME; " +
@@ -55,11 +65,25 @@ test("deleting a chamber is a correction that says what went with it", async () 
 test("a unit moved twice stays one unit, under one identifier", async () => {
   const phone = await openPhone({ chambers: 2 });
   const heaters = ({ equipment }) => equipment.filter(({ type }) => type === "heater");
-  await phone.save((context, { chambers }) => placeEquipment(context, { chamberId: chambers[0].id, type: "heater", labels: ["H-1"], placedAt: monday, removedAt: null }));
-  await phone.save((context, log) => moveEquipment(context, heaters(log)[0], log.chambers[1].id, "2026-01-06T23:00:00.000Z"));
-  await phone.save((context, log) => moveEquipment(context, heaters(log)[1], log.chambers[0].id, "2026-01-07T01:00:00.000Z"));
+  await phone.save((context, { chambers }) =>
+    placeEquipment(context, {
+      chamberId: chambers[0].id,
+      type: "heater",
+      labels: ["H-1"],
+      placedAt: monday,
+      removedAt: null,
+    }),
+  );
+  await phone.save((context, log) =>
+    moveEquipment(context, heaters(log)[0], log.chambers[1].id, "2026-01-06T23:00:00.000Z"),
+  );
+  await phone.save((context, log) =>
+    moveEquipment(context, heaters(log)[1], log.chambers[0].id, "2026-01-07T01:00:00.000Z"),
+  );
   await phone.save((context, log) => correctPlacement(context, heaters(log)[1], { label: "H-7" }));
-  const log = await phone.save((context, log) => removeEquipment(context, [heaters(log)[2]], "2026-01-08T16:00:00.000Z"));
+  const log = await phone.save((context, log) =>
+    removeEquipment(context, [heaters(log)[2]], "2026-01-08T16:00:00.000Z"),
+  );
 
   expect(heaters(log).map(({ label }) => label)).toEqual(["H-7", "H-7", "H-7"]);
   expect(equipmentUnits(heaters(log), Date.now())).toMatchObject([{ hours: 66, days: 3, running: false }]);
@@ -68,7 +92,11 @@ test("a unit moved twice stays one unit, under one identifier", async () => {
 test("the jobs list's few rows give the same progress as the whole log", async () => {
   const phone = await openPhone({ chambers: 2, points: 6, days: 10 });
   const log = await phone.save((context, { points, readings }) => [
-    ...deleteReading(context, points[0], readings.findLast(({ pointId }) => pointId === points[0].id)),
+    ...deleteReading(
+      context,
+      points[0],
+      readings.findLast(({ pointId }) => pointId === points[0].id),
+    ),
     ...deletePoint(context, points[1]),
     ...setPointRetired(context, points[5], true),
     ...addAirReading(context, { place: "outside", chamberId: null, tempC: 5, rhPct: 80, takenAt: monday }),

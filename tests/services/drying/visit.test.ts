@@ -16,7 +16,8 @@ function enter(visit, ...figures) {
 const stepOf = (visit) => currentStep(visit.state.getState());
 const nameOf = (step) => step?.point?.name ?? step?.place;
 const textsOf = (visit) => fieldsOf(visit.state.getState(), stepOf(visit)).map(({ text }) => text);
-const valuesIn = ({ points, readings }) => points.map(({ id }) => readings.filter(({ pointId }) => pointId === id).map(({ value }) => value));
+const valuesIn = ({ points, readings }) =>
+  points.map(({ id }) => readings.filter(({ pointId }) => pointId === id).map(({ value }) => value));
 
 /** One chamber with three points never read, and its visit at the first of them. */
 async function atFirstPoint() {
@@ -31,7 +32,16 @@ test("walks each chamber's air, outlet and points in use, then the air to compar
   const phone = await openPhone({ chambers: 2, points: 3 });
   await phone.save((context, { points }) => setPointRetired(context, points[0], true));
   const { steps } = (await phone.openVisit()).state.getState();
-  expect(steps.map(nameOf)).toEqual(["chamber", "outlet", "East wall", "chamber", "outlet", "Subfloor", "unaffected", "outside"]);
+  expect(steps.map(nameOf)).toEqual([
+    "chamber",
+    "outlet",
+    "East wall",
+    "chamber",
+    "outlet",
+    "Subfloor",
+    "unaffected",
+    "outside",
+  ]);
 });
 
 test("values typed faster than they are stored all reach the server, in °C", async () => {
@@ -44,9 +54,19 @@ test("values typed faster than they are stored all reach the server, in °C", as
   const log = await phone.log();
   expect(phone.device.workspace.sync.state.getState()).toMatchObject({ pendingCount: 0, rejectedCount: 0 });
   expect(valuesIn(log)).toEqual([[31], [0], [14.5]]);
-  expect(log.airReadings.find(({ place }) => place === "chamber")).toMatchObject({ tempC: 20, gpp: expect.closeTo(50.82, 2) });
-  expect(log.airReadings.find(({ place }) => place === "outside")).toMatchObject({ tempC: -20, rhPct: 100, chamberId: null });
-  expect(log.activities.map(({ text }) => text).sort()).toEqual(["Visit finished: 3 moisture readings, 4 air readings", "Visit started"]);
+  expect(log.airReadings.find(({ place }) => place === "chamber")).toMatchObject({
+    tempC: 20,
+    gpp: expect.closeTo(50.82, 2),
+  });
+  expect(log.airReadings.find(({ place }) => place === "outside")).toMatchObject({
+    tempC: -20,
+    rhPct: 100,
+    chamberId: null,
+  });
+  expect(log.activities.map(({ text }) => text).sort()).toEqual([
+    "Visit finished: 3 moisture readings, 4 air readings",
+    "Visit started",
+  ]);
 });
 
 test("an earlier value is never filled in, and Next twice skips nothing", async () => {
@@ -157,7 +177,10 @@ test("a failed save stops the keypad and keeps the values until they are stored"
   enter(visit, 31, 32);
   await visit.flush();
   enter(visit, 33);
-  expect(visit.state.getState()).toMatchObject({ failure: expect.stringContaining("not saved"), unsaved: { length: 2 } });
+  expect(visit.state.getState()).toMatchObject({
+    failure: expect.stringContaining("not saved"),
+    unsaved: { length: 2 },
+  });
   await expect(visit.finish(true)).rejects.toThrow("not saved");
 
   phone.device.beforeStatement = () => {};
@@ -171,7 +194,14 @@ test("a point deleted under the keypad takes its digits with it, and a new one j
   visit.type("2");
   await phone.save((context, { points: [first] }) => [
     ...deletePoint(context, first),
-    ...addPoint(context, { chamberId: first.chamberId, name: "Stair", material: "", dryGoal: 12, dryStandard: null, scale: "REF" }),
+    ...addPoint(context, {
+      chamberId: first.chamberId,
+      name: "Stair",
+      material: "",
+      dryGoal: 12,
+      dryStandard: null,
+      scale: "REF",
+    }),
   ]);
   visit.follow(await phone.visited());
   enter(visit, 5, 17, 18, 450);
