@@ -7,6 +7,7 @@ import { ChambersScreen } from "@/screens/ChambersScreen";
 import { OverviewScreen } from "@/screens/OverviewScreen";
 import { PhotosScreen } from "@/screens/PhotosScreen";
 import { ReadingsScreen } from "@/screens/ReadingsScreen";
+import { ReportScreen } from "@/screens/ReportScreen";
 import { JobTabBar } from "./JobTabBar";
 import type { JobTabRoutes } from "./routes";
 
@@ -25,6 +26,7 @@ export function JobTabs() {
       <Tabs.Screen name="Readings" component={ReadingsScreen} />
       <Tabs.Screen name="Chambers" component={ChambersScreen} />
       <Tabs.Screen name="Activity" component={ActivityScreen} />
+      <Tabs.Screen name="Report" component={ReportScreen} />
     </Tabs.Navigator>
   );
 }

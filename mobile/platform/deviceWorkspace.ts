@@ -11,7 +11,9 @@ import { reportError } from "./crashReports";
 import { openFileStore } from "./files";
 import { newId } from "./ids";
 import { createMediaPorts } from "./mediaPorts";
+import { createPrintingPorts } from "./printingPorts";
 import { openSqlite } from "./sqlite";
+import { onWakeSignal } from "./wakeSignals";
 
 /** The ids are shortened because SQLite in the browser takes paths of at most 64 characters. */
 const databaseName = ({ userId, companyId }: Holder) => `${userId.slice(-12)}${companyId.slice(-12)}.db`;
@@ -23,13 +25,21 @@ export async function openDeviceWorkspace(identity: Identity, api: Api): Promise
     api,
     sqlite,
     media: createMediaPorts(identity),
+    printing: createPrintingPorts({ api, clock: systemClock }),
     clock: systemClock,
     newId,
     random: Math.random,
     reportError,
   });
   await workspace.start();
-  return workspace;
+  const stopWaking = onWakeSignal(workspace.wake);
+  return {
+    ...workspace,
+    close() {
+      stopWaking();
+      return workspace.close();
+    },
+  };
 }
 
 export async function dropDeviceSyncedData(holder: Holder) {

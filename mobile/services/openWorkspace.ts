@@ -5,6 +5,8 @@ import { createPurchaseService } from "./billing/createPurchaseService";
 import { createPhotoLibrary } from "./photos/createPhotoLibrary";
 import type { ServiceBase } from "./ports";
 import { createRecordStore } from "./records/createRecordStore";
+import { createReportService } from "./reports/createReportService";
+import type { PrintingPorts } from "./reports/ports";
 import { createSyncService } from "./sync/createSyncService";
 import { createReportFiles } from "./uploads/createReportFiles";
 import { createUploadQueue } from "./uploads/createUploadQueue";
@@ -13,6 +15,7 @@ import type { MediaPorts } from "./uploads/ports";
 export interface WorkspacePorts extends Omit<ServiceBase, "database"> {
   sqlite: SqliteConnection;
   media: MediaPorts;
+  printing: PrintingPorts;
 }
 
 /** Nothing is sent or received until `start`. */
@@ -25,6 +28,7 @@ export async function openWorkspace({ sqlite, ...ports }: WorkspacePorts) {
   const uploads = createUploadQueue({ ...base, records, sync });
   const photos = createPhotoLibrary({ ...base, records, uploads });
   const reportFiles = createReportFiles({ ...base, uploads });
+  const reports = createReportService({ ...base, records, sync, access, photos, reportFiles });
   const loops = [sync, uploads, purchases];
 
   return {
@@ -36,6 +40,7 @@ export async function openWorkspace({ sqlite, ...ports }: WorkspacePorts) {
     uploads,
     photos,
     reportFiles,
+    reports,
     async start() {
       for (const loop of loops) await loop.start();
     },

@@ -7,6 +7,7 @@ import { openWorkspace } from "@/services/openWorkspace";
 import { createSession } from "@/services/session/createSession";
 import { systemClock } from "@/services/systemClock";
 import { createNodeMedia } from "./nodeMedia";
+import { createNodePrinting } from "./nodePrinting";
 import { createSqliteFile } from "./nodeSqlite";
 
 const never = () => new Promise(() => {});
@@ -22,9 +23,9 @@ const whileAlive = (life, port) =>
 
 /**
  * Signs `account` in and opens its workspace. With `idle`, the loops are not started, and a test runs them itself.
- * `ports` replaces the clock, `fetch`, `random` or `newId`.
+ * `onOpened` sees each launch's workspace before it starts. `ports` replaces the clock, `fetch`, `random` or `newId`.
  */
-export async function openDevice(server, account, { idle = false, ...ports } = {}) {
+export async function openDevice(server, account, { idle = false, onOpened = () => {}, ...ports } = {}) {
   const { clock = systemClock, fetch = globalThis.fetch, random = Math.random, newId = randomUUID } = ports;
   const sqliteFile = await createSqliteFile();
   let keychain = null;
@@ -77,8 +78,10 @@ export async function openDevice(server, account, { idle = false, ...ports } = {
       const identity = session.identity();
       const api = session.apiFor(identity);
       const base = { identity, api, clock: ownClock, newId, random, reportError };
-      const workspace = await openWorkspace({ ...base, media, sqlite: { ...connection, query } });
+      const printing = createNodePrinting(base);
+      const workspace = await openWorkspace({ ...base, media, printing, sqlite: { ...connection, query } });
       Object.assign(device, { session, workspace });
+      onOpened(workspace);
       if (!idle) await workspace.start();
       return workspace;
     },
