@@ -20,6 +20,15 @@ export interface PdfPagesProps {
   dom?: DOMProps;
 }
 
+// PDF.js needs this for fonts, and iOS has it only from 17.4.
+if (!("transferToFixedLength" in ArrayBuffer.prototype)) {
+  Object.assign(ArrayBuffer.prototype, {
+    transferToFixedLength(this: ArrayBuffer, length: number) {
+      return this.slice(0, length);
+    },
+  });
+}
+
 function fromBase64(base64: string) {
   const text = atob(base64);
   const bytes = new Uint8Array(text.length);
@@ -35,7 +44,7 @@ export default function PdfPages({ read, onOpened, onFailed, cover, zoom = 1 }: 
     try {
       const data = fromBase64(await read());
       if (closed.aborted) return;
-      const loading = getDocument({ data, useSystemFonts: true });
+      const loading = getDocument({ data, useSystemFonts: true, stopAtErrors: true });
       closed.addEventListener("abort", () => void loading.destroy());
       const pdf = await loading.promise;
       const { width, height } = (await pdf.getPage(1)).getViewport({ scale: 1 });

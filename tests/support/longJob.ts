@@ -6,7 +6,6 @@ import { startJob } from "../../scripts/sample/jobBuilder";
 const chamberNames = ["Kitchen", "Küche & <b>Flur</b>", "地下室", "غرفة النوم", "Подвал", "रसोई 💧"];
 const materials = ["Drywall", "Oak flooring", "石膏ボード", "Concrete", "Σοβάς"];
 const sentence = "Checked the containment, emptied the reservoirs and talked the client through the day's readings. ";
-const size = { width: 2048, height: 1536 };
 
 /** The same noise on every run. */
 const noise = (length, seed) =>
@@ -15,7 +14,7 @@ const noise = (length, seed) =>
 /** Noise at every scale from broad patches to grain, as in a photo of rubble or carpet, which JPEG cannot flatten. */
 async function texture(side) {
   const pixels = new Uint8ClampedArray(side * side * 3).fill(128);
-  for (const cells of [8, 40, 160, 640, 1600]) {
+  for (const cells of [300, 60, 16, 4, 1.6].map((grain) => Math.round(side / grain))) {
     const raw = { width: cells, height: cells, channels: 3 };
     const layer = await sharp(noise(cells * cells * 3, cells % 251), { raw })
       .resize(side)
@@ -27,9 +26,10 @@ async function texture(side) {
 }
 
 /** Each photo is another window on one texture, and every fourth is upright. */
-async function addDetailedPhotos(job, count, chamberIds, days) {
-  const openTexture = await texture(2600);
-  for (let index = 0; index < count; index++) {
+async function addDetailedPhotos(job, chamberIds, { photos, days, longSide }) {
+  const size = { width: longSide, height: longSide * 0.75 };
+  const openTexture = await texture(longSide + 550);
+  for (let index = 0; index < photos; index++) {
     const { width, height } = index % 4 === 3 ? { width: size.height, height: size.width } : size;
     const window = { left: (index * 37) % 541, top: (index * 53) % 547, width, height };
     job.addPhoto(await openTexture().extract(window).jpeg({ quality: 75, optimiseCoding: false }).toBuffer(), {
@@ -68,7 +68,7 @@ function addChamber({ jobId, add, at }, name, order, days) {
   return chamberId;
 }
 
-export async function longJob({ photos = 200, days = 30 } = {}) {
+export async function longJob({ photos = 200, days = 30, longSide = 2048 } = {}) {
   const fields = {
     clientName: "Sample Müller-李 «Иванова» محمد 🏠",
     address: "見本町 1-2-3\nExample Street 5",
@@ -91,6 +91,6 @@ export async function longJob({ photos = 200, days = 30 } = {}) {
       at: at(day, 17),
     });
   }
-  await addDetailedPhotos(job, photos, [...chamberIds, null], days);
+  await addDetailedPhotos(job, [...chamberIds, null], { photos, days, longSide });
   return job;
 }

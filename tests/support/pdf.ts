@@ -1,13 +1,8 @@
 // Reads a PDF as its recipient would: each page's words, where they stand, and its pictures.
-import { getDocumentProxy, getResolvedPDFJS } from "unpdf";
+import { PDFDocument, PDFName } from "@cantoo/pdf-lib";
+import { getDocumentProxy } from "unpdf";
 
 const tidy = (text) => text.replace(/\s+/g, " ").trim();
-
-async function withPdf(bytes, work) {
-  const pdf = await getDocumentProxy(new Uint8Array(bytes), { verbosity: 0 });
-  const pages = await Promise.all(Array.from({ length: pdf.numPages }, (_, index) => pdf.getPage(index + 1)));
-  return work(pages, pdf).finally(() => pdf.loadingTask.destroy());
-}
 
 async function readPage(page) {
   const { items } = await page.getTextContent();
@@ -19,22 +14,26 @@ async function readPage(page) {
 }
 
 /** Text has single spaces in place of line breaks and the gaps between cells. */
-export const readPdf = (bytes) =>
-  withPdf(bytes, async (pdfPages, pdf) => {
-    const pages = await Promise.all(pdfPages.map(readPage));
-    return { pages, text: pages.map(({ text }) => text).join(" "), info: (await pdf.getMetadata()).info };
-  });
+export async function readPdf(bytes) {
+  const pdf = await getDocumentProxy(new Uint8Array(bytes), { verbosity: 0 });
+  const pages = await Promise.all(
+    Array.from({ length: pdf.numPages }, (_, index) => pdf.getPage(index + 1).then(readPage)),
+  );
+  const { info } = await pdf.getMetadata();
+  await pdf.loadingTask.destroy();
+  return { pages, text: pages.map(({ text }) => text).join(" "), info };
+}
 
-/** The pixel size of each picture drawn, in order. */
-export const pictureSizes = (bytes) =>
-  withPdf(bytes, async (pages) => {
-    const { OPS } = await getResolvedPDFJS();
-    const sizes = [];
-    for (const page of pages) {
-      const { fnArray, argsArray } = await page.getOperatorList();
-      for (const [index, operator] of fnArray.entries()) {
-        if (operator === OPS.paintImageXObject) sizes.push({ width: argsArray[index][1], height: argsArray[index][2] });
-      }
-    }
-    return sizes;
-  });
+/** Each different JPEG in the file, with its size in pixels. */
+export async function photosIn(bytes) {
+  const { context } = await PDFDocument.load(new Uint8Array(bytes));
+  const entry = (stream, name) => stream.dict?.get(PDFName.of(name));
+  return context
+    .enumerateIndirectObjects()
+    .filter(([, stream]) => entry(stream, "Filter") === PDFName.of("DCTDecode"))
+    .map(([, stream]) => ({
+      width: entry(stream, "Width").asNumber(),
+      height: entry(stream, "Height").asNumber(),
+      jpeg: stream.getContents(),
+    }));
+}
