@@ -1,0 +1,114 @@
+// People capture and correct records through the app's own edit builders; afterwards, every save must be accounted for.
+import { toInstant } from "@restoration/core/records/fields";
+import { addChamber, changeChamber, deleteChamber } from "@/services/drying/chamberEdits";
+import { moveEquipment, placeEquipment, removeEquipment } from "@/services/drying/equipmentEdits";
+import { addPoint, changePoint, deletePoint, setPointRetired } from "@/services/drying/pointEdits";
+import { addAirReading, addReading, correctReading, deleteReading } from "@/services/drying/readingEdits";
+import { openVisit } from "@/services/drying/visitRun";
+import { createJobEdits } from "@/services/jobs/jobEdits";
+import { checkRecords } from "./checkRecords";
+
+const company = { tempUnit: "F", lengthUnit: "ft" };
+
+/** Runs on one of the jobs that the phone lets its user edit, if there is one. */
+export const onEditableJob = (weight, work) => ({
+  weight,
+  async run(world, phone) {
+    const job = world.dice.pick(phone.liveJobs().filter((each) => phone.workspace.access.forJob(each).canEdit));
+    const log = job && (await phone.logOf(job.id));
+    if (log) await work(world, phone, log);
+  },
+});
+
+/** Saves what `build` makes of one item from a list of the job's log. */
+const editOne = (weight, list, build) =>
+  onEditableJob(weight, async (world, { workspace }, log) => {
+    const item = list ? world.dice.pick(log[list]) : log.job;
+    if (!item) return;
+    const now = workspace.clock.now();
+    const context = { log, company, now, newId: workspace.newId };
+    await workspace.records.save(build(context, item, { ...world.unique, dice: world.dice, time: toInstant(now) }));
+  });
+
+const editJob = (weight, fieldsOf) =>
+  editOne(weight, null, (_context, { id }, made) => [{ entity: "job", id, fields: fieldsOf(made) }]);
+
+const pointOf = ({ log }, reading) => log.points.find(({ id }) => id === reading.pointId);
+const air = { tempC: 20, rhPct: 50 };
+
+async function visit({ dice }, { workspace }, log) {
+  const run = await openVisit(workspace, { log, company });
+  for (let values = dice.below(6); values > 0 && run.state.getState().stepKey; values--) {
+    for (const key of String(30 + dice.below(60))) run.type(key);
+    run.next();
+    await run.flush();
+  }
+  await run.close();
+}
+
+export const recordsPart = {
+  actions: {
+    "creates a job": {
+      weight: 2,
+      run: ({ unique }, { workspace }) =>
+        createJobEdits(workspace).create({ clientName: unique.text(), address: "1 Example Street" }, "America/Chicago"),
+    },
+    "renames the client": editJob(3, ({ text }) => ({ clientName: text() })),
+    "writes the job's notes": editJob(4, ({ text }) => ({ notes: text() })),
+    "sets the status": editJob(2, ({ dice }) => ({ status: dice.pick(["open", "drying", "completed"]) })),
+    "deletes a job": editJob(0.7, ({ time }) => ({ deletedAt: time })),
+    "adds a note": onEditableJob(2, ({ unique }, { workspace }, { job }) =>
+      createJobEdits(workspace).addNote(job.id, unique.text()),
+    ),
+
+    "adds a chamber": editOne(5, null, (context, _job, { text }) => addChamber(context, { name: text(), areaSqm: 20 })),
+    "renames a chamber": editOne(2, "chambers", (context, it, { text }) =>
+      changeChamber(context, it, { name: text() }),
+    ),
+    "deletes a chamber": editOne(0.7, "chambers", deleteChamber),
+
+    "adds a point": editOne(6, "chambers", (context, { id }, { text, figure }) =>
+      addPoint(context, { chamberId: id, name: text(), material: "Drywall", dryGoal: figure(), scale: "WME" }),
+    ),
+    "changes a goal": editOne(2, "points", (context, it, { figure }) =>
+      changePoint(context, it, { dryGoal: figure() }),
+    ),
+    "retires a point": editOne(0.5, "points", (context, it) => setPointRetired(context, it, !it.retiredAt)),
+    "deletes a point": editOne(0.7, "points", deletePoint),
+
+    "takes a reading": editOne(12, "points", (context, it, { figure, time }) =>
+      addReading(context, it, { value: figure(), ...air, takenAt: time }),
+    ),
+    "corrects a reading": editOne(5, "readings", (context, it, { figure }) =>
+      correctReading(context, pointOf(context, it), it, { value: figure() }),
+    ),
+    "deletes a reading": editOne(1, "readings", (context, it) => deleteReading(context, pointOf(context, it), it)),
+    "reads the air": editOne(2, "chambers", (context, { id }, { time }) =>
+      addAirReading(context, { place: "chamber", chamberId: id, ...air, takenAt: time }),
+    ),
+    "makes a visit": onEditableJob(3, visit),
+
+    "places equipment": editOne(2, "chambers", (context, { id }, { text, time }) =>
+      placeEquipment(context, {
+        chamberId: id,
+        type: "air_mover",
+        labels: [text(), text()],
+        placedAt: time,
+        removedAt: null,
+      }),
+    ),
+    "moves equipment": editOne(1, "equipment", (context, it, { dice, time }) =>
+      moveEquipment(context, it, dice.pick(context.log.chambers).id, time),
+    ),
+    "removes equipment": editOne(1, "equipment", (context, it, { time }) => removeEquipment(context, [it], time)),
+
+    "retries what was rejected": {
+      weight: 1,
+      run: (_world, phone) =>
+        phone.workspace.sync.retry(phone.queue().flatMap((each) => (each.code ? each.sequence : []))),
+    },
+  },
+
+  isAtRest: ({ phones }) => phones.every((phone) => phone.queue().every(({ code }) => code)),
+  check: checkRecords,
+};

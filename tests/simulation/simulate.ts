@@ -1,0 +1,146 @@
+// One seeded run: three phones work through faults, the faults stop, and every part checks its promises.
+import assert from "node:assert/strict";
+import { addTechnician, renewTokens, signUpOwner } from "@restoration/server/testing/accounts";
+import { seedJob } from "../support/sampleJob";
+import { pullRecords } from "../support/seedRecords";
+import { createDice } from "./dice";
+import { filesPart } from "./filesPart";
+import { mishaps } from "./mishaps";
+import { openPhone } from "./phone";
+import { recordsPart } from "./recordsPart";
+import { VirtualTime } from "./VirtualTime";
+
+/**
+ * A part may have `prepare(world)`; `actions` that a phone's user takes and `events` that befall the world, each
+ * `{ weight, run }`; `heal(world)`; `isAtRest(world)`; and `check(world, serverRecords)`.
+ */
+const parts = [mishaps, recordsPart, filesPart];
+const actions = Object.assign({}, ...parts.map((part) => part.actions));
+const events = Object.assign({}, ...parts.map((part) => part.events));
+
+const steps = 150;
+/** Several times the longest backoff. */
+const healingMinutes = 30;
+
+async function createWorld(server, seed) {
+  const time = new VirtualTime(server.now());
+  server.now = time.now;
+  let made = 0;
+  const world = {
+    server,
+    seed,
+    time,
+    dice: createDice(`${seed} world`),
+    unique: { text: () => `Sample ${++made}.`, figure: () => 1 + ++made / 1000 },
+    hasFaults: false,
+    isHealed: () => !world.hasFaults,
+    counts: {},
+    tally: (what) => (world.counts[what] = (world.counts[what] ?? 0) + 1),
+    story: [],
+    saves: [],
+    unfinished: new Set(),
+    surprises: [],
+    phones: [],
+    owner: await signUpOwner(server),
+    stranger: await signUpOwner(server),
+  };
+  await seedJob(server, world.stranger);
+  world.strangersRecords = await pullRecords(server, world.stranger);
+
+  const accounts = { "The owner's phone": world.owner, "The owner's tablet": world.owner };
+  accounts["The technician's phone"] = await addTechnician(server, world.owner);
+  for (const [name, account] of Object.entries(accounts)) world.phones.push(await openPhone(world, name, account));
+  await time.settle();
+  await actions["creates a job"].run(world, world.phones[0]);
+  for (const part of parts) await part.prepare?.(world);
+  await time.advance(30_000);
+  return world;
+}
+
+/** An action that needs the network goes on beside the later steps. Any other must end with time standing still. */
+async function act(world, phone, { run, needsNetwork }) {
+  // By name, because outside Vitest the app loads its own copy of core.
+  const isRefusal = (error) => error.name === "AppError" && (needsNetwork || error.code === "deleted");
+  const acting = phone
+    .untilKilled(async () => run(world, phone))
+    .catch((error) => isRefusal(error) || world.surprises.push(error))
+    .finally(() => world.unfinished.delete(acting));
+  world.unfinished.add(acting);
+  if (!needsNetwork) await acting;
+}
+
+async function takeStep(world) {
+  const { dice, time } = world;
+  const phone = dice.pick(world.phones);
+  const tell = (what) => world.story.push(`${new Date(time.now()).toISOString()} ${what}`);
+  if (dice.chance(0.06)) {
+    const event = dice.weighted(events);
+    tell(event);
+    world.tally(event);
+    await time.settle();
+    await events[event].run(world);
+  } else if (phone.isAlive) {
+    const action = dice.weighted(actions);
+    tell(`${phone.name} ${action}`);
+    world.tally(action);
+    await act(world, phone, actions[action]);
+  } else {
+    tell(`${phone.name} is launched`);
+    await phone.launch();
+  }
+  // Half of the time the next step begins while this one's requests are still on their way.
+  if (dice.chance(0.5)) await time.advance(dice.below(20_000));
+}
+
+/** Nobody edits, and nothing is woken: only time passes. */
+async function heal(world) {
+  world.hasFaults = false;
+  for (const phone of world.phones) {
+    phone.spare();
+    phone.device.online = true;
+    if (!phone.isAlive) await phone.launch();
+  }
+  for (const part of parts) await part.heal?.(world);
+
+  const isAtRest = () =>
+    world.unfinished.size === 0 &&
+    world.phones.every(({ workspace }) => !workspace.sync.state.getState().failure) &&
+    parts.every((part) => part.isAtRest?.(world) ?? true);
+  for (let halfMinutes = 0, quiet = 0; quiet < 5; halfMinutes++) {
+    assert(halfMinutes < 2 * healingMinutes, "The queues did not drain");
+    await world.time.advance(30_000);
+    quiet = isAtRest() ? quiet + 1 : 0;
+  }
+}
+
+async function check(world) {
+  const { server, owner, stranger, phones, time } = world;
+  world.freshPhone = await openPhone(world, "A fresh phone", owner);
+  await time.settle();
+  await Promise.all([renewTokens(server, owner), renewTokens(server, stranger)]);
+  const serverRecords = await pullRecords(server, owner);
+
+  assert.ifError([...world.surprises, ...phones.flatMap(({ device }) => device.errors)][0]);
+  for (const { name, device } of phones) assert(device.session.identity(), `${name} was signed out`);
+  for (const part of parts) await part.check?.(world, serverRecords);
+  assert.deepEqual(await pullRecords(server, stranger), world.strangersRecords, "Another company was touched");
+}
+
+/** Gives how often each action and fault occurred. A failure carries the run's `story`. */
+export async function simulate(server, seed) {
+  const world = await createWorld(server, seed);
+  try {
+    world.hasFaults = true;
+    for (let step = 0; step < steps; step++) await takeStep(world);
+    await heal(world);
+    await check(world);
+    return { ...world.counts, saves: world.saves.length };
+  } catch (error) {
+    throw Object.assign(error, { story: world.story });
+  } finally {
+    const phones = [...world.phones, world.freshPhone].filter(Boolean);
+    for (const phone of phones) phone.kill();
+    await world.time.settle();
+    await Promise.all(phones.map(({ device }) => device.close()));
+  }
+}
