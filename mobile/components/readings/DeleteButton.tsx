@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { JobLog } from "@restoration/core/records/jobLog";
 import Trash from "lucide-react-native/icons/trash";
-import type { KeepStateOptions } from "react-hook-form";
+import { useEffect, useEffectEvent, useState } from "react";
 import { Button } from "@/components/shared/Button";
 import { useConfirm } from "@/components/shared/ConfirmDialog";
 import { Notice } from "@/components/shared/Notice";
@@ -9,7 +9,7 @@ import { useAction } from "@/hooks/useAction";
 import { useSaveEdits, type BuildEdits } from "@/hooks/useSaveEdits";
 
 interface Props {
-  form: { reset(values: undefined, options: KeepStateOptions): void };
+  form: { reset(): void };
   log: JobLog;
   /** A noun, such as "reading". */
   what: string;
@@ -25,14 +25,21 @@ export function DeleteButton({ form, log, what, message, build, disabled, onDele
   const navigation = useNavigation();
   const save = useSaveEdits(log);
   const confirm = useConfirm();
+  const [deleted, setDeleted] = useState(false);
   const { run, busy, error } = useAction(async () => {
     if (!(await confirm({ title: `Delete this ${what}?`, message, confirmLabel: "Delete", danger: true })))
       return false;
-    // The form is going with its record, so leaving it needs no second question.
-    form.reset(undefined, { keepValues: true });
     await save(build);
-    return (onDeleted ?? navigation.goBack)();
+    form.reset();
+    setDeleted(true);
+    return true;
   });
+  // Leaves once the cleared form has been drawn, or it would ask about changes to a record that is gone.
+  const leave = useEffectEvent(() => (onDeleted ?? navigation.goBack)());
+  useEffect(() => {
+    if (deleted) leave();
+  }, [deleted]);
+
   return (
     <>
       <Notice tone="attention" message={error} />
