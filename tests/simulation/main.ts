@@ -33,6 +33,6 @@ for (let seed = first; seed < first + seeds; seed++) {
   }
 }
 await server.close();
-await postgres?.close();
+await postgres?.stop();
 console.log(JSON.stringify({ database: postgres ? "PostgreSQL" : "embedded", seeds, failingSeeds, totals }));
 process.exitCode = failingSeeds.length > 0 ? 1 : 0;
