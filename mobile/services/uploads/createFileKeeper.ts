@@ -32,16 +32,24 @@ export function createFileKeeper(dependencies: Dependencies) {
   // Tidying between a file's write and its row's commit would take the file for a stray.
   const alone = takeTurns(1);
   const closing = new AbortController();
-  let nextTidy: Promise<void> | undefined;
+  let latestTidy = Promise.resolve();
+  let isTidyWaiting = false;
   let tidies = 0;
 
   async function tidyInTurn() {
-    nextTidy = undefined;
+    isTidyWaiting = false;
     tidies++;
     if (!closing.signal.aborted) await removeStrays(database, media.files, identity.companyId);
   }
 
-  const tidy = () => (nextTidy ??= alone(tidyInTurn).catch(reportError));
+  /** Calls made while one is still waiting its turn share it. */
+  function tidy() {
+    if (!isTidyWaiting) {
+      isTidyWaiting = true;
+      latestTidy = alone(tidyInTurn).catch(reportError);
+    }
+    return latestTidy;
+  }
 
   /** The files first, then whatever refers to them: a failure at any point leaves no record without its file. */
   async function keep(files: Record<string, Bytes>, commit?: (tx: Transaction) => Promise<unknown>) {
