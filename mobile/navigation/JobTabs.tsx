@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useIsFocused } from "@react-navigation/native";
-import { useState, type ReactNode } from "react";
+import { memo, useState, type ReactNode } from "react";
 import { OpenJobContext, useOpenJob } from "@/hooks/useJobLog";
 import { ActivityScreen } from "@/screens/ActivityScreen";
 import { ChambersScreen } from "@/screens/ChambersScreen";
@@ -13,7 +13,7 @@ import type { JobTabRoutes } from "./routes";
 
 const Tabs = createBottomTabNavigator<JobTabRoutes>();
 
-export function JobTabs() {
+export const JobTabs = memo(function JobTabs() {
   return (
     <Tabs.Navigator
       backBehavior="none"
@@ -29,7 +29,7 @@ export function JobTabs() {
       <Tabs.Screen name="Report" component={ReportScreen} />
     </Tabs.Navigator>
   );
-}
+});
 
 /** A hidden tab keeps the log that it last showed, so that a save redraws one screen and not six. */
 function StillWhileHidden({ children }: { children: ReactNode }) {

@@ -2,6 +2,7 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { JobStatus } from "@restoration/core/records/job";
 
 export type JobTabRoutes = {
   Overview: undefined;
@@ -14,8 +15,8 @@ export type JobTabRoutes = {
 };
 
 export type StackRoutes = {
-  /** `deletedClient` names the job that was open until it was deleted. */
-  Jobs: { deletedClient?: string } | undefined;
+  /** `status` is the tab to start on. `deletedClient` names the job that was open until it was deleted. */
+  Jobs: { status?: JobStatus; deletedClient?: string } | undefined;
   JobForm: { jobId?: string } | undefined;
   /** To open a tab: `{ jobId, screen: "Report", params: { generate: true } }`. */
   JobDetail: { jobId: string } & Partial<NavigatorScreenParams<JobTabRoutes>>;

@@ -1,8 +1,7 @@
-import type { JobStatus } from "@restoration/core/records/job";
 import { countOf, statusLabels } from "@restoration/core/records/labels";
 import { FlashList } from "@shopify/flash-list";
 import Settings from "lucide-react-native/icons/settings";
-import { useCallback, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { JobCard } from "@/components/jobs/JobCard";
 import { statusOptions } from "@/components/jobs/jobLooks";
@@ -26,14 +25,15 @@ import type { ScreenProps } from "@/navigation/routes";
 
 export function JobsScreen({ navigation, route }: ScreenProps<"Jobs">) {
   const company = useCompany();
-  const [status, setStatus] = useState<JobStatus>("open");
+  const [status, setStatus] = useState(route.params?.status ?? "open");
   const [search, setSearch] = useState("");
   const { list, loadMore } = useJobList(status, search.trim());
   const pullComplete = useSyncState((state) => state.pullComplete);
   const padding = useListPadding();
   const deletedClient = route.params?.deletedClient;
-  const forgetDeleted = () => navigation.setParams({ deletedClient: undefined });
+  const forgetDeleted = useCallback(() => navigation.setParams({ deletedClient: undefined }), [navigation]);
   const open = useCallback((jobId: string) => navigation.navigate("JobDetail", { jobId }), [navigation]);
+  useEffect(() => (deletedClient ? navigation.addListener("blur", forgetDeleted) : undefined), [navigation, deletedClient, forgetDeleted]);
 
   const header = (
     <Header

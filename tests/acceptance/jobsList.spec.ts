@@ -70,3 +70,22 @@ test("scrolling reaches every page of a long list", async ({ server, owner, page
     await expect(page.getByRole("button", { name: "Oldest Sample" })).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [100] });
 });
+
+test("a new job is in view on the way back, whatever the list showed before", async ({ owner, page }) => {
+  await signIn(page, owner);
+  await page.getByRole("tab", { name: "Archived" }).click();
+  await page.getByLabel("Search jobs").fill("something else");
+  await page.getByRole("button", { name: "New job" }).click();
+  await page.getByLabel("Client name").fill("Sample Client");
+  await page.keyboard.press("Enter");
+  await expect(page.getByLabel("Client contact")).toBeFocused();
+  await page.getByLabel("Site address").fill("1 Example Street");
+  await page.getByRole("radio", { name: "Drying" }).click();
+  await reviewScreen(page, "job-form-status");
+  await page.getByRole("button", { name: "Save job" }).click();
+  await expect(page.getByRole("tab", { name: "Overview" })).toBeVisible();
+  await page.getByRole("button", { name: "Back" }).click();
+
+  await expect(page.getByRole("tab", { name: "Drying, 1", selected: true })).toBeVisible();
+  await expect(page.getByRole("button", { name: "Sample Client" })).toBeVisible();
+});

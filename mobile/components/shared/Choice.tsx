@@ -62,7 +62,7 @@ const groups = StyleSheet.create({
 
 const styles = StyleSheet.create({
   option: { flexDirection: "row", alignItems: "center", justifyContent: "center", borderRadius: radius.field },
-  segments: { flexGrow: 1, padding: space.sm },
+  segments: { flexGrow: 1, paddingHorizontal: space.xs, paddingVertical: space.sm },
   chips: {
     maxWidth: "100%",
     paddingHorizontal: space.lg,
