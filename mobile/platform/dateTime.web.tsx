@@ -34,6 +34,7 @@ const style: CSSProperties = {
   height: sizes.control,
   padding: `0 ${space.md}px`,
   border: 0,
+  outlineColor: colors.progress,
   borderRadius: radius.field,
   background: colors.clear,
   color: colors.text,

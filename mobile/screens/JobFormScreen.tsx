@@ -24,7 +24,13 @@ function NewJob({ navigation }: Pick<Props, "navigation">) {
       onSave={async (details) => {
         const jobId = await edits.create(details, Intl.DateTimeFormat().resolvedOptions().timeZone);
         // The list starts afresh underneath, so that no other tab or search hides the new job on the way back.
-navigation.reset({ index: 1, routes: [{ name: "Jobs", params: { status: details.status } }, { name: "JobDetail", params: { jobId } }] });
+        navigation.reset({
+          index: 1,
+          routes: [
+            { name: "Jobs", params: { status: details.status } },
+            { name: "JobDetail", params: { jobId } },
+          ],
+        });
       }}
     />
   );

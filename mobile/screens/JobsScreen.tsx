@@ -33,7 +33,10 @@ export function JobsScreen({ navigation, route }: ScreenProps<"Jobs">) {
   const deletedClient = route.params?.deletedClient;
   const forgetDeleted = useCallback(() => navigation.setParams({ deletedClient: undefined }), [navigation]);
   const open = useCallback((jobId: string) => navigation.navigate("JobDetail", { jobId }), [navigation]);
-  useEffect(() => (deletedClient ? navigation.addListener("blur", forgetDeleted) : undefined), [navigation, deletedClient, forgetDeleted]);
+  useEffect(
+    () => (deletedClient ? navigation.addListener("blur", forgetDeleted) : undefined),
+    [navigation, deletedClient, forgetDeleted],
+  );
 
   const header = (
     <Header

@@ -35,7 +35,8 @@ export function JobForm({ job, onSave, onBack, blockedReason, banner }: Props) {
   const { control, formState } = form;
   const [notesSeen, setNotesSeen] = useState(values.notes);
   if (!formState.dirtyFields.notes && notesSeen !== values.notes) setNotesSeen(values.notes);
-  const thenTo = (name: keyof JobDetails) => ({ enterKeyHint: "next", submitBehavior: "submit", onSubmitEditing: () => form.setFocus(name) }) as const;
+  const thenTo = (name: keyof JobDetails) =>
+    ({ enterKeyHint: "next", submitBehavior: "submit", onSubmitEditing: () => form.setFocus(name) }) as const;
 
   return (
     <FormPage
@@ -45,11 +46,19 @@ export function JobForm({ job, onSave, onBack, blockedReason, banner }: Props) {
       {...{ form, onBack, blockedReason, banner }}
     >
       <Card title="Client and site">
-        <TextField control={control} name="clientName" label="Client name" {...thenTo("clientContact")} autoCapitalize="words" autoCorrect={false} />
+        <TextField
+          control={control}
+          name="clientName"
+          label="Client name"
+          {...thenTo("clientContact")}
+          autoCapitalize="words"
+          autoCorrect={false}
+        />
         <TextField
           control={control}
           name="clientContact"
-          label="Client contact" {...thenTo("address")}
+          label="Client contact"
+          {...thenTo("address")}
           optional
           placeholder="Phone or e-mail"
           autoCapitalize="none"

@@ -30,7 +30,8 @@ const styles = StyleSheet.create({
   strip: {
     flexDirection: "row",
     flexWrap: "wrap",
-    gap: space.md,
+    columnGap: space.lg,
+    rowGap: space.md,
     padding: space.md,
     borderRadius: radius.field,
     backgroundColor: colors.page,

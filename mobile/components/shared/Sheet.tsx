@@ -66,5 +66,11 @@ const styles = StyleSheet.create({
   titleRow: { paddingLeft: space.gutter, paddingRight: space.sm, paddingVertical: space.md },
   title: { flex: 1 },
   content: { gap: space.md, paddingHorizontal: space.gutter, paddingBottom: space.lg },
-  footer: { gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: space.md },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.neutralTint,
+  },
 });

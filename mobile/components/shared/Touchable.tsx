@@ -1,5 +1,5 @@
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
-import { sizes } from "@/constants/theme";
+import { colors, sizes } from "@/constants/theme";
 
 interface Props extends Omit<PressableProps, "style" | "onPress"> {
   style?: StyleProp<ViewStyle>;
@@ -19,7 +19,7 @@ export function Touchable({ style, onPress, ...rest }: Props) {
 }
 
 const styles = StyleSheet.create({
-  target: { minWidth: sizes.target, minHeight: sizes.target },
+  target: { minWidth: sizes.target, minHeight: sizes.target, outlineColor: colors.progress },
   pressed: { opacity: 0.65 },
   disabled: { opacity: 0.45 },
 });
