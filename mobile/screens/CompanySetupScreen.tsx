@@ -46,7 +46,7 @@ export function CompanySetupScreen() {
   return (
     <FormPage
       title="Company Setup"
-      subtitle="These details head your reports"
+      subtitle="You can change this later in Settings"
       form={company.form}
       submitLabel="Save and continue"
       onSubmit={create}

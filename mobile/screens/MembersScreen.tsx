@@ -1,6 +1,6 @@
+import type { MailReceipt } from "@restoration/core/protocol/accounts";
 import type { Member } from "@restoration/core/records/member";
 import { useState } from "react";
-import { describeDelivery } from "@/components/accounts/codeRequest";
 import { InviteSheet } from "@/components/accounts/InviteSheet";
 import { MemberCard } from "@/components/accounts/MemberCard";
 import { AddButton } from "@/components/shared/AddButton";
@@ -22,21 +22,16 @@ export function MembersScreen({ navigation }: ScreenProps<"Members">) {
     .sort(ownerFirst);
   const calls = useMemberCalls();
   const [inviting, setInviting] = useState(false);
-  const [sent, setSent] = useState<{ id: string; words: string } | null>(null);
-  const invite = async (email: string) => {
-    const reply = await calls.invite(email);
-    setSent({ id: reply.member.id, words: describeDelivery(reply, "the invitation", email) });
-  };
-  const stillInvited = members.some(({ id, status }) => id === sent?.id && status === "invited");
+  const [mailed, setMailed] = useState<MailReceipt & { member: Member }>();
+  const invite = async (email: string) => setMailed(await calls.invite(email));
 
   return (
     <Page
       header={<Header title="Members" subtitle={name} onBack={navigation.goBack} />}
       floating={<AddButton label="Invite" onPress={() => setInviting(true)} />}
     >
-      {stillInvited && <Notice tone="progress" message={sent?.words} />}
       {members.map((member) => (
-        <MemberCard key={member.id} member={member} />
+        <MemberCard key={member.id} member={member} mailed={member.id === mailed?.member.id ? mailed : undefined} />
       ))}
       {members.length === 1 && <Notice message="Invite your technicians, and everyone works on the same jobs." />}
       {inviting && <InviteSheet onInvite={invite} onClose={() => setInviting(false)} />}

@@ -14,7 +14,7 @@ export function CompanyFields({ company, savedLogoUri }: { company: CompanyForm;
   };
   return (
     <>
-      <Card title="Company">
+      <Card title="Name and units">
         <TextField
           control={control}
           name="name"
@@ -22,12 +22,6 @@ export function CompanyFields({ company, savedLogoUri }: { company: CompanyForm;
           autoCapitalize="words"
           autoComplete="organization"
         />
-        <TextField control={control} name="phone" label="Phone" optional inputMode="tel" autoComplete="tel" />
-        <EmailField control={control} name="email" label="E-mail" optional />
-        <TextField control={control} name="address" label="Address" optional multiline autoComplete="street-address" />
-        <LogoField value={company.logo} onChange={company.chooseLogo} savedUri={savedLogoUri} />
-      </Card>
-      <Card title="Units">
         <ChoiceField {...unit("tempUnit")} label="Temperature" />
         <ChoiceField {...unit("lengthUnit")} label="Length" />
         <ChoiceField
@@ -35,6 +29,12 @@ export function CompanyFields({ company, savedLogoUri }: { company: CompanyForm;
           label="Moisture scale"
           hint="For new reading points. Each point keeps the scale that it started with."
         />
+      </Card>
+      <Card title="At the head of your reports">
+        <TextField control={control} name="phone" label="Phone" optional inputMode="tel" autoComplete="tel" />
+        <EmailField control={control} name="email" label="E-mail" optional />
+        <TextField control={control} name="address" label="Address" optional multiline autoComplete="street-address" />
+        <LogoField value={company.logo} onChange={company.chooseLogo} savedUri={savedLogoUri} />
       </Card>
     </>
   );

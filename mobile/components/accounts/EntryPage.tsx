@@ -87,13 +87,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.primary,
   },
-  column: {
-    flexGrow: 1,
-    justifyContent: "center",
-    gap: space.lg,
-    paddingHorizontal: space.xl,
-    paddingVertical: space.lg,
-  },
-  words: { gap: space.sm, paddingBottom: space.sm },
+  column: { gap: space.lg, padding: space.xl },
+  // Not centred on the page, where an error would move the fields under the user's finger.
+  words: { gap: space.sm, paddingTop: "8%", paddingBottom: space.sm },
   footer: { justifyContent: "center", paddingVertical: space.xs, borderTopWidth: 1, borderColor: colors.neutralTint },
 });

@@ -2,11 +2,13 @@ import type { Invitation } from "@restoration/core/protocol/accounts";
 import { AppError, hasCode } from "@restoration/core/protocol/errors";
 import Building from "lucide-react-native/icons/building";
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 import { Button } from "@/components/shared/Button";
 import { Card } from "@/components/shared/Card";
 import { useConfirm } from "@/components/shared/ConfirmDialog";
 import { ListRow } from "@/components/shared/ListRow";
 import { Notice } from "@/components/shared/Notice";
+import { colors } from "@/constants/theme";
 import { useAccount } from "@/hooks/useAccount";
 import { useAction } from "@/hooks/useAction";
 import { appSession } from "@/stores/appSession";
@@ -37,7 +39,7 @@ export function InvitationOffer({ invitation, unsentCount = 0 }: { invitation: I
   });
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <ListRow icon={Building} tone="progress" title={invitation.companyName} detail="Invited you as a technician" />
       <Notice tone="attention" message={join.error} />
       <Button
@@ -57,3 +59,7 @@ export function InvitationOffer({ invitation, unsentCount = 0 }: { invitation: I
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { borderWidth: 1, borderColor: colors.line },
+});

@@ -1,3 +1,4 @@
+import type { MailReceipt } from "@restoration/core/protocol/accounts";
 import type { Member } from "@restoration/core/records/member";
 import Mail from "lucide-react-native/icons/mail";
 import User from "lucide-react-native/icons/user";
@@ -25,17 +26,24 @@ const endings = {
   },
 };
 
-export const MemberCard = memo(function MemberCard({ member }: { member: Member }) {
+interface Props {
+  member: Member;
+  /** How the invitation went out, if that was just now. */
+  mailed?: MailReceipt;
+}
+
+export const MemberCard = memo(function MemberCard({ member, mailed }: Props) {
   const { id, email, role, status } = member;
   const calls = useMemberCalls();
   const confirm = useConfirm();
-  const [resent, setResent] = useState<string | null>(null);
+  const [resent, setResent] = useState<MailReceipt | null>();
   const { verb, what, effect } = endings[status];
   const invited = status === "invited";
+  const receipt = resent === undefined ? mailed : resent;
 
   const resend = useAction(async () => {
     setResent(null);
-    setResent(describeDelivery(await calls.resend(id), "the invitation", email));
+    setResent(await calls.resend(id));
   });
   const remove = useAction(async () => {
     if (
@@ -54,7 +62,12 @@ export const MemberCard = memo(function MemberCard({ member }: { member: Member 
         title={email}
         detail={`${roleLabels[role]} · ${invited ? "Invited" : "Active"}`}
       />
-      <Notice tone="progress" message={resent} />
+      {invited && receipt && (
+        <Notice
+          tone="progress"
+          message={describeDelivery(receipt, resent ? "a new invitation" : "the invitation", "this address")}
+        />
+      )}
       <Notice tone="attention" message={remove.error ?? resend.error} />
       {role !== "owner" && (
         <Row wrap style={styles.buttons}>

@@ -4,13 +4,20 @@ import { Button } from "@/components/shared/Button";
 import { useAction } from "@/hooks/useAction";
 import { appSession } from "@/stores/appSession";
 import { EntryPage } from "./EntryPage";
+import { useSignOut } from "./useSignOut";
 
 const unknownCause = "Nothing has been lost. Check that the phone has free space, then try again.";
 
 export function OpeningProblem({ failure }: { failure: unknown }) {
   const retry = useAction(async () => (await appSession().workspaces.current()) !== null);
+  const signOut = useSignOut(0);
+  const footer = { question: "Need another account?", label: "Sign out", onPress: signOut.run };
   return (
-    <EntryPage title="Your jobs cannot be opened" intro={failure instanceof AppError ? failure.message : unknownCause}>
+    <EntryPage
+      title="Your jobs cannot be opened"
+      intro={failure instanceof AppError ? failure.message : unknownCause}
+      footer={footer}
+    >
       <Button label="Try again" busy={retry.busy} onPress={retry.run} />
     </EntryPage>
   );

@@ -13,8 +13,12 @@ export type CompanyValues = z.infer<typeof schema>;
 type Details = Omit<CompanyValues, "logoChanged">;
 
 export function useCompanyForm(start: Partial<Details>) {
-  const [defaultValues] = useState(() => ({ ...companyEntity.defaults, ...start, logoChanged: false }));
-  const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  const [defaultValues] = useState<Partial<CompanyValues>>(() => ({
+    ...companyEntity.defaults,
+    ...start,
+    logoChanged: false,
+  }));
+  const form = useForm<CompanyValues>({ resolver: zodResolver(schema), defaultValues });
   const [logo, setLogo] = useState<Bytes | null>();
 
   return {

@@ -38,6 +38,7 @@ export function useCredentialsForm(
       ...field,
       name: "email",
       label: "E-mail",
+      placeholder: "you@example.com",
       enterKeyHint: "next",
       onSubmitEditing: () => form.setFocus("password"),
     },

@@ -44,7 +44,6 @@ export class SignInKeeper {
     return this.inTurn(async () => {
       const text = await this.ports.vault.read().catch(() => undefined);
       if (text !== undefined) return this.hold(decodeSignIn(text));
-      if (this.held) return;
       // A locked keychain says nothing about who is signed in.
       this.state.setState({ status: "locked" }, true);
       this.cancelRetry?.();
@@ -71,8 +70,7 @@ export class SignInKeeper {
         next.refreshToken = held.saved.refreshToken;
         this.ports.reportError(error);
       }
-      held.saved = next;
-      if (this.state.getState().status === "signedIn") this.state.setState({ account: next.account });
+      this.update(held, next);
     });
   }
 
@@ -100,10 +98,27 @@ export class SignInKeeper {
       await this.amend(held, () => ({ ...tokens, deletionAsked: false }));
     } catch (error) {
       if (!hasCode(error, "unauthorized")) throw error;
+      if (await this.takeUpNewer(held)) return;
       if (held.saved.deletionAsked) this.markDeleted(held);
       else await this.forget(held, "refused");
       throw error;
     }
+  }
+
+  /** A browser's tabs share one vault, so the refused token may be one that another tab has replaced. */
+  private takeUpNewer(held: HeldSignIn) {
+    return this.inTurn(async () => {
+      const stored = decodeSignIn(await this.ports.vault.read());
+      if (held !== this.held || !stored || stored.refreshToken === held.saved.refreshToken) return false;
+      if (stored.account.userId === held.saved.account.userId) this.update(held, stored);
+      else this.hold(stored);
+      return true;
+    });
+  }
+
+  private update(held: HeldSignIn, saved: SavedSignIn) {
+    held.saved = saved;
+    if (this.state.getState().status === "signedIn") this.state.setState({ account: saved.account });
   }
 
   private hold(saved: SavedSignIn | null, reason?: SignOutReason) {
@@ -112,7 +127,7 @@ export class SignInKeeper {
     this.state.setState(saved ? { status: "signedIn", account: saved.account } : { status: "signedOut", reason }, true);
   }
 
-  private inTurn(work: () => Promise<void>) {
+  private inTurn<Result>(work: () => Promise<Result>) {
     const result = this.turn.then(work);
     this.turn = Promise.allSettled([result]);
     return result;

@@ -1,5 +1,6 @@
 // Keeps exactly the signed-in member's workspace open, and clears away what a user may no longer hold.
 import type { Account } from "@restoration/core/protocol/accounts";
+import { AppError } from "@restoration/core/protocol/errors";
 import { createStore } from "zustand/vanilla";
 import type { Api, Identity } from "../ports";
 import type { Session } from "./createSession";
@@ -64,7 +65,12 @@ export function createWorkspaceHost<Opened extends Closable>(dependencies: Depen
     if (identity) state.setState({ workspace: await open(identity, session.apiFor(identity)) });
   }
 
-  const follow = () => (turn = turn.then(followSession).catch((failure: unknown) => state.setState({ failure })));
+  function noteFailure(failure: unknown) {
+    if (!(failure instanceof AppError)) reportError(failure);
+    state.setState({ failure });
+  }
+
+  const follow = () => (turn = turn.then(followSession).catch(noteFailure));
   session.state.subscribe(() => void follow());
 
   return {
@@ -72,8 +78,7 @@ export function createWorkspaceHost<Opened extends Closable>(dependencies: Depen
     /** The open workspace, once any change under way has settled. Null for anyone but a signed-in member. */
     async current() {
       const { status } = session.state.getState();
-      // After a failure the keychain is read again too: in a browser, another tab may have moved its tokens on.
-      if (status === "loading" || status === "locked" || state.getState().failure) await session.load();
+      if (status === "loading" || status === "locked") await session.load();
       await follow();
       return state.getState().workspace;
     },

@@ -8,6 +8,8 @@ export const expectScreen = (page, name) => expect(page.getByRole("heading", { n
 export const answer = (page, name) =>
   page.getByRole("dialog").last().getByRole("button", { name, exact: true }).click();
 
+export const browserLinkIn = ({ text }) => /http\S+/.exec(text)[0];
+
 /** The mail that `ask` makes the server print, with its browser link. */
 export async function mailAfter(server, email, ask) {
   const earlier = server.printed.length;
@@ -15,7 +17,7 @@ export async function mailAfter(server, email, ask) {
   const newest = () => lastMailTo({ printed: server.printed.slice(earlier) }, email);
   await expect(async () => newest()).toPass();
   const mail = newest();
-  return { ...mail, link: /http\S+/.exec(mail.text)[0] };
+  return { ...mail, link: browserLinkIn(mail) };
 }
 
 export async function signUp(page, email, password) {

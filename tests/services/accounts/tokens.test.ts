@@ -136,6 +136,17 @@ test("a restore from backup leaves the phone signed in", async () => {
   expect(await ask()).toBe("ok");
 });
 
+test("a browser tab whose token another tab has replaced takes up the newer one", async () => {
+  const staleTab = phone.session;
+  await phone.relaunch();
+  for (let refreshes = 0; refreshes < 2; refreshes++) {
+    expireAccessToken();
+    await ask();
+  }
+  expect((await staleTab.api.call(accountEndpoint, {})).userId).toBe(owner.userId);
+  expect(phone.keychain.text).not.toBeNull();
+});
+
 test("a damaged keychain entry leads to Sign in", async () => {
   phone.keychain.text = phone.keychain.text.slice(0, 100);
   await phone.relaunch();
