@@ -59,7 +59,7 @@ const summary = markup`
   dd { flex: 1; }
   dd > bdi { white-space: pre-wrap; }
   .notes { padding-top: 6pt; line-height: 1.45; }
-  .about { margin-top: 24pt; font-size: 7.5pt; }
+  .about { margin-top: 18pt; font-size: 7.5pt; break-before: avoid; }
   .about dl > div { padding: 3pt 0 0; border: 0; }`;
 
 const tables = markup`

@@ -2,7 +2,7 @@
 // Draws a PDF's pages with PDF.js, because Android's WebView and phones' browsers cannot show a PDF.
 // On a phone Expo runs this file in a WebView, so its props are plain values and async functions.
 import type { DOMProps } from "expo/dom";
-import { useEffect, useEffectEvent, useRef, useState, type CSSProperties } from "react";
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState, type CSSProperties } from "react";
 import { getDocument } from "unpdf/pdfjs";
 import { colors, shadows, space } from "@/constants/theme";
 
@@ -61,15 +61,19 @@ export default function PdfPages({ read, onOpened, onFailed, cover, zoom = 1 }: 
   }, []);
 
   // Zooming keeps the reader on the same page.
-  const shownZoom = useRef(zoom);
-  useEffect(() => {
-    scroller?.scrollTo({ top: (scroller.scrollTop * zoom) / shownZoom.current });
-    shownZoom.current = zoom;
+  const place = useRef(0);
+  useLayoutEffect(() => {
+    scroller?.scrollTo({ top: place.current * scroller.scrollHeight });
   }, [scroller, zoom]);
 
   const pageCount = cover ? 1 : (opened?.pdf.numPages ?? 0);
   return (
-    <div ref={setScroller} tabIndex={cover ? undefined : 0} style={cover ? styles.cover : styles.scroller}>
+    <div
+      ref={setScroller}
+      onScroll={({ currentTarget: view }) => (place.current = view.scrollTop / view.scrollHeight)}
+      tabIndex={cover ? undefined : 0}
+      style={cover ? styles.cover : styles.scroller}
+    >
       {opened &&
         Array.from({ length: pageCount }, (_, index) => (
           <div key={index} style={{ width: `${100 * zoom}%`, ...(!cover && styles.margin) }}>

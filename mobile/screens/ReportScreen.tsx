@@ -3,7 +3,6 @@ import FileText from "lucide-react-native/icons/file-text";
 import LockOpen from "lucide-react-native/icons/lock-open";
 import { useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet } from "react-native";
-import { useStore } from "zustand";
 import { GapList } from "@/components/progress/GapList";
 import { EarlierVersions } from "@/components/report/EarlierVersions";
 import { LatestReport } from "@/components/report/LatestReport";
@@ -20,7 +19,6 @@ import { Row } from "@/components/shared/Row";
 import { space } from "@/constants/theme";
 import { useJobAccess } from "@/hooks/useJobAccess";
 import { useOpenJob } from "@/hooks/useJobLog";
-import { useWorkspace } from "@/hooks/useWorkspace";
 import type { JobTabProps } from "@/navigation/routes";
 import { changedSince } from "@/services/reports/versions";
 
@@ -31,8 +29,7 @@ export function ReportScreen({ navigation, route }: JobTabProps<"Report">) {
   const { job } = log;
   const { canDownload } = useJobAccess(job);
   const versions = useReportVersions(log);
-  const progress = useStore(useWorkspace().reports.state, ({ making }) => (making?.jobId === job.id ? making : null));
-  const { run, busy, error, news } = useReportActions(job);
+  const { run, busy, progress, error, news } = useReportActions(job);
   const [viewedId, setViewedId] = useState<string>();
 
   const generateAndDownload = useEffectEvent(() => {
@@ -53,7 +50,7 @@ export function ReportScreen({ navigation, route }: JobTabProps<"Report">) {
       compact
       label={label}
       variant={primary ? "primary" : "secondary"}
-      disabled={busy || progress !== null}
+      disabled={busy}
       onPress={() => (canDownload || request.report ? run(request) : unlock())}
       style={styles.button}
     />

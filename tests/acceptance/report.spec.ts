@@ -54,6 +54,8 @@ test("the sample job's report is previewed page by page, and shared", async ({ s
   await lastPage.scrollIntoViewIfNeeded();
   await expect.poll(() => inkOn(lastPage)).toBeGreaterThan(0.005);
   await reviewScreen(page, "report-viewer-zoomed");
+  await tap(page, "Zoom out");
+  await expect(lastPage).toBeInViewport();
 
   await answer(page, "Share");
   await expect

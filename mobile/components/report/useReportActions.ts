@@ -1,6 +1,7 @@
 import type { Job } from "@restoration/core/records/job";
 import { countOf } from "@restoration/core/records/labels";
 import { useState } from "react";
+import { useStore } from "zustand";
 import { useConfirm } from "@/components/shared/ConfirmDialog";
 import { useAction } from "@/hooks/useAction";
 import { useWorkspace } from "@/hooks/useWorkspace";
@@ -36,12 +37,14 @@ export function useReportActions(job: Job) {
   const acceptMissing = (missing: MissingPictures) =>
     confirm({ title: "Some pictures are missing", message: describeMissing(missing), confirmLabel: "Generate anyway" });
 
-  const action = useAction(async ({ report, way }: Request) => {
+  const { run, busy, error } = useAction(async ({ report, way }: Request) => {
     setNews(null);
     const outcome = report ?? (await reports.generate(job.id, acceptMissing));
     if (outcome === "printDialog") setNews(dialogOpened);
     if (typeof outcome === "string") return false;
     return way ? reports.handOver(way, job, outcome) : true;
   });
-  return { ...action, news };
+  const progress = useStore(reports.state, ({ making }) => (making?.jobId === job.id ? making : null));
+  const failure = useStore(reports.state, ({ failed }) => (failed?.jobId === job.id ? failed.message : null));
+  return { run, busy: busy || progress !== null, progress, news, error: error ?? failure };
 }

@@ -1,5 +1,5 @@
 // Makes a job's PDF, keeps it on the phone and in the upload queue, and hands versions over.
-import { AppError } from "@restoration/core/protocol/errors";
+import { AppError, messageFor } from "@restoration/core/protocol/errors";
 import { toInstant } from "@restoration/core/records/fields";
 import type { Job } from "@restoration/core/records/job";
 import { reportFileName } from "@restoration/core/report/fileName";
@@ -20,16 +20,22 @@ interface Dependencies extends ReportSources, Pick<ServiceBase, "newId"> {
   printing: PrintingPorts;
 }
 
+interface ReportState {
+  making: (ReportProgress & { jobId: string }) | null;
+  /** The last attempt, for a user who left the job while it ran. */
+  failed: { jobId: string; message: string } | null;
+}
+
 /** Asked before anything is printed. False calls the report off. */
 type AcceptMissing = (missing: MissingPictures) => Promise<boolean>;
 
 export function createReportService(dependencies: Dependencies) {
   const { clock, newId, records, photos, reportFiles, printing } = dependencies;
   // One report at a time, because each holds all its photos in memory.
-  const state = createStore<{ making: (ReportProgress & { jobId: string }) | null }>(() => ({ making: null }));
+  const state = createStore<ReportState>(() => ({ making: null, failed: null }));
 
   async function make(jobId: string, acceptMissing: AcceptMissing) {
-    const tell = (progress: ReportProgress) => state.setState({ making: { jobId, ...progress } });
+    const tell = (progress: ReportProgress) => state.setState({ making: { jobId, ...progress }, failed: null });
     tell({ step: "checking" });
     const data = await readReportable(dependencies, jobId);
     const { missing, ...images } = await gatherPictures(photos, data.log, tell);
@@ -58,7 +64,14 @@ export function createReportService(dependencies: Dependencies) {
     /** Gives the new report, or why there is none although nothing failed. */
     async generate(jobId: string, acceptMissing: AcceptMissing) {
       if (state.getState().making) throw new AppError("conflict", "Another report is being made. Try again after it");
-      return make(jobId, acceptMissing).finally(() => state.setState({ making: null }));
+      try {
+        return await make(jobId, acceptMissing);
+      } catch (error) {
+        state.setState({ failed: { jobId, message: messageFor(error) } });
+        throw error;
+      } finally {
+        state.setState({ making: null });
+      }
     },
 
     /** Resolves to false if the user calls it off. */

@@ -25,8 +25,8 @@ export async function gatherPictures(library: PhotoLibrary, log: JobLog, tell: (
 
   const pictures = new Map<string, string>();
   const fitToBudget = createPhotoBudget(log, present.length, logo ?? null);
-  for (const [done, photo] of present.entries()) {
-    tell({ step: "sizing", done, total: present.length });
+  for (const [index, photo] of present.entries()) {
+    tell({ step: "sizing", done: index + 1, total: present.length });
     const copy = await fitToBudget(({ longSide, quality }) => library.printCopy(photo, longSide, quality));
     if (copy) pictures.set(photo.id, copy);
   }

@@ -127,6 +127,7 @@ test("progress is told, a second report waits its turn, and a failed print leave
   const outcomes = await Promise.allSettled([reports.generate(jobId, accept), reports.generate(jobId, accept)]);
   expect(outcomes).toMatchObject([{ reason: { message: "The engine failed" } }, { reason: { code: "conflict" } }]);
   expect(uploads.state.getState().unsent).toEqual([]);
+  expect(reports.state.getState()).toMatchObject({ making: null, failed: { jobId } });
 
   await reports.generate(jobId, accept);
   expect([...steps]).toEqual(["checking", "fetching", "sizing", "printing", undefined, "saving"]);
