@@ -1,4 +1,5 @@
 // A plain file chooser. The picker library's web build decodes every image at once, and one bad file fails them all.
+import { load } from "exifreader";
 import type { PickedImage } from "@/services/uploads/ports";
 import type * as phone from "./imagePicker";
 
@@ -6,7 +7,6 @@ import type * as phone from "./imagePicker";
 const headerBytes = 256 * 1024;
 
 async function describe(file: File): Promise<PickedImage> {
-  const { load } = await import("exifreader");
   const header = file.type === "image/jpeg" ? file.slice(0, headerBytes) : file;
   // Whether the file is an image at all is for its decoder to say.
   const [read] = await Promise.allSettled([header.arrayBuffer().then((bytes) => load(bytes))]);
