@@ -13,9 +13,10 @@ export function photoSection({ log, pictures }: ReportData) {
   if (photos.length === 0) return null;
 
   let number = 0;
-  const figure = ({ id, caption, takenAt, chamberId }: Photo) => {
+  const figure = ({ id, caption, takenAt, chamberId, width, height }: Photo) => {
     const picture = pictures.get(id);
-    return markup`<figure><div class="frame">${picture ? markup`<img src="${picture}" alt="${caption}">` : gap}</div>
+    const wide = picture !== undefined && width > height;
+    return markup`<figure><div class="frame ${wide && "wide"}">${picture ? markup`<img src="${picture}" alt="${caption}">` : gap}</div>
       <figcaption><p class="typed"><b>Photo ${++number}</b>  ${typed(caption)}</p>
         ${subline(dotted(formatDateTime(takenAt, log.job.timeZone), typed(chamberName(log, chamberId))))}</figcaption></figure>`;
   };

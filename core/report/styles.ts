@@ -94,11 +94,12 @@ const pictures = markup`
   .photos { break-inside: auto; }
   .photos .of-2 > * { width: calc((100% - ${photoGap}pt) / 2); }
   .photos .of-2 > * + * { margin-left: ${photoGap}pt; }
-  .photos h3 { margin: 8pt 0 0; }
+  .photos h3 { margin: 12pt 0 0; }
   .photos figure { padding-top: 8pt; font-size: 8.5pt; }
   .photos figcaption { padding-top: 3pt; }
   .frame { display: flex; align-items: center; justify-content: center; background: var(--tint); }
   .photos .of-1 .frame { height: 270pt; }
+  .frame.wide { align-items: flex-end; justify-content: flex-start; background: none; }
   .frame img { max-width: 100%; max-height: 100%; }
   .frame p { padding: 24pt; text-align: center; color: var(--quiet); }`;
 
@@ -112,7 +113,7 @@ const sheet = ({ width, height }: Paper, footer: string) => markup`
     border-top: 0.5pt solid var(--rule); font-size: 7.5pt; line-height: 10.5pt; color: var(--quiet); break-after: page; }
   .footer-sheet p { display: flex; white-space: pre; }
   .footer-sheet bdi { overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }
-  .footer-sheet .job { font-weight: 700; color: var(--navy); }
+  .footer-sheet .job { flex: none; max-width: 60%; font-weight: 700; color: var(--navy); }
   .${printDialogClass} .footer-sheet { display: none; }
   .${printDialogClass} body { page: footed; }
   @page footed {

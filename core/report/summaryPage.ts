@@ -18,16 +18,19 @@ const masthead = ({ company, logo }: ReportData) => markup`<header>
 
 function keyFigures({ log }: ReportData, statuses: PointStatus[], units: EquipmentUnit[]) {
   const { dry, total } = countDry(statuses);
-  const figures: [label: string, count: number, shown?: string][] = [
-    ["Points at dry goal", total, `${dry} of ${total}`],
-    ["Visit days", visitDays(log).length],
-    ["Moisture readings", log.readings.length],
-    ["Equipment days", units.reduce((sum, { days }) => sum + days, 0)],
-    ["Photos", reportPhotos(log).length],
+  const figures: [noun: string, count: number][] = [
+    ["Visit day", visitDays(log).length],
+    ["Moisture reading", log.readings.length],
+    ["Equipment day", units.reduce((sum, { days }) => sum + days, 0)],
+    ["Photo", reportPhotos(log).length],
   ];
-  const cells = figures.flatMap(([label, count, shown = count.toLocaleString("en-US")]) =>
-    count > 0 ? [markup`<p><b>${shown}</b> ${label}</p>`] : [],
-  );
+  const cell = (figure: string, label: string) => markup`<p><b>${figure}</b> ${label}</p>`;
+  const cells = [
+    ...(total > 0 ? [cell(`${dry} of ${total}`, "Points at dry goal")] : []),
+    ...figures
+      .filter(([, count]) => count > 0)
+      .map(([noun, count]) => cell(count.toLocaleString("en-US"), count === 1 ? noun : `${noun}s`)),
+  ];
   // One figure alone is no summary.
   return cells.length > 1 && markup`<div class="figures">${cells}</div>`;
 }

@@ -41,22 +41,19 @@ export default function PdfPages({ read, onOpened, onFailed, cover, zoom = 1 }: 
   const [scroller, setScroller] = useState<HTMLElement | null>(null);
 
   const open = useEffectEvent(async (closed: AbortSignal) => {
-    try {
-      const data = fromBase64(await read());
-      if (closed.aborted) return;
-      const loading = getDocument({ data, useSystemFonts: true, stopAtErrors: true });
-      closed.addEventListener("abort", () => void loading.destroy());
-      const pdf = await loading.promise;
-      const { width, height } = (await pdf.getPage(1)).getViewport({ scale: 1 });
-      setOpened({ pdf, aspectRatio: width / height });
-      await onOpened(pdf.numPages);
-    } catch {
-      if (!closed.aborted) await onFailed();
-    }
+    const data = fromBase64(await read());
+    if (closed.aborted) return undefined;
+    const loading = getDocument({ data, useSystemFonts: true, stopAtErrors: true });
+    closed.addEventListener("abort", () => void loading.destroy());
+    const pdf = await loading.promise;
+    const { width, height } = (await pdf.getPage(1)).getViewport({ scale: 1 });
+    await onOpened(pdf.numPages);
+    return { pdf, aspectRatio: width / height };
   });
+  const fail = useEffectEvent(() => onFailed());
   useEffect(() => {
     const closing = new AbortController();
-    void open(closing.signal);
+    open(closing.signal).then(setOpened, () => closing.signal.aborted || fail());
     return () => closing.abort();
   }, []);
 
