@@ -89,6 +89,16 @@ describe("gaps", () => {
     expect(gapsIn(placements, at(20))).toEqual([{ kind: "unreadDays", days: ["2027-01-04", "2027-01-08"] }]);
   });
 
+  test("overlapping placements list each day once", () => {
+    const spans = [
+      [4, 7],
+      [5, 6],
+      [7, 8],
+    ];
+    const placements = spans.map(([from, until]) => unit({ placedAt: january(from), removedAt: january(until) }));
+    expect(gapsIn(placements, at(20))[0].days.map((day) => day.slice(8))).toEqual(["04", "05", "06", "07", "08"]);
+  });
+
   test("names the points missed on the last visit and those still wet, but no retired one", () => {
     const [missed, neverRead, retired] = [pointWith(), pointWith(), pointWith({ retiredAt: january(5) })];
     const readings = [

@@ -2,7 +2,7 @@
 import type { Equipment } from "../records/equipment";
 import type { JobLog } from "../records/jobLog";
 import type { ReadingPoint } from "../records/readingPoint";
-import { dayOf, daysFromTo } from "./calendar";
+import { addDays, dayOf, daysFromTo } from "./calendar";
 import { pointStatuses } from "./dryStatus";
 import { equipmentUnits, placementSpan } from "./equipmentTime";
 import { visitDays } from "./progress";
@@ -15,13 +15,17 @@ export type Gap =
   | { kind: "noPhotos" }
   | { kind: "noClaimNumber" };
 
+/** Placements come oldest first, so each adds only the days after those already listed. */
 function daysWithEquipment({ job, equipment }: JobLog, now: number) {
-  const days = equipment.flatMap((placement) => {
+  const days: string[] = [];
+  for (const placement of equipment) {
     const { from, until } = placementSpan(placement, now);
+    const [placed, listed] = [dayOf(from, job.timeZone), days.at(-1)];
+    const first = listed && listed >= placed ? addDays(listed, 1) : placed;
     // A unit removed on the stroke of midnight did not run on the new day.
-    return daysFromTo(dayOf(from, job.timeZone), dayOf(Math.max(from, until - 1), job.timeZone));
-  });
-  return [...new Set(days)].sort();
+    for (const day of daysFromTo(first, dayOf(Math.max(from, until - 1), job.timeZone))) days.push(day);
+  }
+  return days;
 }
 
 export function findGaps(log: JobLog, now: number): Gap[] {

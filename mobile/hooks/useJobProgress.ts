@@ -1,4 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
+import { hourMs } from "@restoration/core/drying/calendar";
 import { dryingProgress } from "@restoration/core/drying/progress";
 import { jobIdOf } from "@restoration/core/records/entities";
 import type { Job } from "@restoration/core/records/job";
@@ -12,13 +13,16 @@ export function useJobProgress(job: Job) {
   const { database, records, clock } = useWorkspace();
   const client = useQueryClient();
   const { data } = useQuery({
-    queryKey: ["jobProgress", job.id],
+    queryKey: ["jobProgress", job.id, job.status],
     queryFn: async () => {
       const sources = await database.read((db) => readProgressSources(db, job));
       return sources && dryingProgress(sources, clock.now());
     },
     enabled: useIsFocused(),
-    staleTime: 0,
+    // Changes are heard only while the row exists; apart from them, only the day moves on.
+    gcTime: 0,
+    staleTime: hourMs,
+    refetchInterval: hourMs,
     throwOnError: true,
   });
 

@@ -2,7 +2,6 @@
 import { usePreventRemove } from "@react-navigation/native";
 import type { JobLog } from "@restoration/core/records/jobLog";
 import { countOf } from "@restoration/core/records/labels";
-import ListChecks from "lucide-react-native/icons/list-checks";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
@@ -11,23 +10,21 @@ import { JobScreen } from "@/components/readings/JobScreen";
 import { Button } from "@/components/shared/Button";
 import { useConfirm } from "@/components/shared/ConfirmDialog";
 import { Header } from "@/components/shared/Header";
-import { IconButton } from "@/components/shared/IconButton";
 import { Loading } from "@/components/shared/Loading";
 import { Notice } from "@/components/shared/Notice";
 import { Page } from "@/components/shared/Page";
-import { ProgressBar } from "@/components/shared/ProgressBar";
 import { Keypad } from "@/components/visit/Keypad";
 import { PreviousStep } from "@/components/visit/PreviousStep";
 import { StepsSheet } from "@/components/visit/StepsSheet";
 import { StepView } from "@/components/visit/StepView";
+import { VisitHeader } from "@/components/visit/VisitHeader";
 import { VisitSummary } from "@/components/visit/VisitSummary";
-import { space } from "@/constants/theme";
 import { useAction } from "@/hooks/useAction";
 import { useJobAccess } from "@/hooks/useJobAccess";
 import { useVisit } from "@/hooks/useVisit";
 import type { ScreenProps } from "@/navigation/routes";
 import type { VisitRun } from "@/services/drying/visitRun";
-import { currentStep, enteredValues, positionOf } from "@/services/drying/visitState";
+import { currentStep, hasDraft } from "@/services/drying/visitState";
 
 type Props = Pick<ScreenProps<"Visit">, "navigation"> & { log: JobLog };
 
@@ -54,9 +51,16 @@ function RunningVisit({ log, navigation, visit }: Props & { visit: VisitRun }) {
   const { canEdit } = useJobAccess(log.job);
   const [listing, setListing] = useState(false);
   const confirm = useConfirm();
-  const finish = useAction(() => visit.finish(canEdit).then(() => navigation.goBack()));
   const { steps, failure, unsaved } = state;
   const step = currentStep(state);
+
+  const finish = useAction(async () => {
+    const title = "Finish without the value that you typed but did not enter?";
+    const leavesTyping = steps.some((each) => hasDraft(state, each));
+    if (leavesTyping && !(await confirm({ title, confirmLabel: "Finish", danger: true }))) return false;
+    await visit.finish(canEdit);
+    return navigation.goBack();
+  });
 
   usePreventRemove(failure !== null && unsaved.length > 0, ({ data }) => {
     const title = `Leave with ${countOf(unsaved.length, "reading")} not saved?`;
@@ -65,23 +69,14 @@ function RunningVisit({ log, navigation, visit }: Props & { visit: VisitRun }) {
     );
   });
 
-  const header = (
-    <>
-      <Header
-        title={step ? `Visit · ${positionOf(state) + 1} of ${steps.length}` : "End of visit"}
+  return (
+    <View style={styles.screen}>
+      <VisitHeader
+        {...{ state, canEdit }}
         onBack={navigation.goBack}
-        actions={
-          <IconButton onDark icon={ListChecks} label="All steps" disabled={!canEdit} onPress={() => setListing(true)} />
-        }
-      >
-        <View style={styles.progress}>
-          <ProgressBar
-            onDark
-            label="Steps read"
-            fraction={steps.filter((each) => enteredValues(state, each)).length / steps.length}
-          />
-        </View>
-      </Header>
+        onSwitchUnit={visit.switchUnit}
+        onListSteps={() => setListing(true)}
+      />
       {!canEdit && <LockBanner job={log.job} />}
       <Notice
         strip
@@ -90,18 +85,7 @@ function RunningVisit({ log, navigation, visit }: Props & { visit: VisitRun }) {
         action={{ label: "Try again", onPress: () => void visit.flush() }}
       />
       <PreviousStep state={state} onPress={visit.back} />
-    </>
-  );
-  const done = (
-    <>
-      <Notice tone="attention" message={finish.error} />
-      <Button label="Done" busy={finish.busy} onPress={finish.run} />
-    </>
-  );
-
-  return (
-    <View style={styles.screen}>
-      {header}
+      <Notice strip tone="attention" message={finish.error} />
       {step ? (
         <>
           <StepView {...{ log, state, step }} onFocus={visit.focus} />
@@ -112,7 +96,7 @@ function RunningVisit({ log, navigation, visit }: Props & { visit: VisitRun }) {
           />
         </>
       ) : (
-        <Page footer={done}>
+        <Page footer={<Button label="Done" busy={finish.busy} onPress={finish.run} />}>
           <VisitSummary {...{ log, state }} onGoTo={visit.goTo} />
         </Page>
       )}
@@ -136,5 +120,4 @@ function RunningVisit({ log, navigation, visit }: Props & { visit: VisitRun }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  progress: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
 });

@@ -1,3 +1,5 @@
+import { dayMs } from "@restoration/core/drying/calendar";
+import { customerFor } from "@restoration/server/testing/customer";
 import { changeOf, pullRecords, seedChanges } from "../support/seedRecords";
 import { enterOnKeypad, keypadKey, seedVisitJob } from "../support/visitJob";
 import { cutApi, openJob, restartApp, restoreApi, signIn } from "./support/device";
@@ -102,4 +104,66 @@ test("digits meant for a point that a colleague deletes reach no other point", a
   await expectStep(page, "Stair tread");
   await enterOnKeypad(page, 11);
   await expect.poll(() => valuesOfVisit(server, owner, [...pointIds, added.id])).toEqual([[], [17], [18], [11]]);
+});
+
+test("a lock that arrives during a visit stops the keypad and keeps what was entered", async ({
+  server,
+  owner,
+  page,
+}) => {
+  await page.clock.install();
+  const { jobId, pointIds } = await startVisit({ server, owner, page });
+  await customerFor(server, owner).unlock(jobId);
+  await enterOnKeypad(page, 20, 50, 35, 10, 31);
+  await expect.poll(() => valuesOfVisit(server, owner, pointIds)).toEqual([[31], [], []]);
+
+  await page.clock.fastForward(20 * dayMs);
+  await page.clock.fastForward(9 * dayMs);
+  await expect(keypadKey(page, "Next")).toBeDisabled();
+  await expect(page.getByRole("alert").filter({ hasText: "This job is locked" })).toBeVisible();
+  await page.keyboard.type("12");
+  await expect(button(page, "Moisture: empty")).toBeVisible();
+  await reviewScreen(page, "visit-locked");
+  await button(page, /^Back$/).click();
+  await expect(button(page, /(Start|Resume) visit/)).toBeDisabled();
+});
+
+test("each gap on the Report tab leads to its fix", async ({ server, owner, page }) => {
+  await seedVisitJob(server, owner, { chambers: 1, points: 1, days: 3, timeZone: "UTC" });
+  await seedChanges(
+    server,
+    owner,
+    (await pullRecords(server, owner))
+      .filter(({ entity, value }) => entity === "reading" && value === 22)
+      .map(({ id }) => changeOf("reading", { deletedAt: new Date().toISOString() }, id)),
+  );
+  await signIn(page, owner);
+  await openJob(page, "Sample Client", "Report");
+  const backToReport = () => page.getByRole("tab", { name: "Report" }).click();
+
+  await button(page, "2 days with equipment running and no reading").click();
+  await reviewScreen(page, "gap-days");
+  await page
+    .getByRole("dialog")
+    .getByRole("button", { name: /^\w{3}, / })
+    .first()
+    .click();
+  await page.getByRole("radio", { name: "North wall" }).click();
+  await page.getByLabel("Moisture value").fill("22");
+  await button(page, "Save reading").click();
+  await expect(button(page, "1 day with equipment running and no reading")).toBeVisible();
+
+  for (let twice = 0; twice < 2; twice++) {
+    await button(page, "1 unit never removed").click();
+    await expect(button(page, "Remove all")).toBeVisible();
+    await backToReport();
+  }
+  await button(page, "No photos").click();
+  await expect(button(page, "Camera")).toBeVisible();
+  await backToReport();
+  await button(page, "No claim number").click();
+  await page.getByLabel("Claim number").fill("CL-1");
+  await button(page, /^Save/).click();
+  await expect(button(page, "No photos")).toBeVisible();
+  await expect(button(page, "No claim number")).toHaveCount(0);
 });

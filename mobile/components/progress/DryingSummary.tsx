@@ -7,7 +7,7 @@ import Plus from "lucide-react-native/icons/plus";
 import { AppText } from "@/components/shared/AppText";
 import { Button } from "@/components/shared/Button";
 import { Card } from "@/components/shared/Card";
-import { FigureStrip } from "@/components/shared/FigureStrip";
+import { FigureStrip, type Figure } from "@/components/shared/FigureStrip";
 import { ProgressBar } from "@/components/shared/ProgressBar";
 import { useJobAccess } from "@/hooks/useJobAccess";
 import { useNow } from "@/hooks/useNow";
@@ -19,38 +19,27 @@ export function DryingSummary({ log }: { log: JobLog }) {
   const { day, dry, total, running } = dryingProgress(log, useNow());
   const latest = log.readings.at(-1);
   const addPoints = () => navigation.navigate("PointForm", { jobId: log.job.id });
+  const hasPoints = log.points.length > 0;
+  const figures: Figure[] = [
+    { caption: "Day", value: day === null ? "–" : String(day) },
+    { caption: "Points dry", value: `${dry} of ${total}`, tone: total > 0 && dry === total ? "progress" : undefined },
+    { caption: "Units running", value: String(running) },
+  ];
+  const note = hasPoints
+    ? latest && `Last read ${formatShortDateTime(latest.takenAt, log.job.timeZone)}`
+    : "Add the points that you will read each day. A visit then walks you through them.";
 
-  if (log.points.length === 0 && day === null) {
-    return (
-      <Card title="Drying">
-        <AppText variant="detail" color="textSecondary">
-          Add the points that you will read each day. A visit then walks you through them.
-        </AppText>
-        <Button icon={Plus} label="Add reading points" disabled={!canEdit} onPress={addPoints} />
-        {log.chambers.length > 0 && <StartVisitButton log={log} variant="secondary" />}
-      </Card>
-    );
-  }
   return (
     <Card title="Drying">
-      <FigureStrip
-        figures={[
-          { caption: "Day", value: day === null ? "–" : String(day) },
-          {
-            caption: "Points dry",
-            value: `${dry} of ${total}`,
-            tone: total > 0 && dry === total ? "progress" : undefined,
-          },
-          { caption: "Units running", value: String(running) },
-        ]}
-      />
+      {(hasPoints || day !== null) && <FigureStrip figures={figures} />}
       {total > 0 && <ProgressBar label="Points dry" fraction={dry / total} />}
-      {latest && (
+      {note ? (
         <AppText variant="detail" color="textSecondary">
-          Last read {formatShortDateTime(latest.takenAt, log.job.timeZone)}
+          {note}
         </AppText>
-      )}
-      <StartVisitButton log={log} />
+      ) : null}
+      {!hasPoints && <Button icon={Plus} label="Add reading points" disabled={!canEdit} onPress={addPoints} />}
+      {log.chambers.length > 0 && <StartVisitButton log={log} variant={hasPoints ? undefined : "secondary"} />}
     </Card>
   );
 }

@@ -8,6 +8,9 @@ import { Sheet } from "@/components/shared/Sheet";
 import { chamberNameIn } from "@/services/drying/editContext";
 import { describeGap } from "./describeGap";
 
+/** A placement with a mistyped year leaves thousands. */
+const mostDaysListed = 60;
+
 interface Props {
   log: JobLog;
   gap: Gap;
@@ -24,7 +27,9 @@ export function GapSheet({ log, gap, onRead, onClose }: Props) {
           : "Choose a point to read it. If its material was torn out, retire it from its chart in Readings."}
       </AppText>
       {"days" in gap &&
-        gap.days.map((day) => <ListRow key={day} title={formatWeekday(day)} onPress={() => onRead({ day })} />)}
+        gap.days
+          .slice(-mostDaysListed)
+          .map((day) => <ListRow key={day} title={formatWeekday(day)} onPress={() => onRead({ day })} />)}
       {"points" in gap &&
         gap.points.map(({ id, name, chamberId }) => (
           <ListRow

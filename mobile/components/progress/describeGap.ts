@@ -6,7 +6,7 @@ import { countOf } from "@restoration/core/records/labels";
 import CalendarX from "lucide-react-native/icons/calendar-x";
 import Camera from "lucide-react-native/icons/camera";
 import CircleDashed from "lucide-react-native/icons/circle-dashed";
-import Droplet from "lucide-react-native/icons/droplet";
+import Droplets from "lucide-react-native/icons/droplets";
 import Fan from "lucide-react-native/icons/fan";
 import Hash from "lucide-react-native/icons/hash";
 
@@ -33,7 +33,7 @@ export function describeGap(gap: Gap) {
       };
     case "wetPoints":
       return {
-        icon: Droplet,
+        icon: Droplets,
         title: `${countOf(gap.points.length, "point")} still wet`,
         detail: firstFew(gap.points.map(({ name }) => name)),
       };

@@ -43,6 +43,11 @@ export const AirCard = memo(function AirCard({ entry, chamberName, job, canEdit 
           ...depressionFigures(entry.grainDepression),
         ]}
       />
+      {entry.place === "outlet" && entry.grainDepression === null && (
+        <AppText variant="detail" color="textSecondary">
+          {chamberName ? "Read this chamber's air" : "Give it a chamber"} to get the grain depression.
+        </AppText>
+      )}
     </Card>
   );
 });

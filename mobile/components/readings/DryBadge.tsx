@@ -2,12 +2,12 @@ import { dryStateLabels, meetsGoal, type DryState } from "@restoration/core/dryi
 import Archive from "lucide-react-native/icons/archive";
 import Check from "lucide-react-native/icons/check";
 import CircleDashed from "lucide-react-native/icons/circle-dashed";
-import Droplet from "lucide-react-native/icons/droplet";
+import Droplets from "lucide-react-native/icons/droplets";
 import { Badge } from "@/components/shared/Badge";
 
 const looks = {
   unread: { tone: "neutral", icon: CircleDashed },
-  wet: { tone: "attention", icon: Droplet },
+  wet: { tone: "attention", icon: Droplets },
   dry: { tone: "progress", icon: Check },
   retired: { tone: "neutral", icon: Archive },
 } as const;

@@ -1,6 +1,7 @@
 // The point or air being read.
 import type { VisitStep } from "@restoration/core/drying/visitPlan";
 import type { JobLog } from "@restoration/core/records/jobLog";
+import { useEffect } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { DryBadge, dryStateOf } from "@/components/readings/DryBadge";
 import { AppText } from "@/components/shared/AppText";
@@ -9,6 +10,7 @@ import { Notice } from "@/components/shared/Notice";
 import { Row } from "@/components/shared/Row";
 import { colors, space } from "@/constants/theme";
 import { useNow } from "@/hooks/useNow";
+import { haptics } from "@/platform/haptics";
 import { inChamber } from "@/services/drying/editContext";
 import { fieldsOf, followingStep, type VisitState } from "@/services/drying/visitState";
 import { stepPlace, stepTitle } from "./describeStep";
@@ -29,10 +31,18 @@ export function StepView({ log, state, step, onFocus }: Props) {
   const now = useNow();
   const roomy = useWindowDimensions().height >= roomyHeight;
   const following = followingStep(state);
+  const walkTo = following?.chamber === step.chamber ? null : (following?.chamber?.id ?? null);
+  useEffect(() => {
+    if (state.problem) haptics.failed();
+  }, [state.problem]);
   const problem = state.withdrawn ? "This was deleted or retired during the visit. Tap Next to go on." : state.problem;
 
   return (
-    <ScrollView style={styles.page} contentContainerStyle={[styles.step, roomy && styles.roomy]}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={styles.page}
+      contentContainerStyle={[styles.step, roomy && styles.roomy]}
+    >
       <View aria-live="polite">
         <AppText variant="label" color="textSecondary" numberOfLines={1}>
           {[stepPlace(step), step.kind === "point" && step.point.material].filter(Boolean).join(" · ")}
@@ -62,9 +72,7 @@ export function StepView({ log, state, step, onFocus }: Props) {
       )}
       {roomy && (
         <AppText variant="detail" color="textSecondary" numberOfLines={1} style={styles.following}>
-          {following
-            ? `Then: ${inChamber(log, stepTitle(following), following.chamber === step.chamber ? null : (following.chamber?.id ?? null))}`
-            : "This is the last step"}
+          {following ? `Then: ${inChamber(log, stepTitle(following), walkTo)}` : "This is the last step"}
         </AppText>
       )}
     </ScrollView>

@@ -1,6 +1,7 @@
 // What a phone remembers of a visit under way, so that a killed app resumes where it was.
 import { dayOf, hourMs } from "@restoration/core/drying/calendar";
 import type { Job } from "@restoration/core/records/job";
+import { tempUnit } from "@restoration/core/records/measures";
 import { z } from "zod";
 import { deviceValue } from "@/database/deviceValue";
 import type { Queries } from "@/database/LocalDatabase";
@@ -10,6 +11,7 @@ const rememberedVisit = z.object({
   /** Null at the summary. */
   stepKey: z.string().nullable(),
   field: z.int(),
+  tempUnit,
   /** By step: the reading that this visit made. Entering the step again corrects it. */
   recordIds: z.record(z.string(), z.string()),
   /** By step and field: text typed but not yet entered. */

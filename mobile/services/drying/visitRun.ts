@@ -46,7 +46,7 @@ export async function openVisit({ clock, database, records, newId, reportError }
     stepKey: resumes ? remembered.stepKey : (steps.find(({ key }) => !taken[key])?.key ?? null),
     field: resumes ? remembered.field : 0,
     drafts: remembered?.drafts ?? {},
-    tempUnit: opened.company.tempUnit,
+    tempUnit: remembered?.tempUnit ?? opened.company.tempUnit,
     withdrawn: false,
     unsaved: [],
     problem: null,
@@ -60,7 +60,7 @@ export async function openVisit({ clock, database, records, newId, reportError }
 
   /** The place is stored with the values that led to it, so a kill never leaves one without the other. */
   async function store() {
-    const { unsaved, taken, stepKey, field, drafts } = state.getState();
+    const { unsaved, taken, stepKey, field, tempUnit, drafts } = state.getState();
     const context = editContext();
     const before = recordIds;
     const edits = unsaved.length > 0 && Object.keys(before).length === 0 ? [visitStarted(context)] : [];
@@ -72,7 +72,7 @@ export async function openVisit({ clock, database, records, newId, reportError }
     try {
       await database.write(async (tx) => {
         if (edits.length > 0) await records.saveWithin(tx, edits);
-        await memory.write(tx.db, { touchedAt: movedAt, stepKey, field, drafts, recordIds });
+        await memory.write(tx.db, { touchedAt: movedAt, stepKey, field, tempUnit, drafts, recordIds });
       });
       state.setState((now) => ({ unsaved: now.unsaved.filter((entry) => !unsaved.includes(entry)), failure: null }));
     } catch (error) {
@@ -111,6 +111,7 @@ export async function openVisit({ clock, database, records, newId, reportError }
     state,
     type: (key: string) => state.setState((now) => (now.failure ? now : typeKey(now, key))),
     focus: (field: number) => state.setState({ field, problem: null }),
+    switchUnit: () => move(({ tempUnit }) => ({ tempUnit: tempUnit === "C" ? "F" : "C", problem: null })),
     next: () => move((now) => pressNext(now, toInstant(clock.now()))),
     skip: () => move(leaveStep),
     back: () => move((now) => goToStep(now, previousStep(now)?.key ?? now.stepKey)),

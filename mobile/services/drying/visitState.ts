@@ -7,15 +7,13 @@ import {
   readTypedNumber,
   temperatureQuantity,
 } from "@restoration/core/input/typedNumber";
-import type { TempUnit } from "@restoration/core/records/measures";
 import { valuesOf, type Taken, type VisitEntry } from "./visitEdits";
 import type { RememberedVisit } from "./visitMemory";
 
-export interface VisitState extends Pick<RememberedVisit, "stepKey" | "field" | "drafts"> {
+export interface VisitState extends Pick<RememberedVisit, "stepKey" | "field" | "tempUnit" | "drafts"> {
   steps: VisitStep[];
   /** The step on screen was deleted or retired meanwhile. It stays, so that digits meant for it reach no other. */
   withdrawn: boolean;
-  tempUnit: TempUnit;
   /** By step: the readings stored. */
   taken: Partial<Record<string, Taken>>;
   /** Entered, and on their way to the database. */

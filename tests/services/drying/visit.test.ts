@@ -147,6 +147,19 @@ test("a temperature waiting for its humidity survives a kill", async () => {
   expect([textsOf(resumed), resumed.state.getState().field]).toEqual([["68", ""], 1]);
 });
 
+test("the temperature unit can be switched, and stays so after a kill", async () => {
+  const phone = await openPhone();
+  const visit = await phone.openVisit();
+  visit.switchUnit();
+  enter(visit, 20);
+  await visit.flush();
+  await phone.device.restart();
+  const resumed = await phone.openVisit();
+  enter(resumed, 50);
+  await resumed.flush();
+  expect((await phone.log()).airReadings).toMatchObject([{ tempC: 20, rhPct: 50 }]);
+});
+
 test("yesterday's unfinished visit is not resumed, so its readings stand", async () => {
   const { phone, visit } = await atFirstPoint();
   enter(visit, 31);
