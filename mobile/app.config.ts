@@ -31,8 +31,8 @@ const linkedToUser = [
 ];
 
 // Sentry's plugin uploads source maps, and fails a release build that has no project to upload them to.
-const { SENTRY_ORG: organization, SENTRY_PROJECT: project } = process.env;
-const sentryPlugins: ExpoConfig["plugins"] = project ? [["@sentry/react-native/expo", { organization, project }]] : [];
+const sentry = { organization: process.env.SENTRY_ORG, project: process.env.SENTRY_PROJECT };
+const sentryPlugins: ExpoConfig["plugins"] = sentry.project ? [["@sentry/react-native/expo", sentry]] : [];
 
 const config: ExpoConfig = {
   name: "Restoration Jobs",

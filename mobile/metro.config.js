@@ -1,4 +1,3 @@
-/* global __dirname */
 const { getSentryExpoConfig } = require("@sentry/react-native/metro");
 
 const config = getSentryExpoConfig(__dirname, { includeWebReplay: false });
