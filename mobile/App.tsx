@@ -8,8 +8,7 @@ import { ConfirmProvider } from "@/components/shared/ConfirmDialog";
 import { ErrorBoundary } from "@/components/shared/ErrorBoundary";
 import { QueryProvider } from "@/components/shared/QueryProvider";
 import { colors, sizes } from "@/constants/theme";
-import { AppNavigator } from "@/navigation/AppNavigator";
-import { CompanyGate } from "@/navigation/CompanyGate";
+import { MemberApp } from "@/navigation/MemberApp";
 
 export function App() {
   return (
@@ -31,19 +30,6 @@ export function App() {
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
-  );
-}
-
-/** Its own boundary keeps sync running through a screen's crash, and its own cache ends with the sign-in. */
-function MemberApp() {
-  return (
-    <ErrorBoundary wayBack="Back to jobs">
-      <QueryProvider>
-        <CompanyGate>
-          <AppNavigator />
-        </CompanyGate>
-      </QueryProvider>
-    </ErrorBoundary>
   );
 }
 

@@ -9,7 +9,11 @@ import { positionText } from "./jobLooks";
 // An insurer asks for these, so their absence is shown. Other empty details are left out.
 const notSet = "Not set";
 
+/** About what the header can show on a small phone. */
+const headerCharacters = 16;
+
 const factsOf = (job: Job) => ({
+  Client: job.clientName.length > headerCharacters && job.clientName,
   "Client contact": job.clientContact,
   "Site address": job.address,
   "GPS position": job.lat !== null && job.lng !== null && positionText(job.lat, job.lng),

@@ -1,0 +1,73 @@
+// The signed-in app with the phone's components and native stack, on real SQLite and with no server.
+import { randomUUID } from "node:crypto";
+import { AppError } from "@restoration/core/protocol/errors";
+import { sampleRecord, sampleUserId } from "@restoration/core/testing/sampleRecords";
+import { captureException } from "@sentry/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { ConfirmProvider } from "@/components/shared/ConfirmDialog";
+import { WorkspaceContext } from "@/hooks/useWorkspace";
+import { MemberApp } from "@/navigation/MemberApp";
+import { openWorkspace } from "@/services/openWorkspace";
+import { writeServerRows } from "@/services/records/localRows";
+import { systemClock } from "@/services/systemClock";
+import { openMemorySqlite } from "../../../tests/support/nodeSqlite";
+
+// Nothing is laid out under jest, and FlashList draws only the rows that it has measured room for.
+jest.mock("@shopify/flash-list", () => ({ FlashList: jest.requireActual("react-native").FlatList }));
+
+const patiently = { timeout: 20_000 };
+const press = async (role, name) => {
+  const control = await screen.findByRole(role, { name }, patiently);
+  await act(async () => fireEvent.press(control));
+};
+const type = (label, text) => act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+const expectText = async (text) => expect(await screen.findByText(text, undefined, patiently)).toBeOnTheScreen();
+
+async function openApp() {
+  const company = sampleRecord("company");
+  const workspace = await openWorkspace({
+    identity: { userId: sampleUserId, companyId: company.id, role: "owner" },
+    api: { call: () => Promise.reject(new AppError("offline")) },
+    sqlite: await openMemorySqlite(),
+    media: { files: { list: async () => [] }, sources: { takeInterrupted: async () => [] } },
+    printing: {},
+    clock: systemClock,
+    newId: randomUUID,
+    random: Math.random,
+    reportError: captureException,
+  });
+  await workspace.database.write(({ db }) => writeServerRows(db, [company, sampleRecord("member")]));
+  render(
+    <SafeAreaProvider>
+      <ConfirmProvider>
+        <WorkspaceContext value={workspace}>
+          <MemberApp />
+        </WorkspaceContext>
+      </ConfirmProvider>
+    </SafeAreaProvider>,
+  );
+}
+
+// Caches and clocks leave timers behind that would keep jest waiting.
+beforeAll(() => jest.useFakeTimers({ advanceTimers: true, doNotFake: ["nextTick", "setImmediate", "queueMicrotask"] }));
+
+test("a job is made offline, every tab of it opens, and it is deleted", async () => {
+  await openApp();
+  await expectText("No jobs yet – create your first job");
+  await press("button", "New job");
+  await type("Client name", "Sample Client");
+  await type("Site address", "1 Example Street");
+  await press("button", "Back");
+  await press("button", "Keep editing");
+  await press("button", "Save job");
+
+  for (const tab of ["Photos", "Readings", "Chambers & Equipment", "Report", "Activity"]) await press("tab", tab);
+  await expectText("Job created");
+
+  await press("tab", "Overview");
+  await press("button", "Delete job");
+  await press("button", "Delete");
+  await expectText("The job for Sample Client was deleted.");
+  expect(captureException).not.toHaveBeenCalled();
+}, 180_000);
