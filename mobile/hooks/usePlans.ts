@@ -19,7 +19,7 @@ export function usePlans() {
   const products = useQuery({ queryKey: [...billingQueries.queryKey, "products"], queryFn: purchases.getProducts });
   const overview = useQuery({ queryKey: [...billingQueries.queryKey, "overview"], queryFn: purchases.readOverview });
   const [step, setStep] = useState<Step>();
-  const [news, setNews] = useState<string | null>(null);
+  const [result, setResult] = useState<{ news: string | null; subscribed: boolean }>();
 
   useEffect(() => {
     purchases.wake();
@@ -28,13 +28,20 @@ export function usePlans() {
     });
   }, [purchases, client]);
 
-  const { run, busy, error } = useAction(async (next: Step, work: () => Promise<string | null | false>) => {
+  const { run, busy, error } = useAction(async (next: Step, work: () => Promise<string | null>) => {
     setStep(next);
-    setNews(null);
-    const words = await work().finally(() => void client.invalidateQueries(billingQueries));
-    if (words) setNews(words);
-    return words;
+    setResult(undefined);
+    let news: string | null = null;
+    try {
+      news = await work();
+      return news !== describeOutcome("cancelled");
+    } finally {
+      setResult({ news, subscribed: access.state.getState().entitlement.subscriptionActive });
+      void client.invalidateQueries(billingQueries);
+    }
   });
+  // What a tap led to is no longer true once the subscription has started or ended since.
+  const isCurrent = result?.subscribed === entitlement.subscriptionActive;
 
   const offered = products.data?.outcome === "done" ? products.data.value : undefined;
   return {
@@ -47,15 +54,11 @@ export function usePlans() {
     priceOf: (product: Order["product"]) => offered?.find(({ id }) => id === product)?.price,
     reload: () => void client.invalidateQueries(billingQueries),
     busyWith: busy ? step : undefined,
-    error,
-    news,
+    error: isCurrent ? error : null,
+    news: isCurrent ? result.news : null,
     spend: (jobId: string, source: "free" | "credit") =>
       run(source, () => purchases.unlock(jobId, source).then(() => describeOutcome("unlock"))),
-    buy: (order: Order) =>
-      run(order.product, async () => {
-        const outcome = await purchases.buy(order);
-        return outcome !== "cancelled" && describeOutcome(outcome);
-      }),
+    buy: (order: Order) => run(order.product, () => purchases.buy(order).then(describeOutcome)),
     restore: () => run("restore", () => purchases.restore().then(describeRestore)),
   };
 }

@@ -86,6 +86,13 @@ test("another company's receipt grants nothing, before or after its owner presen
   expect((await other.entitlement()).subscriptionActive).toBe(false);
 });
 
+test("a checkout that the network repeats is one sale", async () => {
+  const { accountToken } = (await company.intend(jobId)).body;
+  const [first, second] = await Promise.all([1, 2].map(() => company.checkout("jobUnlock", accountToken)));
+  expect(second.purchaseId).toBe(first.purchaseId);
+  expect(await company.charges()).toHaveLength(1);
+});
+
 test("a notification alone makes the grant", async () => {
   await company.adjust({ notifications: "twice" });
   await company.pay(jobId);

@@ -17,6 +17,7 @@ import { testPurchases } from "./tables";
 
 type Basket = ParsedRequestOf<typeof checkoutEndpoint>["body"];
 
+const declined = "The store declined the payment method";
 const refused = (reason: string) => ({ outcome: "refused" as const, reason });
 
 /** Leaves out what is over and done with, which is nearly everything that an old account has. */
@@ -30,9 +31,20 @@ async function receiptFor(context: ServerContext, purchase: TestPurchase) {
   return { purchaseId: purchase.id, receipt: await sign(context, "receipt", purchase) };
 }
 
+async function resultOf(context: ServerContext, purchase: TestPurchase) {
+  if (purchase.status === "pending") return { outcome: "pending" as const };
+  if (purchase.status === "declined") return refused(declined);
+  return { outcome: "paid" as const, ...(await receiptFor(context, purchase)) };
+}
+
 export function checkout(context: ServerContext, companyId: string, basket: Basket) {
   return context.db.transaction(async (tx): Promise<ReplyOf<typeof checkoutEndpoint>> => {
     await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${`test store ${basket.account}`}))`);
+    // A request that the network repeats is not a second sale.
+    const sameToken = sql`${testPurchases.data}->>'accountToken' = ${basket.accountToken}`;
+    const [sold] = await openPurchases(context, tx, and(eq(testPurchases.account, basket.account), sameToken));
+    if (sold) return resultOf(context, sold);
+
     const held = (await livePurchases(context, tx, basket.account)).filter(({ product }) => product === basket.product);
     if (held.some(({ status }) => status === "pending")) {
       return refused("An earlier payment for this is still waiting for approval");
@@ -43,7 +55,7 @@ export function checkout(context: ServerContext, companyId: string, basket: Bask
 
     const outcome = await takeNextOutcome(tx, companyId);
     if (outcome === "cancelled" || outcome === "offline") return { outcome };
-    if (outcome === "refused") return refused("The store declined the payment method");
+    if (outcome === "refused") return refused(declined);
 
     const now = await companyTime(context, tx, companyId);
     const ordered: TestPurchase = {
@@ -62,7 +74,7 @@ export function checkout(context: ServerContext, companyId: string, basket: Bask
     await addPurchase(tx, purchase);
     await announce(tx, purchase);
     if (outcome === "errorButCharged") return refused("The store ran into an unknown error");
-    return outcome === "paid" ? { outcome, ...(await receiptFor(context, purchase)) } : { outcome };
+    return resultOf(context, purchase);
   });
 }
 

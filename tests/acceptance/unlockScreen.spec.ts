@@ -40,6 +40,7 @@ test("a cancelled, a refused and then a pending purchase, which leads to the rep
   await openUnlock(page, "Sample Client");
   await button(page, "Buy job unlock").click();
   await button(page, "Cancel").click();
+  await expect(shown(page, "Nothing was charged.")).toBeVisible();
 
   for (const [outcome, message] of [
     ["Refused", "The store declined the payment method"],

@@ -7,6 +7,7 @@ import { createDice } from "./dice";
 import { filesPart } from "./filesPart";
 import { mishaps } from "./mishaps";
 import { openPhone } from "./phone";
+import { purchasesPart } from "./purchasesPart";
 import { recordsPart } from "./recordsPart";
 import { VirtualTime } from "./VirtualTime";
 
@@ -14,7 +15,7 @@ import { VirtualTime } from "./VirtualTime";
  * A part may have `prepare(world)`; `actions` that a phone's user takes and `events` that befall the world, each
  * `{ weight, run }`; `heal(world)`; `isAtRest(world)`; and `check(world, serverRecords)`.
  */
-const parts = [mishaps, recordsPart, filesPart];
+const parts = [mishaps, recordsPart, filesPart, purchasesPart];
 const actions = Object.assign({}, ...parts.map((part) => part.actions));
 const events = Object.assign({}, ...parts.map((part) => part.events));
 

@@ -14,12 +14,13 @@ const outcomes = {
   subscription: "Subscribed. Every job can be edited and its report downloaded.",
   ended: "That subscription has already ended.",
   refunded: "The store has refunded that payment.",
+  cancelled: "Purchase cancelled. Nothing was charged.",
   // These two last, so they are shown from the service's state for as long as they do.
   confirming: null,
   pending: null,
 };
 
-export const describeOutcome = (outcome: Exclude<PurchaseOutcome, "cancelled">) => outcomes[outcome];
+export const describeOutcome = (outcome: PurchaseOutcome) => outcomes[outcome];
 
 export function describeRestore({
   entitlement,

@@ -58,7 +58,8 @@ export function createPurchaseFlow(dependencies: Dependencies) {
 
   async function confirmLeftovers() {
     const { grants, allFinished, changed } = await confirmer.confirmLeftovers();
-    if (allFinished) failures = 0;
+    // A store need not say when it approves a payment, and does not say when it declines one.
+    if (allFinished && confirmer.state.getState().pending.length === 0) failures = 0;
     else retryLater();
     if (changed) sync.wake();
     return grants;
