@@ -11,8 +11,14 @@ function checkUnlocks({ refundedByHand, owner }, payments, credits, records) {
   const kept = payments.filter(({ product, refundedAt }) => product === "jobUnlock" && !refundedAt);
 
   assert.deepEqual(
-    sorted(jobs.filter(({ id, unlockType }) => unlockType === "purchase" && isLive(id)), "id"),
-    sorted(kept.filter(({ jobId }) => isLive(jobId)), "jobId"),
+    sorted(
+      jobs.filter(({ id, unlockType }) => unlockType === "purchase" && isLive(id)),
+      "id",
+    ),
+    sorted(
+      kept.filter(({ jobId }) => isLive(jobId)),
+      "jobId",
+    ),
     "Paid unlocks and payments do not pair up",
   );
   assert.equal(credits, kept.filter(({ jobId }) => !jobId).length, "Credits and payments do not pair up");
@@ -43,7 +49,8 @@ export async function checkPurchases(world, records) {
   const payments = everyPayment.filter(({ companyId }) => companyId === owner.companyId);
   const entitlement = await readEntitlement(server.context, db, owner.companyId);
   const charges = await customer.charges();
-  for (const { until, refundedAt } of charges) tally(`${refundedAt ? "refunded" : "kept"} ${until ? "period" : "unlock"}`);
+  for (const { until, refundedAt } of charges)
+    tally(`${refundedAt ? "refunded" : "kept"} ${until ? "period" : "unlock"}`);
 
   const standing = (items) => items.filter(({ refundedAt }) => !refundedAt);
   assert.deepEqual(

@@ -19,6 +19,8 @@ export async function openPhone(world, name, account) {
     account,
     /** How wrong its clock is. */
     skewMs: 0,
+    /** How many of its next calls the network spares, so that a long exchange can reach its later steps. */
+    soundCalls: 0,
     isAlive: false,
     device: undefined,
     workspace: undefined,
@@ -93,7 +95,10 @@ export async function openPhone(world, name, account) {
   phone.device = await openDevice(world.server, account, {
     onOpened,
     clock: { now: () => time.now() + phone.skewMs, schedule: time.schedule },
-    fetch: createFaultyFetch(world, ownDice("network")),
+    fetch: createFaultyFetch(
+      { ...world, isHealed: () => world.isHealed() || phone.soundCalls-- > 0 },
+      ownDice("network"),
+    ),
     random: ownDice("jitter").random,
     newId: ownDice("ids").newId,
   });

@@ -9,12 +9,23 @@ import { checkPurchases } from "./checkPurchases";
 /** Longer than the network can hold a request back. */
 const lastStragglerMs = 4 * 60_000;
 
-const pickJob = ({ dice }, phone) => dice.pick(phone.liveJobs().filter(({ unlockType }) => unlockType === "none"));
+function pickJob({ dice }, phone) {
+  const withContent = phone
+    .held()
+    .flatMap(({ entity, jobId }) => (["photo", "reading", "airReading"].includes(entity) ? jobId : []));
+  return dice.pick(phone.liveJobs().filter(({ id, unlockType }) => unlockType === "none" && withContent.includes(id)));
+}
 
 const byOwner = (weight, work) => ({
   weight,
   needsNetwork: true,
-  run: (world, phone) => phone.account === world.owner && work(world, phone, phone.workspace.purchases),
+  run(world, phone) {
+    if (phone.account !== world.owner) return undefined;
+    // A purchase takes about eight calls, and few would get as far as paying if each could fail.
+    phone.soundCalls = 4 + world.dice.below(8);
+    phone.device.online ||= world.dice.chance(0.7);
+    return work(world, phone, phone.workspace.purchases);
+  },
 });
 
 /** Done straight at the store, over a sound network. */
@@ -49,7 +60,8 @@ async function buy(world, phone, order) {
       else sheet.answer(confirms);
     }),
   ];
-  world.tally(`purchase ends as ${await purchases.buy(order).finally(() => subscriptions.forEach((end) => end()))}`);
+  const outcome = await purchases.buy(order).finally(() => subscriptions.forEach((end) => end()));
+  world.tally(`purchase ends as ${outcome}`);
 }
 
 async function startEligibleJob({ unique }, { workspace: { records, newId, clock } }) {
@@ -65,6 +77,8 @@ async function actOnPurchase({ dice, tally, refundedByHand }, customer) {
   const purchase = dice.pick((await customer.panel()).purchases.filter(({ actions }) => actions.length > 0));
   if (!purchase) return;
   const action = dice.pick(purchase.actions);
+  // Nearly everything can be refunded, and nearly everything would be.
+  if (action === "refund" && dice.chance(0.7)) return;
   tally(`store: ${action}`);
   if (action === "refund") refundedByHand.add(purchase.charges.at(-1).id);
   await customer.act({ purchaseId: purchase.id }, action);
@@ -78,11 +92,11 @@ export const purchasesPart = {
   },
 
   actions: {
-    "buys an unlock": byOwner(8, (world, phone) => {
+    "buys an unlock": byOwner(18, (world, phone) => {
       const job = pickJob(world, phone);
       return job && buy(world, phone, { product: "jobUnlock", jobId: job.id });
     }),
-    subscribes: byOwner(3, (world, phone) => buy(world, phone, { product: "monthly" })),
+    subscribes: byOwner(4, (world, phone) => buy(world, phone, { product: "monthly" })),
     "spends the free unlock or a credit": byOwner(2, (world, phone, purchases) => {
       const job = pickJob(world, phone);
       const { credits } = phone.workspace.access.state.getState().entitlement;
@@ -90,7 +104,7 @@ export const purchasesPart = {
     }),
     "restores purchases": byOwner(1, (_world, _phone, purchases) => purchases.restore()),
 
-    "starts a job that can be unlocked": { weight: 3, run: startEligibleJob },
+    "starts a job that can be unlocked": { weight: 6, run: startEligibleJob },
     "sees the store change its ways": atStore(3, ({ dice }, customer) =>
       customer.adjust({
         nextOutcome: dice.pick(["pending", "errorButCharged", ...nextOutcome.options]),
@@ -98,7 +112,9 @@ export const purchasesPart = {
       }),
     ),
     "sees the store act on a purchase": atStore(4, actOnPurchase),
-    "sees the company's clock advance": atStore(2, ({ dice }, customer) => customer.advanceDays(dice.pick([1, 4, 31]))),
+    "sees the company's clock advance": atStore(3, ({ dice }, customer) =>
+      customer.advanceDays(dice.pick([1, 4, 31, 31])),
+    ),
     "sees the server ask the store": atStore(1, ({ server }) => recheckStores(server.context)),
   },
 

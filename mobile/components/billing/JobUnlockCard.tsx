@@ -18,7 +18,6 @@ export function JobUnlockCard({ plans, log }: { plans: Plans; log: JobLog | unde
   const { entitlement, unavailable, busyWith } = plans;
   const free = !useCompany().freeUnlockUsed;
   const endsOn = useAccess((access) => dateOf(unlockFields("free", accessTime(access.now(), entitlement)).editUntil));
-  const price = plans.priceOf("jobUnlock");
   const refusal = log ? unlockRefusal(log, entitlement)?.message : "Open a job's Report tab to unlock it.";
   const disabled = refusal !== undefined || busyWith !== undefined;
   const credit = entitlement.credits > 0;
@@ -27,7 +26,8 @@ export function JobUnlockCard({ plans, log }: { plans: Plans; log: JobLog | unde
     <PlanCard
       icon={LockOpen}
       title={productLabels.jobUnlock}
-      detail={price ? `${price} once, for one job` : "Paid once, for one job"}
+      detail="Once, for one job"
+      price={plans.priceOf("jobUnlock")}
       benefits={[
         "Download its report now, and again at any time",
         `Edit it for ${editingDays} days${log ? `, until ${endsOn}` : ""}. Editing then locks`,

@@ -10,7 +10,7 @@ import { warningDays } from "./LockBanner";
 export function LockBadge({ job }: { job: Job }) {
   const { canEdit, canDownload, daysLeft } = useJobAccess(job);
   if (!canEdit) return <Badge icon={Lock} tone="attention" label="Locked" />;
-  if (!canDownload) return <Badge icon={FileLock} label="Report needs unlock" />;
+  if (!canDownload) return <Badge icon={FileLock} label="Not unlocked" />;
   if (daysLeft === null) return <Badge icon={LockOpen} tone="progress" label="Unlocked" />;
   const tone = daysLeft <= warningDays ? "attention" : "progress";
   return <Badge icon={LockOpen} tone={tone} label={`${countOf(daysLeft, "day")} left`} />;

@@ -13,15 +13,22 @@ interface Props {
   icon: LucideIcon;
   title: string;
   detail: string;
-  badge?: ReactNode;
+  /** Unknown while the store cannot be reached. */
+  price: string | undefined;
   benefits: string[];
   children?: ReactNode;
 }
 
-export function PlanCard({ icon, title, detail, badge, benefits, children }: Props) {
+export function PlanCard({ icon, title, detail, price, benefits, children }: Props) {
   return (
     <Card>
-      <ListRow icon={icon} tone="progress" title={title} detail={detail} trailing={badge} />
+      <ListRow
+        icon={icon}
+        tone="progress"
+        title={title}
+        detail={detail}
+        trailing={<AppText variant="figure">{price}</AppText>}
+      />
       <View style={styles.benefits}>
         {benefits.map((benefit) => (
           <Row key={benefit} style={styles.benefit}>

@@ -1,7 +1,6 @@
 import { productLabels } from "@restoration/core/protocol/billing";
 import CalendarSync from "lucide-react-native/icons/calendar-sync";
 import { AppText } from "@/components/shared/AppText";
-import { Badge } from "@/components/shared/Badge";
 import { Button } from "@/components/shared/Button";
 import { Notice } from "@/components/shared/Notice";
 import type { Plans } from "@/hooks/usePlans";
@@ -13,19 +12,18 @@ const benefits = ["Download the report of every job, for the whole company", "Ed
 export function SubscriptionCard({ plans, isOnlyOffer }: { plans: Plans; isOnlyOffer: boolean }) {
   const { entitlement, overview, unavailable, busyWith } = plans;
   const status = overview?.subscription;
-  const price = plans.priceOf("monthly");
   const active = entitlement.subscriptionActive;
 
   return (
     <PlanCard
       icon={CalendarSync}
       title={productLabels.monthly}
-      detail={price ? `${price} a month` : "Paid monthly"}
-      badge={active && <Badge tone="progress" label="Active" />}
+      detail="Every month"
+      price={plans.priceOf("monthly")}
       benefits={benefits}
     >
       <Notice
-        tone={status === "grace" || status === "hold" ? "attention" : "neutral"}
+        tone={status === "grace" || status === "hold" ? "attention" : active ? "progress" : "neutral"}
         message={describeSubscription(entitlement, status)}
       />
       {!active && (

@@ -47,5 +47,5 @@ export function describeSubscription(entitlement: Entitlement, status: Subscript
       : `Ended on ${date}.`;
   }
   if (status === "grace") return `A renewal failed. Update the payment method in the store by ${date}.`;
-  return entitlement.willRenew ? `Renews on ${date}.` : `Cancelled. It runs until ${date}.`;
+  return entitlement.willRenew ? `Active. Renews on ${date}.` : `Cancelled. It runs until ${date}.`;
 }

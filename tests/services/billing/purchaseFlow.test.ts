@@ -3,7 +3,7 @@ import { addTechnician } from "@restoration/server/testing/accounts";
 import { backUpDatabase } from "@restoration/server/testing/backup";
 import { newCustomer } from "@restoration/server/testing/customer";
 import { startTestServer } from "@restoration/server/testing/testServer";
-import { afterAll, beforeAll, expect, test } from "vitest";
+import { afterAll, beforeAll, expect, onTestFinished, test } from "vitest";
 import { companyWithPhone, eventually, networkFailure, openPhone } from "./ownerPhone";
 
 let server;
@@ -122,4 +122,20 @@ test("a technician's phone never calls the store, and learns of the subscription
   await phone.sync();
   expect(phone.device.workspace.access.forJob(await phone.job(jobId)).canDownload).toBe(true);
   expect([...routes].filter((route) => /store|purchases/.test(route))).toEqual([]);
+});
+
+test("with the test store off, purchases are unavailable and the free unlock works", async () => {
+  const production = await startTestServer({ testStore: false });
+  onTestFinished(() => production.close());
+  const company = await newCustomer(production);
+  const jobId = await company.addJob();
+  const phone = await openPhone(production, company.owner);
+  const { purchases } = phone.device.workspace;
+
+  expect(await purchases.getProducts()).toEqual({ outcome: "refused", reason: "Purchases are unavailable" });
+  for (const attempt of [() => phone.buy(jobId), phone.buy, purchases.restore]) {
+    await expect(attempt()).rejects.toThrow("Purchases are unavailable");
+  }
+  await purchases.unlock(jobId, "free");
+  expect([phone.sheetsShown, (await phone.job(jobId)).unlockType]).toEqual([0, "free"]);
 });
