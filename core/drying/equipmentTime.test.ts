@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import { january } from "../testing/sampleLog";
 import { sampleRecord } from "../testing/sampleRecords";
-import { equipmentDaysByType, equipmentUnits } from "./equipmentTime";
+import { equipmentDaysByType, equipmentUnits, roundHoursUp } from "./equipmentTime";
 
 const chamberId = sampleRecord("chamber").id;
 const placed = (placedAt, removedAt, fields) =>
@@ -51,4 +51,8 @@ test("units with one label stay apart, and each is rounded before the total", ()
     { type: "dehumidifier", units: 1, days: 3 },
     { type: "air_mover", units: 2, days: 2 },
   ]);
+});
+
+test("hours are shown rounded up, so that they never seem too few for the days", () => {
+  expect([24, 24 + 1 / 60, 1.1, 66].map(roundHoursUp)).toEqual([24, 24.1, 1.1, 66]);
 });

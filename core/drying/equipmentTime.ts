@@ -54,6 +54,9 @@ export const equipmentUnits = (equipment: readonly Equipment[], now: number): Eq
     return { id, placements, latest: placements.at(-1) ?? placements[0], running, hours: elapsed / hourMs, days };
   });
 
+/** To a tenth, upwards: a unit a minute into its second day must not read "24 hours, 2 days". */
+export const roundHoursUp = (hours: number) => Math.ceil(Math.round(hours * hourMs) / (hourMs / 10)) / 10;
+
 export interface EquipmentTotal {
   type: EquipmentType;
   units: number;

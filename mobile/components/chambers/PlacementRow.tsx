@@ -1,6 +1,6 @@
 // One unit's time in one chamber, with the hours and days of the unit's whole stay.
 import { formatShortDateTime } from "@restoration/core/drying/calendar";
-import { equipmentName, isRunning, type EquipmentUnit } from "@restoration/core/drying/equipmentTime";
+import { equipmentName, isRunning, roundHoursUp, type EquipmentUnit } from "@restoration/core/drying/equipmentTime";
 import type { Equipment } from "@restoration/core/records/equipment";
 import { countOf } from "@restoration/core/records/labels";
 import AirVent from "lucide-react-native/icons/air-vent";
@@ -31,7 +31,7 @@ export function PlacementRow({ placement, unit, timeZone, canEdit, onEdit, onTak
   const name = equipmentName(placement);
   const time = (instant: string) => formatShortDateTime(instant, timeZone);
   const stay = removedAt ? `${time(placedAt)} to ${time(removedAt)}` : `Running since ${time(placedAt)}`;
-  const total = `${unit.hours.toLocaleString("en-US", { maximumFractionDigits: 1 })} h · ${countOf(unit.days, "day")}${unit.placements.length > 1 ? " in all" : ""}`;
+  const total = `${roundHoursUp(unit.hours).toLocaleString("en-US")} h · ${countOf(unit.days, "day")}${unit.placements.length > 1 ? " in all" : ""}`;
   const running = isRunning(placement);
   const takeOut = (
     <Touchable

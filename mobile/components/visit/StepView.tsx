@@ -56,6 +56,7 @@ export function StepView({ log, state, step, onFocus }: Props) {
           <ValueBox
             key={field.label}
             {...{ field, roomy }}
+            narrow={step.kind === "air"}
             active={index === state.field}
             invalid={state.problem !== null}
             onPress={() => onFocus(index)}

@@ -12,12 +12,14 @@ interface Props {
   active: boolean;
   invalid: boolean;
   roomy: boolean;
+  /** One of two in a row, where a long number is set smaller to fit. */
+  narrow: boolean;
   onPress: () => void;
   /** At the right. */
   mark?: ReactNode;
 }
 
-export function ValueBox({ field: { label, text, quantity }, active, invalid, roomy, onPress, mark }: Props) {
+export function ValueBox({ field: { label, text, quantity }, active, invalid, roomy, narrow, onPress, mark }: Props) {
   return (
     <Touchable
       aria-label={`${label}: ${text || "empty"} ${quantity.unit}${active ? ", typing" : ""}`}
@@ -32,7 +34,11 @@ export function ValueBox({ field: { label, text, quantity }, active, invalid, ro
           <AppText
             variant="display"
             maxFontSizeMultiplier={1.3}
-            style={[styles.value, roomy && text.length < 4 && styles.large, text.length > 4 && styles.long]}
+            style={[
+              styles.value,
+              roomy && !(narrow && text.length > 3) && styles.large,
+              narrow && text.length > 4 && styles.long,
+            ]}
           >
             {text}
           </AppText>
