@@ -57,7 +57,7 @@ export const equipmentUnits = (equipment: readonly Equipment[], now: number): Eq
 /** To a tenth, upwards: a unit a minute into its second day must not read "24 hours, 2 days". */
 export const roundHoursUp = (hours: number) => Math.ceil(Math.round(hours * hourMs) / (hourMs / 10)) / 10;
 
-export interface EquipmentTotal {
+interface EquipmentTotal {
   type: EquipmentType;
   units: number;
   days: number;

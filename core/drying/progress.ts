@@ -4,7 +4,7 @@ import { dayOf, daysBetween } from "./calendar";
 import { countDry, pointStatuses } from "./dryStatus";
 import { isRunning, unitIdOf } from "./equipmentTime";
 
-export interface DryingProgress {
+interface DryingProgress {
   /** Day 1 is the day of the first reading or placement; null before there is either. */
   day: number | null;
   dry: number;
@@ -13,7 +13,7 @@ export interface DryingProgress {
 }
 
 /** Progress needs only each point's latest reading and the job's first and last, so a list may load just those. */
-export type ProgressSources = Pick<JobLog, "job" | "points" | "readings" | "airReadings" | "equipment">;
+type ProgressSources = Pick<JobLog, "job" | "points" | "readings" | "airReadings" | "equipment">;
 
 /** The days on which anything was read, oldest first. */
 export const visitDays = ({ job, readings, airReadings }: Pick<JobLog, "job" | "readings" | "airReadings">) =>

@@ -7,7 +7,7 @@ import type { JobLog } from "@restoration/core/records/jobLog";
 import { countOf } from "@restoration/core/records/labels";
 import { changeOf, correctionEntry, differing, eventEntry, isEmpty, type EditContext } from "./editContext";
 
-export type ChamberDetails = Pick<Chamber, "name" | "areaSqm">;
+type ChamberDetails = Pick<Chamber, "name" | "areaSqm">;
 
 export const addChamber = (context: EditContext, details: ChamberDetails, id = context.newId()): Edit[] => [
   { entity: "chamber", id, fields: { jobId: context.log.job.id, ...details } },

@@ -16,7 +16,7 @@ import {
   type EditContext,
 } from "./editContext";
 
-export type PlacementDetails = Pick<Equipment, "type" | "label" | "placedAt" | "removedAt">;
+type PlacementDetails = Pick<Equipment, "type" | "label" | "placedAt" | "removedAt">;
 type NewUnits = Omit<PlacementDetails, "label"> & { chamberId: string; labels: readonly string[] };
 
 const editOf = (id: string, fields: Extract<Edit, { entity: "equipment" }>["fields"]): Edit => ({

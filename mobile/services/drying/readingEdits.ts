@@ -21,7 +21,7 @@ import { pointTitle } from "./pointEdits";
 
 type AirFigures = Pick<Reading, "tempC" | "rhPct" | "takenAt">;
 export type ReadingDetails = AirFigures & Pick<Reading, "value">;
-export type AirDetails = Pick<AirReading, "place" | "chamberId" | "tempC" | "rhPct" | "takenAt">;
+type AirDetails = Pick<AirReading, "place" | "chamberId" | "tempC" | "rhPct" | "takenAt">;
 type ReadPoint = Pick<ReadingPoint, "id" | "name" | "chamberId" | "scale">;
 
 const timeAt = ({ log }: EditContext, time: string) => formatDateTime(time, log.job.timeZone);
