@@ -4,14 +4,7 @@ import typescript from "typescript-eslint";
 
 const tests = ["**/*.test.{ts,tsx}", "**/testing/**", "mobile/__tests__/**"];
 const screenLibraries = ["react", "react/*", "react-*", "@react-*/*", "expo", "expo-*"];
-const deviceLibraries = [
-  "expo-*",
-  "!expo-image",
-  "!expo-status-bar",
-  "@react-native-community/*",
-  "@sentry/*",
-  "react-native-webview",
-];
+const deviceLibraries = ["expo-*", "!expo-image", "!expo-status-bar", "@react-native-community/*", "@sentry/*"];
 const forbidImports = (files, ignores, ...patterns) => ({
   files,
   ignores: [...tests, ...ignores],
