@@ -1,5 +1,8 @@
 // Time that moves only when the simulation says so, and only once the real work under way has ended.
+import assert from "node:assert/strict";
 import { setImmediate as nextTurn } from "node:timers/promises";
+
+const mostTurns = 2_000;
 
 export class VirtualTime {
   timers = new Set();
@@ -27,7 +30,8 @@ export class VirtualTime {
   }
 
   async settle() {
-    for (let quietTurns = 0; quietTurns < 3; quietTurns = this.work.size > 0 ? 0 : quietTurns + 1) {
+    for (let turns = 0, quietTurns = 0; quietTurns < 3; quietTurns = this.work.size > 0 ? 0 : quietTurns + 1) {
+      assert(turns++ < mostTurns, "A phone keeps calling the server without a pause");
       await Promise.all(this.work);
       await nextTurn();
     }

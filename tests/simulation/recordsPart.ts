@@ -1,4 +1,5 @@
 // People capture and correct records through the app's own edit builders; afterwards, every save must be accounted for.
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { toInstant } from "@restoration/core/records/fields";
 import { addChamber, changeChamber, deleteChamber } from "@/services/drying/chamberEdits";
 import { moveEquipment, placeEquipment, removeEquipment } from "@/services/drying/equipmentEdits";
@@ -46,6 +47,13 @@ async function visit({ dice }, { workspace }, log) {
   await run.close();
 }
 
+/** The second save is made while the first is on its way to the server. */
+async function editTwice({ unique }, { workspace: { records } }, { job }) {
+  await records.save([{ entity: "job", id: job.id, fields: { clientName: unique.text() } }]);
+  await nextTurn();
+  await records.save([{ entity: "job", id: job.id, fields: { clientName: unique.text() } }]);
+}
+
 export const recordsPart = {
   actions: {
     "creates a job": {
@@ -54,6 +62,7 @@ export const recordsPart = {
         createJobEdits(workspace).create({ clientName: unique.text(), address: "1 Example Street" }, "America/Chicago"),
     },
     "renames the client": editJob(3, ({ text }) => ({ clientName: text() })),
+    "fixes a slip at once": onEditableJob(3, editTwice),
     "writes the job's notes": editJob(4, ({ text }) => ({ notes: text() })),
     "sets the status": editJob(2, ({ dice }) => ({ status: dice.pick(["open", "drying", "completed"]) })),
     "deletes a job": editJob(0.7, ({ time }) => ({ deletedAt: time })),
