@@ -14,7 +14,7 @@ export function CodeScreen({ request, onBack }: { request: CodeRequest; onBack: 
       intro={`${sentTo} Type the code here, or open the link that came with it.`}
       onBack={onBack}
     >
-      {fields}
+      {fields(submit.run)}
       <Notice tone="attention" message={submit.error} />
       <Button label="Continue" busy={submit.busy} onPress={submit.run} />
       {resendButton}

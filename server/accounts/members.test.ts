@@ -135,7 +135,15 @@ describe("someone who already has a company", () => {
     expect(await members(other)).toEqual([]);
   });
 
+  async function subscribe(owner) {
+    const intent = await call("POST /purchases/intents", { as: owner, body: { order: { product: "monthly" }, deviceId: randomUUID() } });
+    const order = { ...intent.body, account: randomUUID(), product: "monthly" };
+    const { receipt } = (await call("POST /test-store/purchases", { as: owner, body: order })).body;
+    await call("POST /purchases/verify", { as: owner, body: { receipt } });
+  }
+
   test.each([
+    ["has a subscription", subscribe],
     ["has jobs", async (other) => addJob(other)],
     ["has other members", (other) => addTechnician(shared.server, other)],
   ])("is told that theirs %s", async (words, fill) => {

@@ -22,7 +22,7 @@ export function CodeSheet({ title, request, onRedeemed, onClose }: Props) {
       onSubmit={(values) => redeem(values).then(onRedeemed)}
     >
       <AppText color="textSecondary">{sentTo}</AppText>
-      {fields}
+      {fields()}
       {resendButton}
     </FormSheet>
   );

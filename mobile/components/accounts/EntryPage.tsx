@@ -1,9 +1,8 @@
 // The bare column that the sign-in screens share.
 import { StatusBar } from "expo-status-bar";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
-import Droplets from "lucide-react-native/icons/droplets";
 import { useEffect, type ReactNode } from "react";
-import { BackHandler, Platform, StyleSheet, View } from "react-native";
+import { BackHandler, Image, Platform, StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/components/shared/AppText";
@@ -11,6 +10,8 @@ import { Button } from "@/components/shared/Button";
 import { IconButton } from "@/components/shared/IconButton";
 import { Row } from "@/components/shared/Row";
 import { colors, radius, sizes, space } from "@/constants/theme";
+
+const appIcon = require("@/assets/icon.png") as number;
 
 interface Props {
   title: string;
@@ -43,9 +44,7 @@ export function EntryPage({ title, intro, onBack, footer, children }: Props) {
         {onBack ? (
           <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />
         ) : (
-          <View style={styles.mark}>
-            <Droplets size={sizes.icon} color={colors.onPrimaryAccent} />
-          </View>
+          <Image source={appIcon} alt="" style={styles.mark} />
         )}
         <AppText variant="heading" color="primary">
           Restoration Jobs
@@ -79,14 +78,7 @@ export function EntryPage({ title, intro, onBack, footer, children }: Props) {
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.card },
   top: { paddingHorizontal: space.xl, paddingTop: space.lg, paddingBottom: space.xs },
-  mark: {
-    width: sizes.target,
-    height: sizes.target,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radius.card,
-    backgroundColor: colors.primary,
-  },
+  mark: { width: sizes.target, height: sizes.target, borderRadius: radius.card },
   column: { gap: space.lg, padding: space.xl },
   // Not centred on the page, where an error would move the fields under the user's finger.
   words: { gap: space.sm, paddingTop: "8%", paddingBottom: space.sm },

@@ -30,10 +30,10 @@ export function useCodeForm(request: CodeRequest, variant: "filled" | "underline
     redeem: ({ code, password }: z.infer<typeof schema>) =>
       session.redeem({ email, proof: { code }, password: password || undefined }),
     sentTo: describeDelivery(request, "a code", email),
-    fields: (
+    fields: (onEnter?: () => void) => (
       <>
-        <TextField {...field} name="code" label="Code" inputMode="numeric" autoComplete="one-time-code" autoFocus />
-        {setsPassword && <PasswordField {...field} isNew name="password" label="New password" />}
+        <TextField {...field} name="code" label="Code" inputMode="numeric" autoComplete="one-time-code" autoFocus onSubmitEditing={setsPassword ? () => form.setFocus("password") : onEnter} />
+        {setsPassword && <PasswordField {...field} isNew name="password" label="New password" onSubmitEditing={onEnter} />}
       </>
     ),
     resendButton: (
