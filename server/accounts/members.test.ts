@@ -136,7 +136,10 @@ describe("someone who already has a company", () => {
   });
 
   async function subscribe(owner) {
-    const intent = await call("POST /purchases/intents", { as: owner, body: { order: { product: "monthly" }, deviceId: randomUUID() } });
+    const intent = await call("POST /purchases/intents", {
+      as: owner,
+      body: { order: { product: "monthly" }, deviceId: randomUUID() },
+    });
     const order = { ...intent.body, account: randomUUID(), product: "monthly" };
     const { receipt } = (await call("POST /test-store/purchases", { as: owner, body: order })).body;
     await call("POST /purchases/verify", { as: owner, body: { receipt } });

@@ -44,15 +44,47 @@ export function CredentialsPage(props: Props) {
   const field = { control: form.control, variant: "underlined" } as const;
 
   return (
-    <EntryPage title={title} intro={intro} footer={{ ...otherScreen, onPress: () => onSwitch(form.getValues("email")) }}>
+    <EntryPage
+      title={title}
+      intro={intro}
+      footer={{ ...otherScreen, onPress: () => onSwitch(form.getValues("email")) }}
+    >
       <Notice message={notice} />
-      <EmailField {...field} name="email" label="E-mail" placeholder="you@example.com" enterKeyHint="next" onSubmitEditing={() => form.setFocus("password")} />
-      <PasswordField {...field} name="password" label="Password" isNew={newAccount} enterKeyHint="go" onSubmitEditing={submit.run} />
+      <EmailField
+        {...field}
+        name="email"
+        label="E-mail"
+        placeholder="you@example.com"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus("password")}
+      />
+      <PasswordField
+        {...field}
+        name="password"
+        label="Password"
+        isNew={newAccount}
+        enterKeyHint="go"
+        onSubmitEditing={submit.run}
+      />
       <Notice tone="attention" message={submit.error} />
       <Button label={submitLabel} busy={submit.busy} onPress={submit.run} />
-      <Button variant="secondary" icon={Mail} label="Send me a magic link" busy={mail.busy} onPress={() => mail.run(false)} />
+      <Button
+        variant="secondary"
+        icon={Mail}
+        label="Send me a magic link"
+        busy={mail.busy}
+        onPress={() => mail.run(false)}
+      />
       <Notice tone="attention" message={mail.error} />
-      {!newAccount && <Button compact variant="link" label="Forgot your password?" disabled={mail.busy} onPress={() => mail.run(true)} />}
+      {!newAccount && (
+        <Button
+          compact
+          variant="link"
+          label="Forgot your password?"
+          disabled={mail.busy}
+          onPress={() => mail.run(true)}
+        />
+      )}
     </EntryPage>
   );
 }

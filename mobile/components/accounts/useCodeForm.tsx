@@ -32,8 +32,18 @@ export function useCodeForm(request: CodeRequest, variant: "filled" | "underline
     sentTo: describeDelivery(request, "a code", email),
     fields: (onEnter?: () => void) => (
       <>
-        <TextField {...field} name="code" label="Code" inputMode="numeric" autoComplete="one-time-code" autoFocus onSubmitEditing={setsPassword ? () => form.setFocus("password") : onEnter} />
-        {setsPassword && <PasswordField {...field} isNew name="password" label="New password" onSubmitEditing={onEnter} />}
+        <TextField
+          {...field}
+          name="code"
+          label="Code"
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          autoFocus
+          onSubmitEditing={setsPassword ? () => form.setFocus("password") : onEnter}
+        />
+        {setsPassword && (
+          <PasswordField {...field} isNew name="password" label="New password" onSubmitEditing={onEnter} />
+        )}
       </>
     ),
     resendButton: (

@@ -1,5 +1,6 @@
 import { day, minute, shareAccountServer } from "@restoration/server/accounts/testing/accountServer";
-import { signUpOwner } from "@restoration/server/testing/accounts";
+import { addTechnician, signUpOwner, signUpUser } from "@restoration/server/testing/accounts";
+import { backUpDatabase } from "@restoration/server/testing/backup";
 import { expect, onTestFinished, test } from "vitest";
 import { openDevice } from "../../support/device";
 import { seedJob } from "../../support/sampleJob";
@@ -36,4 +37,22 @@ test("offline error, sign-out, data wiped: queued readings sync after signing in
       .map(({ id }) => id)
       .sort(),
   ).toEqual(readings.map(({ id }) => id).sort());
+});
+
+test("a member who joined after the backup is invited again, and their phone sends what the restored server lacks", async () => {
+  const [owner, user] = [await signUpOwner(shared.server), await signUpUser(shared.server)];
+  const restore = await backUpDatabase(shared.server);
+  const technician = await addTechnician(shared.server, owner, user.email);
+  const { jobId } = await seedJob(shared.server, technician);
+  const device = await openDevice(shared.server, technician, { idle: true });
+  onTestFinished(() => device.close());
+  await device.workspace.sync.runToEnd();
+
+  await restore();
+  await expect(device.workspace.sync.runToEnd()).rejects.toMatchObject({ code: "no_company" });
+  await addTechnician(shared.server, owner, user.email);
+  await (await device.restart()).sync.runToEnd();
+  expect(await pullRecords(shared.server, owner)).toContainEqual(
+    expect.objectContaining({ id: jobId, createdBy: user.userId }),
+  );
 });
