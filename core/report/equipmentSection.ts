@@ -1,6 +1,12 @@
 // Every placement of every unit, and the hours and days that they add up to.
 import { formatDateTime, hourMs } from "../drying/calendar";
-import { equipmentDayRule, equipmentDaysByType, placementSpan, type EquipmentUnit } from "../drying/equipmentTime";
+import {
+  equipmentDayRule,
+  equipmentDaysByType,
+  placementSpan,
+  roundHoursUp,
+  type EquipmentUnit,
+} from "../drying/equipmentTime";
 import { countOf, equipmentLabels } from "../records/labels";
 import { markup, typed, type Content } from "./markup";
 import { noFigure, sectionHeading, table, type Column } from "./parts";
@@ -16,8 +22,7 @@ const columns: Column[] = [
   { head: "Days", width: 6, align: "right" },
 ];
 
-/** Rounded up, so that a unit's hours never look too few for its days: 24.02 hours is 2 days. */
-const formatHours = (hours: number) => (Math.ceil(Math.round(hours * hourMs) / (hourMs / 10)) / 10).toFixed(1);
+const formatHours = (hours: number) => roundHoursUp(hours).toFixed(1);
 
 /** "AM-2" comes before "AM-10". */
 const sortKey = ({ latest }: EquipmentUnit) => latest.label.replace(/\d+/g, (digits) => digits.padStart(9, "0"));
