@@ -1,6 +1,13 @@
 import { registerRootComponent } from "expo";
+import { defineBackgroundSync } from "@/platform/backgroundSync";
 import { startCrashReports } from "@/platform/crashReports";
+import { sendEverything } from "@/services/sync/sendEverything";
+import { appSession } from "@/stores/appSession";
 import { App } from "./App";
 
 startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
+defineBackgroundSync(async () => {
+  const workspace = await appSession().workspaces.current();
+  if (workspace) await sendEverything(workspace);
+});
 registerRootComponent(App);

@@ -6,7 +6,7 @@ import type { SyncedRecord } from "../records/entities";
 import { recordId } from "../records/fields";
 import { defineEndpoint } from "./endpoint";
 
-export const largestPage = 5_000;
+const largestPage = 5_000;
 
 /** Looser than a record's times, because a wrong clock may say anything. */
 const deviceTime = z
@@ -23,7 +23,7 @@ export const changeSchema = z.object({
   sequence: z.int().optional().describe("Rises with each change that the device makes"),
   seenRevision: z.number().optional().describe("The record's newest revision that the device held; left out to create"),
   clock: z
-    .object({ serverTime: z.number(), offsetMs: z.number() })
+    .object({ serverTime: z.int(), offsetMs: z.int() })
     .optional()
     .describe("What the device's last sync before the edit said of the time"),
 });

@@ -1,10 +1,20 @@
+import { useStore } from "zustand";
+import type { QueueCounts } from "@/services/sync/queueCounts";
 import { useSyncState } from "./useSyncState";
+import { useWorkspace } from "./useWorkspace";
 
-/** What the server does not have yet: of one job, or of the whole company. */
+const useQueueCount = (kind: keyof QueueCounts, jobId: string | undefined) =>
+  useSyncState((state) => (jobId ? state.byJob[jobId] : state)?.[kind] ?? 0);
+
+/** What the server does not have yet: of one job, or of the whole company. A photo counts once, record and file together. */
 export function useUnsent(jobId?: string) {
-  const waiting = useSyncState((state) => (jobId ? state.byJob[jobId] : state)?.pendingCount ?? 0);
-  const rejected = useSyncState((state) => (jobId ? state.byJob[jobId] : state)?.rejectedCount ?? 0);
-  return { waiting, rejected };
+  const changes = useQueueCount("pendingCount", jobId);
+  const newPhotos = useQueueCount("pendingPhotos", jobId);
+  const rejected = useQueueCount("rejectedCount", jobId);
+  const files = useStore(useWorkspace().uploads.state, ({ unsent }) =>
+    jobId ? unsent.filter((file) => file.jobId === jobId).length : unsent.length,
+  );
+  return { waiting: changes + Math.max(0, files - newPhotos), rejected };
 }
 
 export function useUnsentCount() {

@@ -1,5 +1,6 @@
 // What is waiting, what was not accepted and why, and when the phone last synced.
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import { UploadList } from "@/components/photos/UploadList";
 import { AppText } from "@/components/shared/AppText";
 import { Button } from "@/components/shared/Button";
 import { Card } from "@/components/shared/Card";
@@ -13,12 +14,13 @@ import { useSyncState } from "@/hooks/useSyncState";
 import { useUnsentWork } from "@/hooks/useUnsentWork";
 import { useWorkspace } from "@/hooks/useWorkspace";
 import type { ScreenProps } from "@/navigation/routes";
+import { sendEverything } from "@/services/sync/sendEverything";
 
 export function SyncScreen({ navigation }: ScreenProps<"Sync">) {
-  const { sync } = useWorkspace();
+  const workspace = useWorkspace();
   const { waiting = [], rejected = [] } = useUnsentWork() ?? {};
   const unlisted = useSyncState((state) => state.pendingCount) - waiting.length;
-  const syncAtOnce = useAction(() => sync.runToEnd());
+  const syncAtOnce = useAction(() => sendEverything(workspace));
 
   return (
     <Page
@@ -44,6 +46,7 @@ export function SyncScreen({ navigation }: ScreenProps<"Sync">) {
           )}
         </Card>
       )}
+      <UploadList />
     </Page>
   );
 }

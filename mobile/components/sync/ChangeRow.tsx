@@ -10,9 +10,10 @@ import MapPin from "lucide-react-native/icons/map-pin";
 import Thermometer from "lucide-react-native/icons/thermometer";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
+import { PhotoThumbnail } from "@/components/photos/PhotoThumbnail";
 import { AppText } from "@/components/shared/AppText";
 import { IconCircle } from "@/components/shared/IconCircle";
-import { space } from "@/constants/theme";
+import { sizes, space } from "@/constants/theme";
 import { formatMoment, type DescribedChange } from "@/services/sync/describeChange";
 
 const icons: Partial<Record<EntityName, LucideIcon>> = {
@@ -31,10 +32,10 @@ interface Props {
 }
 
 export const ChangeRow = memo(function ChangeRow({ change, whole }: Props) {
-  const { entity, title, content, madeAt, jobName } = change;
+  const { entity, title, content, madeAt, jobName, photo } = change;
   return (
     <View style={styles.row}>
-      <IconCircle icon={icons[entity] ?? ClipboardList} />
+      {photo ? <PhotoThumbnail photo={photo} size={sizes.target} /> : <IconCircle icon={icons[entity] ?? ClipboardList} />}
       <View style={styles.words}>
         <AppText variant="strong">{title}</AppText>
         {content ? (

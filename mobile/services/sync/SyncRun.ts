@@ -1,6 +1,6 @@
 // One run: requests until nothing is left to send or receive. Each leaves while the reply before it is being written.
 import { hasCode } from "@restoration/core/protocol/errors";
-import { largestPage, syncEndpoint, type SyncReply } from "@restoration/core/protocol/sync";
+import { syncEndpoint, type SyncReply } from "@restoration/core/protocol/sync";
 import { toInstant } from "@restoration/core/records/fields";
 import { readClock, type ClockReading } from "@restoration/core/sync/clocks";
 import type { Queries, Transaction } from "@/database/LocalDatabase";
@@ -68,7 +68,7 @@ export class SyncRun {
   private async send(sent: Batch, cursor: string | null): Promise<Answered | undefined> {
     const { api, clock, size, signal } = this.deps;
     const sentAt = clock.now();
-    const pageSize = Math.ceil(largestPage * size.share);
+    const pageSize = size.pageSize;
     const sender = { deviceId: this.deviceId, deviceNow: toInstant(sentAt) };
     try {
       const reply = await api.call(syncEndpoint, { body: { cursor, pageSize, ...sender, ...sent } }, { signal });

@@ -1,31 +1,37 @@
 // How much is waiting and how much was rejected, counted as a technician would count it.
-import { count, sql } from "drizzle-orm";
+import { sql, type SQL } from "drizzle-orm";
 import type { Queries } from "@/database/LocalDatabase";
 import { queuedChanges } from "@/database/tables/records";
-import { isRejected } from "../records/changeQueue";
+import { isPending, isRejected } from "../records/changeQueue";
 
 export interface QueueCounts {
   pendingCount: number;
   rejectedCount: number;
+  /** The new photos among the pending, which the upload queue counts as well. */
+  pendingPhotos: number;
 }
 
-export const noneQueued: QueueCounts = { pendingCount: 0, rejectedCount: 0 };
+export const noneQueued: QueueCounts = { pendingCount: 0, rejectedCount: 0, pendingPhotos: 0 };
+
+/** Three readings are three things, not six; but an automatic Activity entry left by itself is still unsent. */
+const countOfWork = (which: SQL) => sql`max(sum(${which} and not automatic), max(${which}))`.mapWith(Number);
 
 export async function countQueue(db: Queries) {
-  const { jobId, automatic } = queuedChanges;
-  const groups = await db
-    .select({ jobId, rejected: isRejected.mapWith(Boolean), all: count(), automatic: sql<number>`sum(${automatic})` })
+  const jobs = await db
+    .select({
+      jobId: queuedChanges.jobId,
+      pendingCount: countOfWork(isPending),
+      rejectedCount: countOfWork(isRejected),
+      pendingPhotos: sql`sum(${isPending} and creates and entity = 'photo')`.mapWith(Number),
+    })
     .from(queuedChanges)
-    .groupBy(jobId, isRejected);
+    .groupBy(queuedChanges.jobId);
 
-  const total = { ...noneQueued };
-  const byJob: Record<string, QueueCounts | undefined> = {};
-  for (const group of groups) {
-    // Three readings are three things, not six; but an automatic entry left by itself is still unsent.
-    const counted = Math.max(1, group.all - group.automatic);
-    const kind = group.rejected ? "rejectedCount" : "pendingCount";
-    total[kind] += counted;
-    if (group.jobId) byJob[group.jobId] = { ...noneQueued, ...byJob[group.jobId], [kind]: counted };
-  }
-  return { ...total, byJob };
+  const totalOf = (kind: keyof QueueCounts) => jobs.reduce((total, job) => total + job[kind], 0);
+  return {
+    pendingCount: totalOf("pendingCount"),
+    rejectedCount: totalOf("rejectedCount"),
+    pendingPhotos: totalOf("pendingPhotos"),
+    byJob: Object.fromEntries(jobs.map(({ jobId, ...counts }) => [jobId ?? "", counts])),
+  };
 }
