@@ -1,5 +1,6 @@
 // The browser lets only one tab use the databases, so this tab claims them first.
 import { AppError } from "@restoration/core/protocol/errors";
+import { deleteDatabaseAsync } from "expo-sqlite";
 import { openSqliteFile, type OpenSqlite } from "./sqliteFile";
 
 /** Long enough for the page before a reload to let go. */
@@ -20,5 +21,16 @@ const claimDatabases = () =>
 export const openSqlite: OpenSqlite = async (name) => {
   if (!isSecureContext) throw new AppError("unavailable", "Open the app at an https address, or at localhost");
   await (claim ??= claimDatabases());
-  return openSqliteFile(name);
+  const connection = await openSqliteFile(name);
+  const [[version] = []] = await connection.query("pragma user_version", []);
+  if (version !== 0) return connection;
+  try {
+    // The browser's SQLite has room for six files. A sixth database would leave none for anybody's journal.
+    await connection.query("pragma user_version = 0", []);
+    return connection;
+  } catch (cause) {
+    await connection.close();
+    await deleteDatabaseAsync(name);
+    throw new AppError("storage_full", "This browser has no room for another account. Use a private window or another browser", { cause });
+  }
 };

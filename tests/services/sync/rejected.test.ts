@@ -1,5 +1,6 @@
 import { assembleJobLog } from "@restoration/core/records/jobLog";
 import { addTechnician, removeTechnician } from "@restoration/server/testing/accounts";
+import { customerFor } from "@restoration/server/testing/customer";
 import { expect, test } from "vitest";
 import { dropSyncedData } from "@/services/sync/dropSyncedData";
 import { edited, made, site, withCrews } from "./crew";
@@ -133,7 +134,7 @@ test("work refused by a lock is sent by itself once the company subscribes", asy
   await van.sync();
   expect(van.state().rejectedCount).toBe(3);
 
-  await SUBSCRIBE;
+  await customerFor(server, owner).subscribe();
   await van.sync();
   expect(van.queued()).toBe(0);
   expect((await settle(van))[reading.id].value).toBe(11);
