@@ -31,6 +31,10 @@ export const openSqlite: OpenSqlite = async (name) => {
   } catch (cause) {
     await connection.close();
     await deleteDatabaseAsync(name);
-    throw new AppError("storage_full", "This browser has no room for another account. Use a private window or another browser", { cause });
+    throw new AppError(
+      "storage_full",
+      "This browser has no room for another account. Use a private window or another browser",
+      { cause },
+    );
   }
 };

@@ -64,7 +64,11 @@ test("a future time is brought back to now, so that it cannot stay the latest", 
   const site = siteChanges();
   const nextYear = iso(Date.now() + 365 * dayMs);
   const readings = [site.reading({ takenAt: nextYear }), site.reading({ takenAt: nextYear }, { updatedAt: nextYear })];
-  const reply = await sync(server, owner, [...site.all, ...readings, edit(site.job, { cause: "Future" }, { updatedAt: nextYear })]);
+  const reply = await sync(server, owner, [
+    ...site.all,
+    ...readings,
+    edit(site.job, { cause: "Future" }, { updatedAt: nextYear }),
+  ]);
   for (const each of readings) expect(Date.parse(reply.row(each).takenAt)).toBeLessThan(Date.now() + 2_000);
   expect((await sync(server, owner, [edit(site.job, { cause: "Now" })])).row(site.job).cause).toBe("Now");
 });
@@ -75,7 +79,9 @@ test.each(["1969-12-31T23:00:00Z", "0001-01-01T00:00:00Z", "+275760-09-13T00:00:
     const site = siteChanges({ updatedAt: time });
     for (const deviceNow of [time, undefined]) {
       const reading = site.reading({}, { updatedAt: time });
-      expect((await sync(server, owner, [...site.all, reading], { deviceNow })).outcomes).toEqual(Array(4).fill("applied"));
+      expect((await sync(server, owner, [...site.all, reading], { deviceNow })).outcomes).toEqual(
+        Array(4).fill("applied"),
+      );
     }
   },
 );
@@ -85,12 +91,22 @@ test("a request past a limit gets a 413 that names it, and changes nothing", asy
   const tooMany = await post({ changes: Array(1_001).fill(job) });
   const tooLong = await post({ changes: [job], padding: "x".repeat(4 * 1024 * 1024) });
   expect([tooMany.status, tooLong.status]).toEqual([413, 413]);
-  expect([tooMany.body.message, tooLong.body.message]).toEqual([expect.stringContaining("1,000"), expect.stringContaining("4 MB")]);
+  expect([tooMany.body.message, tooLong.body.message]).toEqual([
+    expect.stringContaining("1,000"),
+    expect.stringContaining("4 MB"),
+  ]);
   expect((await sync(server, owner)).row(job)).toBeUndefined();
 });
 
 test("a request that is not one gets a 400", async () => {
-  for (const body of [Buffer.from("{"), [], { changes: "none" }, { cursor: "x" }, { cursor: "9.1.a" }, { pageSize: 0 }]) {
+  for (const body of [
+    Buffer.from("{"),
+    [],
+    { changes: "none" },
+    { cursor: "x" },
+    { cursor: "9.1.a" },
+    { pageSize: 0 },
+  ]) {
     expect((await post(body)).body.code).toBe("invalid");
   }
 });

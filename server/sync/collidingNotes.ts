@@ -14,7 +14,13 @@ function replacedNotesId(jobId: string, collision: string) {
   return hex.replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, "$1-$2-8$3-8$4-$5");
 }
 
-function keepLosingText(draft: Draft, job: Job, loser: { text: string; userId: string }, collision: string, now: number) {
+function keepLosingText(
+  draft: Draft,
+  job: Job,
+  loser: { text: string; userId: string },
+  collision: string,
+  now: number,
+) {
   const id = replacedNotesId(job.id, collision);
   if (job.notes.includes(loser.text)) return;
   const at = toInstant(now);
@@ -33,7 +39,12 @@ function keepLosingText(draft: Draft, job: Job, loser: { text: string; userId: s
 
 const heldNotes = (job: Job) => ({ text: job.notes, userId: stampOf(job, "notes").userId ?? job.createdBy });
 
-export function keepCollidingNotes(judging: Judging, { changeId, edit, contender }: ReadChange, before: Row, after: Row) {
+export function keepCollidingNotes(
+  judging: Judging,
+  { changeId, edit, contender }: ReadChange,
+  before: Row,
+  after: Row,
+) {
   if (edit.entity !== "job" || before.entity !== "job" || after.entity !== "job") return;
   if (edit.fields.notes === undefined) return;
   const { draft, author, position, now } = judging;
@@ -62,6 +73,12 @@ export function keepRecoveredNotes(draft: Draft, current: Job, recovered: Job, m
   history.notesRecovered = offered.revision;
   draft.put(current, history);
   if (notesHeld.includes(held.revision) && held.revision > offered.revision) {
-    keepLosingText(draft, merged, heldNotes(isLater(offered, held) ? current : recovered), String(offered.revision), now);
+    keepLosingText(
+      draft,
+      merged,
+      heldNotes(isLater(offered, held) ? current : recovered),
+      String(offered.revision),
+      now,
+    );
   }
 }

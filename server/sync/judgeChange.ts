@@ -18,15 +18,19 @@ export interface Judging {
   now: number;
   /** How far the caller had read. */
   position: number;
+  /** The jobs already found to be editable now. */
+  openJobs: Set<string>;
 }
 
 export type Verdict = "applied" | "superseded" | Refusal;
 
-function lockRefusal({ draft, entitlement, now }: Judging, { edit, madeAt }: ReadChange, record: Row) {
+function lockRefusal({ draft, entitlement, now, openJobs }: Judging, { edit, madeAt }: ReadChange, record: Row) {
   const job = draft.find(jobIdOf(record) ?? "");
-  if (job?.entity !== "job" || !needsEditRight(edit)) return undefined;
-  if (wasOrIsAllowed("canEdit", job, entitlement, { madeAt, now })) return undefined;
-  return new Refusal("job_locked", jobAccess(job, entitlement, now).lockReason ?? "This job is locked", job.id);
+  if (job?.entity !== "job" || openJobs.has(job.id) || !needsEditRight(edit)) return undefined;
+  const { lockReason } = jobAccess(job, entitlement, now);
+  if (lockReason === null) openJobs.add(job.id);
+  if (lockReason === null || wasOrIsAllowed("canEdit", job, entitlement, { madeAt, now })) return undefined;
+  return new Refusal("job_locked", lockReason, job.id);
 }
 
 /** A deletion always stands, whenever it was made. */

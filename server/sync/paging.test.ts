@@ -11,7 +11,7 @@ beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
 
 async function readToEnd(from, owner, reader, pageSize) {
-  for (let hasMore = true; hasMore; ) {
+  for (let hasMore = true; hasMore;) {
     const reply = await sync(from, owner, [], { cursor: reader.cursor, pageSize });
     reader.rows.push(...reply.rows);
     ({ hasMore, cursor: reader.cursor } = reply);
@@ -32,7 +32,9 @@ test("a reply is compressed for a client that accepts it", async () => {
   const owner = await signUpOwner(server);
   await sync(server, owner, siteChanges().all);
   const encodingFor = async (accepted) =>
-    (await server.call("POST /sync", { as: owner, body: {}, headers: { "accept-encoding": accepted } })).headers.get("content-encoding");
+    (await server.call("POST /sync", { as: owner, body: {}, headers: { "accept-encoding": accepted } })).headers.get(
+      "content-encoding",
+    );
   expect([await encodingFor("gzip, br"), await encodingFor("identity")]).toEqual(["gzip", null]);
 });
 
@@ -54,27 +56,36 @@ test.runIf(realPostgresUrl)("a slow transaction commits behind the cursor: both 
   expect((await readToEnd(server, owner, reader)).map(({ id }) => id)).toEqual([site.job.id, reading.id]);
 });
 
-test.runIf(realPostgresUrl)("two servers on one database are as one: eight writers, each change sent to both", async () => {
-  const { databaseUrl, secret } = server.settings;
-  const servers = [server, await startTestServer({ databaseUrl, secret })];
-  const owner = await signUpOwner(server);
-  const site = siteChanges();
-  const reader = { cursor: (await sync(server, owner, site.all)).cursor, rows: [] };
-  const { cursor } = reader;
-  const batches = Array.from({ length: 8 }, () =>
-    Array.from({ length: 5 }, () => Array.from({ length: 10 }, () => site.reading())),
-  );
+test.runIf(realPostgresUrl)(
+  "two servers on one database are as one: eight writers, each change sent to both",
+  async () => {
+    const { databaseUrl, secret } = server.settings;
+    const servers = [server, await startTestServer({ databaseUrl, secret })];
+    const owner = await signUpOwner(server);
+    const site = siteChanges();
+    const reader = { cursor: (await sync(server, owner, site.all)).cursor, rows: [] };
+    const { cursor } = reader;
+    const batches = Array.from({ length: 8 }, () =>
+      Array.from({ length: 5 }, () => Array.from({ length: 10 }, () => site.reading())),
+    );
 
-  let isWriting = true;
-  const writing = Promise.all(
-    batches.map(async (own) => {
-      for (const batch of own) await Promise.all(servers.map((each) => sync(each, owner, batch, { cursor, pageSize: 1 })));
-    }),
-  ).finally(() => (isWriting = false));
-  for (let turn = 0; isWriting; turn++) await readToEnd(servers[turn % 2], owner, reader, 17);
-  await writing;
+    let isWriting = true;
+    const writing = Promise.all(
+      batches.map(async (own) => {
+        for (const batch of own)
+          await Promise.all(servers.map((each) => sync(each, owner, batch, { cursor, pageSize: 1 })));
+      }),
+    ).finally(() => (isWriting = false));
+    for (let turn = 0; isWriting; turn++) await readToEnd(servers[turn % 2], owner, reader, 17);
+    await writing;
 
-  const ids = (await readToEnd(servers[1], owner, reader)).map(({ id }) => id);
-  await servers[1].close();
-  expect(ids.sort()).toEqual(batches.flat(2).map(({ id }) => id).sort());
-});
+    const ids = (await readToEnd(servers[1], owner, reader)).map(({ id }) => id);
+    await servers[1].close();
+    expect(ids.sort()).toEqual(
+      batches
+        .flat(2)
+        .map(({ id }) => id)
+        .sort(),
+    );
+  },
+);

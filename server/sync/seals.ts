@@ -1,5 +1,5 @@
 // Every row carries a seal, so that after a restore a phone can hand it back, author and all, but cannot alter it.
-import { createHmac, timingSafeEqual } from "node:crypto";
+import { hash, timingSafeEqual } from "node:crypto";
 import type { Row } from "@restoration/core/sync/stamps";
 
 const sealLength = 16;
@@ -7,7 +7,8 @@ const sealLength = 16;
 /** The row as JSON, with its seal as the last key. */
 export function sealedText(row: Row, key: string) {
   const text = JSON.stringify("seal" in row ? { ...row, seal: undefined } : row);
-  const seal = createHmac("sha256", key).update(text).digest("base64url").slice(0, sealLength);
+  // BLAKE2 is safe with the key simply in front, and one call costs a fraction of an HMAC object.
+  const seal = hash("blake2b512", key + text, "base64url").slice(0, sealLength);
   return `${text.slice(0, -1)},"seal":"${seal}"}`;
 }
 

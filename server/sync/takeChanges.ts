@@ -41,7 +41,7 @@ export async function takeChanges(
   commit: SyncCommit,
   { recovered = [], pageSize }: SyncRequest,
   changes: Changes,
-  terms: Omit<Judging, "draft">,
+  terms: Omit<Judging, "draft" | "openJobs">,
 ) {
   const { tx, companyId, sealKey, startNumber } = commit;
   const genuine = recovered.filter((row) => isSealed(row, sealKey));
@@ -51,7 +51,7 @@ export async function takeChanges(
   const draft = new Draft(commit);
   await draft.load([companyId, ...touched, ...edits.flatMap(({ fields }) => referencesOf(fields))]);
   for (const row of genuine) recoverRow(draft, row, terms.now);
-  const verdicts = judgeAll({ ...terms, draft }, changes);
+  const verdicts = judgeAll({ ...terms, draft, openJobs: new Set() }, changes);
   const written = await draft.save();
 
   // Every record that the request named comes back with its verdict, however far behind the caller's paging is.

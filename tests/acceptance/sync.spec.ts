@@ -27,7 +27,11 @@ async function addReadingsOffline(page, values) {
 
 const oneEmptyPoint = { chambers: 1, points: 1, days: 0 };
 
-test("check 5: three readings added in airplane mode are pending, and sync after reconnecting", async ({ server, owner, page }) => {
+test("check 5: three readings added in airplane mode are pending, and sync after reconnecting", async ({
+  server,
+  owner,
+  page,
+}) => {
   const { jobId } = await seedJob(server, owner, oneEmptyPoint);
   await signIn(page, owner);
   await addReadingsOffline(page, [31, 32, 33]);
@@ -46,7 +50,12 @@ test("check 5: three readings added in airplane mode are pending, and sync after
   expect(await storedValues(server, owner, jobId)).toEqual([31, 32, 33]);
 });
 
-test("check 11: a deleted job disappears on a second device after sync", async ({ server, owner, page, openDevice }) => {
+test("check 11: a deleted job disappears on a second device after sync", async ({
+  server,
+  owner,
+  page,
+  openDevice,
+}) => {
   await seedJob(server, owner, oneEmptyPoint);
   await signIn(page, owner);
   const second = await openDevice(owner);
@@ -68,15 +77,20 @@ async function rejectReadings(server, owner, page) {
   const { jobId } = await seedJob(server, owner, oneEmptyPoint);
   await signIn(page, owner);
   await addReadingsOffline(page, [21, 22]);
-  await syncIcons(page, "2 pending").click();
   const other = await seedJob(server, owner, { ...oneEmptyPoint, clientName: "Second Client", status: "open" });
   await seedChanges(server, owner, [changeOf("job", { deletedAt: new Date().toISOString() }, jobId)]);
   await goOnline(page);
+  await expect(page.getByText("The job for Sample Client was deleted")).toBeVisible();
+  await syncIcons(page, "2 changes not accepted").click();
   await expect(page.getByText("The job “Sample Client” was deleted before this work was sent.")).toBeVisible();
   return other;
 }
 
-test("readings under a job that a colleague deleted are kept, and move to another job", async ({ server, owner, page }) => {
+test("readings under a job that a colleague deleted are kept, and move to another job", async ({
+  server,
+  owner,
+  page,
+}) => {
   const other = await rejectReadings(server, owner, page);
   await reviewScreen(page, "sync-rejected");
   await button(page, "Move this work").click();
@@ -128,7 +142,11 @@ test("a second tab is told to close the first, and then works", async ({ owner, 
   await expect(syncIcons(tab, "up to date")).toBeVisible();
 });
 
-test("a sixth account in one browser is told that there is no room, and the others still work", async ({ server, owner, page }) => {
+test("a sixth account in one browser is told that there is no room, and the others still work", async ({
+  server,
+  owner,
+  page,
+}) => {
   async function signOut() {
     await button(page, "Settings").click();
     await button(page, "Sign out").click();

@@ -35,7 +35,11 @@ export const ChangeRow = memo(function ChangeRow({ change, whole }: Props) {
   const { entity, title, content, madeAt, jobName, photo } = change;
   return (
     <View style={styles.row}>
-      {photo ? <PhotoThumbnail photo={photo} size={sizes.target} /> : <IconCircle icon={icons[entity] ?? ClipboardList} />}
+      {photo ? (
+        <PhotoThumbnail photo={photo} size={sizes.target} />
+      ) : (
+        <IconCircle icon={icons[entity] ?? ClipboardList} />
+      )}
       <View style={styles.words}>
         <AppText variant="strong">{title}</AppText>
         {content ? (

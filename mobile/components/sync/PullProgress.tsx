@@ -5,7 +5,7 @@ import { ProgressBar } from "@/components/shared/ProgressBar";
 import { space } from "@/constants/theme";
 import { useSyncState } from "@/hooks/useSyncState";
 
-export function PullProgress({ onDark }: { onDark?: boolean }) {
+export function PullProgress() {
   const fraction = useSyncState((state) => (state.pullComplete ? null : state.pullProgress));
   const isRecovering = useSyncState((state) => state.recovering);
   const isPaused = useSyncState((state) => state.failure !== null);
@@ -14,10 +14,10 @@ export function PullProgress({ onDark }: { onDark?: boolean }) {
   const label = isRecovering ? "Sending back what the server lost" : "Receiving your company's records";
   return (
     <View style={styles.block}>
-      <AppText variant="detail" color={onDark ? "onPrimaryMuted" : "textSecondary"}>
+      <AppText variant="detail" color="textSecondary">
         {label}: {isPaused ? "paused until the server answers" : `${Math.floor(fraction * 100)} %`}
       </AppText>
-      <ProgressBar label={label} fraction={fraction} onDark={onDark} />
+      <ProgressBar label={label} fraction={fraction} />
     </View>
   );
 }

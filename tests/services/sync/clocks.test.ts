@@ -7,38 +7,44 @@ const year = 365 * 24 * hour;
 /** Loose enough for a busy machine, and far below any error in these tests. */
 const near = (time) => expect.toSatisfy((text) => Math.abs(Date.parse(text) - time) < 60_000);
 
-test.each([year, -year])("a wrong clock stops sync: %d ms out, sync works and later edits still win", async (wrongBy) => {
-  const { server, office, van, job, point, wait, settle } = await newCrew();
-  van.wrongBy = wrongBy;
-  const takenAt = server.now();
-  const reading = van.reading(point);
-  await van.save(reading, edited(job, { cause: "Earlier, van" }));
-  await office.save(edited(job, { insurer: "Earlier, office" }));
-  await wait(hour);
-  await office.save(edited(job, { cause: "Later, office" }));
-  await van.save(edited(job, { insurer: "Later, van" }));
-  await wait(hour);
+test.each([year, -year])(
+  "a wrong clock stops sync: %d ms out, sync works and later edits still win",
+  async (wrongBy) => {
+    const { server, office, van, job, point, wait, settle } = await newCrew();
+    van.wrongBy = wrongBy;
+    const takenAt = server.now();
+    const reading = van.reading(point);
+    await van.save(reading, edited(job, { cause: "Earlier, van" }));
+    await office.save(edited(job, { insurer: "Earlier, office" }));
+    await wait(hour);
+    await office.save(edited(job, { cause: "Later, office" }));
+    await van.save(edited(job, { insurer: "Later, van" }));
+    await wait(hour);
 
-  const rows = await settle(van, office);
-  expect(rows[job.id]).toMatchObject({ cause: "Later, office", insurer: "Later, van" });
-  expect(rows[reading.id]).toMatchObject({ takenAt: near(takenAt), createdAt: near(takenAt) });
-  expect(Math.abs(van.state().serverOffsetMs + wrongBy)).toBeLessThan(60_000);
-});
+    const rows = await settle(van, office);
+    expect(rows[job.id]).toMatchObject({ cause: "Later, office", insurer: "Later, van" });
+    expect(rows[reading.id]).toMatchObject({ takenAt: near(takenAt), createdAt: near(takenAt) });
+    expect(Math.abs(van.state().serverOffsetMs + wrongBy)).toBeLessThan(60_000);
+  },
+);
 
-test.each([year, -year, hour, -hour])("an edit stamped %d ms out keeps its true time when the clock is set right", async (wrongBy) => {
-  const { server, van, point, wait, settle } = await newCrew();
-  van.wrongBy = wrongBy;
-  await van.sync();
-  await wait(3 * hour);
-  const takenAt = server.now();
-  const reading = van.reading(point);
-  await van.save(reading);
-  expect((await van.find(reading)).takenAt).toEqual(near(takenAt));
+test.each([year, -year, hour, -hour])(
+  "an edit stamped %d ms out keeps its true time when the clock is set right",
+  async (wrongBy) => {
+    const { server, van, point, wait, settle } = await newCrew();
+    van.wrongBy = wrongBy;
+    await van.sync();
+    await wait(3 * hour);
+    const takenAt = server.now();
+    const reading = van.reading(point);
+    await van.save(reading);
+    expect((await van.find(reading)).takenAt).toEqual(near(takenAt));
 
-  await wait(3 * hour);
-  van.wrongBy = 0;
-  expect((await settle(van))[reading.id].takenAt).toEqual(near(takenAt));
-});
+    await wait(3 * hour);
+    van.wrongBy = 0;
+    expect((await settle(van))[reading.id].takenAt).toEqual(near(takenAt));
+  },
+);
 
 test("an edit stamped by a right clock keeps its time when the clock then goes wrong", async () => {
   const { van, point, settle } = await newCrew();

@@ -40,7 +40,9 @@ async function openPhone(server, account, options) {
     reading: (point, value = 30) => made("reading", { pointId: point.id, value, takenAt: phone.nowText() }),
     deletion: (record) => edited(record, { deletedAt: phone.nowText() }),
     unsentWork: () =>
-      device.workspace.database.read((db) => readUnsentWork(db, device.workspace.identity, { tempUnit: "F", lengthUnit: "ft" })),
+      device.workspace.database.read((db) =>
+        readUnsentWork(db, device.workspace.identity, { tempUnit: "F", lengthUnit: "ft" }),
+      ),
   });
 }
 

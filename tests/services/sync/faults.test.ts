@@ -58,13 +58,19 @@ test("a deleted row comes back: it stays deleted under a later edit", async () =
   await office.save(office.deletion(job));
   await wait(60_000);
   await van.save(edited(job, { clientName: "Still here" }));
-  expect((await settle(office, van))[job.id]).toMatchObject({ deletedAt: expect.any(String), clientName: "Sample Client" });
+  expect((await settle(office, van))[job.id]).toMatchObject({
+    deletedAt: expect.any(String),
+    clientName: "Sample Client",
+  });
 });
 
 test("child arrives before parent: page size 1 works, and the company comes first", async () => {
   const { office, owner, job, chamber, point, phoneOf, settle } = await newCrew();
   await office.save(office.reading(point), edited(point, { name: "Sill" }), edited(chamber, { name: "Cellar" }));
-  await office.save(edited(job, { status: "drying" }), edited({ entity: "company", id: owner.companyId }, { tempUnit: "F" }));
+  await office.save(
+    edited(job, { status: "drying" }),
+    edited({ entity: "company", id: owner.companyId }, { tempUnit: "F" }),
+  );
   await office.sync();
 
   const fresh = await phoneOf(owner);
@@ -84,7 +90,9 @@ test("child arrives before parent: page size 1 works, and the company comes firs
 test("one bad item blocks the queue: the other 499 arrive", async () => {
   const { van, point, settle } = await newCrew();
   await van.save(...Array.from({ length: 500 }, () => van.reading(point)));
-  van.device.sqliteFile.run("update queued_changes set change = json_set(change, '$.fields.value', 'wet') where sequence = 7");
+  van.device.sqliteFile.run(
+    "update queued_changes set change = json_set(change, '$.fields.value', 'wet') where sequence = 7",
+  );
 
   expect(Object.values(await settle(van)).filter(({ entity }) => entity === "reading")).toHaveLength(499);
   expect(van.state()).toMatchObject({ pendingCount: 0, rejectedCount: 1 });
@@ -102,7 +110,9 @@ test("the retry never fires: the queue drains with no further edit, after backin
 
   const delays = [];
   while (delays.length < 15) {
-    await expect.poll(() => phone.state().isRunning === false && timers.all().length, { interval: 5, timeout: 20_000 }).toBe(1);
+    await expect
+      .poll(() => phone.state().isRunning === false && timers.all().length, { interval: 5, timeout: 20_000 })
+      .toBe(1);
     const [timer] = timers.all();
     phone.device.online = delays.push(timer.delayMs) === 15;
     timer.fire();
@@ -141,7 +151,12 @@ test("a request never ends: the deadline fires, and stopping does not wait for i
   const phone = await phoneOf(technician, timers);
   const hang = (then) => (phone.intercept = () => new Promise(() => then()));
 
-  hang(() => timers.all().find(({ delayMs }) => delayMs === 30_000).fire());
+  hang(() =>
+    timers
+      .all()
+      .find(({ delayMs }) => delayMs === 30_000)
+      .fire(),
+  );
   await expect(phone.sync()).rejects.toMatchObject({ code: "offline" });
   hang(() => phone.device.workspace.sync.stop());
   await expect(phone.sync()).rejects.toMatchObject({ code: "offline" });
@@ -157,8 +172,12 @@ test("a link too slow for a full request carries smaller ones", async () => {
 
 test("after a 413 the phone sends smaller requests, and a change too large by itself steps aside", async () => {
   const { van, job, point, settle } = await newCrew();
-  await van.save(edited(job, { notes: "Long. ".repeat(3_000) }), ...Array.from({ length: 60 }, () => van.reading(point)));
-  van.intercept = async (request, pass) => (request.body.length > 8_000 ? new Response("<html>", { status: 413 }) : pass());
+  await van.save(
+    edited(job, { notes: "Long. ".repeat(3_000) }),
+    ...Array.from({ length: 60 }, () => van.reading(point)),
+  );
+  van.intercept = async (request, pass) =>
+    request.body.length > 8_000 ? new Response("<html>", { status: 413 }) : pass();
 
   expect(Object.values(await settle(van)).filter(({ entity }) => entity === "reading")).toHaveLength(60);
   expect((await van.unsentWork()).rejected).toMatchObject([{ explanation: expect.stringContaining("too large") }]);
@@ -167,7 +186,9 @@ test("after a 413 the phone sends smaller requests, and a change too large by it
 test("the longest notes in any script, by the hundred, stay within the limit of a request and of a page", async () => {
   const { office, van, job, settle } = await newCrew();
   const note = (n) => ({ jobId: job.id, kind: "note", text: String(n).padEnd(20_000, "水"), at: van.nowText() });
-  await van.save(...Array.from({ length: 100 }, (_, n) => ({ entity: "activity", id: crypto.randomUUID(), fields: note(n) })));
+  await van.save(
+    ...Array.from({ length: 100 }, (_, n) => ({ entity: "activity", id: crypto.randomUUID(), fields: note(n) })),
+  );
   const statuses = new Set();
   van.intercept = (_, pass) => pass().then((response) => (statuses.add(response.status), response));
   let pages = 0;

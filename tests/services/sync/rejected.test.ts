@@ -62,23 +62,28 @@ test("it moves to another job with its times, its corrections, and the chambers 
     { value: 23, pointId: movedRafter.id },
   ]);
   expect(log.equipment).toMatchObject([{ chamberId: other.chamber.id }]);
-  expect((await van.unsentWork()).rejected).toMatchObject([{ canMove: false, changes: [{ content: "Cause: Roof leak" }] }]);
+  expect((await van.unsentWork()).rejected).toMatchObject([
+    { canMove: false, changes: [{ content: "Cause: Roof leak" }] },
+  ]);
 });
 
-test.each(["chamber", "point"])("readings under a deleted %s move to a chosen chamber of the same job", async (deleted) => {
-  const crew = await newCrew();
-  const { office, van, job, point, settle } = crew;
-  const kitchen = made("chamber", { jobId: job.id, name: "Kitchen" });
-  await van.save(van.reading(point, 18), van.reading(point, 17));
-  await office.save(office.deletion(crew[deleted]), kitchen);
-  await settle(office, van);
+test.each(["chamber", "point"])(
+  "readings under a deleted %s move to a chosen chamber of the same job",
+  async (deleted) => {
+    const crew = await newCrew();
+    const { office, van, job, point, settle } = crew;
+    const kitchen = made("chamber", { jobId: job.id, name: "Kitchen" });
+    await van.save(van.reading(point, 18), van.reading(point, 17));
+    await office.save(office.deletion(crew[deleted]), kitchen);
+    await settle(office, van);
 
-  const [{ sequences }] = (await van.unsentWork()).rejected;
-  await van.device.workspace.sync.move(sequences, { jobId: job.id, chamberId: kitchen.id });
-  const log = logOf(await settle(van), job);
-  expect(log.points).toMatchObject([{ name: "North wall", dryGoal: 15, chamberId: kitchen.id }]);
-  expect([log.readings.length, van.queued()]).toEqual([2, 0]);
-});
+    const [{ sequences }] = (await van.unsentWork()).rejected;
+    await van.device.workspace.sync.move(sequences, { jobId: job.id, chamberId: kitchen.id });
+    const log = logOf(await settle(van), job);
+    expect(log.points).toMatchObject([{ name: "North wall", dryGoal: 15, chamberId: kitchen.id }]);
+    expect([log.readings.length, van.queued()]).toEqual([2, 0]);
+  },
+);
 
 test("a child that was not yet sent stays with its rejected parent", async () => {
   const { office, van, job, chamber } = await newCrew();

@@ -82,7 +82,8 @@ test("recovery survives lost replies, restarts and a second restore", async () =
   const { intercept } = van;
   for (const lostCall of [1, 2, 3, 2]) {
     let calls = 0;
-    van.intercept = (_, pass) => pass().then((reply) => (++calls === lostCall ? Promise.reject(new Error("Lost")) : reply));
+    van.intercept = (_, pass) =>
+      pass().then((reply) => (++calls === lostCall ? Promise.reject(new Error("Lost")) : reply));
     await Promise.allSettled([van.sync()]);
     if (lostCall === 3) await restore();
     await van.device.restart();

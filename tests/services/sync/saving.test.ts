@@ -35,7 +35,9 @@ test("saving a whole form never erases a colleague's edit to a field that was le
 test("records saved together keep their order, also when the clock is a year fast", async () => {
   const { van, chamber, settle } = await newCrew();
   van.wrongBy = 365 * 86_400_000;
-  const points = Array.from({ length: 20 }, (_, n) => made("readingPoint", { chamberId: chamber.id, name: `P${n}`, dryGoal: 9 }));
+  const points = Array.from({ length: 20 }, (_, n) =>
+    made("readingPoint", { chamberId: chamber.id, name: `P${n}`, dryGoal: 9 }),
+  );
   await van.save(...points);
   const rows = await settle(van);
   const times = points.map(({ id }) => rows[id].createdAt);
