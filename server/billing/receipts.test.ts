@@ -3,6 +3,7 @@ import { generateKeyPairSync, randomUUID } from "node:crypto";
 import { decodeJwt, decodeProtectedHeader, SignJWT, UnsecuredJWT } from "jose";
 import { afterAll, afterEach, beforeAll, beforeEach, expect, test, vi } from "vitest";
 import { sign } from "../test-store/signing";
+import { testPurchases } from "../test-store/tables";
 import { samplePassword } from "../testing/accounts";
 import { backUpDatabase } from "../testing/backup";
 import { codeOf, newCustomer } from "../testing/customer";
@@ -147,6 +148,17 @@ test("after a restore has lost the intent, a receipt is honoured for its own com
   await restore();
   expect(codeOf(await other.verify(receipt, await other.addJob()))).toBe("receipt_refused");
   expect((await company.verify(receipt, jobId)).body).toMatchObject({ unlock: { jobId }, credits: 0 });
+});
+
+test("a refund that a restore has lost still stands, with a store that keeps its own books", async () => {
+  const restore = await backUpDatabase(server);
+  const sale = await company.buy(jobId);
+  await company.act(sale, "refund");
+  const books = await server.context.db.select().from(testPurchases);
+  await restore();
+  await server.context.db.insert(testPurchases).values(books).onConflictDoNothing();
+  expect((await company.verify(sale.receipt, jobId)).body).toMatchObject({ grant: "refunded", credits: 0 });
+  expect(await company.rights(jobId)).toBe("edit");
 });
 
 test("a deleted company's purchases go to no one, and do not break the store or the ledger", async () => {

@@ -40,7 +40,7 @@ export const storePurchases = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.store, table.id] }),
-    index("store_purchases_by_company").on(table.companyId),
+    index("store_purchases_by_company").on(table.companyId, table.checkAt),
     index("store_purchases_by_check").on(table.checkAt),
   ],
 );
@@ -61,7 +61,7 @@ export const ledger = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.store, table.transactionId] }),
-    index("ledger_by_company").on(table.companyId),
+    index("ledger_by_company").on(table.companyId, table.jobId),
   ],
 );
 

@@ -153,9 +153,9 @@ ALTER TABLE "seal_keys" ADD CONSTRAINT "seal_keys_company_id_company_counters_co
 CREATE INDEX "memberships_by_email" ON "memberships" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "proofs_by_email" ON "proofs" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "sign_ins_by_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "ledger_by_company" ON "ledger" USING btree ("company_id");--> statement-breakpoint
+CREATE INDEX "ledger_by_company" ON "ledger" USING btree ("company_id","job_id");--> statement-breakpoint
 CREATE INDEX "purchase_intents_by_company" ON "purchase_intents" USING btree ("company_id");--> statement-breakpoint
-CREATE INDEX "store_purchases_by_company" ON "store_purchases" USING btree ("company_id");--> statement-breakpoint
+CREATE INDEX "store_purchases_by_company" ON "store_purchases" USING btree ("company_id","check_at");--> statement-breakpoint
 CREATE INDEX "store_purchases_by_check" ON "store_purchases" USING btree ("check_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "records_in_order" ON "records" USING btree ("company_id","number");--> statement-breakpoint
 CREATE INDEX "records_by_job" ON "records" USING btree ("company_id","job_id","entity");--> statement-breakpoint
