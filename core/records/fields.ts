@@ -29,7 +29,8 @@ export const calendarDate = z.iso.date("Enter a date");
 /** Always held in UTC with milliseconds, so that instants sort as text. */
 export const instant = z.iso
   .datetime({ offset: true, abort: true, error: "Enter a date and time" })
-  .overwrite(toInstant)
+  // Nearly every time arrives in that form already, and parsing them all is a third of the cost of reading a change.
+  .overwrite((time) => (time.length === 24 && time.endsWith("Z") ? time : toInstant(time)))
   .refine((time) => time >= "1970", "Enter a date after 1970");
 
 const knownTimeZones = new Set<string>();

@@ -61,7 +61,7 @@ const isCertainlyLater = (save, other, order) =>
     ? order.indexOf(save) > order.indexOf(other)
     : save.knewTime && other.knewTime && save.at > other.at + 2 * clockSlackMs;
 
-function checkSaves({ phones, saves }, onServer) {
+function checkSaves({ phones, saves, answered }, onServer) {
   const queues = new Map(phones.map((phone) => [phone, phone.queue()]));
   const isRejected = (save) => queues.get(save.phone).some((change) => carries(change, save));
   const accepted = saves.filter((save) => save.isCommitted && !isRejected(save));
@@ -69,6 +69,8 @@ function checkSaves({ phones, saves }, onServer) {
   for (const save of accepted) {
     const record = onServer.get(save.id);
     assert(record, `${describe(save)} was lost`);
+    const isSent = answered.some((change) => carries(change, save));
+    assert(isSent || !traceableFields.some((name) => name in save.fields), `${describe(save)} was never sent`);
     if (save.fields.deletedAt)
       assert(
         isUnderDeletion(record, (id) => onServer.get(id)),

@@ -12,12 +12,14 @@ const cutRequest = (url, { method, headers }, body, offset) =>
     sending.write(body.subarray(0, offset), () => sending.destroy());
   });
 
-export function createFaultyFetch({ time, tally, isHealed }, dice) {
+export function createFaultyFetch({ time, tally, isHealed, answered }, dice) {
   const carry = (url, { signal: _signal, ...init }) =>
     time.track(
       fetch(url, init).then(async (response) => {
         const { status, headers } = response;
-        return { status, headers, bytes: Buffer.from(await response.arrayBuffer()) };
+        const bytes = Buffer.from(await response.arrayBuffer());
+        if (status === 200 && url.endsWith("/sync")) answered.push(...JSON.parse(init.body).changes);
+        return { status, headers, bytes };
       }),
     );
   const deliver = ({ bytes, ...head }) => new Response(bytes, head);

@@ -19,7 +19,7 @@ const parts = [mishaps, recordsPart, filesPart, purchasesPart];
 const actions = Object.assign({}, ...parts.map((part) => part.actions));
 const events = Object.assign({}, ...parts.map((part) => part.events));
 
-const steps = 150;
+const steps = 200;
 /** Several times the longest backoff. */
 const healingMinutes = 30;
 
@@ -39,6 +39,8 @@ async function createWorld(server, seed) {
     tally: (what) => (world.counts[what] = (world.counts[what] ?? 0) + 1),
     story: [],
     saves: [],
+    /** The changes that reached the server. */
+    answered: [],
     unfinished: new Set(),
     surprises: [],
     phones: [],
