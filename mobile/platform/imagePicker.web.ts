@@ -23,7 +23,7 @@ async function choose(settings: Partial<Pick<HTMLInputElement, "multiple" | "cap
   const input = Object.assign(document.createElement("input"), { type: "file", accept: "image/*", ...settings });
   await new Promise((resolve) => {
     input.onchange = input.oncancel = resolve;
-    input.click();
+    input.showPicker();
   });
   const picked: PickedImage[] = [];
   for (const file of Array.from(input.files ?? [])) picked.push(await describe(file));

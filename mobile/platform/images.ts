@@ -1,7 +1,6 @@
 // Resizes with the system's own codecs. They apply the EXIF rotation, and write none of the original's metadata.
 import { File } from "expo-file-system";
 import { ImageManipulator, SaveFormat, type ImageRef } from "expo-image-manipulator";
-import { Platform } from "react-native";
 import { dataUri } from "@/services/photos/dataUri";
 import { fitWithin } from "@/services/photos/renditions";
 import type { Images, Rendition } from "@/services/uploads/ports";
@@ -24,7 +23,7 @@ async function encode(source: ImageRef, { longSide, format, quality }: Rendition
   return { width, height, bytes: await cached.bytes().finally(() => cached.delete()) };
 }
 
-/** iOS puts white behind a JPEG's transparent parts and Android black, with no way to ask for another colour. */
+/** Android's JPEG encoder turns what is transparent black, and the image library can fill it only in a browser. */
 async function encodeOnWhite(source: ImageRef, rendition: Rendition) {
   const asPng = async (longSide: number) => (await encode(source, { longSide, format: "png", quality: 1 })).bytes;
   if (!hasTransparency(await asPng(64))) return encode(source, rendition);
@@ -35,7 +34,7 @@ async function encodeOnWhite(source: ImageRef, rendition: Rendition) {
 export const images: Images = {
   async decode(uri) {
     const source = await draw(uri);
-    const mayTurnBlack = Platform.OS === "android" && !/\.jpe?g$/i.test(uri);
+    const mayTurnBlack = !/\.(jpe?g|hei[cf])$/i.test(uri);
     return {
       render: (rendition) => (mayTurnBlack && rendition.format === "jpeg" ? encodeOnWhite : encode)(source, rendition),
       release: () => source.release(),

@@ -1,4 +1,4 @@
-// Puts white behind a PNG, for the one platform whose image library cannot.
+// Puts white behind a PNG, in script: only the rare image that is really transparent comes this way.
 import UPNG from "@pdf-lib/upng";
 import type { Bytes } from "@/services/uploads/ports";
 

@@ -1,19 +1,32 @@
 // Finds the record that a file belongs to. Another company's answers as a missing one does.
 import { AppError } from "@restoration/core/protocol/errors";
+import type { Photo } from "@restoration/core/records/photo";
+import { and, eq, sql } from "drizzle-orm";
 import type { Database } from "../database/openDatabase";
 import { findRecord } from "../sync/readRecords";
+import { records } from "../sync/tables";
+
+const deletedJob = () => new AppError("deleted", "That job has been deleted");
 
 export async function liveJob(db: Database, companyId: string, id: string) {
   const job = await findRecord(db, companyId, "job", id);
   if (!job) throw new AppError("not_found");
-  if (job.deletedAt) throw new AppError("deleted", "That job has been deleted");
+  if (job.deletedAt) throw deletedJob();
   return job;
 }
 
+const jobDeletedAt = sql<string | null>`(
+  select job.data ->> 'deletedAt' from ${records} job where job.company_id = records.company_id and job.id = records.job_id
+)`;
+
+/** One query, because every upload makes it while holding the company's lock. */
 export async function livePhoto(db: Database, companyId: string, id: string) {
-  const photo = await findRecord(db, companyId, "photo", id);
-  if (!photo) throw new AppError("not_found");
-  await liveJob(db, companyId, photo.jobId);
-  if (photo.deletedAt) throw new AppError("deleted", "That photo has been deleted");
-  return photo;
+  const [found] = await db
+    .select({ data: records.data, jobDeletedAt })
+    .from(records)
+    .where(and(eq(records.companyId, companyId), eq(records.id, id), eq(records.entity, "photo")));
+  if (!found) throw new AppError("not_found");
+  if (found.jobDeletedAt) throw deletedJob();
+  if (found.data.deletedAt) throw new AppError("deleted", "That photo has been deleted");
+  return found.data as Photo;
 }

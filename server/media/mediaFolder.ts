@@ -8,9 +8,11 @@ import type { ServerContext } from "../context";
 type Located = Pick<ServerContext, "settings">;
 
 export interface Draft {
-  path: string;
-  /** Call it inside the company's commit, so that a deletion either comes first or finds the file. */
-  storeAs(key: string): Promise<void>;
+  /**
+   * Call it inside the company's commit, so that a deletion either comes first or finds the file. `meanwhile` runs
+   * while the new name is being flushed, which shortens the time that the lock is held.
+   */
+  storeAs(key: string, meanwhile?: () => Promise<void>): Promise<void>;
 }
 
 /** Longer than any upload may stay silent, so another process's upload is never taken for abandoned. */
@@ -55,24 +57,24 @@ async function inFolderOf<Result>(path: string, create: () => Promise<Result>) {
 /** Writes a draft and hands it to `use`. Unless `use` stores it, nothing is left behind. */
 export async function withDraft<Result>(
   context: Located,
-  write: (file: FileHandle) => Promise<void>,
+  { write, inspect }: { write(file: FileHandle): Promise<void>; inspect?(path: string): Promise<void> },
   use: (draft: Draft) => Promise<Result>,
 ) {
   const path = storedPath(context, `${draftsKey}/${randomUUID()}`);
   let stored = false;
-  async function storeAs(key: string) {
+  async function storeAs(key: string, meanwhile?: () => Promise<void>) {
     const target = storedPath(context, key);
     await inFolderOf(target, () => rename(path, target));
     stored = true;
-    await flushFolder(dirname(target));
+    await Promise.all([flushFolder(dirname(target)), meanwhile?.()]);
   }
 
   try {
     const file = await inFolderOf(path, () => open(path, "wx", 0o600));
     await write(file)
-      .then(() => file.sync())
+      .then(() => Promise.all([file.sync(), inspect?.(path)]))
       .finally(() => file.close());
-    return await use({ path, storeAs });
+    return await use({ storeAs });
   } catch (error) {
     if (!isSystemError(error, "ENOSPC", "EDQUOT")) throw error;
     throw new AppError("storage_full", "The server's disk is full. Tell whoever runs the server", { cause: error });

@@ -1,5 +1,5 @@
 // A photo's bytes, up and down.
-import { AppError } from "@restoration/core/protocol/errors";
+import { AppError, hasCode } from "@restoration/core/protocol/errors";
 import {
   getPhotoEndpoint,
   getThumbnailEndpoint,
@@ -32,13 +32,10 @@ async function makeThumbnail(context: ServerContext, photo: Photo) {
     .jpeg({ quality: 70 })
     .toBuffer()
     .catch((error: unknown) => Promise.reject(unreadableImage(error)));
-  await withDraft(
-    context,
-    (file) => file.writeFile(bytes),
-    (draft) =>
-      inCompanyCommit(context.db, photo.companyId, async ({ tx, companyId }) => {
-        await draft.storeAs(thumbnailKey(await livePhoto(tx, companyId, photo.id)));
-      }),
+  await withDraft(context, { write: (file) => file.writeFile(bytes) }, (draft) =>
+    inCompanyCommit(context.db, photo.companyId, async ({ tx, companyId }) => {
+      await draft.storeAs(thumbnailKey(await livePhoto(tx, companyId, photo.id)));
+    }),
   );
   return openStored(context, thumbnailKey(photo));
 }
@@ -46,20 +43,22 @@ async function makeThumbnail(context: ServerContext, photo: Photo) {
 export function addPhotoRoutes(app: FastifyInstance) {
   const { context } = app;
 
-  addRoute(app, putPhotoEndpoint, async ({ caller: { companyId }, params: { id }, request }) => {
-    const announced = await livePhoto(context.db, companyId, id);
-    return receiveFile(request, photoKind, announced.sha256, (draft, sha256) =>
+  addRoute(app, putPhotoEndpoint, ({ caller: { companyId }, params: { id }, request }) =>
+    receiveFile(request, photoKind, undefined, (draft, sha256) =>
       inCompanyCommit(context.db, companyId, async ({ tx, write }) => {
-        // Read again under the lock: it may have been edited, uploaded or deleted while the bytes came in.
+        // Read only now, under the lock: it may have been edited, uploaded or deleted while the bytes came in.
         const photo = await livePhoto(tx, companyId, id);
         if (photo.sha256 && photo.sha256 !== sha256) throw new AppError("upload_damaged");
         const remoteKey = photoKey(photo);
-        await draft.storeAs(remoteKey);
-        if (photo.remoteKey !== remoteKey) await write([{ ...photo, remoteKey, sha256 }]);
+        await draft.storeAs(remoteKey, () => write(photo.remoteKey ? [] : [{ ...photo, remoteKey, sha256 }]));
         return { remoteKey };
       }),
-    );
-  });
+    ).catch(async (error: unknown) => {
+      // That there is no such photo says more than what was wrong with its bytes.
+      if (hasCode(error, "unsupported_type", "file_unreadable")) await livePhoto(context.db, companyId, id);
+      throw error;
+    }),
+  );
 
   addRoute(app, getPhotoEndpoint, async ({ caller, params, reply }) => {
     const photo = await uploadedPhoto(context, caller.companyId, params.id);

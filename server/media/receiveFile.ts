@@ -7,6 +7,8 @@ import type { FileKind } from "./fileKinds";
 import { withDraft, type Draft } from "./mediaFolder";
 
 const longestSilenceMs = 2 * 60_000;
+/** The network delivers 64 KB at a time, and each write costs a trip to another thread. */
+const writeBytes = 512 * 1024;
 
 /** Leaves every body of a plugin's routes unread, whatever type it claims: `receiveFile` judges the bytes. */
 export function streamBodies(app: FastifyInstance) {
@@ -29,7 +31,7 @@ async function* chunksOf({ raw }: FastifyRequest) {
 export async function receiveFile<Result>(
   request: FastifyRequest,
   kind: FileKind,
-  expectedSha256: string | null | undefined,
+  expectedSha256: string | undefined,
   use: (draft: Draft, sha256: string) => Promise<Result>,
 ) {
   function checkSize(bytes: number) {
@@ -43,13 +45,23 @@ export async function receiveFile<Result>(
   let sha256 = "";
 
   async function write(file: FileHandle) {
+    const unwritten: Buffer[] = [];
     let size = 0;
+    let written = 0;
+    async function writeOut() {
+      written += (await file.writev(unwritten.splice(0))).bytesWritten;
+      // A disk that fills in the middle of a write reports no error, only fewer bytes.
+      if (written < size) throw Object.assign(new Error("A write was cut short"), { code: "ENOSPC" });
+    }
+
     for await (const chunk of chunksOf(request)) {
       if (size < start.length) chunk.copy(start, size);
       checkSize((size += chunk.length));
       hash.update(chunk);
-      await file.writeFile(chunk);
+      unwritten.push(chunk);
+      if (size - written >= writeBytes) await writeOut();
     }
+    await writeOut();
     sha256 = hash.digest("hex");
     if (expectedSha256 && sha256 !== expectedSha256) throw new AppError("upload_damaged");
     if (!start.equals(kind.signature)) {
@@ -57,8 +69,5 @@ export async function receiveFile<Result>(
     }
   }
 
-  return withDraft(request.server.context, write, async (draft) => {
-    await kind.inspect?.(draft.path);
-    return use(draft, sha256);
-  });
+  return withDraft(request.server.context, { write, inspect: kind.inspect }, (draft) => use(draft, sha256));
 }

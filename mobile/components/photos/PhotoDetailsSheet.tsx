@@ -38,7 +38,8 @@ interface Props {
 
 export function PhotoDetailsSheet({ photos, chambers, problems = [], onTakeAnother, ...sheet }: Props) {
   const library = useWorkspace().photos;
-  const [opened] = useState(photos);
+  // Only what differs from this is saved, so that a colleague's edit that arrives meanwhile stands.
+  const [baseline, setBaseline] = useState(photos);
   const captions = Object.fromEntries(photos.map(({ id, caption }) => [id, caption]));
   const form = useForm({
     resolver: zodResolver(detailsSchema),
@@ -46,17 +47,14 @@ export function PhotoDetailsSheet({ photos, chambers, problems = [], onTakeAnoth
   });
   const { control } = form;
 
-  function save({ chamberId, sharedCaption, captions: typed }: Details) {
-    const editOf = (photo: Photo) => {
-      const caption = typed[photo.id] || sharedCaption;
-      // A colleague's edit that arrived while the sheet was open stands, unless the same field was edited here.
-      const before = opened.find(({ id }) => id === photo.id) ?? photo;
-      return {
-        ...(caption !== before.caption && { caption }),
-        ...(chamberId !== before.chamberId && { chamberId }),
-      };
+  async function save({ chamberId, sharedCaption, captions: typed }: Details) {
+    const wanted = photos.map((photo) => ({ ...photo, chamberId, caption: typed[photo.id] || sharedCaption }));
+    const editOf = ({ id, caption }: Photo) => {
+      const before = [...baseline, ...photos].find((photo) => photo.id === id);
+      return { ...(caption !== before?.caption && { caption }), ...(chamberId !== before?.chamberId && { chamberId }) };
     };
-    return library.edit(Object.fromEntries(photos.map((photo) => [photo.id, editOf(photo)])));
+    await library.edit(Object.fromEntries(wanted.map((photo) => [photo.id, editOf(photo)])));
+    setBaseline(wanted);
   }
 
   // Saved first, because Android may kill the app behind the camera.
@@ -87,7 +85,7 @@ export function PhotoDetailsSheet({ photos, chambers, problems = [], onTakeAnoth
           control={control}
           name="sharedCaption"
           label="Caption for all"
-          hint="Used for each photo with no caption of its own"
+          hint="For photos with none of their own"
         />
       )}
       {photos.map((photo, index) => (

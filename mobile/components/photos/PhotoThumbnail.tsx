@@ -44,6 +44,8 @@ const styles = StyleSheet.create({
     gap: space.xs,
     overflow: "hidden",
     borderRadius: radius.field,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.line,
     backgroundColor: colors.neutralTint,
   },
   image: { width: "100%", height: "100%" },

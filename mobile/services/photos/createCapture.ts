@@ -42,7 +42,7 @@ export function createCapture(dependencies: PhotoDependencies) {
   async function saveNext(batch: Batch, picked: PickedImage) {
     const id = newId();
     const rest = { ...batch, waiting: batch.waiting.slice(1), recoveries: 0 };
-    const saved = { ...rest, savedIds: [...batch.savedIds, id] };
+    const saved = { ...rest, savedIds: [...batch.savedIds, id], savedAt: clock.now() };
     try {
       const job = await liveJob(batch.jobId);
       if (!job) throw new AppError("deleted", "The job has been deleted");
@@ -72,11 +72,11 @@ export function createCapture(dependencies: PhotoDependencies) {
     return batch;
   }
 
-  async function close({ jobId, savedIds }: Batch) {
+  async function close({ jobId, savedIds, savedAt }: Batch) {
     const text = `Added ${countOf(savedIds.length, "photo")}`;
     const isWorthNoting = savedIds.length > 0 && (await liveJob(jobId));
     await database.write(async (tx) => {
-      const fields = { jobId, kind: "photo", text, at: toInstant(clock.now()) } as const;
+      const fields = { jobId, kind: "photo", text, at: toInstant(savedAt) } as const;
       if (isWorthNoting) await records.saveWithin(tx, [{ entity: "activity", id: newId(), fields }]);
       await openBatch.clear(tx.db);
     });
@@ -109,7 +109,7 @@ export function createCapture(dependencies: PhotoDependencies) {
     const { batch } = state.getState();
     if (batch?.jobId === jobId) return batch;
     if (batch) await close(batch);
-    return { jobId, savedIds: [], waiting: [], away: null, recoveries: 0 };
+    return { jobId, savedIds: [], savedAt: 0, waiting: [], away: null, recoveries: 0 };
   }
 
   async function finishBatch() {
@@ -128,6 +128,7 @@ export function createCapture(dependencies: PhotoDependencies) {
       inOrder(async () => {
         const { sources } = media;
         const batch = await remember({ ...(await batchFor(jobId)), away });
+        state.setState({ problems: [] });
         let images: PickedImage[] = [];
         try {
           images = await (away === "camera" ? sources.takePhoto() : sources.pickFromLibrary({ many: true }));

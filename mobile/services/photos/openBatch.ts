@@ -12,6 +12,8 @@ const pickedImage = z.object({
 const batchSchema = z.object({
   jobId: z.string(),
   savedIds: z.array(z.string()),
+  /** When the last of them was saved, which is the time of the Activity entry. */
+  savedAt: z.number(),
   /** Picked, and not yet saved. */
   waiting: z.array(pickedImage),
   /** What was open over the app. */
