@@ -10,7 +10,7 @@ import { logFailure } from "./logFailure";
 import type { StorePurchase, StoreVerifier } from "./storeVerifier";
 import { purchaseIntents, storePurchases } from "./tables";
 
-export interface Buyer {
+interface Buyer {
   companyId: string;
   userId: string;
   jobId: string | null;

@@ -1,7 +1,7 @@
 // What the app needs from a store. The test store implements it, and a real store's adapter would.
 import type { Order, ProductId } from "@restoration/core/protocol/billing";
 
-export interface Product {
+interface Product {
   id: ProductId;
   /** As the store writes it, with its currency. */
   price: string;
