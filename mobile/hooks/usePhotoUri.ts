@@ -6,7 +6,7 @@ import { useWorkspace } from "./useWorkspace";
 export interface PhotoSource {
   uri?: string;
   /** "elsewhere" is a photo that a colleague's phone has not uploaded yet. */
-  absence?: "elsewhere" | "unavailable";
+  absence?: "elsewhere" | "offline" | "failed";
 }
 
 /** An address to draw a photo from. A download that fails is tried again after each sync while it is on screen. */
@@ -25,7 +25,7 @@ export function usePhotoUri({ id, sha256, remoteKey }: ShownPhoto, size: PhotoSi
       } catch (error) {
         if (!(error instanceof AppError)) reportError(error);
         failed = true;
-        const absence = hasCode(error, "file_missing") && !remoteKey ? "elsewhere" : "unavailable";
+        const absence = hasCode(error, "offline") ? "offline" : remoteKey ? "failed" : "elsewhere";
         if (!gone.signal.aborted) setFound({ id, absence });
       }
     }

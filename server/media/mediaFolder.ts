@@ -54,11 +54,11 @@ async function inFolderOf<Result>(path: string, create: () => Promise<Result>) {
   }
 }
 
-/** Writes a draft and hands it to `use`. Unless `use` stores it, nothing is left behind. */
+/** Writes a draft and hands it to `take`. Unless `take` stores it, nothing is left behind. */
 export async function withDraft<Result>(
   context: Located,
   { write, inspect }: { write(file: FileHandle): Promise<void>; inspect?(path: string): Promise<void> },
-  use: (draft: Draft) => Promise<Result>,
+  take: (draft: Draft) => Promise<Result>,
 ) {
   const path = storedPath(context, `${draftsKey}/${randomUUID()}`);
   let stored = false;
@@ -74,7 +74,7 @@ export async function withDraft<Result>(
     await write(file)
       .then(() => Promise.all([file.sync(), inspect?.(path)]))
       .finally(() => file.close());
-    return await use({ storeAs });
+    return await take({ storeAs });
   } catch (error) {
     if (!isSystemError(error, "ENOSPC", "EDQUOT")) throw error;
     throw new AppError("storage_full", "The server's disk is full. Tell whoever runs the server", { cause: error });

@@ -32,7 +32,7 @@ export async function receiveFile<Result>(
   request: FastifyRequest,
   kind: FileKind,
   expectedSha256: string | undefined,
-  use: (draft: Draft, sha256: string) => Promise<Result>,
+  take: (draft: Draft, sha256: string) => Promise<Result>,
 ) {
   function checkSize(bytes: number) {
     if (bytes <= kind.maxBytes) return;
@@ -69,5 +69,5 @@ export async function receiveFile<Result>(
     }
   }
 
-  return withDraft(request.server.context, { write, inspect: kind.inspect }, (draft) => use(draft, sha256));
+  return withDraft(request.server.context, { write, inspect: kind.inspect }, (draft) => take(draft, sha256));
 }

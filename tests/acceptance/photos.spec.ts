@@ -189,3 +189,25 @@ test("says that a photo is still on a colleague's phone, and swipes to the next"
   await shown.dblclick({ delay: 20 });
   await expect.poll(async () => (await shown.boundingBox()).width).toBeGreaterThan(900);
 });
+
+test("shows why an upload failed, on the grid and the Sync screen, until a retry works", async ({
+  server,
+  owner,
+  page,
+}) => {
+  await seedJob(server, owner);
+  await openPhotos(page, owner);
+  const json = { code: "storage_full", message: "The server's disk is full" };
+  await page.route("**/photos/*", (route) => route.fulfill({ status: 507, json }));
+  await choose(page, "Library", asFile("wall.jpg", await sampleJpeg(1)));
+  await button(page, "Done").click();
+  await expect(cells(page, "Failed")).toBeVisible();
+  await reviewScreen(page, "photos-failed");
+
+  await button(page, /sync/i).click();
+  await expect(page.getByText("The server's disk is full. It will be tried again.")).toBeVisible();
+  await reviewScreen(page, "uploads-failed");
+  await page.unrouteAll();
+  await expect(page.getByText("1 file to upload")).toBeHidden({ timeout: 60_000 });
+  expect(await photosOn(server, owner)).toMatchObject([{ remoteKey: expect.any(String) }]);
+});

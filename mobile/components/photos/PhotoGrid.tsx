@@ -25,7 +25,12 @@ export function PhotoGrid({ log: { job, chambers, photos }, header, onOpen }: Pr
   const items = useMemo(
     () =>
       photoGroups({ chambers, photos }).flatMap(({ id, name, photos: inGroup }): Item[] => [
-        { entity: "heading", id: id ?? name, name: chambers.length > 0 ? name : "Photos", count: inGroup.length },
+        {
+          entity: "heading",
+          id: id ?? name,
+          name: photos.some(({ chamberId }) => chamberId) ? name : "All photos",
+          count: inGroup.length,
+        },
         ...inGroup,
       ]),
     [chambers, photos],

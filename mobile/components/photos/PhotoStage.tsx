@@ -12,7 +12,8 @@ import { ZoomableImage } from "./ZoomableImage";
 
 const absences = {
   elsewhere: "This photo is still on a colleague's phone. It appears here once that phone has uploaded it.",
-  unavailable: "Connect to the internet to get this photo at full size.",
+  offline: "Connect to the internet to get this photo at full size.",
+  failed: "This photo could not be loaded. It is tried again after each sync; check that this phone has free space.",
 };
 
 interface Props {

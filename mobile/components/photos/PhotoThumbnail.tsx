@@ -1,5 +1,6 @@
 import { Image } from "expo-image";
 import CloudOff from "lucide-react-native/icons/cloud-off";
+import ImageOff from "lucide-react-native/icons/image-off";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/shared/AppText";
@@ -9,7 +10,8 @@ import type { ShownPhoto } from "@/services/photos/createPhotoFiles";
 
 const absences = {
   elsewhere: { Icon: Smartphone, words: "On a colleague's phone" },
-  unavailable: { Icon: CloudOff, words: "Connect to see it" },
+  offline: { Icon: CloudOff, words: "Connect to see it" },
+  failed: { Icon: ImageOff, words: "Could not be loaded" },
 };
 
 interface Props {

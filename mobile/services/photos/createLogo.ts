@@ -1,6 +1,6 @@
 // The company's logo. One chosen on this phone shows and prints at once, and reaches the server through the queue.
 import { AppError } from "@restoration/core/protocol/errors";
-import { getLogoEndpoint, logoHashIn } from "@restoration/core/protocol/media";
+import { logoHashIn } from "@restoration/core/protocol/media";
 import { toInstant } from "@restoration/core/records/fields";
 import { logoPath } from "../uploads/paths";
 import type { Bytes, MediaPorts } from "../uploads/ports";
@@ -39,9 +39,8 @@ export function createLogo({ clock, identity, media, newId, records, uploads }: 
     async dataUri() {
       const sha256 = await currentHash();
       if (!sha256) return null;
-      const path = logoPath(sha256);
-      if (!(await media.files.uriOf(path))) await uploads.fetchAndKeep(path, { endpoint: getLogoEndpoint, sha256 });
-      const bytes = await media.files.read(path);
+      await uploads.fetchLogo(sha256);
+      const bytes = await media.files.read(logoPath(sha256));
       return bytes ? dataUri("png", bytes) : null;
     },
   };

@@ -57,7 +57,7 @@ export function createPhotoFiles({ media: { files, images }, uploads }: PhotoDep
           fetched.add(photo);
           offlineInARow = 0;
         } catch (error) {
-          if (!(error instanceof AppError) || hasCode(error, "storage_full")) throw error;
+          if (!(error instanceof AppError) || error.code === "storage_full") throw error;
           if (error.code === "offline") offlineInARow++;
         } finally {
           onProgress?.(++done, wanted.length);

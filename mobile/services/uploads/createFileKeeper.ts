@@ -1,14 +1,16 @@
 // Every file reaches the phone's folder through here, and leaves it when nothing refers to it any more.
+import { AppError } from "@restoration/core/protocol/errors";
+import { getLogoEndpoint } from "@restoration/core/protocol/media";
 import { eq } from "drizzle-orm";
 import type { LocalDatabase, Transaction } from "@/database/LocalDatabase";
 import { uploadRows } from "@/database/tables/uploads";
 import type { ServiceBase } from "../ports";
 import { download, type RemoteFile } from "./download";
-import { folders } from "./paths";
+import { folders, logoPath } from "./paths";
 import type { Bytes, FileStore, MediaPorts } from "./ports";
 import { explainFullDisk } from "./storageFailure";
 import { takeTurns } from "./takeTurns";
-import { wantedPaths } from "./uploadLedger";
+import { companyLogoHash, wantedPaths } from "./uploadLedger";
 
 interface Dependencies extends Pick<ServiceBase, "api" | "clock" | "database" | "identity" | "reportError"> {
   media: MediaPorts;
@@ -64,15 +66,32 @@ export function createFileKeeper(dependencies: Dependencies) {
     }
   }
 
+  async function fetchAndKeep(path: string, remote: RemoteFile, commit?: (tx: Transaction) => Promise<unknown>) {
+    const tidiesBefore = tidies;
+    await keep({ [path]: await download(dependencies, remote, closing) }, commit);
+    // Its record may have been deleted while it was on the way.
+    if (tidies !== tidiesBefore) await tidy();
+  }
+
+  async function fetchLogo(sha256: string) {
+    const path = logoPath(sha256);
+    if (!(await media.files.uriOf(path))) await fetchAndKeep(path, { endpoint: getLogoEndpoint, sha256 });
+  }
+
   return {
     keep,
     tidy,
+    fetchAndKeep,
+    fetchLogo,
 
-    async fetchAndKeep(path: string, remote: RemoteFile, commit?: (tx: Transaction) => Promise<unknown>) {
-      const tidiesBefore = tidies;
-      await keep({ [path]: await download(dependencies, remote, closing) }, commit);
-      // Its record may have been deleted while it was on the way.
-      if (tidies !== tidiesBefore) await tidy();
+    /** Fetched ahead of need, so that a report made with no connection has it. If that fails, the report asks again. */
+    async prefetchLogo() {
+      const sha256 = await database.read((db) => companyLogoHash(db, identity.companyId));
+      try {
+        if (sha256) await fetchLogo(sha256);
+      } catch (error) {
+        if (!(error instanceof AppError)) throw error;
+      }
     },
 
     close() {

@@ -84,6 +84,7 @@ export function createUploadQueue(deps: ServiceBase & { media: MediaPorts; recor
     await adopt(await database.read(keptPhotos));
     await database.write(review);
     await keeper.tidy();
+    await keeper.prefetchLogo();
   }
 
   function follow(changed: readonly SyncedRecord[]) {
@@ -92,6 +93,7 @@ export function createUploadQueue(deps: ServiceBase & { media: MediaPorts; recor
     const mayFreeFiles = ({ entity, deletedAt }: SyncedRecord) =>
       entity === "company" || (deletedAt && (entity === "job" || entity === "photo"));
     if (changed.some(mayFreeFiles)) inBackground(database.write(review).then(keeper.tidy));
+    if (changed.some(({ entity }) => entity === "company")) inBackground(keeper.prefetchLogo());
   }
 
   const unsubscribe = records.subscribe(follow);
@@ -119,6 +121,7 @@ export function createUploadQueue(deps: ServiceBase & { media: MediaPorts; recor
     state: board.state,
     keep: keeper.keep,
     fetchAndKeep: keeper.fetchAndKeep,
+    fetchLogo: keeper.fetchLogo,
 
     /** Resolves once `state` holds what was queued before. It does not wait for the network. */
     async start() {

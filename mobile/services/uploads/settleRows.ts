@@ -22,7 +22,7 @@ export async function dropUnwanted(db: Queries, entries: LedgerEntry[], companyI
   const logoHash = await companyLogoHash(db, companyId);
   const isUnwanted = ({ row, deleted, jobDeleted, remoteKey }: LedgerEntry) =>
     ({
-      photo: jobDeleted === true || (deleted ?? isWhole) || remoteKey !== null,
+      photo: deleted === null ? isWhole : deleted || jobDeleted === true || remoteKey !== null,
       report: jobDeleted === true,
       logo: isWhole && row.state === "done" && row.pullsUnseen === null && row.sha256 !== logoHash,
     })[row.kind];

@@ -76,7 +76,9 @@ describe("downloads", () => {
     const chosen = await mine.workspace.photos.logo.dataUri();
     for (const phone of [mine, theirs]) await phone.catchUp();
     expect(chosen).toContain(Buffer.from(await sampleLogo("blue")).toString("base64"));
+    theirs.online = false;
     expect(await theirs.workspace.photos.logo.dataUri()).toBe(chosen);
+    theirs.online = true;
 
     await mine.workspace.photos.logo.save(null);
     for (const phone of [mine, theirs]) await phone.catchUp();
