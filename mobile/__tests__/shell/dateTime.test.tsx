@@ -4,12 +4,6 @@ import { useForm, useWatch } from "react-hook-form";
 import { Platform, Text } from "react-native";
 import { DateField } from "@/components/shared/DateField";
 
-jest.mock("@react-native-community/datetimepicker", () => ({
-  __esModule: true,
-  default: () => null,
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 function Sample({ mode, when }) {
   const { control } = useForm({ defaultValues: { when } });
   return (
