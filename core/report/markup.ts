@@ -5,7 +5,6 @@ class Markup {
   constructor(readonly source: string) {}
 }
 
-export type { Markup };
 export type Content = Markup | string | number | false | null | undefined | readonly Content[];
 
 function sourceOf(content: Content): string {

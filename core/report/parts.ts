@@ -31,7 +31,7 @@ export interface Column {
   align?: "right" | "center";
 }
 
-export interface RowGroup {
+interface RowGroup {
   /** Runs across the table, above the rows. */
   title?: Content;
   rows: Content[][];

@@ -3,7 +3,11 @@ import { createPhotoBudget } from "./photoBudget";
 
 /** Runs the budget over photos whose bytes grow with their pixels, their quality and their `detail`. */
 async function spend(details) {
-  const fit = createPhotoBudget({ readings: [], airReadings: [], photos: details }, details.length, null);
+  const fit = createPhotoBudget(
+    { job: { notes: "" }, readings: [], airReadings: [], photos: details },
+    details.length,
+    null,
+  );
   const copies = [];
   let encodings = 0;
   for (const detail of details) {

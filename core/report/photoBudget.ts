@@ -4,7 +4,7 @@ import type { JobLog } from "../records/jobLog";
 const budgetBytes = 10_000_000;
 const photosPerBudget = 200;
 
-export interface PrintSize {
+interface PrintSize {
   longSide: number;
   quality: number;
 }
@@ -27,8 +27,10 @@ const smallest = sizes[9];
 const bytesOf = (dataUri?: string | null) => ((dataUri?.length ?? 0) * 3) / 4;
 
 /** A generous guess at what the fonts, tables, charts and logo take. */
-function bytesBesidePhotos({ readings, airReadings, photos }: JobLog, logo: string | null) {
-  return 600_000 + 250 * (readings.length + airReadings.length) + 1_000 * photos.length + 2 * bytesOf(logo);
+function bytesBesidePhotos({ job, readings, airReadings, photos }: JobLog, logo: string | null) {
+  // Each different character is embedded once, which counts for notes in Chinese or Japanese.
+  const fonts = 550_000 + 600 * new Set(job.notes).size;
+  return fonts + 250 * (readings.length + airReadings.length) + 1_000 * photos.length + 2 * bytesOf(logo);
 }
 
 /**

@@ -9,7 +9,7 @@ export interface PrintJob {
   paper: Paper;
 }
 
-export interface Printer {
+interface Printer {
   /** Gives the PDF, or null where a browser had to open its own print dialog instead. */
   print(job: PrintJob): Promise<Uint8Array | null>;
 }
