@@ -1,11 +1,5 @@
 // Where the phone is, asked for at the moment of use.
-import {
-  Accuracy,
-  getCurrentPositionAsync,
-  PermissionStatus,
-  requestForegroundPermissionsAsync,
-  reverseGeocodeAsync,
-} from "expo-location";
+import { Accuracy, getCurrentPositionAsync, PermissionStatus, requestForegroundPermissionsAsync } from "expo-location";
 
 export interface Position {
   lat: number;
@@ -13,11 +7,10 @@ export interface Position {
 }
 
 const fixDeadlineMs = 20_000;
-const addressDeadlineMs = 5_000;
 // Without `maximumAge` a browser answers with its last fix, which is the previous site's.
 const freshFix = { accuracy: Accuracy.High, maximumAge: 0 };
 
-/** In a basement these calls fail or never end, and either way there is no answer. */
+/** In a basement a fix fails or never comes, and either way there is no answer. */
 function answerWithin<Answer>(deadlineMs: number, question: Promise<Answer>) {
   return new Promise<Answer | null>((resolve) => {
     const timer = setTimeout(() => resolve(null), deadlineMs);
@@ -30,12 +23,4 @@ export async function readPosition(): Promise<Position | "denied" | "unavailable
   if (status !== PermissionStatus.GRANTED) return "denied";
   const fix = await answerWithin(fixDeadlineMs, getCurrentPositionAsync(freshFix));
   return fix ? { lat: fix.coords.latitude, lng: fix.coords.longitude } : "unavailable";
-}
-
-/** The system's geocoder needs a connection, and a browser has none. */
-export async function addressAt({ lat, lng }: Position): Promise<string | null> {
-  const places = await answerWithin(addressDeadlineMs, reverseGeocodeAsync({ latitude: lat, longitude: lng }));
-  const place = places?.[0];
-  if (!place) return null;
-  return place.formattedAddress ?? [place.name, place.city, place.region, place.postalCode].filter(Boolean).join(", ");
 }

@@ -1,11 +1,10 @@
-import { getCurrentPositionAsync, requestForegroundPermissionsAsync, reverseGeocodeAsync } from "expo-location";
-import { addressAt, readPosition } from "@/platform/location";
+import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from "expo-location";
+import { readPosition } from "@/platform/location";
 
 jest.mock("expo-location", () => ({
   ...jest.requireActual("expo-location"),
   getCurrentPositionAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
-  reverseGeocodeAsync: jest.fn(),
 }));
 
 const site = { lat: 41.5, lng: -87.25 };
@@ -37,18 +36,4 @@ test("gives up on a fix that never comes", async () => {
   const reading = readPosition();
   await jest.advanceTimersByTimeAsync(20_000);
   expect(await reading).toBe("unavailable");
-});
-
-test.each([
-  ["Android's whole address", [{ formattedAddress: "1 Example St, Sampleton" }], "1 Example St, Sampleton"],
-  ["iOS's parts", [{ name: "1 Example St", city: "Sampleton", region: null }], "1 Example St, Sampleton"],
-  ["no place", [], null],
-])("reads %s", async (_name, places, address) => {
-  reverseGeocodeAsync.mockResolvedValue(places);
-  expect(await addressAt(site)).toBe(address);
-});
-
-test("offline, there is no address", async () => {
-  reverseGeocodeAsync.mockRejectedValue(new Error("Geocoder is unavailable"));
-  expect(await addressAt(site)).toBeNull();
 });

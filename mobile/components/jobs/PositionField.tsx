@@ -8,7 +8,7 @@ import { IconButton } from "@/components/shared/IconButton";
 import { ListRow } from "@/components/shared/ListRow";
 import { Notice } from "@/components/shared/Notice";
 import { useAction } from "@/hooks/useAction";
-import { addressAt, readPosition, type Position } from "@/platform/location";
+import { readPosition, type Position } from "@/platform/location";
 import type { JobFormState } from "./jobFormValues";
 import { positionText } from "./jobLooks";
 
@@ -34,10 +34,6 @@ export function PositionField({ form }: { form: JobFormState }) {
       return false;
     }
     hold(position);
-    // Asked again afterwards, because the user may have begun to type meanwhile.
-    const needsAddress = () => form.getValues("address").trim() === "";
-    const address = needsAddress() && (await addressAt(position));
-    if (address && needsAddress()) form.setValue("address", address, { shouldDirty: true, shouldValidate: true });
     return true;
   });
 
