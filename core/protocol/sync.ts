@@ -19,7 +19,12 @@ export const changeSchema = z.object({
   entity: z.string(),
   id: recordId,
   updatedAt: deviceTime,
-  fields: z.looseObject({}),
+  fields: z
+    .custom<object>(
+      (fields) => typeof fields === "object" && fields !== null && !Array.isArray(fields),
+      "Give an object",
+    )
+    .meta({ type: "object" }),
   sequence: z.int().optional().describe("Rises with each change that the device makes"),
   seenRevision: z.number().optional().describe("The record's newest revision that the device held; left out to create"),
   clock: z
@@ -30,7 +35,10 @@ export const changeSchema = z.object({
 
 export type Change = z.infer<typeof changeSchema>;
 
-const { $schema: _dialect, ...changeDescription } = z.toJSONSchema(changeSchema, { io: "input" });
+const { $schema: _dialect, ...changeDescription } = z.toJSONSchema(changeSchema, {
+  io: "input",
+  unrepresentable: "any",
+});
 
 const changeResult = z.object({
   changeId: z.string().nullable(),
@@ -42,7 +50,7 @@ const changeResult = z.object({
 
 export type ChangeResult = z.infer<typeof changeResult>;
 
-export const isRow = (row: unknown): row is SyncedRecord =>
+const isRow = (row: unknown): row is SyncedRecord =>
   typeof row === "object" &&
   row !== null &&
   "id" in row &&

@@ -24,10 +24,13 @@ export const refusalOfIssues = ([issue]: readonly z.core.$ZodIssue[]) =>
   new Refusal("invalid", issue?.path.length ? `${issue.path.join(".")}: ${issue.message}` : "That is not a change");
 
 /** Cleans the fields, and drops those that a device may not write. */
-export function parseEdit({ entity, id, fields }: { entity: string; id: string; fields: unknown }): Edit | Refusal {
+export function parseEdit(
+  { entity, id, fields }: { entity: string; id: string; fields: unknown },
+  schemaOf: (entity: EntityName) => z.ZodType = (name) => entities[name].edit,
+): Edit | Refusal {
   if (!isEntityName(entity)) return new Refusal("invalid", "entity: That kind of record is not known");
   if (entity === "member" || entity === "report") return new Refusal("invalid", `Only the server writes a ${entity}`);
-  const parsed = entities[entity].edit.safeParse(fields);
+  const parsed = schemaOf(entity).safeParse(fields);
   return parsed.success ? ({ entity, id, fields: parsed.data } as Edit) : refusalOfIssues(parsed.error.issues);
 }
 
@@ -63,8 +66,15 @@ function placementRefusal(
   return isInOneJob ? undefined : new Refusal("invalid", "It belongs to another job");
 }
 
+const requiredFields = new Map(
+  Object.entries(entities).map(([entity, { fields, defaults }]) => [
+    entity,
+    Object.keys(fields.shape).filter((name) => !(name in defaults)),
+  ]),
+);
+
 function contentRefusal(current: SyncedRecord | undefined, record: SyncedRecord, parent: SyncedRecord | undefined) {
-  const lacking = !current && Object.keys(entities[record.entity].fields.shape).find((name) => !(name in record));
+  const lacking = !current && requiredFields.get(record.entity)?.find((name) => !(name in record));
   if (lacking) return new Refusal("invalid", `${lacking}: This is required`);
   if (current?.entity === "photo" && current.sha256 && "sha256" in record && record.sha256 !== current.sha256) {
     return new Refusal("invalid", "sha256: A photo's picture cannot be replaced");

@@ -31,15 +31,16 @@ export function mergeEdit(
   { entity, id, fields }: Edit,
   { author, madeAt, jobId }: { author: Author; madeAt: string; jobId: string | null },
 ) {
-  const before =
-    current ??
-    Object.assign(
-      { entity, id, companyId: author.companyId, createdAt: madeAt, updatedAt: madeAt, deletedAt: null },
-      entities[entity].defaults,
-      ownedFields(entity, author.userId, jobId),
-    );
-  const record = Object.assign({}, before, fields) as SyncedRecord;
-  record.deletedAt = before.deletedAt ?? record.deletedAt;
+  const record = (
+    current
+      ? { ...current, ...fields, deletedAt: current.deletedAt ?? fields.deletedAt ?? null }
+      : Object.assign(
+          { entity, id, companyId: author.companyId, createdAt: madeAt, updatedAt: madeAt, deletedAt: null },
+          entities[entity].defaults,
+          ownedFields(entity, author.userId, jobId),
+          fields,
+        )
+  ) as SyncedRecord;
   if (madeAt > record.updatedAt) record.updatedAt = madeAt;
   if (record.entity === "reading" || record.entity === "airReading") record.gpp = gppOf(record);
   return record;

@@ -1,2 +1,7 @@
 /** How the phone opens its database. Every commit is flushed, so a saved reading survives a flat battery. */
-export const diskPragmas = ["pragma journal_mode = wal", "pragma synchronous = full", "pragma busy_timeout = 10000"];
+export const diskPragmas = [
+  "pragma journal_mode = wal",
+  "pragma synchronous = full",
+  "pragma busy_timeout = 10000",
+  "pragma cache_size = -4000",
+];

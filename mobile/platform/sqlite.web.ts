@@ -22,6 +22,8 @@ export const openSqlite: OpenSqlite = async (name) => {
   if (!isSecureContext) throw new AppError("unavailable", "Open the app at an https address, or at localhost");
   await (claim ??= claimDatabases());
   const connection = await openSqliteFile(name);
+  // In a private window each page read or written is a call to another process, so few large ones are much quicker.
+  for (const pragma of ["pragma page_size = 32768", "pragma cache_size = -32768"]) await connection.query(pragma, []);
   const [[version] = []] = await connection.query("pragma user_version", []);
   if (version !== 0) return connection;
   try {

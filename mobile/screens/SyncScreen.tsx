@@ -25,7 +25,15 @@ export function SyncScreen({ navigation }: ScreenProps<"Sync">) {
   return (
     <Page
       header={<Header title="Sync" onBack={navigation.goBack} />}
-      footer={<Button label="Sync now" icon={RefreshCw} busy={syncAtOnce.busy} onPress={syncAtOnce.run} />}
+      footer={
+        <Button
+          variant={rejected.length > 0 ? "secondary" : "primary"}
+          label="Sync now"
+          icon={RefreshCw}
+          busy={syncAtOnce.busy}
+          onPress={syncAtOnce.run}
+        />
+      }
     >
       <SyncSummary />
       {rejected.length > 0 && (

@@ -15,7 +15,7 @@ interface Entry {
 
 export class Draft {
   private readonly entries = new Map<string, Entry>();
-  private readonly changed = new Set<Entry>();
+  private readonly changed = new Map<string, Entry>();
   private readonly deleted: Row[] = [];
 
   constructor(private readonly commit: SyncCommit) {}
@@ -46,14 +46,14 @@ export class Draft {
 
   put(row: Row, history = this.historyOf(row.id)) {
     if (row.deletedAt && !this.find(row.id)?.deletedAt) this.deleted.push(row);
-    const entry = Object.assign(this.entries.get(row.id) ?? {}, { row, history, number: null });
+    const entry = { row, history, number: null };
     this.entries.set(row.id, entry);
-    this.changed.add(entry);
+    this.changed.set(row.id, entry);
   }
 
   /** Gives the text of every record written. */
   async save() {
     await queueFileRemoval(this.commit, this.deleted);
-    return this.commit.store([...this.changed]);
+    return this.commit.store([...this.changed.values()]);
   }
 }

@@ -1,9 +1,10 @@
 // Parses a request's changes one by one, and puts their times on the server's clock.
 import { changeSchema, type SyncRequest } from "@restoration/core/protocol/sync";
 import { parseEdit, Refusal, refusalOfIssues } from "@restoration/core/records/applyEdit";
-import type { Edit } from "@restoration/core/records/entities";
+import { entities, type Edit, type EntityName } from "@restoration/core/records/entities";
 import { correctTimes, significantOffset, trueEditTime } from "@restoration/core/sync/clocks";
 import type { Contender } from "@restoration/core/sync/stamps";
+import { z } from "zod";
 
 export interface ReadChange {
   changeId: string;
@@ -17,6 +18,11 @@ export interface MalformedChange {
   refusal: Refusal;
 }
 
+// The same schemas as generated code, which a phone could not run.
+const quickChangeSchema = z.compile(changeSchema);
+const quickEditSchemas = new Map(Object.entries(entities).map(([name, { edit }]) => [name, z.compile(edit)]));
+const quickEditSchemaOf = (entity: EntityName) => quickEditSchemas.get(entity) ?? entities[entity].edit;
+
 function changeIdOf(given: unknown) {
   const changeId = typeof given === "object" && given !== null && "changeId" in given && given.changeId;
   return typeof changeId === "string" ? changeId : null;
@@ -27,10 +33,10 @@ export function readChanges({ changes, deviceNow, deviceId }: SyncRequest, userI
   let madeAt = 0;
 
   return changes.map((given): ReadChange | MalformedChange => {
-    const parsed = changeSchema.safeParse(given);
+    const parsed = quickChangeSchema.safeParse(given);
     if (!parsed.success) return { changeId: changeIdOf(given), refusal: refusalOfIssues(parsed.error.issues) };
     const { changeId, updatedAt, clock, sequence, seenRevision } = parsed.data;
-    const edit = parseEdit(parsed.data);
+    const edit = parseEdit(parsed.data, quickEditSchemaOf);
     if (edit instanceof Refusal) return { changeId, refusal: edit };
     if (Object.keys(edit.fields).length === 0) {
       return { changeId, refusal: new Refusal("invalid", "fields: None of them is one that a device may write") };

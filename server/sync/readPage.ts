@@ -12,7 +12,11 @@ export interface Page {
   cursor: Cursor;
 }
 
-/** One statement, and so one snapshot. Rows after `upTo` are left out: the caller sends those itself. */
+/**
+ * One statement, and so one snapshot. Rows after `upTo` are left out: the caller sends those itself.
+ * The limit is hidden in a subquery so that the planner always walks the index. Shown it, a planner that does not yet
+ * know how large the company is sorts all of its remaining rows for each page.
+ */
 export async function readPage(
   db: Database,
   companyId: string,
@@ -36,7 +40,7 @@ export async function readPage(
         from (
           select number, data::text as text, sum(octet_length(data::text)) over (order by number rows unbounded preceding) as bytes
           from ${records} where company_id = ${companyId} and number > ${after} and number <= ${upTo}
-          order by number limit ${size}
+          order by number limit (select ${size}::int)
         ) as next_rows
         where bytes - octet_length(text) < ${limits.syncBytes}
       ) as page`,

@@ -1,7 +1,7 @@
 // Takes back a sealed row that a restore from backup lost.
 import { gppOf } from "@restoration/core/drying/psychrometrics";
 import type { Job } from "@restoration/core/records/job";
-import { isLater, stampOf, type Row } from "@restoration/core/sync/stamps";
+import { isLater, type Row } from "@restoration/core/sync/stamps";
 import { keepRecoveredNotes } from "./collidingNotes";
 import type { Draft } from "./Draft";
 
@@ -19,7 +19,7 @@ function withLaterFields(current: Row, recovered: Row): Row {
   let merged = current;
   for (const [name, stamp] of Object.entries(recovered.stamps ?? {})) {
     const held = current.stamps?.[name];
-    if (held && !isLater(stamp, stampOf(current, name))) continue;
+    if (held && !isLater(stamp, held)) continue;
     merged = { ...merged, [name]: fields[name], stamps: { ...merged.stamps, [name]: stamp } };
   }
   if (merged === current) return current;

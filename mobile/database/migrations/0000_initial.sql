@@ -44,6 +44,7 @@ CREATE TABLE `queued_changes` (
 );
 --> statement-breakpoint
 CREATE INDEX `queued_by_record` ON `queued_changes` (`record_id`);--> statement-breakpoint
+CREATE INDEX `queued_counts` ON `queued_changes` (`job_id`,`refusal_code`,`automatic`,`creates`,`entity`);--> statement-breakpoint
 CREATE INDEX `queued_rejected` ON `queued_changes` (`refusal_code`,`cause_id`) WHERE refusal_code is not null;--> statement-breakpoint
 CREATE TABLE `uploads` (
 	`id` text PRIMARY KEY NOT NULL,

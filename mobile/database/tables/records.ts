@@ -46,6 +46,7 @@ export const queuedChanges = sqliteTable(
   },
   (table) => [
     index("queued_by_record").on(table.recordId),
+    index("queued_counts").on(table.jobId, table.refusalCode, table.automatic, table.creates, table.entity),
     index("queued_rejected")
       .on(table.refusalCode, table.causeId)
       .where(sql`refusal_code is not null`),

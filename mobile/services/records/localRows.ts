@@ -1,4 +1,4 @@
-// Reads and writes the local records in bulk: one statement and one parameter, however many rows.
+// Reads and writes the local records in bulk: many rows to a statement, in one parameter.
 import { jobIdOf, type SyncedRecord } from "@restoration/core/records/entities";
 import type { Row } from "@restoration/core/sync/stamps";
 import { sql, type SQLWrapper } from "drizzle-orm";
@@ -26,14 +26,20 @@ async function updateJobsList(db: Queries, rows: readonly SyncedRecord[]) {
     from json_each(${JSON.stringify(jobs)}) where records.id = value ->> 'id'`);
 }
 
+/** Larger statements are no quicker, and their text lingers in memory. */
+const rowsPerStatement = 200;
+
 async function upsert(db: Queries, rows: readonly SyncedRecord[], copyOfNew: string | null, copyOfHeld: SQLWrapper) {
-  if (rows.length === 0) return;
-  const columns = rows.map((row) => [row.id, row.entity, jobIdOf(row), Number(Boolean(row.deletedAt)), row]);
-  await db.run(sql`
+  for (let from = 0; from < rows.length; from += rowsPerStatement) {
+    const columns = rows
+      .slice(from, from + rowsPerStatement)
+      .map((row) => [row.id, row.entity, jobIdOf(row), Number(Boolean(row.deletedAt)), row]);
+    await db.run(sql`
     insert into ${localRecords} (id, entity, job_id, deleted, data, server_copy)
     select value ->> 0, value ->> 1, value ->> 2, value ->> 3, value -> 4, ${copyOfNew}
     from json_each(${JSON.stringify(columns)}) where true
     on conflict (id) do update set deleted = excluded.deleted, data = excluded.data, server_copy = ${copyOfHeld}`);
+  }
   await updateJobsList(db, rows);
 }
 

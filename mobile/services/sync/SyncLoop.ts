@@ -3,7 +3,7 @@ import { AppError } from "@restoration/core/protocol/errors";
 import { backoffDelay } from "../backoff";
 import type { ServiceBase } from "../ports";
 
-export const pollIntervalMs = 30_000;
+const pollIntervalMs = 30_000;
 
 export class SyncLoop {
   private isStarted = false;
