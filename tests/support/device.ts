@@ -1,6 +1,6 @@
 // A phone in Node: the app's real session and services, on real SQLite, against a real server.
 import { randomUUID } from "node:crypto";
-import { mkdtemp, rm } from "node:fs/promises";
+import { cp, mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { openWorkspace } from "@/services/openWorkspace";
@@ -23,12 +23,13 @@ const whileAlive = (life, port) =>
 
 /**
  * Signs `account` in and opens its workspace. With `idle`, the loops are not started, and a test runs them itself.
- * `onOpened` sees each launch's workspace before it starts. `ports` replaces the clock, `fetch`, `random` or `newId`.
+ * `stored` is what an earlier install left: `{ sqlite, keychain, documents }`. `onOpened` sees each launch's workspace
+ * before it starts. `ports` replaces the clock, `fetch`, `random` or `newId`.
  */
-export async function openDevice(server, account, { idle = false, onOpened = () => {}, ...ports } = {}) {
+export async function openDevice(server, account, { idle = false, stored, onOpened = () => {}, ...ports } = {}) {
   const { clock = systemClock, fetch = globalThis.fetch, random = Math.random, newId = randomUUID } = ports;
-  const sqliteFile = await createSqliteFile();
-  let keychain = null;
+  const sqliteFile = await createSqliteFile(stored?.sqlite);
+  let keychain = stored?.keychain ?? null;
   let life;
 
   const device = {
@@ -37,6 +38,7 @@ export async function openDevice(server, account, { idle = false, onOpened = () 
     /** The app's own folder. Move it between a kill and a launch, as iOS may. */
     folder: await mkdtemp(join(tmpdir(), "restoration-phone-")),
     online: true,
+    keychain: () => keychain,
     /** What the app would have sent to its crash reporter. */
     errors: [],
     /** Called before each SQL statement; it may call `kill`. */
@@ -98,6 +100,7 @@ export async function openDevice(server, account, { idle = false, onOpened = () 
       await rm(device.folder, { recursive: true, force: true, maxRetries: 3 });
     },
   };
+  if (stored) await cp(stored.documents, join(device.folder, "documents"), { recursive: true });
   await device.launch();
   return device;
 }

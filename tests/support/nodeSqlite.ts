@@ -2,9 +2,9 @@
 import initSqlJs from "sql.js";
 
 /** A database that outlives its connections, as a file does. Opening it again undoes an unfinished transaction. */
-export async function createSqliteFile() {
+export async function createSqliteFile(bytes = undefined) {
   const { Database } = await initSqlJs();
-  const database = new Database();
+  const database = new Database(bytes);
   let current;
 
   function run(sql, params = []) {
@@ -36,6 +36,7 @@ export async function createSqliteFile() {
     },
     /** For a test's own look at the tables. */
     run,
+    toBytes: () => database.export(),
     delete: () => database.close(),
   };
 }
