@@ -10,7 +10,7 @@ const params = z.object({ id: recordId });
 export const inviteEndpoint = defineEndpoint({
   method: "POST",
   path: "/members",
-  summary: "Invites a technician by e-mail",
+  summary: "Invites a technician by e-mail. The owner must have confirmed their own address",
   caller: "owner",
   body: z.object({ email: emailAddress }),
   reply: mailReceipt.extend({ member: memberEntity.record }),

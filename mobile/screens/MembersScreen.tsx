@@ -1,22 +1,28 @@
 import type { MailReceipt } from "@restoration/core/protocol/accounts";
 import type { Member } from "@restoration/core/records/member";
 import { useState } from "react";
+import { requestCode, type CodeRequest } from "@/components/accounts/codeRequest";
+import { CodeSheet } from "@/components/accounts/CodeSheet";
 import { InviteSheet } from "@/components/accounts/InviteSheet";
 import { MemberCard } from "@/components/accounts/MemberCard";
 import { AddButton } from "@/components/shared/AddButton";
 import { Header } from "@/components/shared/Header";
 import { Notice } from "@/components/shared/Notice";
 import { Page } from "@/components/shared/Page";
+import { useAccount } from "@/hooks/useAccount";
+import { useAction } from "@/hooks/useAction";
 import { useCompany } from "@/hooks/useCompany";
 import { useMemberCalls } from "@/hooks/useMemberCalls";
 import { useMembers } from "@/hooks/useMembers";
 import type { ScreenProps } from "@/navigation/routes";
+import { appSession } from "@/stores/appSession";
 
 const ownerFirst = (one: Member, other: Member) =>
   one.role.localeCompare(other.role) || one.email.localeCompare(other.email);
 
 export function MembersScreen({ navigation }: ScreenProps<"Members">) {
   const { name } = useCompany();
+  const account = useAccount();
   const members = useMembers()
     .filter((member) => !member.deletedAt)
     .sort(ownerFirst);
@@ -24,17 +30,36 @@ export function MembersScreen({ navigation }: ScreenProps<"Members">) {
   const [inviting, setInviting] = useState(false);
   const [mailed, setMailed] = useState<MailReceipt & { member: Member }>();
   const invite = async (email: string) => setMailed(await calls.invite(email));
+  const [request, setRequest] = useState<CodeRequest | null>(null);
+  const begin = useAction(async () => {
+    // Asked afresh, because the mailed link may have been opened on another device.
+    if (account.emailProven || (await appSession().session.reloadAccount()).emailProven) setInviting(true);
+    else setRequest(await requestCode(account.email, false));
+    return false;
+  });
 
   return (
     <Page
       header={<Header title="Members" subtitle={name} onBack={navigation.goBack} />}
-      floating={<AddButton label="Invite" onPress={() => setInviting(true)} />}
+      floating={<AddButton label="Invite" disabled={begin.busy} onPress={begin.run} />}
     >
+      <Notice tone="attention" message={begin.error} />
       {members.map((member) => (
         <MemberCard key={member.id} member={member} mailed={member.id === mailed?.member.id ? mailed : undefined} />
       ))}
       {members.length === 1 && <Notice message="Invite your technicians, and everyone works on the same jobs." />}
-      {inviting && <InviteSheet onInvite={invite} onClose={() => setInviting(false)} />}
+      {!account.emailProven && (
+        <Notice message="Before your first invitation, we mail you a code to confirm your own address." />
+      )}
+      {request && (
+        <CodeSheet
+          title="Confirm your address"
+          request={request}
+          onRedeemed={() => setInviting(true)}
+          onClose={() => setRequest(null)}
+        />
+      )}
+      {inviting && !request && <InviteSheet onInvite={invite} onClose={() => setInviting(false)} />}
     </Page>
   );
 }

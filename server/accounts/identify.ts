@@ -20,6 +20,7 @@ export async function identify(
     .select({
       userId: users.id,
       email: users.email,
+      emailProven: users.emailProven,
       membership: { companyId: memberships.companyId, role: memberships.role },
     })
     .from(users)

@@ -24,6 +24,8 @@ async function mailInvitation(context: ServerContext, owner: CompanyMember, id: 
 }
 
 export async function invite(context: ServerContext, owner: CompanyMember, email: string) {
+  // Whoever proves the address later gets this company, and must not find a stranger's technician in it.
+  if (!owner.emailProven) throw new AppError("proof_required");
   const samePerson = and(eq(memberships.companyId, owner.companyId), eq(memberships.email, email));
   if (await context.db.$count(memberships, samePerson)) throw new AppError("already_invited");
 

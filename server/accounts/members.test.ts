@@ -2,17 +2,24 @@ import { randomUUID } from "node:crypto";
 import { sampleRecord } from "@restoration/core/testing/sampleRecords";
 import { describe, expect, test } from "vitest";
 import { inCompanyCommit } from "../sync/companyCommit";
-import { addTechnician, lastMailTo, removeTechnician, sampleEmail, signUpOwner, signUpUser } from "../testing/accounts";
+import {
+  addTechnician,
+  confirmAddress,
+  lastMailTo,
+  removeTechnician,
+  sampleEmail,
+  signUpConfirmedOwner,
+  signUpOwner,
+  signUpUser,
+} from "../testing/accounts";
 import { outcomeOf, shareAccountServer } from "./testing/accountServer";
 
 const shared = shareAccountServer();
 const { call, account, members, askForMail, redeemLink, redeemCode } = shared;
 const invite = (owner, email) => call("POST /members", { as: owner, body: { email } });
 const accept = (user, { body }) => call(`POST /invitations/${body.member.id}/accept`, { as: user });
-const prove = async (user) => {
-  await redeemLink(await askForMail(user.email), { refreshToken: user.refreshToken });
-  return user;
-};
+const prove = (user) => confirmAddress(shared.server, user);
+const newOwner = (company) => signUpConfirmedOwner(shared.server, company);
 
 describe("making a company", () => {
   test("needs only a name, makes the caller its owner, and ignores what only the server may set", async () => {
@@ -41,8 +48,19 @@ describe("making a company", () => {
 });
 
 describe("an invitation", () => {
+  test("needs the owner's own address proven, so that its true holder inherits no stranger's technician", async () => {
+    const [impostor, accomplice] = [await signUpOwner(shared.server), sampleEmail()];
+    expect(outcomeOf(await invite(impostor, accomplice))).toBe("proof_required");
+    expect(shared.server.printed.join("")).not.toContain(accomplice);
+
+    const holder = (await redeemLink(await askForMail(impostor.email))).body;
+    expect(outcomeOf(await invite(impostor, accomplice))).toBe("unauthorized");
+    expect(await members(impostor)).toMatchObject([{ email: impostor.email }]);
+    expect(outcomeOf(await invite(holder, sampleEmail()))).toBe("ok");
+  });
+
   test("names the company and its owner, and its code joins that company", async () => {
-    const [owner, email] = [await signUpOwner(shared.server, { name: "Müller & Söhne <b>" }), sampleEmail()];
+    const [owner, email] = [await newOwner({ name: "Müller & Söhne <b>" }), sampleEmail()];
     expect((await invite(owner, email)).body.member).toMatchObject({ email, userId: null, status: "invited" });
     const mail = lastMailTo(shared.server, email);
     expect(mail.text).toContain(`${owner.email} has invited you to join Müller & Söhne <b>`);
@@ -55,7 +73,7 @@ describe("an invitation", () => {
   });
 
   test("is offered to someone who signs up with a password, who must prove the address to join", async () => {
-    const [owner, email] = [await signUpOwner(shared.server), sampleEmail()];
+    const [owner, email] = [await newOwner(), sampleEmail()];
     const invitation = await invite(owner, email);
     const user = await signUpUser(shared.server, email);
     expect((await account(user)).body.invitations).toEqual([
@@ -67,7 +85,7 @@ describe("an invitation", () => {
   });
 
   test("shuts out someone who had signed up with the invited address", async () => {
-    const [owner, impostor] = [await signUpOwner(shared.server), await signUpUser(shared.server)];
+    const [owner, impostor] = [await newOwner(), await signUpUser(shared.server)];
     await invite(owner, impostor.email);
     expect((await redeemLink(lastMailTo(shared.server, impostor.email))).body.account.membership.role).toBe(
       "technician",
@@ -79,12 +97,12 @@ describe("an invitation", () => {
   });
 
   test("cannot be taken by another address", async () => {
-    const invitation = await invite(await signUpOwner(shared.server), sampleEmail());
+    const invitation = await invite(await newOwner(), sampleEmail());
     expect(outcomeOf(await accept(await prove(await signUpUser(shared.server)), invitation))).toBe("not_found");
   });
 
   test("is not repeated, but can be sent again", async () => {
-    const [owner, email] = [await signUpOwner(shared.server), sampleEmail()];
+    const [owner, email] = [await newOwner(), sampleEmail()];
     const replies = await Promise.all([
       invite(owner, email),
       invite(owner, email.toUpperCase()),
@@ -102,7 +120,7 @@ describe("an invitation", () => {
   });
 
   test("once withdrawn joins nothing, and leaves no address behind", async () => {
-    const [owner, email] = [await signUpOwner(shared.server), sampleEmail()];
+    const [owner, email] = [await newOwner(), sampleEmail()];
     const invitation = await invite(owner, email);
     await call(`DELETE /members/${invitation.body.member.id}`, { as: owner });
     const { body } = await redeemLink(lastMailTo(shared.server, email));
@@ -112,7 +130,7 @@ describe("an invitation", () => {
   });
 
   test("is refused past 50 for one company in 15 minutes", async () => {
-    const owner = await signUpOwner(shared.server);
+    const owner = await newOwner();
     for (let sent = 0; sent < 50; sent++) expect(outcomeOf(await invite(owner, sampleEmail()))).toBe("ok");
     expect(outcomeOf(await invite(owner, sampleEmail()))).toBe("rate_limited");
   });
@@ -125,7 +143,7 @@ describe("someone who already has a company", () => {
     );
 
   test("keeps it on opening the link, and can then give up an empty one", async () => {
-    const [owner, other] = [await signUpOwner(shared.server), await signUpOwner(shared.server)];
+    const [owner, other] = [await newOwner(), await signUpOwner(shared.server)];
     const invitation = await invite(owner, other.email);
     const opened = await redeemLink(lastMailTo(shared.server, other.email), { refreshToken: other.refreshToken });
     expect(opened.body.account.membership.companyId).toBe(other.companyId);
@@ -150,7 +168,7 @@ describe("someone who already has a company", () => {
     ["has jobs", async (other) => addJob(other)],
     ["has other members", (other) => addTechnician(shared.server, other)],
   ])("is told that theirs %s", async (words, fill) => {
-    const [owner, other] = [await signUpOwner(shared.server), await prove(await signUpOwner(shared.server))];
+    const [owner, other] = [await newOwner(), await newOwner()];
     await fill(other);
     const { body } = await accept(other, await invite(owner, other.email));
     expect(body).toEqual({ code: "has_company", message: expect.stringContaining(words) });
@@ -158,15 +176,15 @@ describe("someone who already has a company", () => {
   });
 
   test("as a technician is told to ask its owner", async () => {
-    const technician = await addTechnician(shared.server, await signUpOwner(shared.server));
-    const { body } = await accept(technician, await invite(await signUpOwner(shared.server), technician.email));
+    const technician = await addTechnician(shared.server, await newOwner());
+    const { body } = await accept(technician, await invite(await newOwner(), technician.email));
     expect(body.message).toContain("Ask its owner");
   });
 });
 
 describe("removing a member", () => {
   test("ends their access at once, keeps their name, and lets them be invited back", async () => {
-    const owner = await signUpOwner(shared.server);
+    const owner = await newOwner();
     const technician = await addTechnician(shared.server, owner);
     await removeTechnician(shared.server, owner, technician);
 
@@ -182,7 +200,7 @@ describe("removing a member", () => {
   });
 
   test("is refused for the owner", async () => {
-    const owner = await signUpOwner(shared.server);
+    const owner = await newOwner();
     const [{ id }] = await members(owner);
     expect(outcomeOf(await call(`DELETE /members/${id}`, { as: owner }))).toBe("conflict");
     expect((await account(owner)).body.membership.role).toBe("owner");

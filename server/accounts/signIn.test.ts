@@ -1,7 +1,14 @@
 import { describe, expect, test } from "vitest";
 import { buildServer } from "../app";
 import { backUpDatabase } from "../testing/backup";
-import { lastMailTo, sampleEmail, samplePassword, signUpOwner, signUpUser } from "../testing/accounts";
+import {
+  lastMailTo,
+  sampleEmail,
+  samplePassword,
+  signUpConfirmedOwner,
+  signUpOwner,
+  signUpUser,
+} from "../testing/accounts";
 import { sweepExpired } from "./sweep";
 import { attempts, proofs, signIns } from "./tables";
 import { day, minute, outcomeOf, shareAccountServer } from "./testing/accountServer";
@@ -116,7 +123,7 @@ describe("tokens", () => {
   });
 
   test("a call meant for one company is refused in another", async () => {
-    const [owner, other] = [await signUpOwner(shared.server), await signUpOwner(shared.server)];
+    const [owner, other] = [await signUpConfirmedOwner(shared.server), await signUpOwner(shared.server)];
     const invite = (companyId) =>
       call("POST /members", { as: owner, body: { email: sampleEmail() }, headers: { "x-company-id": companyId } });
     expect([await invite(other.companyId), await invite(owner.companyId)].map(outcomeOf)).toEqual(["no_company", "ok"]);

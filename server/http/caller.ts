@@ -6,12 +6,14 @@ import type { Member } from "@restoration/core/records/member";
 export interface SignedInUser {
   userId: string;
   email: string;
+  emailProven: boolean;
   membership: { companyId: string; role: Member["role"] } | null;
 }
 
 export interface CompanyMember {
   userId: string;
   email: string;
+  emailProven: boolean;
   companyId: string;
   role: Member["role"];
 }
@@ -28,8 +30,8 @@ export async function admit(needed: Endpoint["caller"], identifyUser: () => Prom
   const user = await identifyUser();
   if (needed === "user") return user;
 
-  const { userId, email, membership } = user;
+  const { membership, ...person } = user;
   if (!membership) throw new AppError("no_company");
   if (needed === "owner" && membership.role !== "owner") throw new AppError("owner_only");
-  return { userId, email, ...membership };
+  return { ...person, ...membership };
 }

@@ -2,7 +2,7 @@ import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
 import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
 import { outcomeOf, shareAccountServer } from "../accounts/testing/accountServer";
-import { sampleEmail, signUpOwner, signUpUser } from "../testing/accounts";
+import { sampleEmail, signUpConfirmedOwner, signUpUser } from "../testing/accounts";
 import { sendMail } from "./mailer";
 
 const shared = shareAccountServer();
@@ -26,6 +26,14 @@ const smtp = new SMTPServer({
 });
 const mailTo = (email) => received.findLast(({ recipients }) => recipients.includes(email));
 
+/** Made while mail is printed, which is where the helper reads its proof. */
+async function signUpInviter(company) {
+  const { settings } = shared.server;
+  const { smtpUrl } = settings;
+  settings.smtpUrl = undefined;
+  return signUpConfirmedOwner(shared.server, company).finally(() => (settings.smtpUrl = smtpUrl));
+}
+
 beforeAll(() => new Promise((listening) => smtp.listen(0, "127.0.0.1", listening)));
 afterAll(() => new Promise((closed) => smtp.close(closed)));
 beforeEach(() => {
@@ -45,7 +53,7 @@ test("a magic link goes by SMTP, is not printed, and its code signs in", async (
 test("a company's name stays text in the subject and the body", async () => {
   const name = '<b>"Müller" 💧</b>\nBcc: other@example.com';
   const email = sampleEmail();
-  await call("POST /members", { as: await signUpOwner(shared.server, { name }), body: { email } });
+  await call("POST /members", { as: await signUpInviter({ name }), body: { email } });
   expect(mailTo(email)).toMatchObject({
     recipients: [email],
     html: false,
@@ -60,7 +68,7 @@ test("an address with a comma is never read as a list", async () => {
 });
 
 test("a mail server that is down gets a clear message, and the invitation can simply be made again", async () => {
-  const owner = await signUpOwner(shared.server);
+  const owner = await signUpInviter();
   const invite = () => call("POST /members", { as: owner, body: { email: "retry@example.com" } });
   behaviour.onConnect = (done) => done(new Error("Closed for repairs"));
   expect((await invite()).body).toEqual({

@@ -37,8 +37,22 @@ export async function signUpOwner(server, company = {}) {
   return { ...user, companyId: id, role: "owner" };
 }
 
+/** Proves the user's address, and keeps their password and sign-ins. */
+export async function confirmAddress(server, user) {
+  const { email, password } = user;
+  await succeed(server, "POST /auth/magic-link", { body: { email } });
+  const proof = { token: lastMailTo(server, email).token };
+  await succeed(server, "POST /auth/redeem", { body: { email, proof, password } });
+  return user;
+}
+
+/** An owner who may invite. */
+export const signUpConfirmedOwner = async (server, company) =>
+  confirmAddress(server, await signUpOwner(server, company));
+
 /** Also invites a removed technician back, given their address. */
 export async function addTechnician(server, owner, email = sampleEmail("technician")) {
+  if (!(await succeed(server, "GET /account", { as: owner })).emailProven) await confirmAddress(server, owner);
   const { member } = await succeed(server, "POST /members", { as: owner, body: { email } });
   const body = { email, proof: { token: lastMailTo(server, email).token }, password: samplePassword };
   return { ...asUser(await succeed(server, "POST /auth/redeem", { body })), memberId: member.id };

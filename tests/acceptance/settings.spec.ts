@@ -1,4 +1,4 @@
-import { addTechnician, sampleEmail, samplePassword } from "@restoration/server/testing/accounts";
+import { addTechnician, confirmAddress, sampleEmail, samplePassword } from "@restoration/server/testing/accounts";
 import { seedJob } from "../support/sampleJob";
 import { changeOf, pullRecords, seedChanges } from "../support/seedRecords";
 import { addJob, answer, expectScreen, field, mailAfter, signUp, tap } from "./support/accountSteps";
@@ -43,7 +43,7 @@ test("a password is changed from Settings without leaving it", async ({ server, 
   expect(status).toBe(200);
 });
 
-test("the owner invites, resends and withdraws, and a technician joins by link", async ({
+test("the owner confirms their address, invites, resends and withdraws, and a technician joins by link", async ({
   server,
   owner,
   page,
@@ -53,7 +53,12 @@ test("the owner invites, resends and withdraws, and a technician joins by link",
   await seedJob(server, owner);
   await openSettings(page, owner);
   await tap(page, /^Members/);
-  const { link } = await mailAfter(server, joining, () => invite(page, joining));
+  await reviewScreen(page, "members-unconfirmed");
+  const { code } = await mailAfter(server, owner.email, () => tap(page, "Invite"));
+  await field(page, "Code").fill(code);
+  await tap(page, "Confirm");
+  await field(page, "Their e-mail").fill(joining);
+  const { link } = await mailAfter(server, joining, () => tap(page, "Send invitation"));
   await expect(page.getByText("Technician · Invited")).toBeVisible();
   await invite(page, joining);
   await expect(page.getByText("That address is already a member or invited")).toBeVisible();
@@ -81,7 +86,7 @@ test("an invited user who signs up with a password is offered the invitation fir
   page,
 }) => {
   const email = sampleEmail();
-  await server.call("POST /members", { as: owner, body: { email } });
+  await server.call("POST /members", { as: await confirmAddress(server, owner), body: { email } });
   await mailAfter(server, email, () => signUp(page, email, samplePassword));
   await expectScreen(page, "You are invited");
   await reviewScreen(page, "invited");

@@ -1,6 +1,12 @@
 // A company with one of everything that a route can name, and the people who might try to reach it.
 import { randomUUID } from "node:crypto";
-import { addTechnician, removeTechnician, sampleEmail, signUpOwner } from "@restoration/server/testing/accounts";
+import {
+  addTechnician,
+  removeTechnician,
+  sampleEmail,
+  signUpConfirmedOwner,
+  signUpOwner,
+} from "@restoration/server/testing/accounts";
 import sharp from "sharp";
 import { sampleJpeg, seedJob } from "../support/sampleJob";
 import { callOrThrow } from "../support/seedRecords";
@@ -35,7 +41,7 @@ export async function createSampleCompany(server) {
 
   return {
     owner,
-    callers: { nobody: undefined, technician, removed, outsider: await signUpOwner(server) },
+    callers: { nobody: undefined, technician, removed, outsider: await signUpConfirmedOwner(server) },
     things: {
       jobId,
       lockedJobId: lockedJob.jobId,

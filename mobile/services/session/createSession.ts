@@ -44,11 +44,12 @@ export function createSession(ports: TransportPorts & KeeperPorts) {
       droppedCompanyIds: droppedCompanyIds.filter((id) => id !== account.membership?.companyId),
     }));
 
-  async function reloadAccount(): Promise<void> {
+  async function reloadAccount(): Promise<Account> {
     const [held, changesBefore] = [requireHeld(), accountChanges];
     const account = await api.call(accountEndpoint, {});
     // A slow answer must not undo a company that was made or joined meanwhile.
     if (changesBefore === accountChanges) await keepAccount(held, account);
+    return account;
   }
 
   /** Signing out works offline too: the phone then simply forgets the tokens. */
