@@ -13,6 +13,8 @@ import { storeNamed } from "./stores";
 
 let server;
 beforeAll(async () => {
+  // These tests make the server's rounds themselves.
+  vi.useFakeTimers({ toFake: ["setInterval", "clearInterval"] });
   server = await startTestServer();
 });
 afterAll(() => server.close());
