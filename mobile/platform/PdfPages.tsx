@@ -53,7 +53,7 @@ export default function PdfPages({ read, onOpened, onFailed, cover, zoom = 1 }: 
   const fail = useEffectEvent(() => onFailed());
   useEffect(() => {
     const closing = new AbortController();
-    open(closing.signal).then(setOpened, () => closing.signal.aborted || fail());
+    open(closing.signal).then(setOpened, () => (closing.signal.aborted ? undefined : fail()));
     return () => closing.abort();
   }, []);
 
