@@ -89,6 +89,12 @@ describe("gaps", () => {
     expect(gapsIn(placements, at(20))).toEqual([{ kind: "unreadDays", days: ["2027-01-04", "2027-01-08"] }]);
   });
 
+  test("days still to come need no reading, however far ahead a placement lies", () => {
+    const [soon, never] = ["9000-01-01T00:00:00.000Z", "9999-01-01T00:00:00.000Z"];
+    const placements = [unit({ removedAt: soon }), unit({ placedAt: soon, removedAt: never })];
+    expect(gapsIn(placements, at(5))).toEqual([{ kind: "unreadDays", days: ["2027-01-04", "2027-01-05"] }]);
+  });
+
   test("overlapping placements list each day once", () => {
     const spans = [
       [4, 7],

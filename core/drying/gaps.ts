@@ -23,7 +23,8 @@ function daysWithEquipment({ job, equipment }: JobLog, now: number) {
     const [placed, listed] = [dayOf(from, job.timeZone), days.at(-1)];
     const first = listed && listed >= placed ? addDays(listed, 1) : placed;
     // A unit removed on the stroke of midnight did not run on the new day.
-    for (const day of daysFromTo(first, dayOf(Math.max(from, until - 1), job.timeZone))) days.push(day);
+    const lastRunning = Math.min(now, Math.max(from, until - 1));
+    for (const day of daysFromTo(first, dayOf(lastRunning, job.timeZone))) days.push(day);
   }
   return days;
 }
