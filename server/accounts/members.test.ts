@@ -1,4 +1,7 @@
 import { randomUUID } from "node:crypto";
+import { once } from "node:events";
+import { request } from "node:http";
+import { json } from "node:stream/consumers";
 import { sampleRecord } from "@restoration/core/testing/sampleRecords";
 import { describe, expect, test } from "vitest";
 import { inCompanyCommit } from "../sync/companyCommit";
@@ -197,6 +200,23 @@ describe("removing a member", () => {
       expect.objectContaining({ userId, email, deletedAt: expect.any(String) }),
     );
     expect(await addTechnician(shared.server, owner, email)).toMatchObject({ userId, companyId: owner.companyId });
+  });
+
+  test("also refuses a request of theirs that was still arriving", async () => {
+    const owner = await newOwner();
+    const technician = await addTechnician(shared.server, owner);
+    const headers = { authorization: `Bearer ${technician.accessToken}`, "content-type": "application/json" };
+    const slow = request(`${shared.server.url}/sync`, { method: "POST", headers });
+    const arrived = once(shared.server.app.server, "request");
+    slow.write("{");
+    const [incoming] = await arrived;
+    // The body is read only once its sender has been admitted.
+    await expect.poll(() => incoming.readableFlowing, { timeout: 20_000 }).toBe(true);
+
+    await removeTechnician(shared.server, owner, technician);
+    shared.advance(5_000);
+    const [reply] = await once(slow.end("}"), "response");
+    expect(await json(reply)).toMatchObject({ code: "no_company" });
   });
 
   test("is refused for the owner", async () => {

@@ -20,6 +20,9 @@ type Call<Described extends Endpoint> = ParsedRequestOf<Described> & {
   reply: FastifyReply;
 };
 
+/** A body that takes longer than this to arrive may have outlasted its sender's access. */
+const recheckAfterMs = 1_000;
+
 const fileBytes = z.unknown().meta({ type: "string", format: "binary" });
 const fileReply = (type: string) => ({ content: { [type]: { schema: fileBytes } } });
 
@@ -41,7 +44,9 @@ export function addRoute<Described extends Endpoint>(
   handle: (call: Call<Described>) => Promise<ReplyOf<Described> | FastifyReply>,
   options: Omit<RouteShorthandOptions, "schema" | "onRequest"> = {},
 ) {
-  const callers = new WeakMap<FastifyRequest, Callers[keyof Callers]>();
+  const admitted = new WeakMap<FastifyRequest, { caller: Callers[keyof Callers]; at: number }>();
+  const admitCaller = ({ headers: { authorization, [companyHeader]: company } }: FastifyRequest) =>
+    admit(endpoint.caller, () => identify(app.context, authorization, company));
   app.route({
     ...options,
     method: endpoint.method,
@@ -49,12 +54,13 @@ export function addRoute<Described extends Endpoint>(
     schema: schemaOf(endpoint),
     // Before the body is read, so that a stranger cannot make the server take one in.
     onRequest: async (request) => {
-      const { authorization, [companyHeader]: company } = request.headers;
-      callers.set(request, await admit(endpoint.caller, () => identify(app.context, authorization, company)));
+      admitted.set(request, { caller: await admitCaller(request), at: app.context.now() });
     },
     handler: async (request, reply) => {
       const { params, query, body } = request;
-      const call = { params, query, body, caller: callers.get(request), request, reply };
+      const early = admitted.get(request);
+      const caller = early && app.context.now() - early.at < recheckAfterMs ? early.caller : await admitCaller(request);
+      const call = { params, query, body, caller, request, reply };
       const answer = await handle(call as unknown as Call<Described>);
       // A handler that returns `reply` has answered by itself, and awaiting it waited for that answer's end.
       if (!reply.sent && !reply.raw.destroyed) return answer ?? {};
