@@ -9,6 +9,7 @@ import {
   type ImagePickerOptions,
   type ImagePickerResult,
 } from "expo-image-picker";
+import { Platform } from "react-native";
 import { z } from "zod";
 import type { ImageSources } from "@/services/uploads/ports";
 
@@ -25,19 +26,28 @@ const imagesIn = ({ assets }: ImagePickerResult) =>
     exifOffset: exifText.parse(exif?.OffsetTimeOriginal),
   }));
 
-const explained = (message: string) => (cause: unknown) =>
-  Promise.reject(new AppError("file_unreadable", message, { cause }));
+/** iOS answers before its picker has slid away, and drops a sheet that is opened or closed meanwhile. */
+const slideAwayMs = Platform.OS === "ios" ? 600 : 0;
+
+async function imagesFrom(picking: Promise<ImagePickerResult>, failure: string) {
+  try {
+    return imagesIn(await picking);
+  } catch (cause) {
+    throw new AppError("file_unreadable", failure, { cause });
+  } finally {
+    await new Promise<void>((resolve) => setTimeout(resolve, slideAwayMs));
+  }
+}
 
 export const imageSources: ImageSources = {
   mayUseCamera: async () => (await requestCameraPermissionsAsync()).granted,
 
-  takePhoto: () =>
-    launchCameraAsync(options).then(imagesIn, explained("The camera gave no photo. Try again, or use the library.")),
+  takePhoto: () => imagesFrom(launchCameraAsync(options), "The camera gave no photo. Try again, or use the library."),
 
   pickFromLibrary: ({ many }) =>
-    launchImageLibraryAsync({ ...options, allowsMultipleSelection: many, orderedSelection: many }).then(
-      imagesIn,
-      explained("The library could not hand over those images. If they are in the cloud, connect first."),
+    imagesFrom(
+      launchImageLibraryAsync({ ...options, allowsMultipleSelection: many, orderedSelection: many }),
+      "The library could not hand over those images. If they are in the cloud, connect first.",
     ),
 
   async takeInterrupted() {

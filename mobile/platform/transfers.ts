@@ -11,6 +11,8 @@ export const createTransfers = (files: FileStore): Transfers => ({
     const { status, body } = await new File(uri).upload(url, {
       httpMethod: method === "PUT" ? "PUT" : "POST",
       headers,
+      // A background session on iOS waits in silence for a connection, or for a time of its own choosing.
+      sessionType: "foreground",
       signal,
       onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
     });

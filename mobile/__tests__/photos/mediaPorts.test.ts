@@ -57,7 +57,10 @@ describe("files", () => {
 
     expect(await transfers.upload(request, "photos/a.jpg", options)).toEqual({ status: 410, text: "gone" });
     expect(upload.mock.contexts[0].uri).toBe(await files.uriOf("photos/a.jpg"));
-    expect(upload.mock.calls[0]).toMatchObject([request.url, { httpMethod: "PUT", headers: request.headers }]);
+    expect(upload.mock.calls[0]).toMatchObject([
+      request.url,
+      { httpMethod: "PUT", sessionType: "foreground", headers: request.headers },
+    ]);
     expect(options.onProgress).toHaveBeenCalledWith(0.25);
   });
 });
