@@ -6,7 +6,8 @@ import { ensureDependencies } from "./support/dependencies.js";
 import { ensureWebApp } from "./support/webApp.js";
 
 // An install from a git URL runs no hook but "prepare", which npm also runs when a developer installs in a clone.
-const { npm_command: command, INIT_CWD: startedIn = root } = process.env;
+const command = process.env.npm_command;
+const startedIn = process.env.INIT_CWD ?? root;
 if (command && command !== "pack" && !relative(root, startedIn).startsWith("..")) process.exit(0);
 
 ensureDependencies();

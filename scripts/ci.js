@@ -1,4 +1,5 @@
 // Runs every check, two at a time, and prints each one's output whole. Arguments choose checks by name.
+import { Buffer } from "node:buffer";
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { announce, fail, root, toolEnvironment } from "./support/commands.js";
