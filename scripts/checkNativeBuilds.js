@@ -1,5 +1,5 @@
 // Goes as far towards the phone builds as is possible without the platforms' SDKs, leaving nothing in the clone.
-import { cpSync, mkdtempSync, rmSync, symlinkSync } from "node:fs";
+import { cpSync, mkdirSync, mkdtempSync, rmSync, symlinkSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { basename, join } from "node:path";
 import { announce, root, runOrExit } from "./support/commands.js";
@@ -13,7 +13,11 @@ announce("Bundling the app for iOS and Android");
 // Hermes' compiler is published for x64 Linux, but not for Arm Linux.
 const bytecode = process.platform === "linux" && process.arch !== "x64" ? ["--no-bytecode"] : [];
 const platforms = ["--platform", "ios", "--platform", "android"];
-runOrExit("expo", ["export", ...platforms, ...bytecode, "--output-dir", join(scratch, "bundles")], { cwd: app });
+// Metro's usual cache is shared by every clone on the machine, yet remembers one clone's path to each DOM component.
+const cache = join(root, "node_modules", ".cache", "native");
+mkdirSync(cache, { recursive: true });
+const output = ["--output-dir", join(scratch, "bundles")];
+runOrExit("expo", ["export", ...platforms, ...bytecode, ...output], { cwd: app, env: { TMPDIR: cache } });
 
 announce("Generating the native projects");
 const generated = new Set(["node_modules", "dist", ".expo", "ios", "android"]);
