@@ -31,6 +31,7 @@ export function MembersScreen({ navigation }: ScreenProps<"Members">) {
   const [mailed, setMailed] = useState<MailReceipt & { member: Member }>();
   const invite = async (email: string) => setMailed(await calls.invite(email));
   const [request, setRequest] = useState<CodeRequest | null>(null);
+  const [confirmed, setConfirmed] = useState(false);
   const begin = useAction(async () => {
     // Asked afresh, because the mailed link may have been opened on another device.
     if (account.emailProven || (await appSession().session.reloadAccount()).emailProven) setInviting(true);
@@ -51,15 +52,16 @@ export function MembersScreen({ navigation }: ScreenProps<"Members">) {
       {!account.emailProven && (
         <Notice message="Before your first invitation, we mail you a code to confirm your own address." />
       )}
+      {confirmed && !mailed && <Notice tone="progress" message="Your address is confirmed. Tap Invite to go on." />}
       {request && (
         <CodeSheet
           title="Confirm your address"
           request={request}
-          onRedeemed={() => setInviting(true)}
+          onRedeemed={() => setConfirmed(true)}
           onClose={() => setRequest(null)}
         />
       )}
-      {inviting && !request && <InviteSheet onInvite={invite} onClose={() => setInviting(false)} />}
+      {inviting && <InviteSheet onInvite={invite} onClose={() => setInviting(false)} />}
     </Page>
   );
 }

@@ -57,8 +57,8 @@ test("the owner confirms their address, invites, resends and withdraws, and a te
   const { code } = await mailAfter(server, owner.email, () => tap(page, "Invite"));
   await field(page, "Code").fill(code);
   await tap(page, "Confirm");
-  await field(page, "Their e-mail").fill(joining);
-  const { link } = await mailAfter(server, joining, () => tap(page, "Send invitation"));
+  await expect(page.getByText(/Your address is confirmed/)).toBeVisible();
+  const { link } = await mailAfter(server, joining, () => invite(page, joining));
   await expect(page.getByText("Technician · Invited")).toBeVisible();
   await invite(page, joining);
   await expect(page.getByText("That address is already a member or invited")).toBeVisible();

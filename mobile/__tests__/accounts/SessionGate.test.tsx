@@ -37,12 +37,10 @@ const openLink = () =>
 global.fetch = jest.fn();
 
 beforeEach(async () => {
-  fetch
-    .mockReset()
-    .mockImplementation(async (url) => ({
-      status: 200,
-      text: async () => JSON.stringify(url.endsWith("/redeem") ? lee : {}),
-    }));
+  fetch.mockReset().mockImplementation(async (url) => ({
+    status: 200,
+    text: async () => JSON.stringify(url.endsWith("/redeem") ? lee : {}),
+  }));
   tokenVault.read.mockResolvedValue(JSON.stringify({ ...pat, droppedCompanyIds: [], deletionAsked: false }));
   await appSession().session.load();
   render(

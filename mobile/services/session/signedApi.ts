@@ -8,7 +8,7 @@ import type { Transport } from "./transport";
 interface Dependencies {
   keeper: SignInKeeper;
   transport: Transport;
-  onNoCompany(): Promise<void>;
+  onNoCompany(): Promise<unknown>;
   /** Ties every call to this user and company, whoever has signed in since. */
   identity?: Identity;
 }
