@@ -63,3 +63,7 @@ test("a month of 1,800 readings asks Intl about once a day", () => {
   for (let index = 0; index < 1800; index++) dayOf(Date.UTC(2027, 5, 1) + index * 24 * 60_000, "Europe/Oslo");
   expect(format).toHaveBeenCalledTimes(31);
 });
+
+test("a zone that this phone does not know reads as the phone's own", () => {
+  expect(formatTime(new Date(2027, 0, 4, 16, 5).getTime(), "Europe/Newly_Named")).toBe("4:05 PM");
+});

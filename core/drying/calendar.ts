@@ -6,16 +6,19 @@ type Time = string | number;
 const toMs = (time: Time) => (typeof time === "number" ? time : Date.parse(time));
 
 /** Asks Intl only for a plain numeric date: Hermes lacks the "longOffset" names that date libraries read. */
+function clockIn(timeZone: string) {
+  const parts = { year: "numeric", month: "numeric", day: "numeric", hour: "numeric", minute: "numeric" } as const;
+  try {
+    return new Intl.DateTimeFormat("en-US", { ...parts, timeZone });
+  } catch (error) {
+    // An older phone may not know a colleague's name for the zone, such as Europe/Kyiv. Its own is the best guess.
+    if (error instanceof RangeError) return new Intl.DateTimeFormat("en-US", parts);
+    throw error;
+  }
+}
+
 function createOffsetLookup(timeZone: string) {
-  const numeric = "numeric";
-  const clock = new Intl.DateTimeFormat("en-US", {
-    timeZone,
-    year: numeric,
-    month: numeric,
-    day: numeric,
-    hour: numeric,
-    minute: numeric,
-  });
+  const clock = clockIn(timeZone);
   const ask = (time: number) => {
     const text = clock.format(time);
     const [month = 1, day, year = 1970, hour = 0, minute] = (text.match(/\d+/g) ?? []).map(Number);
