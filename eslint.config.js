@@ -19,6 +19,16 @@ const forbidImports = (files, ignores, ...patterns) => ({
   },
 });
 const serverCode = { group: ["@restoration/server/*", "node:*"], message: "The app shares only core with the server." };
+const notInHermes = "The phone's engine, Hermes, lacks this, although Node and browsers have it.";
+const missingMembers = [
+  { property: "toSorted" },
+  { property: "throwIfAborted" },
+  { object: "Object", property: "groupBy" },
+  { object: "Map", property: "groupBy" },
+  { object: "Array", property: "fromAsync" },
+  { object: "Intl", allowProperties: ["Collator", "DateTimeFormat", "NumberFormat"] },
+];
+const missingGlobals = ["window", "document", "navigator", "localStorage", "crypto", "Buffer", "Iterator"];
 
 export default defineConfig([
   globalIgnores(["**/dist/", "**/.expo/", ".data/", "test-results/", "mobile/android/", "mobile/ios/"]),
@@ -48,6 +58,14 @@ export default defineConfig([
       "@typescript-eslint/no-non-null-assertion": "error",
       "@typescript-eslint/no-empty-function": "error",
       "@typescript-eslint/no-floating-promises": "error",
+    },
+  },
+  {
+    files: ["{core,mobile}/**/*.{ts,tsx}"],
+    ignores: [...tests, "**/*.web.*", "mobile/platform/PdfPages.tsx"],
+    rules: {
+      "no-restricted-properties": ["error", ...missingMembers.map((member) => ({ ...member, message: notInHermes }))],
+      "no-restricted-globals": ["error", ...missingGlobals.map((name) => ({ name, message: notInHermes }))],
     },
   },
   forbidImports(["core/**"], [], {
