@@ -124,14 +124,18 @@ test("a colleague's edit that arrives in an open form neither replaces typing no
   await expect(page.getByText("Their notes")).toHaveCount(1);
 });
 
-test("a half-typed date is refused, not dropped", async ({ owner, page }) => {
+test("a half-typed date is refused, not dropped, and its error scrolls into view", async ({ owner, page }) => {
   await signIn(page, owner);
   await button(page, "New job").click();
   await page.getByLabel("Client name").fill("Sample Client");
   await page.getByLabel("Site address").fill("1 Example Street");
   await page.getByLabel("Loss date", { exact: true }).pressSequentially("0301");
+  await page.getByLabel("Notes").fill("Far below the date");
+  await page.mouse.move(100, 300);
+  await page.mouse.wheel(0, 5000);
+  await expect(page.getByLabel("Loss date", { exact: true })).not.toBeInViewport();
   await button(page, "Save job").click();
-  await expect(page.getByText("Enter a date")).toBeVisible();
+  await expect(page.getByText("Enter a date")).toBeInViewport();
 
   await page.getByLabel("Loss date", { exact: true }).fill("0026-03-01");
   await expect(page.getByText("Enter the year in full")).toBeVisible();

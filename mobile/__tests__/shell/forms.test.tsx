@@ -4,7 +4,7 @@ import { AppError } from "@restoration/core/protocol/errors";
 import { captureException } from "@sentry/react-native";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { useForm } from "react-hook-form";
-import { Platform } from "react-native";
+import { DeviceEventEmitter, Modal, Platform, ScrollView, TextInput } from "react-native";
 import { z } from "zod";
 import { ConfirmProvider } from "@/components/shared/ConfirmDialog";
 import { ErrorBoundary } from "@/components/shared/ErrorBoundary";
@@ -96,6 +96,22 @@ test("only a quantity that can be negative gets a keypad with a minus sign", () 
   const signed = Platform.OS === "ios" ? "numbers-and-punctuation" : "numeric";
   expect(screen.getByLabelText("Temperature")).toHaveProp("keyboardType", signed);
   expect(screen.getByLabelText("Humidity")).toHaveProp("keyboardType", "decimal-pad");
+});
+
+test("on iOS a sheet leaves at once, so that the next thing can open", () => {
+  openSheet();
+  const modal = screen.UNSAFE_getByType(Modal);
+  expect(modal.props.animationType).toBe("fade");
+  act(() => modal.props.onShow());
+  expect(modal.props.animationType).toBe(Platform.OS === "ios" ? "none" : "fade");
+});
+
+test("on iOS a sheet scrolls back to the focused input once the keyboard is up", () => {
+  const input = { measureLayout: (_content, onMeasured) => onMeasured(0, 448) };
+  jest.spyOn(TextInput.State, "currentlyFocusedInput").mockReturnValueOnce(input);
+  openSheet();
+  act(() => DeviceEventEmitter.emit("keyboardDidShow", { endCoordinates: { height: 300 } }));
+  expect(ScrollView.prototype.scrollTo.mock.calls).toEqual(Platform.OS === "ios" ? [[{ y: 400 }]] : []);
 });
 
 test("a screen that crashes is reported and offers a way back", async () => {

@@ -10,15 +10,18 @@ interface Props<Typed extends FieldValues, Valid, Value>
 
 export function ChoiceField<Typed extends FieldValues, Valid, Value>(props: Props<Typed, Valid, Value>) {
   const { control, name, options, variant, disabled, onChosen, ...frame } = props;
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value: chosen, onChange },
+    fieldState,
+  } = useController({ control, name });
   const choose = (value: Value) => {
     // Tapping an optional choice again takes it back.
-    field.onChange(frame.optional && value === field.value ? null : value);
+    onChange(frame.optional && value === chosen ? null : value);
     onChosen?.(value);
   };
   return (
-    <FieldFrame {...frame} error={fieldState.error?.message}>
-      <Choice<Value> {...{ options, variant, disabled }} label={frame.label} value={field.value} onChange={choose} />
+    <FieldFrame {...frame} ref={ref} error={fieldState.error?.message}>
+      <Choice<Value> {...{ options, variant, disabled }} label={frame.label} value={chosen} onChange={choose} />
     </FieldFrame>
   );
 }

@@ -24,12 +24,15 @@ export function DateField<Typed extends FieldValues, Valid>({
   mode = "date",
   ...frame
 }: Props<Typed, Valid>) {
-  const { field, fieldState } = useController({ control, name });
-  const held: string | null = field.value;
-  const hold = (picked: Date | null) => field.onChange(picked && heldForm(picked, mode));
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  const held: string | null = value;
+  const hold = (picked: Date | null) => onChange(picked && heldForm(picked, mode));
 
   return (
-    <FieldFrame {...frame} box="filled" error={fieldState.error?.message}>
+    <FieldFrame {...frame} ref={ref} box="filled" error={fieldState.error?.message}>
       <DateTimeInput label={frame.label} mode={mode} value={held ? parseISO(held) : null} onChange={hold} />
       {frame.optional && held ? (
         <IconButton icon={X} label={`Clear ${frame.label}`} onPress={() => hold(null)} />

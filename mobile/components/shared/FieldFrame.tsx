@@ -1,8 +1,9 @@
-import type { ReactNode } from "react";
+import { use, useImperativeHandle, useRef, type ReactNode, type Ref } from "react";
 import type { Control, FieldPath, FieldValues } from "react-hook-form";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { colors, radius, space } from "@/constants/theme";
 import { AppText } from "./AppText";
+import { RevealFieldContext } from "./FieldScrolling";
 
 /** What every field takes: its place in a react-hook-form form, and its words. */
 export interface BoundFieldProps<Typed extends FieldValues, Valid> {
@@ -19,13 +20,18 @@ interface Props extends Omit<BoundFieldProps<FieldValues, unknown>, "control" | 
   /** The box around the input. A choice draws its own. */
   box?: "filled" | "underlined";
   focused?: boolean;
+  /** For a field with no input to focus: the form "focuses" its first error, which scrolls it into view. */
+  ref?: Ref<{ focus(): void }>;
   children: ReactNode;
 }
 
-export function FieldFrame({ label, hint, optional, error, box, focused, style, children }: Props) {
+export function FieldFrame({ label, hint, optional, error, box, focused, style, ref, children }: Props) {
+  const frame = useRef<View>(null);
+  const reveal = use(RevealFieldContext);
+  useImperativeHandle(ref, () => ({ focus: () => frame.current && reveal?.(frame.current) }), [reveal]);
   const note = error ?? hint;
   return (
-    <View style={[styles.field, style]}>
+    <View ref={frame} style={[styles.field, style]}>
       <AppText variant="label">
         {label}
         {optional && (

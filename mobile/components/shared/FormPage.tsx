@@ -1,12 +1,17 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useState, type ReactNode } from "react";
+import { useRef, useState, type ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
-import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
 import { space } from "@/constants/theme";
 import { useBottomInset } from "@/hooks/useBottomInset";
+import { FieldScrolling } from "./FieldScrolling";
 import { FooterBar } from "./FooterBar";
 import { Header, type HeaderProps } from "./Header";
+import { LeaveGuard } from "./LeaveGuard";
 import { Page, pageContent } from "./Page";
 import { useFormFooter, type FormProps } from "./useFormFooter";
 
@@ -21,6 +26,7 @@ export function FormPage<Typed extends FieldValues, Valid>(props: Props<Typed, V
   const { title, subtitle, onBack, actions, banner, children } = props;
   const { footer, unsaved, confirmDiscard } = useFormFooter(props);
   const [footerHeight, setFooterHeight] = useState(0);
+  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
   const inset = useBottomInset();
 
   return (
@@ -28,11 +34,13 @@ export function FormPage<Typed extends FieldValues, Valid>(props: Props<Typed, V
       {onBack && <LeaveGuard unsaved={unsaved} confirmDiscard={confirmDiscard} />}
       {banner}
       <KeyboardAwareScrollView
+        ref={scroller}
         bottomOffset={footerHeight + space.lg}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
       >
-        {children}
+        <FieldScrolling scroller={scroller} style={styles.content}>
+          {children}
+        </FieldScrolling>
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: inset }}>
         <View onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
@@ -41,15 +49,6 @@ export function FormPage<Typed extends FieldValues, Valid>(props: Props<Typed, V
       </KeyboardStickyView>
     </Page>
   );
-}
-
-/** Catches the header's button, the back gesture and Android's back key alike. */
-function LeaveGuard({ unsaved, confirmDiscard }: { unsaved: boolean; confirmDiscard: () => Promise<boolean> }) {
-  const navigation = useNavigation();
-  usePreventRemove(unsaved, ({ data }) => {
-    void confirmDiscard().then((discard) => discard && navigation.dispatch(data.action));
-  });
-  return null;
 }
 
 const styles = StyleSheet.create({

@@ -1,10 +1,11 @@
 import X from "lucide-react-native/icons/x";
-import type { ReactNode } from "react";
-import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { use, useEffect, useRef, useState, type ReactNode } from "react";
+import { Keyboard, Modal, Platform, Pressable, ScrollView, StyleSheet, TextInput, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radius, sizes, space } from "@/constants/theme";
 import { AppText } from "./AppText";
+import { FieldScrolling, RevealFieldContext } from "./FieldScrolling";
 import { IconButton } from "./IconButton";
 import { Row } from "./Row";
 
@@ -18,12 +19,16 @@ interface Props {
 /** A bottom sheet. It is open for as long as it is rendered. */
 export function Sheet({ title, onClose, children, footer }: Props) {
   const { top, bottom } = useSafeAreaInsets();
+  const scroller = useRef<ScrollView>(null);
+  // iOS drops a sheet or a picker that opens while another is fading out, so there it only fades in.
+  const [fades, setFades] = useState(true);
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={fades ? "fade" : "none"}
+      onShow={() => setFades(Platform.OS !== "ios")}
       aria-label={title}
       onRequestClose={onClose}
     >
@@ -41,14 +46,30 @@ export function Sheet({ title, onClose, children, footer }: Props) {
             </AppText>
             <IconButton icon={X} label="Close" onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
+          <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+            <FieldScrolling scroller={scroller} style={styles.content}>
+              {Platform.OS === "ios" && <KeepFocusedInputInView />}
+              {children}
+            </FieldScrolling>
           </ScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
     </Modal>
   );
+}
+
+/** The keyboard shortens the sheet after an input has taken the focus, and only Android then scrolls back to it. */
+function KeepFocusedInputInView() {
+  const reveal = use(RevealFieldContext);
+  useEffect(() => {
+    const subscription = Keyboard.addListener("keyboardDidShow", () => {
+      const input = TextInput.State.currentlyFocusedInput();
+      if (input) reveal?.(input);
+    });
+    return () => subscription.remove();
+  }, [reveal]);
+  return null;
 }
 
 const styles = StyleSheet.create({
