@@ -1,5 +1,5 @@
 import type { JobLog } from "@restoration/core/records/jobLog";
-import { createContext, use } from "react";
+import { createContext, use, useState } from "react";
 import type { LiveRecords } from "@/services/jobs/LiveRecords";
 import { liveJobLog } from "@/services/jobs/liveViews";
 import type { RecordStore } from "@/services/records/RecordStore";
@@ -15,14 +15,21 @@ function sharedLog(records: RecordStore, jobId: string) {
   return log;
 }
 
-/** Tells a job that is still loading from one that is gone. */
+/** Tells a job that is still loading from one that is gone. All screens share one copy, so a second has it at once. */
 export function useJobLogState(jobId: string) {
   const { view: log, loaded } = useLiveRecords(sharedLog(useWorkspace().records, jobId));
   return { log, gone: loaded && !log };
 }
 
-/** All screens share one copy of a job, so a screen opened over Job Detail has it at once. */
-export const useJobLog = (jobId: string): JobLog | undefined => useJobLogState(jobId).log;
+/** For a screen with forms on it: a job that is gone stays as it was last seen, so that they stay too. */
+export function useHeldJobLog(jobId: string) {
+  const { log, gone } = useJobLogState(jobId);
+  const [held, setHeld] = useState(log);
+  if (log && log !== held) setHeld(log);
+  return { log: log ?? (held?.job.id === jobId ? held : undefined), gone };
+}
+
+export const useJobLog = (jobId: string): JobLog | undefined => useHeldJobLog(jobId).log;
 
 export const OpenJobContext = createContext<JobLog | null>(null);
 

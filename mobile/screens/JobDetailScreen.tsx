@@ -1,24 +1,27 @@
-import { useEffect, useState } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect } from "react";
 import { LockBanner } from "@/components/billing/LockBanner";
 import { DisclaimerBanner } from "@/components/jobs/DisclaimerBanner";
 import { Header } from "@/components/shared/Header";
 import { Loading } from "@/components/shared/Loading";
 import { Page } from "@/components/shared/Page";
 import { SyncIcon } from "@/components/sync/SyncIcon";
-import { OpenJobContext, useJobLogState } from "@/hooks/useJobLog";
+import { useMustClose } from "@/hooks/useJobDeletion";
+import { OpenJobContext, useHeldJobLog } from "@/hooks/useJobLog";
 import { JobTabs } from "@/navigation/JobTabs";
 import type { ScreenProps } from "@/navigation/routes";
 
 export function JobDetailScreen({ navigation, route }: ScreenProps<"JobDetail">) {
   const { jobId } = route.params;
-  const { log, gone } = useJobLogState(jobId);
-  // Outlives the job, so that the list can say which one was deleted, here or by a colleague.
-  const [clientName, setClientName] = useState<string>();
-  if (log && log.job.clientName !== clientName) setClientName(log.job.clientName);
+  const { log, gone } = useHeldJobLog(jobId);
+  const clientName = log?.job.clientName;
+  const mustClose = useMustClose(gone);
+  // A screen above may refuse to close, so it is tried again on coming back here.
+  const focused = useIsFocused();
 
   useEffect(() => {
-    if (gone) navigation.popTo("Jobs", { deletedClient: clientName });
-  }, [gone, clientName, navigation]);
+    if (mustClose) navigation.popTo("Jobs", { deletedClient: clientName });
+  }, [mustClose, focused, clientName, navigation]);
 
   return (
     <Page

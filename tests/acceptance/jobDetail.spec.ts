@@ -56,6 +56,32 @@ test("a job that a colleague deletes closes, and the list says so", async ({ ser
   await expect(page.getByText("No jobs yet")).toBeVisible();
 });
 
+for (const [form, tab, opener, field, closer] of [
+  ["the job's form", "Overview", "Edit job", "Client contact", "Back"],
+  ["a reading's form", "Readings", "Add reading", "Temperature", "Back"],
+  ["a sheet", "Activity", "Add note", "Note", "Close"],
+]) {
+  test(`typing in ${form} outlasts a colleague's deletion of the job`, async ({ server, owner, page }) => {
+    const { jobId } = await seedJob(server, owner, { points: 1 });
+    await signIn(page, owner);
+    await openJob(page, "Sample Client", tab);
+    await button(page, opener).click();
+    const input = page.getByRole("textbox", { name: field, exact: true });
+    await input.fill("21");
+
+    await goOffline(page);
+    await seedChanges(server, owner, [changeOf("job", { deletedAt: new Date().toISOString() }, jobId)]);
+    await goOnline(page);
+    await expect(page.getByText("A colleague has deleted this job")).toBeVisible();
+    await expect(input).toHaveValue("21");
+    await expect(page.getByRole("button", { name: /^Save/ })).toBeDisabled();
+
+    await button(page, closer).click();
+    await button(page, "Discard").click();
+    await expect(page.getByText("The job for Sample Client was deleted")).toBeVisible();
+  });
+}
+
 test("Activity shows every kind, folds a run of readings, and takes a note offline", async ({
   server,
   owner,

@@ -6,7 +6,7 @@ import { EmptyMessage } from "@/components/shared/EmptyMessage";
 import { Header } from "@/components/shared/Header";
 import { Loading } from "@/components/shared/Loading";
 import { Page } from "@/components/shared/Page";
-import { useJobLogState } from "@/hooks/useJobLog";
+import { useHeldJobLog } from "@/hooks/useJobLog";
 
 interface Props {
   jobId: string;
@@ -17,7 +17,7 @@ interface Props {
 /** A screen opened over a job, which a colleague may delete meanwhile. */
 export function JobScreen({ jobId, title, children }: Props) {
   const navigation = useNavigation();
-  const { log, gone } = useJobLogState(jobId);
+  const { log, gone } = useHeldJobLog(jobId);
   if (log) return children(log);
   return (
     <Page header={<Header title={title} onBack={navigation.goBack} />}>

@@ -1,4 +1,5 @@
 import { useFormState, type FieldValues, type UseFormReturn } from "react-hook-form";
+import { useDeletionNotice } from "@/hooks/useJobDeletion";
 import { useSubmit } from "@/hooks/useSubmit";
 import { Button } from "./Button";
 import { useConfirm } from "./ConfirmDialog";
@@ -16,8 +17,9 @@ export interface FormProps<Typed extends FieldValues, Valid> {
 
 /** What a form's page and a form's sheet share: saving, the footer, and the question before typing is lost. */
 export function useFormFooter<Typed extends FieldValues, Valid>(props: FormProps<Typed, Valid>) {
-  const { form, onSubmit, submitLabel = "Save", blockedReason, danger } = props;
+  const { form, onSubmit, submitLabel = "Save", danger } = props;
   const { isDirty, errors } = useFormState({ control: form.control });
+  const blockedReason = useDeletionNotice(isDirty) ?? props.blockedReason;
   const confirm = useConfirm();
   const save = useSubmit(form, onSubmit);
   const invalid = Object.keys(errors).length > 0 ? "Check the marked fields." : null;
