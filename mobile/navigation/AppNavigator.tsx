@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { TestStoreSheet } from "@/components/billing/TestStoreSheet";
 import { colors } from "@/constants/theme";
+import { screenHistory } from "@/platform/links";
 import { AirReadingFormScreen } from "@/screens/AirReadingFormScreen";
 import { JobDetailScreen } from "@/screens/JobDetailScreen";
 import { JobFormScreen } from "@/screens/JobFormScreen";
@@ -19,10 +20,12 @@ import type { StackRoutes } from "./routes";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
+// From iOS 26 a swipe anywhere goes back. Where fingers slide on purpose, only one from the edge should.
+const edgeSwipeOnly = { fullScreenGestureEnabled: false };
 
 export function AppNavigator() {
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer theme={theme} linking={screenHistory} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Jobs" component={JobsScreen} />
         <Stack.Screen name="JobForm" component={JobFormScreen} />
@@ -35,8 +38,8 @@ export function AppNavigator() {
         <Stack.Screen name="ReadingForm" component={ReadingFormScreen} />
         <Stack.Screen name="AirReadingForm" component={AirReadingFormScreen} />
         <Stack.Screen name="PointForm" component={PointFormScreen} />
-        <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
-        <Stack.Screen name="Visit" component={VisitScreen} />
+        <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={edgeSwipeOnly} />
+        <Stack.Screen name="Visit" component={VisitScreen} options={edgeSwipeOnly} />
       </Stack.Navigator>
       <TestStoreSheet />
     </NavigationContainer>

@@ -1,3 +1,4 @@
+import type { LinkingOptions } from "@react-navigation/native";
 import * as Linking from "expo-linking";
 
 /** Tells the address that the app was opened with, then each later one. The function returned stops it. */
@@ -14,3 +15,6 @@ export function watchLinks(listener: (address: string) => void): () => void {
 
 /** Hands a link to the installed app. Null here, because this is the installed app. */
 export const openInApp: ((address: string) => void) | null = null;
+
+/** Ties the screens to a browser's history. A phone has none. */
+export const screenHistory: LinkingOptions<ReactNavigation.RootParamList> | undefined = undefined;

@@ -15,3 +15,10 @@ export const watchLinks: typeof phone.watchLinks = (listener) => {
 
 /** Mail programs often make only the browser link tappable, so its page offers the way on to the app. */
 export const openInApp: typeof phone.openInApp = (address) => window.location.assign(address);
+
+/** Each screen is an entry in the history, for Back. All have one address, so a reload starts at Jobs, as a phone does. */
+export const screenHistory: typeof phone.screenHistory = {
+  prefixes: [],
+  getPathFromState: () => "/",
+  getStateFromPath: () => ({ routes: [{ name: "Jobs" }] }),
+};

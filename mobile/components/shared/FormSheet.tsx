@@ -1,5 +1,7 @@
-import type { ReactNode } from "react";
+import { NavigationRouteContext } from "@react-navigation/native";
+import { use, type ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
+import { LeaveGuard } from "./LeaveGuard";
 import { Sheet } from "./Sheet";
 import { useFormFooter, type FormProps } from "./useFormFooter";
 
@@ -24,12 +26,14 @@ export function FormSheet<Typed extends FieldValues, Valid>({
       return outcome;
     },
   });
+  const inNavigator = use(NavigationRouteContext) !== undefined;
   const close = async () => {
     if (!unsaved || (await confirmDiscard())) onClose();
   };
 
   return (
     <Sheet title={title} onClose={() => void close()} footer={footer}>
+      {inNavigator && <LeaveGuard unsaved={unsaved} confirmDiscard={confirmDiscard} />}
       {children}
     </Sheet>
   );
