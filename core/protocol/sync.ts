@@ -72,7 +72,7 @@ export const syncEndpoint = defineEndpoint({
   caller: "member",
   body: z.object({
     cursor: cursor.nullable().default(null),
-    deviceNow: deviceTime.optional(),
+    deviceNow: deviceTime.nullish(),
     // Each is parsed by itself later, so that a malformed one is rejected alone.
     changes: z.array(z.unknown().meta(changeDescription)).default([]),
     deviceId: recordId.optional(),

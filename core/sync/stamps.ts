@@ -6,7 +6,7 @@ export interface Stamp {
   at: number;
   /** When the server took it. It rises with each edit of the record, even across a restore. */
   revision: number;
-  /** The device, or the user of a client that names none. */
+  /** The device, or the request of a client that names none. */
   by: string;
   sequence?: number;
   userId?: string;
@@ -21,8 +21,14 @@ export interface Contender extends Omit<Stamp, "revision"> {
 
 export const revisionOf = ({ stamps = {} }: Row) => Math.max(0, ...Object.values(stamps).map((each) => each.revision));
 
-export const stampOf = (row: Row, field: string): Stamp =>
-  row.stamps?.[field] ?? { at: Date.parse(row.createdAt), revision: 0, by: "" };
+const creationStamp = (at: number): Stamp => ({ at, revision: 0, by: "" });
+
+/** A `createdAt` may run a little ahead, to keep records in order. It must not outrank the edits that follow it. */
+export const stampedAsNew = (record: SyncedRecord, madeAt: number, now: number): Row =>
+  madeAt > now ? { ...record, stamps: { createdAt: creationStamp(now) } } : record;
+
+export const stampOf = ({ stamps, createdAt }: Row, field: string): Stamp =>
+  stamps?.[field] ?? stamps?.createdAt ?? creationStamp(Date.parse(createdAt));
 
 export const hasSeen = ({ seenRevision = -1 }: Contender, held: Stamp) => held.revision <= seenRevision;
 

@@ -9,7 +9,7 @@ import { records, type RecordHistory } from "./tables";
 interface Entry {
   row: Row;
   history: RecordHistory;
-  /** Where it stands in the company's order. Null once this request has changed it. */
+  /** Where it stood in the company's order before this request. Null for a new record. */
   number: number | null;
 }
 
@@ -43,10 +43,11 @@ export class Draft {
   readonly find = (id: string) => this.entries.get(id)?.row;
   readonly historyOf = (id: string) => this.entries.get(id)?.history ?? {};
   readonly numberOf = (id: string) => this.entries.get(id)?.number ?? null;
+  readonly isChanged = (id: string) => this.changed.has(id);
 
   put(row: Row, history = this.historyOf(row.id)) {
     if (row.deletedAt && !this.find(row.id)?.deletedAt) this.deleted.push(row);
-    const entry = { row, history, number: null };
+    const entry = { row, history, number: this.numberOf(row.id) };
     this.entries.set(row.id, entry);
     this.changed.set(row.id, entry);
   }

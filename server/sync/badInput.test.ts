@@ -60,6 +60,12 @@ test("a key named __proto__ spoils nothing", async () => {
   expect(body.rows.find(({ id }) => id === job.id).status).toBe("open");
 });
 
+test("a recovered row that is nested beyond reason is ignored", async () => {
+  const nested = "[".repeat(100_000) + "]".repeat(100_000);
+  const { status } = await post(Buffer.from(`{"recovered":[{"entity":"job","id":"any","notes":${nested}}]}`));
+  expect(status).toBe(200);
+});
+
 test("a future time is brought back to now, so that it cannot stay the latest", async () => {
   const site = siteChanges();
   const nextYear = iso(Date.now() + 365 * dayMs);

@@ -6,7 +6,7 @@ import { jobIdOf, type Edit } from "@restoration/core/records/entities";
 import { entityNouns } from "@restoration/core/records/entityNouns";
 import { toInstant } from "@restoration/core/records/fields";
 import type { Author } from "@restoration/core/records/mergeEdit";
-import { replaces, revisionOf, stampOf, type Contender, type Row } from "@restoration/core/sync/stamps";
+import { replaces, revisionOf, stampedAsNew, stampOf, type Contender, type Row } from "@restoration/core/sync/stamps";
 import { keepCollidingNotes } from "./collidingNotes";
 import type { Draft } from "./Draft";
 import type { ReadChange } from "./readChanges";
@@ -58,14 +58,14 @@ function settle(draft: Draft, row: Row, changeId: string, outcome: "applied" | "
 }
 
 function judgeCreation(judging: Judging, change: ReadChange): Verdict {
-  const { draft, author } = judging;
+  const { draft, author, now } = judging;
   const { changeId, edit, madeAt, contender } = change;
   if (contender.seenRevision !== undefined) {
     return new Refusal("not_found", `The ${entityNouns[edit.entity]} has not been received`, edit.id);
   }
   const record = applyEdit(edit, author, toInstant(madeAt), draft.find);
   if (record instanceof Refusal) return record;
-  return lockRefusal(judging, change, record) ?? settle(draft, record, changeId, "applied");
+  return lockRefusal(judging, change, record) ?? settle(draft, stampedAsNew(record, madeAt, now), changeId, "applied");
 }
 
 function judgeEdit(judging: Judging, change: ReadChange, current: Row): Verdict {

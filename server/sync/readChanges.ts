@@ -1,4 +1,5 @@
 // Parses a request's changes one by one, and puts their times on the server's clock.
+import { randomUUID } from "node:crypto";
 import { changeSchema, type SyncRequest } from "@restoration/core/protocol/sync";
 import { parseEdit, Refusal, refusalOfIssues } from "@restoration/core/records/applyEdit";
 import { entities, type Edit, type EntityName } from "@restoration/core/records/entities";
@@ -30,6 +31,8 @@ function changeIdOf(given: unknown) {
 
 export function readChanges({ changes, deviceNow, deviceId }: SyncRequest, userId: string, now: number) {
   const requestClock = { serverTime: now, offsetMs: deviceNow ? significantOffset(now - Date.parse(deviceNow)) : 0 };
+  // One user can have two devices, so a client that names none is known only for the length of its request.
+  const by = deviceId ?? randomUUID();
   let madeAt = 0;
 
   return changes.map((given): ReadChange | MalformedChange => {
@@ -38,7 +41,9 @@ export function readChanges({ changes, deviceNow, deviceId }: SyncRequest, userI
     const { changeId, updatedAt, clock, sequence, seenRevision } = parsed.data;
     const edit = parseEdit(parsed.data, quickEditSchemaOf);
     if (edit instanceof Refusal) return { changeId, refusal: edit };
-    if (Object.keys(edit.fields).length === 0) {
+    // A client may queue its upload state like any edit. There is nothing to store, and nothing to put right either.
+    const isUploadState = edit.entity === "photo" && "uploadState" in parsed.data.fields;
+    if (Object.keys(edit.fields).length === 0 && !isUploadState) {
       return { changeId, refusal: new Refusal("invalid", "fields: None of them is one that a device may write") };
     }
 
@@ -48,7 +53,7 @@ export function readChanges({ changes, deviceNow, deviceId }: SyncRequest, userI
       changeId,
       edit: correctTimes(edit, stampedAt, madeAt, now),
       madeAt,
-      contender: { at: Math.min(madeAt, now), by: deviceId ?? userId, userId, sequence, seenRevision },
+      contender: { at: Math.min(madeAt, now), by, userId, sequence, seenRevision },
     };
   });
 }

@@ -13,7 +13,13 @@ export function sealedText(row: Row, key: string) {
 }
 
 export function isSealed(row: Row, key: string) {
-  const given = Buffer.from(JSON.stringify(row));
-  const expected = Buffer.from(sealedText(row, key));
-  return given.length === expected.length && timingSafeEqual(given, expected);
+  try {
+    const given = Buffer.from(JSON.stringify(row));
+    const expected = Buffer.from(sealedText(row, key));
+    return given.length === expected.length && timingSafeEqual(given, expected);
+  } catch (error) {
+    // Nested too deeply to write out, which no row of ours is.
+    if (error instanceof RangeError) return false;
+    throw error;
+  }
 }

@@ -58,7 +58,7 @@ export async function takeChanges(
   const { text, cursor } = await readPage(tx, companyId, { after: terms.position, size: pageSize, upTo: startNumber });
   const unchanged = [...touched].filter((id) => {
     const number = draft.numberOf(id);
-    return number !== null && (number <= terms.position || number > cursor.position);
+    return number !== null && !draft.isChanged(id) && (number <= terms.position || number > cursor.position);
   });
   const rows = [...(text ? [text] : []), ...unchanged.map((id) => JSON.stringify(draft.find(id))), ...written];
   const results = verdicts.map((verdict, index) => resultOf(changes[index]?.changeId ?? null, verdict));
