@@ -88,7 +88,10 @@ export const magicLinkEndpoint = defineEndpoint({
   path: "/auth/magic-link",
   summary: "Mails a link and a code that sign in, or sign up a new address",
   caller: "anyone",
-  body: z.object({ email: emailAddress }),
+  body: z.object({
+    email: emailAddress,
+    reason: z.enum(["signIn", "confirm"]).default("signIn").describe("What the mail says that it is for"),
+  }),
   reply: mailReceipt,
 });
 

@@ -44,9 +44,10 @@ export async function signInRoutes(app: FastifyInstance) {
   });
 
   // It never looks for the account, so neither its reply nor its time can tell whether there is one.
-  addRoute(app, magicLinkEndpoint, async ({ body: { email } }) =>
-    sendMail(context, signInMail(settings, await issueProof(context, "signIn", email))),
-  );
+  addRoute(app, magicLinkEndpoint, async ({ body: { email, reason } }) => {
+    const mailFor = reason === "confirm" ? confirmMail : signInMail;
+    return sendMail(context, mailFor(settings, await issueProof(context, reason, email)));
+  });
 
   addRoute(app, redeemEndpoint, ({ body }) => redeemProof(context, body));
   addRoute(app, refreshEndpoint, ({ body }) => refreshSignIn(context, body.refreshToken));

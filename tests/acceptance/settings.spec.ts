@@ -54,7 +54,8 @@ test("the owner confirms their address, invites, resends and withdraws, and a te
   await openSettings(page, owner);
   await tap(page, /^Members/);
   await reviewScreen(page, "members-unconfirmed");
-  const { code } = await mailAfter(server, owner.email, () => tap(page, "Invite"));
+  const { code, text, reason } = await mailAfter(server, owner.email, () => tap(page, "Invite"));
+  expect([text, reason]).toEqual([expect.stringContaining("Confirm your address"), "confirm"]);
   await field(page, "Code").fill(code);
   await tap(page, "Confirm");
   await expect(page.getByText(/Your address is confirmed/)).toBeVisible();

@@ -8,7 +8,7 @@ export interface CodeRequest extends MailReceipt {
 }
 
 export async function requestCode(email: string, setsPassword: boolean): Promise<CodeRequest> {
-  return { email, setsPassword, ...(await appSession().session.requestMail(email)) };
+  return { email, setsPassword, ...(await appSession().session.requestMail(email, setsPassword)) };
 }
 
 export const describeDelivery = ({ delivery }: MailReceipt, what: string, email: string) =>

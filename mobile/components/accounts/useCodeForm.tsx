@@ -20,7 +20,7 @@ export function useCodeForm(request: CodeRequest, variant: "filled" | "underline
   const [resent, setResent] = useState(false);
   const resend = useAction(async () => {
     setResent(false);
-    await session.requestMail(email);
+    await session.requestMail(email, setsPassword);
     setResent(true);
   });
   const field = { control: form.control, variant };

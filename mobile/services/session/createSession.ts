@@ -71,7 +71,12 @@ export function createSession(ports: TransportPorts & KeeperPorts) {
     signUp: async (body: BodyOf<typeof signUpEndpoint>) => keeper.begin(await api.call(signUpEndpoint, { body })),
     signIn: async ({ email, password }: BodyOf<typeof signInEndpoint>) =>
       keeper.begin(await api.call(signInEndpoint, { body: { email, password } })),
-    requestMail: (email: string) => api.call(magicLinkEndpoint, { body: { email } }),
+
+    /** Someone who is signed in, and wants no new password, can only be confirming their address. */
+    requestMail(email: string, setsPassword: boolean) {
+      const reason = keeper.held && !setsPassword ? "confirm" : "signIn";
+      return api.call(magicLinkEndpoint, { body: { email, reason } });
+    },
 
     async redeem(redemption: Omit<BodyOf<typeof redeemEndpoint>, "refreshToken">) {
       const { held } = keeper;
