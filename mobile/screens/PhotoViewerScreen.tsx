@@ -1,5 +1,6 @@
 import { formatDateTime } from "@restoration/core/drying/calendar";
 import type { JobLog } from "@restoration/core/records/jobLog";
+import type { Photo } from "@restoration/core/records/photo";
 import ImageOff from "lucide-react-native/icons/image-off";
 import Trash from "lucide-react-native/icons/trash";
 import { useMemo, useState } from "react";
@@ -32,7 +33,8 @@ function Viewer({ log: { job, chambers, photos }, navigation, route }: ScreenPro
   const library = useWorkspace().photos;
   const confirm = useConfirm();
   const { canEdit, lockReason } = useJobAccess(job);
-  const [editing, setEditing] = useState(false);
+  // Kept, so that a caption being typed outlasts a colleague's deletion of the photo.
+  const [edited, setEdited] = useState<Photo>();
   const ordered = useMemo(() => photoGroups({ chambers, photos }).flatMap((group) => group.photos), [chambers, photos]);
   const { photoId } = route.params;
   const index = ordered.findIndex(({ id }) => id === photoId);
@@ -52,15 +54,11 @@ function Viewer({ log: { job, chambers, photos }, navigation, route }: ScreenPro
     if (!step(1) && !step(-1)) navigation.goBack();
   });
 
-  if (!photo) {
-    return (
-      <Page header={<Header title="Photo" onBack={navigation.goBack} />}>
-        <EmptyMessage icon={ImageOff} title="This photo has been deleted" message="Go back to see the others." />
-      </Page>
-    );
-  }
-
-  return (
+  const page = !photo ? (
+    <Page header={<Header title="Photo" onBack={navigation.goBack} />}>
+      <EmptyMessage icon={ImageOff} title="This photo has been deleted" message="Go back to see the others." />
+    </Page>
+  ) : (
     <Page
       scroll={false}
       header={
@@ -76,21 +74,27 @@ function Viewer({ log: { job, chambers, photos }, navigation, route }: ScreenPro
           photo={photo}
           chamberName={chambers.find(({ id }) => id === photo.chamberId)?.name ?? noChamber}
           canEdit={canEdit}
-          onEdit={() => setEditing(true)}
+          onEdit={() => setEdited(photo)}
         />
       }
     >
       <Notice strip tone={remove.error ? "attention" : "neutral"} message={remove.error ?? lockReason} />
       <PhotoStage photo={photo} hasPrevious={index > 0} hasNext={index < ordered.length - 1} onStep={step} />
-      {editing && (
+    </Page>
+  );
+
+  return (
+    <>
+      {page}
+      {edited && (
         <PhotoDetailsSheet
           title="Edit photo"
-          photos={[photo]}
+          photos={[photo ?? edited]}
           chambers={chambers}
-          blockedReason={lockReason}
-          onClose={() => setEditing(false)}
+          blockedReason={photo ? lockReason : "This has been deleted."}
+          onClose={() => setEdited(undefined)}
         />
       )}
-    </Page>
+    </>
   );
 }

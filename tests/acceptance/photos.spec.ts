@@ -211,3 +211,17 @@ test("shows why an upload failed, on the grid and the Sync screen, until a retry
   await expect(page.getByText("1 file to upload")).toBeHidden({ timeout: 60_000 });
   expect(await photosOn(server, owner)).toMatchObject([{ remoteKey: expect.any(String) }]);
 });
+
+test("a caption being typed outlasts a colleague's deletion of the photo", async ({ server, owner, page }) => {
+  const { photoIds } = await seedJob(server, owner, { photos: 1 });
+  await openPhotos(page, owner);
+  await cells(page).click();
+  await button(page, "Edit caption and chamber").click();
+  await page.getByLabel("Caption", { exact: true }).fill("Half a caption");
+
+  await goOffline(page);
+  await seedChanges(server, owner, [changeOf("photo", { deletedAt: new Date().toISOString() }, photoIds[0])]);
+  await goOnline(page);
+  await expect(page.getByText("This has been deleted.")).toBeVisible();
+  await expect(page.getByLabel("Caption", { exact: true })).toHaveValue("Half a caption");
+});
