@@ -8,7 +8,8 @@ export interface Position {
 
 const fixDeadlineMs = 20_000;
 // Without `maximumAge` a browser answers with its last fix, which is the previous site's.
-const freshFix = { accuracy: Accuracy.High, maximumAge: 0 };
+// Android's dialog asks to turn on Google's location service, and after a no it does not even try GPS.
+const freshFix = { accuracy: Accuracy.High, maximumAge: 0, mayShowUserSettingsDialog: false };
 
 /** In a basement a fix fails or never comes, and either way there is no answer. */
 function answerWithin<Answer>(deadlineMs: number, question: Promise<Answer>) {

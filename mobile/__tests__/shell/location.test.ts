@@ -15,9 +15,10 @@ beforeEach(() => {
   requestForegroundPermissionsAsync.mockResolvedValue({ status: "granted" });
 });
 
-test("gives the position", async () => {
+test("gives the position, without asking to turn on a location service", async () => {
   getCurrentPositionAsync.mockResolvedValue({ coords: { latitude: site.lat, longitude: site.lng } });
   expect(await readPosition()).toEqual(site);
+  expect(getCurrentPositionAsync.mock.lastCall).toMatchObject([{ mayShowUserSettingsDialog: false }]);
 });
 
 test("asks for no position once permission is denied", async () => {
