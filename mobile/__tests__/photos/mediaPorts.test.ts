@@ -2,6 +2,7 @@
 import UPNG from "@pdf-lib/upng";
 import { File, Paths } from "expo-file-system";
 import * as picker from "expo-image-picker";
+import { Platform } from "react-native";
 import { createMediaPorts } from "@/platform/mediaPorts";
 import { renditions } from "@/services/photos/renditions";
 
@@ -154,6 +155,18 @@ describe("the camera and the library", () => {
   ])("takes what Android kept for a killed app (%#)", async (pending, taken) => {
     picker.getPendingResultAsync.mockResolvedValue(pending);
     expect(await sources.takeInterrupted()).toEqual(taken);
+  });
+
+  it("on iOS answers only once the picker has slid away, so that a sheet can open", async () => {
+    jest.useFakeTimers();
+    picker.launchCameraAsync.mockResolvedValue(result);
+    const answered = jest.fn();
+    void sources.takePhoto().then(answered);
+    await jest.advanceTimersByTimeAsync(400);
+    expect(answered).toHaveBeenCalledTimes(Platform.OS === "ios" ? 0 : 1);
+    await jest.runAllTimersAsync();
+    expect(answered).toHaveBeenCalledWith(expected);
+    jest.useRealTimers();
   });
 
   it("explains a camera that fails", async () => {
