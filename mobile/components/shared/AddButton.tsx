@@ -1,5 +1,5 @@
 import Plus from "lucide-react-native/icons/plus";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { colors, radius, shadows, sizes, space } from "@/constants/theme";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { AppText } from "./AppText";
@@ -15,19 +15,27 @@ interface Props {
 export function AddButton({ label, ...rest }: Props) {
   const bottom = useBottomInset() + space.lg;
   return (
-    <Touchable style={[styles.pill, { bottom }]} {...rest}>
-      <Plus size={sizes.icon} color={colors.onPrimary} strokeWidth={2.5} />
-      <AppText variant="strong" color="onPrimary">
-        {label}
-      </AppText>
-    </Touchable>
+    <View style={[styles.backing, { bottom }]}>
+      <Touchable style={styles.pill} {...rest}>
+        <Plus size={sizes.icon} color={colors.onPrimary} strokeWidth={2.5} />
+        <AppText variant="strong" color="onPrimary">
+          {label}
+        </AppText>
+      </Touchable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  pill: {
+  // The pill is see-through while pressed or disabled, and the list must not show through its label.
+  backing: {
     position: "absolute",
     right: space.gutter,
+    borderRadius: radius.pill,
+    backgroundColor: colors.card,
+    boxShadow: shadows.floating,
+  },
+  pill: {
     minHeight: sizes.control,
     flexDirection: "row",
     alignItems: "center",
@@ -36,6 +44,5 @@ const styles = StyleSheet.create({
     paddingRight: space.gutter,
     borderRadius: radius.pill,
     backgroundColor: colors.attention,
-    boxShadow: shadows.floating,
   },
 });
