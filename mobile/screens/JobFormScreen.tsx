@@ -10,10 +10,11 @@ import { useJobLog } from "@/hooks/useJobLog";
 import type { ScreenProps } from "@/navigation/routes";
 
 type Props = ScreenProps<"JobForm">;
+type Editing = { atClaim?: boolean; onDone: () => void };
 
 export function JobFormScreen({ navigation, route }: Props) {
-  const jobId = route.params?.jobId;
-  return jobId ? <StoredJob jobId={jobId} onDone={navigation.goBack} /> : <NewJob navigation={navigation} />;
+  const { jobId, atClaim } = route.params ?? {};
+  return jobId ? <StoredJob {...{ jobId, atClaim }} onDone={navigation.goBack} /> : <NewJob navigation={navigation} />;
 }
 
 function NewJob({ navigation }: Pick<Props, "navigation">) {
@@ -36,9 +37,9 @@ function NewJob({ navigation }: Pick<Props, "navigation">) {
   );
 }
 
-function StoredJob({ jobId, onDone }: { jobId: string; onDone: () => void }) {
+function StoredJob({ jobId, atClaim, onDone }: Editing & { jobId: string }) {
   const log = useJobLog(jobId);
-  if (log) return <EditJob job={log.job} onDone={onDone} />;
+  if (log) return <EditJob job={log.job} {...{ atClaim, onDone }} />;
   return (
     <Page header={<Header title="Edit job" onBack={onDone} />}>
       <Loading />
@@ -46,12 +47,13 @@ function StoredJob({ jobId, onDone }: { jobId: string; onDone: () => void }) {
   );
 }
 
-function EditJob({ job, onDone }: { job: Job; onDone: () => void }) {
+function EditJob({ job, atClaim, onDone }: Editing & { job: Job }) {
   const edits = useJobEdits();
   const { lockReason } = useJobAccess(job);
   return (
     <JobForm
       job={job}
+      atClaim={atClaim}
       // Unlock opens over the form, so what was typed before a lock came can still be saved afterwards.
       banner={<LockBanner job={job} />}
       blockedReason={lockReason && "Unlock the job to save. What you typed stays here."}

@@ -162,6 +162,7 @@ test("each gap on the Report tab leads to its fix", async ({ server, owner, page
   await expect(button(page, "Camera")).toBeVisible();
   await backToReport();
   await button(page, "No claim number").click();
+  await expect(page.getByLabel("Claim number", { exact: true })).toBeInViewport();
   await page.getByLabel("Claim number").fill("CL-1");
   await button(page, /^Save/).click();
   await expect(button(page, "No photos")).toBeVisible();

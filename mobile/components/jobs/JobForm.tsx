@@ -21,9 +21,10 @@ interface Props {
   onBack: () => void;
   blockedReason?: string | null;
   banner?: ReactNode;
+  atClaim?: boolean;
 }
 
-export function JobForm({ job, onSave, onBack, blockedReason, banner }: Props) {
+export function JobForm({ job, onSave, onBack, blockedReason, banner, atClaim }: Props) {
   const { clock } = useWorkspace();
   const values = useMemo(() => jobFormValues(job), [job]);
   const form = useForm({
@@ -83,7 +84,7 @@ export function JobForm({ job, onSave, onBack, blockedReason, banner }: Props) {
           }
         />
       </Card>
-      <ClaimFields form={form} startOpen={job !== undefined} />
+      <ClaimFields form={form} startOpen={job !== undefined} autoFocus={atClaim} />
     </FormPage>
   );
 }

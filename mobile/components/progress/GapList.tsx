@@ -32,7 +32,7 @@ export function GapList({ log, onReadPoint }: Props) {
   function fix(gap: Gap) {
     if (gap.kind === "runningEquipment") openTab("Chambers");
     else if (gap.kind === "noPhotos") openTab("Photos");
-    else if (gap.kind === "noClaimNumber") navigation.navigate("JobForm", { jobId });
+    else if (gap.kind === "noClaimNumber") navigation.navigate("JobForm", { jobId, atClaim: true });
     else setOpened(gap);
   }
 
