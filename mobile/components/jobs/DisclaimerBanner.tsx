@@ -6,13 +6,13 @@ import { Row } from "@/components/shared/Row";
 import { colors, space } from "@/constants/theme";
 import { useDisclaimer } from "@/hooks/useDisclaimer";
 
-/** Smaller than a Notice: on a small phone its words would otherwise take a third of the screen. */
+/** It does not scroll, so it is smaller than a Notice and grows less: its words could otherwise fill a small phone. */
 export function DisclaimerBanner() {
   const { due, dismiss } = useDisclaimer();
   if (!due) return null;
   return (
     <Row gap="md" style={styles.banner}>
-      <AppText variant="caption" style={styles.words}>
+      <AppText variant="caption" maxFontSizeMultiplier={1.3} style={styles.words}>
         {disclaimer}
       </AppText>
       <Button compact variant="secondary" label="Got it" onPress={dismiss} />
