@@ -68,6 +68,7 @@ export default defineConfig([
       "no-restricted-globals": ["error", ...missingGlobals.map((name) => ({ name, message: notInHermes }))],
     },
   },
+  { files: ["mobile/public/*.js"], languageOptions: { globals: { caches: "readonly" } } },
   forbidImports(["core/**"], [], {
     group: [...screenLibraries, "node:*", "@/*", "@restoration/server/*"],
     message: "Core is pure TypeScript: no React, Expo, Node or I/O.",

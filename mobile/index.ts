@@ -1,6 +1,7 @@
 import { registerRootComponent } from "expo";
 import { defineBackgroundSync } from "@/platform/backgroundSync";
-import { startCrashReports } from "@/platform/crashReports";
+import { reportError, startCrashReports } from "@/platform/crashReports";
+import { prepareOfflineStart } from "@/platform/offlineStart";
 import { sendEverything } from "@/services/sync/sendEverything";
 import { appSession } from "@/stores/appSession";
 import { App } from "./App";
@@ -11,3 +12,4 @@ defineBackgroundSync(async () => {
   if (workspace) await sendEverything(workspace);
 });
 registerRootComponent(App);
+prepareOfflineStart().catch(reportError);

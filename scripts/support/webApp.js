@@ -30,6 +30,14 @@ function hashSources() {
   return hash.update(JSON.stringify(buildSettings.sort())).digest("hex");
 }
 
+function listFilesForServiceWorker(folder, id) {
+  const files = filesUnder(folder)
+    .map((path) => `/${relative(folder, path)}`)
+    .filter((path) => /^\/(_expo|assets)\//.test(path));
+  const worker = join(folder, "service-worker.js");
+  writeFileSync(worker, `self.build = ${JSON.stringify({ id, files })};\n${readFileSync(worker, "utf8")}`);
+}
+
 function precompress(folder) {
   for (const file of filesUnder(folder).filter((path) => /\.(js|css|wasm|ttf)$/.test(path))) {
     const bytes = readFileSync(file);
@@ -47,6 +55,7 @@ export function ensureWebApp() {
   // Built aside and then swapped in, so that a failed build leaves the last one whole.
   const draft = join(app, ".expo", `web-${process.pid}`);
   runOrExit("expo", ["export", "--platform", "web", "--output-dir", draft], { cwd: app });
+  listFilesForServiceWorker(draft, sources);
   precompress(draft);
   writeFileSync(join(draft, stampName), sources);
   rmSync(output, { recursive: true, force: true });

@@ -12,7 +12,7 @@ export async function signIn(page, { email, password }) {
   await expect(page.getByRole("heading", { name: "Jobs", exact: true })).toBeVisible();
 }
 
-/** Airplane mode. A browser cannot load the app in it, so use `cutApi` around a restart. */
+/** Airplane mode. */
 export const goOffline = (page) => page.context().setOffline(true);
 export const goOnline = (page) => page.context().setOffline(false);
 
