@@ -25,6 +25,14 @@ async function inspectImage(path: string) {
   }
 }
 
+/** For a file that has no hash to be checked against: a cut one fails to decode. */
+export async function requireWholeImage(path: string) {
+  await sharp(path, { failOn: "truncated" })
+    .resize(8)
+    .toBuffer()
+    .catch((cause: unknown) => Promise.reject(new AppError("upload_damaged", undefined, { cause })));
+}
+
 export const photoKind: FileKind = {
   noun: "photo",
   format: "JPEG",

@@ -8,6 +8,7 @@ import type { ServerContext } from "../context";
 type Located = Pick<ServerContext, "settings">;
 
 export interface Draft {
+  path: string;
   /**
    * Call it inside the company's commit, so that a deletion either comes first or finds the file. `meanwhile` runs
    * while the new name is being flushed, which shortens the time that the lock is held.
@@ -74,7 +75,7 @@ export async function withDraft<Result>(
     await write(file)
       .then(() => Promise.all([file.sync(), inspect?.(path)]))
       .finally(() => file.close());
-    return await take({ storeAs });
+    return await take({ path, storeAs });
   } catch (error) {
     if (!isSystemError(error, "ENOSPC", "EDQUOT")) throw error;
     throw new AppError("storage_full", "The server's disk is full. Tell whoever runs the server", { cause: error });

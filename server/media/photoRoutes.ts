@@ -12,7 +12,7 @@ import sharp from "sharp";
 import type { ServerContext } from "../context";
 import { addRoute } from "../http/addRoute";
 import { inCompanyCommit } from "../sync/companyCommit";
-import { photoKind, unreadableImage } from "./fileKinds";
+import { photoKind, requireWholeImage, unreadableImage } from "./fileKinds";
 import { livePhoto } from "./liveRecords";
 import { openStored, storedPath, withDraft } from "./mediaFolder";
 import { receiveFile } from "./receiveFile";
@@ -49,6 +49,7 @@ export function addPhotoRoutes(app: FastifyInstance) {
         // Read only now, under the lock: it may have been edited, uploaded or deleted while the bytes came in.
         const photo = await livePhoto(tx, companyId, id);
         if (photo.sha256 && photo.sha256 !== sha256) throw new AppError("upload_damaged");
+        if (!photo.sha256) await requireWholeImage(draft.path);
         const remoteKey = photoKey(photo);
         await draft.storeAs(remoteKey, () => write(photo.remoteKey ? [] : [{ ...photo, remoteKey, sha256 }]));
         return { remoteKey };

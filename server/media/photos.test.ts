@@ -65,6 +65,12 @@ describe("uploading a photo", () => {
     expect((await server.call(`GET ${route}`, { as: owner })).body).toEqual(jpeg);
   });
 
+  it("refuses a cut photo that was announced without a hash", async () => {
+    const { put, remoteKey } = await announcePhoto(server, owner, jpeg, {});
+    expect((await put(jpeg.subarray(0, -200))).body.code).toBe("upload_damaged");
+    expect(await remoteKey()).toBeNull();
+  });
+
   it("keeps a caption that was edited while the bytes came in", async () => {
     const { route, photo } = await announcePhoto(server, owner, jpeg);
     const upload = beginUpload(server, `PUT ${route}`, owner, jpeg.subarray(0, 1), jpeg.length);
