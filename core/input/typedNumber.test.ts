@@ -30,7 +30,7 @@ test.each([
 });
 
 test.each([
-  ["1,000", "Write 1000 or 1.000, without the comma"],
+  ["1,000", "The comma could mean 1000 or 1. Write one of those"],
   ["1.2.3", "Enter a number, such as 14.5"],
   ["1e2", "Enter a number, such as 14.5"],
   ["1 5", "Enter a number, such as 14.5"],

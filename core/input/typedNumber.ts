@@ -77,7 +77,8 @@ export function readTypedNumber(typed: string, { unit, range, toStored }: Quanti
   if (!symbolsOf(typedUnit).every((symbol) => symbolsOf(unit).includes(symbol)))
     return { problem: `Enter a number in ${unit}` };
   if (thousandsOrDecimal.test(digits)) {
-    return { problem: `Write ${digits.replace(",", "")} or ${digits.replace(",", ".")}, without the comma` };
+    const [whole, decimal] = [digits.replace(",", ""), Number(digits.replace(",", "."))];
+    return { problem: `The comma could mean ${whole} or ${decimal}. Write one of those` };
   }
 
   // Adding 0 turns a typed "-0" into 0.
