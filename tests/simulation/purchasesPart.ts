@@ -1,7 +1,8 @@
 // The owner buys on two phones, while the store renews, lapses, refunds and scrambles its notifications.
 import { nextOutcome, notificationWay } from "@restoration/core/protocol/testStore";
 import { toInstant } from "@restoration/core/records/fields";
-import { recheckStores } from "@restoration/server/billing/recheck";
+import { retryMs } from "@restoration/server/billing/ledger";
+import { recheckCompany, recheckStores } from "@restoration/server/billing/recheck";
 import { renewTokens } from "@restoration/server/testing/accounts";
 import { customerFor } from "@restoration/server/testing/customer";
 import { checkPurchases } from "./checkPurchases";
@@ -84,6 +85,13 @@ async function actOnPurchase({ dice, tally, refundedByHand }, customer) {
   await customer.act({ purchaseId: purchase.id }, action);
 }
 
+/** Days never pass between a grant and its acknowledgement: the server finishes, or retries, within the first minute. */
+async function advanceCompanyClock({ dice, time, server, owner }, customer) {
+  await time.advance(retryMs);
+  await recheckCompany(server.context, owner.companyId);
+  await customer.advanceDays(dice.pick([1, 4, 31, 31]));
+}
+
 export const purchasesPart = {
   async prepare(world) {
     Object.assign(world, { mayBeLocked: true, refundedByHand: new Set() });
@@ -112,9 +120,7 @@ export const purchasesPart = {
       }),
     ),
     "sees the store act on a purchase": atStore(4, actOnPurchase),
-    "sees the company's clock advance": atStore(3, ({ dice }, customer) =>
-      customer.advanceDays(dice.pick([1, 4, 31, 31])),
-    ),
+    "sees the company's clock advance": atStore(3, advanceCompanyClock),
     "sees the server ask the store": atStore(1, ({ server }) => recheckStores(server.context)),
   },
 
