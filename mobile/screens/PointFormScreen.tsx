@@ -93,7 +93,8 @@ function PointForm({ log, navigation, route: { params } }: ScreenProps<"PointFor
             name="name"
             label="Point name"
             placeholder="North wall, under the window"
-            hint={added && `${added} is saved. Name the next one.`}
+            hint={added && `${added} is saved. Name the next one, or go back.`}
+            {...(added && { enterKeyHint: "next", submitBehavior: "submit", onSubmitEditing: () => addAnother.run() })}
           />
           <MaterialFields isNewPoint={!point} />
           <NumberField

@@ -73,7 +73,8 @@ function ReadingForm({ log, navigation, route: { params } }: ScreenProps<"Readin
         )}
         <Card>
           <MoistureField hint={hint} />
-          <MaterialFields isNewPoint={pointId === newRecord} />
+          {/* Choosing a point fills these in, over whatever was typed. */}
+          {pointId !== "" && <MaterialFields isNewPoint={pointId === newRecord} />}
         </Card>
         <Card>
           <AirFields optional />

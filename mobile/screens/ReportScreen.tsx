@@ -77,7 +77,11 @@ export function ReportScreen({ navigation, route }: JobTabProps<"Report">) {
         </EmptyMessage>
       )}
       {canDownload && !latest && (
-        <EmptyMessage icon={FileText} title="No report yet" message={`${contents} Tap Generate to make it.`} />
+        <EmptyMessage
+          icon={FileText}
+          title={busy ? "Making the report" : "No report yet"}
+          message={busy ? contents : `${contents} Tap Generate to make it.`}
+        />
       )}
       {canDownload && outdated && !progress && (
         <Notice tone="attention" message="The job has changed since this report. Generate it again before sending." />

@@ -7,12 +7,12 @@ import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { LockBanner } from "@/components/billing/LockBanner";
 import { JobScreen } from "@/components/readings/JobScreen";
-import { Button } from "@/components/shared/Button";
 import { useConfirm } from "@/components/shared/ConfirmDialog";
 import { Header } from "@/components/shared/Header";
 import { Loading } from "@/components/shared/Loading";
 import { Notice } from "@/components/shared/Notice";
 import { Page } from "@/components/shared/Page";
+import { DoneButton } from "@/components/visit/DoneButton";
 import { Keypad } from "@/components/visit/Keypad";
 import { PreviousStep } from "@/components/visit/PreviousStep";
 import { StepsSheet } from "@/components/visit/StepsSheet";
@@ -96,7 +96,7 @@ function RunningVisit({ log, navigation, visit }: Props & { visit: VisitRun }) {
           />
         </>
       ) : (
-        <Page footer={<Button label="Done" busy={finish.busy} onPress={finish.run} />}>
+        <Page footer={<DoneButton busy={finish.busy} onPress={finish.run} />}>
           <VisitSummary {...{ log, state }} onGoTo={visit.goTo} />
         </Page>
       )}

@@ -70,3 +70,17 @@ test("a chamber is renamed, and deleted after saying what goes with it", async (
   await page.getByRole("button", { name: "Delete", exact: true }).click();
   await expect(page.getByText("No chambers yet")).toBeVisible();
 });
+
+test("a deleted placement no longer counts, and is noted in Activity", async ({ server, owner, page }) => {
+  await seedJob(server, owner, { chambers: 2 });
+  await signIn(page, owner);
+  await openJob(page, "Sample Client", "Chambers");
+  await expect(page.getByText("Dehumidifier × 2")).toBeVisible();
+  await button(page, /^Dehumidifier DH-1/).click();
+  await button(page, "Delete placement").click();
+  await page.getByRole("button", { name: "Delete", exact: true }).click();
+  await expect(page.getByText("Dehumidifier × 1")).toBeVisible();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+  await page.getByRole("tab", { name: "Activity" }).click();
+  await expect(page.getByText("Placement deleted: Dehumidifier DH-1 in Kitchen")).toBeVisible();
+});

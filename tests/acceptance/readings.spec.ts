@@ -43,9 +43,12 @@ test("check 10: entering 14 against a dry goal of 15 marks the point dry on the 
   await reviewScreen(page, "readings-list");
   await choose(page, "Charts");
   await button(page, "Add reading").click();
+  await fill(page, { "Moisture value": "19" });
+  await button(page, "Save reading").click();
+  await expect(page.getByText("Choose a point")).toBeInViewport();
+  await expect(page.getByText("Enter the dry goal")).toHaveCount(0);
   await choose(page, "North wall");
   await expect(field(page, "Dry goal")).toHaveValue("15");
-  await fill(page, { "Moisture value": "19" });
   await button(page, "Save reading").click();
   const chart = page.getByRole("img", { name: "Drying chart of North wall" });
   await expect(chart).toHaveAccessibleName(/latest 19.*Wet$/);
@@ -113,6 +116,28 @@ test("outlet air shows its grain depression", async ({ server, page }) => {
   await reviewScreen(page, "readings-air");
 });
 
+test("a deleted air reading leaves its figures in Activity", async ({ server, page }) => {
+  const { stored } = await openReadings(server, page, { points: 0 }, ({ jobId }) => [
+    changeOf("airReading", { jobId, place: "outside", tempC: 20, rhPct: 50, takenAt: "2026-01-05T15:00:00.000Z" }),
+  ]);
+  await choose(page, "Air");
+  await button(page, "Outside").click();
+  await expect(page.getByText("at the site")).toHaveCount(0);
+  await button(page, "Delete air reading").click();
+  await page.getByRole("button", { name: "Delete", exact: true }).click();
+  await expect(page.getByText("No air readings yet")).toBeVisible();
+  await page.getByRole("tab", { name: "Activity" }).click();
+  await expect(page.getByText("deleted: it was 68 °F, 50% RH")).toBeVisible();
+  await expect.poll(() => stored("airReading")).toMatchObject([{ deletedAt: expect.any(String) }]);
+});
+
+test("a time is also given as it was at a site in another time zone", async ({ server, page }) => {
+  await openReadings(server, page, { timeZone: "Asia/Tokyo" });
+  await button(page, "Add reading").click();
+  await fill(page, { Taken: "2026-01-05T16:00" });
+  await expect(page.getByText("Jan 6, 7:00 AM at the site")).toBeVisible();
+});
+
 test("points are added one after another, and a retired one no longer counts", async ({ server, page }) => {
   const { stored } = await openReadings(server, page, { chambers: 0 });
   await page.getByRole("tab", { name: "Overview" }).click();
@@ -120,18 +145,20 @@ test("points are added one after another, and a retired one no longer counts", a
   await fill(page, { "Point name": "Sill plate", Material: "Pine", "Dry goal": "16", "Dry standard": "12" });
   await button(page, "Save and add another").click();
   await expect(page.getByText("Sill plate is saved")).toBeVisible();
+  await page.keyboard.type("Joist\n");
+  await expect(page.getByText("Joist is saved")).toBeVisible();
   await page.keyboard.type("Stud");
   await reviewScreen(page, "point-form");
   await button(page, "Save point").click();
-  await expect(page.getByText("0 of 2", { exact: true })).toBeVisible();
+  await expect(page.getByText("0 of 3", { exact: true })).toBeVisible();
 
-  await page.getByRole("tab", { name: "Readings" }).click();
-  await choose(page, "Charts");
+  await page.getByRole("tab", { name: "Chambers" }).click();
+  await button(page, "3 points Sill plate, Joist, Stud").click();
   await button(page, "Edit Stud").click();
   await button(page, "Retire point").click();
   await expect(button(page, "Put back in use")).toBeVisible();
   await reviewScreen(page, "point-retired");
   await button(page, /^Back$/).click();
-  await expect(page.getByText("0 of 1 dry", { exact: true })).toBeVisible();
+  await expect(page.getByText("0 of 2 dry", { exact: true })).toBeVisible();
   await expect.poll(() => stored("chamber")).toMatchObject([{ name: "Affected area" }]);
 });

@@ -30,6 +30,11 @@ test("one wet reading is drawn, with no dry mark", () => {
   expect(screen.queryByText("Dry")).toBeNull();
 });
 
+test("a single reading's axis is in whole numbers, like every other", () => {
+  drawChart({ 4: 31 });
+  expect(screen.getByText("40")).toBeTruthy();
+});
+
 test.each([0, 0.4, 15, 37, 100, 999])("the value axis has room for %d, in at most four whole steps", (value) => {
   const { maxValue, noOfSections, stepValue } = valueAxis([value]);
   expect(maxValue).toBeGreaterThan(value);

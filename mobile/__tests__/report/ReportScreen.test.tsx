@@ -70,6 +70,7 @@ beforeEach(() => printToFileAsync.mockReset().mockImplementation(printThreeSheet
 test("Share prints the job, stamps it, and hands the share sheet and the preview the same PDF", async () => {
   openTab({ canDownload: true });
   press("Share");
+  expect(screen.queryByText(/Tap Generate/)).toBeNull();
   await waitFor(() => expect(shareAsync).toHaveBeenCalled(), patiently);
 
   expect(printToFileAsync.mock.lastCall[0].html).toContain("Sample Client");

@@ -5,7 +5,6 @@ import { AppText } from "@/components/shared/AppText";
 import { Badge } from "@/components/shared/Badge";
 import { Button } from "@/components/shared/Button";
 import { Card } from "@/components/shared/Card";
-import { ListRow } from "@/components/shared/ListRow";
 import { Row } from "@/components/shared/Row";
 import type { Tone } from "@/constants/theme";
 import type { Panel } from "@/hooks/useTestStorePanel";
@@ -47,8 +46,7 @@ export function StorePurchaseCard({
 }: Props) {
   const look = charges.at(-1)?.refundedAt ? ({ label: "Refunded", tone: "attention" } as const) : statusLooks[status];
   return (
-    <Card>
-      <ListRow title={productLabels[product]} trailing={<Badge {...look} />} />
+    <Card title={productLabels[product]} action={<Badge {...look} />}>
       {charges.map(({ id, paidAt, until, refundedAt }) => (
         <AppText key={id} variant="detail" color="textSecondary">
           {price} on {dateOf(paidAt)}

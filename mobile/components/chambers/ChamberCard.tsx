@@ -1,16 +1,19 @@
-// A chamber with its equipment, running units first.
+// A chamber with its points and its equipment, running units first.
 import { useNavigation } from "@react-navigation/native";
 import { isRunning, type EquipmentUnit } from "@restoration/core/drying/equipmentTime";
 import { formatArea } from "@restoration/core/drying/units";
 import type { Chamber } from "@restoration/core/records/chamber";
 import type { JobLog } from "@restoration/core/records/jobLog";
 import { countOf } from "@restoration/core/records/labels";
+import Droplets from "lucide-react-native/icons/droplets";
 import Pencil from "lucide-react-native/icons/pencil";
 import { StyleSheet } from "react-native";
+import { firstFew } from "@/components/progress/firstFew";
 import { AppText } from "@/components/shared/AppText";
 import { Button } from "@/components/shared/Button";
 import { Card } from "@/components/shared/Card";
 import { IconButton } from "@/components/shared/IconButton";
+import { ListRow } from "@/components/shared/ListRow";
 import { Row } from "@/components/shared/Row";
 import { space } from "@/constants/theme";
 import { useCompany } from "@/hooks/useCompany";
@@ -33,7 +36,7 @@ export function ChamberCard({ log, chamber, units, canEdit, onOpen }: Props) {
   const navigation = useNavigation();
   const { lengthUnit } = useCompany();
   const { id: chamberId, name, areaSqm } = chamber;
-  const points = log.points.filter((point) => point.chamberId === chamberId).length;
+  const points = log.points.filter((point) => point.chamberId === chamberId);
   const placed = units
     .flatMap((unit) =>
       unit.placements
@@ -43,9 +46,9 @@ export function ChamberCard({ log, chamber, units, canEdit, onOpen }: Props) {
     .sort((left, right) => Number(isRunning(right.placement)) - Number(isRunning(left.placement)));
   const facts = [
     areaSqm !== null && formatArea(areaSqm, lengthUnit),
-    countOf(points, "point"),
+    points.length === 0 && "no points",
     placed.length === 0 && "no equipment",
-  ];
+  ].filter(Boolean);
   const button = { variant: "secondary", compact: true, disabled: !canEdit, style: styles.button } as const;
 
   return (
@@ -60,9 +63,21 @@ export function ChamberCard({ log, chamber, units, canEdit, onOpen }: Props) {
         />
       }
     >
-      <AppText variant="detail" color="textSecondary" style={styles.facts}>
-        {facts.filter(Boolean).join(" · ")}
-      </AppText>
+      {facts.length > 0 && (
+        <AppText variant="detail" color="textSecondary" style={styles.facts}>
+          {facts.join(" · ")}
+        </AppText>
+      )}
+      {points.length > 0 && (
+        <ListRow
+          icon={Droplets}
+          title={countOf(points.length, "point")}
+          detail={firstFew(points.map((point) => point.name))}
+          onPress={() =>
+            navigation.navigate("JobDetail", { jobId: log.job.id, screen: "Readings", params: { view: "charts" } })
+          }
+        />
+      )}
       {placed.map(({ placement, unit }) => (
         <PlacementRow
           key={placement.id}

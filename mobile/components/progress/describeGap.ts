@@ -9,13 +9,7 @@ import CircleDashed from "lucide-react-native/icons/circle-dashed";
 import Droplets from "lucide-react-native/icons/droplets";
 import Fan from "lucide-react-native/icons/fan";
 import Hash from "lucide-react-native/icons/hash";
-
-const namesShown = 3;
-
-function firstFew(names: string[]) {
-  const more = names.length - namesShown;
-  return names.slice(0, namesShown).join(", ") + (more > 0 ? ` and ${more} more` : "");
-}
+import { firstFew } from "./firstFew";
 
 export function describeGap(gap: Gap) {
   switch (gap.kind) {

@@ -66,6 +66,7 @@ function Plot({ status: { point, readings, drySince }, timeZone, width }: Props 
         endSpacing={inset}
         spacing={0}
         disableScroll
+        showFractionalValues={false}
         color={colors.primary}
         thickness={2}
         dataPointsRadius={readings.length > 20 ? 2.5 : 4}

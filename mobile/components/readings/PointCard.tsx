@@ -44,7 +44,7 @@ export const PointCard = memo(function PointCard({ status, timeZone, canEdit }: 
       <FigureStrip
         figures={[
           ...figure("Latest", latest?.value),
-          ...figure("Goal (dashed)", point.dryGoal),
+          ...figure(latest ? "Goal (dashed)" : "Dry goal", point.dryGoal),
           ...figure("Dry standard", point.dryStandard),
         ]}
       />

@@ -5,15 +5,17 @@ import { DryBadge, dryStateOf } from "@/components/readings/DryBadge";
 import { AppText } from "@/components/shared/AppText";
 import { Touchable } from "@/components/shared/Touchable";
 import { colors, sizes, space } from "@/constants/theme";
-import { enteredValues, previousStep, type VisitState } from "@/services/drying/visitState";
-import { describeValues, stepTitle } from "./describeStep";
+import { enteredValues, hasDraft, previousStep, type VisitState } from "@/services/drying/visitState";
+import { describeOutcome, describeValues, stepTitle } from "./describeStep";
 
 export function PreviousStep({ state, onPress }: { state: VisitState; onPress: () => void }) {
   const step = previousStep(state);
   if (!step) return null;
   const values = enteredValues(state, step);
-  const saving = state.unsaved.some((entry) => entry.step.key === step.key);
-  const outcome = values ? `${saving ? "Saving" : "Saved"} ${describeValues(step, values, state.tempUnit)}` : "Skipped";
+  const unsaved = state.unsaved.some((entry) => entry.step.key === step.key);
+  const storing = !unsaved ? "Saved" : state.failure ? "Not saved:" : "Saving";
+  const passed = hasDraft(state, step) ? describeOutcome(state, step) : "Skipped";
+  const outcome = values ? `${storing} ${describeValues(step, values, state.tempUnit)}` : passed;
   return (
     <Touchable aria-label={`Previous: ${stepTitle(step)}. ${outcome}`} onPress={onPress} style={styles.strip}>
       <ChevronLeft size={sizes.icon} color={colors.textSecondary} />

@@ -66,11 +66,8 @@ export function StepView({ log, state, step, onFocus }: Props) {
           />
         ))}
       </Row>
-      {problem ? (
-        <Notice tone="attention" message={problem} />
-      ) : (
-        <FigureStrip figures={stepFigures(log, state, step, now)} />
-      )}
+      <Notice tone="attention" message={problem} />
+      <FigureStrip figures={stepFigures(log, state, step, now)} />
       {roomy && (
         <AppText variant="detail" color="textSecondary" numberOfLines={1} style={styles.following}>
           {following ? `Then: ${inChamber(log, stepTitle(following), walkTo)}` : "This is the last step"}
