@@ -96,6 +96,7 @@ export function PhotoDetailsSheet({ photos, chambers, problems = [], onTakeAnoth
             name={`captions.${photo.id}`}
             label={photos.length > 1 ? `Caption ${index + 1}` : "Caption"}
             placeholder="What does it show?"
+            multiline={photos.length === 1}
             style={styles.caption}
           />
         </Row>
