@@ -48,7 +48,7 @@ export const areaQuantity = (unit: LengthUnit): Quantity => ({
   toStored: (shown) => toSquareMetres(shown, unit),
 });
 
-export type TypedNumber = { value: number | null; problem?: never } | { problem: string; value?: never };
+type TypedNumber = { value: number | null; problem?: never } | { problem: string; value?: never };
 
 const numberThenUnit = /^([+-]?(?:\d+[.,]?\d*|[.,]\d+))([^\d.,]*)$/;
 const thousandsOrDecimal = /^[+-]?[1-9]\d{0,2},\d{3}$/;

@@ -2,7 +2,7 @@
 import { z } from "zod";
 import { emailAddress } from "../records/fields";
 
-export const appScheme = "restorationjobs";
+const appScheme = "restorationjobs";
 export const appLinkBase = `${appScheme}://sign-in`;
 
 const mailedLink = z.object({

@@ -3,7 +3,7 @@ import { moistureSymbols } from "../drying/units";
 import type { SyncedRecord } from "./entities";
 import { isWithin, rangeMessage, ranges, type MoistureScale } from "./measures";
 
-export interface FieldProblem {
+interface FieldProblem {
   field: string;
   message: string;
 }

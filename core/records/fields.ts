@@ -5,7 +5,7 @@ import { limits } from "./limits";
 export const toInstant = (time: number | string | Date) => new Date(time).toISOString();
 
 /** PostgreSQL refuses a NUL, and half an emoji. */
-export const cleanText = (text: string) => text.replaceAll("\0", "").replace(/[\uD800-\uDFFF]/gu, "\uFFFD");
+const cleanText = (text: string) => text.replaceAll("\0", "").replace(/[\uD800-\uDFFF]/gu, "\uFFFD");
 
 const textUpTo = (characters: number) =>
   z

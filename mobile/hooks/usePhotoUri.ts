@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 import type { PhotoSize, ShownPhoto } from "@/services/photos/createPhotoFiles";
 import { useWorkspace } from "./useWorkspace";
 
-export interface PhotoSource {
+interface PhotoSource {
   uri?: string;
   /** "elsewhere" is a photo that a colleague's phone has not uploaded yet. */
   absence?: "elsewhere" | "offline" | "failed";

@@ -12,7 +12,7 @@ import { createReportFiles } from "./uploads/createReportFiles";
 import { createUploadQueue } from "./uploads/createUploadQueue";
 import type { MediaPorts } from "./uploads/ports";
 
-export interface WorkspacePorts extends Omit<ServiceBase, "database"> {
+interface WorkspacePorts extends Omit<ServiceBase, "database"> {
   sqlite: SqliteConnection;
   media: MediaPorts;
   printing: PrintingPorts;

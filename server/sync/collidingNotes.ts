@@ -5,7 +5,7 @@ import { toInstant } from "@restoration/core/records/fields";
 import type { Job } from "@restoration/core/records/job";
 import { hasSeen, isLater, stampOf, type Row } from "@restoration/core/sync/stamps";
 import type { Draft } from "./Draft";
-import type { Judging } from "./judgeChange";
+import type { Judging } from "./judging";
 import type { ReadChange } from "./readChanges";
 
 /** Made from the collision, so that judging it again after a restore adds no second entry. */

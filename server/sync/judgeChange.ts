@@ -1,26 +1,14 @@
 // The verdict on one change.
-import type { Entitlement } from "@restoration/core/access/entitlement";
 import { jobAccess, needsEditRight, wasOrIsAllowed } from "@restoration/core/access/jobAccess";
 import { applyEdit, Refusal } from "@restoration/core/records/applyEdit";
 import { jobIdOf, type Edit } from "@restoration/core/records/entities";
 import { entityNouns } from "@restoration/core/records/entityNouns";
 import { toInstant } from "@restoration/core/records/fields";
-import type { Author } from "@restoration/core/records/mergeEdit";
 import { replaces, revisionOf, stampedAsNew, stampOf, type Contender, type Row } from "@restoration/core/sync/stamps";
 import { keepCollidingNotes } from "./collidingNotes";
 import type { Draft } from "./Draft";
+import type { Judging } from "./judging";
 import type { ReadChange } from "./readChanges";
-
-export interface Judging {
-  draft: Draft;
-  author: Author;
-  entitlement: Entitlement;
-  now: number;
-  /** How far the caller had read. */
-  position: number;
-  /** The jobs already found to be editable now. */
-  openJobs: Set<string>;
-}
 
 export type Verdict = "applied" | "superseded" | Refusal;
 

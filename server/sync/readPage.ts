@@ -6,7 +6,7 @@ import type { Database } from "../database/openDatabase";
 import type { Cursor } from "./cursor";
 import { commits, companyCounters, records } from "./tables";
 
-export interface Page {
+interface Page {
   /** JSON objects with commas between them. */
   text: string | null;
   cursor: Cursor;

@@ -1,5 +1,4 @@
 // How tests, benchmarks and screenshots start the machine's Chromium, and the phone that it imitates.
-import { chromium } from "@playwright/test";
 import { findChromium } from "@restoration/server/launch/chromium";
 
 export const launchOptions = { executablePath: findChromium() };
@@ -12,5 +11,3 @@ export const phoneOptions = {
   locale: "en-US",
   timezoneId: "America/Chicago",
 };
-
-export const launchChromium = () => chromium.launch(launchOptions);

@@ -26,7 +26,7 @@ export async function runPostgresProgram(name, args, options = {}) {
 }
 
 /** Makes an empty database on the server at `serverUrl`, and returns its address. */
-export async function createEmptyDatabase(serverUrl) {
+async function createEmptyDatabase(serverUrl) {
   const name = `scratch_${randomUUID().replaceAll("-", "")}`;
   await runPostgresProgram("createdb", ["--maintenance-db", serverUrl, name]);
   return new URL(`/${name}`, serverUrl).href;

@@ -59,7 +59,7 @@ export function sampleJobChanges({ chambers = 1, points = 2, days = 3, ...jobFie
 }
 
 /** Records `count` photos for the job and uploads their files. Returns their ids. */
-export async function seedPhotos(server, account, jobId, count, size = { width: 800, height: 600 }) {
+async function seedPhotos(server, account, jobId, count, size = { width: 800, height: 600 }) {
   const files = await Promise.all(times(count, (index) => sampleJpeg(index, size)));
   const takenAt = new Date().toISOString();
   const photos = files.map((bytes, index) =>

@@ -2,14 +2,14 @@
 import type { SyncedRecord } from "@restoration/core/records/entities";
 import type { RecordStore } from "../records/RecordStore";
 
-export interface LiveRecordsSource<View> {
+interface LiveRecordsSource<View> {
   records: Pick<RecordStore, "subscribe">;
   load(): Promise<readonly SyncedRecord[]>;
   includes(record: SyncedRecord): boolean;
   assemble(records: SyncedRecord[], previous: View | undefined): View | undefined;
 }
 
-export interface LiveSnapshot<View> {
+interface LiveSnapshot<View> {
   loaded: boolean;
   view?: View;
   failure?: unknown;

@@ -9,7 +9,7 @@ import { takeTurns } from "../uploads/takeTurns";
 import { openBatch, type Batch } from "./openBatch";
 import { savePhoto, type PhotoDependencies } from "./savePhoto";
 
-export interface CaptureState {
+interface CaptureState {
   batch: Batch | null;
   progress: { done: number; total: number } | null;
   /** Why some of the batch's images were not added. */

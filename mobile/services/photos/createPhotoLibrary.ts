@@ -6,7 +6,7 @@ import { createLogo } from "./createLogo";
 import { createPhotoFiles } from "./createPhotoFiles";
 import type { PhotoDependencies } from "./savePhoto";
 
-export type PhotoDetails = Pick<FieldsOf<"photo">, "caption" | "chamberId" | "inReport">;
+type PhotoDetails = Pick<FieldsOf<"photo">, "caption" | "chamberId" | "inReport">;
 
 export function createPhotoLibrary(dependencies: PhotoDependencies) {
   const { clock, records } = dependencies;

@@ -15,7 +15,7 @@ import { dropUnrecovered, rowsToOffer } from "./recovery";
 import { markRejected, requeueRejected } from "./rejectedChanges";
 import type { RequestSize } from "./RequestSize";
 
-export interface RunDependencies extends Pick<ServiceBase, "identity" | "api" | "clock" | "database" | "newId"> {
+interface RunDependencies extends Pick<ServiceBase, "identity" | "api" | "clock" | "database" | "newId"> {
   records: SyncedRecordStore;
   size: RequestSize;
   signal: AbortSignal;

@@ -5,7 +5,7 @@ import type { LedgerEntry } from "./uploadLedger";
 
 export type Upload = Omit<UploadRow, "state"> & { state: UploadRow["state"] | "uploading" };
 
-export interface UploadState {
+interface UploadState {
   /** Pending, uploading or failed; oldest first. */
   unsent: Upload[];
   /** Done, and not yet shown by a pull. */

@@ -2,7 +2,7 @@
 import type { Photo } from "@restoration/core/records/photo";
 import type { UploadRow } from "@/database/tables/uploads";
 
-export type PhotoFile = Pick<Photo, "id" | "sha256">;
+type PhotoFile = Pick<Photo, "id" | "sha256">;
 
 export const folders = ["photos", "thumbnails", "logos", "reports"];
 

@@ -2,7 +2,7 @@
 import { createSession } from "@/services/session/createSession";
 import { createWorkspaceHost } from "@/services/session/createWorkspaceHost";
 
-export function createSessionPhone(server) {
+function createSessionPhone(server) {
   const timers = new Set();
   const phone = {
     keychain: { text: null, locked: false },

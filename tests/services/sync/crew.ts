@@ -10,7 +10,7 @@ import { pullRecords } from "../../support/seedRecords";
 
 export const made = (entity, fields) => ({ entity, id: randomUUID(), fields });
 export const edited = ({ entity, id }, fields) => ({ entity, id, fields });
-export const byId = (rows) => Object.fromEntries(rows.map((row) => [row.id, row]));
+const byId = (rows) => Object.fromEntries(rows.map((row) => [row.id, row]));
 
 export function site(clientName = "Sample Client") {
   const job = made("job", { clientName, address: "1 Example Street" });

@@ -1,0 +1,15 @@
+// What every change in one request is judged against.
+import type { Entitlement } from "@restoration/core/access/entitlement";
+import type { Author } from "@restoration/core/records/mergeEdit";
+import type { Draft } from "./Draft";
+
+export interface Judging {
+  draft: Draft;
+  author: Author;
+  entitlement: Entitlement;
+  now: number;
+  /** How far the caller had read. */
+  position: number;
+  /** The jobs already found to be editable now. */
+  openJobs: Set<string>;
+}
