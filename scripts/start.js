@@ -4,6 +4,6 @@ import { ensureWebApp } from "./support/webApp.js";
 
 await enableTypeScript();
 ensureWebApp();
-// In this process, so that whatever stops `npm start` stops the server.
+// In this process, which package.json starts with "exec", so that a signal to `npm start` reaches the server.
 process.argv.splice(2, 0, "trial");
 await import("../server/cli.ts");
