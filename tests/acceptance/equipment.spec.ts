@@ -25,11 +25,12 @@ test("equipment is placed together, moved and removed together, and its days add
 
   await button(page, "Place equipment in Kitchen").click();
   await button(page, "One more").click();
-  await field(page, "Identifier 1").fill("AM-1");
+  await field(page, "Identifier 1").fill("AM-10");
   await field(page, "Identifier 2").fill("AM-2");
   await field(page, "Placed").fill("2026-01-05T16:00");
   await reviewScreen(page, "place-equipment");
   await button(page, "Place 2 units").click();
+  await expect(page.getByText(/^Air mover AM/)).toHaveText(["Air mover AM-2", "Air mover AM-10"]);
 
   await button(page, "Take out Air mover AM-2").click();
   await page.getByRole("radio", { name: "Hallway" }).click();
@@ -49,7 +50,7 @@ test("equipment is placed together, moved and removed together, and its days add
   await expect(page.getByText("6 days", { exact: true })).toBeVisible();
 
   // Chicago's clocks go forward on 8 March 2026, so noon to noon is 23 hours.
-  await button(page, "Air mover AM-1").click();
+  await button(page, "Air mover AM-10").click();
   await field(page, "Placed").fill("2026-03-07T12:00");
   await field(page, "Removed").fill("2026-03-08T12:00");
   await button(page, "Save equipment").click();

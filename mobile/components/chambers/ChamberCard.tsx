@@ -1,6 +1,6 @@
-// A chamber with its points and its equipment, running units first.
+// A chamber with its points and its equipment, running units first and then by name.
 import { useNavigation } from "@react-navigation/native";
-import { isRunning, type EquipmentUnit } from "@restoration/core/drying/equipmentTime";
+import { equipmentName, isRunning, type EquipmentUnit } from "@restoration/core/drying/equipmentTime";
 import { formatArea } from "@restoration/core/drying/units";
 import type { Chamber } from "@restoration/core/records/chamber";
 import type { JobLog } from "@restoration/core/records/jobLog";
@@ -43,7 +43,11 @@ export function ChamberCard({ log, chamber, units, canEdit, onOpen }: Props) {
         .filter((placement) => placement.chamberId === chamberId)
         .map((placement) => ({ placement, unit })),
     )
-    .sort((left, right) => Number(isRunning(right.placement)) - Number(isRunning(left.placement)));
+    .sort(
+      ({ placement: left }, { placement: right }) =>
+        Number(isRunning(right)) - Number(isRunning(left)) ||
+        equipmentName(left).localeCompare(equipmentName(right), "en", { numeric: true }),
+    );
   const facts = [
     areaSqm !== null && formatArea(areaSqm, lengthUnit),
     points.length === 0 && "no points",

@@ -2,6 +2,7 @@
 import { jobStatus, type JobStatus } from "@restoration/core/records/job";
 import { statusLabels } from "@restoration/core/records/labels";
 import { useState } from "react";
+import { AppText } from "@/components/shared/AppText";
 import { Button } from "@/components/shared/Button";
 import { Choice } from "@/components/shared/Choice";
 import { ListRow } from "@/components/shared/ListRow";
@@ -15,6 +16,7 @@ export function JobChooser({ onChoose }: { onChoose: (jobId: string) => void }) 
   const { list, loadMore } = useJobList(status, "");
   return (
     <>
+      <AppText color="textSecondary">Choose the job that takes this work.</AppText>
       <Choice label="Job status" variant="chips" options={statusOptions} value={status} onChange={setStatus} />
       {list?.jobs.map(({ id, clientName, address }) => (
         <ListRow key={id} title={clientName} detail={address} onPress={() => onChoose(id)} />
