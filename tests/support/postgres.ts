@@ -1,6 +1,5 @@
 // A throwaway PostgreSQL server on loopback, run from the programs installed on this machine.
 import { execFile, execFileSync, spawn } from "node:child_process";
-import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
@@ -23,13 +22,6 @@ export function findPostgresPrograms() {
 export async function runPostgresProgram(name, args, options = {}) {
   const { stdout } = await promisify(execFile)(join(findPostgresPrograms(), name), args, options);
   return String(stdout).trim();
-}
-
-/** Makes an empty database on the server at `serverUrl`, and returns its address. */
-async function createEmptyDatabase(serverUrl) {
-  const name = `scratch_${randomUUID().replaceAll("-", "")}`;
-  await runPostgresProgram("createdb", ["--maintenance-db", serverUrl, name]);
-  return new URL(`/${name}`, serverUrl).href;
 }
 
 // PostgreSQL refuses to run as root.
@@ -78,7 +70,6 @@ export async function startPostgres({ fsync = false } = {}) {
   const url = `postgres://postgres@127.0.0.1:${port}/postgres`;
   return {
     url,
-    createDatabase: () => createEmptyDatabase(url),
     async crashAndRestart() {
       quit();
       await exited;
