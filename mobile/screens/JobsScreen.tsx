@@ -1,7 +1,8 @@
+import type { Job } from "@restoration/core/records/job";
 import { countOf, statusLabels } from "@restoration/core/records/labels";
-import { FlashList } from "@shopify/flash-list";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import Settings from "lucide-react-native/icons/settings";
-import { useCallback, useEffect, useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { JobCard } from "@/components/jobs/JobCard";
 import { statusOptions } from "@/components/jobs/jobLooks";
@@ -37,6 +38,9 @@ export function JobsScreen({ navigation, route }: ScreenProps<"Jobs">) {
     () => (deletedClient ? navigation.addListener("blur", forgetDeleted) : undefined),
     [navigation, deletedClient, forgetDeleted],
   );
+  const rows = useRef<FlashListRef<Job>>(null);
+  // Another tab or search starts from the top. The list stays mounted, because measuring a new one is slow.
+  useEffect(() => rows.current?.scrollToOffset({ offset: 0, animated: false }), [list?.status, list?.search]);
 
   const header = (
     <Header
@@ -82,8 +86,7 @@ export function JobsScreen({ navigation, route }: ScreenProps<"Jobs">) {
       )}
       {list && (
         <FlashList
-          // Another tab or search starts from the top.
-          key={`${list.status} ${list.search}`}
+          ref={rows}
           data={list.jobs}
           keyExtractor={(job) => job.id}
           renderItem={({ item }) => <JobCard job={item} onOpen={open} />}

@@ -79,7 +79,7 @@ async function enterJob(page, files) {
   await choose(page, "Kitchen");
   await field(page, "Caption for all").fill("On arrival");
   await tap(page, "Done");
-  await expect(page.getByRole("dialog")).toHaveCount(0);
+  await expect(page.getByRole("button", { name: "On arrival" })).toHaveCount(5);
 }
 
 test("a job entered offline survives a restart and becomes its PDF", { tag: "@package" }, async ({ page }) => {

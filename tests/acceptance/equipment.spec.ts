@@ -81,7 +81,7 @@ test("a deleted placement no longer counts, and is noted in Activity", async ({ 
   await button(page, "Delete placement").click();
   await page.getByRole("button", { name: "Delete", exact: true }).click();
   await expect(page.getByText("Dehumidifier × 1")).toBeVisible();
-  await expect(page.getByRole("dialog")).toHaveCount(0);
+  await expect(page.locator("[aria-modal]")).toHaveCount(0);
   await page.getByRole("tab", { name: "Activity" }).click();
   await expect(page.getByText("Placement deleted: Dehumidifier DH-1 in Kitchen")).toBeVisible();
 });
