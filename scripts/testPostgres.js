@@ -13,7 +13,7 @@ ensurePostgres();
 
 const args = process.argv.slice(2);
 const namesTests = parseCLI(["vitest", "run", ...args]).filter.length > 0;
-const usualTests = ["server/", "tests/simulation/", "tests/operations/production/"];
+const usualTests = ["server/", "tests/simulation/", "tests/operations/production/", "tests/stored/"];
 
 announce("Starting a throwaway PostgreSQL server");
 const postgres = await startPostgres();
