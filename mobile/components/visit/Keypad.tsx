@@ -1,6 +1,6 @@
 // The visit's own keypad: large keys that never move, with Next under the thumb.
 import Delete from "lucide-react-native/icons/delete";
-import { memo, useEffect, type ReactNode } from "react";
+import { memo, useLayoutEffect, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View, type ViewStyle } from "react-native";
 import { useIsFocused } from "@react-navigation/native";
 import { AppText } from "@/components/shared/AppText";
@@ -38,7 +38,11 @@ interface Props {
 
 export const Keypad = memo(function Keypad({ visit, signed, disabled }: Props) {
   const listening = useIsFocused() && !disabled;
-  useEffect(() => (listening ? listenToKeys((key) => pressHardwareKey(visit, key)) : undefined), [visit, listening]);
+  // Before the paint, so that a key pressed the moment the keypad shows is heard.
+  useLayoutEffect(
+    () => (listening ? listenToKeys((key) => pressHardwareKey(visit, key)) : undefined),
+    [visit, listening],
+  );
   const height = Math.max(4 * sizes.target + 3 * space.sm, Math.min(296, useWindowDimensions().height * 0.35));
 
   return (
