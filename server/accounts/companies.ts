@@ -7,8 +7,7 @@ import { toInstant } from "@restoration/core/records/fields";
 import { eq, inArray } from "drizzle-orm";
 import type { ServerContext } from "../context";
 import { queueCompanyFileRemoval } from "../media/removals";
-import { createCompanyCounter, inCompanyCommit, type CompanyCommit } from "../sync/companyCommit";
-import { companyCounters } from "../sync/tables";
+import { createCompanyCounter, deleteCompanyData, inCompanyCommit, type CompanyCommit } from "../sync/companyCommit";
 import { lockUser } from "./accounts";
 import { addMember, rememberDepartures } from "./memberships";
 import { memberships, proofs } from "./tables";
@@ -47,5 +46,5 @@ export async function deleteCompany({ tx, companyId }: CompanyCommit) {
   const ids = departing.map(({ id }) => id);
   await tx.delete(proofs).where(inArray(proofs.invitationId, ids));
   await queueCompanyFileRemoval(tx, companyId);
-  await tx.delete(companyCounters).where(eq(companyCounters.companyId, companyId));
+  await deleteCompanyData(tx, companyId);
 }

@@ -18,14 +18,27 @@ export interface SyncCommit extends CompanyCommit {
   sealKey: string;
   /** Where the counter stood when the turn began. */
   startNumber: number;
-  /** As `write`, for records that are all different. Gives back each one's text, as devices receive it. */
-  store(entries: readonly { row: SyncedRecord; history?: RecordHistory }[]): Promise<string[]>;
+  /**
+   * As `write`, for records that are all different; a null `number` says that one is known to be new. Gives back
+   * each one's text, as devices receive it.
+   */
+  store(entries: readonly { row: SyncedRecord; history?: RecordHistory; number?: number | null }[]): Promise<string[]>;
 }
 
 export async function createCompanyCounter(tx: Database, companyId: string) {
   await tx.insert(companyCounters).values({ companyId });
   await tx.insert(sealKeys).values({ companyId, key: randomBytes(32).toString("base64url") });
 }
+
+/** The counter goes first, so that a writer still at work finishes and no other can start. */
+export async function deleteCompanyData(tx: Database, companyId: string) {
+  await tx.delete(companyCounters).where(eq(companyCounters.companyId, companyId));
+  await tx.delete(records).where(eq(records.companyId, companyId));
+}
+
+/** Left out when every row is new, because it makes PostgreSQL look for each one first. */
+const replacingHeld = sql`on conflict (company_id, id) do update
+  set number = excluded.number, data = excluded.data, history = coalesce(excluded.history, records.history)`;
 
 /** A whole column as one parameter, which PostgreSQL splits faster than it parses an array. JSON holds no line feed. */
 const column = (values: readonly (string | null | undefined)[]) =>
@@ -65,8 +78,7 @@ export function inCompanyCommit<Result>(
           ${column(texts)},
           ${column(entries.map(({ history }) => history && JSON.stringify(history)))}
         ) with ordinality as given (id, entity, job_id, data, history, place)
-        on conflict (company_id, id) do update
-        set number = excluded.number, data = excluded.data, history = coalesce(excluded.history, records.history)`);
+        ${entries.every(({ number }) => number === null) ? undefined : replacingHeld}`);
       return texts;
     };
     const write = async (changed: readonly SyncedRecord[]) => {

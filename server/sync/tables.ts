@@ -43,7 +43,8 @@ export interface RecordHistory {
 export const records = pgTable(
   "records",
   {
-    companyId: companyId(),
+    // No foreign key: checking one for each row is a third of a bulk write. `deleteCompanyData` removes these itself.
+    companyId: uuid("company_id").notNull(),
     id: uuid("id").notNull(),
     entity: text("entity").$type<EntityName>().notNull(),
     jobId: uuid("job_id"),
