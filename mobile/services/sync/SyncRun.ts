@@ -30,6 +30,12 @@ interface Answered {
   clock: ClockReading;
 }
 
+/** Unlike Promise.all, it waits for both even when one fails, so that nothing outlives its run. */
+async function allOf<First, Second>(first: First, second: Second) {
+  await Promise.allSettled([first, second]);
+  return [await first, await second] as const;
+}
+
 export class SyncRun {
   private deviceId = "";
   private progress: SyncProgress | undefined;
@@ -85,20 +91,25 @@ export class SyncRun {
   /** If a write fails, the reply after it is dropped unread; its changes are still queued, and a retry is harmless. */
   private async stream(first: Batch) {
     const { database, size } = this.deps;
-    let answered = await this.send(first, this.progress?.cursor ?? null);
     let sentUpTo = 0;
+    /** Read while `sent` is away, so that it can leave the moment the reply is in. */
+    const readFollowing = (sent: Batch) => {
+      sentUpTo = sent.changes.at(-1)?.sequence ?? sentUpTo;
+      return database.read((db) => nextChanges(db, size.share, sentUpTo));
+    };
+
+    let [answered, following] = await allOf(this.send(first, this.progress?.cursor ?? null), readFollowing(first));
     while (answered) {
       const current: Answered = answered;
-      const { reply, sent } = current;
+      const { reply } = current;
       size.grow();
-      sentUpTo = sent.changes.at(-1)?.sequence ?? sentUpTo;
-      const isHeldBack = reply.restored || this.progress?.recovering;
-      const batch = isHeldBack ? emptyBatch : await database.read((db) => nextChanges(db, size.share, sentUpTo));
+      const batch = reply.restored || this.progress?.recovering ? emptyBatch : following;
       const next = reply.hasMore || batch.changes.length > 0 ? this.send(batch, reply.cursor) : undefined;
-      const [written, sending] = await Promise.allSettled([database.write((tx) => this.takeIn(tx, current)), next]);
-      if (written.status === "rejected") throw written.reason;
-      if (sending.status === "rejected") throw sending.reason;
-      answered = sending.value;
+      const written = database.write((tx) => this.takeIn(tx, current));
+      [following, answered] = await allOf(
+        written.then(() => readFollowing(batch)),
+        next,
+      );
     }
   }
 
