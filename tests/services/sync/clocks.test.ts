@@ -1,4 +1,4 @@
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 import { edited, made, withCrews } from "./crew";
 
 const newCrew = withCrews();
@@ -87,7 +87,10 @@ test("readings keep their order when the clock goes wrong and right again betwee
   const readings = [];
   for (const wrongBy of [-year, -year, year, year]) {
     van.wrongBy = wrongBy;
+    // Such edits are put a millisecond apart, so the clock must not tick between a reading and its save.
+    const stopped = vi.spyOn(server, "now").mockReturnValue(server.now());
     await van.save(readings[readings.push(van.reading(point)) - 1]);
+    stopped.mockRestore();
     await wait(hour);
   }
   van.wrongBy = 0;
