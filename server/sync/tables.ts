@@ -43,7 +43,7 @@ export interface RecordHistory {
 export const records = pgTable(
   "records",
   {
-    // No foreign key: checking one for each row is a third of a bulk write. `deleteCompanyData` removes these itself.
+    // No foreign key: checking one for each row slows a bulk write. `deleteCompanyData` removes these itself.
     companyId: uuid("company_id").notNull(),
     id: uuid("id").notNull(),
     entity: text("entity").$type<EntityName>().notNull(),
