@@ -7,8 +7,6 @@ export default defineConfig({
   outputDir: "test-results/acceptance",
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  // A test that passes only at its second try is still listed, as flaky.
-  retries: process.env.CI ? 1 : 0,
   // Generous, because a test drives whole flows and must also pass on a busy machine.
   timeout: 240_000,
   expect: { timeout: 30_000 },
