@@ -14,5 +14,5 @@ export const pageMargins = { top: 42, right: 44, bottom: 64, left: 44 } as const
 /** The strip that is repeated in each page's bottom margin. `lift` is its distance from the paper's edge. */
 export const footerStrip = { height: 28, lift: 24, pageNumberWidth: 72 } as const;
 
-/** On the root element, it swaps the footer sheet for CSS page footers, since nothing can stamp a dialog's output. */
+/** On the root element, it swaps the footer sheet for CSS page footers, since nothing can draw on a dialog's output. */
 export const printDialogClass = "print-dialog";

@@ -13,7 +13,7 @@ import { reportTitle, type ReportData } from "./reportData";
 import { reportStyles } from "./styles";
 import { summaryPage } from "./summaryPage";
 
-/** Printed, its first sheet holds only the footer, which is then stamped on the other pages. */
+/** Printed, its first sheet holds only the footer, which is then drawn on the other pages. */
 export function renderReport(data: ReportData) {
   const { log, company, generatedAt } = data;
   const { clientName, claimNumber, address, timeZone } = log.job;

@@ -3,10 +3,10 @@ import { deleteDatabaseAsync } from "expo-sqlite";
 import { LocalDatabase } from "@/database/LocalDatabase";
 import { openWorkspace, type Workspace } from "@/services/openWorkspace";
 import type { Api, Identity } from "@/services/ports";
-import type { Holder } from "@/services/session/createWorkspaceHost";
+import type { Membership } from "@/services/session/createWorkspaceHost";
 import { dropSyncedData } from "@/services/sync/dropSyncedData";
 import { systemClock } from "@/services/systemClock";
-import { dropSyncedFiles } from "@/services/uploads/createFileKeeper";
+import { dropSyncedFiles } from "@/services/uploads/createLocalFiles";
 import { reportError } from "./crashReports";
 import { openFileStore } from "./files";
 import { newId } from "./ids";
@@ -16,7 +16,7 @@ import { openSqlite } from "./sqlite";
 import { onWakeSignal } from "./wakeSignals";
 
 /** The ids are shortened because SQLite in the browser takes paths of at most 64 characters. */
-const databaseName = ({ userId, companyId }: Holder) => `${userId.slice(-12)}${companyId.slice(-12)}.db`;
+const databaseName = ({ userId, companyId }: Membership) => `${userId.slice(-12)}${companyId.slice(-12)}.db`;
 
 export async function openDeviceWorkspace(identity: Identity, api: Api): Promise<Workspace> {
   const sqlite = await openSqlite(databaseName(identity));
@@ -42,19 +42,19 @@ export async function openDeviceWorkspace(identity: Identity, api: Api): Promise
   };
 }
 
-export async function dropDeviceSyncedData(holder: Holder) {
-  const database = await LocalDatabase.open(await openSqlite(databaseName(holder)));
+export async function dropDeviceSyncedData(membership: Membership) {
+  const database = await LocalDatabase.open(await openSqlite(databaseName(membership)));
   try {
     await dropSyncedData(database);
-    await dropSyncedFiles(database, openFileStore(holder), holder.companyId);
+    await dropSyncedFiles(database, openFileStore(membership), membership.companyId);
   } finally {
     await database.close();
   }
 }
 
-export async function eraseDeviceWorkspace(holder: Holder) {
-  await openFileStore(holder).eraseAll();
+export async function eraseDeviceWorkspace(membership: Membership) {
+  await openFileStore(membership).eraseAll();
   // Opening it first makes it exist: deleting a missing database is an error.
-  await (await openSqlite(databaseName(holder))).close();
-  await deleteDatabaseAsync(databaseName(holder));
+  await (await openSqlite(databaseName(membership))).close();
+  await deleteDatabaseAsync(databaseName(membership));
 }

@@ -12,11 +12,11 @@ export function openFileStore({ userId, companyId }: Pick<Identity, "userId" | "
 
   return {
     async write(path, bytes) {
-      // Beside its target, so that the move is a rename and a draft left by a crash is tidied like any stray.
-      const draft = new File(root(), `${path}.draft`);
-      draft.create({ intermediates: true, overwrite: true });
-      draft.write(bytes);
-      await draft.move(new File(root(), path), { overwrite: true });
+      // Beside its target, so that the move is a rename and a temp file left by a crash is tidied like any stray.
+      const tempFile = new File(root(), `${path}.tmp`);
+      tempFile.create({ intermediates: true, overwrite: true });
+      tempFile.write(bytes);
+      await tempFile.move(new File(root(), path), { overwrite: true });
     },
     read: async (path) => existing(path)?.bytes(),
     uriOf: async (path) => existing(path)?.uri,

@@ -2,12 +2,12 @@ import type { CreatePrintingPorts, PrintingPorts } from "@/services/reports/port
 import { createPrinter } from "./printer";
 import { sharing } from "./sharing";
 
-const loadStamping = () =>
+const loadFooterDrawing = () =>
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- So that the app's start does not evaluate pdf-lib.
-  require("@/services/reports/stampFooters") as Pick<PrintingPorts, "stampFooters">;
+  require("@/services/reports/drawFooters") as Pick<PrintingPorts, "drawFooters">;
 
 export const createPrintingPorts: CreatePrintingPorts = (needs) => ({
   printer: createPrinter(needs),
   sharing,
-  stampFooters: (...args) => loadStamping().stampFooters(...args),
+  drawFooters: (...args) => loadFooterDrawing().drawFooters(...args),
 });

@@ -7,7 +7,7 @@ import { announce, root, runOrExit } from "./commands.js";
 
 const app = join(root, "mobile");
 const output = join(app, "dist");
-const stampName = ".sources";
+const hashFile = ".sources";
 const notSource = /^(\..*|node_modules|dist|android|ios|__tests__|testing|.*\.test\.tsx?|.*\.tsbuildinfo)$/;
 
 function filesUnder(folder, isWanted = () => true) {
@@ -48,16 +48,16 @@ function precompress(folder) {
 
 export function ensureWebApp() {
   const sources = hashSources();
-  const stamp = join(output, stampName);
-  if (existsSync(stamp) && readFileSync(stamp, "utf8") === sources) return;
+  const builtFrom = join(output, hashFile);
+  if (existsSync(builtFrom) && readFileSync(builtFrom, "utf8") === sources) return;
 
   announce("Building the browser app (a minute or two, the first time)");
   // Built aside and then swapped in, so that a failed build leaves the last one whole.
-  const draft = join(app, ".expo", `web-${process.pid}`);
-  runOrExit("expo", ["export", "--platform", "web", "--output-dir", draft], { cwd: app });
-  listFilesForServiceWorker(draft, sources);
-  precompress(draft);
-  writeFileSync(join(draft, stampName), sources);
+  const staging = join(app, ".expo", `web-${process.pid}`);
+  runOrExit("expo", ["export", "--platform", "web", "--output-dir", staging], { cwd: app });
+  listFilesForServiceWorker(staging, sources);
+  precompress(staging);
+  writeFileSync(join(staging, hashFile), sources);
   rmSync(output, { recursive: true, force: true });
-  renameSync(draft, output);
+  renameSync(staging, output);
 }

@@ -12,7 +12,7 @@ import { addRoute } from "../http/addRoute";
 import type { CompanyMember } from "../http/caller";
 import { inCompanyCommit } from "../sync/companyCommit";
 import { createIntent, dropIntent } from "./intents";
-import type { Dealing } from "./jobUnlocks";
+import type { BillingContext } from "./jobUnlocks";
 import { retryMs } from "./ledger";
 import { logFailure } from "./logFailure";
 import { readOverview } from "./overview";
@@ -26,16 +26,19 @@ export async function billingRoutes(app: FastifyInstance) {
   const { context } = app;
 
   /** Whether to spend or buy turns on the subscription, so its store is asked first. */
-  async function deal<Result>({ companyId, userId }: CompanyMember, work: (dealing: Dealing) => Promise<Result>) {
+  async function inBilling<Result>(
+    { companyId, userId }: CompanyMember,
+    work: (billing: BillingContext) => Promise<Result>,
+  ) {
     await recheckCompany(context, companyId, { early: true });
     return inCompanyCommit(context.db, companyId, (commit) => work({ context, commit, userId }));
   }
 
   addRoute(app, unlockEndpoint, ({ caller, params, body }) =>
-    deal(caller, (dealing) => spendUnlock(dealing, params.id, body.source)),
+    inBilling(caller, (billing) => spendUnlock(billing, params.id, body.source)),
   );
   addRoute(app, createIntentEndpoint, ({ caller, body }) =>
-    deal(caller, (dealing) => createIntent(dealing, body.order, body.deviceId)),
+    inBilling(caller, (billing) => createIntent(billing, body.order, body.deviceId)),
   );
   addRoute(app, dropIntentEndpoint, ({ caller, params }) => dropIntent(context.db, caller.companyId, params.deviceId));
   addRoute(app, verifyEndpoint, ({ caller, body }) => verifyReceipt(context, caller, body));

@@ -5,14 +5,14 @@ import { and, eq, gt, isNotNull, isNull } from "drizzle-orm";
 import type { Database } from "../database/openDatabase";
 import { newAccountToken } from "./accountToken";
 import { readEntitlement } from "./entitlement";
-import { eligibleJob, type Dealing } from "./jobUnlocks";
+import { eligibleJob, type BillingContext } from "./jobUnlocks";
 import { subscriptionStatusOf } from "./overview";
 import { storesOf } from "./stores";
 import { purchaseIntents } from "./tables";
 
 const reservedMinutes = 10;
 
-async function checkOrder({ context, commit }: Dealing, order: Order) {
+async function checkOrder({ context, commit }: BillingContext, order: Order) {
   const entitlement = await readEntitlement(context, commit.tx, commit.companyId);
   if (order.product === "jobUnlock") {
     await eligibleJob(commit, order.jobId, entitlement);
@@ -33,11 +33,11 @@ export async function dropIntent(queries: Database, companyId: string, deviceId:
     .where(and(ofDevice, isNotNull(purchaseIntents.reservedUntil)));
 }
 
-export async function createIntent(dealing: Dealing, order: Order, deviceId: string) {
-  const { context, commit, userId } = dealing;
+export async function createIntent(billing: BillingContext, order: Order, deviceId: string) {
+  const { context, commit, userId } = billing;
   const { tx, companyId } = commit;
   if (storesOf(context).length === 0) throw new AppError("purchases_unavailable");
-  await checkOrder(dealing, order);
+  await checkOrder(billing, order);
 
   // A device shows one payment sheet at a time, so its earlier one is closed.
   await dropIntent(tx, companyId, deviceId);

@@ -16,7 +16,7 @@ import { findRecord, listRecords } from "../sync/readRecords";
 import { companyTime } from "../test-store/companyClock";
 
 /** One owner's business with the ledger, inside the company's commit. */
-export interface Dealing {
+export interface BillingContext {
   context: ServerContext;
   commit: CompanyCommit;
   userId: string;
@@ -24,7 +24,7 @@ export interface Dealing {
 
 const paidWith = { free: "the free unlock", credit: "a credit", purchase: "a purchase" };
 
-function entry({ context, userId }: Dealing, job: Job, text: string): Activity {
+function entry({ context, userId }: BillingContext, job: Job, text: string): Activity {
   const at = toInstant(context.now());
   const stamps = { at, createdAt: at, updatedAt: at, deletedAt: null };
   const place = { id: randomUUID(), companyId: job.companyId, jobId: job.id };
@@ -46,21 +46,21 @@ export async function eligibleJob({ tx, companyId }: CompanyCommit, jobId: strin
   return job;
 }
 
-export async function unlockJob(dealing: Dealing, job: Job, source: keyof typeof paidWith): Promise<Unlock> {
-  const { context, commit } = dealing;
+export async function unlockJob(billing: BillingContext, job: Job, source: keyof typeof paidWith): Promise<Unlock> {
+  const { context, commit } = billing;
   const grantedAt = await companyTime(context, commit.tx, commit.companyId);
   const fields = unlockFields(source === "free" ? "free" : "purchase", grantedAt);
   const text = `Unlocked with ${paidWith[source]}, for ${editingDays} days of editing`;
-  await commit.write([{ ...job, ...fields }, entry(dealing, job, text)]);
+  await commit.write([{ ...job, ...fields }, entry(billing, job, text)]);
   return { jobId: job.id, ...fields };
 }
 
-export async function takeBackUnlock(dealing: Dealing, jobId: string) {
-  const { commit } = dealing;
+export async function takeBackUnlock(billing: BillingContext, jobId: string) {
+  const { commit } = billing;
   const job = await findRecord(commit.tx, commit.companyId, "job", jobId);
   if (!job || job.deletedAt) return;
   await commit.write([
     { ...job, unlockType: "none", unlockedAt: null, editUntil: null },
-    entry(dealing, job, "Unlock taken back: its payment was refunded"),
+    entry(billing, job, "Unlock taken back: its payment was refunded"),
   ]);
 }

@@ -5,7 +5,7 @@ import type { Charge } from "@restoration/core/protocol/testStore";
 import { and, eq } from "drizzle-orm";
 import { findRecord } from "../sync/readRecords";
 import { companyTime } from "../test-store/companyClock";
-import { takeBackUnlock, unlockJob, type Dealing } from "./jobUnlocks";
+import { takeBackUnlock, unlockJob, type BillingContext } from "./jobUnlocks";
 import type { StorePurchase } from "./storeVerifier";
 import { ledger, purchaseIntents, storePurchases } from "./tables";
 
@@ -30,11 +30,11 @@ export function nextCheck({ acknowledged, subscription, charges }: StorePurchase
 }
 
 /** The job that took the unlock, or null for a credit: it may have been deleted or unlocked since it was ordered. */
-async function grantUnlock(dealing: Dealing, jobId: string | null) {
-  const { tx, companyId } = dealing.commit;
+async function grantUnlock(billing: BillingContext, jobId: string | null) {
+  const { tx, companyId } = billing.commit;
   const job = jobId === null ? undefined : await findRecord(tx, companyId, "job", jobId);
   if (!job || job.deletedAt || hasOneOffUnlock(job)) return null;
-  return (await unlockJob(dealing, job, "purchase")).jobId;
+  return (await unlockJob(billing, job, "purchase")).jobId;
 }
 
 interface Report {
@@ -44,14 +44,14 @@ interface Report {
   jobId: string | null;
 }
 
-async function recordCharge(dealing: Dealing, { store, purchase, jobId }: Report, charge: Charge) {
-  const { tx, companyId } = dealing.commit;
+async function recordCharge(billing: BillingContext, { store, purchase, jobId }: Report, charge: Charge) {
+  const { tx, companyId } = billing.commit;
   const [until, refundedAt] = [dateOrNull(charge.until), dateOrNull(charge.refundedAt)];
   const [known] = await tx.select().from(ledger).where(paymentNamed(store, charge.id));
   if (known?.refundedAt) return;
   if (known) {
     await tx.update(ledger).set({ until, refundedAt }).where(paymentNamed(store, charge.id));
-    if (refundedAt && known.jobId) await takeBackUnlock(dealing, known.jobId);
+    if (refundedAt && known.jobId) await takeBackUnlock(billing, known.jobId);
     return;
   }
   await tx.insert(ledger).values({
@@ -63,12 +63,12 @@ async function recordCharge(dealing: Dealing, { store, purchase, jobId }: Report
     paidAt: new Date(charge.paidAt),
     until,
     refundedAt,
-    jobId: purchase.product === "jobUnlock" && !refundedAt ? await grantUnlock(dealing, jobId) : null,
+    jobId: purchase.product === "jobUnlock" && !refundedAt ? await grantUnlock(billing, jobId) : null,
   });
 }
 
-export async function recordPurchase(dealing: Dealing, report: Report) {
-  const { context, commit, userId } = dealing;
+export async function recordPurchase(billing: BillingContext, report: Report) {
+  const { context, commit, userId } = billing;
   const { tx, companyId } = commit;
   const { store, purchase } = report;
   const { id, revision, subscription, accountToken } = purchase;
@@ -85,6 +85,6 @@ export async function recordPurchase(dealing: Dealing, report: Report) {
     });
   if (known?.revision === revision) return;
 
-  for (const charge of purchase.charges) await recordCharge(dealing, report, charge);
+  for (const charge of purchase.charges) await recordCharge(billing, report, charge);
   await tx.update(purchaseIntents).set({ reservedUntil: null }).where(eq(purchaseIntents.accountToken, accountToken));
 }

@@ -19,15 +19,15 @@ export function prepareDataFolder(folder: string) {
 /** Made on the first run. Linked into place whole, so that two processes starting together agree on it. */
 export function keptSecret(folder: string) {
   const file = join(folder, "secret");
-  const draft = `${file}.${process.pid}`;
+  const tempFile = `${file}.${process.pid}`;
   if (!fs.existsSync(file)) {
-    fs.writeFileSync(draft, randomBytes(32).toString("hex"), { mode: 0o600, flush: true });
+    fs.writeFileSync(tempFile, randomBytes(32).toString("hex"), { mode: 0o600, flush: true });
     try {
-      fs.linkSync(draft, file);
+      fs.linkSync(tempFile, file);
     } catch (error) {
       if (codeOf(error) !== "EEXIST") throw error;
     } finally {
-      fs.rmSync(draft);
+      fs.rmSync(tempFile);
     }
   }
   return fs.readFileSync(file, "utf8");

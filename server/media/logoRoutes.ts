@@ -21,11 +21,11 @@ export function addLogoRoutes(app: FastifyInstance) {
   const { context } = app;
 
   addRoute(app, putLogoEndpoint, ({ caller: { companyId }, query, request }) =>
-    receiveFile(request, logoKind, query.sha256, (draft, sha256) =>
+    receiveFile(request, logoKind, query.sha256, (tempFile, sha256) =>
       inCompanyCommit(context.db, companyId, async (commit) => {
         const logoUrl = logoUrlFor(sha256);
         await writeLogoUrl(commit, logoUrl);
-        await draft.storeAs(logoKey(companyId));
+        await tempFile.storeAs(logoKey(companyId));
         return { logoUrl };
       }),
     ),

@@ -7,7 +7,7 @@ import type { ServerContext } from "../context";
 
 type Located = Pick<ServerContext, "settings">;
 
-export interface Draft {
+export interface TempFile {
   path: string;
   /**
    * Call it inside the company's commit, so that a deletion either comes first or finds the file. `meanwhile` runs
@@ -18,7 +18,7 @@ export interface Draft {
 
 /** Longer than any upload may stay silent, so another process's upload is never taken for abandoned. */
 const abandonedAfterMs = 10 * 60_000;
-const draftsKey = "incoming";
+const tempFilesKey = "incoming";
 
 export const storedPath = ({ settings }: Located, key: string) => join(settings.dataDir, "media", key);
 
@@ -55,13 +55,13 @@ async function inFolderOf<Result>(path: string, create: () => Promise<Result>) {
   }
 }
 
-/** Writes a draft and hands it to `take`. Unless `take` stores it, nothing is left behind. */
-export async function withDraft<Result>(
+/** Writes a temp file and hands it to `take`. Unless `take` stores it, nothing is left behind. */
+export async function withTempFile<Result>(
   context: Located,
   { write, inspect }: { write(file: FileHandle): Promise<void>; inspect?(path: string): Promise<void> },
-  take: (draft: Draft) => Promise<Result>,
+  take: (tempFile: TempFile) => Promise<Result>,
 ) {
-  const path = storedPath(context, `${draftsKey}/${randomUUID()}`);
+  const path = storedPath(context, `${tempFilesKey}/${randomUUID()}`);
   let stored = false;
   async function storeAs(key: string, meanwhile?: () => Promise<void>) {
     const target = storedPath(context, key);
@@ -93,10 +93,10 @@ export async function removeStored(context: Located, key: string) {
 }
 
 /** Removes what a killed process left half written. File times are the system's, so `now` is too. */
-export async function sweepDrafts(context: Located, now = Date.now()) {
-  const drafts = storedPath(context, draftsKey);
-  for (const name of (await unlessMissing(readdir(drafts))) ?? []) {
-    const path = join(drafts, name);
+export async function sweepTempFiles(context: Located, now = Date.now()) {
+  const incoming = storedPath(context, tempFilesKey);
+  for (const name of (await unlessMissing(readdir(incoming))) ?? []) {
+    const path = join(incoming, name);
     const file = await unlessMissing(stat(path));
     if (file && now - file.mtimeMs > abandonedAfterMs) await rm(path, { force: true });
   }

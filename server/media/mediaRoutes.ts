@@ -3,7 +3,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import type { FastifyInstance } from "fastify";
 import sharp from "sharp";
 import { addLogoRoutes } from "./logoRoutes";
-import { sweepDrafts } from "./mediaFolder";
+import { sweepTempFiles } from "./mediaFolder";
 import { addPhotoRoutes } from "./photoRoutes";
 import { streamBodies } from "./receiveFile";
 import { removeQueuedFiles } from "./removals";
@@ -14,7 +14,7 @@ async function keepHouse({ context, log }: FastifyInstance, signal: AbortSignal)
   const logFailure = (err: unknown) => log.error({ err }, "A file could not be removed; it will be tried again");
   while (!signal.aborted) {
     await removeQueuedFiles(context, logFailure).catch(logFailure);
-    await sweepDrafts(context).catch(logFailure);
+    await sweepTempFiles(context).catch(logFailure);
     await Promise.allSettled([sleep(housekeepingEveryMs, undefined, { signal, ref: false })]);
   }
 }

@@ -14,7 +14,7 @@ import { addRoute } from "../http/addRoute";
 import { inCompanyCommit } from "../sync/companyCommit";
 import { photoKind, requireWholeImage, unreadableImage } from "./fileKinds";
 import { livePhoto } from "./liveRecords";
-import { openStored, storedPath, withDraft } from "./mediaFolder";
+import { openStored, storedPath, withTempFile } from "./mediaFolder";
 import { receiveFile } from "./receiveFile";
 import { sendFile } from "./sendFile";
 import { photoKey, thumbnailKey } from "./storageKeys";
@@ -32,9 +32,9 @@ async function makeThumbnail(context: ServerContext, photo: Photo) {
     .jpeg({ quality: 70 })
     .toBuffer()
     .catch((error: unknown) => Promise.reject(unreadableImage(error)));
-  await withDraft(context, { write: (file) => file.writeFile(bytes) }, (draft) =>
+  await withTempFile(context, { write: (file) => file.writeFile(bytes) }, (tempFile) =>
     inCompanyCommit(context.db, photo.companyId, async ({ tx, companyId }) => {
-      await draft.storeAs(thumbnailKey(await livePhoto(tx, companyId, photo.id)));
+      await tempFile.storeAs(thumbnailKey(await livePhoto(tx, companyId, photo.id)));
     }),
   );
   return openStored(context, thumbnailKey(photo));
@@ -44,14 +44,14 @@ export function addPhotoRoutes(app: FastifyInstance) {
   const { context } = app;
 
   addRoute(app, putPhotoEndpoint, ({ caller: { companyId }, params: { id }, request }) =>
-    receiveFile(request, photoKind, undefined, (draft, sha256) =>
+    receiveFile(request, photoKind, undefined, (tempFile, sha256) =>
       inCompanyCommit(context.db, companyId, async ({ tx, write }) => {
         // Read only now, under the lock: it may have been edited, uploaded or deleted while the bytes came in.
         const photo = await livePhoto(tx, companyId, id);
         if (photo.sha256 && photo.sha256 !== sha256) throw new AppError("upload_damaged");
-        if (!photo.sha256) await requireWholeImage(draft.path);
+        if (!photo.sha256) await requireWholeImage(tempFile.path);
         const remoteKey = photoKey(photo);
-        await draft.storeAs(remoteKey, () => write(photo.remoteKey ? [] : [{ ...photo, remoteKey, sha256 }]));
+        await tempFile.storeAs(remoteKey, () => write(photo.remoteKey ? [] : [{ ...photo, remoteKey, sha256 }]));
         return { remoteKey };
       }),
     ).catch(async (error: unknown) => {

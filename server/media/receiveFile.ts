@@ -1,10 +1,10 @@
-// Streams a request's body to a draft, checking its size, hash and type on the way.
+// Streams a request's body to a tempFile, checking its size, hash and type on the way.
 import { createHash } from "node:crypto";
 import type { FileHandle } from "node:fs/promises";
 import { AppError } from "@restoration/core/protocol/errors";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import type { FileKind } from "./fileKinds";
-import { withDraft, type Draft } from "./mediaFolder";
+import { withTempFile, type TempFile } from "./mediaFolder";
 
 const longestSilenceMs = 2 * 60_000;
 /** The network delivers 64 KB at a time, and each write costs a trip to another thread. */
@@ -32,7 +32,7 @@ export async function receiveFile<Result>(
   request: FastifyRequest,
   kind: FileKind,
   expectedSha256: string | undefined,
-  take: (draft: Draft, sha256: string) => Promise<Result>,
+  take: (tempFile: TempFile, sha256: string) => Promise<Result>,
 ) {
   function checkSize(bytes: number) {
     if (bytes <= kind.maxBytes) return;
@@ -69,5 +69,5 @@ export async function receiveFile<Result>(
     }
   }
 
-  return withDraft(request.server.context, { write, inspect: kind.inspect }, (draft) => take(draft, sha256));
+  return withTempFile(request.server.context, { write, inspect: kind.inspect }, (tempFile) => take(tempFile, sha256));
 }

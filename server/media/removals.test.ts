@@ -6,7 +6,7 @@ import { signUpOwner } from "../testing/accounts";
 import { callServer } from "../testing/callServer";
 import { realPostgresUrl } from "../testing/testDatabase";
 import { startTestServer } from "../testing/testServer";
-import { storedPath, sweepDrafts } from "./mediaFolder";
+import { storedPath, sweepTempFiles } from "./mediaFolder";
 import { queueCompanyFileRemoval, removeQueuedFiles } from "./removals";
 import { fileRemovals } from "./tables";
 import {
@@ -105,15 +105,15 @@ it("retries a removal that failed, across a restart, without holding up the othe
   await eventually(async () => expect(await server.context.db.$count(fileRemovals)).toBe(0));
 });
 
-it("sweeps abandoned drafts, and leaves those that another process is writing", async () => {
-  const draft = (name) => storedPath(server.context, `incoming/${name}`);
+it("sweeps abandoned temp files, and leaves those that another process is writing", async () => {
+  const tempFile = (name) => storedPath(server.context, `incoming/${name}`);
   const anHourAgo = new Date(Date.now() - 3_600_000);
-  await mkdir(draft(""), { recursive: true });
-  await Promise.all([writeFile(draft("abandoned"), "half"), writeFile(draft("in-use"), "half")]);
-  await utimes(draft("abandoned"), anHourAgo, anHourAgo);
+  await mkdir(tempFile(""), { recursive: true });
+  await Promise.all([writeFile(tempFile("abandoned"), "half"), writeFile(tempFile("in-use"), "half")]);
+  await utimes(tempFile("abandoned"), anHourAgo, anHourAgo);
 
   await eventually(() => expect(filesUnder(server, "incoming")).toEqual(["in-use"]));
-  await sweepDrafts(server.context, Infinity);
+  await sweepTempFiles(server.context, Infinity);
   expect(filesUnder(server, "incoming")).toEqual([]);
 });
 

@@ -37,12 +37,12 @@ export async function reportFileRoutes(app: FastifyInstance) {
     const generatedAt = query.generatedAt ? Math.min(Date.parse(query.generatedAt), now) : now;
     await requireDownloadRight(context, companyId, jobId, generatedAt);
 
-    return receiveFile(request, reportKind, query.sha256, (draft, sha256) =>
+    return receiveFile(request, reportKind, query.sha256, (tempFile, sha256) =>
       inCompanyCommit(context.db, companyId, async (commit) => {
         await liveJob(commit.tx, companyId, jobId);
         const upload = { id: query.id, jobId, sha256, generatedAt: toInstant(generatedAt) };
         const { storageKey } = await recordReport(commit, upload, toInstant(now));
-        await draft.storeAs(storageKey);
+        await tempFile.storeAs(storageKey);
         return { storageKey };
       }),
     );

@@ -3,8 +3,8 @@ import { createHash } from "node:crypto";
 import type { Activity } from "@restoration/core/records/activity";
 import { toInstant } from "@restoration/core/records/fields";
 import type { Job } from "@restoration/core/records/job";
-import { hasSeen, isLater, stampOf, type Row } from "@restoration/core/sync/stamps";
-import type { Draft } from "./Draft";
+import { hasSeen, isLater, versionOf, type Row } from "@restoration/core/sync/fieldVersions";
+import type { UnitOfWork } from "./UnitOfWork";
 import type { Judging } from "./judging";
 import type { ReadChange } from "./readChanges";
 
@@ -15,7 +15,7 @@ function replacedNotesId(jobId: string, collision: string) {
 }
 
 function keepLosingText(
-  draft: Draft,
+  unit: UnitOfWork,
   job: Job,
   loser: { text: string; userId: string },
   collision: string,
@@ -34,47 +34,42 @@ function keepLosingText(
     at,
     ...loser,
   };
-  draft.put(entry);
+  unit.put(entry);
 }
 
-const heldNotes = (job: Job) => ({ text: job.notes, userId: stampOf(job, "notes").userId ?? job.createdBy });
+const heldNotes = (job: Job) => ({ text: job.notes, userId: versionOf(job, "notes").userId ?? job.createdBy });
 
-export function keepCollidingNotes(
-  judging: Judging,
-  { changeId, edit, contender }: ReadChange,
-  before: Row,
-  after: Row,
-) {
+export function keepCollidingNotes(judging: Judging, { changeId, edit, version }: ReadChange, before: Row, after: Row) {
   if (edit.entity !== "job" || before.entity !== "job" || after.entity !== "job") return;
   if (edit.fields.notes === undefined) return;
-  const { draft, author, position, now } = judging;
-  const held = stampOf(before, "notes");
-  const standing = stampOf(after, "notes");
+  const { unit, author, position, now } = judging;
+  const held = versionOf(before, "notes");
+  const standing = versionOf(after, "notes");
   const stands = standing.revision !== held.revision;
-  if (!stands) return keepLosingText(draft, after, { text: edit.fields.notes, userId: author.userId }, changeId, now);
+  if (!stands) return keepLosingText(unit, after, { text: edit.fields.notes, userId: author.userId }, changeId, now);
 
-  (draft.historyOf(after.id).notesHeld ??= []).push(standing.revision);
+  (unit.historyOf(after.id).notesHeld ??= []).push(standing.revision);
   // A client that does not say which revision it saw has seen what lies behind its cursor.
   const wasRead =
-    contender.seenRevision === undefined
-      ? held.revision === 0 || (draft.numberOf(before.id) ?? Infinity) <= position
-      : hasSeen(contender, held);
-  if (!wasRead && held.by !== contender.by) keepLosingText(draft, after, heldNotes(before), changeId, now);
+    version.seenRevision === undefined
+      ? held.revision === 0 || (unit.numberOf(before.id) ?? Infinity) <= position
+      : hasSeen(version, held);
+  if (!wasRead && held.by !== version.by) keepLosingText(unit, after, heldNotes(before), changeId, now);
 }
 
 /** Notes that a restore lost collide with any that were written on the restored server before they came back. */
-export function keepRecoveredNotes(draft: Draft, current: Job, recovered: Job, merged: Job, now: number) {
-  const held = stampOf(current, "notes");
-  const offered = stampOf(recovered, "notes");
-  const history = draft.historyOf(current.id);
+export function keepRecoveredNotes(unit: UnitOfWork, current: Job, recovered: Job, merged: Job, now: number) {
+  const held = versionOf(current, "notes");
+  const offered = versionOf(recovered, "notes");
+  const history = unit.historyOf(current.id);
   const { notesHeld = [], notesRecovered = 0 } = history;
   if (offered.revision <= notesRecovered || notesHeld.includes(offered.revision)) return;
 
   history.notesRecovered = offered.revision;
-  draft.put(current, history);
+  unit.put(current, history);
   if (notesHeld.includes(held.revision) && held.revision > offered.revision) {
     keepLosingText(
-      draft,
+      unit,
       merged,
       heldNotes(isLater(offered, held) ? current : recovered),
       String(offered.revision),

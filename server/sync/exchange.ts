@@ -10,7 +10,7 @@ import type { CompanyMember } from "../http/caller";
 import { inCompanyCommit } from "./companyCommit";
 import { formatCursor, isKnownCursor, parseCursor } from "./cursor";
 import { readChanges } from "./readChanges";
-import { readPage, readRoster } from "./readPage";
+import { readPage, readCompanyRows } from "./readPage";
 import { takeChanges } from "./takeChanges";
 
 async function pull(context: ServerContext, { companyId }: CompanyMember, request: SyncRequest, position: number) {
@@ -47,7 +47,7 @@ export async function exchange(context: ServerContext, caller: CompanyMember, re
   const isApp = request.deviceId !== undefined;
   // The app first hands back what was lost, so that its changes are judged against the records they were made on.
   const isPutOff = restored && isApp;
-  const roster = position === 0 && isApp ? await readRoster(context.db, companyId) : [];
+  const companyRows = position === 0 && isApp ? await readCompanyRows(context.db, companyId) : [];
   const { text, cursor, ...outcome } =
     sentCount === 0 || isPutOff
       ? await pull(context, caller, request, position)
@@ -61,6 +61,6 @@ export async function exchange(context: ServerContext, caller: CompanyMember, re
     restored,
     serverTime: toInstant(now),
   };
-  const rows = [...(reply.hasMore ? roster : []), text].filter(Boolean);
+  const rows = [...(reply.hasMore ? companyRows : []), text].filter(Boolean);
   return `${JSON.stringify(reply).slice(0, -1)},"rows":[${rows.join()}]}`;
 }

@@ -1,10 +1,10 @@
 // What every change in one request is judged against.
 import type { Entitlement } from "@restoration/core/access/entitlement";
 import type { Author } from "@restoration/core/records/mergeEdit";
-import type { Draft } from "./Draft";
+import type { UnitOfWork } from "./UnitOfWork";
 
 export interface Judging {
-  draft: Draft;
+  unit: UnitOfWork;
   author: Author;
   entitlement: Entitlement;
   now: number;

@@ -4,14 +4,14 @@ import { changeSchema, type SyncRequest } from "@restoration/core/protocol/sync"
 import { parseEdit, Refusal, refusalOfIssues } from "@restoration/core/records/applyEdit";
 import { entities, type Edit, type EntityName } from "@restoration/core/records/entities";
 import { correctTimes, significantOffset, trueEditTime } from "@restoration/core/sync/clocks";
-import type { Contender } from "@restoration/core/sync/stamps";
+import type { IncomingVersion } from "@restoration/core/sync/fieldVersions";
 import { z } from "zod";
 
 export interface ReadChange {
   changeId: string;
   edit: Edit;
   madeAt: number;
-  contender: Contender;
+  version: IncomingVersion;
 }
 
 export interface MalformedChange {
@@ -53,7 +53,7 @@ export function readChanges({ changes, deviceNow, deviceId }: SyncRequest, userI
       changeId,
       edit: correctTimes(edit, stampedAt, madeAt, now),
       madeAt,
-      contender: { at: Math.min(madeAt, now), by, userId, sequence, seenRevision },
+      version: { at: Math.min(madeAt, now), by, userId, sequence, seenRevision },
     };
   });
 }

@@ -53,7 +53,7 @@ export async function readPage(
 }
 
 /** The company and its members. The app cannot start without them, so its first page has them wherever they stand. */
-export async function readRoster(db: Database, companyId: string) {
+export async function readCompanyRows(db: Database, companyId: string) {
   const rows = await db
     .select({ text: sql<string>`data::text` })
     .from(records)

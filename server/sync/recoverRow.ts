@@ -1,9 +1,9 @@
 // Takes back a sealed row that a restore from backup lost.
 import { gppOf } from "@restoration/core/drying/psychrometrics";
 import type { Job } from "@restoration/core/records/job";
-import { isLater, type Row } from "@restoration/core/sync/stamps";
+import { isLater, type Row } from "@restoration/core/sync/fieldVersions";
 import { keepRecoveredNotes } from "./collidingNotes";
-import type { Draft } from "./Draft";
+import type { UnitOfWork } from "./UnitOfWork";
 
 const notUnlocked = { unlockType: "none", unlockedAt: null, editUntil: null } as const;
 
@@ -17,10 +17,10 @@ function withoutGrants(row: Row): Row {
 function withLaterFields(current: Row, recovered: Row): Row {
   const fields: Record<string, unknown> = recovered;
   let merged = current;
-  for (const [name, stamp] of Object.entries(recovered.stamps ?? {})) {
+  for (const [name, version] of Object.entries(recovered.stamps ?? {})) {
     const held = current.stamps?.[name];
-    if (held && !isLater(stamp, held)) continue;
-    merged = { ...merged, [name]: fields[name], stamps: { ...merged.stamps, [name]: stamp } };
+    if (held && !isLater(version, held)) continue;
+    merged = { ...merged, [name]: fields[name], stamps: { ...merged.stamps, [name]: version } };
   }
   if (merged === current) return current;
   if (recovered.updatedAt > merged.updatedAt) merged.updatedAt = recovered.updatedAt;
@@ -29,25 +29,25 @@ function withLaterFields(current: Row, recovered: Row): Row {
 }
 
 /** The free unlock has no receipt. It is taken back as it was, unless it has been spent again since. */
-function recoverFreeUnlock(draft: Draft, { id, companyId, unlockType, unlockedAt, editUntil }: Job) {
-  const company = draft.find(companyId);
-  const job = draft.find(id);
+function recoverFreeUnlock(unit: UnitOfWork, { id, companyId, unlockType, unlockedAt, editUntil }: Job) {
+  const company = unit.find(companyId);
+  const job = unit.find(id);
   if (unlockType !== "free" || company?.entity !== "company" || company.freeUnlockUsed) return;
   if (job?.entity !== "job" || job.unlockType !== "none") return;
-  draft.put({ ...job, unlockType, unlockedAt, editUntil });
-  draft.put({ ...company, freeUnlockUsed: true });
+  unit.put({ ...job, unlockType, unlockedAt, editUntil });
+  unit.put({ ...company, freeUnlockUsed: true });
 }
 
-export function recoverRow(draft: Draft, recovered: Row, now: number) {
+export function recoverRow(unit: UnitOfWork, recovered: Row, now: number) {
   // A member stands for an account, and a report for a file: neither can be made from a row.
   if (recovered.entity === "member" || recovered.entity === "report") return;
-  const current = draft.find(recovered.id);
+  const current = unit.find(recovered.id);
   if (current && current.entity !== recovered.entity) return;
 
   const merged = current ? withLaterFields(current, recovered) : withoutGrants(recovered);
   if (current?.entity === "job" && recovered.entity === "job" && merged.entity === "job") {
-    keepRecoveredNotes(draft, current, recovered, merged, now);
+    keepRecoveredNotes(unit, current, recovered, merged, now);
   }
-  if (merged !== current) draft.put(merged);
-  if (recovered.entity === "job") recoverFreeUnlock(draft, recovered);
+  if (merged !== current) unit.put(merged);
+  if (recovered.entity === "job") recoverFreeUnlock(unit, recovered);
 }

@@ -1,6 +1,6 @@
 // Every row carries a seal, so that after a restore a phone can hand it back, author and all, but cannot alter it.
 import { hash, timingSafeEqual } from "node:crypto";
-import type { Row } from "@restoration/core/sync/stamps";
+import type { Row } from "@restoration/core/sync/fieldVersions";
 
 const sealLength = 16;
 

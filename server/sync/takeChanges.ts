@@ -3,7 +3,7 @@ import type { ChangeResult, SyncRequest } from "@restoration/core/protocol/sync"
 import { Refusal } from "@restoration/core/records/applyEdit";
 import { referencesOf } from "@restoration/core/records/loadWithLineage";
 import type { SyncCommit } from "./companyCommit";
-import { Draft } from "./Draft";
+import { UnitOfWork } from "./UnitOfWork";
 import { judgeChange, type Verdict } from "./judgeChange";
 import type { Judging } from "./judging";
 import type { MalformedChange, ReadChange } from "./readChanges";
@@ -32,8 +32,8 @@ function judgeAll(judging: Judging, changes: Changes) {
   return verdicts;
 }
 
-const isEarly = ({ causeId }: Refusal, { edit }: ReadChange, { draft }: Judging) =>
-  draft.find(causeId ?? edit.id) !== undefined;
+const isEarly = ({ causeId }: Refusal, { edit }: ReadChange, { unit }: Judging) =>
+  unit.find(causeId ?? edit.id) !== undefined;
 
 const resultOf = (changeId: string | null, verdict: Verdict): ChangeResult =>
   verdict instanceof Refusal ? { changeId, outcome: "rejected", ...verdict } : { changeId, outcome: verdict };
@@ -42,26 +42,26 @@ export async function takeChanges(
   commit: SyncCommit,
   { recovered = [], pageSize }: SyncRequest,
   changes: Changes,
-  terms: Omit<Judging, "draft" | "openJobs">,
+  terms: Omit<Judging, "unit" | "openJobs">,
 ) {
   const { tx, companyId, sealKey, startNumber } = commit;
   const genuine = recovered.filter((row) => isSealed(row, sealKey));
   const edits = changes.flatMap((change) => ("edit" in change ? change.edit : []));
   const touched = new Set([...genuine, ...edits].map(({ id }) => id));
 
-  const draft = new Draft(commit);
-  await draft.load([companyId, ...touched, ...edits.flatMap(({ fields }) => referencesOf(fields))]);
-  for (const row of genuine) recoverRow(draft, row, terms.now);
-  const verdicts = judgeAll({ ...terms, draft, openJobs: new Set() }, changes);
-  const written = await draft.save();
+  const unit = new UnitOfWork(commit);
+  await unit.load([companyId, ...touched, ...edits.flatMap(({ fields }) => referencesOf(fields))]);
+  for (const row of genuine) recoverRow(unit, row, terms.now);
+  const verdicts = judgeAll({ ...terms, unit, openJobs: new Set() }, changes);
+  const written = await unit.save();
 
   // Every record that the request named comes back with its verdict, however far behind the caller's paging is.
   const { text, cursor } = await readPage(tx, companyId, { after: terms.position, size: pageSize, upTo: startNumber });
   const unchanged = [...touched].filter((id) => {
-    const number = draft.numberOf(id);
-    return number !== null && !draft.isChanged(id) && (number <= terms.position || number > cursor.position);
+    const number = unit.numberOf(id);
+    return number !== null && !unit.isChanged(id) && (number <= terms.position || number > cursor.position);
   });
-  const rows = [...(text ? [text] : []), ...unchanged.map((id) => JSON.stringify(draft.find(id))), ...written];
+  const rows = [...(text ? [text] : []), ...unchanged.map((id) => JSON.stringify(unit.find(id))), ...written];
   const results = verdicts.map((verdict, index) => resultOf(changes[index]?.changeId ?? null, verdict));
   return { results, text: rows.join(), cursor };
 }

@@ -15,12 +15,12 @@ async function embeddedTemplate() {
   const template = join(cache, "empty-database");
   if (existsSync(template)) return template;
   await mkdir(cache, { recursive: true });
-  const draft = await mkdtemp(`${template}-`);
+  const tempFile = await mkdtemp(`${template}-`);
   const { PGlite } = await import("@electric-sql/pglite");
-  await (await PGlite.create(draft)).close();
-  await rename(draft, template).catch(async (error) => {
+  await (await PGlite.create(tempFile)).close();
+  await rename(tempFile, template).catch(async (error) => {
     if (!existsSync(template)) throw error;
-    await rm(draft, { recursive: true });
+    await rm(tempFile, { recursive: true });
   });
   return template;
 }

@@ -17,8 +17,8 @@ export function createNodeMedia({ folder, fetch = globalThis.fetch }) {
 
   async function writeWhole(path, bytes) {
     await mkdir(dirname(path), { recursive: true });
-    await writeFile(`${path}.draft`, bytes);
-    await rename(`${path}.draft`, path);
+    await writeFile(`${path}.tempFile`, bytes);
+    await rename(`${path}.tempFile`, path);
   }
 
   const render = (bytes) => async (rendition) => {

@@ -28,7 +28,7 @@ function cached(name, contents) {
 afterEach(() => files.eraseAll());
 
 describe("files", () => {
-  it("keeps them in the documents folder, under relative paths, with no draft left", async () => {
+  it("keeps them in the documents folder, under relative paths, with no temp file left", async () => {
     await files.write("photos/a.jpg", Uint8Array.from([9]));
     await files.write("photos/a.jpg", bytes);
 

@@ -55,7 +55,7 @@ test("stamping drops the footer sheet and titles the document", async () => {
   const printed = await PDFDocument.create();
   for (const text of ["Footer", "One", "Two"]) printed.addPage().drawText(text);
   const about = { title: "Report: 李", author: "Sample", at: new Date() };
-  const stamped = await PDFDocument.load(await ports.stampFooters(await printed.save(), about));
+  const stamped = await PDFDocument.load(await ports.drawFooters(await printed.save(), about));
   expect([stamped.getPageCount(), stamped.getTitle()]).toEqual([2, "Report: 李"]);
 });
 

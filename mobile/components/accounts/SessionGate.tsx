@@ -8,8 +8,8 @@ import { useMailedLink } from "@/hooks/useMailedLink";
 import { WorkspaceContext } from "@/hooks/useWorkspace";
 import { MailedLinkScreen } from "@/screens/MailedLinkScreen";
 import { identityOf } from "@/services/session/createSession";
-import { isSameHolder } from "@/services/session/createWorkspaceHost";
-import type { SignInState } from "@/services/session/SignInKeeper";
+import { isSameMembership } from "@/services/session/createWorkspaceHost";
+import type { SignInState } from "@/services/session/SignInStore";
 import { appSession } from "@/stores/appSession";
 import { NoCompanyFlow } from "./NoCompanyFlow";
 import { OpeningProblem, LockedKeychain } from "./OpeningProblem";
@@ -41,7 +41,7 @@ function Admitted({ state, children }: { state: SignInState; children: ReactNode
   if (state.status === "signedOut") return <SignedOutFlow reason={state.reason} />;
   if (state.status === "signedIn" && !identity) return <NoCompanyFlow key={state.account.userId} />;
   if (failure) return <OpeningProblem failure={failure} />;
-  if (!workspace || !isSameHolder(workspace.identity, identity)) return <Loading />;
+  if (!workspace || !isSameMembership(workspace.identity, identity)) return <Loading />;
   return <WorkspaceContext value={workspace}>{children}</WorkspaceContext>;
 }
 

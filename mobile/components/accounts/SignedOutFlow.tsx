@@ -2,7 +2,7 @@ import { useState } from "react";
 import { CodeScreen } from "@/screens/CodeScreen";
 import { SignInScreen } from "@/screens/SignInScreen";
 import { SignUpScreen } from "@/screens/SignUpScreen";
-import type { SignOutReason } from "@/services/session/SignInKeeper";
+import type { SignOutReason } from "@/services/session/SignInStore";
 import type { CodeRequest } from "./codeRequest";
 
 const explanations: Record<SignOutReason, string> = {

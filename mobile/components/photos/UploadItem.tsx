@@ -15,7 +15,7 @@ import { sizes, space } from "@/constants/theme";
 import { useAction } from "@/hooks/useAction";
 import { useUpload } from "@/hooks/useUpload";
 import { useWorkspace } from "@/hooks/useWorkspace";
-import type { Upload } from "@/services/uploads/UploadBoard";
+import type { Upload } from "@/services/uploads/UploadStore";
 import { PhotoThumbnail } from "./PhotoThumbnail";
 import { uploadLooks } from "./uploadLooks";
 

@@ -54,7 +54,7 @@ export const queuedChanges = sqliteTable(
 );
 
 /** After the server is restored from a backup: the records that it has not yet shown that it still has. */
-export const doubtedRecords = sqliteTable("doubted_records", {
+export const unverifiedRecords = sqliteTable("doubted_records", {
   id: text("id").primaryKey(),
   offered: integer("offered", { mode: "boolean" }).notNull().default(false),
 });

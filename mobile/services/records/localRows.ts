@@ -1,6 +1,6 @@
 // Reads and writes the local records in bulk: many rows to a statement, in one parameter.
 import { jobIdOf, type SyncedRecord } from "@restoration/core/records/entities";
-import type { Row } from "@restoration/core/sync/stamps";
+import type { Row } from "@restoration/core/sync/fieldVersions";
 import { sql, type SQLWrapper } from "drizzle-orm";
 import type { Queries } from "@/database/LocalDatabase";
 import { localRecords } from "@/database/tables/records";

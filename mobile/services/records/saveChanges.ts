@@ -4,7 +4,7 @@ import { applyEdit, parseEdit, Refusal } from "@restoration/core/records/applyEd
 import { jobIdOf, type Edit, type SyncedRecord } from "@restoration/core/records/entities";
 import { loadWithLineage, referencesOf } from "@restoration/core/records/loadWithLineage";
 import { withDefaultScale, type Author } from "@restoration/core/records/mergeEdit";
-import { revisionOf } from "@restoration/core/sync/stamps";
+import { revisionOf } from "@restoration/core/sync/fieldVersions";
 import type { Queries } from "@/database/LocalDatabase";
 import { localRecords } from "@/database/tables/records";
 import { asShown, enqueue, type QueuedChange } from "./changeQueue";

@@ -49,7 +49,7 @@ export function createReportService(dependencies: Dependencies) {
 
     tell({ step: "saving" });
     const about = { title, author: data.company.name, at: new Date(data.generatedAt) };
-    const bytes = await printing.stampFooters(printed, about);
+    const bytes = await printing.drawFooters(printed, about);
     const report: ReportFile = { id: newId(), jobId, generatedAt: toInstant(data.generatedAt), sha256: null };
     const fields = { jobId, kind: "report", text: "Report generated", at: toInstant(clock.now()) } as const;
     await reportFiles.keep({ ...report, bytes }, (tx) =>

@@ -1,7 +1,7 @@
 // What making and handing over a PDF needs from the device.
 import type { Paper } from "@restoration/core/report/paper";
 import type { ServiceBase } from "../ports";
-import type { stampFooters } from "./stampFooters";
+import type { drawFooters } from "./drawFooters";
 
 export interface PrintJob {
   jobId: string;
@@ -31,7 +31,7 @@ export interface Sharing {
 export interface PrintingPorts {
   printer: Printer;
   sharing: Sharing;
-  stampFooters: typeof stampFooters;
+  drawFooters: typeof drawFooters;
 }
 
 export type CreatePrintingPorts = (needs: PrinterNeeds) => PrintingPorts;

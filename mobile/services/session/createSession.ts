@@ -15,7 +15,7 @@ import { AppError, hasCode } from "@restoration/core/protocol/errors";
 import { acceptInvitationEndpoint } from "@restoration/core/protocol/members";
 import type { Identity } from "../ports";
 import { createSignedApi } from "./signedApi";
-import { SignInKeeper, type HeldSignIn, type KeeperPorts, type SignInState } from "./SignInKeeper";
+import { SignInStore, type HeldSignIn, type SignInPorts, type SignInState } from "./SignInStore";
 import { createTransport, type TransportPorts } from "./transport";
 
 type BodyOf<Described extends Endpoint> = RequestOf<Described>["body" & keyof Described];
@@ -25,21 +25,21 @@ export const identityOf = (state: SignInState): Identity | null =>
     ? { userId: state.account.userId, ...state.account.membership }
     : null;
 
-export function createSession(ports: TransportPorts & KeeperPorts) {
+export function createSession(ports: TransportPorts & SignInPorts) {
   const transport = createTransport(ports);
-  const keeper = new SignInKeeper(ports, transport);
+  const signIns = new SignInStore(ports, transport);
   const reportUnexpected = (error: unknown) => void (error instanceof AppError || ports.reportError(error));
   const onNoCompany = () => reloadAccount().catch(reportUnexpected);
-  const api = createSignedApi({ keeper, transport, onNoCompany });
+  const api = createSignedApi({ signIns, transport, onNoCompany });
   let accountChanges = 0;
 
   function requireHeld() {
-    if (!keeper.held) throw new AppError("unauthorized");
-    return keeper.held;
+    if (!signIns.held) throw new AppError("unauthorized");
+    return signIns.held;
   }
 
   const keepAccount = (held: HeldSignIn, account: Account) =>
-    keeper.amend(held, ({ droppedCompanyIds }) => ({
+    signIns.amend(held, ({ droppedCompanyIds }) => ({
       account,
       droppedCompanyIds: droppedCompanyIds.filter((id) => id !== account.membership?.companyId),
     }));
@@ -59,36 +59,36 @@ export function createSession(ports: TransportPorts & KeeperPorts) {
   }
 
   return {
-    keeper,
-    state: keeper.state,
+    signIns,
+    state: signIns.state,
     /** As whoever is signed in. A workspace takes `apiFor` instead. */
     api,
-    apiFor: (identity: Identity) => createSignedApi({ keeper, transport, onNoCompany, identity }),
-    identity: () => identityOf(keeper.state.getState()),
-    load: () => keeper.load(),
+    apiFor: (identity: Identity) => createSignedApi({ signIns, transport, onNoCompany, identity }),
+    identity: () => identityOf(signIns.state.getState()),
+    load: () => signIns.load(),
     reloadAccount,
 
-    signUp: async (body: BodyOf<typeof signUpEndpoint>) => keeper.begin(await api.call(signUpEndpoint, { body })),
+    signUp: async (body: BodyOf<typeof signUpEndpoint>) => signIns.begin(await api.call(signUpEndpoint, { body })),
     signIn: async ({ email, password }: BodyOf<typeof signInEndpoint>) =>
-      keeper.begin(await api.call(signInEndpoint, { body: { email, password } })),
+      signIns.begin(await api.call(signInEndpoint, { body: { email, password } })),
 
     /** Someone who is signed in, and wants no new password, can only be confirming their address. */
     requestMail(email: string, setsPassword: boolean) {
-      const reason = keeper.held && !setsPassword ? "confirm" : "signIn";
+      const reason = signIns.held && !setsPassword ? "confirm" : "signIn";
       return api.call(magicLinkEndpoint, { body: { email, reason } });
     },
 
     async redeem(redemption: Omit<BodyOf<typeof redeemEndpoint>, "refreshToken">) {
-      const { held } = keeper;
-      await keeper.begin(
+      const { held } = signIns;
+      await signIns.begin(
         await api.call(redeemEndpoint, { body: { ...redemption, refreshToken: held?.saved.refreshToken } }),
       );
       revoke(held);
     },
 
     async signOut() {
-      const { held } = keeper;
-      await keeper.forget(held);
+      const { held } = signIns;
+      await signIns.forget(held);
       revoke(held);
     },
 
@@ -116,14 +116,14 @@ export function createSession(ports: TransportPorts & KeeperPorts) {
       const held = requireHeld();
       // Finds out first that the server answers and the sign-in holds, so that a later refusal can only mean "deleted".
       await reloadAccount();
-      await keeper.amend(held, () => ({ deletionAsked: true }));
+      await signIns.amend(held, () => ({ deletionAsked: true }));
       try {
         await api.call(deleteAccountEndpoint, { body: { password } });
       } catch (error) {
-        if (!hasCode(error, "offline", "unauthorized")) await keeper.amend(held, () => ({ deletionAsked: false }));
+        if (!hasCode(error, "offline", "unauthorized")) await signIns.amend(held, () => ({ deletionAsked: false }));
         throw error;
       }
-      keeper.markDeleted(held);
+      signIns.markDeleted(held);
     },
   };
 }

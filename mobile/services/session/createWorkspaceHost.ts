@@ -6,7 +6,7 @@ import type { Api, Identity } from "../ports";
 import type { Session } from "./createSession";
 
 /** Names one user's data for one company on this phone. */
-export type Holder = Pick<Identity, "userId" | "companyId">;
+export type Membership = Pick<Identity, "userId" | "companyId">;
 
 interface Closable {
   identity: Identity;
@@ -17,12 +17,12 @@ interface Dependencies<Opened> {
   session: Session;
   open(identity: Identity, api: Api): Promise<Opened>;
   /** Keeps unsent work. */
-  dropSynced(holder: Holder): Promise<void>;
-  erase(holder: Holder): Promise<void>;
+  dropSynced(membership: Membership): Promise<void>;
+  erase(membership: Membership): Promise<void>;
   reportError(error: unknown): void;
 }
 
-export const isSameHolder = (one?: Holder | null, other?: Holder | null) =>
+export const isSameMembership = (one?: Membership | null, other?: Membership | null) =>
   one?.userId === other?.userId && one?.companyId === other?.companyId;
 
 const companiesOf = ({ membership, formerCompanyIds }: Account) =>
@@ -30,33 +30,33 @@ const companiesOf = ({ membership, formerCompanyIds }: Account) =>
 
 export function createWorkspaceHost<Opened extends Closable>(dependencies: Dependencies<Opened>) {
   const { session, open, dropSynced, erase, reportError } = dependencies;
-  const { keeper } = session;
+  const { signIns } = session;
   const state = createStore<{ workspace: Opened | null; failure: unknown }>(() => ({ workspace: null, failure: null }));
   let turn = Promise.resolve();
 
   async function eraseDeletedAccount() {
-    const { held } = keeper;
+    const { held } = signIns;
     if (!held || session.state.getState().status !== "deleted") return;
     const { account } = held.saved;
     for (const companyId of companiesOf(account)) await erase({ userId: account.userId, companyId });
-    await keeper.forget(held, "deleted");
+    await signIns.forget(held, "deleted");
   }
 
   /** Only on the server's word that the user has left. One that has merely been restored from a backup gives none. */
   async function dropFormerCompanies() {
-    const { held } = keeper;
+    const { held } = signIns;
     if (!held) return;
     const { account, droppedCompanyIds } = held.saved;
     for (const companyId of account.formerCompanyIds) {
       if (companyId === account.membership?.companyId || droppedCompanyIds.includes(companyId)) continue;
       await dropSynced({ userId: account.userId, companyId });
-      await keeper.amend(held, (saved) => ({ droppedCompanyIds: [...saved.droppedCompanyIds, companyId] }));
+      await signIns.amend(held, (saved) => ({ droppedCompanyIds: [...saved.droppedCompanyIds, companyId] }));
     }
   }
 
   async function followSession() {
     const { workspace } = state.getState();
-    if (workspace && isSameHolder(workspace.identity, session.identity())) return;
+    if (workspace && isSameMembership(workspace.identity, session.identity())) return;
     state.setState({ workspace: null, failure: null });
     await workspace?.close();
     await eraseDeletedAccount();

@@ -2,35 +2,35 @@
 import { companyHeader } from "@restoration/core/protocol/accounts";
 import { AppError, hasCode } from "@restoration/core/protocol/errors";
 import type { Api, Identity } from "../ports";
-import type { HeldSignIn, SignInKeeper } from "./SignInKeeper";
+import type { HeldSignIn, SignInStore } from "./SignInStore";
 import type { Transport } from "./transport";
 
 interface Dependencies {
-  keeper: SignInKeeper;
+  signIns: SignInStore;
   transport: Transport;
   onNoCompany(): Promise<unknown>;
   /** Ties every call to this user and company, whoever has signed in since. */
   identity?: Identity;
 }
 
-export function createSignedApi({ keeper, transport, onNoCompany, identity }: Dependencies): Api {
+export function createSignedApi({ signIns, transport, onNoCompany, identity }: Dependencies): Api {
   function headersOf(held: HeldSignIn) {
     const { accessToken, account } = held.saved;
-    if (held !== keeper.held || (identity && identity.userId !== account.userId)) throw new AppError("unauthorized");
+    if (held !== signIns.held || (identity && identity.userId !== account.userId)) throw new AppError("unauthorized");
     return { authorization: `Bearer ${accessToken}`, ...(identity && { [companyHeader]: identity.companyId }) };
   }
 
   async function signed<Result>(attempt: (headers: Record<string, string>) => Promise<Result>) {
-    const { held } = keeper;
+    const { held } = signIns;
     if (!held) throw new AppError("unauthorized");
     const { accessToken } = held.saved;
     const headers = headersOf(held);
     try {
       return await attempt(headers);
     } catch (error) {
-      if (!hasCode(error, "unauthorized") || held !== keeper.held) throw error;
+      if (!hasCode(error, "unauthorized") || held !== signIns.held) throw error;
     }
-    await keeper.refresh(held, accessToken);
+    await signIns.refresh(held, accessToken);
     return attempt(headersOf(held));
   }
 

@@ -6,7 +6,7 @@ import { readClock, type ClockReading } from "@restoration/core/sync/clocks";
 import type { Queries, Transaction } from "@/database/LocalDatabase";
 import type { ServiceBase } from "../ports";
 import type { SyncedRecordStore } from "../records/createRecordStore";
-import { layUnsentEdits } from "../records/layUnsentEdits";
+import { rebaseUnsentEdits } from "../records/rebaseUnsentEdits";
 import { savedDeviceId, savedProgress, type SyncProgress } from "../records/syncProgress";
 import { applyReply, assertAnswers } from "./applyReply";
 import { sequencesWithClearedCause } from "./clearedCauses";
@@ -150,7 +150,7 @@ export class SyncRun {
     if (!first) throw error;
     await database.write(async (tx) => {
       await markRejected(tx.db, [{ sequence: first.sequence, reason: "It is too large for this connection to carry" }]);
-      records.announce(tx, await layUnsentEdits(tx.db, identity, [first.id]));
+      records.announce(tx, await rebaseUnsentEdits(tx.db, identity, [first.id]));
     });
   }
 }

@@ -7,10 +7,10 @@ import { and } from "drizzle-orm";
 import type { Queries } from "@/database/LocalDatabase";
 import { queuedChanges } from "@/database/tables/records";
 import { isPending } from "../records/changeQueue";
-import { layUnsentEdits } from "../records/layUnsentEdits";
+import { rebaseUnsentEdits } from "../records/rebaseUnsentEdits";
 import { isAmong, writeServerRows } from "../records/localRows";
 import type { Batch } from "./nextBatch";
-import { doubtEverything, settleDoubts } from "./recovery";
+import { markAllUnverified, verifyRows } from "./recovery";
 import { markRejected, rejectDependants } from "./rejectedChanges";
 
 /** Whether the reply judges exactly the changes that were sent. Anything else is some other request's reply. */
@@ -44,9 +44,9 @@ async function idsWithUnsentEdits(db: Queries, ids: readonly string[]) {
 
 /** Gives the records that changed, each as it now stands. */
 export async function applyReply(db: Queries, author: Author, sent: Batch, reply: SyncReply, recovering: boolean) {
-  if (reply.restored) await doubtEverything(db);
+  if (reply.restored) await markAllUnverified(db);
   const offeredIds = reply.restored ? [] : sent.recovered.map(({ id }) => id);
-  const rows: readonly SyncedRecord[] = recovering ? await settleDoubts(db, reply.rows, offeredIds) : reply.rows;
+  const rows: readonly SyncedRecord[] = recovering ? await verifyRows(db, reply.rows, offeredIds) : reply.rows;
 
   await acknowledge(db, sent, reply.results);
   await writeServerRows(db, rows);
@@ -55,6 +55,6 @@ export async function applyReply(db: Queries, author: Author, sent: Batch, reply
   const changed = new Map(rows.map((row) => [row.id, row]));
   const unanswered = sent.changes.map(({ id }) => id).filter((id) => !changed.has(id));
   const toRebuild = new Set([...unanswered, ...orphaned, ...(await idsWithUnsentEdits(db, [...changed.keys()]))]);
-  for (const record of await layUnsentEdits(db, author, [...toRebuild])) changed.set(record.id, record);
+  for (const record of await rebaseUnsentEdits(db, author, [...toRebuild])) changed.set(record.id, record);
   return [...changed.values()];
 }

@@ -6,7 +6,7 @@ import { and, max, sql } from "drizzle-orm";
 import type { Queries } from "@/database/LocalDatabase";
 import { queuedChanges } from "@/database/tables/records";
 import { enqueue, isRejected, type QueuedChange } from "../records/changeQueue";
-import { layUnsentEdits } from "../records/layUnsentEdits";
+import { rebaseUnsentEdits } from "../records/rebaseUnsentEdits";
 import { isAmong } from "../records/localRows";
 
 export const rejectedAmong = (sequences: readonly number[]) =>
@@ -45,7 +45,7 @@ export async function requeueRejected(db: Queries, author: Author, sequences: re
     .set({ refusalCode: null, refusalReason: null, causeId: null })
     .where(rejectedAmong(sequences))
     .returning({ id: queuedChanges.recordId });
-  return layUnsentEdits(db, author, [...new Set(entries.map(({ id }) => id))]);
+  return rebaseUnsentEdits(db, author, [...new Set(entries.map(({ id }) => id))]);
 }
 
 export async function discardRejected(db: Queries, sequences: readonly number[]) {

@@ -9,12 +9,12 @@ import type { ServiceBase } from "../ports";
 import type { RecordStore } from "../records/RecordStore";
 import type { SyncService } from "../sync/createSyncService";
 import { attemptUpload } from "./attemptUpload";
-import { createFileKeeper } from "./createFileKeeper";
+import { createLocalFiles } from "./createLocalFiles";
 import { photoPath } from "./paths";
 import type { MediaPorts } from "./ports";
 import { confirmArrivals, dropUnwanted, rejectStranded } from "./settleRows";
-import { UploadBoard } from "./UploadBoard";
-import { keptPhotos, readLedger, type LedgerEntry } from "./uploadLedger";
+import { UploadStore } from "./UploadStore";
+import { keptPhotos, readUploadEntries, type UploadEntry } from "./uploadEntries";
 import { UploadScheduler, type Attempt } from "./UploadScheduler";
 
 type NewUpload = Pick<UploadRow, "kind" | "id" | "jobId" | "sha256" | "madeAt">;
@@ -24,9 +24,9 @@ const startUpReviewDelayMs = 10_000;
 
 export function createUploadQueue(deps: ServiceBase & { media: MediaPorts; records: RecordStore; sync: SyncService }) {
   const { clock, database, identity, media, records, sync, reportError } = deps;
-  const board = new UploadBoard();
-  const keeper = createFileKeeper(deps);
-  const scheduler = new UploadScheduler({ ...deps, ready: () => board.ready(), attempt, onIdle: sync.wake });
+  const store = new UploadStore();
+  const localFiles = createLocalFiles(deps);
+  const scheduler = new UploadScheduler({ ...deps, ready: () => store.ready(), attempt, onIdle: sync.wake });
   const chores = new Set<Promise<unknown>>();
   let cancelReview: (() => void) | undefined;
 
@@ -36,29 +36,29 @@ export function createUploadQueue(deps: ServiceBase & { media: MediaPorts; recor
   }
 
   async function attempt(row: UploadRow, signal: AbortSignal): Promise<Attempt> {
-    board.begin(row.id);
-    const onProgress = (fraction: number) => board.showProgress(row.id, fraction);
+    store.begin(row.id);
+    const onProgress = (fraction: number) => store.showProgress(row.id, fraction);
     const changes = await attemptUpload(deps, row, { signal, onProgress });
     try {
       if (!changes) return { outcome: "offline" };
       await database.read((db) => db.update(uploadRows).set(changes).where(eq(uploadRows.id, row.id)));
       return changes.attempts ? { outcome: "failed", attempts: changes.attempts } : { outcome: "sent" };
     } finally {
-      board.end(row.id, changes);
+      store.end(row.id, changes);
     }
   }
 
-  function show(tx: Transaction, open: LedgerEntry[]) {
+  function show(tx: Transaction, open: UploadEntry[]) {
     tx.afterCommit(() => {
-      board.replace(open);
-      scheduler.abortUnless((id) => board.has(id));
+      store.replace(open);
+      scheduler.abortUnless((id) => store.has(id));
       scheduler.advance();
     });
   }
 
   async function review(tx: Transaction) {
-    await dropUnwanted(tx.db, await readLedger(tx.db, "all"), identity.companyId);
-    show(tx, await readLedger(tx.db, "open"));
+    await dropUnwanted(tx.db, await readUploadEntries(tx.db, "all"), identity.companyId);
+    show(tx, await readUploadEntries(tx.db, "open"));
   }
 
   async function insert({ db }: Transaction, upload: NewUpload) {
@@ -70,7 +70,7 @@ export function createUploadQueue(deps: ServiceBase & { media: MediaPorts; recor
   async function adopt(photos: (Omit<NewUpload, "kind" | "madeAt"> & { remoteKey: string | null })[]) {
     const held: NewUpload[] = [];
     for (const { id, jobId, sha256, remoteKey } of photos) {
-      if (remoteKey || !(await media.files.uriOf(photoPath({ id, sha256 }))) || board.has(id)) continue;
+      if (remoteKey || !(await media.files.uriOf(photoPath({ id, sha256 }))) || store.has(id)) continue;
       held.push({ kind: "photo", id, jobId, sha256, madeAt: toInstant(clock.now()) });
     }
     if (held.length === 0) return;
@@ -83,8 +83,8 @@ export function createUploadQueue(deps: ServiceBase & { media: MediaPorts; recor
   async function reviewEverything() {
     await adopt(await database.read(keptPhotos));
     await database.write(review);
-    await keeper.tidy();
-    await keeper.prefetchLogo();
+    await localFiles.tidy();
+    await localFiles.prefetchLogo();
   }
 
   function follow(changed: readonly SyncedRecord[]) {
@@ -92,36 +92,36 @@ export function createUploadQueue(deps: ServiceBase & { media: MediaPorts; recor
     inBackground(adopt(photos.filter(({ deletedAt }) => !deletedAt)));
     const mayFreeFiles = ({ entity, deletedAt }: SyncedRecord) =>
       entity === "company" || (deletedAt && (entity === "job" || entity === "photo"));
-    if (changed.some(mayFreeFiles)) inBackground(database.write(review).then(keeper.tidy));
-    if (changed.some(({ entity }) => entity === "company")) inBackground(keeper.prefetchLogo());
+    if (changed.some(mayFreeFiles)) inBackground(database.write(review).then(localFiles.tidy));
+    if (changed.some(({ entity }) => entity === "company")) inBackground(localFiles.prefetchLogo());
   }
 
   const unsubscribe = records.subscribe(follow);
   // Ahead of any reply, which could not tell a deletion made here just before the app closed from a colleague's.
   inBackground(database.write(review));
   sync.onReply(async (tx) => {
-    const open = await readLedger(tx.db, "open");
+    const open = await readUploadEntries(tx.db, "open");
     if (open.length === 0) return;
     await rejectStranded(deps, tx, open);
     const wanted = await dropUnwanted(tx.db, open, identity.companyId);
     await confirmArrivals(tx.db, wanted, identity.companyId);
-    show(tx, wanted.some(({ row }) => row.state === "done") ? await readLedger(tx.db, "open") : wanted);
+    show(tx, wanted.some(({ row }) => row.state === "done") ? await readUploadEntries(tx.db, "open") : wanted);
     tx.afterCommit(() => scheduler.resume());
   });
   sync.onServerRestored(({ db }) =>
     db.update(uploadRows).set({ state: "pending", pullsUnseen: null }).where(eq(uploadRows.state, "done")),
   );
-  sync.onDiscarded(async (tx) => tx.afterCommit(() => inBackground(keeper.tidy())));
+  sync.onDiscarded(async (tx) => tx.afterCommit(() => inBackground(localFiles.tidy())));
 
   async function choresDone() {
     while (chores.size > 0) await Promise.all(chores);
   }
 
   return {
-    state: board.state,
-    keep: keeper.keep,
-    fetchAndKeep: keeper.fetchAndKeep,
-    fetchLogo: keeper.fetchLogo,
+    state: store.state,
+    keep: localFiles.keep,
+    fetchAndKeep: localFiles.fetchAndKeep,
+    fetchLogo: localFiles.fetchLogo,
 
     /** Resolves once `state` holds what was queued before. It does not wait for the network. */
     async start() {
@@ -133,7 +133,7 @@ export function createUploadQueue(deps: ServiceBase & { media: MediaPorts; recor
     async stop() {
       unsubscribe();
       cancelReview?.();
-      await Promise.all([scheduler.stop(), keeper.close()]);
+      await Promise.all([scheduler.stop(), localFiles.close()]);
       await choresDone();
     },
 
@@ -141,7 +141,7 @@ export function createUploadQueue(deps: ServiceBase & { media: MediaPorts; recor
     async enqueue(tx: Transaction, upload: NewUpload) {
       if (upload.kind === "logo") await tx.db.delete(uploadRows).where(eq(uploadRows.kind, "logo"));
       const row = await insert(tx, upload);
-      if (upload.kind === "photo") tx.afterCommit(() => board.addWaiting(row));
+      if (upload.kind === "photo") tx.afterCommit(() => store.addWaiting(row));
       else await review(tx);
     },
 
@@ -156,7 +156,7 @@ export function createUploadQueue(deps: ServiceBase & { media: MediaPorts; recor
         await tx.db.delete(uploadRows).where(eq(uploadRows.id, id));
         await review(tx);
       });
-      await keeper.tidy();
+      await localFiles.tidy();
     },
 
     /** Tries every file now, and resolves when nothing more can be sent. Sync first: bytes wait for their records. */

@@ -8,7 +8,7 @@ import type { ServiceBase } from "../ports";
 import { selectRows } from "../records/localRows";
 import { savedProgress } from "../records/syncProgress";
 import type { SyncService } from "../sync/createSyncService";
-import { companyLogoHash, dropRows, updateRows, type LedgerEntry } from "./uploadLedger";
+import { companyLogoHash, dropRows, updateRows, type UploadEntry } from "./uploadEntries";
 
 /** Only then does a missing record mean that there is none. */
 async function holdsEveryRecord(db: Queries) {
@@ -17,10 +17,10 @@ async function holdsEveryRecord(db: Queries) {
 }
 
 /** Gives the entries that stay. A report's or the logo's row outlives its upload, to be sent again after a restore. */
-export async function dropUnwanted(db: Queries, entries: LedgerEntry[], companyId: string) {
+export async function dropUnwanted(db: Queries, entries: UploadEntry[], companyId: string) {
   const isWhole = await holdsEveryRecord(db);
   const logoHash = await companyLogoHash(db, companyId);
-  const isUnwanted = ({ row, deleted, jobDeleted, remoteKey }: LedgerEntry) =>
+  const isUnwanted = ({ row, deleted, jobDeleted, remoteKey }: UploadEntry) =>
     ({
       photo: deleted === null ? isWhole : deleted || jobDeleted === true || remoteKey !== null,
       report: jobDeleted === true,
@@ -34,11 +34,11 @@ export async function dropUnwanted(db: Queries, entries: LedgerEntry[], companyI
  * The first whole pull after an upload may have been asked for before it. If the second does not show the file
  * either, the server has lost it in a restore that this phone's cursor was too old to notice.
  */
-export async function confirmArrivals(db: Queries, open: LedgerEntry[], companyId: string) {
+export async function confirmArrivals(db: Queries, open: UploadEntry[], companyId: string) {
   const sent = open.filter(({ row }) => row.state === "done");
   if (sent.length === 0 || !(await holdsEveryRecord(db))) return;
   const logoHash = await companyLogoHash(db, companyId);
-  const groups: Record<"arrived" | "unseen" | "lost", LedgerEntry[]> = { arrived: [], unseen: [], lost: [] };
+  const groups: Record<"arrived" | "unseen" | "lost", UploadEntry[]> = { arrived: [], unseen: [], lost: [] };
   for (const entry of sent) {
     const { kind, sha256, pullsUnseen } = entry.row;
     const hasArrived = { photo: false, report: entry.deleted !== null, logo: sha256 === logoHash }[kind];
@@ -53,7 +53,7 @@ export async function confirmArrivals(db: Queries, open: LedgerEntry[], companyI
 export async function rejectStranded(
   { sync, newId }: Pick<ServiceBase, "newId"> & { sync: SyncService },
   tx: Transaction,
-  open: LedgerEntry[],
+  open: UploadEntry[],
 ) {
   for (const { row, deleted, remoteKey, isUnsynced, jobDeleted, isJobDeletionUnsent } of open) {
     const isDeletedElsewhere = jobDeleted && !isJobDeletionUnsent;

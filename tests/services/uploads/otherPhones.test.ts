@@ -6,7 +6,7 @@ import { backUpDatabase } from "@restoration/server/testing/backup";
 import { describe, expect, it } from "vitest";
 import { readQueue } from "@/services/records/changeQueue";
 import { dropSyncedData } from "@/services/sync/dropSyncedData";
-import { dropSyncedFiles } from "@/services/uploads/createFileKeeper";
+import { dropSyncedFiles } from "@/services/uploads/createLocalFiles";
 import { withPhotoCompany } from "./photoCompany";
 
 const company = withPhotoCompany();

@@ -23,20 +23,20 @@ export interface HeldSignIn {
   refreshing?: Promise<void>;
 }
 
-export interface KeeperPorts {
+export interface SignInPorts {
   vault: TokenVault;
   clock: Clock;
   reportError(error: unknown): void;
 }
 
-export class SignInKeeper {
+export class SignInStore {
   readonly state = createStore<SignInState>(() => ({ status: "loading" }));
   held: HeldSignIn | null = null;
   private turn: Promise<unknown> = Promise.resolve();
   private cancelRetry?: () => void;
 
   constructor(
-    private readonly ports: KeeperPorts,
+    private readonly ports: SignInPorts,
     private readonly transport: Transport,
   ) {}
 

@@ -1,6 +1,6 @@
 // The records that one request touches, held in memory while its changes are judged and then written at once.
 import { loadWithLineage } from "@restoration/core/records/loadWithLineage";
-import type { Row } from "@restoration/core/sync/stamps";
+import type { Row } from "@restoration/core/sync/fieldVersions";
 import { sql } from "drizzle-orm";
 import { queueFileRemoval } from "../media/removals";
 import type { SyncCommit } from "./companyCommit";
@@ -13,7 +13,7 @@ interface Entry {
   number: number | null;
 }
 
-export class Draft {
+export class UnitOfWork {
   private readonly entries = new Map<string, Entry>();
   private readonly changed = new Map<string, Entry>();
   private readonly deleted: Row[] = [];

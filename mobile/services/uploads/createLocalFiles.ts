@@ -10,7 +10,7 @@ import { folders, logoPath } from "./paths";
 import type { Bytes, FileStore, MediaPorts } from "./ports";
 import { explainFullDisk } from "./storageFailure";
 import { takeTurns } from "./takeTurns";
-import { companyLogoHash, wantedPaths } from "./uploadLedger";
+import { companyLogoHash, wantedPaths } from "./uploadEntries";
 
 interface Dependencies extends Pick<ServiceBase, "api" | "clock" | "database" | "identity" | "reportError"> {
   media: MediaPorts;
@@ -29,7 +29,7 @@ export async function dropSyncedFiles(database: LocalDatabase, files: FileStore,
   await removeStrays(database, files, companyId);
 }
 
-export function createFileKeeper(dependencies: Dependencies) {
+export function createLocalFiles(dependencies: Dependencies) {
   const { database, identity, media, reportError } = dependencies;
   // Tidying between a file's write and its row's commit would take the file for a stray.
   const alone = takeTurns(1);

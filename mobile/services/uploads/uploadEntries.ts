@@ -13,7 +13,7 @@ const field = (name: "remoteKey" | "sha256" | "logoUrl") => sql<string | null>`$
 const isOpen = or(ne(uploadRows.state, "done"), isNotNull(uploadRows.pullsUnseen));
 
 /** Open rows are those unsent, or sent and not yet seen in a pull. A `deleted` is null where the record is missing. */
-export const readLedger = (db: Queries, which: "open" | "all") =>
+export const readUploadEntries = (db: Queries, which: "open" | "all") =>
   db
     .select({
       row: uploadRows,
@@ -31,15 +31,15 @@ export const readLedger = (db: Queries, which: "open" | "all") =>
     .where(which === "open" ? isOpen : undefined)
     .orderBy(uploadRows.madeAt, uploadRows.id);
 
-export type LedgerEntry = Awaited<ReturnType<typeof readLedger>>[number];
+export type UploadEntry = Awaited<ReturnType<typeof readUploadEntries>>[number];
 
-const idsOf = (entries: readonly LedgerEntry[]) => entries.map(({ row }) => row.id);
+const idsOf = (entries: readonly UploadEntry[]) => entries.map(({ row }) => row.id);
 
-export async function dropRows(db: Queries, entries: readonly LedgerEntry[]) {
+export async function dropRows(db: Queries, entries: readonly UploadEntry[]) {
   if (entries.length > 0) await db.delete(uploadRows).where(isAmong(uploadRows.id, idsOf(entries)));
 }
 
-export async function updateRows(db: Queries, entries: readonly LedgerEntry[], values: Partial<UploadRow>) {
+export async function updateRows(db: Queries, entries: readonly UploadEntry[], values: Partial<UploadRow>) {
   if (entries.length > 0)
     await db
       .update(uploadRows)

@@ -11,7 +11,7 @@ const footerGrey = 0.36;
  * The first sheet holds only the footer, typeset by the print engine, which can shape any script where pdf-lib
  * cannot. It is laid on each of the other pages and then dropped.
  */
-export async function stampFooters(printed: Uint8Array, about: { title: string; author: string; at: Date }) {
+export async function drawFooters(printed: Uint8Array, about: { title: string; author: string; at: Date }) {
   const pdf = await PDFDocument.load(printed, { parseSpeed: ParseSpeeds.Fast, updateMetadata: false });
   const [footerSheet, ...pages] = pdf.getPages();
   if (!footerSheet || pages.length === 0) throw new Error("The print engine returned no pages");

@@ -8,7 +8,7 @@ import { asShown, isPending, readQueue } from "./changeQueue";
 import { isAmong, removeRows, serverRowText, writeEditedRows, writeServerRows } from "./localRows";
 
 /** Gives the records as they now stand. Rejected changes are not laid on: the Sync screen shows those. */
-export async function layUnsentEdits(db: Queries, author: Author, ids: readonly string[]) {
+export async function rebaseUnsentEdits(db: Queries, author: Author, ids: readonly string[]) {
   if (ids.length === 0) return [];
   const held = await db.select({ text: serverRowText }).from(localRecords).where(isAmong(localRecords.id, ids));
   const serverRows = new Map(

@@ -1,7 +1,7 @@
 // The queue as it stands, in memory: what the scheduler picks from and what screens watch.
 import { createStore } from "zustand/vanilla";
 import type { UploadRow } from "@/database/tables/uploads";
-import type { LedgerEntry } from "./uploadLedger";
+import type { UploadEntry } from "./uploadEntries";
 
 export type Upload = Omit<UploadRow, "state"> & { state: UploadRow["state"] | "uploading" };
 
@@ -14,7 +14,7 @@ interface UploadState {
   progress: Record<string, number | undefined>;
 }
 
-export class UploadBoard {
+export class UploadStore {
   readonly state = createStore<UploadState>(() => ({ unsent: [], arriving: [], progress: {} }));
   private entries = new Map<string, { row: UploadRow; isReady: boolean }>();
   private readonly uploading = new Set<string>();
@@ -28,7 +28,7 @@ export class UploadBoard {
     for (const { row, isReady } of this.entries.values()) if (isReady && row.state !== "done") yield row;
   }
 
-  replace(open: readonly LedgerEntry[]) {
+  replace(open: readonly UploadEntry[]) {
     if (open.length + this.entries.size === 0) return;
     this.entries = new Map(
       open.map(({ row, isUnsynced, deleted }) => {
