@@ -4,9 +4,9 @@ import { recordId } from "../records/fields";
 import { defineEndpoint } from "./endpoint";
 
 export const printLimits = {
-  /** The largest report's photos, as base64, with room to spare. */
+  /** The app sends a report in far smaller parts. */
   htmlBytes: 48 * 1024 * 1024,
-  /** For one print, on the server or on a phone. */
+  /** For one part, on the server or on a phone. */
   deadlineMs: 180_000,
 } as const;
 

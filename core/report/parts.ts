@@ -1,5 +1,5 @@
 // The pieces of layout that the report's sections share.
-import { markup, type Content } from "./markup";
+import { flatten, markup, type Content } from "./markup";
 
 export const notRecorded = markup`<span class="quiet">Not recorded</span>`;
 export const noFigure = markup`<span class="quiet">–</span>`;
@@ -9,6 +9,10 @@ export const chunks = <Item>(items: readonly Item[], size: number) =>
 
 export const sectionHeading = (title: Content, aside?: Content) =>
   markup`<div class="heading"><h2>${title}</h2><p>${aside}</p></div>`;
+
+/** For a section that may hold many pictures. Unlike one `<section>`, it can be cut into parts between its blocks. */
+export const longSection = (className: string, blocks: Content) =>
+  flatten(blocks).map((block, index) => markup`<div class="${className} ${index === 0 && "opening"}">${block}</div>`);
 
 /** A second, smaller line in a cell or a caption. */
 export const subline = (content: Content) => content && markup`<small>${content}</small>`;

@@ -3,7 +3,7 @@ import { formatDateTime } from "../drying/calendar";
 import { countOf } from "../records/labels";
 import type { Photo } from "../records/photo";
 import { dotted, markup, typed } from "./markup";
-import { gallery, sectionHeading, subline } from "./parts";
+import { gallery, longSection, sectionHeading, subline } from "./parts";
 import { chamberName, reportPhotos, type ReportData } from "./reportData";
 
 const gap = markup`<p>Photo not available.<br>Its picture was not on this device when the report was generated.</p>`;
@@ -30,5 +30,5 @@ export function photoSection({ log, pictures }: ReportData) {
       (index > 0 || group.id !== null) && markup`<h3>${typed(group.name)}</h3>`,
     ]),
   );
-  return markup`<section class="photos">${galleries}</section>`;
+  return longSection("photos", galleries);
 }

@@ -153,3 +153,23 @@ test("Activity has manual entries and corrections with their authors, and nothin
   expect(text).toContain("Correction Former member 61 to 16");
   expect(text).not.toContain("Automatic");
 });
+
+describe("parts", () => {
+  const bodyOf = (html) => html.slice(html.indexOf("<body>") + 6, html.indexOf("</body>"));
+
+  test("a short report is one part", () => {
+    const report = render([chamber, point, reading(20, 0), sampleRecord("photo")]);
+    expect([...report.parts()]).toEqual([report.html]);
+  });
+
+  test("500 photos with long captions in any script make parts of at most 8 MB, which add up to the report", () => {
+    const photos = Array.from({ length: 500 }, () => sampleRecord("photo", { caption: "地<".repeat(500) }));
+    const picture = `data:image/jpeg;base64,${"A".repeat(66_000)}`;
+    const report = render(photos, { pictures: new Map(photos.map(({ id }) => [id, picture])) });
+    const parts = [...report.parts()];
+
+    expect(parts).toHaveLength(5);
+    for (const part of parts) expect(new TextEncoder().encode(part).length).toBeLessThanOrEqual(8_000_000);
+    expect(parts.map(bodyOf).join("") === bodyOf(report.html)).toBe(true);
+  });
+});

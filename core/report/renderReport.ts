@@ -1,12 +1,13 @@
-// Job data in, one self-contained HTML document out.
+// Job data in, self-contained HTML out.
 import { formatDateTime } from "../drying/calendar";
 import { pointStatuses } from "../drying/dryStatus";
 import { equipmentUnits } from "../drying/equipmentTime";
 import { airSection } from "./airSection";
 import { chamberSections } from "./chamberSections";
 import { aboutSection, activitySection } from "./closingSections";
+import { cutIntoParts } from "./cutIntoParts";
 import { equipmentSection } from "./equipmentSection";
-import { dotted, markup, typed } from "./markup";
+import { dotted, markup, sourceOf, typed } from "./markup";
 import { paperFor } from "./paper";
 import { photoSection } from "./photoSection";
 import { reportTitle, type ReportData } from "./reportData";
@@ -24,14 +25,33 @@ export function renderReport(data: ReportData) {
   const generated = `Generated ${formatDateTime(generatedAt, timeZone)}`;
   const reference = claimNumber ? ["Claim ", typed(claimNumber)] : typed(address);
 
-  const page = markup`<!doctype html><html lang="en"><head><meta charset="utf-8">
+  const head = sourceOf(markup`<!doctype html><html lang="en"><head><meta charset="utf-8">
     <meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'">
     <meta name="viewport" content="width=device-width"><meta name="format-detection" content="telephone=no">
-    <title>${title}</title><style>${reportStyles(paper, `${clientName} · ${generated}`)}</style></head><body>
-    <div class="footer-sheet"><p>${dotted(markup`<bdi class="job">${clientName}</bdi>`, reference)}</p>
-      <p>${dotted(typed(company.name), generated)}</p></div>
-    <div class="summary">${summaryPage(data, statuses, units)}</div>
-    ${chamberSections(data, statuses)}${airSection(data)}${equipmentSection(data, units)}
-    ${photoSection(data)}${activitySection(data)}${aboutSection(data)}</body></html>`;
-  return { html: page.source, paper, title };
+    <title>${title}</title><style>${reportStyles(paper, `${clientName} · ${generated}`)}</style></head>`);
+  const footerSheet = markup`<div class="footer-sheet">
+    <p>${dotted(markup`<bdi class="job">${clientName}</bdi>`, reference)}</p>
+    <p>${dotted(typed(company.name), generated)}</p></div>`;
+
+  const sections = [
+    markup`${footerSheet}<div class="summary">${summaryPage(data, statuses, units)}</div>`,
+    chamberSections(data, statuses),
+    airSection(data),
+    equipmentSection(data, units),
+    photoSection(data),
+    activitySection(data),
+    aboutSection(data),
+  ];
+
+  const documentOf = (body: string) => `${head}<body>${body}</body></html>`;
+  return {
+    paper,
+    title,
+    /** Documents to print one after another, each built when it is asked for. */
+    parts: () => cutIntoParts(sections, documentOf),
+    /** The whole report as one document, of any size. */
+    get html() {
+      return documentOf(sourceOf(sections));
+    },
+  };
 }

@@ -28,7 +28,8 @@ const type = markup`
   .dry { font-weight: 700; color: var(--teal); }
   .wet { color: var(--rust); }
   .whole, tr { break-inside: avoid; }
-  section { margin-top: 24pt; break-inside: avoid; }
+  section, .opening { margin-top: 24pt; }
+  section { break-inside: avoid; }
   .heading { display: flex; align-items: baseline; justify-content: space-between; padding-bottom: 5pt;
     border-bottom: 1.5pt solid var(--navy); break-inside: avoid; break-after: avoid; }
   .heading p { flex: none; margin-left: 16pt; color: var(--quiet); }
@@ -91,7 +92,6 @@ const pictures = markup`
   circle { stroke: var(--navy); stroke-width: 0.8; }
   .above-goal { fill: #fff; }
   .at-goal { fill: var(--navy); }
-  .photos { break-inside: auto; }
   .photos .of-2 > * { width: calc((100% - ${photoGap}pt) / 2); }
   .photos .of-2 > * + * { margin-left: ${photoGap}pt; }
   .photos h3 { margin: 12pt 0 0; }

@@ -26,7 +26,7 @@ export const createPrinter: CreatePrinter = (base) => ({
       return await printOnServer(base, job);
     } catch (error) {
       if (!hasCode(error, "not_found", "offline")) throw error;
-      await openPrintDialog(job.html);
+      await openPrintDialog(job.wholeReport());
       return null;
     }
   },

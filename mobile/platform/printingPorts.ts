@@ -2,12 +2,12 @@ import type { CreatePrintingPorts, PrintingPorts } from "@/services/reports/port
 import { createPrinter } from "./printer";
 import { sharing } from "./sharing";
 
-const loadFooterDrawing = () =>
+const loadJoining = () =>
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- So that the app's start does not evaluate pdf-lib.
-  require("@/services/reports/drawFooters") as Pick<PrintingPorts, "drawFooters">;
+  require("@/services/reports/joinParts") as Pick<PrintingPorts, "joinParts">;
 
 export const createPrintingPorts: CreatePrintingPorts = (needs) => ({
   printer: createPrinter(needs),
   sharing,
-  drawFooters: (...args) => loadFooterDrawing().drawFooters(...args),
+  joinParts: (...args) => loadJoining().joinParts(...args),
 });

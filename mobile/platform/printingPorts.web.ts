@@ -6,5 +6,5 @@ export const createPrintingPorts: CreatePrintingPorts = (needs) => ({
   printer: createPrinter(needs),
   sharing,
   // pdf-lib is downloaded on first use, so that the app's start does not wait for it.
-  drawFooters: async (...args) => (await import("@/services/reports/drawFooters")).drawFooters(...args),
+  joinParts: async (...args) => (await import("@/services/reports/joinParts")).joinParts(...args),
 });

@@ -29,7 +29,7 @@ async function generateReport(world, phone) {
   const job = world.dice.pick(phone.liveJobs().filter((each) => access.forJob(each).canDownload));
   if (!job) return;
   printing.printer.print = async () => Buffer.from(`%PDF-1.7\n${world.unique.text().repeat(500)}\n%%EOF\n`);
-  printing.drawFooters = async (bytes) => bytes;
+  printing.joinParts = async ([bytes]) => bytes;
   const report = await reports.generate(job.id, async () => true);
   world.reports.push({ ...report, phone });
 }

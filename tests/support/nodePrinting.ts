@@ -1,6 +1,6 @@
 // The printing ports for a device in Node: the server prints, as it does for a browser, and handed-over files are kept.
 import { printOnServer } from "@/services/reports/printOnServer";
-import { drawFooters } from "@/services/reports/drawFooters";
+import { joinParts } from "@/services/reports/joinParts";
 
 /** Replace `printer.print` to watch it or to make it fail. */
 export function createNodePrinting(needs) {
@@ -9,7 +9,7 @@ export function createNodePrinting(needs) {
   return {
     printer: { print: (job) => printOnServer(needs, job) },
     sharing: { download: async (pdf) => downloaded.push(pdf) > 0, share: async (pdf) => shared.push(pdf) > 0 },
-    drawFooters,
+    joinParts,
     downloaded,
     shared,
   };

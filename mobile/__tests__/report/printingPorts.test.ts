@@ -51,12 +51,12 @@ test("prints one at a time, and gives up on a print that hangs", async () => {
   expect(await outcomes).toMatchObject([{ reason: { code: "print_failed" } }, { status: "fulfilled" }]);
 });
 
-test("stamping drops the footer sheet and titles the document", async () => {
+test("joining drops the footer sheet and titles the document", async () => {
   const printed = await PDFDocument.create();
   for (const text of ["Footer", "One", "Two"]) printed.addPage().drawText(text);
   const about = { title: "Report: 李", author: "Sample", at: new Date() };
-  const stamped = await PDFDocument.load(await ports.drawFooters(await printed.save(), about));
-  expect([stamped.getPageCount(), stamped.getTitle()]).toEqual([2, "Report: 李"]);
+  const stamped = await PDFDocument.load(await ports.joinParts([await printed.save(), await printed.save()], about));
+  expect([stamped.getPageCount(), stamped.getTitle()]).toEqual([5, "Report: 李"]);
 });
 
 test("shares a copy that bears the report's name, again and again", async () => {

@@ -29,27 +29,40 @@ interface ReportState {
 /** Asked before anything is printed. False calls the report off. */
 type AcceptMissing = (missing: MissingPictures) => Promise<boolean>;
 
+type Reportable = Awaited<ReturnType<typeof readReportable>>;
+
 export function createReportService(dependencies: Dependencies) {
   const { clock, newId, records, photos, reportFiles, printing } = dependencies;
   // One report at a time, because each holds all its photos in memory.
   const state = createStore<ReportState>(() => ({ making: null, failed: null }));
 
-  async function make(jobId: string, acceptMissing: AcceptMissing) {
-    const tell = (progress: ReportProgress) => state.setState({ making: { jobId, ...progress }, failed: null });
-    tell({ step: "checking" });
-    const data = await readReportable(dependencies, jobId);
+  /** Apart from `make`, so that the photos' printed copies are freed before the parts are joined. */
+  async function print(data: Reportable, acceptMissing: AcceptMissing, tell: (progress: ReportProgress) => void) {
     const { missing, ...images } = await gatherPictures(photos, data.log, tell);
     if ((missing.photos > 0 || missing.logo) && !(await acceptMissing(missing))) return "calledOff";
 
     tell({ step: "printing" });
-    const { html, paper, title } = renderReport({ ...data, ...images });
-    images.pictures.clear();
-    const printed = await printing.printer.print({ jobId, html, paper });
-    if (!printed) return "printDialog";
+    const rendered = renderReport({ ...data, ...images });
+    const job = { jobId: data.log.job.id, paper: rendered.paper, wholeReport: () => rendered.html };
+    const parts: Uint8Array[] = [];
+    for (const html of rendered.parts()) {
+      const part = await printing.printer.print({ ...job, html });
+      if (!part) return "printDialog";
+      parts.push(part);
+    }
+    return { parts, title: rendered.title };
+  }
+
+  async function make(jobId: string, acceptMissing: AcceptMissing) {
+    const tell = (progress: ReportProgress) => state.setState({ making: { jobId, ...progress }, failed: null });
+    tell({ step: "checking" });
+    const data = await readReportable(dependencies, jobId);
+    const printed = await print(data, acceptMissing, tell);
+    if (typeof printed === "string") return printed;
 
     tell({ step: "saving" });
-    const about = { title, author: data.company.name, at: new Date(data.generatedAt) };
-    const bytes = await printing.drawFooters(printed, about);
+    const about = { title: printed.title, author: data.company.name, at: new Date(data.generatedAt) };
+    const bytes = await printing.joinParts(printed.parts, about);
     const report: ReportFile = { id: newId(), jobId, generatedAt: toInstant(data.generatedAt), sha256: null };
     const fields = { jobId, kind: "report", text: "Report generated", at: toInstant(clock.now()) } as const;
     await reportFiles.keep({ ...report, bytes }, (tx) =>

@@ -1,12 +1,15 @@
 // What making and handing over a PDF needs from the device.
 import type { Paper } from "@restoration/core/report/paper";
 import type { ServiceBase } from "../ports";
-import type { drawFooters } from "./drawFooters";
+import type { joinParts } from "./joinParts";
 
 export interface PrintJob {
   jobId: string;
+  /** One part of the report. */
   html: string;
   paper: Paper;
+  /** For a print dialog, whose output cannot be joined. */
+  wholeReport(): string;
 }
 
 interface Printer {
@@ -31,7 +34,7 @@ export interface Sharing {
 export interface PrintingPorts {
   printer: Printer;
   sharing: Sharing;
-  drawFooters: typeof drawFooters;
+  joinParts: typeof joinParts;
 }
 
 export type CreatePrintingPorts = (needs: PrinterNeeds) => PrintingPorts;

@@ -5,7 +5,7 @@ import { assembleJobLog } from "@restoration/core/records/jobLog";
 import { pageMargins } from "@restoration/core/report/paper";
 import { signUpOwner } from "@restoration/server/testing/accounts";
 import { startTestServer } from "@restoration/server/testing/testServer";
-import { afterAll, beforeAll, expect, onTestFinished, test } from "vitest";
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from "vitest";
 import { sendJob } from "../../../scripts/sample/jobBuilder";
 import { addSampleCompany } from "../../../scripts/sample/sampleCompany";
 import { openDevice } from "../../support/device";
@@ -23,12 +23,14 @@ async function reportOf(name, owner, jobId) {
   const device = await openDevice(server, owner, { idle: true });
   onTestFinished(() => device.close());
   const { reports, reportFiles, records } = device.workspace;
+  const print = vi.spyOn(device.workspace.printing.printer, "print");
   const { bytes } = await reportFiles.open(await reports.generate(jobId, async () => false));
   if (process.env.REPORTS) {
     await mkdir(process.env.REPORTS, { recursive: true });
     await writeFile(`${process.env.REPORTS}/${name}.pdf`, bytes);
   }
-  return { bytes, log: assembleJobLog(await records.ofJob(jobId)), ...(await readPdf(bytes)) };
+  const partBytes = print.mock.calls.map(([{ html }]) => Buffer.byteLength(html));
+  return { bytes, partBytes, log: assembleJobLog(await records.ofJob(jobId)), ...(await readPdf(bytes)) };
 }
 
 function expectWholePages({ pages }, footer) {
@@ -98,6 +100,9 @@ test("30 days, 60 points and 200 photos are all there, within 10 MB", { timeout:
   const { bytes, text, pages, log } = report;
 
   expect(bytes.length).toBeLessThanOrEqual(10_000_000);
+  expect(report.partBytes.length).toBeGreaterThan(1);
+  expect(Math.max(...report.partBytes)).toBeLessThanOrEqual(8_000_000);
+  expect(text.match(/(?<=Photo )\d+/g).map(Number)).toEqual(Array.from({ length: 200 }, (_, index) => index + 1));
   expectWholePages(report, /Sample Müller-李 «Иванова»/);
   expectEveryReading(report);
   expect(log.readings).toHaveLength(1_830);

@@ -1,4 +1,4 @@
-// Puts the footer and "Page x of y" on every page of a printed report, the same way on every platform.
+// Makes one PDF of a report's printed parts, with the footer and "Page x of y" on every page.
 import { grayscale, ParseSpeeds, PDFDocument, StandardFonts } from "@cantoo/pdf-lib";
 import { footerStrip, pageMargins } from "@restoration/core/report/paper";
 import type { Bytes } from "../uploads/ports";
@@ -7,12 +7,18 @@ const numberSize = 7.5;
 const numberBaseline = 16;
 const footerGrey = 0.36;
 
+const load = (bytes: Uint8Array) => PDFDocument.load(bytes, { parseSpeed: ParseSpeeds.Fast, updateMetadata: false });
+
 /**
  * The first sheet holds only the footer, typeset by the print engine, which can shape any script where pdf-lib
- * cannot. It is laid on each of the other pages and then dropped.
+ * cannot. It is laid on each of the other pages and then dropped. `parts` is emptied, to free each one once it is read.
  */
-export async function drawFooters(printed: Uint8Array, about: { title: string; author: string; at: Date }) {
-  const pdf = await PDFDocument.load(printed, { parseSpeed: ParseSpeeds.Fast, updateMetadata: false });
+export async function joinParts(parts: Uint8Array[], about: { title: string; author: string; at: Date }) {
+  const pdf = await PDFDocument.create({ updateMetadata: false });
+  for (let bytes = parts.shift(); bytes; bytes = parts.shift()) {
+    const part = await load(bytes);
+    for (const page of await pdf.copyPages(part, part.getPageIndices())) pdf.addPage(page);
+  }
   const [footerSheet, ...pages] = pdf.getPages();
   if (!footerSheet || pages.length === 0) throw new Error("The print engine returned no pages");
 
