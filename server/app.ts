@@ -6,6 +6,7 @@ import { jsonSchemaTransform, validatorCompiler } from "fastify-type-provider-zo
 import { accountRoutes } from "./accounts/accountRoutes";
 import { billingRoutes } from "./billing/billingRoutes";
 import type { ServerContext } from "./context";
+import { warnOfUndeclaredProxy } from "./http/callerAddress";
 import { describeForLog, replyWithError } from "./http/errorReplies";
 import { serviceRoutes } from "./http/serviceRoutes";
 import { mediaRoutes } from "./media/mediaRoutes";
@@ -44,6 +45,7 @@ export async function buildServer(context: ServerContext) {
   app.setSerializerCompiler(() => (reply) => JSON.stringify(reply));
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler(() => Promise.reject(new AppError("not_found")));
+  warnOfUndeclaredProxy(app);
 
   await app.register(swagger, {
     transform: jsonSchemaTransform,

@@ -19,5 +19,11 @@ export interface Settings {
   privacyUrl?: string;
   /** The addresses of the reverse proxies whose forwarded headers are believed. */
   trustProxy: string | false;
+  /** Sign-ups and mails that one network address may ask for in 15 minutes. */
+  mailsPerCaller: number;
+  /** Bytes of files that one company may store, before and after it has paid for or been granted anything. */
+  storageQuota: { free: number; paid: number };
+  /** Bytes of the disk that uploads leave free. Without it, 1 GB, or a tenth of a small disk. */
+  diskReserve?: number;
   logLevel: "silent" | "warn" | "info";
 }

@@ -24,11 +24,15 @@ export async function accountRoutes(app: FastifyInstance) {
   await app.register(signInRoutes);
 
   addRoute(app, accountEndpoint, ({ caller }) => describeAccount(context.db, caller.userId));
-  addRoute(app, deleteAccountEndpoint, ({ caller, body }) => deleteAccount(context, caller.userId, body.password));
+  addRoute(app, deleteAccountEndpoint, ({ caller, body, from }) =>
+    deleteAccount(context, caller.userId, body.password, from),
+  );
   addRoute(app, createCompanyEndpoint, ({ caller, body }) => createCompany(context, caller.userId, body));
 
-  addRoute(app, inviteEndpoint, ({ caller, body }) => invite(context, caller, body.email));
-  addRoute(app, resendInvitationEndpoint, ({ caller, params }) => resendInvitation(context, caller, params.id));
+  addRoute(app, inviteEndpoint, ({ caller, body, from }) => invite(context, caller, body.email, from));
+  addRoute(app, resendInvitationEndpoint, ({ caller, params, from }) =>
+    resendInvitation(context, caller, params.id, from),
+  );
   addRoute(app, removeMemberEndpoint, ({ caller, params }) =>
     inCompanyCommit(context.db, caller.companyId, (commit) => removeMember(context, commit, params.id)),
   );

@@ -17,9 +17,9 @@ async function blankAddress(context: ServerContext, commit: CompanyCommit, userI
   }
 }
 
-export async function deleteAccount(context: ServerContext, userId: string, password: string) {
+export async function deleteAccount(context: ServerContext, userId: string, password: string, from: string) {
   const { email, passwordHash } = await readUser(context.db, userId);
-  if (passwordHash && !(await tryPassword(context, email, passwordHash, password))) {
+  if (passwordHash && !(await tryPassword(context, { email, from }, passwordHash, password))) {
     throw new AppError("wrong_password");
   }
 

@@ -9,21 +9,22 @@ import { sendMail } from "../mail/mailer";
 import { inCompanyCommit, type CompanyCommit } from "../sync/companyCommit";
 import { records } from "../sync/tables";
 import { lockUser, readCompanyName } from "./accounts";
-import { countAttempt } from "./attempts";
+import { countInvitation, countMail } from "./attempts";
 import { deleteCompany } from "./companies";
 import { addMember, findInvitation, findMembershipOf, joinCompany } from "./memberships";
 import { invitationMail } from "./proofMail";
 import { issueProof } from "./proofs";
 import { memberships, type Membership } from "./tables";
 
-async function mailInvitation(context: ServerContext, owner: CompanyMember, id: string, email: string) {
-  await countAttempt(context, "invitation", owner.companyId);
+async function mailInvitation(context: ServerContext, owner: CompanyMember, id: string, email: string, from: string) {
+  await countInvitation(context, owner.companyId);
+  await countMail(context, { email, from });
   const proof = await issueProof(context, "invitation", email, id);
   const companyName = await readCompanyName(context.db, owner.companyId);
   return sendMail(context, invitationMail(context.settings, proof, companyName, owner.email));
 }
 
-export async function invite(context: ServerContext, owner: CompanyMember, email: string) {
+export async function invite(context: ServerContext, owner: CompanyMember, email: string, from: string) {
   // Whoever proves the address later gets this company, and must not find a stranger's technician in it.
   if (!owner.emailProven) throw new AppError("proof_required");
   const samePerson = and(eq(memberships.companyId, owner.companyId), eq(memberships.email, email));
@@ -31,18 +32,18 @@ export async function invite(context: ServerContext, owner: CompanyMember, email
 
   // The mail goes first, so that when it fails nothing is left behind and the owner can simply try again.
   const id = randomUUID();
-  const receipt = await mailInvitation(context, owner, id, email);
+  const receipt = await mailInvitation(context, owner, id, email, from);
   const member = await inCompanyCommit(context.db, owner.companyId, (commit) =>
     addMember(context, commit, { id, email, userId: null, role: "technician" }),
   );
   return { ...receipt, member };
 }
 
-export async function resendInvitation(context: ServerContext, owner: CompanyMember, id: string) {
+export async function resendInvitation(context: ServerContext, owner: CompanyMember, id: string, from: string) {
   const open = and(eq(memberships.id, id), eq(memberships.companyId, owner.companyId), isNull(memberships.userId));
   const [invitation] = await context.db.select().from(memberships).where(open);
   if (!invitation) throw new AppError("not_found", "That invitation has been accepted or withdrawn");
-  return mailInvitation(context, owner, id, invitation.email);
+  return mailInvitation(context, owner, id, invitation.email, from);
 }
 
 /** Null for a company that its owner can give up without anyone losing anything. */

@@ -6,7 +6,6 @@ import type { MailedLink } from "@restoration/core/protocol/mailedLink";
 import { and, eq, gt, lt, sql } from "drizzle-orm";
 import type { ServerContext } from "../context";
 import type { Database } from "../database/openDatabase";
-import { countAttempt } from "./attempts";
 import { keyedHash } from "./keyedHash";
 import { proofs } from "./tables";
 
@@ -27,7 +26,6 @@ export async function issueProof(
   email: string,
   invitationId?: string,
 ) {
-  await countAttempt(context, "mail", email);
   const token = randomBytes(32).toString("base64url");
   const code = String(randomInt(10 ** codeDigits)).padStart(codeDigits, "0");
   await context.db.insert(proofs).values({

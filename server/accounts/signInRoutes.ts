@@ -13,6 +13,7 @@ import { eq } from "drizzle-orm";
 import type { FastifyInstance } from "fastify";
 import { addRoute } from "../http/addRoute";
 import { sendMail } from "../mail/mailer";
+import { countMail, countSignUp } from "./attempts";
 import { hashPassword, tryPassword } from "./passwords";
 import { confirmMail, signInMail } from "./proofMail";
 import { issueProof } from "./proofs";
@@ -25,7 +26,8 @@ export async function signInRoutes(app: FastifyInstance) {
   const { db, settings } = context;
   const logUnsent = (err: unknown) => app.log.warn({ err }, "confirmation_not_sent");
 
-  addRoute(app, signUpEndpoint, async ({ body: { email, password } }) => {
+  addRoute(app, signUpEndpoint, async ({ body: { email, password }, from }) => {
+    await countSignUp(context, from);
     const values = { id: randomUUID(), email, passwordHash: await hashPassword(password) };
     const [user] = await db.insert(users).values(values).onConflictDoNothing().returning();
     if (!user) throw new AppError("email_taken");
@@ -36,15 +38,16 @@ export async function signInRoutes(app: FastifyInstance) {
     return beginSignIn(context, user);
   });
 
-  addRoute(app, signInEndpoint, async ({ body: { email, password } }) => {
+  addRoute(app, signInEndpoint, async ({ body: { email, password }, from }) => {
     const [user] = await db.select().from(users).where(eq(users.email, email));
-    const matches = await tryPassword(context, email, user?.passwordHash ?? null, password);
+    const matches = await tryPassword(context, { email, from }, user?.passwordHash ?? null, password);
     if (!user || !matches) throw new AppError("wrong_credentials");
     return beginSignIn(context, user);
   });
 
   // It never looks for the account, so neither its reply nor its time can tell whether there is one.
-  addRoute(app, magicLinkEndpoint, async ({ body: { email, reason } }) => {
+  addRoute(app, magicLinkEndpoint, async ({ body: { email, reason }, from }) => {
+    await countMail(context, { email, from });
     const mailFor = reason === "confirm" ? confirmMail : signInMail;
     return sendMail(context, mailFor(settings, await issueProof(context, reason, email)));
   });

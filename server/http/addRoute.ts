@@ -7,6 +7,7 @@ import { z } from "zod";
 import { identify } from "../accounts/identify";
 import type { ServerContext } from "../context";
 import { admit, type Callers } from "./caller";
+import { callerAddress } from "./callerAddress";
 
 declare module "fastify" {
   interface FastifyInstance {
@@ -16,6 +17,8 @@ declare module "fastify" {
 
 type Call<Described extends Endpoint> = ParsedRequestOf<Described> & {
   caller: Callers[Described["caller"]];
+  /** The caller's network address. */
+  from: string;
   request: FastifyRequest;
   reply: FastifyReply;
 };
@@ -60,7 +63,7 @@ export function addRoute<Described extends Endpoint>(
       const { params, query, body } = request;
       const early = admitted.get(request);
       const caller = early && app.context.now() - early.at < recheckAfterMs ? early.caller : await admitCaller(request);
-      const call = { params, query, body, caller, request, reply };
+      const call = { params, query, body, caller, from: callerAddress(request), request, reply };
       const answer = await handle(call as unknown as Call<Described>);
       // A handler that returns `reply` has answered by itself, and awaiting it waited for that answer's end.
       if (!reply.sent && !reply.raw.destroyed) return answer ?? {};

@@ -8,6 +8,10 @@ const webAddress = z.url({ protocol: /^https?$/, error: "must start with https:/
 const startingWith = (scheme: RegExp, example: string) =>
   z.string().refine((text) => scheme.test(text), `must look like ${example}`);
 const onOrOff = z.stringbool({ error: "must be on or off" });
+const gigabytes = z
+  .string()
+  .regex(/^\d+(\.\d+)?$/, "must be a number of gigabytes, such as 2 or 0.5")
+  .transform((text) => Math.round(Number(text) * 1024 ** 3));
 const isProxy = (entry: string) =>
   ["loopback", "linklocal", "uniquelocal"].includes(entry) || isIP(entry.replace(/\/\d{1,3}$/, "")) !== 0;
 
@@ -42,6 +46,15 @@ const variables = z.object({
     .refine((list) => list.split(/\s*,\s*/).every(isProxy), 'must list addresses or ranges, or be "loopback"')
     .optional()
     .describe('Addresses of your reverse proxies, such as "loopback" (none)'),
+  MAILS_PER_CALLER: z
+    .string()
+    .regex(/^[1-9]\d*$/, "must be a whole number, 1 or more")
+    .transform(Number)
+    .default(40)
+    .describe("Sign-ups and mails from one network address in 15 minutes (40)"),
+  FREE_STORAGE_GB: gigabytes.prefault("2").describe("Files that a company may store before it has paid (2)"),
+  PAID_STORAGE_GB: gigabytes.prefault("200").describe("The same once it has paid or been granted anything (200)"),
+  DISK_RESERVE_GB: gigabytes.optional().describe("Disk that uploads leave free (1, or a tenth of a small disk)"),
   TERMS_URL: webAddress.optional().describe("Terms, linked from the Unlock screen"),
   PRIVACY_URL: webAddress.optional().describe("Privacy policy, linked from the Unlock screen"),
   TEST_STORE: onOrOff.optional().describe("Free test purchases and the test clock (on only in a trial)"),

@@ -28,6 +28,9 @@ export function resolveSettings(mode: Settings["mode"], variables: Variables): S
     termsUrl: variables.TERMS_URL,
     privacyUrl: variables.PRIVACY_URL,
     trustProxy: variables.TRUST_PROXY ?? false,
+    mailsPerCaller: variables.MAILS_PER_CALLER,
+    storageQuota: { free: variables.FREE_STORAGE_GB, paid: variables.PAID_STORAGE_GB },
+    diskReserve: variables.DISK_RESERVE_GB,
     logLevel: variables.LOG_LEVEL,
   };
 }

@@ -15,6 +15,8 @@ test("production is safe by default", () => {
     testStore: false,
     browserPrinting: false,
     trustProxy: false,
+    mailsPerCaller: 40,
+    storageQuota: { free: 2 * 1024 ** 3, paid: 200 * 1024 ** 3 },
     publicUrl: "https://reports.example.com",
     mailFrom: "no-reply@reports.example.com",
   });
@@ -36,6 +38,8 @@ test("a blank setting counts as missing", () => {
 test.each([
   ["PORT", "80a"],
   ["PORT", "70000"],
+  ["FREE_STORAGE_GB", "2 GB"],
+  ["MAILS_PER_CALLER", "none"],
   ["DATABASE_URL", "mysql://app:hunter2@db.example.com"],
   ["SMTP_URL", "mail.example.com"],
   ["PUBLIC_URL", "reports.example.com"],

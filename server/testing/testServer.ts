@@ -21,6 +21,9 @@ export async function startTestServer(overrides = {}) {
     testStore: true,
     browserPrinting: true,
     trustProxy: false,
+    // Every test user comes from one address.
+    mailsPerCaller: 1_000_000,
+    storageQuota: { free: 2 * 1024 ** 3, paid: 200 * 1024 ** 3 },
     logLevel: "warn",
     ...overrides,
   };

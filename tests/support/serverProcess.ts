@@ -47,7 +47,8 @@ export async function startServerProcess({ mode = "trial", env = {} } = {}) {
     pid: 0,
 
     async start() {
-      const settings = { ...env, DATA_DIR: dataDir, PORT: port };
+      // Every test user comes from one address.
+      const settings = { MAILS_PER_CALLER: "1000000", ...env, DATA_DIR: dataDir, PORT: port };
       running = spawnCommand([mode], { env: settings, printed: server.printed });
       server.pid = running.child.pid;
       await new Promise((resolve, reject) => {
