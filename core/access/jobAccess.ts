@@ -1,6 +1,6 @@
 // Who may edit a job and download its report, and when.
 import { dayMs } from "../drying/calendar";
-import type { Edit } from "../records/entities";
+import { kindOf, type Edit } from "../records/entities";
 import type { Job } from "../records/job";
 import { accessTime, type Entitlement } from "./entitlement";
 
@@ -62,18 +62,4 @@ export const wasOrIsAllowed = (
 ) => [madeAt, now].some((time) => jobAccess(job, entitlement, time)[right]);
 
 /** Archiving or deleting a whole job, and making its report, stay possible while it is locked. */
-export function needsEditRight(edit: Edit) {
-  const touchesOnly = (field: string) => Object.keys(edit.fields).every((name) => name === field);
-  switch (edit.entity) {
-    case "company":
-      return false;
-    case "job":
-      return !edit.fields.deletedAt && !(touchesOnly("status") && edit.fields.status === "archived");
-    case "photo":
-      return !touchesOnly("inReport");
-    case "activity":
-      return edit.fields.kind !== "report";
-    default:
-      return true;
-  }
-}
+export const needsEditRight = ({ entity, fields }: Edit) => !kindOf(entity).passesLock?.(fields);

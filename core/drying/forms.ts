@@ -10,7 +10,7 @@ import {
 } from "../input/typedNumber";
 import { airPlace } from "../records/airReading";
 import { chamberEntity } from "../records/chamber";
-import { placementProblem } from "../records/consistency";
+import { placementProblem } from "../records/equipment";
 import { equipmentType } from "../records/equipment";
 import { instant, nameText } from "../records/fields";
 import { moistureScale, tempUnit, type LengthUnit, type MoistureScale, type TempUnit } from "../records/measures";

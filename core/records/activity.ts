@@ -4,6 +4,7 @@ import { instant, notesText, recordId } from "./fields";
 
 export const activityEntity = defineEntity({
   name: "activity",
+  noun: "activity entry",
   writable: {
     jobId: recordId,
     kind: z.enum(["created", "photo", "reading", "equipment", "note", "report", "unlock"]),
@@ -14,6 +15,12 @@ export const activityEntity = defineEntity({
   },
   defaults: { mark: null },
   owned: { userId: recordId },
+  parents: { jobId: "job" },
+  list: { name: "activities", by: "at" },
+  times: { at: "stamped" },
+  author: "userId",
+  passesLock: ({ kind }) => kind === "report",
+  wording: { text: "Note" },
 });
 
 export type Activity = z.infer<typeof activityEntity.record>;

@@ -1,12 +1,17 @@
 import { z } from "zod";
+import { grainsPerPound } from "../drying/psychrometrics";
 import { defineEntity } from "./defineEntity";
 import { instant, recordId } from "./fields";
+import { airPlaceLabels } from "./labels";
 import { relativeHumidity, temperatureC } from "./measures";
+import { airWording } from "./wording";
 
 export const airPlace = z.enum(["chamber", "unaffected", "outside", "outlet"]);
+export type AirPlace = z.infer<typeof airPlace>;
 
 export const airReadingEntity = defineEntity({
   name: "airReading",
+  noun: "air reading",
   writable: {
     jobId: recordId,
     chamberId: recordId.nullable(),
@@ -17,7 +22,13 @@ export const airReadingEntity = defineEntity({
   },
   defaults: { chamberId: null, place: "chamber" },
   owned: { gpp: z.number(), takenBy: recordId },
+  parents: { chamberId: "chamber", jobId: "job" },
+  list: { name: "airReadings", by: "takenAt" },
+  times: { takenAt: "stamped" },
+  author: "takenBy",
+  derive: ({ tempC, rhPct }) => ({ gpp: grainsPerPound(tempC, rhPct) }),
+  title: ({ chamberId, place }, { titleOf }) => titleOf(chamberId) ?? airPlaceLabels[place],
+  wording: airWording,
 });
 
 export type AirReading = z.infer<typeof airReadingEntity.record>;
-export type AirPlace = AirReading["place"];

@@ -1,9 +1,10 @@
 // What one edit makes of a record. The phone runs it on a save and the server on arrival, so the two agree.
 import { z } from "zod";
-import { recordProblem } from "./consistency";
-import { entities, isEntityName, jobIdOf, parents, type Edit, type EntityName, type SyncedRecord } from "./entities";
-import { entityNouns } from "./entityNouns";
-import { mergeEdit, withDefaultScale, type Author } from "./mergeEdit";
+import { isSame } from "./changedFields";
+import type { Fields } from "./defineEntity";
+import { entities, isEntityName, jobIdOf, kindOf, type Edit, type EntityName, type SyncedRecord } from "./entities";
+import { lookupIn, parentOf, type FindRecord } from "./lineage";
+import { mergeEdit, withCompanyDefaults, type Author } from "./mergeEdit";
 
 export const refusalCode = z.enum(["invalid", "not_found", "deleted", "job_locked", "owner_only"]);
 export type RefusalCode = z.infer<typeof refusalCode>;
@@ -17,9 +18,6 @@ export class Refusal {
   ) {}
 }
 
-export type FindRecord = (id: string) => SyncedRecord | undefined;
-type Fields = Record<string, unknown>;
-
 export const refusalOfIssues = ([issue]: readonly z.core.$ZodIssue[]) =>
   new Refusal("invalid", issue?.path.length ? `${issue.path.join(".")}: ${issue.message}` : "That is not a change");
 
@@ -29,80 +27,87 @@ export function parseEdit(
   schemaOf: (entity: EntityName) => z.ZodType = (name) => entities[name].edit,
 ): Edit | Refusal {
   if (!isEntityName(entity)) return new Refusal("invalid", "entity: That kind of record is not known");
-  if (entity === "member" || entity === "report") return new Refusal("invalid", `Only the server writes a ${entity}`);
+  if (kindOf(entity).writtenBy === "server") return new Refusal("invalid", `Only the server writes a ${entity}`);
   const parsed = schemaOf(entity).safeParse(fields);
   return parsed.success ? ({ entity, id, fields: parsed.data } as Edit) : refusalOfIssues(parsed.error.issues);
 }
 
-const missing = (entity: EntityName, id: string) =>
-  new Refusal("not_found", `Its ${entityNouns[entity]} has not been received`, id);
+const invalid = (field: string, message: string) => new Refusal("invalid", `${field}: ${message}`);
 
-function findOf(find: FindRecord, entity: EntityName, id: unknown) {
-  const record = find(String(id));
-  return record?.entity === entity ? record : missing(entity, String(id));
+function findOf(find: FindRecord, entity: string, id: string) {
+  const record = find(id);
+  return record?.entity === entity
+    ? record
+    : new Refusal("not_found", `Its ${kindOf(entity as EntityName).noun} has not been received`, id);
 }
 
 /** What the record belongs to: its parent first and its job last. */
 function lineageOf(entity: EntityName, fields: Fields, find: FindRecord): SyncedRecord[] | Refusal {
-  const link = entity === "airReading" && fields.chamberId ? parents.equipment : parents[entity];
-  if (!link) return [];
-  if (fields[link.field] === undefined) return new Refusal("invalid", `${link.field}: This is required`);
-  const parent = findOf(find, link.entity, fields[link.field]);
+  const link = parentOf(entity, fields);
+  if (!link) {
+    const required = Object.keys(kindOf(entity).parents ?? {}).at(-1);
+    return required ? invalid(required, "This is required") : [];
+  }
+  const parent = findOf(find, link.entity, link.id);
   if (parent instanceof Refusal) return parent;
   const above = lineageOf(parent.entity, parent, find);
   return above instanceof Refusal ? above : [parent, ...above];
 }
 
-/** A record never leaves its job, and names only that job's chambers and points. */
-function placementRefusal(
-  record: SyncedRecord,
-  jobId: string | null,
-  parent: SyncedRecord | undefined,
-  find: FindRecord,
-) {
-  const chamber = record.entity === "photo" && record.chamberId ? findOf(find, "chamber", record.chamberId) : undefined;
-  if (chamber instanceof Refusal) return chamber;
-  const isInOneJob = [record, parent, chamber].every((each) => !each || jobIdOf(each) === jobId);
+/** A record never leaves its job, and names only that job's records and the company's. */
+function linkRefusal({ entity, fields }: Edit, jobId: string | null, inJob: SyncedRecord[], find: FindRecord) {
+  const given: Fields = fields;
+  for (const [field, linked = ""] of Object.entries(kindOf(entity).links ?? {})) {
+    const id = given[field];
+    const record = typeof id === "string" ? findOf(find, linked, id) : undefined;
+    if (record instanceof Refusal) return record;
+    if (record) inJob.push(record);
+  }
+  const isInOneJob = inJob.every((each) => (jobIdOf(each) ?? jobId) === jobId);
   return isInOneJob ? undefined : new Refusal("invalid", "It belongs to another job");
 }
 
 const requiredFields = new Map(
-  Object.entries(entities).map(([entity, { fields, defaults }]) => [
-    entity,
-    Object.keys(fields.shape).filter((name) => !(name in defaults)),
+  Object.values(entities).map(({ name, fields, defaults }) => [
+    name,
+    Object.keys(fields.shape).filter((field) => !(field in defaults)),
   ]),
 );
 
-function contentRefusal(current: SyncedRecord | undefined, record: SyncedRecord, parent: SyncedRecord | undefined) {
+function contentRefusal(current: Fields | undefined, record: SyncedRecord & Fields, find: FindRecord) {
+  const { noun, fixed, problem } = kindOf(record.entity);
   const lacking = !current && requiredFields.get(record.entity)?.find((name) => !(name in record));
-  if (lacking) return new Refusal("invalid", `${lacking}: This is required`);
-  if (current?.entity === "photo" && current.sha256 && "sha256" in record && record.sha256 !== current.sha256) {
-    return new Refusal("invalid", "sha256: A photo's picture cannot be replaced");
+  if (lacking) return invalid(lacking, "This is required");
+  const replaced = current && fixed?.find((name) => current[name] !== null && !isSame(current[name], record[name]));
+  if (replaced) return invalid(replaced, `This cannot be changed once the ${noun} is saved`);
+  const found = record.deletedAt ? null : problem?.(record, lookupIn(find));
+  return found ? invalid(found.field, found.message) : undefined;
+}
+
+function authorRefusal({ entity, id, fields }: Edit, current: SyncedRecord | undefined, { role }: Author) {
+  if (kindOf(entity).writtenBy === "owner" && role !== "owner") {
+    return new Refusal("owner_only", "Only the owner can change the company's details");
   }
-  const problem = record.deletedAt ? null : recordProblem(record, parent);
-  return problem ? new Refusal("invalid", `${problem.field}: ${problem.message}`) : undefined;
+  if (entity !== "company") return undefined;
+  if (!current) return new Refusal("not_found", "Its company has not been received", id);
+  return fields.deletedAt ? new Refusal("invalid", "A company is deleted with its owner's account") : undefined;
 }
 
-function companyRefusal(edit: Edit, current: SyncedRecord | undefined, author: Author) {
-  if (author.role !== "owner") return new Refusal("owner_only", "Only the owner can change the company's details");
-  if (!current) return missing("company", edit.id);
-  return edit.fields.deletedAt ? new Refusal("invalid", "A company is deleted with its owner's account") : undefined;
-}
-
-/** `find` must know the record, all that it belongs to, and the company. */
+/** `find` must know the record, all that it belongs to, all that the edit names, and the company. */
 export function applyEdit(edit: Edit, author: Author, madeAt: string, find: FindRecord): SyncedRecord | Refusal {
   const current = find(edit.id);
-  if (current && current.entity !== edit.entity) return new Refusal("invalid", "id: It belongs to another record");
-  const companyRefused = edit.entity === "company" && companyRefusal(edit, current, author);
-  if (companyRefused) return companyRefused;
+  if (current && current.entity !== edit.entity) return invalid("id", "It belongs to another record");
+  const refused = authorRefusal(edit, current, author);
+  if (refused) return refused;
 
   const lineage = lineageOf(edit.entity, current ? { ...current, ...edit.fields } : edit.fields, find);
   if (lineage instanceof Refusal) return lineage;
   const deleted = lineage.findLast((record) => record.deletedAt) ?? (current?.deletedAt && current);
-  if (deleted) return new Refusal("deleted", `The ${entityNouns[deleted.entity]} has been deleted`, deleted.id);
+  if (deleted) return new Refusal("deleted", `The ${kindOf(deleted.entity).noun} has been deleted`, deleted.id);
 
-  const jobId = current ? jobIdOf(current) : (lineage.at(-1)?.id ?? edit.id);
-  const complete = current ? edit : withDefaultScale(edit, find(author.companyId));
+  const root = current ?? lineage[0];
+  const jobId = root ? jobIdOf(root) : edit.entity === "job" ? edit.id : null;
+  const complete = current ? edit : withCompanyDefaults(edit, find(author.companyId));
   const record = mergeEdit(current, complete, { author, madeAt, jobId });
-  return contentRefusal(current, record, lineage[0]) ?? placementRefusal(record, jobId, lineage[0], find) ?? record;
+  return contentRefusal(current, record, find) ?? linkRefusal(edit, jobId, [record, ...lineage], find) ?? record;
 }

@@ -5,7 +5,7 @@ export const changedFields = <Fields extends object>(held: NoInfer<Partial<Field
   ) as Partial<Fields>;
 
 // Records are JSON, and a list or an object in one is always written whole.
-const isSame = (left: unknown, right: unknown) =>
+export const isSame = (left: unknown, right: unknown) =>
   left === right || (typeof left === "object" && JSON.stringify(left) === JSON.stringify(right));
 
 export const isEmpty = (fields: object) => Object.keys(fields).length === 0;

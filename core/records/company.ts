@@ -5,6 +5,7 @@ import { lengthUnit, moistureScale, tempUnit } from "./measures";
 
 export const companyEntity = defineEntity({
   name: "company",
+  noun: "company",
   writable: {
     name: nameText.min(1, "Enter the company's name"),
     phone: nameText,
@@ -16,8 +17,29 @@ export const companyEntity = defineEntity({
     lengthUnit,
     moistureScale,
   },
-  defaults: { phone: "", email: "", address: "", tempUnit: "C", lengthUnit: "m", moistureScale: "WME" },
+  defaults: {
+    phone: "",
+    email: "",
+    address: "",
+    tempUnit: "C",
+    lengthUnit: "m",
+    moistureScale: "WME",
+    logoUrl: null,
+    freeUnlockUsed: false,
+  },
   owned: { logoUrl: z.string().nullable(), freeUnlockUsed: z.boolean() },
+  writtenBy: "owner",
+  passesLock: () => true,
+  file: { kind: "logo", keyField: "logoUrl" },
+  wording: {
+    name: "Name",
+    phone: "Phone",
+    email: "E-mail",
+    address: "Address",
+    tempUnit: "Temperature unit",
+    lengthUnit: "Length unit",
+    moistureScale: "Moisture scale",
+  },
 });
 
 export type Company = z.infer<typeof companyEntity.record>;

@@ -1,9 +1,10 @@
-// Every synced entity, and what belongs to what.
+// Every kind of synced record. Parents come before what belongs to them.
 import type { z } from "zod";
 import { activityEntity } from "./activity";
 import { airReadingEntity } from "./airReading";
 import { chamberEntity } from "./chamber";
 import { companyEntity } from "./company";
+import type { Kind } from "./defineEntity";
 import { equipmentEntity } from "./equipment";
 import { jobEntity } from "./job";
 import { memberEntity } from "./member";
@@ -16,8 +17,8 @@ export const entities = {
   company: companyEntity,
   member: memberEntity,
   job: jobEntity,
-  photo: photoEntity,
   chamber: chamberEntity,
+  photo: photoEntity,
   equipment: equipmentEntity,
   readingPoint: readingPointEntity,
   reading: readingEntity,
@@ -36,20 +37,16 @@ export type Edit = { [Name in EntityName]: { entity: Name; id: string; fields: F
 
 export const isEntityName = (name: string): name is EntityName => Object.hasOwn(entities, name);
 
-const ofJob = { entity: "job", field: "jobId" } as const;
-const ofChamber = { entity: "chamber", field: "chamberId" } as const;
+export const kindOf = (entity: EntityName): Kind => entities[entity];
+export const allKinds = Object.values(entities) as (Kind & { name: EntityName })[];
 
-/** The record whose deletion hides this one. */
-export const parents: Partial<Record<EntityName, { entity: EntityName; field: "jobId" | "chamberId" | "pointId" }>> = {
-  photo: ofJob,
-  chamber: ofJob,
-  airReading: ofJob,
-  activity: ofJob,
-  report: ofJob,
-  equipment: ofChamber,
-  readingPoint: ofChamber,
-  reading: { entity: "readingPoint", field: "pointId" },
-};
+/** A stored row as code reads it, with the fields that were added since it was written. It no longer fits its seal. */
+export function withDefaults<Row extends SyncedRecord>(row: Row): Row {
+  // A newer server may send kinds that this version does not know.
+  const defaults = isEntityName(row.entity) ? entities[row.entity].defaults : {};
+  for (const name in defaults) if (!(name in row)) return { ...defaults, ...row };
+  return row;
+}
 
 /** The job that a record is, or belongs to. */
 export function jobIdOf(record: SyncedRecord) {

@@ -1,12 +1,16 @@
 import { z } from "zod";
-import { defineEntity } from "./defineEntity";
+import { formatDay } from "../drying/calendar";
+import { defineEntity, touchesOnly } from "./defineEntity";
 import { calendarDate, captionText, instant, nameText, notesText, recordId, timeZoneName } from "./fields";
+import { statusLabels } from "./labels";
 import { numberWithin } from "./measures";
 
 export const jobStatus = z.enum(["open", "drying", "completed", "archived"]);
+export type JobStatus = z.infer<typeof jobStatus>;
 
 export const jobEntity = defineEntity({
   name: "job",
+  noun: "job",
   writable: {
     clientName: nameText.min(1, "Enter the client's name"),
     clientContact: nameText,
@@ -41,6 +45,9 @@ export const jobEntity = defineEntity({
     policyNumber: "",
     adjuster: "",
     cause: "",
+    unlockType: "none",
+    unlockedAt: null,
+    editUntil: null,
   },
   owned: {
     createdBy: recordId,
@@ -48,7 +55,27 @@ export const jobEntity = defineEntity({
     unlockedAt: instant.nullable(),
     editUntil: instant.nullable(),
   },
+  freeText: ["notes", "cause"],
+  author: "createdBy",
+  passesLock: (fields) => Boolean(fields.deletedAt) || (touchesOnly(fields, "status") && fields.status === "archived"),
+  title: ({ clientName }) => clientName,
+  wording: {
+    clientName: "Client",
+    clientContact: "Contact",
+    address: "Address",
+    lat: "Latitude",
+    lng: "Longitude",
+    lossDate: ["Loss date", formatDay],
+    category: "Category",
+    waterClass: "Class",
+    status: ["Status", (status) => statusLabels[status]],
+    notes: "Notes",
+    insurer: "Insurer",
+    claimNumber: "Claim number",
+    policyNumber: "Policy number",
+    adjuster: "Adjuster",
+    cause: "Cause",
+  },
 });
 
 export type Job = z.infer<typeof jobEntity.record>;
-export type JobStatus = Job["status"];

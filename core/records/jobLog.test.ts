@@ -1,6 +1,5 @@
 import { expect, test } from "vitest";
 import { sampleRecord, sampleTime } from "../testing/sampleRecords";
-import { recordProblem } from "./consistency";
 import { assembleJobLog } from "./jobLog";
 
 const job = sampleRecord("job");
@@ -24,9 +23,4 @@ test("a deleted chamber hides what was recorded in it, but its photos stay with 
 
 test("a deleted job has no log", () => {
   expect(assembleJobLog([{ ...job, deletedAt: sampleTime }, chamber])).toBeUndefined();
-});
-
-test("a value is held to its point's scale", () => {
-  expect(recordProblem(reading({ value: 101 }), point)).toEqual({ field: "value", message: "Enter 0 to 100 % WME" });
-  expect(recordProblem(reading({ value: 999 }), { ...point, scale: "REF" })).toBeNull();
 });

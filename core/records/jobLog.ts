@@ -1,27 +1,14 @@
 // Everything recorded for one job, in order, without what a deletion hides.
-import type { Activity } from "./activity";
-import type { AirReading } from "./airReading";
-import type { Chamber } from "./chamber";
-import type { EntityName, RecordOf, SyncedRecord } from "./entities";
-import type { Equipment } from "./equipment";
+import { groupBy } from "../drying/groupBy";
+import type { Fields } from "./defineEntity";
+import { allKinds, kindOf, type entities, type EntityName, type RecordOf, type SyncedRecord } from "./entities";
 import type { Job } from "./job";
-import type { Photo } from "./photo";
-import type { Reading } from "./reading";
-import type { ReadingPoint } from "./readingPoint";
-import type { Report } from "./report";
+import { parentOf } from "./lineage";
 
-/** Each list runs from oldest to newest. */
-export interface JobLog {
-  job: Job;
-  chambers: Chamber[];
-  points: ReadingPoint[];
-  readings: Reading[];
-  airReadings: AirReading[];
-  equipment: Equipment[];
-  photos: Photo[];
-  activities: Activity[];
-  reports: Report[];
-}
+type ListName<Name extends EntityName> = NonNullable<(typeof entities)[Name]["list"]>["name"];
+
+/** Each kind's list, under the name that its description gives. Each runs from oldest to newest. */
+export type JobLog = { job: Job } & { [Name in EntityName as ListName<Name>]: RecordOf<Name>[] };
 
 const compareText = (left: string, right: string) => (left < right ? -1 : Number(left > right));
 
@@ -31,36 +18,40 @@ export const byTime =
   (left: Record<Field | "id", string>, right: Record<Field | "id", string>) =>
     compareText(left[field], right[field]) || compareText(left.id, right.id);
 
+/** A link to a record of the job that is deleted or hidden reads as none: a deleted chamber's photos stay with the job. */
+function withLiveLinks(record: SyncedRecord & Fields, shownIds: Set<string>) {
+  const { links } = kindOf(record.entity);
+  let shown = record;
+  for (const field in links) {
+    const id = record[field];
+    const isOfJob = kindOf(links[field] as EntityName).parents !== undefined;
+    if (isOfJob && typeof id === "string" && !shownIds.has(id)) shown = { ...shown, [field]: null };
+  }
+  return shown;
+}
+
 /** Takes a job and the records under it. Gives nothing when the job is missing or deleted. */
 export function assembleJobLog(records: Iterable<SyncedRecord>): JobLog | undefined {
-  const live = [...records].filter((record) => record.deletedAt === null);
-  const all = <Name extends EntityName>(entity: Name) =>
-    live.filter((record) => record.entity === entity) as RecordOf<Name>[];
-
-  const [job] = all("job");
+  const live = groupBy(
+    [...records].filter((record) => record.deletedAt === null),
+    ({ entity }) => entity,
+  );
+  const [job] = live.get("job") ?? [];
   if (!job) return undefined;
 
-  const chambers = all("chamber").sort(byTime("createdAt"));
-  const chamberIds = new Set(chambers.map((chamber) => chamber.id));
-  const inLiveChamber = ({ chamberId }: { chamberId: string | null }) =>
-    chamberId === null || chamberIds.has(chamberId);
-  const points = all("readingPoint").filter(inLiveChamber).sort(byTime("createdAt"));
-  const pointIds = new Set(points.map((point) => point.id));
-
-  return {
-    job,
-    chambers,
-    points,
-    readings: all("reading")
-      .filter((reading) => pointIds.has(reading.pointId))
-      .sort(byTime("takenAt")),
-    airReadings: all("airReading").filter(inLiveChamber).sort(byTime("takenAt")),
-    equipment: all("equipment").filter(inLiveChamber).sort(byTime("placedAt")),
-    // A deleted chamber's photos stay with the job.
-    photos: all("photo")
-      .map((photo) => (inLiveChamber(photo) ? photo : { ...photo, chamberId: null }))
-      .sort(byTime("takenAt")),
-    activities: all("activity").sort(byTime("at")),
-    reports: all("report").sort(byTime("generatedAt")),
-  };
+  const shownIds = new Set<string>();
+  const lists = allKinds.flatMap(({ name, list }) => {
+    if (!list) return [];
+    const shown = (live.get(name) ?? []).filter((record) => {
+      const parent = parentOf(name, record);
+      return parent?.entity === "job" || shownIds.has(parent?.id ?? "");
+    });
+    for (const { id } of shown) shownIds.add(id);
+    return { list, shown };
+  });
+  const entries = lists.map(({ list, shown }) => {
+    const linked = shown.map((record) => withLiveLinks(record, shownIds)) as Record<string, string>[];
+    return [list.name, linked.sort(byTime(list.by))];
+  });
+  return { job, ...Object.fromEntries(entries) } as JobLog;
 }

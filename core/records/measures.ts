@@ -30,5 +30,5 @@ export const numberWithin = (range: Range, unit?: string) =>
 
 export const temperatureC = numberWithin(ranges.tempC, "°C");
 export const relativeHumidity = numberWithin(ranges.rhPct, "%");
-/** The wider of the two scales; records/consistency holds a value to its own point's. */
+/** The wider of the two scales; `scaleProblem` holds a value to its own point's. */
 export const moistureValue = numberWithin(ranges.REF);

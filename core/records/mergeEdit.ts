@@ -1,6 +1,8 @@
 // Lays an edit over a record: defaults, authorship and derived fields.
-import { gppOf } from "../drying/psychrometrics";
-import { entities, type Edit, type EntityName, type SyncedRecord } from "./entities";
+import { changedFields } from "./changedFields";
+import type { Company } from "./company";
+import type { Fields } from "./defineEntity";
+import { entities, kindOf, type Edit, type SyncedRecord } from "./entities";
 import type { Member } from "./member";
 
 export interface Author {
@@ -9,45 +11,46 @@ export interface Author {
   role: Member["role"];
 }
 
-function ownedFields(entity: EntityName, userId: string, jobId: string | null) {
-  switch (entity) {
-    case "job":
-      return { createdBy: userId, unlockType: "none", unlockedAt: null, editUntil: null };
-    case "photo":
-      return { remoteKey: null };
-    case "reading":
-    case "airReading":
-      return { jobId, takenBy: userId };
-    case "activity":
-      return { userId };
-    default:
-      return { jobId };
-  }
+interface Making {
+  author: Author;
+  madeAt: string;
+  jobId: string | null;
 }
+
+function newRecord({ entity, id, fields }: Edit, { author, madeAt, jobId }: Making) {
+  const kind = kindOf(entity);
+  const record: Fields = {
+    entity,
+    id,
+    companyId: author.companyId,
+    createdAt: madeAt,
+    updatedAt: madeAt,
+    deletedAt: null,
+  };
+  if (kind.parents) record.jobId = jobId;
+  if (kind.author) record[kind.author] = author.userId;
+  return Object.assign(record, kind.defaults, fields);
+}
+
+/** Works out the derived fields again, in place. */
+export const rederive = <Row extends SyncedRecord>(record: Row): Row =>
+  Object.assign(record, kindOf(record.entity).derive?.(record));
 
 /** Lays the fields over the record, or starts one, without judging them. */
-export function mergeEdit(
-  current: SyncedRecord | undefined,
-  { entity, id, fields }: Edit,
-  { author, madeAt, jobId }: { author: Author; madeAt: string; jobId: string | null },
-) {
+export function mergeEdit(current: SyncedRecord | undefined, edit: Edit, making: Making) {
   const record = (
     current
-      ? { ...current, ...fields, deletedAt: current.deletedAt ?? fields.deletedAt ?? null }
-      : Object.assign(
-          { entity, id, companyId: author.companyId, createdAt: madeAt, updatedAt: madeAt, deletedAt: null },
-          entities[entity].defaults,
-          ownedFields(entity, author.userId, jobId),
-          fields,
-        )
+      ? { ...current, ...edit.fields, deletedAt: current.deletedAt ?? edit.fields.deletedAt ?? null }
+      : newRecord(edit, making)
   ) as SyncedRecord;
-  if (madeAt > record.updatedAt) record.updatedAt = madeAt;
-  if (record.entity === "reading" || record.entity === "airReading") record.gpp = gppOf(record);
-  return record;
+  if (making.madeAt > record.updatedAt) record.updatedAt = making.madeAt;
+  return rederive(record);
 }
 
-/** A point that names no scale takes the company's. */
-export function withDefaultScale(edit: Edit, company: SyncedRecord | undefined): Edit {
-  if (edit.entity !== "readingPoint" || edit.fields.scale) return edit;
-  return { ...edit, fields: { ...edit.fields, scale: company?.entity === "company" ? company.moistureScale : "WME" } };
+/** For an edit that makes a record. */
+export function withCompanyDefaults(edit: Edit, company: SyncedRecord | undefined): Edit {
+  const { fromCompany } = kindOf(edit.entity);
+  if (!fromCompany) return edit;
+  const taken = fromCompany(company?.entity === "company" ? company : (entities.company.defaults as Company));
+  return { ...edit, fields: { ...taken, ...changedFields<Fields>({}, edit.fields) } } as Edit;
 }

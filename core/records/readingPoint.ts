@@ -1,16 +1,25 @@
 import type { z } from "zod";
+import { formatMoisture, moistureSymbols } from "../drying/units";
 import { defineEntity } from "./defineEntity";
 import { instant, nameText, recordId } from "./fields";
-import { moistureScale, moistureValue } from "./measures";
+import { isWithin, moistureScale, moistureValue, rangeMessage, ranges, type MoistureScale } from "./measures";
+
+export function scaleProblem(field: string, value: number | null, scale: MoistureScale) {
+  if (value === null || isWithin(value, ranges[scale])) return null;
+  return { field, message: rangeMessage(ranges[scale], moistureSymbols[scale]) };
+}
+
+const inOwnScale = (value: number, _context: unknown, { scale }: { scale: MoistureScale }) =>
+  formatMoisture(value, scale);
 
 export const readingPointEntity = defineEntity({
   name: "readingPoint",
+  noun: "reading point",
   writable: {
     chamberId: recordId,
     name: nameText.min(1, "Enter the point's name"),
     material: nameText,
     dryGoal: moistureValue,
-    /** Left out, it is the company's. */
     scale: moistureScale,
     /** What the same material reads where it never got wet. */
     dryStandard: moistureValue.nullable(),
@@ -19,6 +28,20 @@ export const readingPointEntity = defineEntity({
   },
   defaults: { material: "", dryStandard: null, retiredAt: null },
   owned: { jobId: recordId },
+  parents: { chamberId: "chamber" },
+  list: { name: "points", by: "createdAt" },
+  times: { retiredAt: "either" },
+  fromCompany: ({ moistureScale: scale }) => ({ scale }),
+  problem: ({ dryGoal, dryStandard, scale }) =>
+    scaleProblem("dryGoal", dryGoal, scale) ?? scaleProblem("dryStandard", dryStandard, scale),
+  title: ({ name }) => name,
+  wording: {
+    name: "Name",
+    material: "Material",
+    dryGoal: ["Dry goal", inOwnScale],
+    dryStandard: ["Dry standard", inOwnScale],
+    retiredAt: "Retired",
+  },
 });
 
 export type ReadingPoint = z.infer<typeof readingPointEntity.record>;

@@ -5,9 +5,14 @@ import { instant, recordId, sha256Hex } from "./fields";
 
 export const reportEntity = defineEntity({
   name: "report",
+  noun: "report",
   writable: {},
   defaults: {},
   owned: { jobId: recordId, storageKey: z.string(), sha256: sha256Hex, generatedAt: instant, version: z.int() },
+  writtenBy: "server",
+  parents: { jobId: "job" },
+  list: { name: "reports", by: "generatedAt" },
+  file: { kind: "report", keyField: "storageKey" },
 });
 
 export type Report = z.infer<typeof reportEntity.record>;

@@ -1,6 +1,6 @@
 // Turns the times of a phone whose clock may be wrong, and may have jumped since, into the server's.
 import { dayMs } from "../drying/calendar";
-import type { Edit } from "../records/entities";
+import { allKinds, type Edit } from "../records/entities";
 import { toInstant } from "../records/fields";
 
 /** What one sync said of the time. The offset is the server's clock less the phone's. */
@@ -52,8 +52,12 @@ export function trueEditTime(
   return Math.min(latest, Math.max(0, nearerEnd, previousEditAt + 1));
 }
 
-const pastTimes = ["takenAt", "at", "deletedAt"];
-const recordTimes = [...pastTimes, "placedAt", "removedAt", "retiredAt"];
+const timesOf = new Map(
+  allKinds.map(({ name, times }) => [
+    name,
+    Object.entries({ ...times, deletedAt: "stamped" }).filter(([, how]) => how !== "picked"),
+  ]),
+);
 
 /**
  * Moves the edit's own times by as much as its stamp was wrong, and brings what cannot lie ahead back to `now`.
@@ -62,13 +66,13 @@ const recordTimes = [...pastTimes, "placedAt", "removedAt", "retiredAt"];
 export function correctTimes(edit: Edit, stampedAt: number, madeAt: number, now = Infinity): Edit {
   const given: Record<string, unknown> = edit.fields;
   let fields = given;
-  for (const name of recordTimes) {
+  for (const [name, how] of timesOf.get(edit.entity) ?? []) {
     const text = given[name];
     if (typeof text !== "string") continue;
     const time = Date.parse(text);
     const isFromClock = Math.abs(time - stampedAt) <= Math.max(dayMs / 2, Math.abs(time - madeAt));
     const moved = isFromClock ? Math.max(0, time + madeAt - stampedAt) : time;
-    const corrected = pastTimes.includes(name) && moved > now + allowedLeadMs ? now : moved;
+    const corrected = how === "stamped" && moved > now + allowedLeadMs ? now : moved;
     if (corrected !== time) fields = { ...fields, [name]: toInstant(corrected) };
   }
   return fields === given ? edit : ({ ...edit, fields } as Edit);

@@ -23,8 +23,6 @@ export function createCompany(context: ServerContext, userId: string, details: C
     entity: "company",
     id,
     companyId: id,
-    logoUrl: null,
-    freeUnlockUsed: false,
     createdAt: now,
     updatedAt: now,
     deletedAt: null,

@@ -1,5 +1,6 @@
 // The records that one request touches, held in memory while its changes are judged and then written at once.
-import { loadWithLineage } from "@restoration/core/records/loadWithLineage";
+import { withDefaults } from "@restoration/core/records/entities";
+import { loadWithLineage } from "@restoration/core/records/lineage";
 import type { Row } from "@restoration/core/sync/fieldVersions";
 import { sql } from "drizzle-orm";
 import { queueFileRemoval } from "../media/removals";
@@ -8,6 +9,8 @@ import { records, type RecordHistory } from "./tables";
 
 interface Entry {
   row: Row;
+  /** Exactly as stored, which is the only form that fits its seal. */
+  stored?: Row;
   history: RecordHistory;
   /** Where it stood in the company's order before this request. Null for a new record. */
   number: number | null;
@@ -35,12 +38,14 @@ export class UnitOfWork {
             select data, history, number from ${records} where company_id = ${companyId} and id = wanted limit 1
           ) as found`,
         );
-      for (const { row, history, number } of found) this.entries.set(row.id, { row, history: history ?? {}, number });
+      for (const { row, history, number } of found)
+        this.entries.set(row.id, { row: withDefaults(row), stored: row, history: history ?? {}, number });
       return found.map(({ row }) => row);
     });
   }
 
   readonly find = (id: string) => this.entries.get(id)?.row;
+  readonly storedRow = (id: string) => this.entries.get(id)?.stored;
   readonly historyOf = (id: string) => this.entries.get(id)?.history ?? {};
   readonly numberOf = (id: string) => this.entries.get(id)?.number ?? null;
   readonly isChanged = (id: string) => this.changed.has(id);

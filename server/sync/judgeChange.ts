@@ -1,8 +1,7 @@
 // The verdict on one change.
 import { jobAccess, needsEditRight, wasOrIsAllowed } from "@restoration/core/access/jobAccess";
 import { applyEdit, Refusal } from "@restoration/core/records/applyEdit";
-import { jobIdOf, type Edit } from "@restoration/core/records/entities";
-import { entityNouns } from "@restoration/core/records/entityNouns";
+import { jobIdOf, kindOf, type Edit } from "@restoration/core/records/entities";
 import { toInstant } from "@restoration/core/records/fields";
 import {
   replaces,
@@ -61,7 +60,7 @@ function judgeCreation(judging: Judging, change: ReadChange): Verdict {
   const { unit, author, now } = judging;
   const { changeId, edit, madeAt, version } = change;
   if (version.seenRevision !== undefined) {
-    return new Refusal("not_found", `The ${entityNouns[edit.entity]} has not been received`, edit.id);
+    return new Refusal("not_found", `The ${kindOf(edit.entity).noun} has not been received`, edit.id);
   }
   const record = applyEdit(edit, author, toInstant(madeAt), unit.find);
   if (record instanceof Refusal) return record;

@@ -1,5 +1,5 @@
 // Reads one company's records. Deleted ones are included: callers decide what a deletion means to them.
-import type { EntityName, RecordOf } from "@restoration/core/records/entities";
+import { withDefaults, type EntityName, type RecordOf } from "@restoration/core/records/entities";
 import { and, eq, isNull } from "drizzle-orm";
 import type { Database } from "../database/openDatabase";
 import { records } from "./tables";
@@ -9,7 +9,7 @@ export async function findRecord<Name extends EntityName>(db: Database, companyI
     .select({ data: records.data })
     .from(records)
     .where(and(eq(records.companyId, companyId), eq(records.id, id), eq(records.entity, entity)));
-  return row?.data as RecordOf<Name> | undefined;
+  return row && (withDefaults(row.data) as RecordOf<Name>);
 }
 
 /** One job's records of an entity; with a null job, those that belong to none, such as members. */
@@ -24,5 +24,5 @@ export async function listRecords<Name extends EntityName>(
     .select({ data: records.data })
     .from(records)
     .where(and(eq(records.companyId, companyId), inJob, eq(records.entity, entity)));
-  return rows.map((row) => row.data as RecordOf<Name>);
+  return rows.map((row) => withDefaults(row.data) as RecordOf<Name>);
 }

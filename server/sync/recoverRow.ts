@@ -1,6 +1,7 @@
 // Takes back a sealed row that a restore from backup lost.
-import { gppOf } from "@restoration/core/drying/psychrometrics";
+import { kindOf, withDefaults } from "@restoration/core/records/entities";
 import type { Job } from "@restoration/core/records/job";
+import { rederive } from "@restoration/core/records/mergeEdit";
 import { isLater, type Row } from "@restoration/core/sync/fieldVersions";
 import { keepRecoveredNotes } from "./collidingNotes";
 import type { UnitOfWork } from "./UnitOfWork";
@@ -9,7 +10,8 @@ const notUnlocked = { unlockType: "none", unlockedAt: null, editUntil: null } as
 
 /** Files and paid unlocks come back by their own roads, an upload and a receipt, so a row's word is not taken for them. */
 function withoutGrants(row: Row): Row {
-  if (row.entity === "photo") return { ...row, remoteKey: null };
+  const { file } = kindOf(row.entity);
+  if (file) return { ...row, [file.keyField]: null };
   return row.entity === "job" ? { ...row, ...notUnlocked } : row;
 }
 
@@ -24,8 +26,7 @@ function withLaterFields(current: Row, recovered: Row): Row {
   }
   if (merged === current) return current;
   if (recovered.updatedAt > merged.updatedAt) merged.updatedAt = recovered.updatedAt;
-  if (merged.entity === "reading" || merged.entity === "airReading") merged.gpp = gppOf(merged);
-  return merged;
+  return rederive(merged);
 }
 
 /** The free unlock has no receipt. It is taken back as it was, unless it has been spent again since. */
@@ -38,9 +39,10 @@ function recoverFreeUnlock(unit: UnitOfWork, { id, companyId, unlockType, unlock
   unit.put({ ...company, freeUnlockUsed: true });
 }
 
-export function recoverRow(unit: UnitOfWork, recovered: Row, now: number) {
+export function recoverRow(unit: UnitOfWork, sealed: Row, now: number) {
   // A member stands for an account, and a report for a file: neither can be made from a row.
-  if (recovered.entity === "member" || recovered.entity === "report") return;
+  if (kindOf(sealed.entity).writtenBy === "server") return;
+  const recovered = withDefaults(sealed);
   const current = unit.find(recovered.id);
   if (current && current.entity !== recovered.entity) return;
 

@@ -1,7 +1,7 @@
 // Judges a request's changes and recovered rows in one turn on the company's counter.
 import type { ChangeResult, SyncRequest } from "@restoration/core/protocol/sync";
 import { Refusal } from "@restoration/core/records/applyEdit";
-import { referencesOf } from "@restoration/core/records/loadWithLineage";
+import { referencesOf } from "@restoration/core/records/lineage";
 import type { SyncCommit } from "./companyCommit";
 import { UnitOfWork } from "./UnitOfWork";
 import { judgeChange, type Verdict } from "./judgeChange";
@@ -61,7 +61,7 @@ export async function takeChanges(
     const number = unit.numberOf(id);
     return number !== null && !unit.isChanged(id) && (number <= terms.position || number > cursor.position);
   });
-  const rows = [...(text ? [text] : []), ...unchanged.map((id) => JSON.stringify(unit.find(id))), ...written];
+  const rows = [...(text ? [text] : []), ...unchanged.map((id) => JSON.stringify(unit.storedRow(id))), ...written];
   const results = verdicts.map((verdict, index) => resultOf(changes[index]?.changeId ?? null, verdict));
   return { results, text: rows.join(), cursor };
 }

@@ -1,6 +1,6 @@
 // What must hold of the records once the faults have stopped.
 import assert from "node:assert/strict";
-import { parents } from "@restoration/core/records/entities";
+import { parentOf } from "@restoration/core/records/lineage";
 import { clockSlackMs } from "./phone";
 
 /** The simulation never writes the same value twice to these, so a value names the save that it came from. */
@@ -25,7 +25,7 @@ const carries = (change, { id, fields }) =>
 
 function isUnderDeletion(record, find) {
   if (!record) return false;
-  const links = new Set([parents[record.entity]?.field, record.entity === "airReading" && "chamberId", "jobId"]);
+  const links = new Set([parentOf(record.entity, record)?.field, "jobId"]);
   return (
     Boolean(record.deletedAt) || [...links].some((field) => record[field] && isUnderDeletion(find(record[field]), find))
   );

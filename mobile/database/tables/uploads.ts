@@ -1,10 +1,11 @@
 // The files that this phone owes the server, kept apart from their records.
+import { fileKinds } from "@restoration/core/records/defineEntity";
 import { integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
 export const uploadRows = sqliteTable("uploads", {
   /** A photo's or report's own id. */
   id: text("id").primaryKey(),
-  kind: text("kind", { enum: ["photo", "logo", "report"] }).notNull(),
+  kind: text("kind", { enum: fileKinds }).notNull(),
   jobId: text("job_id"),
   /** Null only for a logo that is being removed. */
   sha256: text("sha256"),

@@ -1,10 +1,10 @@
 // Reads just enough of a job for its row in the jobs list.
-import type { SyncedRecord } from "@restoration/core/records/entities";
 import type { Job } from "@restoration/core/records/job";
 import { assembleJobLog } from "@restoration/core/records/jobLog";
 import { sql } from "drizzle-orm";
 import type { Queries } from "@/database/LocalDatabase";
 import { localRecords } from "@/database/tables/records";
+import { parseRow } from "../records/localRows";
 
 /** Chambers, points and equipment, with only the first and last reading of each point and of each chamber's air. */
 export async function readProgressSources(db: Queries, job: Job) {
@@ -20,5 +20,5 @@ export async function readProgressSources(db: Queries, job: Job) {
     select ${data}, null ${live} and ${entity} in ('chamber', 'readingPoint', 'equipment')
     union all ${endOfEachSeries("min")}
     union all ${endOfEachSeries("max")}`);
-  return assembleJobLog([job, ...rows.map(([json]) => JSON.parse(json) as SyncedRecord)]) ?? null;
+  return assembleJobLog([job, ...rows.map(([json]) => parseRow(json))]) ?? null;
 }

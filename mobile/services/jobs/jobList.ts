@@ -4,6 +4,7 @@ import type { Job, JobStatus } from "@restoration/core/records/job";
 import { and, count, desc, eq, isNotNull, sql } from "drizzle-orm";
 import type { Queries } from "@/database/LocalDatabase";
 import { localRecords } from "@/database/tables/records";
+import { parseRow } from "../records/localRows";
 
 export const jobsPerPage = 30;
 
@@ -34,5 +35,5 @@ export async function pageOfJobs(db: Queries, status: JobStatus, search: string,
     .orderBy(desc(listOrder))
     .limit(jobsPerPage)
     .offset(offset);
-  return rows.map(({ data }) => JSON.parse(data) as Job);
+  return rows.map(({ data }) => parseRow(data) as Job);
 }

@@ -1,5 +1,5 @@
 // Rebuilds what screens show of some records: the server's row, with the edits still to be sent laid on top.
-import type { SyncedRecord } from "@restoration/core/records/entities";
+import { withDefaults, type SyncedRecord } from "@restoration/core/records/entities";
 import { mergeEdit, type Author } from "@restoration/core/records/mergeEdit";
 import { and } from "drizzle-orm";
 import type { Queries } from "@/database/LocalDatabase";
@@ -20,7 +20,10 @@ export async function rebaseUnsentEdits(db: Queries, author: Author, ids: readon
     const current = edited.get(entry.recordId) ?? serverRows.get(entry.recordId);
     if (entry.creates === (current !== undefined)) continue;
     const { edit, madeAt } = asShown(entry.change);
-    edited.set(entry.recordId, mergeEdit(current, edit, { author, madeAt, jobId: entry.jobId }));
+    edited.set(
+      entry.recordId,
+      mergeEdit(current && withDefaults(current), edit, { author, madeAt, jobId: entry.jobId }),
+    );
   }
 
   const unedited = [...serverRows.values()].filter(({ id }) => !edited.has(id));

@@ -2,8 +2,8 @@
 import { AppError } from "@restoration/core/protocol/errors";
 import { applyEdit, parseEdit, Refusal } from "@restoration/core/records/applyEdit";
 import { jobIdOf, type Edit, type SyncedRecord } from "@restoration/core/records/entities";
-import { loadWithLineage, referencesOf } from "@restoration/core/records/loadWithLineage";
-import { withDefaultScale, type Author } from "@restoration/core/records/mergeEdit";
+import { loadWithLineage, referencesOf } from "@restoration/core/records/lineage";
+import { withCompanyDefaults, type Author } from "@restoration/core/records/mergeEdit";
 import { revisionOf } from "@restoration/core/sync/fieldVersions";
 import type { Queries } from "@/database/LocalDatabase";
 import { localRecords } from "@/database/tables/records";
@@ -33,10 +33,10 @@ export async function saveChanges(db: Queries, author: Author, changes: readonly
     const current = known.get(given.id);
     const edited = editedPart(orThrow(parseEdit(given)), current);
     if (current && Object.keys(edited.fields).length === 0) return [];
-    // The scale is fixed now, because the company's may have changed by the time the point is sent.
+    // The company's defaults are taken now, because they may have changed by the time the record is sent.
     const change = current
       ? { ...given, ...edited, seenRevision: revisionOf(current) }
-      : { ...given, ...withDefaultScale(edited, known.get(author.companyId)) };
+      : { ...given, ...withCompanyDefaults(edited, known.get(author.companyId)) };
 
     const { edit, madeAt } = asShown(change);
     const record = orThrow(applyEdit(edit, author, madeAt, (id) => known.get(id)));

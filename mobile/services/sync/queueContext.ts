@@ -1,5 +1,5 @@
 // The records that some queued changes speak of, including those that exist only as a rejected change.
-import { loadWithLineage, referencesOf } from "@restoration/core/records/loadWithLineage";
+import { loadWithLineage, referencesOf } from "@restoration/core/records/lineage";
 import { mergeEdit, type Author } from "@restoration/core/records/mergeEdit";
 import type { Queries } from "@/database/LocalDatabase";
 import { localRecords } from "@/database/tables/records";

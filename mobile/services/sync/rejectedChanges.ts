@@ -1,6 +1,7 @@
 // Sets rejected changes aside in the queue, and puts them back or discards them.
 import type { ChangeResult } from "@restoration/core/protocol/sync";
 import type { Refusal } from "@restoration/core/records/applyEdit";
+import { referenceFields } from "@restoration/core/records/lineage";
 import type { Author } from "@restoration/core/records/mergeEdit";
 import { and, max, sql } from "drizzle-orm";
 import type { Queries } from "@/database/LocalDatabase";
@@ -26,7 +27,7 @@ export async function markRejected(
 /** What is made on a rejected record cannot be accepted either, and must stay with it. Gives the records' ids. */
 export async function rejectDependants(db: Queries) {
   const ids: string[] = [];
-  for (const path of ["$.fields.jobId", "$.fields.chamberId", "$.fields.pointId", "$.id"]) {
+  for (const path of [...referenceFields.map((field) => `$.fields.${field}`), "$.id"]) {
     const marked = await db.values<[string]>(sql`
       update ${queuedChanges}
       set refusal_code = 'not_found', refusal_reason = 'What it belongs to was not accepted', cause_id = change ->> ${path}

@@ -1,12 +1,12 @@
 // What the Sync screen lists: the oldest waiting changes, and the rejected ones gathered under their cause.
-import type { FindRecord } from "@restoration/core/records/applyEdit";
-import { entityNouns } from "@restoration/core/records/entityNouns";
+import { kindOf } from "@restoration/core/records/entities";
+import type { FindRecord } from "@restoration/core/records/lineage";
 import type { Author } from "@restoration/core/records/mergeEdit";
 import { and, eq } from "drizzle-orm";
 import type { Queries } from "@/database/LocalDatabase";
 import { queuedChanges } from "@/database/tables/records";
 import { isPending, isRejected, readQueue, type QueueEntry } from "../records/changeQueue";
-import { describeChange, nameOfRecord, type Units } from "./describeChange";
+import { describeChange, wordingFor, type Units } from "./describeChange";
 import { movableAmong } from "./moveRejected";
 import { recordsBehind } from "./queueContext";
 
@@ -31,11 +31,15 @@ function groupByCause(rejected: readonly QueueEntry[]) {
   return [...groups.values()];
 }
 
-function explanationOf({ refusalCode, refusalReason, causeId }: QueueEntry, find: FindRecord) {
+function explanationOf(
+  { refusalCode, refusalReason, causeId }: QueueEntry,
+  find: FindRecord,
+  causeName: string | undefined,
+) {
   const cause = find(causeId ?? "");
   const reason = (refusalReason ?? "The server gave no reason").replace(/\.$/, "");
   if (refusalCode === "deleted" && cause) {
-    return `The ${entityNouns[cause.entity]} “${nameOfRecord(causeId, find) ?? cause.entity}” was deleted before this work was sent.`;
+    return `The ${kindOf(cause.entity).noun} “${causeName ?? cause.entity}” was deleted before this work was sent.`;
   }
   if (refusalCode === "job_locked") return `${reason}. This work is sent by itself once the job can be edited again.`;
   return refusalCode === "not_found" ? `${reason}. This work is sent by itself when that arrives.` : `${reason}.`;
@@ -46,18 +50,19 @@ export async function readUnsentWork(db: Queries, author: Author, units: Units) 
   const waiting = await readQueue(db, and(isPending, eq(queuedChanges.automatic, false)), mostWaitingListed);
   const known = await recordsBehind(db, author, [...rejected, ...waiting]);
   const find = (id: string) => known.get(id);
+  const titleIn = (entry: QueueEntry, id: string | null) => wordingFor(entry, find, units).titleOf(id);
   const describe = (entry: QueueEntry) => describeChange(entry, find, units);
 
   return {
-    waiting: waiting.map((entry) => ({ ...describe(entry), jobName: nameOfRecord(entry.jobId, find) })),
+    waiting: waiting.map((entry) => ({ ...describe(entry), jobName: titleIn(entry, entry.jobId) })),
     rejected: groupByCause(rejected).map(({ leader, entries }) => {
       const byHand = entries.filter(({ automatic }) => !automatic);
       return {
         key: leader.sequence,
         code: leader.refusalCode,
         jobId: leader.jobId,
-        title: nameOfRecord(leader.jobId, find) ?? (leader.jobId ? "Job" : "Company details"),
-        explanation: explanationOf(leader, find),
+        title: titleIn(leader, leader.jobId) ?? (leader.jobId ? "Job" : "Company details"),
+        explanation: explanationOf(leader, find, titleIn(leader, leader.causeId)),
         canMove: leader.refusalCode === "deleted" && movableAmong(entries).length > 0,
         sequences: entries.map(({ sequence }) => sequence),
         changes: (byHand.length > 0 ? byHand : entries).map(describe),
