@@ -19,6 +19,27 @@ const forbidImports = (files, ignores, ...patterns) => ({
   },
 });
 const serverCode = { group: ["@restoration/server/*", "node:*"], message: "The app shares only core with the server." };
+const deviceCode = { group: deviceLibraries, message: "Only platform/ touches device APIs." };
+// From the top down. Any layer may name a screen, by the types in navigation/routes.
+const layers = [
+  ["navigation", "screens"],
+  ["components"],
+  ["hooks"],
+  ["stores"],
+  ["platform"],
+  ["services"],
+  ["database"],
+];
+const layersAbove = (folder) => ({
+  regex: `^(@/|(\\.\\./)+)(?!navigation/routes$)(${layers
+    .slice(
+      0,
+      layers.findIndex((layer) => layer.includes(folder)),
+    )
+    .flat()
+    .join("|")})/`,
+  message: `Imports run downward: ${layers.map((layer) => layer.join(" and ")).join(", ")}.`,
+});
 const notInHermes = "The phone's engine, Hermes, lacks this, although Node and browsers have it.";
 const missingMembers = [
   { property: "toSorted" },
@@ -77,15 +98,17 @@ export default defineConfig([
     group: [...screenLibraries, "@/*", "**/mobile/**"],
     message: "The server shares only core with the app.",
   }),
-  forbidImports(["mobile/**/*.{ts,tsx}"], ["mobile/app.config.ts"], serverCode, {
-    group: deviceLibraries,
-    message: "Only platform/ touches device APIs.",
-  }),
-  forbidImports(["mobile/platform/**"], [], serverCode),
-  forbidImports(["mobile/{services,database}/**"], [], serverCode, {
-    group: [...screenLibraries, "@sentry/*", "@/platform/*", "@/components/*", "@/hooks/*", "@/stores/*"],
-    message: "Services are handed their clock, database, files and transport, so that they also run in Node.",
-  }),
+  forbidImports(["mobile/**/*.{ts,tsx}"], ["mobile/app.config.ts"], serverCode, deviceCode),
+  ...["components", "hooks", "stores"].map((folder) =>
+    forbidImports([`mobile/${folder}/**`], [], serverCode, deviceCode, layersAbove(folder)),
+  ),
+  forbidImports(["mobile/platform/**"], [], serverCode, layersAbove("platform")),
+  ...["services", "database"].map((folder) =>
+    forbidImports([`mobile/${folder}/**`], [], serverCode, layersAbove(folder), {
+      group: [...screenLibraries, "@sentry/*"],
+      message: "Services are handed their clock, database, files and transport, so that they also run in Node.",
+    }),
+  ),
   {
     files: ["mobile/**/*.{ts,tsx}"],
     ignores: [...tests, "mobile/constants/theme.ts"],

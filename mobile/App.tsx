@@ -3,12 +3,12 @@ import { StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { SessionGate } from "@/components/accounts/SessionGate";
 import { ConfirmProvider } from "@/components/shared/ConfirmDialog";
 import { ErrorBoundary } from "@/components/shared/ErrorBoundary";
 import { QueryProvider } from "@/components/shared/QueryProvider";
 import { colors, sizes } from "@/constants/theme";
 import { MemberApp } from "@/navigation/MemberApp";
+import { SessionGate } from "@/navigation/SessionGate";
 
 export function App() {
   return (

@@ -10,8 +10,8 @@ import {
 } from "../input/typedNumber";
 import { airPlace } from "../records/airReading";
 import { chamberEntity } from "../records/chamber";
-import { placementProblem } from "../records/equipment";
-import { equipmentType } from "../records/equipment";
+import { changedFields } from "../records/changedFields";
+import { equipmentType, placementProblem } from "../records/equipment";
 import { instant, nameText } from "../records/fields";
 import { moistureScale, tempUnit, type LengthUnit, type MoistureScale, type TempUnit } from "../records/measures";
 import { readingPointEntity } from "../records/readingPoint";
@@ -103,12 +103,7 @@ export function touchedValues<Valid extends object>(
   shown: object | undefined,
   typed: object,
 ): Partial<Valid> {
-  const before = new Map<string, unknown>(Object.entries(shown ?? {}));
-  const touched = new Set(
-    Object.entries(typed).flatMap(([name, value]) =>
-      JSON.stringify(value) === JSON.stringify(before.get(name)) ? [] : [name],
-    ),
-  );
+  const touched = new Set(Object.keys(changedFields<object>(shown ?? {}, typed)));
   if (touched.has("tempUnit")) touched.add("tempC");
   return Object.fromEntries(Object.entries(valid).filter(([name]) => touched.has(name))) as Partial<Valid>;
 }

@@ -1,5 +1,6 @@
 // The phone's one SQLite connection. Work takes turns on it, because overlapping transactions undo each other.
 import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
+import pLimit from "p-limit";
 import migrations from "./migrations/statements.json";
 
 export type SqlValue = string | number | null;
@@ -18,7 +19,7 @@ export interface Transaction {
 }
 
 export class LocalDatabase {
-  private turn: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = pLimit(1);
   private readonly db: Queries;
 
   private constructor(private readonly connection: SqliteConnection) {
@@ -44,9 +45,7 @@ export class LocalDatabase {
 
   /** `work` must not call `read` or `write` itself: it would wait for its own turn to end. */
   read<Result>(work: (db: Queries) => PromiseLike<Result>): Promise<Result> {
-    const result = this.turn.then(() => work(this.db));
-    this.turn = Promise.allSettled([result]);
-    return result;
+    return this.inTurn(() => work(this.db));
   }
 
   /** One transaction. The same caution holds as for `read`. */

@@ -3,7 +3,7 @@ import type { Order } from "@restoration/core/protocol/billing";
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { useStore } from "zustand";
-import { describeOutcome, describeRestore } from "@/components/billing/billingWords";
+import { describeOutcome, describeRestore } from "@/services/billing/billingWords";
 import { useAction } from "./useAction";
 import { useWorkspace } from "./useWorkspace";
 

@@ -1,10 +1,8 @@
 // The system's date and time pickers: inline on iOS, as dialogs on Android.
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { format } from "date-fns/format";
-import { Platform, StyleSheet, View } from "react-native";
-import { AppText } from "@/components/shared/AppText";
-import { Touchable } from "@/components/shared/Touchable";
-import { colors, sizes, space } from "@/constants/theme";
+import { Platform, Pressable, StyleSheet, Text, View } from "react-native";
+import { colors, sizes, space, typography } from "@/constants/theme";
 
 export interface DateTimeInputProps {
   label: string;
@@ -43,13 +41,16 @@ export function DateTimeInput({ label, mode, value, onChange }: DateTimeInputPro
   const shown = value ? format(value, mode === "date" ? "PP" : "PP, p") : "Not set";
 
   return (
-    <Touchable
+    <Pressable
+      role="button"
       aria-label={`${label}, ${shown}`}
-      style={styles.input}
+      style={({ pressed }) => [styles.input, pressed && { opacity: 0.65 }]}
       onPress={Platform.OS === "ios" ? () => onChange(new Date()) : askForDay}
     >
-      <AppText color={value ? "text" : "textSecondary"}>{shown}</AppText>
-    </Touchable>
+      <Text maxFontSizeMultiplier={2} style={[typography.body, { color: value ? colors.text : colors.textSecondary }]}>
+        {shown}
+      </Text>
+    </Pressable>
   );
 }
 

@@ -4,8 +4,8 @@ import { printLimits } from "@restoration/core/protocol/printing";
 import { pageMargins } from "@restoration/core/report/paper";
 import { File } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
+import pLimit from "p-limit";
 import type { CreatePrinter, PrintJob } from "@/services/reports/ports";
-import { takeTurns } from "@/services/uploads/takeTurns";
 
 async function printToBytes({ html, paper }: PrintJob) {
   // iOS takes its margins from here and Android from the HTML. Android would also apply the phone's font size.
@@ -20,7 +20,7 @@ async function printToBytes({ html, paper }: PrintJob) {
 
 /** expo-print has no deadline of its own, and two prints at once can hang it. */
 export const createPrinter: CreatePrinter = ({ clock }) => {
-  const alone = takeTurns(1);
+  const alone = pLimit(1);
 
   const printInTime = (job: PrintJob) =>
     new Promise<Uint8Array>((resolve, reject) => {

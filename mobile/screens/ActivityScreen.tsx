@@ -48,7 +48,7 @@ export function ActivityScreen() {
           />
         }
       />
-      {writing && <NoteSheet jobId={job.id} blockedReason={lockReason} onClose={() => setWriting(false)} />}
+      {writing && <NoteSheet blockedReason={lockReason} onClose={() => setWriting(false)} />}
     </Page>
   );
 }

@@ -1,13 +1,15 @@
-import type { Job } from "@restoration/core/records/job";
+import type { JobLog } from "@restoration/core/records/jobLog";
 import { LockBanner } from "@/components/billing/LockBanner";
 import { JobForm } from "@/components/jobs/JobForm";
 import { Header } from "@/components/shared/Header";
 import { Loading } from "@/components/shared/Loading";
 import { Page } from "@/components/shared/Page";
 import { useJobAccess } from "@/hooks/useJobAccess";
-import { useJobEdits } from "@/hooks/useJobEdits";
 import { useJobLog } from "@/hooks/useJobLog";
+import { useSaveEdits } from "@/hooks/useSaveEdits";
+import { useWorkspace } from "@/hooks/useWorkspace";
 import type { ScreenProps } from "@/navigation/routes";
+import { addJob, changeJob } from "@/services/jobs/jobEdits";
 
 type Props = ScreenProps<"JobForm">;
 type Editing = { atClaim?: boolean; onDone: () => void };
@@ -18,12 +20,15 @@ export function JobFormScreen({ navigation, route }: Props) {
 }
 
 function NewJob({ navigation }: Pick<Props, "navigation">) {
-  const edits = useJobEdits();
+  const { newId } = useWorkspace();
+  const save = useSaveEdits();
   return (
     <JobForm
       onBack={navigation.goBack}
       onSave={async (details) => {
-        const jobId = await edits.create(details, Intl.DateTimeFormat().resolvedOptions().timeZone);
+        const jobId = newId();
+        const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+        await save((context) => addJob(context, { ...details, timeZone }, jobId));
         // The list starts afresh underneath, so that no other tab or search hides the new job on the way back.
         navigation.reset({
           index: 1,
@@ -39,7 +44,7 @@ function NewJob({ navigation }: Pick<Props, "navigation">) {
 
 function StoredJob({ jobId, atClaim, onDone }: Editing & { jobId: string }) {
   const log = useJobLog(jobId);
-  if (log) return <EditJob job={log.job} {...{ atClaim, onDone }} />;
+  if (log) return <EditJob {...{ log, atClaim, onDone }} />;
   return (
     <Page header={<Header title="Edit job" onBack={onDone} />}>
       <Loading />
@@ -47,8 +52,9 @@ function StoredJob({ jobId, atClaim, onDone }: Editing & { jobId: string }) {
   );
 }
 
-function EditJob({ job, atClaim, onDone }: Editing & { job: Job }) {
-  const edits = useJobEdits();
+function EditJob({ log, atClaim, onDone }: Editing & { log: JobLog }) {
+  const { job } = log;
+  const save = useSaveEdits(log);
   const { lockReason } = useJobAccess(job);
   return (
     <JobForm
@@ -59,7 +65,7 @@ function EditJob({ job, atClaim, onDone }: Editing & { job: Job }) {
       blockedReason={lockReason && "Unlock the job to save. What you typed stays here."}
       onBack={onDone}
       onSave={async (details, notesSeen) => {
-        await edits.update(job, details, notesSeen);
+        await save((context) => changeJob(context, details, notesSeen));
         onDone();
       }}
     />

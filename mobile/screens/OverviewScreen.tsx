@@ -11,9 +11,10 @@ import { Notice } from "@/components/shared/Notice";
 import { Page } from "@/components/shared/Page";
 import { useAction } from "@/hooks/useAction";
 import { useJobAccess } from "@/hooks/useJobAccess";
-import { useJobEdits } from "@/hooks/useJobEdits";
 import { useOpenJob } from "@/hooks/useJobLog";
+import { useSaveEdits } from "@/hooks/useSaveEdits";
 import type { JobTabProps } from "@/navigation/routes";
+import { setJobStatus } from "@/services/jobs/jobEdits";
 
 const workingStatuses = statusOptions.filter(({ value }) => value !== "archived");
 
@@ -21,8 +22,10 @@ export function OverviewScreen({ navigation }: JobTabProps<"Overview">) {
   const log = useOpenJob();
   const { job } = log;
   const locked = !useJobAccess(job).canEdit;
-  const edits = useJobEdits();
-  const setStatus = useAction(async (status: JobStatus) => status !== job.status && edits.setStatus(job.id, status));
+  const save = useSaveEdits(log);
+  const setStatus = useAction(
+    async (status: JobStatus) => status !== job.status && save((context) => setJobStatus(context, status)),
+  );
   const edit = () => navigation.navigate("JobForm", { jobId: job.id });
 
   return (

@@ -17,8 +17,9 @@ import { Page } from "@/components/shared/Page";
 import { useAction } from "@/hooks/useAction";
 import { useJobAccess } from "@/hooks/useJobAccess";
 import { useJobLog } from "@/hooks/useJobLog";
-import { useWorkspace } from "@/hooks/useWorkspace";
+import { useSaveEdits } from "@/hooks/useSaveEdits";
 import type { ScreenProps } from "@/navigation/routes";
+import { deletePhoto } from "@/services/photos/photoEdits";
 
 export function PhotoViewerScreen(props: ScreenProps<"PhotoViewer">) {
   const log = useJobLog(props.route.params.jobId);
@@ -30,7 +31,7 @@ export function PhotoViewerScreen(props: ScreenProps<"PhotoViewer">) {
 }
 
 function Viewer({ log: { job, chambers, photos }, navigation, route }: ScreenProps<"PhotoViewer"> & { log: JobLog }) {
-  const library = useWorkspace().photos;
+  const save = useSaveEdits();
   const confirm = useConfirm();
   const { canEdit, lockReason } = useJobAccess(job);
   // Kept, so that a caption being typed outlasts a colleague's deletion of the photo.
@@ -50,7 +51,7 @@ function Viewer({ log: { job, chambers, photos }, navigation, route }: ScreenPro
     const message = "It is removed from the job on every phone. Reports that were already made keep it.";
     if (!(await confirm({ title: "Delete this photo?", message, confirmLabel: "Delete photo", danger: true })))
       return false;
-    await library.remove([photoId]);
+    await save((context) => deletePhoto(context, photoId));
     if (!step(1) && !step(-1)) navigation.goBack();
   });
 

@@ -23,9 +23,9 @@ import { useCompany } from "@/hooks/useCompany";
 import { useSaveEdits } from "@/hooks/useSaveEdits";
 import { useTypedForm } from "@/hooks/useTypedForm";
 import type { ScreenProps } from "@/navigation/routes";
-import { chamberNameIn } from "@/services/drying/editContext";
 import { addPlacedPoint } from "@/services/drying/formEdits";
 import { changePoint, countReadingsAt, deletePoint } from "@/services/drying/pointEdits";
+import { chamberNameIn } from "@/services/editContext";
 
 type Schema = ReturnType<typeof pointForm>;
 

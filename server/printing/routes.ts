@@ -3,6 +3,7 @@ import { jobAccess } from "@restoration/core/access/jobAccess";
 import { AppError } from "@restoration/core/protocol/errors";
 import { printEndpoint, printLimits } from "@restoration/core/protocol/printing";
 import type { FastifyInstance } from "fastify";
+import pLimit from "p-limit";
 import { readEntitlement } from "../billing/entitlement";
 import { addRoute } from "../http/addRoute";
 import { findChromium } from "../launch/chromium";
@@ -17,12 +18,11 @@ export async function printingRoutes(app: FastifyInstance) {
   const chromiumPath = context.settings.browserPrinting && findChromium();
   if (!chromiumPath) return;
 
-  let turn: Promise<unknown> = Promise.resolve();
-  let waiting = 0;
+  const inTurn = pLimit(1);
   const closing = new AbortController();
   app.addHook("onClose", async () => {
     closing.abort();
-    await turn;
+    await inTurn(() => undefined);
   });
 
   app.removeAllContentTypeParsers();
@@ -40,13 +40,11 @@ export async function printingRoutes(app: FastifyInstance) {
 
       const html = request.body;
       if (!Buffer.isBuffer(html)) throw new AppError("invalid", "Send the report's HTML");
-      if (waiting >= mostWaiting) throw new AppError("unavailable", "The server is busy printing. Try again shortly");
+      if (inTurn.activeCount + inTurn.pendingCount >= mostWaiting)
+        throw new AppError("unavailable", "The server is busy printing. Try again shortly");
 
       const signal = AbortSignal.any([closing.signal, AbortSignal.timeout(printLimits.deadlineMs)]);
-      waiting++;
-      const printed = turn.then(() => printHtml({ html, chromiumPath, signal })).finally(() => waiting--);
-      turn = Promise.allSettled([printed]);
-      return reply.type(printEndpoint.returns).send(await printed);
+      return reply.type(printEndpoint.returns).send(await inTurn(() => printHtml({ html, chromiumPath, signal })));
     },
     { bodyLimit: printLimits.htmlBytes },
   );

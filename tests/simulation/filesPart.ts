@@ -4,6 +4,7 @@ import { existsSync } from "node:fs";
 import { readdir, readFile } from "node:fs/promises";
 import { join, relative } from "node:path";
 import { removeQueuedFiles } from "@restoration/server/media/removals";
+import { changePhoto, deletePhoto } from "@/services/photos/photoEdits";
 import { sampleJpeg } from "../support/sampleJob";
 import { sha256Of } from "../support/seedRecords";
 import { onEditableJob } from "./recordsPart";
@@ -92,10 +93,12 @@ export const filesPart = {
 
   actions: {
     "takes photos": onEditableJob(5, takePhotos),
-    "captions a photo": onPhoto(2, ({ unique }, { photos }, { id }) =>
-      photos.edit({ [id]: { caption: unique.text() } }),
+    "captions a photo": onPhoto(2, ({ unique }, { records }, { id }) =>
+      records.save(changePhoto(id, { caption: unique.text() })),
     ),
-    "deletes a photo": onPhoto(1, (_world, { photos }, { id }) => photos.remove([id])),
+    "deletes a photo": onPhoto(1, (_world, { records, clock }, { id }) =>
+      records.save(deletePhoto({ now: clock.now() }, id)),
+    ),
     "opens a photo": { ...onPhoto(3, (_world, { photos }, photo) => photos.uriOf(photo, "full")), needsNetwork: true },
     "generates a report": { weight: 3, needsNetwork: true, run: generateReport },
   },

@@ -6,7 +6,7 @@ import { moveEquipment, placeEquipment, removeEquipment } from "@/services/dryin
 import { addPoint, changePoint, deletePoint, setPointRetired } from "@/services/drying/pointEdits";
 import { addAirReading, addReading, correctReading, deleteReading } from "@/services/drying/readingEdits";
 import { openVisit } from "@/services/drying/visitRun";
-import { createJobEdits } from "@/services/jobs/jobEdits";
+import { addJob, addNote } from "@/services/jobs/jobEdits";
 import { checkRecords } from "./checkRecords";
 
 const company = { tempUnit: "F", lengthUnit: "ft" };
@@ -58,17 +58,20 @@ export const recordsPart = {
   actions: {
     "creates a job": {
       weight: 2,
-      run: ({ unique }, { workspace }) =>
-        createJobEdits(workspace).create({ clientName: unique.text(), address: "1 Example Street" }, "America/Chicago"),
+      run: ({ unique }, { workspace: { records, clock, newId } }) =>
+        records.save(
+          addJob(
+            { now: clock.now(), newId },
+            { clientName: unique.text(), address: "1 Example Street", timeZone: "America/Chicago" },
+          ),
+        ),
     },
     "renames the client": editJob(3, ({ text }) => ({ clientName: text() })),
     "fixes a slip at once": onEditableJob(3, editTwice),
     "writes the job's notes": editJob(4, ({ text }) => ({ notes: text() })),
     "sets the status": editJob(2, ({ dice }) => ({ status: dice.pick(["open", "drying", "completed"]) })),
     "deletes a job": editJob(0.7, ({ time }) => ({ deletedAt: time })),
-    "adds a note": onEditableJob(2, ({ unique }, { workspace }, { job }) =>
-      createJobEdits(workspace).addNote(job.id, unique.text()),
-    ),
+    "adds a note": editOne(2, null, (context, _job, { text }) => addNote(context, text())),
 
     "adds a chamber": editOne(5, null, (context, _job, { text }) => addChamber(context, { name: text(), areaSqm: 20 })),
     "renames a chamber": editOne(2, "chambers", (context, it, { text }) =>

@@ -1,8 +1,8 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Text } from "react-native";
-import { SessionGate } from "@/components/accounts/SessionGate";
 import { ConfirmProvider } from "@/components/shared/ConfirmDialog";
 import { QueryProvider } from "@/components/shared/QueryProvider";
+import { SessionGate } from "@/navigation/SessionGate";
 import { watchLinks } from "@/platform/links";
 import { tokenVault } from "@/platform/tokenVault";
 import { appSession } from "@/stores/appSession";

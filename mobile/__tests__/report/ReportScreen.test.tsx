@@ -16,6 +16,7 @@ import { systemClock } from "@/services/systemClock";
 jest.mock("expo-print/build/ExponentPrint", () => ({ printToFileAsync: jest.fn() }));
 jest.mock("expo-sharing/build/SharingNativeModule", () => ({ shareAsync: jest.fn() }));
 jest.mock("@/components/progress/GapList", () => ({ GapList: () => null }));
+jest.mock("@/hooks/useCompany");
 jest.mock("@/platform/PdfPages", () => ({ __esModule: true, default: "PdfPages" }));
 const { printToFileAsync } = jest.requireMock("expo-print/build/ExponentPrint");
 const { shareAsync } = jest.requireMock("expo-sharing/build/SharingNativeModule");

@@ -6,8 +6,10 @@ import { Card } from "@/components/shared/Card";
 import { FormPage } from "@/components/shared/FormPage";
 import { ListRow } from "@/components/shared/ListRow";
 import { useCompany } from "@/hooks/useCompany";
-import { useCompanySaving } from "@/hooks/useCompanySaving";
 import { useLogoUri } from "@/hooks/useLogoUri";
+import { useSaveEdits } from "@/hooks/useSaveEdits";
+import { useWorkspace } from "@/hooks/useWorkspace";
+import { changeCompany } from "@/services/company/companyEdits";
 import { CompanyFields } from "./CompanyFields";
 import { useCompanyForm, type CompanyValues } from "./useCompanyForm";
 
@@ -15,9 +17,11 @@ export function OwnerSettings({ offers, account }: { offers: ReactNode; account:
   const navigation = useNavigation();
   const company = useCompanyForm(useCompany());
   const savedLogoUri = useLogoUri();
-  const saveCompany = useCompanySaving();
+  const { photos } = useWorkspace();
+  const saveEdits = useSaveEdits();
   async function save(values: CompanyValues) {
-    await saveCompany(company.editedIn(values), company.logo);
+    await saveEdits((context) => changeCompany(context, company.editedIn(values)));
+    if (company.logo !== undefined) await photos.logo.save(company.logo);
     navigation.goBack();
   }
 

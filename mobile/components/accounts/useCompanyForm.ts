@@ -1,5 +1,6 @@
 // The one company form, which Company Setup and Settings share.
 import { zodResolver } from "@hookform/resolvers/zod";
+import { changedFields } from "@restoration/core/records/changedFields";
 import { companyEntity } from "@restoration/core/records/company";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
@@ -30,12 +31,7 @@ export function useCompanyForm(start: Partial<Details>) {
       form.setValue("logoChanged", true, { shouldDirty: true });
     },
     /** Only these are saved, so that what another device changed meanwhile is not overwritten. */
-    editedIn: (values: CompanyValues): Partial<Details> =>
-      Object.fromEntries(
-        companyEntity.fields
-          .keyof()
-          .options.flatMap((name) => (values[name] === defaultValues[name] ? [] : [[name, values[name]]])),
-      ),
+    editedIn: ({ logoChanged: _flag, ...details }: CompanyValues) => changedFields<Details>(defaultValues, details),
   };
 }
 

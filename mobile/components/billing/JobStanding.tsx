@@ -5,7 +5,7 @@ import Lock from "lucide-react-native/icons/lock";
 import LockOpen from "lucide-react-native/icons/lock-open";
 import { Notice } from "@/components/shared/Notice";
 import { useJobAccess } from "@/hooks/useJobAccess";
-import { dateOf } from "./billingWords";
+import { dateOf } from "@/services/billing/billingWords";
 
 export function JobStanding({ job, subscribed }: { job: Job; subscribed: boolean }) {
   const { lockReason, canDownload } = useJobAccess(job);

@@ -11,7 +11,7 @@ import { Notice } from "@/components/shared/Notice";
 import { useCompany } from "@/hooks/useCompany";
 import { useAccess } from "@/hooks/useJobAccess";
 import type { Plans } from "@/hooks/usePlans";
-import { dateOf } from "./billingWords";
+import { dateOf } from "@/services/billing/billingWords";
 import { PlanCard } from "./PlanCard";
 
 export function JobUnlockCard({ plans, log }: { plans: Plans; log: JobLog | undefined }) {

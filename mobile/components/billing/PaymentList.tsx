@@ -7,7 +7,7 @@ import { Card } from "@/components/shared/Card";
 import { ListRow } from "@/components/shared/ListRow";
 import { useJobName } from "@/hooks/useJobName";
 import type { Plans } from "@/hooks/usePlans";
-import { dateOf } from "./billingWords";
+import { dateOf } from "@/services/billing/billingWords";
 
 type Payment = NonNullable<Plans["overview"]>["payments"][number];
 

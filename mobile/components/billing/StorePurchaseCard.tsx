@@ -8,7 +8,7 @@ import { Card } from "@/components/shared/Card";
 import { Row } from "@/components/shared/Row";
 import type { Tone } from "@/constants/theme";
 import type { Panel } from "@/hooks/useTestStorePanel";
-import { dateOf } from "./billingWords";
+import { dateOf } from "@/services/billing/billingWords";
 
 type Purchase = Panel["purchases"][number];
 

@@ -4,7 +4,7 @@ import { AppText } from "@/components/shared/AppText";
 import { Button } from "@/components/shared/Button";
 import { Notice } from "@/components/shared/Notice";
 import type { Plans } from "@/hooks/usePlans";
-import { describeSubscription } from "./billingWords";
+import { describeSubscription } from "@/services/billing/billingWords";
 import { PlanCard } from "./PlanCard";
 
 const benefits = ["Download the report of every job, for the whole company", "Edit every job for as long as it runs"];

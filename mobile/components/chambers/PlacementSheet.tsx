@@ -15,8 +15,8 @@ import { TextField } from "@/components/shared/TextField";
 import { useNow } from "@/hooks/useNow";
 import { useSaveEdits } from "@/hooks/useSaveEdits";
 import { useTypedForm } from "@/hooks/useTypedForm";
-import { inChamber } from "@/services/drying/editContext";
 import { correctPlacement, deletePlacement, placeEquipment } from "@/services/drying/equipmentEdits";
+import { inChamber } from "@/services/editContext";
 import { UnitCounter } from "./UnitCounter";
 
 type Schema = ReturnType<typeof placementForm>;

@@ -7,7 +7,8 @@ import { Button } from "@/components/shared/Button";
 import { useConfirm } from "@/components/shared/ConfirmDialog";
 import { Notice } from "@/components/shared/Notice";
 import { useAction } from "@/hooks/useAction";
-import { useJobEdits } from "@/hooks/useJobEdits";
+import { useSaveEdits } from "@/hooks/useSaveEdits";
+import { deleteJob, setJobStatus } from "@/services/jobs/jobEdits";
 
 function deletionWarning({ job, photos, readings, airReadings, chambers, reports }: JobLog) {
   const counts = {
@@ -28,17 +29,17 @@ function deletionWarning({ job, photos, readings, airReadings, chambers, reports
 
 export function JobEnding({ log, locked }: { log: JobLog; locked: boolean }) {
   const { job } = log;
-  const edits = useJobEdits();
+  const save = useSaveEdits(log);
   const confirm = useConfirm();
 
   const archive = useAction(async () => {
     const message = "This job is locked, so it cannot leave the archive until it can be edited again.";
     if (locked && !(await confirm({ title: "Archive this job?", message, confirmLabel: "Archive" }))) return false;
-    return edits.setStatus(job.id, "archived");
+    return save((context) => setJobStatus(context, "archived"));
   });
   const remove = useAction(async () => {
     const question = { title: "Delete this job?", message: deletionWarning(log), confirmLabel: "Delete", danger: true };
-    return (await confirm(question)) && edits.remove(job.id);
+    return (await confirm(question)) && save(deleteJob);
   });
 
   return (

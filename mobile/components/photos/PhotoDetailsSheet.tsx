@@ -1,6 +1,7 @@
 // The chamber and captions of one photo, or of a batch. The photos are saved already, so closing it loses none.
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { Chamber } from "@restoration/core/records/chamber";
+import { changedFields } from "@restoration/core/records/changedFields";
 import { captionText } from "@restoration/core/records/fields";
 import type { Photo } from "@restoration/core/records/photo";
 import Camera from "lucide-react-native/icons/camera";
@@ -15,7 +16,8 @@ import { Notice } from "@/components/shared/Notice";
 import { Row } from "@/components/shared/Row";
 import { TextField } from "@/components/shared/TextField";
 import { useAction } from "@/hooks/useAction";
-import { useWorkspace } from "@/hooks/useWorkspace";
+import { useSaveEdits } from "@/hooks/useSaveEdits";
+import { changePhoto } from "@/services/photos/photoEdits";
 import { chamberOptions } from "./photoGroups";
 import { PhotoThumbnail } from "./PhotoThumbnail";
 
@@ -37,7 +39,7 @@ interface Props {
 }
 
 export function PhotoDetailsSheet({ photos, chambers, problems = [], onTakeAnother, ...sheet }: Props) {
-  const library = useWorkspace().photos;
+  const saveEdits = useSaveEdits();
   // Only what differs from this is saved, so that a colleague's edit that arrives meanwhile stands.
   const [baseline, setBaseline] = useState(photos);
   const captions = Object.fromEntries(photos.map(({ id, caption }) => [id, caption]));
@@ -51,9 +53,9 @@ export function PhotoDetailsSheet({ photos, chambers, problems = [], onTakeAnoth
     const wanted = photos.map((photo) => ({ ...photo, chamberId, caption: typed[photo.id] || sharedCaption }));
     const editOf = ({ id, caption }: Photo) => {
       const before = [...baseline, ...photos].find((photo) => photo.id === id);
-      return { ...(caption !== before?.caption && { caption }), ...(chamberId !== before?.chamberId && { chamberId }) };
+      return changedFields(before ?? {}, { caption, chamberId });
     };
-    await library.edit(Object.fromEntries(wanted.map((photo) => [photo.id, editOf(photo)])));
+    await saveEdits(() => wanted.flatMap((photo) => changePhoto(photo.id, editOf(photo))));
     setBaseline(wanted);
   }
 

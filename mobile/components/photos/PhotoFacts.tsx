@@ -10,8 +10,10 @@ import { Button } from "@/components/shared/Button";
 import { Notice } from "@/components/shared/Notice";
 import { Row } from "@/components/shared/Row";
 import { useAction } from "@/hooks/useAction";
+import { useSaveEdits } from "@/hooks/useSaveEdits";
 import { useUpload } from "@/hooks/useUpload";
 import { useWorkspace } from "@/hooks/useWorkspace";
+import { changePhoto } from "@/services/photos/photoEdits";
 import { uploadLooks } from "./uploadLooks";
 
 interface Props {
@@ -22,9 +24,10 @@ interface Props {
 }
 
 export function PhotoFacts({ photo: { id, caption, inReport, remoteKey }, chamberName, canEdit, onEdit }: Props) {
-  const { photos, uploads } = useWorkspace();
+  const { uploads } = useWorkspace();
   const upload = useUpload(id);
-  const toggleInReport = useAction(() => photos.edit({ [id]: { inReport: !inReport } }));
+  const save = useSaveEdits();
+  const toggleInReport = useAction(() => save(() => changePhoto(id, { inReport: !inReport })));
 
   return (
     <>

@@ -13,8 +13,10 @@ import { ProgressBar } from "@/components/shared/ProgressBar";
 import { Row } from "@/components/shared/Row";
 import { sizes, space } from "@/constants/theme";
 import { useAction } from "@/hooks/useAction";
+import { useSaveEdits } from "@/hooks/useSaveEdits";
 import { useUpload } from "@/hooks/useUpload";
 import { useWorkspace } from "@/hooks/useWorkspace";
+import { deletePhoto } from "@/services/photos/photoEdits";
 import type { Upload } from "@/services/uploads/UploadStore";
 import { PhotoThumbnail } from "./PhotoThumbnail";
 import { uploadLooks } from "./uploadLooks";
@@ -23,7 +25,8 @@ const names = { photo: "Photo", logo: "Company logo", report: "Report" };
 
 export const UploadItem = memo(function UploadItem({ upload }: { upload: Upload }) {
   const { id, kind, jobId, sha256, state, reason } = upload;
-  const { photos, records, uploads } = useWorkspace();
+  const { records, uploads } = useWorkspace();
+  const save = useSaveEdits();
   const confirm = useConfirm();
   const progress = useUpload(id)?.progress ?? 0;
   const { data: clientName } = useQuery({
@@ -35,7 +38,7 @@ export const UploadItem = memo(function UploadItem({ upload }: { upload: Upload 
     const title = `Discard this ${names[kind].toLowerCase()}?`;
     const message = "It is only on this phone, and cannot be brought back.";
     if (!(await confirm({ title, message, confirmLabel: "Discard", danger: true }))) return false;
-    return kind === "photo" ? photos.remove([id]) : uploads.discard(id);
+    return kind === "photo" ? save((context) => deletePhoto(context, id)) : uploads.discard(id);
   });
 
   return (

@@ -5,7 +5,7 @@ import type { JobLog } from "@restoration/core/records/jobLog";
 import { AppText } from "@/components/shared/AppText";
 import { ListRow } from "@/components/shared/ListRow";
 import { Sheet } from "@/components/shared/Sheet";
-import { chamberNameIn } from "@/services/drying/editContext";
+import { chamberNameIn } from "@/services/editContext";
 import { describeGap } from "./describeGap";
 
 /** A placement with a mistyped year leaves thousands. */

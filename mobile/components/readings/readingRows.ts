@@ -6,7 +6,7 @@ import { groupBy } from "@restoration/core/drying/groupBy";
 import type { JobLog } from "@restoration/core/records/jobLog";
 import type { Reading } from "@restoration/core/records/reading";
 import type { ReadingPoint } from "@restoration/core/records/readingPoint";
-import { chamberNameIn } from "@/services/drying/editContext";
+import { chamberNameIn } from "@/services/editContext";
 
 export type ReadingsRow = { key: string } & (
   | { kind: "heading"; title: string; detail?: string }

@@ -15,15 +15,16 @@ import { Notice } from "@/components/shared/Notice";
 import { Row } from "@/components/shared/Row";
 import { space } from "@/constants/theme";
 import { useAction } from "@/hooks/useAction";
-import { useWorkspace } from "@/hooks/useWorkspace";
+import { useSaveEdits } from "@/hooks/useSaveEdits";
+import { changePhoto } from "@/services/photos/photoEdits";
 import { FullScreen } from "./FullScreen";
 import { PhotoChoice } from "./PhotoChoice";
 
 export function ReportPhotos({ log }: { log: JobLog }) {
-  const { photos } = useWorkspace();
+  const save = useSaveEdits();
   const [choosing, setChoosing] = useState(false);
   const { run: choose, error } = useAction((chosen: readonly Photo[], inReport: boolean) =>
-    photos.edit(Object.fromEntries(chosen.map(({ id }) => [id, { inReport }]))),
+    save(() => chosen.flatMap(({ id }) => changePhoto(id, { inReport }))),
   );
   if (log.photos.length === 0) return null;
 

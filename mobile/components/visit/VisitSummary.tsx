@@ -5,8 +5,8 @@ import { GapList } from "@/components/progress/GapList";
 import { Card } from "@/components/shared/Card";
 import { FigureStrip } from "@/components/shared/FigureStrip";
 import { ListRow } from "@/components/shared/ListRow";
-import { inChamber } from "@/services/drying/editContext";
 import { enteredValues, hasDraft, type VisitState } from "@/services/drying/visitState";
+import { inChamber } from "@/services/editContext";
 import { describeOutcome, stepTitle } from "./describeStep";
 
 interface Props {

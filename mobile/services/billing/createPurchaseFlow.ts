@@ -2,6 +2,7 @@
 import { hasOneOffUnlock } from "@restoration/core/access/jobAccess";
 import { purchasesEndpoint, unlockEndpoint, type Grant, type Order } from "@restoration/core/protocol/billing";
 import { AppError, hasCode } from "@restoration/core/protocol/errors";
+import pLimit from "p-limit";
 import type { AccessService } from "@/services/access/createAccessService";
 import { backoffDelay } from "@/services/backoff";
 import type { ServiceBase } from "@/services/ports";
@@ -28,7 +29,7 @@ export type PurchaseOutcome = Grant | "confirming" | "pending" | "cancelled";
 export function createPurchaseFlow(dependencies: Dependencies) {
   const { identity, api, clock, random, reportError, records, access, sync, billing, dropIntent } = dependencies;
   const confirmer = createConfirmer(dependencies);
-  let turn: Promise<unknown> = Promise.resolve();
+  const alone = pLimit(1);
   let running = false;
   let checkWaiting = false;
   let failures = 0;
@@ -37,11 +38,9 @@ export function createPurchaseFlow(dependencies: Dependencies) {
 
   /** One thing at a time, so that a check never races the purchase whose receipt it would find. */
   function inTurn<Result>(work: () => Promise<Result>) {
-    const result = turn.then(work).catch((error: unknown) => {
+    return alone(work).catch((error: unknown) => {
       throw hasCode(error, "offline", "unavailable") ? connectToVerify() : error;
     });
-    turn = Promise.allSettled([result]);
-    return result;
   }
 
   function retryLater() {
@@ -166,7 +165,7 @@ export function createPurchaseFlow(dependencies: Dependencies) {
       running = false;
       cancelRetry?.();
       stopListening?.();
-      await turn;
+      await alone(() => undefined);
     },
   };
 }

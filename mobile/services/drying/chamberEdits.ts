@@ -1,11 +1,12 @@
 // Adding, changing and deleting a chamber.
 import { formatArea } from "@restoration/core/drying/units";
 import type { Chamber } from "@restoration/core/records/chamber";
+import { changedFields, isEmpty } from "@restoration/core/records/changedFields";
 import type { Edit } from "@restoration/core/records/entities";
 import { toInstant } from "@restoration/core/records/fields";
 import type { JobLog } from "@restoration/core/records/jobLog";
 import { countOf } from "@restoration/core/records/labels";
-import { changeOf, correctionEntry, differing, eventEntry, isEmpty, type EditContext } from "./editContext";
+import { changeOf, correctionEntry, eventEntry, type EditContext } from "../editContext";
 
 type ChamberDetails = Pick<Chamber, "name" | "areaSqm">;
 
@@ -15,7 +16,7 @@ export const addChamber = (context: EditContext, details: ChamberDetails, id = c
 ];
 
 export function changeChamber(context: EditContext, chamber: Chamber, wanted: Partial<ChamberDetails>): Edit[] {
-  const fields = differing(chamber, wanted);
+  const fields = changedFields(chamber, wanted);
   if (isEmpty(fields)) return [];
   const changes = [
     ...changeOf("name", chamber.name, fields.name, String),

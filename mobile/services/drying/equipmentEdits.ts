@@ -1,20 +1,12 @@
 // Placing, moving, removing and correcting equipment.
 import { formatDateTime } from "@restoration/core/drying/calendar";
 import { equipmentName, unitIdOf } from "@restoration/core/drying/equipmentTime";
+import { changedFields, isEmpty } from "@restoration/core/records/changedFields";
 import type { Edit } from "@restoration/core/records/entities";
 import type { Equipment } from "@restoration/core/records/equipment";
 import { toInstant } from "@restoration/core/records/fields";
 import { countOf, equipmentLabels } from "@restoration/core/records/labels";
-import {
-  chamberNameIn,
-  changeOf,
-  correctionEntry,
-  differing,
-  eventEntry,
-  inChamber,
-  isEmpty,
-  type EditContext,
-} from "./editContext";
+import { chamberNameIn, changeOf, correctionEntry, eventEntry, inChamber, type EditContext } from "../editContext";
 
 type PlacementDetails = Pick<Equipment, "type" | "label" | "placedAt" | "removedAt">;
 type NewUnits = Omit<PlacementDetails, "label"> & { chamberId: string; labels: readonly string[] };
@@ -74,7 +66,7 @@ export function correctPlacement(
   placement: Equipment,
   wanted: Partial<PlacementDetails>,
 ): Edit[] {
-  const fields = differing(placement, wanted);
+  const fields = changedFields(placement, wanted);
   if (isEmpty(fields)) return [];
   const time = (instant: string) => formatDateTime(instant, context.log.job.timeZone);
   const changes = [
@@ -86,7 +78,7 @@ export function correctPlacement(
   // Type and identifier belong to the unit, in whichever chambers it has stood.
   const elsewhere = context.log.equipment
     .filter((other) => other.id !== placement.id && unitIdOf(other) === unitIdOf(placement))
-    .map((other) => editOf(other.id, differing(other, { type: fields.type, label: fields.label })))
+    .map((other) => editOf(other.id, changedFields(other, { type: fields.type, label: fields.label })))
     .filter((edit) => !isEmpty(edit.fields));
   const altersDays =
     (fields.type ?? fields.placedAt) !== undefined || (fields.removedAt !== undefined && placement.removedAt !== null);

@@ -3,8 +3,8 @@ import { newRecord } from "@restoration/core/drying/forms";
 import { AppError } from "@restoration/core/protocol/errors";
 import type { Edit } from "@restoration/core/records/entities";
 import type { JobLog } from "@restoration/core/records/jobLog";
+import type { EditContext } from "../editContext";
 import { addChamber } from "./chamberEdits";
-import type { EditContext } from "./editContext";
 import { addPoint, changePoint, type NewPoint, type PointDetails } from "./pointEdits";
 import { addReading, type ReadingDetails } from "./readingEdits";
 

@@ -1,11 +1,12 @@
 // Adding, changing, retiring and deleting a reading point.
 import { formatMoisture } from "@restoration/core/drying/units";
+import { changedFields, isEmpty } from "@restoration/core/records/changedFields";
 import type { Edit } from "@restoration/core/records/entities";
 import { toInstant } from "@restoration/core/records/fields";
 import type { JobLog } from "@restoration/core/records/jobLog";
 import { countOf } from "@restoration/core/records/labels";
 import type { ReadingPoint } from "@restoration/core/records/readingPoint";
-import { changeOf, correctionEntry, differing, eventEntry, inChamber, isEmpty, type EditContext } from "./editContext";
+import { changeOf, correctionEntry, eventEntry, inChamber, type EditContext } from "../editContext";
 
 export type PointDetails = Pick<ReadingPoint, "name" | "material" | "dryGoal" | "dryStandard">;
 export type NewPoint = PointDetails & Pick<ReadingPoint, "chamberId" | "scale">;
@@ -26,7 +27,7 @@ export const addPoint = (context: EditContext, point: NewPoint, id = context.new
 ];
 
 export function changePoint(context: EditContext, point: ReadingPoint, wanted: Partial<PointDetails>): Edit[] {
-  const fields = differing(point, wanted);
+  const fields = changedFields(point, wanted);
   if (isEmpty(fields)) return [];
   const moisture = (value: number) => formatMoisture(value, point.scale);
   const changes = [

@@ -2,21 +2,13 @@
 import { formatDateTime } from "@restoration/core/drying/calendar";
 import { formatHumidity, formatMoisture, formatTemperature } from "@restoration/core/drying/units";
 import type { AirReading } from "@restoration/core/records/airReading";
+import { changedFields, isEmpty } from "@restoration/core/records/changedFields";
 import type { Edit } from "@restoration/core/records/entities";
 import { toInstant } from "@restoration/core/records/fields";
 import { airPlaceLabels } from "@restoration/core/records/labels";
 import type { Reading } from "@restoration/core/records/reading";
 import type { ReadingPoint } from "@restoration/core/records/readingPoint";
-import {
-  chamberNameIn,
-  changeOf,
-  correctionEntry,
-  differing,
-  eventEntry,
-  inChamber,
-  isEmpty,
-  type EditContext,
-} from "./editContext";
+import { chamberNameIn, changeOf, correctionEntry, eventEntry, inChamber, type EditContext } from "../editContext";
 import { pointTitle } from "./pointEdits";
 
 type AirFigures = Pick<Reading, "tempC" | "rhPct" | "takenAt">;
@@ -54,7 +46,7 @@ export function correctReading(
   reading: Reading,
   wanted: Partial<ReadingDetails>,
 ): Edit[] {
-  const fields = differing(reading, wanted);
+  const fields = changedFields(reading, wanted);
   if (isEmpty(fields)) return [];
   const changes = [
     ...changeOf("value", reading.value, fields.value, (value) => formatMoisture(value, point.scale)),
@@ -91,7 +83,7 @@ export const addAirReading = (context: EditContext, details: AirDetails): Edit[]
 ];
 
 export function correctAirReading(context: EditContext, reading: AirReading, wanted: Partial<AirDetails>): Edit[] {
-  const fields = differing(reading, wanted);
+  const fields = changedFields(reading, wanted);
   if (isEmpty(fields)) return [];
   const changes = [
     ...changeOf("place", reading.place, fields.place, (place) => airPlaceLabels[place]),

@@ -4,7 +4,7 @@ import type { AirReading } from "@restoration/core/records/airReading";
 import type { Edit } from "@restoration/core/records/entities";
 import { countOf } from "@restoration/core/records/labels";
 import type { Reading } from "@restoration/core/records/reading";
-import { eventEntry, type EditContext } from "./editContext";
+import { eventEntry, type EditContext } from "../editContext";
 import { correctAirReading, correctReading } from "./readingEdits";
 
 export type Taken = Reading | AirReading;

@@ -3,10 +3,11 @@ import { planVisit } from "@restoration/core/drying/visitPlan";
 import { AppError } from "@restoration/core/protocol/errors";
 import type { SyncedRecord } from "@restoration/core/records/entities";
 import { toInstant } from "@restoration/core/records/fields";
+import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
+import type { EditContext } from "../editContext";
 import type { ServiceBase } from "../ports";
 import type { RecordStore } from "../records/RecordStore";
-import type { EditContext } from "./editContext";
 import { enterStep, visitFinished, visitStarted, type Taken, type VisitEntry } from "./visitEdits";
 import { isSameVisit, visitMemory, visitUnderWay } from "./visitMemory";
 import { followPlan, goToStep, leaveStep, pressNext, previousStep, typeKey, type VisitState } from "./visitState";
@@ -92,9 +93,9 @@ export async function openVisit({ clock, database, records, newId, reportError }
     return new Map(entries.filter(exists).map((entry) => [entry.step.key, entry])).values();
   }
 
-  let stored = Promise.resolve();
+  const inTurn = pLimit(1);
   let finished = false;
-  const storeInTurn = () => (stored = stored.then(() => (finished ? undefined : store())));
+  const storeInTurn = () => inTurn(() => (finished ? undefined : store()));
   function move(change: (now: VisitState) => Partial<VisitState>) {
     if (state.getState().failure) return;
     // The screen can be left open overnight.

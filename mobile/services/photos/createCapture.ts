@@ -1,11 +1,11 @@
 // Adding photos to a job. Each is saved the moment it is picked; its batch stays open for a chamber and captions.
 import { AppError, hasCode } from "@restoration/core/protocol/errors";
-import { toInstant } from "@restoration/core/records/fields";
 import { countOf } from "@restoration/core/records/labels";
+import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
+import { activityEntry } from "../editContext";
 import type { PickedImage } from "../uploads/ports";
 import { explainFullDisk } from "../uploads/storageFailure";
-import { takeTurns } from "../uploads/takeTurns";
 import { openBatch, type Batch } from "./openBatch";
 import { savePhoto, type PhotoDependencies } from "./savePhoto";
 
@@ -21,7 +21,7 @@ interface CaptureState {
 export function createCapture(dependencies: PhotoDependencies) {
   const { clock, database, media, newId, records, reportError } = dependencies;
   const state = createStore<CaptureState>(() => ({ batch: null, progress: null, problems: [], recovery: null }));
-  const inOrder = takeTurns(1);
+  const inOrder = pLimit(1);
   let recovered = false;
 
   const tell = (problem: string) => state.setState(({ problems }) => ({ problems: [...problems, problem] }));
@@ -76,8 +76,8 @@ export function createCapture(dependencies: PhotoDependencies) {
     const text = `Added ${countOf(savedIds.length, "photo")}`;
     const isWorthNoting = savedIds.length > 0 && (await liveJob(jobId));
     await database.write(async (tx) => {
-      const fields = { jobId, kind: "photo", text, at: toInstant(savedAt) } as const;
-      if (isWorthNoting) await records.saveWithin(tx, [{ entity: "activity", id: newId(), fields }]);
+      const entry = activityEntry({ now: savedAt, newId }, { jobId, kind: "photo", text });
+      if (isWorthNoting) await records.saveWithin(tx, [entry]);
       await openBatch.clear(tx.db);
     });
     state.setState({ batch: null, problems: [] });

@@ -2,8 +2,8 @@
 import { AppError, hasCode } from "@restoration/core/protocol/errors";
 import { getPhotoEndpoint, getThumbnailEndpoint } from "@restoration/core/protocol/media";
 import type { Photo } from "@restoration/core/records/photo";
+import pLimit from "p-limit";
 import { photoPath, thumbnailPath } from "../uploads/paths";
-import { takeTurns } from "../uploads/takeTurns";
 import { dataUri } from "./dataUri";
 import type { PhotoDependencies } from "./savePhoto";
 import { withImage } from "./withImage";
@@ -13,7 +13,7 @@ export type PhotoSize = "thumbnail" | "full";
 
 export function createPhotoFiles({ media: { files, images }, uploads }: PhotoDependencies) {
   // Apart, so that an opened photo never waits behind a grid of thumbnails.
-  const lanes = { thumbnail: takeTurns(4), full: takeTurns(3) };
+  const lanes = { thumbnail: pLimit(4), full: pLimit(3) };
 
   /** Throws "file_missing" for a photo that is still only on a colleague's phone. `signal` gives up a wait in line. */
   async function uriOf(photo: ShownPhoto, size: PhotoSize, signal?: AbortSignal) {
@@ -45,7 +45,7 @@ export function createPhotoFiles({ media: { files, images }, uploads }: PhotoDep
       const held = new Set(await files.list("photos"));
       const wanted = photos.filter((photo) => !held.has(photoPath(photo)));
       const fetched = new Set<Wanted>();
-      const twoAtOnce = takeTurns(2);
+      const twoAtOnce = pLimit(2);
       let offlineInARow = 0;
       let done = 0;
 

@@ -1,7 +1,7 @@
 // Opens a picked image, or says in plain words why it cannot be opened.
 import { AppError } from "@restoration/core/protocol/errors";
+import pLimit from "p-limit";
 import type { DecodedImage, Images, PickedImage } from "../uploads/ports";
-import { takeTurns } from "../uploads/takeTurns";
 
 const causes: [start: RegExp, cause: string][] = [
   [/^$/, "is empty"],
@@ -17,14 +17,14 @@ function causeOf(start: Uint8Array | undefined) {
 }
 
 /** A decoded 48-megapixel photo takes about 200 MB, so a device decodes one image at a time. */
-const turns = new WeakMap<Images, ReturnType<typeof takeTurns>>();
+const turns = new WeakMap<Images, ReturnType<typeof pLimit>>();
 
 export function withImage<Result>(
   images: Images,
   { uri, name }: Pick<PickedImage, "uri" | "name">,
   use: (image: DecodedImage) => Promise<Result>,
 ) {
-  const oneAtATime = turns.get(images) ?? takeTurns(1);
+  const oneAtATime = turns.get(images) ?? pLimit(1);
   turns.set(images, oneAtATime);
   return oneAtATime(async () => {
     const image = await images.decode(uri).catch(async (cause: unknown) => {

@@ -1,6 +1,7 @@
 // A save: each edit judged as the server will judge it, then its row and its queue entry written together.
 import { AppError } from "@restoration/core/protocol/errors";
 import { applyEdit, parseEdit, Refusal } from "@restoration/core/records/applyEdit";
+import { changedFields, isEmpty } from "@restoration/core/records/changedFields";
 import { jobIdOf, type Edit, type SyncedRecord } from "@restoration/core/records/entities";
 import { loadWithLineage, referencesOf } from "@restoration/core/records/lineage";
 import { withCompanyDefaults, type Author } from "@restoration/core/records/mergeEdit";
@@ -15,12 +16,6 @@ function orThrow<Value>(outcome: Value | Refusal) {
   return outcome;
 }
 
-/** A field that is saved as it stood is no edit, and must not overwrite a colleague's. */
-function editedPart(edit: Edit, current: Record<string, unknown> = {}) {
-  const fields = Object.entries(edit.fields).filter(([name, value]) => value !== undefined && value !== current[name]);
-  return { ...edit, fields: Object.fromEntries(fields) } as Edit;
-}
-
 /** Gives the records as they now stand. */
 export async function saveChanges(db: Queries, author: Author, changes: readonly QueuedChange[]) {
   const named = changes.flatMap(({ id, fields }) => [id, ...referencesOf(fields)]);
@@ -31,8 +26,9 @@ export async function saveChanges(db: Queries, author: Author, changes: readonly
 
   const entries = changes.flatMap((given) => {
     const current = known.get(given.id);
-    const edited = editedPart(orThrow(parseEdit(given)), current);
-    if (current && Object.keys(edited.fields).length === 0) return [];
+    const parsed = orThrow(parseEdit(given));
+    const edited = { ...parsed, fields: changedFields<object>(current ?? {}, parsed.fields) } as Edit;
+    if (current && isEmpty(edited.fields)) return [];
     // The company's defaults are taken now, because they may have changed by the time the record is sent.
     const change = current
       ? { ...given, ...edited, seenRevision: revisionOf(current) }

@@ -5,6 +5,7 @@ import type { Job } from "@restoration/core/records/job";
 import { reportFileName } from "@restoration/core/report/fileName";
 import { renderReport } from "@restoration/core/report/renderReport";
 import { createStore } from "zustand/vanilla";
+import { activityEntry } from "../editContext";
 import type { PhotoLibrary } from "../photos/createPhotoLibrary";
 import { toBase64 } from "../photos/dataUri";
 import type { ServiceBase } from "../ports";
@@ -64,10 +65,8 @@ export function createReportService(dependencies: Dependencies) {
     const about = { title: printed.title, author: data.company.name, at: new Date(data.generatedAt) };
     const bytes = await printing.joinParts(printed.parts, about);
     const report: ReportFile = { id: newId(), jobId, generatedAt: toInstant(data.generatedAt), sha256: null };
-    const fields = { jobId, kind: "report", text: "Report generated", at: toInstant(clock.now()) } as const;
-    await reportFiles.keep({ ...report, bytes }, (tx) =>
-      records.saveWithin(tx, [{ entity: "activity", id: newId(), fields }]),
-    );
+    const entry = activityEntry({ now: clock.now(), newId }, { jobId, kind: "report", text: "Report generated" });
+    await reportFiles.keep({ ...report, bytes }, (tx) => records.saveWithin(tx, [entry]));
     return report;
   }
 

@@ -1,6 +1,7 @@
 // Sends a report's HTML to the server's Chromium, for a device that cannot print.
-import { AppError, errorReply, isErrorCode } from "@restoration/core/protocol/errors";
+import { AppError } from "@restoration/core/protocol/errors";
 import { printEndpoint, printLimits } from "@restoration/core/protocol/printing";
+import { errorOfReply } from "@restoration/core/protocol/replies";
 import type { SignedRequest } from "../ports";
 import type { PrinterNeeds, PrintJob } from "./ports";
 
@@ -21,7 +22,7 @@ export async function printOnServer({ api, clock }: PrinterNeeds, { jobId, html 
       if (response.headers.get("content-type") === printEndpoint.returns) {
         return { status: response.status, pdf: new Uint8Array(await response.arrayBuffer()) };
       }
-      return { status: response.status, refusal: errorReply.parse(await response.json()) };
+      return { status: response.status, text: await response.text() };
     } catch (cause) {
       throw new AppError("offline", undefined, { cause });
     } finally {
@@ -29,7 +30,7 @@ export async function printOnServer({ api, clock }: PrinterNeeds, { jobId, html 
     }
   }
 
-  const { pdf, refusal } = await api.transfer(printEndpoint, { params: { id: jobId } }, post);
+  const { status, pdf, text } = await api.transfer(printEndpoint, { params: { id: jobId } }, post);
   if (pdf) return pdf;
-  throw new AppError(isErrorCode(refusal.code) ? refusal.code : "print_failed", refusal.message);
+  throw errorOfReply(status, text);
 }

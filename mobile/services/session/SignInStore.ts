@@ -1,6 +1,7 @@
 // Holds the one sign-in, keeps the keychain in step with it, and refreshes its tokens.
 import { refreshEndpoint, type Account, type SignedIn } from "@restoration/core/protocol/accounts";
 import { hasCode } from "@restoration/core/protocol/errors";
+import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
 import type { Clock } from "../ports";
 import { decodeSignIn, encodeSignIn, type SavedSignIn, type TokenVault } from "./savedSignIn";
@@ -32,7 +33,7 @@ export interface SignInPorts {
 export class SignInStore {
   readonly state = createStore<SignInState>(() => ({ status: "loading" }));
   held: HeldSignIn | null = null;
-  private turn: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = pLimit(1);
   private cancelRetry?: () => void;
 
   constructor(
@@ -125,11 +126,5 @@ export class SignInStore {
     this.cancelRetry?.();
     this.held = saved && { saved };
     this.state.setState(saved ? { status: "signedIn", account: saved.account } : { status: "signedOut", reason }, true);
-  }
-
-  private inTurn<Result>(work: () => Promise<Result>) {
-    const result = this.turn.then(work);
-    this.turn = Promise.allSettled([result]);
-    return result;
   }
 }

@@ -1,6 +1,7 @@
 // Keeps exactly the signed-in member's workspace open, and clears away what a user may no longer hold.
 import type { Account } from "@restoration/core/protocol/accounts";
 import { AppError } from "@restoration/core/protocol/errors";
+import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
 import type { Api, Identity } from "../ports";
 import type { Session } from "./createSession";
@@ -32,7 +33,7 @@ export function createWorkspaceHost<Opened extends Closable>(dependencies: Depen
   const { session, open, dropSynced, erase, reportError } = dependencies;
   const { signIns } = session;
   const state = createStore<{ workspace: Opened | null; failure: unknown }>(() => ({ workspace: null, failure: null }));
-  let turn = Promise.resolve();
+  const inTurn = pLimit(1);
 
   async function eraseDeletedAccount() {
     const { held } = signIns;
@@ -70,7 +71,7 @@ export function createWorkspaceHost<Opened extends Closable>(dependencies: Depen
     state.setState({ failure });
   }
 
-  const follow = () => (turn = turn.then(followSession).catch(noteFailure));
+  const follow = () => inTurn(() => followSession().catch(noteFailure));
   session.state.subscribe(() => void follow());
 
   return {

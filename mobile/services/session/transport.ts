@@ -1,17 +1,10 @@
 // One HTTP call to our server. Anything short of a whole, valid reply within the deadline counts as being offline.
-import {
-  addressOf,
-  type AddressParts,
-  type Endpoint,
-  type ReplyOf,
-  type RequestOf,
-} from "@restoration/core/protocol/endpoint";
-import { AppError, errorReply, isErrorCode } from "@restoration/core/protocol/errors";
-import { z } from "zod";
+import { addressOf, type AddressParts, type Endpoint, type RequestOf } from "@restoration/core/protocol/endpoint";
+import { AppError } from "@restoration/core/protocol/errors";
+import { parseReply } from "@restoration/core/protocol/replies";
 import type { Clock } from "../ports";
 
 const deadlineMs = 30_000;
-const emptyReply = z.strictObject({});
 
 export interface TransportPorts {
   baseUrl: string;
@@ -22,26 +15,6 @@ export interface TransportPorts {
 interface SendOptions {
   headers?: Record<string, string>;
   signal?: AbortSignal;
-}
-
-/** The server's own refusal. A proxy's or a captive portal's says nothing about the request, its size apart. */
-function refusalOf(status: number, json: unknown) {
-  const { data } = errorReply.safeParse(json);
-  const refusal = data && isErrorCode(data.code) ? new AppError(data.code, data.message) : null;
-  return refusal?.status === status ? refusal : new AppError(status === 413 ? "too_large" : "offline");
-}
-
-function parseReply({ reply = emptyReply }: Endpoint, status: number, text: string) {
-  let json: unknown;
-  try {
-    json = JSON.parse(text);
-  } catch {
-    throw refusalOf(status, null);
-  }
-  if (status !== 200) throw refusalOf(status, json);
-  const parsed = reply.safeParse(json);
-  if (!parsed.success) throw new AppError("offline");
-  return parsed.data;
 }
 
 export function createTransport({ baseUrl, fetch, clock }: TransportPorts) {
@@ -80,7 +53,7 @@ export function createTransport({ baseUrl, fetch, clock }: TransportPorts) {
         ? { headers }
         : { headers: { ...headers, "content-type": "application/json" }, body: JSON.stringify(body) };
     const { status, text } = await exchange(urlOf(endpoint, address), { method: endpoint.method, ...content }, signal);
-    return parseReply(endpoint, status, text) as ReplyOf<Described>;
+    return parseReply(endpoint, status, text);
   }
 
   return { urlOf, send };

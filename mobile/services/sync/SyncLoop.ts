@@ -1,5 +1,6 @@
 // When sync runs: one run at a time, at once on a wake, on a timer, and after a failure for ever with backoff.
 import { AppError } from "@restoration/core/protocol/errors";
+import pLimit from "p-limit";
 import { backoffDelay } from "../backoff";
 import type { ServiceBase } from "../ports";
 
@@ -9,7 +10,7 @@ export class SyncLoop {
   private isStarted = false;
   private failures = 0;
   private stopping = new AbortController();
-  private latest: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = pLimit(1);
   private waiting: Promise<void> | undefined;
   private cancelTimer: (() => void) | undefined;
 
@@ -27,7 +28,7 @@ export class SyncLoop {
     this.isStarted = false;
     this.cancelTimer?.();
     this.stopping.abort();
-    await this.latest;
+    await this.inTurn(() => undefined);
     this.stopping = new AbortController();
   }
 
@@ -38,12 +39,8 @@ export class SyncLoop {
 
   /** Waits for a run that begins after this call, so that it covers whatever the caller has just done. */
   runToEnd() {
-    if (!this.waiting) {
-      const { signal } = this.stopping;
-      this.waiting = this.latest.then(() => this.attempt(signal));
-      this.latest = Promise.allSettled([this.waiting]);
-    }
-    return this.waiting;
+    const { signal } = this.stopping;
+    return (this.waiting ??= this.inTurn(() => this.attempt(signal)));
   }
 
   private async attempt(signal: AbortSignal) {

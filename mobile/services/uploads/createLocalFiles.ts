@@ -2,6 +2,7 @@
 import { AppError } from "@restoration/core/protocol/errors";
 import { getLogoEndpoint } from "@restoration/core/protocol/media";
 import { eq } from "drizzle-orm";
+import pLimit from "p-limit";
 import type { LocalDatabase, Transaction } from "@/database/LocalDatabase";
 import { uploadRows } from "@/database/tables/uploads";
 import type { ServiceBase } from "../ports";
@@ -9,7 +10,6 @@ import { download, type RemoteFile } from "./download";
 import { folders, logoPath } from "./paths";
 import type { Bytes, FileStore, MediaPorts } from "./ports";
 import { explainFullDisk } from "./storageFailure";
-import { takeTurns } from "./takeTurns";
 import { companyLogoHash, wantedPaths } from "./uploadEntries";
 
 interface Dependencies extends Pick<ServiceBase, "api" | "clock" | "database" | "identity" | "reportError"> {
@@ -32,7 +32,7 @@ export async function dropSyncedFiles(database: LocalDatabase, files: FileStore,
 export function createLocalFiles(dependencies: Dependencies) {
   const { database, identity, media, reportError } = dependencies;
   // Tidying between a file's write and its row's commit would take the file for a stray.
-  const alone = takeTurns(1);
+  const alone = pLimit(1);
   const closing = new AbortController();
   let latestTidy = Promise.resolve();
   let isTidyWaiting = false;

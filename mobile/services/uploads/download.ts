@@ -1,9 +1,10 @@
 // Fetches one file from the server, and hands it over only if it is whole.
 import type { AddressParts, Endpoint } from "@restoration/core/protocol/endpoint";
 import { AppError } from "@restoration/core/protocol/errors";
+import { errorOfReply } from "@restoration/core/protocol/replies";
 import type { ServiceBase } from "../ports";
 import type { MediaPorts, TransferOptions } from "./ports";
-import { refusalIn, withSilenceDeadline } from "./transfer";
+import { withSilenceDeadline } from "./transfer";
 
 export interface RemoteFile extends AddressParts {
   endpoint: Endpoint;
@@ -39,7 +40,7 @@ export async function download(
       return { status: response.status, type: response.headers.get("content-type"), bytes };
     }),
   );
-  if (status !== 200) throw refusalIn(new TextDecoder().decode(bytes));
+  if (status !== 200) throw errorOfReply(status, new TextDecoder().decode(bytes));
   if (type !== endpoint.returns) throw new AppError("offline");
   if (sha256 && (await media.sha256(bytes)) !== sha256) throw new AppError("upload_damaged");
   return bytes;

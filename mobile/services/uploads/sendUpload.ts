@@ -6,11 +6,12 @@ import {
   putLogoEndpoint,
   putPhotoEndpoint,
 } from "@restoration/core/protocol/media";
+import { parseReply } from "@restoration/core/protocol/replies";
 import type { UploadRow } from "@/database/tables/uploads";
 import type { ServiceBase } from "../ports";
 import { pathOf } from "./paths";
 import type { MediaPorts, TransferOptions } from "./ports";
-import { jsonIn, refusalIn, withSilenceDeadline } from "./transfer";
+import { withSilenceDeadline } from "./transfer";
 
 type Dependencies = Pick<ServiceBase, "api" | "clock"> & { media: MediaPorts };
 
@@ -39,6 +40,5 @@ export async function sendUpload({ api, clock, media }: Dependencies, row: Uploa
     const typed = { ...request, headers: { ...request.headers, "content-type": endpoint.accepts[0] } };
     return withSilenceDeadline(clock, options, (watched) => media.transfers.upload(typed, path, watched));
   });
-  if (status !== 200) throw refusalIn(text);
-  if (!endpoint.reply.safeParse(jsonIn(text)).success) throw new AppError("offline");
+  parseReply(endpoint, status, text);
 }

@@ -1,5 +1,5 @@
-// What uploads and downloads share: a deadline, and the reading of a refusal.
-import { AppError, errorReply, isErrorCode } from "@restoration/core/protocol/errors";
+// What uploads and downloads share: a deadline.
+import { AppError } from "@restoration/core/protocol/errors";
 import type { Clock } from "../ports";
 import type { TransferOptions } from "./ports";
 
@@ -37,19 +37,4 @@ export async function withSilenceDeadline<Outcome>(
     cancelDeadline = undefined;
     outer.signal?.removeEventListener("abort", abort);
   }
-}
-
-export function jsonIn(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch (cause) {
-    throw new AppError("offline", undefined, { cause });
-  }
-}
-
-/** Anything but the server's own words, such as a hotel's sign-in page, means that it was not reached. */
-export function refusalIn(text: string) {
-  const { data } = errorReply.safeParse(jsonIn(text));
-  if (!data) return new AppError("offline");
-  return new AppError(isErrorCode(data.code) ? data.code : "internal", data.message);
 }

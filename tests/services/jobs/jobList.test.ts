@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+import { changeJob, deleteJob, setJobStatus } from "@/services/jobs/jobEdits";
 import { countJobs, jobsPerPage, pageOfJobs } from "@/services/jobs/jobList";
 import { detailsOf, openLocalJobs } from "./testing/localJobs";
 
@@ -29,11 +30,11 @@ test.each([
 });
 
 test("the counts follow a change of status, a new name and a deletion", async () => {
-  const { database, records, edits, addJob } = await openLocalJobs();
+  const { database, save, addJob } = await openLocalJobs();
   const [archived, renamed, deleted] = [await addJob(), await addJob(), await addJob()];
-  await edits.setStatus(archived, "archived");
-  await edits.update(await records.find("job", renamed), detailsOf({ clientName: "Renamed", status: "drying" }), "");
-  await edits.remove(deleted);
+  await save(archived, setJobStatus, "archived");
+  await save(renamed, changeJob, detailsOf({ clientName: "Renamed", status: "drying" }), "");
+  await save(deleted, deleteJob);
 
   expect(await database.read((db) => countJobs(db, ""))).toEqual({ open: 0, drying: 1, completed: 0, archived: 1 });
   expect(await database.read((db) => countJobs(db, "sample"))).toEqual({

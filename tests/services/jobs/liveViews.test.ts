@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { assembleJobLog } from "@restoration/core/records/jobLog";
 import { expect, onTestFinished, test, vi } from "vitest";
+import { addNote, deleteJob, setJobStatus } from "@/services/jobs/jobEdits";
 import { liveJobLog, liveRoster } from "@/services/jobs/liveViews";
 import { openLocalJobs } from "./testing/localJobs";
 
@@ -16,14 +17,14 @@ async function watch(live) {
 const chamberOf = (jobId) => ({ entity: "chamber", id: randomUUID(), fields: { jobId, name: "Basement" } });
 
 test("a save reaches the log with no second read, and lists that it did not touch stay the same objects", async () => {
-  const { records, edits, addJob } = await openLocalJobs();
+  const { records, addJob } = await openLocalJobs();
   const jobId = await addJob();
   await records.save([chamberOf(jobId)]);
   const { view } = await watch(liveJobLog(records, jobId));
   const before = view();
   const read = vi.spyOn(records, "ofJob");
 
-  await edits.addNote(jobId, "Sample note");
+  await records.save(addNote({ log: before, now: Date.now(), newId: randomUUID }, "Sample note"));
 
   expect(read).not.toHaveBeenCalled();
   expect(view()).toEqual(assembleJobLog(await records.ofJob(jobId)));
@@ -33,19 +34,19 @@ test("a save reaches the log with no second read, and lists that it did not touc
 });
 
 test("another job's saves wake nobody", async () => {
-  const { records, edits, addJob } = await openLocalJobs();
+  const { records, save, addJob } = await openLocalJobs();
   const { listener } = await watch(liveJobLog(records, await addJob()));
-  await edits.addNote(await addJob(), "Sample note");
+  await save(await addJob(), addNote, "Sample note");
 
   expect(listener).not.toHaveBeenCalled();
 });
 
 test("a save that overtakes the first read is not undone by it", async () => {
-  const { records, edits, addJob } = await openLocalJobs();
+  const { records, save, addJob } = await openLocalJobs();
   const jobId = await addJob();
   async function slowRead(id) {
     const stale = await records.ofJob(id);
-    await edits.setStatus(id, "drying");
+    await save(id, setJobStatus, "drying");
     return stale;
   }
   const { view } = await watch(liveJobLog({ ...records, ofJob: slowRead }, jobId));
@@ -54,11 +55,11 @@ test("a save that overtakes the first read is not undone by it", async () => {
 });
 
 test("a deleted job is loaded, with no log", async () => {
-  const { records, edits, addJob } = await openLocalJobs();
+  const { records, save, addJob } = await openLocalJobs();
   const jobId = await addJob();
   const live = liveJobLog(records, jobId);
   await watch(live);
-  await edits.remove(jobId);
+  await save(jobId, deleteJob);
 
   expect(live.getSnapshot()).toEqual({ loaded: true, view: undefined });
 });

@@ -4,6 +4,7 @@ import { assembleJobLog } from "@restoration/core/records/jobLog";
 import { addTechnician, signUpOwner } from "@restoration/server/testing/accounts";
 import { startTestServer } from "@restoration/server/testing/testServer";
 import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test, vi } from "vitest";
+import { changePhoto } from "@/services/photos/photoEdits";
 import { changedSince, listVersions } from "@/services/reports/versions";
 import { systemClock } from "@/services/systemClock";
 import { drawLogo } from "../../../scripts/sample/pictures";
@@ -108,10 +109,10 @@ test("over 500 photos are refused until enough are left out", async () => {
     owner,
     Array.from({ length: 499 }, () => changeOf("photo", photo)),
   );
-  const { reports, photos, html } = await syncedPhone();
+  const { reports, records, html } = await syncedPhone();
 
   await expect(reports.generate(jobId, accept)).rejects.toThrow("at most 500 photos. Leave 1 more out");
-  await photos.edit({ [photoIds[0]]: { inReport: false } });
+  await records.save(changePhoto(photoIds[0], { inReport: false }));
   await reports.generate(jobId, accept);
   expect(html()).toContain("500 photos");
   expect(html().match(/<img /g)).toHaveLength(1);
@@ -156,7 +157,7 @@ test("a report made offline survives a restart, and reaches a colleague with its
 
 test("a report is out of date after an edit, and not after its photos and itself are uploaded", async () => {
   await unlock();
-  const { device, reports, photos, media, uploads, sync, log } = await syncedPhone(owner, {});
+  const { device, reports, records, photos, media, uploads, sync, log } = await syncedPhone(owner, {});
   device.online = false;
   await photos.add(jobId, [await media.pick(await sampleJpeg(9))]);
   await photos.finishBatch();
@@ -170,6 +171,6 @@ test("a report is out of date after an edit, and not after its photos and itself
     expect((await log()).photos.filter(({ remoteKey }) => !remoteKey)).toEqual([]);
   });
   expect(changedSince(report, await log())).toBe(false);
-  await photos.edit({ [photoIds[0]]: { caption: "Another caption" } });
+  await records.save(changePhoto(photoIds[0], { caption: "Another caption" }));
   expect(changedSince(report, await log())).toBe(true);
 });

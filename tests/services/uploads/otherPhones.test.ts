@@ -4,6 +4,7 @@ import { removeStored } from "@restoration/server/media/mediaFolder";
 import { addTechnician } from "@restoration/server/testing/accounts";
 import { backUpDatabase } from "@restoration/server/testing/backup";
 import { describe, expect, it } from "vitest";
+import { changePhoto, deletePhoto } from "@/services/photos/photoEdits";
 import { readQueue } from "@/services/records/changeQueue";
 import { dropSyncedData } from "@/services/sync/dropSyncedData";
 import { dropSyncedFiles } from "@/services/uploads/createLocalFiles";
@@ -124,7 +125,7 @@ describe("deletion", () => {
     const phone = await company.openPhone();
     const picked = await phone.pickNew();
     const { savedIds } = await phone.workspace.photos.add(company.jobId, [picked, picked]);
-    await phone.workspace.photos.remove([savedIds[0]]);
+    await phone.workspace.records.save(deletePhoto({ now: phone.workspace.clock.now() }, savedIds[0]));
     await phone.catchUp();
     await company.expectUploaded(await company.onServer("photo"));
     expect(phone.files()).toHaveLength(2);
@@ -133,7 +134,7 @@ describe("deletion", () => {
   async function strandPhotos() {
     const [mine, theirs] = await twoPhones();
     const [announced] = await theirs.addPhotos(1);
-    await theirs.workspace.photos.edit({ [announced.id]: { caption: "Behind the washer" } });
+    await theirs.workspace.records.save(changePhoto(announced.id, { caption: "Behind the washer" }));
     await theirs.workspace.sync.runToEnd();
     await theirs.addPhotos(1);
     await deleteJob(mine);

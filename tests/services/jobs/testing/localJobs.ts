@@ -1,10 +1,11 @@
 // The real record store on real SQLite, with no server: all that the job services need.
+import { assembleJobLog } from "@restoration/core/records/jobLog";
 import { randomUUID } from "node:crypto";
 import { jobEntity } from "@restoration/core/records/job";
 import { sampleRecord, sampleUserId } from "@restoration/core/testing/sampleRecords";
 import { onTestFinished } from "vitest";
 import { LocalDatabase } from "@/database/LocalDatabase";
-import { createJobEdits, jobDetails } from "@/services/jobs/jobEdits";
+import { addJob, jobDetails } from "@/services/jobs/jobEdits";
 import { createRecordStore } from "@/services/records/createRecordStore";
 import { writeServerRows } from "@/services/records/localRows";
 import { systemClock } from "@/services/systemClock";
@@ -34,14 +35,21 @@ export async function openLocalJobs() {
     reportError: (error) => Promise.reject(error),
   };
   const records = createRecordStore(base);
-  const edits = createJobEdits({ ...base, records });
+  const context = () => ({ company, now: Date.now(), newId: randomUUID });
+  const logOf = async (jobId) => assembleJobLog(await records.ofJob(jobId));
   return {
     file,
     statements,
     database,
     records,
-    edits,
+    logOf,
+    save: async (jobId, build, ...details) =>
+      records.save(build({ ...context(), log: await logOf(jobId) }, ...details)),
     company,
-    addJob: (fields) => edits.create(detailsOf(fields), "UTC"),
+    async addJob(fields) {
+      const id = randomUUID();
+      await records.save(addJob(context(), { ...detailsOf(fields), timeZone: "UTC" }, id));
+      return id;
+    },
   };
 }

@@ -1,10 +1,10 @@
 import { useState } from "react";
+import { EntryPage } from "@/components/accounts/EntryPage";
+import { InvitationOffers } from "@/components/accounts/InvitationOffers";
+import { useSignOut } from "@/components/accounts/useSignOut";
 import { Button } from "@/components/shared/Button";
 import { useAccount } from "@/hooks/useAccount";
 import { CompanySetupScreen } from "@/screens/CompanySetupScreen";
-import { EntryPage } from "./EntryPage";
-import { InvitationOffers } from "./InvitationOffers";
-import { useSignOut } from "./useSignOut";
 
 /** Whoever arrives with an invitation is offered it first. One that comes later appears inside Company Setup. */
 export function NoCompanyFlow() {

@@ -1,38 +1,37 @@
-// What every drying edit is built from, and the Activity entries that go with one.
-import { toInstant } from "@restoration/core/records/fields";
+// What every edit is built from, and the Activity entries that go with one.
+import type { Activity } from "@restoration/core/records/activity";
 import type { Company } from "@restoration/core/records/company";
-import type { Edit } from "@restoration/core/records/entities";
+import type { Edit, FieldsOf } from "@restoration/core/records/entities";
+import { toInstant } from "@restoration/core/records/fields";
 import type { JobLog } from "@restoration/core/records/jobLog";
 import { limits } from "@restoration/core/records/limits";
 
-export interface EditContext {
-  log: JobLog;
-  company: Pick<Company, "tempUnit" | "lengthUnit">;
+/** For a new job, and for records that belong to no job. */
+export interface CompanyEditContext {
+  company: Pick<Company, "id" | "tempUnit" | "lengthUnit">;
   now: number;
   newId(): string;
 }
 
-type Kind = "reading" | "equipment";
+export interface EditContext extends CompanyEditContext {
+  log: JobLog;
+}
 
-const entryMarked =
-  (mark: "correction" | null) =>
-  ({ log, now, newId }: EditContext, kind: Kind, text: string): Edit => ({
-    entity: "activity",
-    id: newId(),
-    fields: { jobId: log.job.id, kind, mark, text: text.slice(0, limits.notesCharacters), at: toInstant(now) },
-  });
+export const activityEntry = (
+  { now, newId }: Pick<EditContext, "now" | "newId">,
+  { text, ...fields }: FieldsOf<"activity"> & Pick<Activity, "jobId" | "kind" | "text">,
+): Edit => ({
+  entity: "activity",
+  id: newId(),
+  fields: { at: toInstant(now), text: text.slice(0, limits.notesCharacters), ...fields },
+});
+
+const entryMarked = (mark: Activity["mark"]) => (context: EditContext, kind: Activity["kind"], text: string) =>
+  activityEntry(context, { jobId: context.log.job.id, kind, mark, text });
 
 export const eventEntry = entryMarked(null);
 /** Corrections are printed in the report. */
 export const correctionEntry = entryMarked("correction");
-
-/** Only what differs is sent, so that a colleague's changes to the other fields stand. */
-export const differing = <Fields extends object>(record: NoInfer<Fields>, wanted: Partial<Fields>) =>
-  Object.fromEntries(
-    Object.entries(wanted).filter(([name, value]) => value !== undefined && value !== record[name as keyof Fields]),
-  ) as Partial<Fields>;
-
-export const isEmpty = (fields: object) => Object.keys(fields).length === 0;
 
 /** "value from 41 % WME to 14 % WME", or nothing for a field that was not edited. */
 export function changeOf<Value>(

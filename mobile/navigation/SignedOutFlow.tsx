@@ -1,9 +1,9 @@
 import { useState } from "react";
+import type { CodeRequest } from "@/components/accounts/codeRequest";
 import { CodeScreen } from "@/screens/CodeScreen";
 import { SignInScreen } from "@/screens/SignInScreen";
 import { SignUpScreen } from "@/screens/SignUpScreen";
 import type { SignOutReason } from "@/services/session/SignInStore";
-import type { CodeRequest } from "./codeRequest";
 
 const explanations: Record<SignOutReason, string> = {
   refused:

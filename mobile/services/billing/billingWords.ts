@@ -3,8 +3,8 @@ import type { Entitlement } from "@restoration/core/access/entitlement";
 import type { SubscriptionStatus } from "@restoration/core/protocol/billing";
 import { countOf } from "@restoration/core/records/labels";
 import { format } from "date-fns/format";
-import type { PurchaseOutcome } from "@/services/billing/createPurchaseFlow";
-import type { PurchaseService } from "@/services/billing/createPurchaseService";
+import type { PurchaseOutcome } from "./createPurchaseFlow";
+import type { PurchaseService } from "./createPurchaseService";
 
 export const dateOf = (time: string | number) => format(time, "MMM d, yyyy");
 

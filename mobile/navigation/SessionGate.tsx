@@ -2,6 +2,7 @@
 import { useEffect, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
+import { OpeningProblem, LockedKeychain } from "@/components/accounts/OpeningProblem";
 import { Loading } from "@/components/shared/Loading";
 import { AccountContext } from "@/hooks/useAccount";
 import { useMailedLink } from "@/hooks/useMailedLink";
@@ -12,7 +13,6 @@ import { isSameMembership } from "@/services/session/createWorkspaceHost";
 import type { SignInState } from "@/services/session/SignInStore";
 import { appSession } from "@/stores/appSession";
 import { NoCompanyFlow } from "./NoCompanyFlow";
-import { OpeningProblem, LockedKeychain } from "./OpeningProblem";
 import { SignedOutFlow } from "./SignedOutFlow";
 
 export function SessionGate({ children }: { children: ReactNode }) {
