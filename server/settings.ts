@@ -12,6 +12,8 @@ export interface Settings {
   /** Without it, mail is printed in the terminal. */
   smtpUrl?: string;
   mailFrom: string;
+  /** Off, only an invited address gets an account, and nobody makes a company. */
+  openSignUp: boolean;
   testStore: boolean;
   /** Whether the server prints reports for the browser app. */
   browserPrinting: boolean;

@@ -32,6 +32,8 @@ export const accountSchema = z.object({
   membership: z.object({ companyId: recordId, role: memberRole }).nullable(),
   /** Companies that the user has left at some time, or that are gone. */
   formerCompanyIds: z.array(recordId),
+  /** Those of them that have been deleted. A company that the server merely does not know is never among them. */
+  deletedCompanyIds: z.array(recordId).default([]),
   invitations: z.array(z.object({ id: recordId, companyName: z.string() })),
 });
 
@@ -83,6 +85,15 @@ export const signOutEndpoint = defineEndpoint({
   body: z.object({ refreshToken: token }),
 });
 
+export const accountFateEndpoint = defineEndpoint({
+  method: "POST",
+  path: "/auth/fate",
+  summary: "Whether a refused refresh token's account was deleted. False for one that the server merely does not know",
+  caller: "anyone",
+  body: z.object({ refreshToken: token }),
+  reply: z.object({ deleted: z.boolean() }),
+});
+
 export const magicLinkEndpoint = defineEndpoint({
   method: "POST",
   path: "/auth/magic-link",
@@ -90,7 +101,10 @@ export const magicLinkEndpoint = defineEndpoint({
   caller: "anyone",
   body: z.object({
     email: emailAddress,
-    reason: z.enum(["signIn", "confirm"]).default("signIn").describe("What the mail says that it is for"),
+    reason: z
+      .enum(["signIn", "confirm", "reset"])
+      .default("signIn")
+      .describe("What it is for. A reset makes no account"),
   }),
   reply: mailReceipt,
 });
@@ -106,7 +120,10 @@ export const redeemEndpoint = defineEndpoint({
     password: newPassword.optional().describe("The account's password, or a new one to replace it"),
     refreshToken: token.optional().describe("The sign-in that the caller already holds"),
   }),
-  reply: signedIn,
+  reply: signedIn.extend({
+    passwordToken: token.optional().describe("Given if the password was cancelled. Redeem it with a new one"),
+    invitationId: recordId.optional().describe("The mail's invitation, if the user must first leave their company"),
+  }),
 });
 
 export const accountEndpoint = defineEndpoint({

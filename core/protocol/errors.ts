@@ -20,6 +20,7 @@ const catalogue = {
   wrong_credentials: [401, "The e-mail or password is wrong"],
   wrong_password: [403, "That password is wrong"],
   email_taken: [409, "That e-mail already has an account. Sign in instead"],
+  sign_up_closed: [403, "This server is by invitation only. Ask your company's owner to invite you"],
   link_invalid: [400, "That link or code is wrong, used or expired. Ask for a new one"],
   proof_required: [403, "Confirm your e-mail address first"],
   has_company: [409, "You already belong to a company"],

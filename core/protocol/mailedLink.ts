@@ -6,7 +6,7 @@ const appScheme = "restorationjobs";
 export const appLinkBase = `${appScheme}://sign-in`;
 
 const mailedLink = z.object({
-  reason: z.enum(["signIn", "confirm", "invitation"]),
+  reason: z.enum(["signIn", "confirm", "reset", "invitation"]),
   email: emailAddress,
   token: z.string().min(1),
 });

@@ -9,3 +9,11 @@ export const healthEndpoint = defineEndpoint({
   caller: "anyone",
   reply: z.object({ status: z.literal("ok") }),
 });
+
+export const policiesEndpoint = defineEndpoint({
+  method: "GET",
+  path: "/policies",
+  summary: "Whether anyone may sign up, and where the privacy policy is",
+  caller: "anyone",
+  reply: z.object({ openSignUp: z.boolean(), privacyUrl: z.string().optional() }),
+});

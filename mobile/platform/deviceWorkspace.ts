@@ -4,6 +4,7 @@ import { LocalDatabase } from "@/database/LocalDatabase";
 import { openWorkspace, type Workspace } from "@/services/openWorkspace";
 import type { Api, Identity } from "@/services/ports";
 import type { Membership } from "@/services/session/createWorkspaceHost";
+import { countUnsent } from "@/services/sync/countUnsent";
 import { dropSyncedData } from "@/services/sync/dropSyncedData";
 import { systemClock } from "@/services/systemClock";
 import { dropSyncedFiles } from "@/services/uploads/createLocalFiles";
@@ -47,6 +48,7 @@ export async function dropDeviceSyncedData(membership: Membership) {
   try {
     await dropSyncedData(database);
     await dropSyncedFiles(database, openFileStore(membership), membership.companyId);
+    return await database.read(countUnsent);
   } finally {
     await database.close();
   }

@@ -13,7 +13,7 @@ export function watchLinks(listener: (address: string) => void): () => void {
   return () => subscription.remove();
 }
 
-/** Hands a link to the installed app. Null here, because this is the installed app. */
+/** Hands a link to the installed app. Null where there can be none, and here, because this is it. */
 export const openInApp: ((address: string) => void) | null = null;
 
 /** Ties the screens to a browser's history. A phone has none. */

@@ -13,8 +13,11 @@ export const watchLinks: typeof phone.watchLinks = (listener) => {
   return () => window.removeEventListener("hashchange", hear);
 };
 
-/** Mail programs often make only the browser link tappable, so its page offers the way on to the app. */
-export const openInApp: typeof phone.openInApp = (address) => window.location.assign(address);
+/** By its finger, because an iPad's browser calls itself a desktop's. */
+const isHandheld = window.matchMedia("(pointer: coarse)").matches;
+
+/** Mail programs often make only the browser link tappable, so on a phone its page leads on to the app. */
+export const openInApp: typeof phone.openInApp = isHandheld ? (address) => window.location.assign(address) : null;
 
 /** Each screen is an entry in the history, for Back. All have one address, so a reload starts at Jobs, as a phone does. */
 export const screenHistory: typeof phone.screenHistory = {

@@ -7,6 +7,7 @@ import { z } from "zod";
 import { EntryPage } from "@/components/accounts/EntryPage";
 import { PasswordField } from "@/components/accounts/PasswordField";
 import { useSubmit } from "@/hooks/useSubmit";
+import { AppText } from "@/components/shared/AppText";
 import { Button } from "@/components/shared/Button";
 import { Notice } from "@/components/shared/Notice";
 import { openInApp } from "@/platform/links";
@@ -14,6 +15,7 @@ import { appSession } from "@/stores/appSession";
 
 const wording = {
   signIn: { title: "Finish signing in", hint: "Forgot yours? Type a new one. That signs out your other devices." },
+  reset: { title: "Choose a new password", hint: "It signs out your other devices." },
   invitation: { title: "Join your team", hint: "Choose one now, or sign in by magic link each time." },
   confirm: {
     title: "Confirm your address",
@@ -21,12 +23,10 @@ const wording = {
   },
 };
 
-const schema = z.object({
-  password: z
-    .string()
-    .transform((typed) => typed || undefined)
-    .pipe(newPassword.optional()),
-});
+const optionalPassword = z
+  .string()
+  .transform((typed) => typed || undefined)
+  .pipe(newPassword.optional());
 
 interface Props {
   link: MailedLink;
@@ -37,6 +37,8 @@ interface Props {
 export function MailedLinkScreen({ link, signedInAs, onDone }: Props) {
   const { reason, email, token } = link;
   const { title, hint } = wording[reason];
+  const resets = reason === "reset";
+  const schema = z.object({ password: resets ? newPassword : optionalPassword });
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { password: "" } });
   const submit = useSubmit(form, ({ password }) =>
     appSession().session.redeem({ email, proof: { token }, password }).then(onDone),
@@ -44,32 +46,31 @@ export function MailedLinkScreen({ link, signedInAs, onDone }: Props) {
 
   return (
     <EntryPage title={title} intro={`You are continuing as ${email}.`} onBack={onDone}>
+      {openInApp && (
+        <>
+          <Button label="Open the app" onPress={() => openInApp?.(formatMailedLink(appLinkBase, link))} />
+          <AppText color="textSecondary">No app on this phone? Continue here, in the browser.</AppText>
+        </>
+      )}
       {signedInAs && signedInAs !== email && (
         <Notice
           tone="attention"
           message={`This signs out ${signedInAs}. Work that is not sent yet stays on this phone until they sign in again.`}
         />
       )}
-      {(reason === "signIn" || signedInAs !== email) && (
+      {(resets || reason === "signIn" || signedInAs !== email) && (
         <PasswordField
           control={form.control}
           name="password"
-          label="Password"
+          label={resets ? "New password" : "Password"}
           variant="underlined"
-          optional
+          optional={!resets}
           isNew={reason !== "confirm"}
           hint={hint}
         />
       )}
       <Notice tone="attention" message={submit.error} />
-      <Button label="Continue" busy={submit.busy} onPress={submit.run} />
-      {openInApp && (
-        <Button
-          variant="link"
-          label="Open in the phone app instead"
-          onPress={() => openInApp?.(formatMailedLink(appLinkBase, link))}
-        />
-      )}
+      <Button variant={openInApp ? "secondary" : "primary"} label="Continue" busy={submit.busy} onPress={submit.run} />
     </EntryPage>
   );
 }

@@ -40,6 +40,7 @@ export async function describeAccount(db: Database, userId: string): Promise<Acc
     hasPassword: passwordHash !== null,
     membership: active ? { companyId: active.companyId, role: active.role } : null,
     formerCompanyIds: former.map((row) => row.companyId),
+    deletedCompanyIds: former.filter((row) => row.companyDeleted).map((row) => row.companyId),
     invitations,
   };
 }

@@ -2,6 +2,7 @@
 import { randomUUID } from "node:crypto";
 import type { createCompanyEndpoint } from "@restoration/core/protocol/accounts";
 import type { ParsedRequestOf } from "@restoration/core/protocol/endpoint";
+import { AppError } from "@restoration/core/protocol/errors";
 import { companyEntity } from "@restoration/core/records/company";
 import { toInstant } from "@restoration/core/records/fields";
 import { eq, inArray } from "drizzle-orm";
@@ -10,11 +11,13 @@ import { queueCompanyFileRemoval } from "../media/removals";
 import { createCompanyCounter, deleteCompanyData, inCompanyCommit, type CompanyCommit } from "../sync/companyCommit";
 import { lockUser } from "./accounts";
 import { addMember, rememberDepartures } from "./memberships";
-import { memberships, proofs } from "./tables";
+import { formerMemberships, memberships, proofs } from "./tables";
 
 type CompanyDetails = ParsedRequestOf<typeof createCompanyEndpoint>["body"];
 
 export function createCompany(context: ServerContext, userId: string, details: CompanyDetails) {
+  // Otherwise anyone who was once invited could start a company, and invite the world to it.
+  if (!context.settings.openSignUp) throw new AppError("sign_up_closed");
   const id = randomUUID();
   const now = toInstant(context.now());
   const company = companyEntity.record.parse({
@@ -41,6 +44,7 @@ export function createCompany(context: ServerContext, userId: string, details: C
 export async function deleteCompany({ tx, companyId }: CompanyCommit) {
   const departing = await tx.select().from(memberships).where(eq(memberships.companyId, companyId));
   await rememberDepartures(tx, departing);
+  await tx.update(formerMemberships).set({ companyDeleted: true }).where(eq(formerMemberships.companyId, companyId));
   const ids = departing.map(({ id }) => id);
   await tx.delete(proofs).where(inArray(proofs.invitationId, ids));
   await queueCompanyFileRemoval(tx, companyId);

@@ -7,9 +7,14 @@ import { listRecords } from "../sync/readRecords";
 import { companyCounters } from "../sync/tables";
 import { lockUser, readUser } from "./accounts";
 import { deleteCompany } from "./companies";
+import { keyedHash } from "./keyedHash";
 import { editMemberRecord, findMembershipOf, removeMember } from "./memberships";
 import { tryPassword } from "./passwords";
-import { formerMemberships, proofs, users } from "./tables";
+import { spendProofs } from "./proofs";
+import { deletedUsers, formerMemberships, users } from "./tables";
+import { readHolder } from "./tokens";
+
+const hashOfId = (context: ServerContext, userId: string) => keyedHash(context, "deletedUser", userId);
 
 async function blankAddress(context: ServerContext, commit: CompanyCommit, userId: string) {
   for (const member of await listRecords(commit.tx, commit.companyId, "member", null)) {
@@ -22,9 +27,12 @@ export async function deleteAccount(context: ServerContext, userId: string, pass
   if (passwordHash && !(await tryPassword(context, { email, from }, passwordHash, password))) {
     throw new AppError("wrong_password");
   }
+  await removeAccount(context, userId);
+}
 
+export async function removeAccount(context: ServerContext, userId: string) {
   await context.db.transaction(async (tx) => {
-    await lockUser(tx, userId);
+    const { email } = await lockUser(tx, userId);
     const membership = await findMembershipOf(tx, userId);
     if (membership) {
       await inCompanyCommit(tx, membership.companyId, (commit) =>
@@ -37,7 +45,18 @@ export async function deleteAccount(context: ServerContext, userId: string, pass
     for (const company of await tx.select().from(companyCounters).where(inArray(companyCounters.companyId, left))) {
       await inCompanyCommit(tx, company.companyId, (commit) => blankAddress(context, commit, userId));
     }
-    await tx.delete(proofs).where(eq(proofs.email, email));
+    await spendProofs(tx, email);
+    await tx
+      .insert(deletedUsers)
+      .values({ idHash: hashOfId(context, userId) })
+      .onConflictDoNothing();
     await tx.delete(users).where(eq(users.id, userId));
   });
+}
+
+/** Phones erase their data on this answer, so it rests on a record of the deletion and never on the user's absence. */
+export async function wasDeleted(context: ServerContext, refreshToken: string) {
+  const userId = await readHolder(context, refreshToken);
+  if (!userId) return false;
+  return (await context.db.$count(deletedUsers, eq(deletedUsers.idHash, hashOfId(context, userId)))) > 0;
 }

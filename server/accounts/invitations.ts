@@ -13,7 +13,7 @@ import { countInvitation, countMail } from "./attempts";
 import { deleteCompany } from "./companies";
 import { addMember, findInvitation, findMembershipOf, joinCompany } from "./memberships";
 import { invitationMail } from "./proofMail";
-import { issueProof } from "./proofs";
+import { issueProof, spendProofs } from "./proofs";
 import { memberships, type Membership } from "./tables";
 
 async function mailInvitation(context: ServerContext, owner: CompanyMember, id: string, email: string, from: string) {
@@ -80,4 +80,5 @@ export const acceptInvitation = (context: ServerContext, userId: string, id: str
       });
     }
     await joinCompany(context, tx, userId, invitation);
+    await spendProofs(tx, user.email);
   });

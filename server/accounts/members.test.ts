@@ -122,14 +122,35 @@ describe("an invitation", () => {
     expect(outcomeOf(await resend())).toBe("not_found");
   });
 
-  test("once withdrawn joins nothing, and leaves no address behind", async () => {
+  test("once withdrawn signs nobody in, says why, and leaves no address among the members", async () => {
     const [owner, email] = [await newOwner(), sampleEmail()];
     const invitation = await invite(owner, email);
+    const mail = lastMailTo(shared.server, email);
     await call(`DELETE /members/${invitation.body.member.id}`, { as: owner });
-    const { body } = await redeemLink(lastMailTo(shared.server, email));
-    expect(body.account).toMatchObject({ membership: null, invitations: [] });
-    expect(outcomeOf(await accept(body, invitation))).toBe("not_found");
+    for (const { body } of [await redeemLink(mail), await redeemCode(mail)]) {
+      expect(body).toEqual({ code: "link_invalid", message: expect.stringContaining("has been withdrawn") });
+    }
+    expect(outcomeOf(await accept(await prove(await signUpUser(shared.server, email)), invitation))).toBe("not_found");
     expect(JSON.stringify(await members(owner))).not.toContain(email);
+  });
+
+  test("that was sent twice cannot replace the password by its other mail", async () => {
+    const [owner, email] = [await newOwner(), sampleEmail()];
+    const { member } = (await invite(owner, email)).body;
+    const first = lastMailTo(shared.server, email);
+    await call(`POST /members/${member.id}/resend`, { as: owner });
+    await redeemLink(lastMailTo(shared.server, email));
+    await redeemCode(await askForMail(email, "reset"), { password: "a-new-password" });
+    expect(outcomeOf(await redeemLink(first, { password: "an-intruder's" }))).toBe("link_invalid");
+    expect(outcomeOf(await shared.signIn({ email, password: "a-new-password" }))).toBe("ok");
+  });
+
+  test("accepted in the app spends the address's links", async () => {
+    const user = await prove(await signUpUser(shared.server));
+    const invitation = await invite(await newOwner(), user.email);
+    const mails = [lastMailTo(shared.server, user.email), await askForMail(user.email)];
+    await accept(user, invitation);
+    for (const mail of mails) expect(outcomeOf(await redeemLink(mail))).toBe("link_invalid");
   });
 
   test("is refused past 50 for one company in 15 minutes", async () => {
@@ -150,6 +171,7 @@ describe("someone who already has a company", () => {
     const invitation = await invite(owner, other.email);
     const opened = await redeemLink(lastMailTo(shared.server, other.email), { refreshToken: other.refreshToken });
     expect(opened.body.account.membership.companyId).toBe(other.companyId);
+    expect(opened.body.invitationId).toBe(invitation.body.member.id);
 
     const { body } = await accept(other, invitation);
     expect(body).toMatchObject({ membership: { companyId: owner.companyId }, formerCompanyIds: [other.companyId] });

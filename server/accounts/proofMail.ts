@@ -9,19 +9,36 @@ const appName = "Restoration Jobs";
 function proofMail({ publicUrl }: Settings, proof: Proof, subject: string, opening: string): Mail {
   const paragraphs = [
     opening,
-    `On your phone, open this link:\n${formatMailedLink(appLinkBase, proof)}`,
-    `Or in a browser:\n${formatMailedLink(new URL(publicUrl).href, proof)}`,
-    `Or type this code in the app: ${proof.code}`,
+    `Type this code in the app: ${proof.code}`,
+    `Or open this link:\n${formatMailedLink(new URL(publicUrl).href, proof)}`,
     `This works once, within ${proofLives[proof.reason].words}. If you did not expect it, ignore it and do not pass it on.`,
+    // Last, because most mail apps do not make it tappable.
+    `The same link, straight to the phone app:\n${formatMailedLink(appLinkBase, proof)}`,
   ];
   return { to: proof.email, subject, text: paragraphs.join("\n\n") };
 }
 
-export const signInMail = (settings: Settings, proof: Proof) =>
-  proofMail(settings, proof, `Sign in to ${appName}`, "Here is the sign-in that you asked for.");
+const wording = {
+  signIn: [`Sign in to ${appName}`, "Here is the sign-in that you asked for."],
+  confirm: [`Confirm your address for ${appName}`, "Confirm that this address is yours."],
+  reset: [`Choose a new password for ${appName}`, "A new password signs you out on your other devices."],
+} as const;
 
-export const confirmMail = (settings: Settings, proof: Proof) =>
-  proofMail(settings, proof, `Confirm your address for ${appName}`, "Confirm that this address is yours.");
+export function requestedMail(settings: Settings, proof: Proof, reason: keyof typeof wording) {
+  const [subject, opening] = wording[reason];
+  return proofMail(settings, proof, subject, opening);
+}
+
+export function noAccountMail({ openSignUp }: Settings, to: string): Mail {
+  const paragraphs = [
+    `A code was asked for, but ${appName} has no account for this address. You may have signed up with another.`,
+    openSignUp
+      ? "To make a new account, choose Sign up in the app."
+      : "To join, ask your company's owner to invite you.",
+    "If you did not expect this, ignore it.",
+  ];
+  return { to, subject: `No ${appName} account has this address`, text: paragraphs.join("\n\n") };
+}
 
 export const invitationMail = (settings: Settings, proof: Proof, companyName: string, ownerEmail: string) =>
   proofMail(

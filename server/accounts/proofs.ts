@@ -13,6 +13,7 @@ const triesPerCode = 5;
 
 export const proofLives: Record<MailedLink["reason"], { ms: number; words: string }> = {
   signIn: { ms: 15 * 60_000, words: "15 minutes" },
+  reset: { ms: 15 * 60_000, words: "15 minutes" },
   confirm: { ms: 24 * 3_600_000, words: "24 hours" },
   invitation: { ms: 7 * 24 * 3_600_000, words: "7 days" },
 };
@@ -30,6 +31,7 @@ export async function issueProof(
   const code = String(randomInt(10 ** codeDigits)).padStart(codeDigits, "0");
   await context.db.insert(proofs).values({
     email,
+    reason,
     invitationId,
     tokenHash: keyedHash(context, "link", email, token),
     codeHash: keyedHash(context, "code", email, code),
@@ -56,7 +58,6 @@ export async function findProof(context: ServerContext, email: string, given: { 
   return proof;
 }
 
-export async function spendProof(tx: Database, tokenHash: string) {
-  const spent = await tx.delete(proofs).where(eq(proofs.tokenHash, tokenHash)).returning();
-  if (spent.length === 0) throw new AppError("link_invalid");
-}
+/** Spends every link and code of an address, so that no older mail stays a way in. Returns those that were left. */
+export const spendProofs = (tx: Database, email: string) =>
+  tx.delete(proofs).where(eq(proofs.email, email)).returning();

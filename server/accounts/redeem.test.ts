@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { lastMailTo, sampleEmail, samplePassword, signUpUser } from "../testing/accounts";
+import { confirmAddress, lastMailTo, sampleEmail, samplePassword, signUpUser } from "../testing/accounts";
 import { minute, outcomeOf, shareAccountServer } from "./testing/accountServer";
 
 const shared = shareAccountServer();
@@ -25,11 +25,12 @@ describe("a magic link", () => {
     expect((await signUpUser(shared.server, unopened.email)).email).toBe(unopened.email);
   });
 
-  test("keeps its token in the fragment, for the app and for a browser", async () => {
+  test("leads with its code and its web link, and keeps its token in the fragment", async () => {
     const { text, token } = await askForMail("first+last@example.com");
     const fragment = `#reason=signIn&email=first%2Blast%40example.com&token=${token}\n`;
     expect(text).toContain(`\nrestorationjobs://sign-in${fragment}`);
     expect(text).toContain(`\nhttp://app.example.com/${fragment}`);
+    expect(text).toMatch(/code in the app: \d{8}.*\nhttp:.*\nrestorationjobs:/s);
   });
 
   test("works once, by link or by code, even when tried at the same moment", async () => {
@@ -38,10 +39,18 @@ describe("a magic link", () => {
     expect(replies.map(outcomeOf).sort()).toEqual(["link_invalid", "link_invalid", "link_invalid", "ok"]);
   });
 
-  test("expires after 15 minutes, and is not cancelled by a later one", async () => {
+  test("is not cancelled by asking for another, but is spent by using one", async () => {
     const email = sampleEmail();
-    await redeemLink(await askForMail(email));
     const [first, second] = [await askForMail(email), await askForMail(email)];
+    expect(outcomeOf(await redeemLink(first))).toBe("ok");
+    expect([await redeemLink(second), await redeemCode(second)].map(outcomeOf)).toEqual([
+      "link_invalid",
+      "link_invalid",
+    ]);
+  });
+
+  test("expires after 15 minutes", async () => {
+    const [first, second] = [await askForMail(sampleEmail()), await askForMail(sampleEmail())];
     advance(14 * minute);
     expect(outcomeOf(await redeemLink(first))).toBe("ok");
     advance(minute);
@@ -125,6 +134,29 @@ describe("what a proof does to the password and to other sign-ins", () => {
       hasPassword: expected === kept,
     });
     expect(await standing(user)).toEqual(expected);
+    expect("passwordToken" in body).toBe(expected === cancelled);
+  });
+
+  test("a cancelled password can be set again with the reply's token, once", async () => {
+    const user = await signUpUser(shared.server);
+    const { passwordToken: token } = (await redeemCode(await askForMail(user.email))).body;
+    const setPassword = () => redeemLink({ ...user, token }, { password: samplePassword });
+    expect([await setPassword(), await signIn(user), await setPassword()].map(outcomeOf)).toEqual([
+      "ok",
+      "ok",
+      "link_invalid",
+    ]);
+  });
+
+  test.each([
+    ["reset", false],
+    ["reset", true],
+    ["signIn", true],
+  ])("a change to the same password (by %s; confirmed: %s) ends the other sign-ins", async (reason, confirmed) => {
+    const user = await signUpUser(shared.server);
+    if (confirmed) await confirmAddress(shared.server, user);
+    await redeemCode(await askForMail(user.email, reason), { password: samplePassword });
+    expect(await standing(user)).toEqual(["unauthorized", "unauthorized", "ok"]);
   });
 
   test("a later proof keeps them", async () => {
@@ -144,5 +176,29 @@ describe("what a proof does to the password and to other sign-ins", () => {
     expect(await standing(user)).toEqual(cancelled);
     expect(await standing({ ...reset.body, email: user.email, password: "a-new-password" })).toEqual(kept);
     expect(outcomeOf(await redeemLink(earlier))).toBe("link_invalid");
+  });
+});
+
+describe("a forgotten password", () => {
+  test("has a mail and a link of its own, and the new password works at once after a lockout", async () => {
+    const user = await signUpUser(shared.server);
+    for (let guess = 0; guess < 10; guess++) await signIn({ ...user, password: "a-wrong-guess" });
+    expect(outcomeOf(await signIn(user))).toBe("rate_limited");
+    const mail = await askForMail(user.email, "reset");
+    expect(mail).toMatchObject({ reason: "reset", text: expect.stringContaining("Choose a new password") });
+    await redeemLink(mail, { password: "a-new-password" });
+    expect(outcomeOf(await signIn({ ...user, password: "a-new-password" }))).toBe("ok");
+  });
+
+  test("makes no account for an unknown address, which only its mail tells", async () => {
+    const [known, unknown] = [(await signUpUser(shared.server)).email, sampleEmail()];
+    const ask = async (email) => (await post("/auth/magic-link", { email, reason: "reset" })).body;
+    expect(await ask(unknown)).toEqual(await ask(known));
+    const { text, code, token } = lastMailTo(shared.server, unknown);
+    expect([text, code, token]).toEqual([
+      expect.stringContaining("has no account for this address"),
+      undefined,
+      undefined,
+    ]);
   });
 });

@@ -1,6 +1,7 @@
 // The ways to sign in and out.
 import { randomUUID } from "node:crypto";
 import {
+  accountFateEndpoint,
   magicLinkEndpoint,
   redeemEndpoint,
   refreshEndpoint,
@@ -9,13 +10,16 @@ import {
   signUpEndpoint,
 } from "@restoration/core/protocol/accounts";
 import { AppError } from "@restoration/core/protocol/errors";
+import { policiesEndpoint } from "@restoration/core/protocol/service";
 import { eq } from "drizzle-orm";
 import type { FastifyInstance } from "fastify";
 import { addRoute } from "../http/addRoute";
 import { sendMail } from "../mail/mailer";
 import { countMail, countSignUp } from "./attempts";
+import { leadsToAccount, maySignUp } from "./admission";
+import { wasDeleted } from "./deleteAccount";
 import { hashPassword, tryPassword } from "./passwords";
-import { confirmMail, signInMail } from "./proofMail";
+import { noAccountMail, requestedMail } from "./proofMail";
 import { issueProof } from "./proofs";
 import { redeemProof } from "./redeem";
 import { beginSignIn, endSignIn, refreshSignIn } from "./signIns";
@@ -26,15 +30,18 @@ export async function signInRoutes(app: FastifyInstance) {
   const { db, settings } = context;
   const logUnsent = (err: unknown) => app.log.warn({ err }, "confirmation_not_sent");
 
+  addRoute(app, policiesEndpoint, async () => ({ openSignUp: settings.openSignUp, privacyUrl: settings.privacyUrl }));
+
   addRoute(app, signUpEndpoint, async ({ body: { email, password }, from }) => {
     await countSignUp(context, from);
+    if (!(await maySignUp(context, db, email))) throw new AppError("sign_up_closed");
     const values = { id: randomUUID(), email, passwordHash: await hashPassword(password) };
     const [user] = await db.insert(users).values(values).onConflictDoNothing().returning();
     if (!user) throw new AppError("email_taken");
 
     // Sign-up does not depend on mail: the user can ask for another proof when one is needed.
     const proof = await issueProof(context, "confirm", email).catch(logUnsent);
-    if (proof) sendMail(context, confirmMail(settings, proof)).catch(logUnsent);
+    if (proof) sendMail(context, requestedMail(settings, proof, "confirm")).catch(logUnsent);
     return beginSignIn(context, user);
   });
 
@@ -45,14 +52,16 @@ export async function signInRoutes(app: FastifyInstance) {
     return beginSignIn(context, user);
   });
 
-  // It never looks for the account, so neither its reply nor its time can tell whether there is one.
+  // The work and the reply are the same with or without an account. Only the mail tells which.
   addRoute(app, magicLinkEndpoint, async ({ body: { email, reason }, from }) => {
     await countMail(context, { email, from });
-    const mailFor = reason === "confirm" ? confirmMail : signInMail;
-    return sendMail(context, mailFor(settings, await issueProof(context, reason, email)));
+    const proof = await issueProof(context, reason, email);
+    const isOfUse = await leadsToAccount(context, db, reason, email);
+    return sendMail(context, isOfUse ? requestedMail(settings, proof, reason) : noAccountMail(settings, email));
   });
 
   addRoute(app, redeemEndpoint, ({ body }) => redeemProof(context, body));
   addRoute(app, refreshEndpoint, ({ body }) => refreshSignIn(context, body.refreshToken));
+  addRoute(app, accountFateEndpoint, async ({ body }) => ({ deleted: await wasDeleted(context, body.refreshToken) }));
   addRoute(app, signOutEndpoint, ({ body }) => endSignIn(context, body.refreshToken));
 }

@@ -1,4 +1,5 @@
 // Users, the companies that they belong to, and what signing in has to remember. Times are in milliseconds.
+import type { MailedLink } from "@restoration/core/protocol/mailedLink";
 import type { Member } from "@restoration/core/records/member";
 import { bigint, boolean, index, integer, pgTable, primaryKey, text, unique, uuid } from "drizzle-orm/pg-core";
 import { companyCounters } from "../sync/tables";
@@ -34,9 +35,16 @@ export const memberships = pgTable(
 /** Outlives the company, so that a phone can tell "removed" from "unknown to a restored server". */
 export const formerMemberships = pgTable(
   "former_memberships",
-  { userId: userId().notNull(), companyId: uuid("company_id").notNull() },
+  {
+    userId: userId().notNull(),
+    companyId: uuid("company_id").notNull(),
+    companyDeleted: boolean("company_deleted").notNull().default(false),
+  },
   (table) => [primaryKey({ columns: [table.userId, table.companyId] })],
 );
+
+/** Keyed hashes of deleted users' ids, so that a phone can tell "deleted" from "unknown to a restored server". */
+export const deletedUsers = pgTable("deleted_users", { idHash: text("id_hash").primaryKey() });
 
 /** What limits a sign-in's signed tokens. A sign-in with no row here has neither been refreshed nor ended. */
 export const signIns = pgTable(
@@ -59,6 +67,7 @@ export const proofs = pgTable(
     tokenHash: text("token_hash").primaryKey(),
     codeHash: text("code_hash").notNull(),
     email: text("email").notNull(),
+    reason: text("reason").$type<MailedLink["reason"]>().notNull().default("signIn"),
     invitationId: uuid("invitation_id"),
     codeTries: integer("code_tries").notNull().default(0),
     expiresAt: time("expires_at"),
@@ -73,4 +82,5 @@ export const attempts = pgTable("attempts", {
 });
 
 export type User = typeof users.$inferSelect;
+export type StoredProof = typeof proofs.$inferSelect;
 export type Membership = typeof memberships.$inferSelect;

@@ -39,13 +39,20 @@ export async function issueTokens(context: ServerContext, claims: TokenClaims): 
   return { accessToken: await sign("access"), refreshToken: await sign("refresh") };
 }
 
-/** Null unless this server signed it, for this use, and it has not expired. */
-export async function readToken(context: ServerContext, kind: TokenKind, token: string): Promise<TokenClaims | null> {
+async function verifyToken(context: ServerContext, kind: TokenKind, token: string, clockTolerance: number) {
   try {
-    const checks = { algorithms: ["HS256"], audience: kind, currentDate: new Date(context.now()) };
+    const checks = { algorithms: ["HS256"], audience: kind, currentDate: new Date(context.now()), clockTolerance };
     return (await jwtVerify<TokenClaims>(token, await keyOf(context), checks)).payload;
   } catch (error) {
     if (error instanceof errors.JOSEError) return null;
     throw error;
   }
 }
+
+/** Null unless this server signed it, for this use, and it has not expired. */
+export const readToken = (context: ServerContext, kind: TokenKind, token: string): Promise<TokenClaims | null> =>
+  verifyToken(context, kind, token, 0);
+
+/** The user that this server gave a refresh token to, however long ago. It proves no sign-in. */
+export const readHolder = async (context: ServerContext, refreshToken: string) =>
+  (await verifyToken(context, "refresh", refreshToken, Number.MAX_SAFE_INTEGER))?.userId;

@@ -23,6 +23,7 @@ export function resolveSettings(mode: Settings["mode"], variables: Variables): S
     publicUrl: variables.PUBLIC_URL ?? localAddress(variables.HOST, variables.PORT),
     smtpUrl: variables.SMTP_URL,
     mailFrom: variables.MAIL_FROM ?? `no-reply@${mailDomain}`,
+    openSignUp: variables.OPEN_SIGN_UP,
     testStore: variables.TEST_STORE ?? isTrial,
     browserPrinting: variables.BROWSER_PRINTING ?? isTrial,
     termsUrl: variables.TERMS_URL,

@@ -1,9 +1,10 @@
+import { parseMailedLink } from "@restoration/core/protocol/mailedLink";
 import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
-import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
+import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test, vi } from "vitest";
 import { outcomeOf, shareAccountServer } from "../accounts/testing/accountServer";
 import { sampleEmail, signUpConfirmedOwner, signUpUser } from "../testing/accounts";
-import { sendMail } from "./mailer";
+import { patienceMs, sendMail, smtpTransport } from "./mailer";
 
 const shared = shareAccountServer();
 const { call, post } = shared;
@@ -92,6 +93,48 @@ test("sign-up does not wait for its mail", async () => {
   expect(mailTo(email)).toBeUndefined();
   (await answer)();
   await expect.poll(() => mailTo(email)?.subject, { timeout: 20_000 }).toMatch(/^Confirm your address/);
+});
+
+/** Invites while the mail server keeps its greeting back, and lets the server's patience run out. */
+async function inviteSlowly(email) {
+  const owner = await signUpInviter();
+  const connected = new Promise((resolve) => (behaviour.onConnect = resolve));
+  const timers = vi.spyOn(globalThis, "setTimeout");
+  onTestFinished(() => timers.mockRestore());
+  const inviting = call("POST /members", { as: owner, body: { email } });
+  const greet = await connected;
+  const [losePatience] = timers.mock.calls.findLast(([, delayMs]) => delayMs === patienceMs);
+  losePatience();
+  return { reply: (await inviting).body, greet };
+}
+
+test("an invitation is reported as sent while a slow mail server is still at it, and its link then works", async () => {
+  const email = sampleEmail();
+  const { reply, greet } = await inviteSlowly(email);
+  expect([reply, mailTo(email)]).toMatchObject([{ delivery: "sent", member: { email } }, undefined]);
+  greet();
+  await expect.poll(() => mailTo(email), { timeout: 20_000 }).toBeDefined();
+  expect((await shared.redeemLink(parseMailedLink(mailTo(email).text))).body.account.membership.role).toBe(
+    "technician",
+  );
+});
+
+test("a mail that fails after it was reported as sent is logged", async () => {
+  const { greet } = await inviteSlowly(sampleEmail());
+  greet(new Error("Closed for repairs"));
+  await expect.poll(() => shared.server.printed.join(""), { timeout: 20_000 }).toContain("reported as sent has failed");
+});
+
+test.each([
+  ["smtp://app:secret@mail.example.com", true],
+  ["smtp://app:secret@mail.example.com?requireTLS=false&ignoreTLS=true", true],
+  ["smtp://app:secret@127.0.0.1.example.com", true],
+  ["smtp://mail.example.com?requireTLS=true", true],
+  ["smtp://mail.example.com", false],
+  ["smtp://app:secret@localhost:25", false],
+  ["smtp://app:secret@[::1]:25", false],
+])("%s requires TLS: %s", (url, required) => {
+  expect(Boolean(smtpTransport(url).options.requireTLS)).toBe(required);
 });
 
 test("printed mail cannot command the terminal", async () => {

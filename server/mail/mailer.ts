@@ -3,6 +3,7 @@ import type { MailReceipt } from "@restoration/core/protocol/accounts";
 import { AppError } from "@restoration/core/protocol/errors";
 import { createTransport } from "nodemailer";
 import type { ServerContext } from "../context";
+import { describeForLog } from "../http/errorReplies";
 
 export interface Mail {
   to: string;
@@ -10,28 +11,46 @@ export interface Mail {
   text: string;
 }
 
-// Short enough that the app, which waits 30 seconds, hears why a stalled mail server failed.
 const stepTimeoutMs = 10_000;
+
+// Longer than a step, so that a silent mail server is reported, and well short of the 30 seconds that the app waits.
+export const patienceMs = 15_000;
+
+const loopback = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
+
+export function smtpTransport(url: string) {
+  const { password, hostname } = new URL(url);
+  return createTransport({
+    url,
+    // Otherwise whoever is on the path can hide the offer of STARTTLS, and read the password.
+    requireTLS: (password !== "" && !loopback.test(hostname)) || undefined,
+    connectionTimeout: stepTimeoutMs,
+    greetingTimeout: stepTimeoutMs,
+    socketTimeout: stepTimeoutMs,
+  });
+}
 
 /** A control character in a company's name could command the terminal. */
 const printable = (text: string) => text.replace(/(?!\n)\p{Cc}/gu, "\uFFFD");
 
+/** A mail server that is slow, but still answering, is left to finish after the reply. */
 export async function sendMail({ settings, output }: ServerContext, { to, subject, text }: Mail): Promise<MailReceipt> {
   if (!settings.smtpUrl) {
     output.write(printable(`\n--- Mail to ${to} ---\n${subject}\n\n${text}\n--- End of mail ---\n\n`));
     return { delivery: "printed" };
   }
-  const transport = createTransport({
-    url: settings.smtpUrl,
-    connectionTimeout: stepTimeoutMs,
-    greetingTimeout: stepTimeoutMs,
-    socketTimeout: stepTimeoutMs,
+  // As an object, the address is never read as a list of several.
+  const message = { from: settings.mailFrom, to: { name: "", address: to }, subject, text };
+  const sending = smtpTransport(settings.smtpUrl).sendMail(message);
+  const logLateFailure = (error: unknown) =>
+    output.write(`A mail that was reported as sent has failed: ${describeForLog(error).message}\n`);
+  await new Promise<void>((resolve, reject) => {
+    const timer = setTimeout(() => {
+      sending.catch(logLateFailure);
+      resolve();
+    }, patienceMs);
+    const refuse = (cause: unknown) => reject(new AppError("mail_failed", undefined, { cause }));
+    void sending.then(() => resolve(), refuse).finally(() => clearTimeout(timer));
   });
-  try {
-    // As an object, the address is never read as a list of several.
-    await transport.sendMail({ from: settings.mailFrom, to: { name: "", address: to }, subject, text });
-  } catch (cause) {
-    throw new AppError("mail_failed", undefined, { cause });
-  }
   return { delivery: "sent" };
 }

@@ -23,7 +23,7 @@ export function lastMailTo(server, email) {
   if (!printed) throw new Error(`No mail was printed for ${email}`);
   // A server in another process can deliver several mails in one chunk.
   const text = printed.slice(printed.lastIndexOf(heading));
-  return { text, code: /code in the app: (\d+)/.exec(text)[1], ...parseMailedLink(text) };
+  return { text, code: /code in the app: (\d+)/.exec(text)?.[1], ...parseMailedLink(text) };
 }
 
 /** A user with no company. */
@@ -40,7 +40,7 @@ export async function signUpOwner(server, company = {}) {
 /** Proves the user's address, and keeps their password and sign-ins. */
 export async function confirmAddress(server, user) {
   const { email, password } = user;
-  await succeed(server, "POST /auth/magic-link", { body: { email } });
+  await succeed(server, "POST /auth/magic-link", { body: { email, reason: "confirm" } });
   const proof = { token: lastMailTo(server, email).token };
   await succeed(server, "POST /auth/redeem", { body: { email, proof, password } });
   return user;

@@ -18,6 +18,7 @@ export async function startTestServer(overrides = {}) {
     secret: randomUUID(),
     publicUrl: "http://app.example.com",
     mailFrom: "reports@example.com",
+    openSignUp: true,
     testStore: true,
     browserPrinting: true,
     trustProxy: false,

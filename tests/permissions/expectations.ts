@@ -17,6 +17,7 @@ const unknownToken = () => ({ body: { refreshToken: "not-a-token" } });
 export const expectations = {
   "GET /health": [anyone("ok"), noRequest],
 
+  "GET /policies": [anyone("ok"), noRequest],
   "POST /auth/signup": [anyone("ok"), stranger],
   "POST /auth/signin": [anyone("wrong_credentials"), stranger],
   "POST /auth/magic-link": [anyone("ok"), stranger],
@@ -25,6 +26,7 @@ export const expectations = {
     ({ invited }) => ({ body: { email: invited.email, proof: { token: "guess" } } }),
   ],
   "POST /auth/refresh": [anyone("unauthorized"), unknownToken],
+  "POST /auth/fate": [anyone("ok"), unknownToken],
   "POST /auth/signout": [anyone("unauthorized"), unknownToken],
 
   "GET /account": [users("ok", "ok", "ok"), noRequest],

@@ -1,5 +1,5 @@
 // Holds the one sign-in, keeps the keychain in step with it, and refreshes its tokens.
-import { refreshEndpoint, type Account, type SignedIn } from "@restoration/core/protocol/accounts";
+import { accountFateEndpoint, refreshEndpoint, type Account, type SignedIn } from "@restoration/core/protocol/accounts";
 import { hasCode } from "@restoration/core/protocol/errors";
 import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
@@ -54,7 +54,7 @@ export class SignInStore {
 
   begin(signedIn: SignedIn) {
     return this.inTurn(async () => {
-      const saved = { ...signedIn, droppedCompanyIds: [], deletionAsked: false };
+      const saved = { ...signedIn, cleared: [] };
       await this.ports.vault.write(encodeSignIn(saved));
       this.hold(saved);
     });
@@ -96,12 +96,23 @@ export class SignInStore {
   private async exchangeTokens(held: HeldSignIn) {
     try {
       const tokens = await this.transport.send(refreshEndpoint, { body: { refreshToken: held.saved.refreshToken } });
-      await this.amend(held, () => ({ ...tokens, deletionAsked: false }));
+      await this.amend(held, () => tokens);
     } catch (error) {
       if (!hasCode(error, "unauthorized")) throw error;
       if (await this.takeUpNewer(held)) return;
-      if (held.saved.deletionAsked) this.markDeleted(held);
+      if (await this.wasDeleted(held)) this.markDeleted(held);
       else await this.forget(held, "refused");
+      throw error;
+    }
+  }
+
+  /** With no answer this throws, and the sign-in is kept so that the question is asked again. */
+  private async wasDeleted({ saved: { refreshToken } }: HeldSignIn) {
+    try {
+      return (await this.transport.send(accountFateEndpoint, { body: { refreshToken } })).deleted;
+    } catch (error) {
+      // A server that is older than the app cannot say.
+      if (hasCode(error, "not_found")) return false;
       throw error;
     }
   }

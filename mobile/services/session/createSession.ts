@@ -13,12 +13,20 @@ import {
 import type { Endpoint, RequestOf } from "@restoration/core/protocol/endpoint";
 import { AppError, hasCode } from "@restoration/core/protocol/errors";
 import { acceptInvitationEndpoint } from "@restoration/core/protocol/members";
+import { createStore } from "zustand/vanilla";
 import type { Identity } from "../ports";
 import { createSignedApi } from "./signedApi";
 import { SignInStore, type HeldSignIn, type SignInPorts, type SignInState } from "./SignInStore";
 import { createTransport, type TransportPorts } from "./transport";
 
 type BodyOf<Described extends Endpoint> = RequestOf<Described>["body" & keyof Described];
+
+/** What the last link or code left its user to decide. Both can also be done later, in Settings. */
+interface Offers {
+  userId?: string;
+  passwordToken?: string;
+  invitationId?: string;
+}
 
 export const identityOf = (state: SignInState): Identity | null =>
   state.status === "signedIn" && state.account.membership
@@ -31,6 +39,7 @@ export function createSession(ports: TransportPorts & SignInPorts) {
   const reportUnexpected = (error: unknown) => void (error instanceof AppError || ports.reportError(error));
   const onNoCompany = () => reloadAccount().catch(reportUnexpected);
   const api = createSignedApi({ signIns, transport, onNoCompany });
+  const offers = createStore<Offers>(() => ({}));
   let accountChanges = 0;
 
   function requireHeld() {
@@ -39,9 +48,9 @@ export function createSession(ports: TransportPorts & SignInPorts) {
   }
 
   const keepAccount = (held: HeldSignIn, account: Account) =>
-    signIns.amend(held, ({ droppedCompanyIds }) => ({
+    signIns.amend(held, ({ cleared }) => ({
       account,
-      droppedCompanyIds: droppedCompanyIds.filter((id) => id !== account.membership?.companyId),
+      cleared: cleared.filter(({ companyId }) => companyId !== account.membership?.companyId),
     }));
 
   async function reloadAccount(): Promise<Account> {
@@ -61,6 +70,7 @@ export function createSession(ports: TransportPorts & SignInPorts) {
   return {
     signIns,
     state: signIns.state,
+    offers,
     /** As whoever is signed in. A workspace takes `apiFor` instead. */
     api,
     apiFor: (identity: Identity) => createSignedApi({ signIns, transport, onNoCompany, identity }),
@@ -74,15 +84,21 @@ export function createSession(ports: TransportPorts & SignInPorts) {
 
     /** Someone who is signed in, and wants no new password, can only be confirming their address. */
     requestMail(email: string, setsPassword: boolean) {
-      const reason = signIns.held && !setsPassword ? "confirm" : "signIn";
+      const reason = setsPassword ? "reset" : signIns.held ? "confirm" : "signIn";
       return api.call(magicLinkEndpoint, { body: { email, reason } });
     },
 
     async redeem(redemption: Omit<BodyOf<typeof redeemEndpoint>, "refreshToken">) {
       const { held } = signIns;
-      await signIns.begin(
-        await api.call(redeemEndpoint, { body: { ...redemption, refreshToken: held?.saved.refreshToken } }),
-      );
+      const body = { ...redemption, refreshToken: held?.saved.refreshToken };
+      const { passwordToken, invitationId, ...signedIn } = await api.call(redeemEndpoint, { body });
+      const { userId } = signedIn.account;
+      offers.setState((open) => ({
+        userId,
+        passwordToken,
+        invitationId: invitationId ?? (open.userId === userId ? open.invitationId : undefined),
+      }));
+      await signIns.begin(signedIn);
       revoke(held);
     },
 
@@ -114,15 +130,7 @@ export function createSession(ports: TransportPorts & SignInPorts) {
 
     async deleteAccount(password: string) {
       const held = requireHeld();
-      // Finds out first that the server answers and the sign-in holds, so that a later refusal can only mean "deleted".
-      await reloadAccount();
-      await signIns.amend(held, () => ({ deletionAsked: true }));
-      try {
-        await api.call(deleteAccountEndpoint, { body: { password } });
-      } catch (error) {
-        if (!hasCode(error, "offline", "unauthorized")) await signIns.amend(held, () => ({ deletionAsked: false }));
-        throw error;
-      }
+      await api.call(deleteAccountEndpoint, { body: { password } });
       signIns.markDeleted(held);
     },
   };

@@ -17,10 +17,17 @@ interface Closable {
 interface Dependencies<Opened> {
   session: Session;
   open(identity: Identity, api: Api): Promise<Opened>;
-  /** Keeps unsent work. */
-  dropSynced(membership: Membership): Promise<void>;
+  /** Keeps unsent work, and counts it. */
+  dropSynced(membership: Membership): Promise<number>;
   erase(membership: Membership): Promise<void>;
   reportError(error: unknown): void;
+}
+
+interface HostState<Opened> {
+  workspace: Opened | null;
+  failure: unknown;
+  /** Unsent work that this phone keeps for companies that the user has left. */
+  keptUnsent: number;
 }
 
 export const isSameMembership = (one?: Membership | null, other?: Membership | null) =>
@@ -32,7 +39,7 @@ const companiesOf = ({ membership, formerCompanyIds }: Account) =>
 export function createWorkspaceHost<Opened extends Closable>(dependencies: Dependencies<Opened>) {
   const { session, open, dropSynced, erase, reportError } = dependencies;
   const { signIns } = session;
-  const state = createStore<{ workspace: Opened | null; failure: unknown }>(() => ({ workspace: null, failure: null }));
+  const state = createStore<HostState<Opened>>(() => ({ workspace: null, failure: null, keptUnsent: 0 }));
   const inTurn = pLimit(1);
 
   async function eraseDeletedAccount() {
@@ -43,15 +50,20 @@ export function createWorkspaceHost<Opened extends Closable>(dependencies: Depen
     await signIns.forget(held, "deleted");
   }
 
-  /** Only on the server's word that the user has left. One that has merely been restored from a backup gives none. */
-  async function dropFormerCompanies() {
+  /** Only on the server's word that the user has left, or the company is deleted. A restored server gives neither. */
+  async function clearFormerCompanies() {
     const { held } = signIns;
     if (!held) return;
-    const { account, droppedCompanyIds } = held.saved;
-    for (const companyId of account.formerCompanyIds) {
-      if (companyId === account.membership?.companyId || droppedCompanyIds.includes(companyId)) continue;
-      await dropSynced({ userId: account.userId, companyId });
-      await signIns.amend(held, (saved) => ({ droppedCompanyIds: [...saved.droppedCompanyIds, companyId] }));
+    const { userId, membership, formerCompanyIds, deletedCompanyIds } = held.saved.account;
+    for (const companyId of formerCompanyIds) {
+      const erased = deletedCompanyIds.includes(companyId);
+      const isDone = held.saved.cleared.some((done) => done.companyId === companyId && done.erased === erased);
+      if (isDone || companyId === membership?.companyId) continue;
+      if (erased) await erase({ userId, companyId });
+      const unsentCount = erased ? 0 : await dropSynced({ userId, companyId });
+      await signIns.amend(held, ({ cleared }) => ({
+        cleared: [...cleared.filter((done) => done.companyId !== companyId), { companyId, erased, unsentCount }],
+      }));
     }
   }
 
@@ -61,7 +73,9 @@ export function createWorkspaceHost<Opened extends Closable>(dependencies: Depen
     state.setState({ workspace: null, failure: null });
     await workspace?.close();
     await eraseDeletedAccount();
-    await dropFormerCompanies().catch(reportError);
+    await clearFormerCompanies().catch(reportError);
+    const cleared = signIns.held?.saved.cleared ?? [];
+    state.setState({ keptUnsent: cleared.reduce((total, { unsentCount }) => total + unsentCount, 0) });
     const identity = session.identity();
     if (identity) state.setState({ workspace: await open(identity, session.apiFor(identity)) });
   }

@@ -10,10 +10,8 @@ export interface TokenVault {
 
 const savedSignIn = tokenPair.extend({
   account: accountSchema,
-  /** Former companies whose synced data this phone has already dropped. */
-  droppedCompanyIds: z.array(z.string()),
-  /** The server was asked to delete the account, and may have done so even if no answer came. */
-  deletionAsked: z.boolean(),
+  /** Former companies that this phone has cleared away, and how much unsent work it keeps for each. */
+  cleared: z.array(z.object({ companyId: z.string(), erased: z.boolean(), unsentCount: z.number() })).default([]),
 });
 
 export type SavedSignIn = z.infer<typeof savedSignIn>;

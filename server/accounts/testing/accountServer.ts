@@ -23,8 +23,8 @@ export function shareAccountServer(settings) {
     refresh: ({ refreshToken }) => post("/auth/refresh", { refreshToken }),
     account: (user) => call("GET /account", { as: user }),
     members: ({ companyId }) => listRecords(shared.server.context.db, companyId, "member", null),
-    async askForMail(email) {
-      await post("/auth/magic-link", { email });
+    async askForMail(email, reason) {
+      await post("/auth/magic-link", { email, reason });
       return lastMailTo(shared.server, email);
     },
     redeemLink: ({ email, token }, more) => post("/auth/redeem", { email, proof: { token }, ...more }),

@@ -12,6 +12,8 @@ function createSessionPhone(server) {
     reported: [],
     /** What happened to workspaces, as "open", "close", "drop" or "erase" with the company's id. */
     events: [],
+    /** What a drop finds unsent. */
+    unsentCount: 0,
     status: () => phone.session.state.getState().status,
     pendingDelays: () => [...timers].map(({ delayMs }) => delayMs),
     fireTimers: () => [...timers].forEach((timer) => timers.delete(timer) && timer.task()),
@@ -52,7 +54,7 @@ function createSessionPhone(server) {
     phone.workspaces = createWorkspaceHost({
       session: phone.session,
       reportError: ports.reportError,
-      dropSynced: note("drop"),
+      dropSynced: (membership) => note("drop")(membership).then(() => phone.unsentCount),
       erase: note("erase"),
       async open(identity, api) {
         await phone.beforeOpen?.();

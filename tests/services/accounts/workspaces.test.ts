@@ -15,6 +15,8 @@ const shared = shareAccountServer();
 const callAsMember = ({ api }) =>
   api.call(inviteEndpoint, { body: { email: sampleEmail() } }).catch(({ code }) => code);
 
+const deleteElsewhere = (user) => shared.call("DELETE /account", { as: user, body: { password: user.password } });
+
 async function settledEvents(phone) {
   await phone.workspaces.current();
   return phone.events.map(([event]) => event);
@@ -80,6 +82,32 @@ describe("losing a company", () => {
     expect(await settledEvents(phone)).toEqual(["open", "close", "drop", "open", "close", "drop"]);
   });
 
+  test("the unsent work that it keeps is counted, until the company is deleted and it is erased", async () => {
+    const owner = await signUpOwner(shared.server);
+    const technician = await addTechnician(shared.server, owner);
+    const phone = Object.assign(await signedInPhone(shared.server, technician), { unsentCount: 3 });
+    await removeTechnician(shared.server, owner, technician);
+    await phone.session.reloadAccount();
+    await phone.workspaces.current();
+    await phone.relaunch();
+    expect(phone.workspaces.state.getState().keptUnsent).toBe(3);
+
+    await deleteElsewhere(owner);
+    await phone.session.reloadAccount();
+    await phone.workspaces.current();
+    await phone.relaunch();
+    expect(await settledEvents(phone)).toEqual(["open", "close", "drop", "erase"]);
+    expect(phone.workspaces.state.getState().keptUnsent).toBe(0);
+  });
+
+  test("a deleted company is erased from its technician's phone", async () => {
+    const owner = await signUpOwner(shared.server);
+    const phone = await signedInPhone(shared.server, await addTechnician(shared.server, owner));
+    await deleteElsewhere(owner);
+    await callAsMember(await phone.workspaces.current());
+    expect([await settledEvents(phone), phone.status()]).toEqual([["open", "close", "erase"], "signedIn"]);
+  });
+
   test("work for an old company cannot land in the user's new one", async () => {
     const owner = await signUpOwner(shared.server);
     const technician = await addTechnician(shared.server, owner);
@@ -134,6 +162,29 @@ describe("deleting the account", () => {
       ["erase", companyId],
     ]);
     expect([phone.session.state.getState().reason, phone.keychain.text]).toEqual(["deleted", null]);
+  });
+
+  test.each([0, 200])("erases it from the user's other phone, which calls %i days later", async (days) => {
+    const owner = await signUpOwner(shared.server);
+    const phone = await signedInPhone(shared.server, owner);
+    await deleteElsewhere(owner);
+    await signUpUser(shared.server, owner.email);
+    shared.advance(days * day);
+    phone.routes["POST /auth/fate"] = failToConnect;
+    expect([await checkIn(phone), phone.status()]).toEqual(["offline", "signedIn"]);
+    phone.routes = {};
+    await checkIn(phone);
+    expect(await settledEvents(phone)).toEqual(["open", "close", "erase"]);
+    expect(phone.session.state.getState()).toEqual({ status: "signedOut", reason: "deleted" });
+  });
+
+  test("erases nothing when a restored server does not know the user, even after a try to delete", async () => {
+    const restore = await backUpDatabase(shared.server);
+    const phone = await failedDeletion(failToConnect);
+    await restore();
+    await checkIn(phone);
+    expect(await settledEvents(phone)).not.toContain("erase");
+    expect(phone.session.state.getState().reason).not.toBe("deleted");
   });
 
   test("still erases it when the reply was lost and the app restarted", async () => {
