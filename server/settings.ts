@@ -17,6 +17,8 @@ export interface Settings {
   testStore: boolean;
   /** Whether the server prints reports for the browser app. */
   browserPrinting: boolean;
+  /** Whom owners ask for unlocks, where no store is on. */
+  billingContact?: string;
   termsUrl?: string;
   privacyUrl?: string;
   /** The addresses of the reverse proxies whose forwarded headers are believed. */

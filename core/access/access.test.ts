@@ -36,6 +36,12 @@ test("days left count to the later of the unlock's end and a cancelled subscript
   expect(daysLeft(plainJob, none, start)).toBeNull();
 });
 
+test("after a failed renewal the days are counted, and capture still waits for the server's word to lock", () => {
+  const inGrace = { ...subscribed(37, true), renewalFailed: true };
+  expect(jobAccess(plainJob, inGrace, day(31))).toMatchObject({ canEdit: true, daysLeft: 6 });
+  expect(jobAccess(plainJob, inGrace, day(38)).canEdit).toBe(true);
+});
+
 test("a null unlockType is the same as none", () => {
   expect(jobAccess({ ...plainJob, unlockType: null }, none, start)).toEqual(jobAccess(plainJob, none, start));
 });

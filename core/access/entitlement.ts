@@ -8,6 +8,10 @@ export const entitlementSchema = z.object({
   expiresAt: instant.nullable(),
   lastVerifiedAt: instant,
   willRenew: z.boolean(),
+  /** The store is still trying, and access ends with the last period unless it succeeds. */
+  renewalFailed: z.boolean().default(false),
+  /** False where nothing can be bought in the app, and the server's operator grants it instead. */
+  hasStore: z.boolean().default(true),
   /** Paid job unlocks that no job has taken yet. */
   credits: z.int(),
   /** Every stretch in which a subscription ran, so that an edit is judged by when it was made. */
@@ -29,6 +33,8 @@ export const neverSubscribed = (companyId: string): Entitlement => ({
   expiresAt: null,
   lastVerifiedAt: toInstant(0),
   willRenew: false,
+  renewalFailed: false,
+  hasStore: true,
   credits: 0,
   periods: [],
   clockShifts: [],

@@ -20,12 +20,17 @@ function serverTimeAsLastKnown({ entitlement, receivedAt }: CachedEntitlement, p
   return Date.parse(entitlement.lastVerifiedAt) + Math.max(0, phoneNow - receivedAt);
 }
 
-/** The time that locks are judged by. */
-export const judgingTime = (cached: CachedEntitlement, phoneNow: number) =>
-  Math.max(phoneNow, serverTimeAsLastKnown(cached, phoneNow));
+/** The time that locks are judged by: the latest seen since the last sync, the phone's or the server's. */
+export function judgingTime(cached: CachedEntitlement, phoneNow: number) {
+  const latest = Math.max(phoneNow, cached.latestSeenAt);
+  return Math.max(latest, serverTimeAsLastKnown(cached, latest));
+}
 
 /** Words for a phone whose clock is far from the server's, or null. */
 export function clockWarning(cached: CachedEntitlement, phoneNow: number) {
+  if (cached.latestSeenAt - phoneNow >= wideDifferenceMs) {
+    return "This phone's clock was set back, so locks go by the latest time that it showed. Check its date and time, then sync.";
+  }
   const aheadMs = phoneNow - serverTimeAsLastKnown(cached, phoneNow);
   if (Math.abs(aheadMs) < wideDifferenceMs) return null;
   return aheadMs > 0

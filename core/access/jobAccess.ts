@@ -38,7 +38,8 @@ export function jobAccess(job: UnlockState, entitlement: Entitlement, realTime: 
   const locked = (lockReason: string) => ({ canEdit: false, canDownload, lockReason, daysLeft: null });
 
   // A phone with no signal cannot know that a renewal failed, so capture stays open until the server says so.
-  if ((running && entitlement.willRenew) || awaitsRenewal(entitlement, realTime)) return open(null);
+  if ((running && entitlement.willRenew && !entitlement.renewalFailed) || awaitsRenewal(entitlement, realTime))
+    return open(null);
 
   const endsAt = Math.max(...[running?.until, job.editUntil].map((end) => (end ? Date.parse(end) : 0)));
   if (now < endsAt) return open(Math.ceil((endsAt - now) / dayMs));

@@ -101,8 +101,12 @@ export const purchasesEndpoint = defineEndpoint({
         refundedAt: instant.nullable(),
         /** Null for a job unlock that is still a credit. */
         jobId: recordId.nullable(),
+        /** By the server's operator, and not bought in a store. */
+        granted: z.boolean().default(false),
       }),
     ),
+    /** Whom to ask for unlocks where the server has no store. */
+    billingContact: z.string().optional(),
     termsUrl: z.string().optional(),
     privacyUrl: z.string().optional(),
   }),

@@ -6,7 +6,7 @@ import { and, eq, inArray, isNull } from "drizzle-orm";
 import type { ServerContext } from "../context";
 import type { Database } from "../database/openDatabase";
 import { readClockShifts } from "../test-store/companyClock";
-import { storeNames } from "./stores";
+import { operatorStore, storeNames, storesOf } from "./stores";
 import { ledger, storePurchases } from "./tables";
 
 /** How long a renewal is presumed while its store cannot be asked. */
@@ -14,7 +14,11 @@ const presumedRenewalMs = 3 * dayMs;
 
 /** Payments made in a store that has since been switched off do not count. */
 export const paymentsOf = (context: ServerContext, companyId: string) =>
-  and(eq(ledger.companyId, companyId), inArray(ledger.store, storeNames(context)));
+  and(eq(ledger.companyId, companyId), inArray(ledger.store, [operatorStore, ...storeNames(context)]));
+
+/** Whether the company has ever paid, or been granted anything, that was not refunded. */
+export const hasPaid = async (context: ServerContext, queries: Database, companyId: string) =>
+  (await queries.$count(ledger, and(paymentsOf(context, companyId), isNull(ledger.refundedAt)))) > 0;
 
 export async function readEntitlement(
   context: ServerContext,
@@ -23,24 +27,28 @@ export async function readEntitlement(
 ): Promise<Entitlement> {
   const payments = await queries
     .select({
+      purchaseId: ledger.purchaseId,
       paidAt: ledger.paidAt,
       until: ledger.until,
       refundedAt: ledger.refundedAt,
       status: storePurchases.subscription,
     })
     .from(ledger)
-    .innerJoin(storePurchases, and(eq(storePurchases.store, ledger.store), eq(storePurchases.id, ledger.purchaseId)))
+    .leftJoin(storePurchases, and(eq(storePurchases.store, ledger.store), eq(storePurchases.id, ledger.purchaseId)))
     .where(and(paymentsOf(context, companyId), isNull(ledger.jobId)));
   const clockShifts = await readClockShifts(context, queries, companyId);
   const realNow = context.now();
   const now = accessTime(realNow, { clockShifts });
 
-  const paidTime = payments.flatMap(({ paidAt, until, refundedAt, status }) => {
-    if (!until) return [];
+  // A subscription whose every period was refunded never ran, and so locks nothing.
+  const keptPurchases = new Set(payments.flatMap(({ purchaseId, refundedAt }) => (refundedAt ? [] : purchaseId)));
+  const paidTime = payments.flatMap(({ purchaseId, paidAt, until, refundedAt, status }) => {
+    if (!until || !keptPurchases.has(purchaseId)) return [];
     const end = Math.min(until.getTime(), refundedAt?.getTime() ?? Infinity);
-    return [{ start: paidAt.getTime(), end, renews: status === "active" || status === "grace" }];
+    return [{ start: paidAt.getTime(), end, status }];
   });
-  const willRenew = paidTime.some(({ end, renews }) => renews && now < end + presumedRenewalMs);
+  const current = new Set(paidTime.flatMap(({ end, status }) => (now < end + presumedRenewalMs ? status : [])));
+  const willRenew = current.has("active") || current.has("grace");
   const periods = joinPeriods(paidTime.map(({ start, end }) => ({ from: toInstant(start), until: toInstant(end) })));
 
   return {
@@ -49,6 +57,8 @@ export async function readEntitlement(
     expiresAt: periods.at(-1)?.until ?? null,
     lastVerifiedAt: toInstant(realNow),
     willRenew,
+    renewalFailed: willRenew && !current.has("active"),
+    hasStore: storesOf(context).length > 0,
     credits: payments.filter(({ until, refundedAt }) => !until && !refundedAt).length,
     periods,
     clockShifts,

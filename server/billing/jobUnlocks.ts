@@ -14,6 +14,7 @@ import type { ServerContext } from "../context";
 import type { CompanyCommit } from "../sync/companyCommit";
 import { findRecord, listRecords } from "../sync/readRecords";
 import { companyTime } from "../test-store/companyClock";
+import { recoveredUnlockOf, recoveredUnlocks } from "./tables";
 
 /** One owner's business with the ledger, inside the company's commit. */
 export interface BillingContext {
@@ -51,6 +52,7 @@ export async function unlockJob(billing: BillingContext, job: Job, source: keyof
   const grantedAt = await companyTime(context, commit.tx, commit.companyId);
   const fields = unlockFields(source === "free" ? "free" : "purchase", grantedAt);
   const text = `Unlocked with ${paidWith[source]}, for ${editingDays} days of editing`;
+  await commit.tx.delete(recoveredUnlocks).where(recoveredUnlockOf(commit.companyId, job.id));
   await commit.write([{ ...job, ...fields }, entry(billing, job, text)]);
   return { jobId: job.id, ...fields };
 }

@@ -6,16 +6,14 @@ import { and, eq } from "drizzle-orm";
 import { findRecord } from "../sync/readRecords";
 import { companyTime } from "../test-store/companyClock";
 import { takeBackUnlock, unlockJob, type BillingContext } from "./jobUnlocks";
+import { listUnpaidUnlocks, reinstateUnlock } from "./recoverUnlocks";
 import type { StorePurchase } from "./storeVerifier";
-import { ledger, purchaseIntents, storePurchases } from "./tables";
+import { ledger, paymentNamed, purchaseIntents, recoveredUnlockOf, recoveredUnlocks, storePurchases } from "./tables";
 
 export const retryMs = 60_000;
 
 export const purchaseNamed = (store: string, id: string) =>
   and(eq(storePurchases.store, store), eq(storePurchases.id, id));
-
-export const paymentNamed = (store: string, transactionId: string) =>
-  and(eq(ledger.store, store), eq(ledger.transactionId, transactionId));
 
 const dateOrNull = (instant: string | null) => (instant === null ? null : new Date(instant));
 
@@ -30,11 +28,16 @@ export function nextCheck({ acknowledged, subscription, charges }: StorePurchase
 }
 
 /** The job that took the unlock, or null for a credit: it may have been deleted or unlocked since it was ordered. */
-async function grantUnlock(billing: BillingContext, jobId: string | null) {
-  const { tx, companyId } = billing.commit;
-  const job = jobId === null ? undefined : await findRecord(tx, companyId, "job", jobId);
-  if (!job || job.deletedAt || hasOneOffUnlock(job)) return null;
-  return (await unlockJob(billing, job, "purchase")).jobId;
+async function grantUnlock(billing: BillingContext, jobId: string | null, paidAt: Date) {
+  const { commit } = billing;
+  const unpaid = await listUnpaidUnlocks(commit);
+  // A payment made after the unlock is a new one, and earns new dates.
+  const paidFor = unpaid.find((unlock) => unlock.jobId === jobId && paidAt <= unlock.unlockedAt);
+  if (paidFor) return reinstateUnlock(commit, paidFor);
+
+  const job = jobId === null ? undefined : await findRecord(commit.tx, commit.companyId, "job", jobId);
+  if (job && !job.deletedAt && !hasOneOffUnlock(job)) return (await unlockJob(billing, job, "purchase")).jobId;
+  return unpaid[0] ? reinstateUnlock(commit, unpaid[0]) : null;
 }
 
 interface Report {
@@ -54,16 +57,19 @@ async function recordCharge(billing: BillingContext, { store, purchase, jobId }:
     if (refundedAt && known.jobId) await takeBackUnlock(billing, known.jobId);
     return;
   }
+  const paidAt = new Date(charge.paidAt);
+  // Its payment is gone, so an unlock that a phone handed back must not wait for another.
+  if (refundedAt && jobId) await tx.delete(recoveredUnlocks).where(recoveredUnlockOf(companyId, jobId));
   await tx.insert(ledger).values({
     store,
     transactionId: charge.id,
     purchaseId: purchase.id,
     companyId,
     product: purchase.product,
-    paidAt: new Date(charge.paidAt),
+    paidAt,
     until,
     refundedAt,
-    jobId: purchase.product === "jobUnlock" && !refundedAt ? await grantUnlock(billing, jobId) : null,
+    jobId: purchase.product === "jobUnlock" && !refundedAt ? await grantUnlock(billing, jobId, paidAt) : null,
   });
 }
 

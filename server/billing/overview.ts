@@ -4,7 +4,7 @@ import { and, desc, eq, inArray } from "drizzle-orm";
 import type { ServerContext } from "../context";
 import type { Database } from "../database/openDatabase";
 import { paymentsOf, readEntitlement } from "./entitlement";
-import { storeNames } from "./stores";
+import { operatorStore, storeNames } from "./stores";
 import { ledger, storePurchases } from "./tables";
 
 /** The liveliest of the company's subscriptions, or null if it has had none. */
@@ -22,14 +22,16 @@ export async function readOverview(context: ServerContext, companyId: string) {
   return {
     entitlement: await readEntitlement(context, db, companyId),
     subscription: await subscriptionStatusOf(context, db, companyId),
-    payments: rows.map(({ transactionId, product, paidAt, until, refundedAt, jobId }) => ({
+    payments: rows.map(({ store, transactionId, product, paidAt, until, refundedAt, jobId }) => ({
       id: transactionId,
       product,
       paidAt: paidAt.toISOString(),
       until: until?.toISOString() ?? null,
       refundedAt: refundedAt?.toISOString() ?? null,
       jobId,
+      granted: store === operatorStore,
     })),
+    billingContact: settings.billingContact ?? `whoever runs ${new URL(settings.publicUrl).hostname}`,
     termsUrl: settings.termsUrl,
     privacyUrl: settings.privacyUrl,
   };

@@ -4,6 +4,9 @@ import type { ServerContext } from "../context";
 import { testStoreVerifier } from "../test-store/testStoreVerifier";
 import type { StoreVerifier } from "./storeVerifier";
 
+/** Stands in the ledger where a store's name would, for what the operator granted. */
+export const operatorStore = "operator";
+
 const opened = new WeakMap<ServerContext, StoreVerifier[]>();
 
 export function storesOf(context: ServerContext) {

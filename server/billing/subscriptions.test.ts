@@ -48,6 +48,7 @@ describe.each(["once", "twice", "late", "never"])("with notifications sent %s", 
     await company.act(subscription, "failRenewal");
     await company.advanceDays(36);
     expect([await company.rights(jobId), (await company.overview()).subscription]).toEqual(["edit, download", "grace"]);
+    expect(await company.entitlement()).toMatchObject({ renewalFailed: true });
     await company.advanceDays(2);
     expect([await company.rights(jobId), (await company.overview()).subscription]).toEqual(["neither", "hold"]);
     expect(codeOf(await company.intend())).toBe("already_subscribed");
@@ -55,17 +56,25 @@ describe.each(["once", "twice", "late", "never"])("with notifications sent %s", 
     await company.act(subscription, "fixPayment");
     await company.adjust({ advanceHours: 1 });
     expect(lengthsInDays(await company.entitlement())).toEqual([37, 30]);
+    expect(await company.entitlement()).toMatchObject({ renewalFailed: false });
     expect(await company.rights(jobId)).toBe("edit, download");
   });
 
-  test("a refund ends it within a day, and its receipt does not bring it back", async () => {
+  test("a refund of its only period ends it within a day and locks nothing, and its receipt does not bring it back", async () => {
     await company.act(subscription, "refund");
     await company.advanceDays(1);
-    expect(await company.rights(jobId)).toBe("neither");
+    expect(await company.rights(jobId)).toBe("edit");
     expect((await company.verify(subscription.receipt)).body).toMatchObject({
       grant: "refunded",
       subscriptionActive: false,
     });
+  });
+
+  test("a refund of a later period is a lapse", async () => {
+    await company.advanceDays(35);
+    await company.act(subscription, "refund");
+    await company.advanceDays(1);
+    expect(await company.rights(jobId)).toBe("neither");
   });
 });
 

@@ -1,5 +1,6 @@
 // What companies set out to buy, what the stores say they bought, and the ledger of payments.
 import type { ProductId, SubscriptionStatus } from "@restoration/core/protocol/billing";
+import { and, eq } from "drizzle-orm";
 import { index, integer, pgTable, primaryKey, text, timestamp, uuid } from "drizzle-orm/pg-core";
 import { companyCounters } from "../sync/tables";
 
@@ -64,6 +65,19 @@ export const ledger = pgTable(
     index("ledger_by_company").on(table.companyId, table.jobId),
   ],
 );
+
+export const paymentNamed = (store: string, transactionId: string) =>
+  and(eq(ledger.store, store), eq(ledger.transactionId, transactionId));
+
+/** Unlocks that phones handed back after a restore from backup, each until a payment stands behind it. */
+export const recoveredUnlocks = pgTable(
+  "recovered_unlocks",
+  { companyId: company(), jobId: uuid("job_id").notNull(), unlockedAt: time("unlocked_at").notNull() },
+  (table) => [primaryKey({ columns: [table.companyId, table.jobId] })],
+);
+
+export const recoveredUnlockOf = (companyId: string, jobId: string) =>
+  and(eq(recoveredUnlocks.companyId, companyId), eq(recoveredUnlocks.jobId, jobId));
 
 /** How far each store's list of refunds has been read. */
 export const refundMarks = pgTable("refund_marks", {

@@ -56,6 +56,7 @@ const variables = z.object({
   PAID_STORAGE_GB: gigabytes.prefault("200").describe("The same once it has paid or been granted anything (200)"),
   DISK_RESERVE_GB: gigabytes.optional().describe("Disk that uploads leave free (1, or a tenth of a small disk)"),
   OPEN_SIGN_UP: onOrOff.default(true).describe("Off, only the invited can sign up, and no company is added (on)"),
+  BILLING_CONTACT: z.string().optional().describe("Whom the Unlock screen says to ask, where no store is on"),
   TERMS_URL: webAddress.optional().describe("Terms, linked from the Unlock screen"),
   PRIVACY_URL: webAddress.optional().describe("Privacy policy, linked from Sign up, Settings and Unlock"),
   TEST_STORE: onOrOff.optional().describe("Free test purchases and the test clock (on only in a trial)"),

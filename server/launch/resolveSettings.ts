@@ -26,6 +26,7 @@ export function resolveSettings(mode: Settings["mode"], variables: Variables): S
     openSignUp: variables.OPEN_SIGN_UP,
     testStore: variables.TEST_STORE ?? isTrial,
     browserPrinting: variables.BROWSER_PRINTING ?? isTrial,
+    billingContact: variables.BILLING_CONTACT,
     termsUrl: variables.TERMS_URL,
     privacyUrl: variables.PRIVACY_URL,
     trustProxy: variables.TRUST_PROXY ?? false,

@@ -28,7 +28,10 @@ function pushAndPull(
   const changes = readChanges(request, author.userId, now);
   return inCompanyCommit(context.db, author.companyId, async (commit) => {
     const entitlement = await readEntitlement(context, commit.tx, author.companyId);
-    return { entitlement, ...(await takeChanges(commit, request, changes, { author, entitlement, now, position })) };
+    return {
+      entitlement,
+      ...(await takeChanges(context, commit, request, changes, { author, entitlement, now, position })),
+    };
   });
 }
 

@@ -1,6 +1,5 @@
 // Takes back a sealed row that a restore from backup lost.
 import { kindOf, withDefaults } from "@restoration/core/records/entities";
-import type { Job } from "@restoration/core/records/job";
 import { rederive } from "@restoration/core/records/mergeEdit";
 import { isLater, type Row } from "@restoration/core/sync/fieldVersions";
 import { keepRecoveredNotes } from "./collidingNotes";
@@ -8,7 +7,7 @@ import type { UnitOfWork } from "./UnitOfWork";
 
 const notUnlocked = { unlockType: "none", unlockedAt: null, editUntil: null } as const;
 
-/** Files and paid unlocks come back by their own roads, an upload and a receipt, so a row's word is not taken for them. */
+/** Files and unlocks come back by their own roads, an upload and `recoverUnlocks`, so a row's word is not taken for them. */
 function withoutGrants(row: Row): Row {
   const { file } = kindOf(row.entity);
   if (file) return { ...row, [file.keyField]: null };
@@ -29,16 +28,6 @@ function withLaterFields(current: Row, recovered: Row): Row {
   return rederive(merged);
 }
 
-/** The free unlock has no receipt. It is taken back as it was, unless it has been spent again since. */
-function recoverFreeUnlock(unit: UnitOfWork, { id, companyId, unlockType, unlockedAt, editUntil }: Job) {
-  const company = unit.find(companyId);
-  const job = unit.find(id);
-  if (unlockType !== "free" || company?.entity !== "company" || company.freeUnlockUsed) return;
-  if (job?.entity !== "job" || job.unlockType !== "none") return;
-  unit.put({ ...job, unlockType, unlockedAt, editUntil });
-  unit.put({ ...company, freeUnlockUsed: true });
-}
-
 export function recoverRow(unit: UnitOfWork, sealed: Row, now: number) {
   // A member stands for an account, and a report for a file: neither can be made from a row.
   if (kindOf(sealed.entity).writtenBy === "server") return;
@@ -51,5 +40,4 @@ export function recoverRow(unit: UnitOfWork, sealed: Row, now: number) {
     keepRecoveredNotes(unit, current, recovered, merged, now);
   }
   if (merged !== current) unit.put(merged);
-  if (recovered.entity === "job") recoverFreeUnlock(unit, recovered);
 }

@@ -2,6 +2,8 @@
 import type { ChangeResult, SyncRequest } from "@restoration/core/protocol/sync";
 import { Refusal } from "@restoration/core/records/applyEdit";
 import { referencesOf } from "@restoration/core/records/lineage";
+import { recoverUnlocks } from "../billing/recoverUnlocks";
+import type { ServerContext } from "../context";
 import type { SyncCommit } from "./companyCommit";
 import { UnitOfWork } from "./UnitOfWork";
 import { judgeChange, type Verdict } from "./judgeChange";
@@ -39,6 +41,7 @@ const resultOf = (changeId: string | null, verdict: Verdict): ChangeResult =>
   verdict instanceof Refusal ? { changeId, outcome: "rejected", ...verdict } : { changeId, outcome: verdict };
 
 export async function takeChanges(
+  context: ServerContext,
   commit: SyncCommit,
   { recovered = [], pageSize }: SyncRequest,
   changes: Changes,
@@ -52,6 +55,12 @@ export async function takeChanges(
   const unit = new UnitOfWork(commit);
   await unit.load([companyId, ...touched, ...edits.flatMap(({ fields }) => referencesOf(fields))]);
   for (const row of genuine) recoverRow(unit, row, terms.now);
+  await recoverUnlocks(
+    context,
+    commit,
+    unit,
+    genuine.filter((row) => row.entity === "job"),
+  );
   const verdicts = judgeAll({ ...terms, unit, openJobs: new Set() }, changes);
   const written = await unit.save();
 

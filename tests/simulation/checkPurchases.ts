@@ -31,8 +31,10 @@ function checkUnlocks({ refundedByHand, owner }, payments, credits, records) {
 }
 
 /** Cover can only begin or end at one of these times, so agreeing at each of them is agreeing always. */
-function checkPeriods(charges, { periods }) {
-  const paid = charges
+function checkPeriods(purchases, { periods }) {
+  const paid = purchases
+    .filter((charges) => charges.some(({ refundedAt }) => !refundedAt))
+    .flat()
     .filter(({ until }) => until)
     .map(({ paidAt, until, refundedAt }) => ({ from: paidAt, until: [until, refundedAt ?? until].sort()[0] }));
   const covering = (spans, time) => spans.filter(({ from, until }) => from <= time && time < until).length;
@@ -60,8 +62,12 @@ export async function checkPurchases(world, records) {
   );
   assert(!everyPayment.some(({ companyId }) => companyId === stranger.companyId), "Another company got a payment");
   checkUnlocks(world, payments, entitlement.credits, records);
-  const recorded = charges.filter(({ id }) => payments.some(({ transactionId }) => transactionId === id));
-  checkPeriods(recorded, entitlement);
+  const isRecorded = ({ id }) => payments.some(({ transactionId }) => transactionId === id);
+  const { purchases } = await customer.panel();
+  checkPeriods(
+    purchases.map(({ charges }) => charges.filter(isRecorded)),
+    entitlement,
+  );
 
   assert.deepEqual((await customer.holdings()).unfinished, [], "A purchase was left unfinished");
   for (const { name, workspace } of [...phones, freshPhone]) {

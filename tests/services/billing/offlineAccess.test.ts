@@ -75,6 +75,17 @@ test("locks go by the later of the two clocks, and the phone says when they diff
   expect(at(-365 * dayMs)).toMatchObject({ canEdit: false, report: "yes", warning: expect.stringContaining("behind") });
 });
 
+test("setting the clock back offline reopens no job, even after a restart, and a sync puts a wrong clock right", async () => {
+  const { phone, at } = await phoneAfter(unlocked);
+  expect(at(29 * dayMs).canEdit).toBe(false);
+  expect(at(dayMs)).toMatchObject({ canEdit: false, warning: expect.stringContaining("set back") });
+  await phone.device.workspace.database.read(async () => {});
+  await phone.relaunch();
+  expect(at(0).canEdit).toBe(false);
+  await phone.sync();
+  expect(at(0)).toMatchObject({ canEdit: true, daysLeft: 28, warning: null });
+});
+
 test("a slow reply does not bring back an entitlement that a newer one replaced", async () => {
   const { company, phone, at } = await phoneAfter(async () => {});
   const slow = await company.entitlement();
