@@ -8,8 +8,10 @@ import { billingRoutes } from "./billing/billingRoutes";
 import type { ServerContext } from "./context";
 import { warnOfUndeclaredProxy } from "./http/callerAddress";
 import { describeForLog, replyWithError } from "./http/errorReplies";
+import { createFairShares } from "./http/fairShares";
 import { serviceRoutes } from "./http/serviceRoutes";
 import { mediaRoutes } from "./media/mediaRoutes";
+import { createStorageQuota } from "./media/storageQuota";
 import manifest from "./package.json";
 import { printingRoutes } from "./printing/routes";
 import { reportFileRoutes } from "./reports/reportFileRoutes";
@@ -27,10 +29,14 @@ const subjects = [
   testStoreRoutes,
 ];
 
+/** Longer than a print, the slowest thing that a caller waits for. */
+const longestSilenceMs = 200_000;
+
 /** Not yet listening, so that the caller can add to it. Closing it leaves the context open. */
 export async function buildServer(context: ServerContext) {
   const app = fastify({
     trustProxy: context.settings.trustProxy,
+    connectionTimeout: longestSilenceMs,
     frameworkErrors: replyWithError,
     logger: {
       level: context.settings.logLevel,
@@ -40,6 +46,8 @@ export async function buildServer(context: ServerContext) {
     },
   });
   app.decorate("context", context);
+  app.decorate("shares", createFairShares());
+  app.decorate("withRoom", createStorageQuota(context));
   app.setValidatorCompiler(validatorCompiler);
   // Handlers' replies are checked by the type checker, and again by the app that parses them.
   app.setSerializerCompiler(() => (reply) => JSON.stringify(reply));

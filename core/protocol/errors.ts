@@ -51,20 +51,23 @@ export type ErrorCode = keyof typeof catalogue;
 
 export const isErrorCode = (code: string): code is ErrorCode => Object.hasOwn(catalogue, code);
 
-export const errorReply = z.object({ code: z.string(), message: z.string() });
+export const errorReply = z.object({ code: z.string(), message: z.string(), retryAfterSeconds: z.number().optional() });
 
 /** A failure that is expected, and whose message is fit to show. */
 export class AppError extends Error {
   override readonly name = "AppError";
   readonly status: number;
+  /** How long the caller should wait before trying again, where the server can say. */
+  readonly retryAfterSeconds?: number;
 
   constructor(
     readonly code: ErrorCode,
     message: string = catalogue[code][1],
-    options?: { cause: unknown },
+    options?: { cause?: unknown; retryAfterSeconds?: number },
   ) {
     super(message, options);
     this.status = catalogue[code][0];
+    this.retryAfterSeconds = options?.retryAfterSeconds;
   }
 }
 

@@ -17,7 +17,7 @@ function jsonIn(text: string): unknown {
 /** The server's own refusal. A proxy's says nothing about the request, its size apart. */
 export function errorOfReply(status: number, text: string) {
   const { data } = errorReply.safeParse(jsonIn(text));
-  const refusal = data && isErrorCode(data.code) ? new AppError(data.code, data.message) : null;
+  const refusal = data && isErrorCode(data.code) ? new AppError(data.code, data.message, data) : null;
   return refusal?.status === status ? refusal : new AppError(status === 413 ? "too_large" : "offline");
 }
 

@@ -5,7 +5,7 @@ import { defineEndpoint } from "./endpoint";
 export const healthEndpoint = defineEndpoint({
   method: "GET",
   path: "/health",
-  summary: "Answers 200 while the database does",
+  summary: "Answers 200 while the server can write to its database and its data folder",
   caller: "anyone",
   reply: z.object({ status: z.literal("ok") }),
 });

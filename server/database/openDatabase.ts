@@ -7,6 +7,7 @@ import { migrate } from "drizzle-orm/node-postgres/migrator";
 import type { PgDatabase, PgQueryResultHKT } from "drizzle-orm/pg-core";
 import pg from "pg";
 import type { Settings } from "../settings";
+import { openPool } from "./openPool";
 
 /**
  * The database, or a transaction on it. The embedded database has one connection, so code inside a transaction
@@ -22,20 +23,17 @@ interface OpenDatabase {
 const migrationsFolder = fileURLToPath(new URL("migrations", import.meta.url));
 
 async function openPostgres(connectionString: string, onConnectionLost: () => void): Promise<OpenDatabase> {
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 10_000 });
-  // Unheard, these events would end the process whenever PostgreSQL restarts. A busy connection's query fails too.
-  pool.on("error", onConnectionLost);
-  pool.on("connect", (client) => client.on("error", onConnectionLost));
-
-  const client = await pool.connect();
+  // Apart from the pool, whose timeouts would cut a long migration short.
+  const client = new pg.Client({ connectionString, connectionTimeoutMillis: 10_000 }).on("error", onConnectionLost);
+  await client.connect();
   try {
     // Processes that start together take turns; the lock ends with the connection.
     await client.query("select pg_advisory_lock(hashtext('migrations'))");
     await migrate(drizzle(client), { migrationsFolder });
   } finally {
-    client.release(true);
+    await client.end();
   }
-  return { db: drizzle(pool), close: () => pool.end() };
+  return openPool(connectionString, onConnectionLost);
 }
 
 async function openEmbedded(folder: string): Promise<OpenDatabase> {

@@ -1,17 +1,19 @@
-// Serves one endpoint from core: checks the caller, parses the request, and documents both.
+// Serves one endpoint from core: checks the caller, gives them their share, parses the request, and documents it.
 import { companyHeader } from "@restoration/core/protocol/accounts";
 import type { Endpoint, ParsedRequestOf, ReplyOf } from "@restoration/core/protocol/endpoint";
-import { errorReply } from "@restoration/core/protocol/errors";
-import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema, RouteShorthandOptions } from "fastify";
-import { z } from "zod";
+import { AppError } from "@restoration/core/protocol/errors";
+import type { FastifyInstance, FastifyReply, FastifyRequest, RouteShorthandOptions } from "fastify";
 import { identify } from "../accounts/identify";
 import type { ServerContext } from "../context";
 import { admit, type Callers } from "./caller";
 import { callerAddress } from "./callerAddress";
+import { smallBytes, type FairShares } from "./fairShares";
+import { schemaOf } from "./schemaOf";
 
 declare module "fastify" {
   interface FastifyInstance {
     context: ServerContext;
+    shares: FairShares;
   }
 }
 
@@ -23,50 +25,90 @@ type Call<Described extends Endpoint> = ParsedRequestOf<Described> & {
   reply: FastifyReply;
 };
 
-/** A body that takes longer than this to arrive may have outlasted its sender's access. */
+/** A request that has taken longer than this to arrive, or waited longer, may have outlasted its sender's access. */
 const recheckAfterMs = 1_000;
+const usualBodyBytes = 256 * 1024;
 
-const fileBytes = z.unknown().meta({ type: "string", format: "binary" });
-const fileReply = (type: string) => ({ content: { [type]: { schema: fileBytes } } });
+interface Admitted {
+  caller: Callers[keyof Callers];
+  holder: string;
+  at: number;
+  endTurn?: () => void;
+}
 
-function schemaOf({ summary, caller, params, query, body, accepts, reply, returns }: Endpoint): FastifySchema {
-  return {
-    summary,
-    security: caller === "anyone" ? [] : [{ accessToken: [] }],
-    ...(params && { params }),
-    ...(query && { querystring: query }),
-    ...(body && { body }),
-    ...(accepts && { consumes: accepts, body: fileBytes }),
-    response: { 200: returns ? fileReply(returns) : (reply ?? z.object({})), default: errorReply },
-  };
+interface RouteOptions extends Pick<RouteShorthandOptions, "bodyLimit"> {
+  /**
+   * For a reply that stays open: it takes none of its company's turns and may be silent for ever. The route must
+   * limit its own number, and end its replies in a `preClose` hook.
+   */
+  staysOpen?: boolean;
+}
+
+/** Whose share of the server a call uses. A stranger's slow mail must not hold up their neighbours' sign-ins. */
+function holderOf(caller: Callers[keyof Callers], request: FastifyRequest) {
+  if (!caller) return `${callerAddress(request)} ${request.routeOptions.url}`;
+  return "companyId" in caller ? caller.companyId : caller.userId;
 }
 
 export function addRoute<Described extends Endpoint>(
   app: FastifyInstance,
   endpoint: Described,
   handle: (call: Call<Described>) => Promise<ReplyOf<Described> | FastifyReply>,
-  options: Omit<RouteShorthandOptions, "schema" | "onRequest"> = {},
+  { staysOpen = false, ...options }: RouteOptions = {},
 ) {
-  const admitted = new WeakMap<FastifyRequest, { caller: Callers[keyof Callers]; at: number }>();
+  const { context, shares } = app;
+  const isPublic = endpoint.caller === "anyone";
+  const carriesFile = Boolean(endpoint.accepts ?? endpoint.returns);
+  // A file with no limit of its own is streamed to the disk.
+  const isStreamed = endpoint.accepts && !options.bodyLimit;
+  const { bodyLimit = isPublic ? smallBytes : usualBodyBytes } = options;
+
+  const admitted = new WeakMap<FastifyRequest, Admitted>();
   const admitCaller = ({ headers: { authorization, [companyHeader]: company } }: FastifyRequest) =>
-    admit(endpoint.caller, () => identify(app.context, authorization, company));
+    admit(endpoint.caller, () => shares.lookups.run(authorization ?? "", () => identify(context, authorization, company)));
+
+  // Before the body is read, so that a stranger cannot make the server take one in.
+  async function onRequest(request: FastifyRequest, reply: FastifyReply) {
+    const caller = await admitCaller(request);
+    const holder = holderOf(caller, request);
+    admitted.set(request, { caller, holder, at: context.now() });
+    if (!isStreamed) await shares.admitBody(holder, reply, { bodyLimit, isPublic });
+  }
+
+  async function answer(early: Admitted, request: FastifyRequest, reply: FastifyReply) {
+    if (staysOpen) request.raw.setTimeout(0);
+    else early.endTurn = await (carriesFile ? shares.transfers : shares.calls).begin(early.holder);
+    try {
+      const { params, query, body } = request;
+      const caller = context.now() - early.at < recheckAfterMs ? early.caller : await admitCaller(request);
+      const call = { params, query, body, caller, from: callerAddress(request), request, reply };
+      const result = await handle(call as unknown as Call<Described>);
+      // A handler that returns `reply` has answered by itself, and awaiting it waited for that answer's end.
+      if (!reply.sent && !reply.raw.destroyed) return result ?? {};
+    } finally {
+      early.endTurn?.();
+    }
+  }
+
   app.route({
-    ...options,
+    bodyLimit,
     method: endpoint.method,
     url: endpoint.path,
     schema: schemaOf(endpoint),
-    // Before the body is read, so that a stranger cannot make the server take one in.
-    onRequest: async (request) => {
-      admitted.set(request, { caller: await admitCaller(request), at: app.context.now() });
-    },
+    onRequest,
     handler: async (request, reply) => {
-      const { params, query, body } = request;
       const early = admitted.get(request);
-      const caller = early && app.context.now() - early.at < recheckAfterMs ? early.caller : await admitCaller(request);
-      const call = { params, query, body, caller, from: callerAddress(request), request, reply };
-      const answer = await handle(call as unknown as Call<Described>);
-      // A handler that returns `reply` has answered by itself, and awaiting it waited for that answer's end.
-      if (!reply.sent && !reply.raw.destroyed) return answer ?? {};
+      if (!early) throw new AppError("internal");
+      return shares.keepBodyFor(reply, answer(early, request, reply));
+    },
+    onSend: (request, reply, payload, done) => {
+      const early = admitted.get(request);
+      if (early && !carriesFile) {
+        // A slow link then costs its company some memory, and none of its turns.
+        early.endTurn?.();
+        shares.admitReply(early.holder, reply, payload);
+      }
+      done();
     },
   });
 }

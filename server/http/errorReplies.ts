@@ -1,6 +1,7 @@
 // Turns every failure into `{code, message}`, and keeps users' content out of the log.
 import { AppError } from "@restoration/core/protocol/errors";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
+import { databaseTrouble } from "../database/databaseTrouble";
 
 /** An error's kind and place, without its message: a failed query's holds the values that were bound. */
 export function describeForLog(error: unknown): { type: string; message: string; stack: string } {
@@ -22,17 +23,19 @@ function toAppError(error: FastifyError, request: FastifyRequest) {
     return new AppError("invalid", `${field}: ${problem.message}`);
   }
   if (error.statusCode === 413) {
-    const limit = request.routeOptions.bodyLimit / 1024 / 1024;
-    return new AppError("too_large", `That request is over the limit of ${limit} MB`);
+    const kilobytes = request.routeOptions.bodyLimit / 1024;
+    const limit = kilobytes < 1024 ? `${kilobytes} KB` : `${kilobytes / 1024} MB`;
+    return new AppError("too_large", `That request is over the limit of ${limit}`);
   }
   if (error.statusCode === 415) return new AppError("unsupported_type");
   if (error.statusCode === 429) return new AppError("rate_limited");
   if (error.statusCode !== undefined && error.statusCode < 500) return new AppError("invalid", error.message);
-  return new AppError("internal", undefined, { cause: error });
+  return databaseTrouble(error) ?? new AppError("internal", undefined, { cause: error });
 }
 
 export function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
-  const { status, code, message, cause } = toAppError(error, request);
+  const { status, code, message, cause, retryAfterSeconds } = toAppError(error, request);
   if (status >= 500) request.log.error({ err: cause ?? error }, code);
-  return reply.status(status).type("application/json").send({ code, message });
+  if (retryAfterSeconds) reply.header("retry-after", retryAfterSeconds);
+  return reply.status(status).type("application/json").send({ code, message, retryAfterSeconds });
 }

@@ -1,5 +1,6 @@
 // Starts one server process's API and app, and stops it without cutting a request short.
 import type { FastifyInstance } from "fastify";
+import { setTimeout as sleep } from "node:timers/promises";
 import { fileURLToPath } from "node:url";
 import { buildServer } from "../app";
 import { openContext } from "../context";
@@ -11,6 +12,8 @@ import { localAddress, resolveSettings } from "./resolveSettings";
 import { serveWebApp } from "./webApp";
 
 const drainDeadlineMs = 25_000;
+/** A database that does not answer must not keep the process alive. What it had not committed was not acknowledged. */
+const stopDeadlineMs = drainDeadlineMs + 3_000;
 
 async function openContextOrExplain(settings: Settings) {
   try {
@@ -54,7 +57,7 @@ export async function launchServer(mode: Settings["mode"], variables: Variables,
 
   const context = await openContextOrExplain(settings);
   const app = await buildServer(context);
-  const stop = () => drain(app).then(context.close);
+  const stop = () => Promise.race([drain(app).then(context.close), sleep(stopDeadlineMs, undefined, { ref: false })]);
   try {
     await serveWebApp(app, fileURLToPath(webFolder));
     const address = await listenOrExplain(app, variables);

@@ -21,7 +21,7 @@ export function addLogoRoutes(app: FastifyInstance) {
   const { context } = app;
 
   addRoute(app, putLogoEndpoint, ({ caller: { companyId }, query, request }) =>
-    receiveFile(request, logoKind, query.sha256, (tempFile, sha256) =>
+    receiveFile(request, { companyId, kind: logoKind, expectedSha256: query.sha256 }, (tempFile, sha256) =>
       inCompanyCommit(context.db, companyId, async (commit) => {
         const logoUrl = logoUrlFor(sha256);
         await writeLogoUrl(commit, logoUrl);

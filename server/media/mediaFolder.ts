@@ -2,8 +2,9 @@
 import { randomUUID } from "node:crypto";
 import { mkdir, open, readdir, rename, rm, stat, type FileHandle } from "node:fs/promises";
 import { dirname, join } from "node:path";
-import { AppError } from "@restoration/core/protocol/errors";
+import pLimit from "p-limit";
 import type { ServerContext } from "../context";
+import { serverDiskFull } from "../database/databaseTrouble";
 
 type Located = Pick<ServerContext, "settings">;
 
@@ -41,6 +42,12 @@ async function flushFolder(path: string) {
   await folder.sync().finally(() => folder.close());
 }
 
+const inLongFlushTurn = pLimit(1);
+
+/** A large file's flush fills one of Node's four worker threads for long, and every request needs those. */
+const flushFile = (file: FileHandle, bytes: number) =>
+  bytes > 4 * 1024 * 1024 ? inLongFlushTurn(() => file.sync()) : file.sync();
+
 /** Runs `create`, making the folder of `path` first if it turns out to be missing. */
 async function inFolderOf<Result>(path: string, create: () => Promise<Result>) {
   try {
@@ -58,7 +65,7 @@ async function inFolderOf<Result>(path: string, create: () => Promise<Result>) {
 /** Writes a temp file and hands it to `take`. Unless `take` stores it, nothing is left behind. */
 export async function withTempFile<Result>(
   context: Located,
-  { write, inspect }: { write(file: FileHandle): Promise<void>; inspect?(path: string): Promise<void> },
+  { write, inspect }: { write(file: FileHandle): Promise<number | void>; inspect?(path: string): Promise<void> },
   take: (tempFile: TempFile) => Promise<Result>,
 ) {
   const path = storedPath(context, `${tempFilesKey}/${randomUUID()}`);
@@ -73,12 +80,12 @@ export async function withTempFile<Result>(
   try {
     const file = await inFolderOf(path, () => open(path, "wx", 0o600));
     await write(file)
-      .then(() => Promise.all([file.sync(), inspect?.(path)]))
+      .then((bytes) => Promise.all([flushFile(file, bytes ?? 0), inspect?.(path)]))
       .finally(() => file.close());
     return await take({ path, storeAs });
   } catch (error) {
     if (!isSystemError(error, "ENOSPC", "EDQUOT")) throw error;
-    throw new AppError("storage_full", "The server's disk is full. Tell whoever runs the server", { cause: error });
+    throw serverDiskFull(error);
   } finally {
     if (!stored) await rm(path, { force: true });
   }
@@ -90,6 +97,18 @@ export async function removeStored(context: Located, key: string) {
   const path = storedPath(context, key);
   await rm(path, { recursive: true, force: true });
   await unlessMissing(flushFolder(dirname(path)));
+}
+
+/** The bytes of every file in a folder and below it. */
+export async function measureStored(context: Located, key: string): Promise<number> {
+  const entries = (await unlessMissing(readdir(storedPath(context, key), { withFileTypes: true }))) ?? [];
+  let bytes = 0;
+  for (const entry of entries) {
+    const inner = `${key}/${entry.name}`;
+    if (entry.isDirectory()) bytes += await measureStored(context, inner);
+    else bytes += (await unlessMissing(stat(storedPath(context, inner))))?.size ?? 0;
+  }
+  return bytes;
 }
 
 /** Removes what a killed process left half written. File times are the system's, so `now` is too. */

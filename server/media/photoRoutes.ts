@@ -12,6 +12,7 @@ import sharp from "sharp";
 import type { ServerContext } from "../context";
 import { addRoute } from "../http/addRoute";
 import { inCompanyCommit } from "../sync/companyCommit";
+import { inDecodingTurn } from "./decoding";
 import { photoKind, requireWholeImage, unreadableImage } from "./fileKinds";
 import { livePhoto } from "./liveRecords";
 import { openStored, storedPath, withTempFile } from "./mediaFolder";
@@ -44,17 +45,25 @@ export function addPhotoRoutes(app: FastifyInstance) {
   const { context } = app;
 
   addRoute(app, putPhotoEndpoint, ({ caller: { companyId }, params: { id }, request }) =>
-    receiveFile(request, photoKind, undefined, (tempFile, sha256) =>
-      inCompanyCommit(context.db, companyId, async ({ tx, write }) => {
-        // Read only now, under the lock: it may have been edited, uploaded or deleted while the bytes came in.
-        const photo = await livePhoto(tx, companyId, id);
-        if (photo.sha256 && photo.sha256 !== sha256) throw new AppError("upload_damaged");
-        if (!photo.sha256) await requireWholeImage(tempFile.path);
-        const remoteKey = photoKey(photo);
-        await tempFile.storeAs(remoteKey, () => write(photo.remoteKey ? [] : [{ ...photo, remoteKey, sha256 }]));
-        return { remoteKey };
-      }),
-    ).catch(async (error: unknown) => {
+    receiveFile(request, { companyId, kind: photoKind }, async (tempFile, sha256) => {
+      const store = (isKnownWhole: boolean) =>
+        inCompanyCommit(context.db, companyId, async ({ tx, write }) => {
+          // Read only now, under the lock: it may have been edited, uploaded or deleted while the bytes came in.
+          const photo = await livePhoto(tx, companyId, id);
+          if (photo.sha256 && photo.sha256 !== sha256) throw new AppError("upload_damaged");
+          if (!photo.sha256 && !isKnownWhole) return undefined;
+          const remoteKey = photoKey(photo);
+          await tempFile.storeAs(remoteKey, () => write(photo.remoteKey ? [] : [{ ...photo, remoteKey, sha256 }]));
+          return { remoteKey };
+        });
+      let stored = await store(false);
+      // Decoding is too slow to do under the lock.
+      while (!stored) {
+        await inDecodingTurn(companyId, tempFile.path, () => requireWholeImage(tempFile.path));
+        stored = await store(true);
+      }
+      return stored;
+    }).catch(async (error: unknown) => {
       // That there is no such photo says more than what was wrong with its bytes.
       if (hasCode(error, "unsupported_type", "file_unreadable")) await livePhoto(context.db, companyId, id);
       throw error;
@@ -68,7 +77,10 @@ export function addPhotoRoutes(app: FastifyInstance) {
 
   addRoute(app, getThumbnailEndpoint, async ({ caller, params, reply }) => {
     const photo = await uploadedPhoto(context, caller.companyId, params.id);
-    const thumbnail = (await openStored(context, thumbnailKey(photo))) ?? (await makeThumbnail(context, photo));
+    const made = () => openStored(context, thumbnailKey(photo));
+    // Whoever had the turn before may have asked for the same one.
+    const make = async () => (await made()) ?? makeThumbnail(context, photo);
+    const thumbnail = (await made()) ?? (await inDecodingTurn(photo.companyId, storedPath(context, photoKey(photo)), make));
     return sendFile(reply, thumbnail, getThumbnailEndpoint.returns);
   });
 }

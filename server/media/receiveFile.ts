@@ -5,6 +5,13 @@ import { AppError } from "@restoration/core/protocol/errors";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import type { FileKind } from "./fileKinds";
 import { withTempFile, type TempFile } from "./mediaFolder";
+import type { StorageQuota } from "./storageQuota";
+
+declare module "fastify" {
+  interface FastifyInstance {
+    withRoom: StorageQuota;
+  }
+}
 
 const longestSilenceMs = 2 * 60_000;
 /** The network delivers 64 KB at a time, and each write costs a trip to another thread. */
@@ -30,25 +37,26 @@ async function* chunksOf({ raw }: FastifyRequest) {
 
 export async function receiveFile<Result>(
   request: FastifyRequest,
-  kind: FileKind,
-  expectedSha256: string | undefined,
+  { companyId, kind, expectedSha256 }: { companyId: string; kind: FileKind; expectedSha256?: string },
   take: (tempFile: TempFile, sha256: string) => Promise<Result>,
 ) {
   function checkSize(bytes: number) {
     if (bytes <= kind.maxBytes) return;
     throw new AppError("too_large", `That ${kind.noun} is over the limit of ${kind.maxBytes / 1024 / 1024} MB`);
   }
-  checkSize(Number(request.headers["content-length"] ?? 0));
+  const declaredBytes = Number(request.headers["content-length"] ?? 0);
+  checkSize(declaredBytes);
 
   const hash = createHash("sha256");
   const start = Buffer.alloc(kind.signature.length);
   let sha256 = "";
 
-  async function write(file: FileHandle) {
+  async function write(file: FileHandle, growTo: (bytes: number) => Promise<void>) {
     const unwritten: Buffer[] = [];
     let size = 0;
     let written = 0;
     async function writeOut() {
+      await growTo(size);
       written += (await file.writev(unwritten.splice(0))).bytesWritten;
       // A disk that fills in the middle of a write reports no error, only fewer bytes.
       if (written < size) throw Object.assign(new Error("A write was cut short"), { code: "ENOSPC" });
@@ -67,7 +75,13 @@ export async function receiveFile<Result>(
     if (!start.equals(kind.signature)) {
       throw new AppError("unsupported_type", `A ${kind.noun} must be a ${kind.format} file`);
     }
+    return size;
   }
 
-  return withTempFile(request.server.context, { write, inspect: kind.inspect }, (tempFile) => take(tempFile, sha256));
+  const { context, withRoom } = request.server;
+  return withRoom(companyId, async (growTo) => {
+    await growTo(declaredBytes);
+    const steps = { write: (file: FileHandle) => write(file, growTo), inspect: kind.inspect };
+    return withTempFile(context, steps, (tempFile) => take(tempFile, sha256));
+  });
 }

@@ -3,26 +3,23 @@ import { jobAccess } from "@restoration/core/access/jobAccess";
 import { AppError } from "@restoration/core/protocol/errors";
 import { printEndpoint, printLimits } from "@restoration/core/protocol/printing";
 import type { FastifyInstance } from "fastify";
-import pLimit from "p-limit";
 import { readEntitlement } from "../billing/entitlement";
 import { addRoute } from "../http/addRoute";
+import { createTurns } from "../http/turns";
 import { findChromium } from "../launch/chromium";
 import { findRecord } from "../sync/readRecords";
 import { printHtml } from "./printHtml";
-
-/** Each one that waits holds its HTML in memory. */
-const mostWaiting = 8;
 
 export async function printingRoutes(app: FastifyInstance) {
   const { context } = app;
   const chromiumPath = context.settings.browserPrinting && findChromium();
   if (!chromiumPath) return;
 
-  const inTurn = pLimit(1);
+  const turns = createTurns({ each: 1, all: 1, longestWaitMs: printLimits.deadlineMs / 2 });
   const closing = new AbortController();
   app.addHook("onClose", async () => {
     closing.abort();
-    await inTurn(() => undefined);
+    await turns.run("", async () => undefined);
   });
 
   app.removeAllContentTypeParsers();
@@ -40,11 +37,10 @@ export async function printingRoutes(app: FastifyInstance) {
 
       const html = request.body;
       if (!Buffer.isBuffer(html)) throw new AppError("invalid", "Send the report's HTML");
-      if (inTurn.activeCount + inTurn.pendingCount >= mostWaiting)
-        throw new AppError("unavailable", "The server is busy printing. Try again shortly");
 
       const signal = AbortSignal.any([closing.signal, AbortSignal.timeout(printLimits.deadlineMs)]);
-      return reply.type(printEndpoint.returns).send(await inTurn(() => printHtml({ html, chromiumPath, signal })));
+      const pdf = await turns.run(caller.companyId, () => printHtml({ html, chromiumPath, signal }));
+      return reply.type(printEndpoint.returns).send(pdf);
     },
     { bodyLimit: printLimits.htmlBytes },
   );

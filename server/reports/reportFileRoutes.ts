@@ -37,7 +37,7 @@ export async function reportFileRoutes(app: FastifyInstance) {
     const generatedAt = query.generatedAt ? Math.min(Date.parse(query.generatedAt), now) : now;
     await requireDownloadRight(context, companyId, jobId, generatedAt);
 
-    return receiveFile(request, reportKind, query.sha256, (tempFile, sha256) =>
+    return receiveFile(request, { companyId, kind: reportKind, expectedSha256: query.sha256 }, (tempFile, sha256) =>
       inCompanyCommit(context.db, companyId, async (commit) => {
         await liveJob(commit.tx, companyId, jobId);
         const upload = { id: query.id, jobId, sha256, generatedAt: toInstant(generatedAt) };

@@ -3,7 +3,10 @@ import { randomBytes } from "node:crypto";
 import { AppError } from "@restoration/core/protocol/errors";
 import { jobIdOf, type SyncedRecord } from "@restoration/core/records/entities";
 import { eq, sql } from "drizzle-orm";
+import { PgTransaction } from "drizzle-orm/pg-core";
 import type { Database } from "../database/openDatabase";
+import { liftStatementTimeout } from "../database/openPool";
+import { createTurns } from "../http/turns";
 import { sealedText } from "./seals";
 import { commits, companyCounters, records, sealKeys, type RecordHistory } from "./tables";
 
@@ -32,6 +35,7 @@ export async function createCompanyCounter(tx: Database, companyId: string) {
 
 /** The counter goes first, so that a writer still at work finishes and no other can start. */
 export async function deleteCompanyData(tx: Database, companyId: string) {
+  await liftStatementTimeout(tx);
   await tx.delete(companyCounters).where(eq(companyCounters.companyId, companyId));
   await tx.delete(records).where(eq(records.companyId, companyId));
 }
@@ -44,13 +48,21 @@ const replacingHeld = sql`on conflict (company_id, id) do update
 const column = (values: readonly (string | null | undefined)[]) =>
   sql`string_to_array(${values.join("\n")}, E'\n', '')`;
 
+/** One writer and the next. The rest wait without a connection, or one blocked company could take them all. */
+const writers = createTurns({ each: 2, longestWaitMs: 15_000 });
+
+function inTransaction<Result>(db: Database, companyId: string, work: (tx: Database) => Promise<Result>) {
+  const transact = () => db.transaction(work);
+  return db instanceof PgTransaction ? transact() : writers.run(companyId, transact);
+}
+
 /** `db` may itself be a transaction. */
 export function inCompanyCommit<Result>(
   db: Database,
   companyId: string,
   work: (commit: SyncCommit) => Promise<Result>,
 ): Promise<Result> {
-  return db.transaction(async (tx) => {
+  return inTransaction(db, companyId, async (tx) => {
     const [counter] = await tx
       .select({ startNumber: companyCounters.lastNumber, sealKey: sealKeys.key })
       .from(companyCounters)

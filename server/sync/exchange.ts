@@ -13,6 +13,9 @@ import { readChanges } from "./readChanges";
 import { readPage, readCompanyRows } from "./readPage";
 import { takeChanges } from "./takeChanges";
 
+export const tooManyChanges = () =>
+  new AppError("too_large", `Send at most ${limits.syncChanges.toLocaleString("en-US")} changes at a time`);
+
 async function pull(context: ServerContext, { companyId }: CompanyMember, request: SyncRequest, position: number) {
   const page = await readPage(context.db, companyId, { after: position, size: request.pageSize });
   return { ...page, results: [], entitlement: await readEntitlement(context, context.db, companyId) };
@@ -39,9 +42,7 @@ export async function exchange(context: ServerContext, caller: CompanyMember, re
   const now = context.now();
   const { companyId } = caller;
   const sentCount = request.changes.length + (request.recovered?.length ?? 0);
-  if (sentCount > limits.syncChanges) {
-    throw new AppError("too_large", `Send at most ${limits.syncChanges.toLocaleString("en-US")} changes at a time`);
-  }
+  if (sentCount > limits.syncChanges) throw tooManyChanges();
 
   const given = parseCursor(request.cursor);
   await recheckCompany(context, companyId);

@@ -4,12 +4,19 @@ import { syncEndpoint } from "@restoration/core/protocol/sync";
 import { limits } from "@restoration/core/records/limits";
 import type { FastifyInstance } from "fastify";
 import { addRoute } from "../http/addRoute";
-import { exchange } from "./exchange";
+import { holdsTooManyValues } from "../http/holdsTooManyValues";
+import { exchange, tooManyChanges } from "./exchange";
+
+/** More than the largest record has, with the version of each of its fields. */
+const valuesPerChange = 150;
 
 export async function syncRoutes(app: FastifyInstance) {
   const { context } = app;
   // By default one key named __proto__ would fail the whole request.
-  app.addContentTypeParser("application/json", { parseAs: "string" }, app.getDefaultJsonParser("remove", "remove"));
+  const parse = app.getDefaultJsonParser("remove", "remove");
+  app.addContentTypeParser("application/json", { parseAs: "buffer" }, (request, body: Buffer, done) =>
+    holdsTooManyValues(body, limits.syncChanges * valuesPerChange) ? done(tooManyChanges()) : parse(request, body.toString(), done),
+  );
   await app.register(compress, {
     encodings: ["gzip"],
     globalDecompression: false,

@@ -47,16 +47,18 @@ export class SyncLoop {
     const { clock, random, reportError } = this.base;
     this.waiting = undefined;
     this.cancelTimer?.();
+    let askedWaitMs = 0;
     try {
       if (signal.aborted) throw new AppError("offline");
       await this.run(signal);
       this.failures = 0;
     } catch (error) {
       this.failures++;
-      if (!(error instanceof AppError)) reportError(error);
+      if (error instanceof AppError) askedWaitMs = (error.retryAfterSeconds ?? 0) * 1000;
+      else reportError(error);
       throw error;
     } finally {
-      const delayMs = this.failures === 0 ? pollIntervalMs : backoffDelay(this.failures - 1, random);
+      const delayMs = this.failures === 0 ? pollIntervalMs : askedWaitMs + backoffDelay(this.failures - 1, random);
       if (this.isStarted) this.cancelTimer = clock.schedule(delayMs, () => this.wake());
     }
   }

@@ -1,0 +1,92 @@
+// How much a company may store, and how much of the disk uploads leave free. Records count towards neither.
+import { statfs } from "node:fs/promises";
+import { AppError } from "@restoration/core/protocol/errors";
+import { and, isNull } from "drizzle-orm";
+import { paymentsOf } from "../billing/entitlement";
+import { ledger } from "../billing/tables";
+import type { ServerContext } from "../context";
+import { serverDiskFull } from "../database/databaseTrouble";
+import { measureStored } from "./mediaFolder";
+
+const gigabyte = 1024 ** 3;
+/** Having added this share of a quota, a process measures again, and so learns what the others have added. */
+const measureAfterShare = 1 / 20;
+
+interface Usage {
+  /** What was on the disk when it was last measured. */
+  measured: number;
+  added: number;
+  /** Claimed by uploads that are still arriving. */
+  arriving: number;
+  measuring?: Promise<void>;
+  /** A company that keeps trying at its limit may keep the disk busy for a tenth of the time at most. */
+  restsUntil: number;
+}
+
+async function requireReserve({ settings }: ServerContext, wantedBytes: number) {
+  const { bavail, blocks, bsize } = await statfs(settings.dataDir);
+  const reserve = settings.diskReserve ?? Math.min(gigabyte, (blocks * bsize) / 10);
+  if (bavail * bsize - wantedBytes < reserve) throw serverDiskFull();
+}
+
+const hasPaid = async (context: ServerContext, companyId: string) =>
+  (await context.db.$count(ledger, and(paymentsOf(context, companyId), isNull(ledger.refundedAt)))) > 0;
+
+function overQuota(quota: number, canRise: boolean) {
+  const size = Number((quota / gigabyte).toPrecision(3));
+  const remedy = canRise ? "Subscribe or buy an unlock for more" : "Ask whoever runs the server for more";
+  return new AppError("storage_full", `The company's ${size} GB of storage is full. ${remedy}, or delete old jobs`);
+}
+
+/** The disk is the only record of use, so no crash, deletion or restore can leave a count wrong. */
+export function createStorageQuota(context: ServerContext) {
+  const usages = new Map<string, Usage>();
+
+  async function measure(companyId: string, usage: Usage) {
+    const start = performance.now();
+    const { added } = usage;
+    usage.measured = await measureStored(context, companyId);
+    usage.added -= added;
+    const tookMs = performance.now() - start;
+    usage.restsUntil = tookMs < 100 ? 0 : start + 10 * tookMs;
+  }
+
+  async function requireQuota(companyId: string, usage: Usage) {
+    const { free, paid } = context.settings.storageQuota;
+    const used = () => usage.measured + usage.added + usage.arriving;
+    if (used() <= Math.min(free, paid) && usage.added < free * measureAfterShare) return;
+
+    const isPaid = await hasPaid(context, companyId);
+    const quota = isPaid ? paid : free;
+    const isInDoubt = used() > quota && performance.now() >= usage.restsUntil;
+    if (isInDoubt || usage.added >= quota * measureAfterShare) {
+      await (usage.measuring ??= measure(companyId, usage).finally(() => (usage.measuring = undefined)));
+    }
+    if (used() > quota) throw overQuota(quota, !isPaid && paid > free);
+  }
+
+  /** `upload` calls `growTo` with its size before it writes. It has stored that much unless it throws. */
+  return async function withRoom<Result>(
+    companyId: string,
+    upload: (growTo: (bytes: number) => Promise<void>) => Promise<Result>,
+  ) {
+    const usage = usages.get(companyId) ?? { measured: Infinity, added: 0, arriving: 0, restsUntil: 0 };
+    usages.set(companyId, usage);
+    let claimed = 0;
+    try {
+      const result = await upload(async (bytes) => {
+        if (bytes <= claimed) return;
+        const more = bytes - claimed;
+        usage.arriving += more;
+        claimed = bytes;
+        await Promise.all([requireQuota(companyId, usage), requireReserve(context, more)]);
+      });
+      usage.added += claimed;
+      return result;
+    } finally {
+      usage.arriving -= claimed;
+    }
+  };
+}
+
+export type StorageQuota = ReturnType<typeof createStorageQuota>;
