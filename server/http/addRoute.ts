@@ -65,7 +65,9 @@ export function addRoute<Described extends Endpoint>(
 
   const admitted = new WeakMap<FastifyRequest, Admitted>();
   const admitCaller = ({ headers: { authorization, [companyHeader]: company } }: FastifyRequest) =>
-    admit(endpoint.caller, () => shares.lookups.run(authorization ?? "", () => identify(context, authorization, company)));
+    admit(endpoint.caller, () =>
+      shares.lookups.run(authorization ?? "", () => identify(context, authorization, company)),
+    );
 
   // Before the body is read, so that a stranger cannot make the server take one in.
   async function onRequest(request: FastifyRequest, reply: FastifyReply) {

@@ -13,7 +13,8 @@ interface TurnRules {
 const longestLine = 256;
 const shortly = { retryAfterSeconds: 5 };
 
-export const tooManyAtOnce = () => new AppError("rate_limited", "Too many requests at once. Try again shortly", shortly);
+export const tooManyAtOnce = () =>
+  new AppError("rate_limited", "Too many requests at once. Try again shortly", shortly);
 export const serverBusy = () => new AppError("unavailable", "The server is busy. Try again shortly", shortly);
 
 export function createTurns({ each, all = Infinity, longestWaitMs }: TurnRules) {

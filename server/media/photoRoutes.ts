@@ -80,7 +80,8 @@ export function addPhotoRoutes(app: FastifyInstance) {
     const made = () => openStored(context, thumbnailKey(photo));
     // Whoever had the turn before may have asked for the same one.
     const make = async () => (await made()) ?? makeThumbnail(context, photo);
-    const thumbnail = (await made()) ?? (await inDecodingTurn(photo.companyId, storedPath(context, photoKey(photo)), make));
+    const thumbnail =
+      (await made()) ?? (await inDecodingTurn(photo.companyId, storedPath(context, photoKey(photo)), make));
     return sendFile(reply, thumbnail, getThumbnailEndpoint.returns);
   });
 }

@@ -1,9 +1,7 @@
 // How much a company may store, and how much of the disk uploads leave free. Records count towards neither.
 import { statfs } from "node:fs/promises";
 import { AppError } from "@restoration/core/protocol/errors";
-import { and, isNull } from "drizzle-orm";
-import { paymentsOf } from "../billing/entitlement";
-import { ledger } from "../billing/tables";
+import { hasPaid } from "../billing/entitlement";
 import type { ServerContext } from "../context";
 import { serverDiskFull } from "../database/databaseTrouble";
 import { measureStored } from "./mediaFolder";
@@ -29,9 +27,6 @@ async function requireReserve({ settings }: ServerContext, wantedBytes: number) 
   if (bavail * bsize - wantedBytes < reserve) throw serverDiskFull();
 }
 
-const hasPaid = async (context: ServerContext, companyId: string) =>
-  (await context.db.$count(ledger, and(paymentsOf(context, companyId), isNull(ledger.refundedAt)))) > 0;
-
 function overQuota(quota: number, canRise: boolean) {
   const size = Number((quota / gigabyte).toPrecision(3));
   const remedy = canRise ? "Subscribe or buy an unlock for more" : "Ask whoever runs the server for more";
@@ -56,7 +51,7 @@ export function createStorageQuota(context: ServerContext) {
     const used = () => usage.measured + usage.added + usage.arriving;
     if (used() <= Math.min(free, paid) && usage.added < free * measureAfterShare) return;
 
-    const isPaid = await hasPaid(context, companyId);
+    const isPaid = await hasPaid(context, context.db, companyId);
     const quota = isPaid ? paid : free;
     const isInDoubt = used() > quota && performance.now() >= usage.restsUntil;
     if (isInDoubt || usage.added >= quota * measureAfterShare) {

@@ -15,7 +15,9 @@ export async function syncRoutes(app: FastifyInstance) {
   // By default one key named __proto__ would fail the whole request.
   const parse = app.getDefaultJsonParser("remove", "remove");
   app.addContentTypeParser("application/json", { parseAs: "buffer" }, (request, body: Buffer, done) =>
-    holdsTooManyValues(body, limits.syncChanges * valuesPerChange) ? done(tooManyChanges()) : parse(request, body.toString(), done),
+    holdsTooManyValues(body, limits.syncChanges * valuesPerChange)
+      ? done(tooManyChanges())
+      : parse(request, body.toString(), done),
   );
   await app.register(compress, {
     encodings: ["gzip"],
