@@ -25,12 +25,18 @@ export const companyEntity = defineEntity({
     lengthUnit: "m",
     moistureScale: "WME",
     logoUrl: null,
+    logoLost: false,
     freeUnlockUsed: false,
   },
-  owned: { logoUrl: z.string().nullable(), freeUnlockUsed: z.boolean() },
+  owned: {
+    logoUrl: z.string().nullable(),
+    /** The server's disk lacks the logo, so an owner's phone that has it sends it again. */
+    logoLost: z.boolean(),
+    freeUnlockUsed: z.boolean(),
+  },
   writtenBy: "owner",
   passesLock: () => true,
-  file: { kind: "logo", keyField: "logoUrl" },
+  file: { kind: "logo", extension: "png", keyField: "logoUrl" },
   wording: {
     name: "Name",
     phone: "Phone",

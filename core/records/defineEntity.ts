@@ -51,7 +51,7 @@ interface Rules<Stored, Written> {
   /** The field that the server fills with the user who made it. */
   author?: FieldName<Stored>;
   /** Its bytes travel apart from it. The server sets `keyField` once it has them. */
-  file?: { kind: FileKind; keyField: FieldName<Stored> };
+  file?: { kind: FileKind; extension: string; keyField: FieldName<Stored> };
   /** What a new record takes from the company for the fields that it leaves out. */
   fromCompany?(company: CompanyDefaults): Partial<Written>;
   /** Fields worked out again after each edit. */

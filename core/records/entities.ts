@@ -39,6 +39,8 @@ export const isEntityName = (name: string): name is EntityName => Object.hasOwn(
 
 export const kindOf = (entity: EntityName): Kind => entities[entity];
 export const allKinds = Object.values(entities) as (Kind & { name: EntityName })[];
+/** The kinds whose records belong to a job, and have a file each. */
+export const jobFileKinds = allKinds.filter(({ file, parents }) => file && parents);
 
 /** A stored row as code reads it, with the fields that were added since it was written. It no longer fits its seal. */
 export function withDefaults<Row extends SyncedRecord>(row: Row): Row {

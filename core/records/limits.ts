@@ -15,3 +15,9 @@ export const limits = {
   attemptsPerAddress: 10,
   attemptWindowMs: 15 * 60_000,
 } as const;
+
+/** "15 MB", "1.2 GB". */
+export function formatBytes(bytes: number) {
+  const megabytes = bytes / megabyte;
+  return megabytes < 1024 ? `${Number(megabytes.toFixed(1))} MB` : `${Number((megabytes / 1024).toFixed(1))} GB`;
+}

@@ -23,7 +23,7 @@ export const photoEntity = defineEntity({
   times: { takenAt: "stamped" },
   freeText: ["caption"],
   fixed: ["sha256"],
-  file: { kind: "photo", keyField: "remoteKey" },
+  file: { kind: "photo", extension: "jpg", keyField: "remoteKey" },
   passesLock: (fields) => touchesOnly(fields, "inReport"),
   wording: { caption: "Caption", chamberId: "Chamber", inReport: "In the report" },
 });

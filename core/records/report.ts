@@ -8,11 +8,17 @@ export const reportEntity = defineEntity({
   noun: "report",
   writable: {},
   defaults: {},
-  owned: { jobId: recordId, storageKey: z.string(), sha256: sha256Hex, generatedAt: instant, version: z.int() },
+  owned: {
+    jobId: recordId,
+    storageKey: z.string().nullable(),
+    sha256: sha256Hex,
+    generatedAt: instant,
+    version: z.int(),
+  },
   writtenBy: "server",
   parents: { jobId: "job" },
   list: { name: "reports", by: "generatedAt" },
-  file: { kind: "report", keyField: "storageKey" },
+  file: { kind: "report", extension: "pdf", keyField: "storageKey" },
 });
 
 export type Report = z.infer<typeof reportEntity.record>;

@@ -24,6 +24,7 @@ export function openFileStore({ userId, companyId }: Pick<Identity, "userId" | "
       const folder = new Directory(root(), name);
       return folder.exists ? folder.list().map((entry) => `${name}/${entry.name}`) : [];
     },
+    bytesUsed: async () => root().size ?? 0,
     remove: async (path) => existing(path)?.delete(),
     async eraseAll() {
       if (root().exists) root().delete();

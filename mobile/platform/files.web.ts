@@ -1,5 +1,5 @@
 // A browser keeps the files in IndexedDB, one database for each user in each company.
-import { clear, createStore, del, get, keys, set } from "idb-keyval";
+import { clear, createStore, del, get, keys, set, values } from "idb-keyval";
 import type * as phone from "./files";
 
 export const openFileStore: typeof phone.openFileStore = ({ userId, companyId }) => {
@@ -26,6 +26,7 @@ export const openFileStore: typeof phone.openFileStore = ({ userId, companyId })
       return addresses.get(path);
     },
     list: async (folder) => (await keys<string>(store)).filter((path) => path.startsWith(`${folder}/`)),
+    bytesUsed: async () => (await values<Blob>(store)).reduce((bytes, { size }) => bytes + size, 0),
     async remove(path) {
       await del(path, store);
       forget(path);

@@ -2,6 +2,7 @@ import { AccountCard } from "@/components/accounts/AccountCard";
 import { CompanySummary } from "@/components/accounts/CompanySummary";
 import { InvitationOffers } from "@/components/accounts/InvitationOffers";
 import { OwnerSettings } from "@/components/accounts/OwnerSettings";
+import { StorageCard } from "@/components/photos/StorageCard";
 import { Header } from "@/components/shared/Header";
 import { Page } from "@/components/shared/Page";
 import { useUnsentCount } from "@/hooks/useUnsentCount";
@@ -12,7 +13,12 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
   const { identity } = useWorkspace();
   const unsentCount = useUnsentCount();
   const offers = <InvitationOffers unsentCount={unsentCount} />;
-  const account = <AccountCard unsentCount={unsentCount} />;
+  const account = (
+    <>
+      <StorageCard />
+      <AccountCard unsentCount={unsentCount} />
+    </>
+  );
   if (identity.role === "owner") return <OwnerSettings offers={offers} account={account} />;
 
   return (

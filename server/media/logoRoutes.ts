@@ -8,13 +8,14 @@ import { findRecord } from "../sync/readRecords";
 import { logoKind } from "./fileKinds";
 import { openStored, removeStored } from "./mediaFolder";
 import { receiveFile } from "./receiveFile";
+import { reconcileLogo } from "./reconcile";
 import { sendFile } from "./sendFile";
 import { logoKey } from "./storageKeys";
 
 async function writeLogoUrl({ tx, companyId, write }: CompanyCommit, logoUrl: string | null) {
   const company = await findRecord(tx, companyId, "company", companyId);
   if (!company) throw new AppError("no_company");
-  if (company.logoUrl !== logoUrl) await write([{ ...company, logoUrl }]);
+  if (company.logoUrl !== logoUrl || company.logoLost) await write([{ ...company, logoUrl, logoLost: false }]);
 }
 
 export function addLogoRoutes(app: FastifyInstance) {
@@ -39,7 +40,9 @@ export function addLogoRoutes(app: FastifyInstance) {
     }),
   );
 
-  addRoute(app, getLogoEndpoint, async ({ caller, reply }) =>
-    sendFile(reply, await openStored(context, logoKey(caller.companyId)), getLogoEndpoint.returns),
-  );
+  addRoute(app, getLogoEndpoint, async ({ caller: { companyId }, reply }) => {
+    const file = await openStored(context, logoKey(companyId));
+    if (!file) await reconcileLogo(app, companyId);
+    return sendFile(reply, file, getLogoEndpoint.returns);
+  });
 }

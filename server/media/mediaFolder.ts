@@ -1,5 +1,5 @@
 // The files on disk. Each is written and flushed under a random name, then renamed: it is there whole or not at all.
-import { randomUUID } from "node:crypto";
+import { createHash, randomUUID } from "node:crypto";
 import { mkdir, open, readdir, rename, rm, stat, type FileHandle } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import pLimit from "p-limit";
@@ -92,6 +92,17 @@ export async function withTempFile<Result>(
 }
 
 export const openStored = (context: Located, key: string) => unlessMissing(open(storedPath(context, key), "r"));
+
+export const listStored = async (context: Located, folderKey: string) =>
+  ((await unlessMissing(readdir(storedPath(context, folderKey)))) ?? []).map((name) => `${folderKey}/${name}`);
+
+export async function hashStored(context: Located, key: string) {
+  const file = await openStored(context, key);
+  if (!file) return undefined;
+  const hash = createHash("sha256");
+  for await (const chunk of file.createReadStream()) hash.update(chunk as Buffer);
+  return hash.digest("hex");
+}
 
 export async function removeStored(context: Located, key: string) {
   const path = storedPath(context, key);

@@ -6,16 +6,33 @@ import { addLogoRoutes } from "./logoRoutes";
 import { sweepTempFiles } from "./mediaFolder";
 import { addPhotoRoutes } from "./photoRoutes";
 import { streamBodies } from "./receiveFile";
+import { reconcileEverything } from "./reconcile";
 import { removeQueuedFiles } from "./removals";
 
 const housekeepingEveryMs = 2_000;
+const shortestReconcileWaitMs = 60_000;
+const longestReconcileWaitMs = 3_600_000;
+
+const pause = (ms: number, signal: AbortSignal) => Promise.allSettled([sleep(ms, undefined, { signal, ref: false })]);
 
 async function keepHouse({ context, log }: FastifyInstance, signal: AbortSignal) {
   const logFailure = (err: unknown) => log.error({ err }, "A file could not be removed; it will be tried again");
   while (!signal.aborted) {
     await removeQueuedFiles(context, logFailure).catch(logFailure);
     await sweepTempFiles(context).catch(logFailure);
-    await Promise.allSettled([sleep(housekeepingEveryMs, undefined, { signal, ref: false })]);
+    await pause(housekeepingEveryMs, signal);
+  }
+}
+
+/** Sooner after a loss, because a folder that was only unmounted will be back. */
+async function keepReconciling(app: FastifyInstance, signal: AbortSignal) {
+  let waitMs = shortestReconcileWaitMs;
+  while (!signal.aborted) {
+    const lost = await reconcileEverything(app, signal).catch((err: unknown) => {
+      app.log.error({ err }, "The files could not be checked against the records; it will be tried again");
+    });
+    waitMs = lost === 0 ? Math.min(waitMs * 2, longestReconcileWaitMs) : shortestReconcileWaitMs;
+    await pause(waitMs, signal);
   }
 }
 
@@ -27,9 +44,9 @@ export async function mediaRoutes(app: FastifyInstance) {
   addLogoRoutes(app);
 
   const closing = new AbortController();
-  let housekeeping: Promise<void> | undefined;
+  let housekeeping: Promise<unknown> | undefined;
   app.addHook("onReady", async () => {
-    housekeeping = keepHouse(app, closing.signal);
+    housekeeping = Promise.all([keepHouse(app, closing.signal), keepReconciling(app, closing.signal)]);
   });
   app.addHook("onClose", async () => {
     closing.abort();

@@ -17,18 +17,13 @@ import { photoKind, requireWholeImage, unreadableImage } from "./fileKinds";
 import { livePhoto } from "./liveRecords";
 import { openStored, storedPath, withTempFile } from "./mediaFolder";
 import { receiveFile } from "./receiveFile";
+import { openFileOf } from "./reconcile";
 import { sendFile } from "./sendFile";
-import { photoKey, thumbnailKey } from "./storageKeys";
-
-async function uploadedPhoto({ db }: ServerContext, companyId: string, id: string) {
-  const photo = await livePhoto(db, companyId, id);
-  if (!photo.remoteKey) throw new AppError("file_missing");
-  return photo;
-}
+import { fileKey, thumbnailKey } from "./storageKeys";
 
 /** Made when first asked for: a company with one phone never needs any. */
 async function makeThumbnail(context: ServerContext, photo: Photo) {
-  const bytes = await sharp(storedPath(context, photoKey(photo)), { autoOrient: true, failOn: "none" })
+  const bytes = await sharp(storedPath(context, fileKey(photo)), { autoOrient: true, failOn: "none" })
     .resize(thumbnailLongSide, thumbnailLongSide, { fit: "inside", withoutEnlargement: true })
     .jpeg({ quality: 70 })
     .toBuffer()
@@ -52,7 +47,7 @@ export function addPhotoRoutes(app: FastifyInstance) {
           const photo = await livePhoto(tx, companyId, id);
           if (photo.sha256 && photo.sha256 !== sha256) throw new AppError("upload_damaged");
           if (!photo.sha256 && !isKnownWhole) return undefined;
-          const remoteKey = photoKey(photo);
+          const remoteKey = fileKey(photo);
           await tempFile.storeAs(remoteKey, () => write(photo.remoteKey ? [] : [{ ...photo, remoteKey, sha256 }]));
           return { remoteKey };
         });
@@ -71,17 +66,20 @@ export function addPhotoRoutes(app: FastifyInstance) {
   );
 
   addRoute(app, getPhotoEndpoint, async ({ caller, params, reply }) => {
-    const photo = await uploadedPhoto(context, caller.companyId, params.id);
-    return sendFile(reply, await openStored(context, photoKey(photo)), getPhotoEndpoint.returns);
+    const photo = await livePhoto(context.db, caller.companyId, params.id);
+    return sendFile(reply, await openFileOf(app, photo), getPhotoEndpoint.returns);
   });
 
   addRoute(app, getThumbnailEndpoint, async ({ caller, params, reply }) => {
-    const photo = await uploadedPhoto(context, caller.companyId, params.id);
+    const photo = await livePhoto(context.db, caller.companyId, params.id);
+    const original = await openFileOf(app, photo);
+    if (!original) throw new AppError("file_missing");
+    await original.close();
     const made = () => openStored(context, thumbnailKey(photo));
     // Whoever had the turn before may have asked for the same one.
     const make = async () => (await made()) ?? makeThumbnail(context, photo);
     const thumbnail =
-      (await made()) ?? (await inDecodingTurn(photo.companyId, storedPath(context, photoKey(photo)), make));
+      (await made()) ?? (await inDecodingTurn(photo.companyId, storedPath(context, fileKey(photo)), make));
     return sendFile(reply, thumbnail, getThumbnailEndpoint.returns);
   });
 }

@@ -1,18 +1,18 @@
 // A deletion notes its files in the same transaction, so that no crash can leave them behind.
-import type { SyncedRecord } from "@restoration/core/records/entities";
+import { kindOf, type SyncedRecord } from "@restoration/core/records/entities";
 import { eq, isNull, lt, or } from "drizzle-orm";
 import type { ServerContext } from "../context";
 import type { Database } from "../database/openDatabase";
 import type { CompanyCommit } from "../sync/companyCommit";
 import { removeStored } from "./mediaFolder";
-import { jobKey, photoKey, thumbnailKey } from "./storageKeys";
-import { fileRemovals } from "./tables";
+import { jobKey, fileKey, thumbnailKey } from "./storageKeys";
+import { fileRemovals, removedCompanies } from "./tables";
 
 const retryAfterMs = 60_000;
 
-function keysOf(record: SyncedRecord) {
+export function keysOf(record: SyncedRecord) {
   if (record.entity === "job") return [jobKey(record.companyId, record.id)];
-  return record.entity === "photo" ? [photoKey(record), thumbnailKey(record)] : [];
+  return "jobId" in record && kindOf(record.entity).file ? [fileKey(record), thumbnailKey(record)] : [];
 }
 
 export async function queueFileRemoval({ tx }: CompanyCommit, deletedRecords: readonly SyncedRecord[]) {
@@ -22,6 +22,7 @@ export async function queueFileRemoval({ tx }: CompanyCommit, deletedRecords: re
 
 export async function queueCompanyFileRemoval(tx: Database, companyId: string) {
   await tx.insert(fileRemovals).values({ key: companyId });
+  await tx.insert(removedCompanies).values({ id: companyId }).onConflictDoNothing();
 }
 
 /** Removing twice does no harm, so several processes may run this at once. */

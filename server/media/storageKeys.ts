@@ -1,5 +1,8 @@
 // Where each file lives in the media folder. Keys are made of validated ids only, and a job's files share one folder.
+import { kindOf, type EntityName } from "@restoration/core/records/entities";
+
 interface InJob {
+  entity: EntityName;
   companyId: string;
   jobId: string;
   id: string;
@@ -7,6 +10,6 @@ interface InJob {
 
 export const jobKey = (companyId: string, jobId: string) => `${companyId}/${jobId}`;
 export const logoKey = (companyId: string) => `${companyId}/logo.png`;
-export const photoKey = ({ companyId, jobId, id }: InJob) => `${jobKey(companyId, jobId)}/${id}.jpg`;
+export const fileKey = ({ entity, companyId, jobId, id }: InJob) =>
+  `${jobKey(companyId, jobId)}/${id}.${kindOf(entity).file?.extension}`;
 export const thumbnailKey = ({ companyId, jobId, id }: InJob) => `${jobKey(companyId, jobId)}/${id}.thumbnail.jpg`;
-export const reportKey = ({ companyId, jobId, id }: InJob) => `${jobKey(companyId, jobId)}/${id}.pdf`;

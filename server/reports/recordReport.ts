@@ -3,33 +3,39 @@ import { randomUUID } from "node:crypto";
 import { AppError } from "@restoration/core/protocol/errors";
 import type { Report } from "@restoration/core/records/report";
 import { and, eq } from "drizzle-orm";
-import { reportKey } from "../media/storageKeys";
+import { fileKey } from "../media/storageKeys";
 import type { CompanyCommit } from "../sync/companyCommit";
 import { listRecords } from "../sync/readRecords";
 import { records } from "../sync/tables";
 
 type UploadedReport = Pick<Report, "jobId" | "sha256" | "generatedAt"> & { id: string | undefined };
 
+/** Gives the key to store the PDF under. */
 export async function recordReport({ tx, companyId, write }: CompanyCommit, upload: UploadedReport, now: string) {
   const earlier = await listRecords(tx, companyId, "report", upload.jobId);
   const repeated = earlier.find(({ id, sha256 }) => sha256 === upload.sha256 && id === (upload.id ?? id));
-  if (repeated) return repeated;
+  if (repeated) {
+    const storageKey = fileKey(repeated);
+    if (!repeated.storageKey) await write([{ ...repeated, storageKey }]);
+    return storageKey;
+  }
 
   const id = upload.id ?? randomUUID();
   if ((await tx.$count(records, and(eq(records.companyId, companyId), eq(records.id, id)))) > 0) {
     throw new AppError("conflict", "That id belongs to another record");
   }
+  const storageKey = fileKey({ entity: "report", companyId, jobId: upload.jobId, id });
   const report: Report = {
     ...upload,
     entity: "report",
     id,
     companyId,
-    storageKey: reportKey({ companyId, jobId: upload.jobId, id }),
+    storageKey,
     version: Math.max(0, ...earlier.map(({ version }) => version)) + 1,
     createdAt: now,
     updatedAt: now,
     deletedAt: null,
   };
   await write([report]);
-  return report;
+  return storageKey;
 }

@@ -11,8 +11,8 @@ import type { ServerContext } from "../context";
 import { addRoute } from "../http/addRoute";
 import { reportKind } from "../media/fileKinds";
 import { liveJob } from "../media/liveRecords";
-import { openStored } from "../media/mediaFolder";
 import { receiveFile, streamBodies } from "../media/receiveFile";
+import { openFileOf } from "../media/reconcile";
 import { sendFile } from "../media/sendFile";
 import { inCompanyCommit } from "../sync/companyCommit";
 import { listRecords } from "../sync/readRecords";
@@ -41,7 +41,7 @@ export async function reportFileRoutes(app: FastifyInstance) {
       inCompanyCommit(context.db, companyId, async (commit) => {
         await liveJob(commit.tx, companyId, jobId);
         const upload = { id: query.id, jobId, sha256, generatedAt: toInstant(generatedAt) };
-        const { storageKey } = await recordReport(commit, upload, toInstant(now));
+        const storageKey = await recordReport(commit, upload, toInstant(now));
         await tempFile.storeAs(storageKey);
         return { storageKey };
       }),
@@ -53,6 +53,6 @@ export async function reportFileRoutes(app: FastifyInstance) {
     const reports = (await listRecords(context.db, companyId, "report", jobId)).sort(byTime("generatedAt"));
     const report = reports.findLast(({ id }) => id === (query.id ?? id));
     if (!report) throw new AppError("not_found", "That report has not been uploaded");
-    return sendFile(reply, await openStored(context, report.storageKey), getReportEndpoint.returns);
+    return sendFile(reply, await openFileOf(app, report), getReportEndpoint.returns);
   });
 }

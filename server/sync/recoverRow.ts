@@ -7,7 +7,7 @@ import type { UnitOfWork } from "./UnitOfWork";
 
 const notUnlocked = { unlockType: "none", unlockedAt: null, editUntil: null } as const;
 
-/** Files and unlocks come back by their own roads, an upload and `recoverUnlocks`, so a row's word is not taken for them. */
+/** Files and unlocks come back through `reconcileJob` and `recoverUnlocks`, so a row's word is not taken for them. */
 function withoutGrants(row: Row): Row {
   const { file } = kindOf(row.entity);
   if (file) return { ...row, [file.keyField]: null };
@@ -29,8 +29,8 @@ function withLaterFields(current: Row, recovered: Row): Row {
 }
 
 export function recoverRow(unit: UnitOfWork, sealed: Row, now: number) {
-  // A member stands for an account, and a report for a file: neither can be made from a row.
-  if (kindOf(sealed.entity).writtenBy === "server") return;
+  // A member stands for an account, which cannot be made from a row.
+  if (sealed.entity === "member") return;
   const recovered = withDefaults(sealed);
   const current = unit.find(recovered.id);
   if (current && current.entity !== recovered.entity) return;

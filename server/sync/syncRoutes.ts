@@ -5,6 +5,7 @@ import { limits } from "@restoration/core/records/limits";
 import type { FastifyInstance } from "fastify";
 import { addRoute } from "../http/addRoute";
 import { holdsTooManyValues } from "../http/holdsTooManyValues";
+import { reconcileRecovered } from "../media/reconcile";
 import { exchange, tooManyChanges } from "./exchange";
 
 /** More than the largest record has, with the version of each of its fields. */
@@ -28,7 +29,11 @@ export async function syncRoutes(app: FastifyInstance) {
   addRoute(
     app,
     syncEndpoint,
-    async ({ caller, body, reply }) => reply.type("application/json").send(await exchange(context, caller, body)),
+    async ({ caller, body, reply }) => {
+      const answer = await exchange(context, caller, body);
+      if (body.recovered) await reconcileRecovered(app, caller.companyId, body.recovered);
+      return reply.type("application/json").send(answer);
+    },
     { bodyLimit: limits.syncBytes },
   );
 }

@@ -1,7 +1,7 @@
 // The phone's files, transfers and image codecs in Node: a real folder, a given `fetch`, and sharp.
 import { createHash } from "node:crypto";
 import { existsSync } from "node:fs";
-import { mkdir, readdir, readFile, rename, rm, writeFile } from "node:fs/promises";
+import { mkdir, readdir, readFile, rename, rm, stat, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import sharp from "sharp";
 
@@ -41,6 +41,11 @@ export function createNodeMedia({ folder, fetch = globalThis.fetch }) {
       read: (path) => readIfThere(stored(path)),
       uriOf: async (path) => (existsSync(stored(path)) ? stored(path) : undefined),
       list: async (name) => (existsSync(stored(name)) ? await readdir(stored(name)) : []).map((it) => `${name}/${it}`),
+      async bytesUsed() {
+        const names = existsSync(stored()) ? await readdir(stored(), { recursive: true }) : [];
+        const entries = await Promise.all(names.map((name) => stat(stored(name))));
+        return entries.reduce((bytes, entry) => bytes + (entry.isFile() ? entry.size : 0), 0);
+      },
       remove: (path) => rm(stored(path), { force: true }),
       eraseAll: () => rm(stored(), { recursive: true, force: true }),
     },

@@ -18,6 +18,7 @@ export function createPhotoFiles({ media: { files, images }, uploads }: PhotoDep
   /** Throws "file_missing" for a photo that is still only on a colleague's phone. `signal` gives up a wait in line. */
   async function uriOf(photo: ShownPhoto, size: PhotoSize, signal?: AbortSignal) {
     const path = size === "full" ? photoPath(photo) : thumbnailPath(photo);
+    if (size === "full") uploads.markOpened(path);
     const held = async () => (await files.uriOf(path)) ?? (await files.uriOf(photoPath(photo)));
     const fetchInTurn = async () => {
       if (!signal?.aborted && !(await held())) {
@@ -42,6 +43,7 @@ export function createPhotoFiles({ media: { files, images }, uploads }: PhotoDep
       photos: readonly Wanted[],
       onProgress?: (done: number, total: number) => void,
     ) {
+      for (const photo of photos) uploads.markOpened(photoPath(photo));
       const held = new Set(await files.list("photos"));
       const wanted = photos.filter((photo) => !held.has(photoPath(photo)));
       const fetched = new Set<Wanted>();

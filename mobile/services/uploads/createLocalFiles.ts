@@ -1,11 +1,14 @@
 // Every file reaches the phone's folder through here, and leaves it when nothing refers to it any more.
+import { dayMs } from "@restoration/core/drying/calendar";
 import { AppError } from "@restoration/core/protocol/errors";
 import { getLogoEndpoint } from "@restoration/core/protocol/media";
+import { toInstant } from "@restoration/core/records/fields";
 import { eq } from "drizzle-orm";
 import pLimit from "p-limit";
 import type { LocalDatabase, Transaction } from "@/database/LocalDatabase";
 import { uploadRows } from "@/database/tables/uploads";
 import type { ServiceBase } from "../ports";
+import { savedProgress } from "../records/syncProgress";
 import { download, type RemoteFile } from "./download";
 import { folders, logoPath } from "./paths";
 import type { Bytes, FileStore, MediaPorts } from "./ports";
@@ -15,6 +18,8 @@ import { companyLogoHash, wantedPaths } from "./uploadEntries";
 interface Dependencies extends Pick<ServiceBase, "api" | "clock" | "database" | "identity" | "reportError"> {
   media: MediaPorts;
 }
+
+export const keepFinishedPhotosDays = 90;
 
 async function removeStrays(database: LocalDatabase, files: FileStore, companyId: string) {
   const wanted = await database.read((db) => wantedPaths(db, companyId));
@@ -34,6 +39,7 @@ export function createLocalFiles(dependencies: Dependencies) {
   // Tidying between a file's write and its row's commit would take the file for a stray.
   const alone = pLimit(1);
   const closing = new AbortController();
+  const opened = new Set<string>();
   let latestTidy = Promise.resolve();
   let isTidyWaiting = false;
   let tidies = 0;
@@ -51,6 +57,17 @@ export function createLocalFiles(dependencies: Dependencies) {
       latestTidy = alone(tidyInTurn).catch(reportError);
     }
     return latestTidy;
+  }
+
+  /** Drops the full-size photos of long-finished jobs. It goes by the server's time, as the phone's may be years out. */
+  async function letGoInTurn() {
+    const progress = await database.read(savedProgress.read);
+    if (!progress?.pullComplete || progress.recovering || closing.signal.aborted) return;
+    const before = toInstant(progress.clock.serverTime - keepFinishedPhotosDays * dayMs);
+    const wanted = await database.read((db) => wantedPaths(db, identity.companyId, before));
+    for (const path of await media.files.list("photos")) {
+      if (!wanted.has(path) && !opened.has(path)) await media.files.remove(path);
+    }
   }
 
   /** The files first, then whatever refers to them: a failure at any point leaves no record without its file. */
@@ -81,6 +98,9 @@ export function createLocalFiles(dependencies: Dependencies) {
   return {
     keep,
     tidy,
+    letGo: () => alone(letGoInTurn).catch(reportError),
+    /** A photo that is being looked at or printed is not let go until the app has closed. */
+    markOpened: (path: string) => void opened.add(path),
     fetchAndKeep,
     fetchLogo,
 

@@ -1,7 +1,7 @@
 // Report PDFs on this phone: those made here, which are queued, and those fetched from the server.
 import { AppError } from "@restoration/core/protocol/errors";
 import { getReportEndpoint } from "@restoration/core/protocol/media";
-import { limits } from "@restoration/core/records/limits";
+import { formatBytes, limits } from "@restoration/core/records/limits";
 import type { Report } from "@restoration/core/records/report";
 import type { Transaction } from "@/database/LocalDatabase";
 import { uploadRows } from "@/database/tables/uploads";
@@ -23,7 +23,7 @@ export function createReportFiles({ media, uploads }: { media: MediaPorts; uploa
       alongside?: (tx: Transaction) => Promise<void>,
     ) {
       if (bytes.length > limits.pdfBytes) {
-        const limit = `${limits.pdfBytes / 1024 / 1024} MB`;
+        const limit = formatBytes(limits.pdfBytes);
         throw new AppError("too_large", `The report is over the limit of ${limit}. Leave some photos out of it`);
       }
       const sha256 = await media.sha256(bytes);

@@ -1,6 +1,7 @@
-// The one queue for photos, the logo and reports. It follows the records: whichever phone holds a photo that the
-// server lacks sends it, so a moved photo and a restored server need no steps of their own.
-import type { SyncedRecord } from "@restoration/core/records/entities";
+// The one queue for photos, the logo and reports. It follows the records: whichever phone holds a file that the
+// server lacks sends it, so a moved photo, a lost file and a restored server need no steps of their own.
+import { logoHashIn } from "@restoration/core/protocol/media";
+import { jobFileKinds, type SyncedRecord } from "@restoration/core/records/entities";
 import { toInstant } from "@restoration/core/records/fields";
 import { eq } from "drizzle-orm";
 import type { Transaction } from "@/database/LocalDatabase";
@@ -10,14 +11,13 @@ import type { RecordStore } from "../records/RecordStore";
 import type { SyncService } from "../sync/createSyncService";
 import { attemptUpload } from "./attemptUpload";
 import { createLocalFiles } from "./createLocalFiles";
-import { photoPath } from "./paths";
+import { fileOf, lackingOnServer, type NewUpload } from "./lackingOnServer";
+import { pathOf } from "./paths";
 import type { MediaPorts } from "./ports";
 import { confirmArrivals, dropUnwanted, rejectStranded } from "./settleRows";
 import { UploadStore } from "./UploadStore";
-import { keptPhotos, readUploadEntries, type UploadEntry } from "./uploadEntries";
+import { keptFiles, readUploadEntries, type UploadEntry } from "./uploadEntries";
 import { UploadScheduler, type Attempt } from "./UploadScheduler";
-
-type NewUpload = Pick<UploadRow, "kind" | "id" | "jobId" | "sha256" | "madeAt">;
 
 /** Reading every photo's record would hold up the first screen. */
 const startUpReviewDelayMs = 10_000;
@@ -27,6 +27,7 @@ export function createUploadQueue(deps: ServiceBase & { media: MediaPorts; recor
   const store = new UploadStore();
   const localFiles = createLocalFiles(deps);
   const scheduler = new UploadScheduler({ ...deps, ready: () => store.ready(), attempt, onIdle: sync.wake });
+  const now = () => toInstant(clock.now());
   const chores = new Set<Promise<unknown>>();
   let cancelReview: (() => void) | undefined;
 
@@ -63,16 +64,17 @@ export function createUploadQueue(deps: ServiceBase & { media: MediaPorts; recor
 
   async function insert({ db }: Transaction, upload: NewUpload) {
     const row: UploadRow = { ...upload, state: "pending", attempts: 0, reason: null, pullsUnseen: null };
-    await db.insert(uploadRows).values(row).onConflictDoNothing();
+    // A new logo takes the place of any earlier one.
+    if (upload.kind === "logo") await db.delete(uploadRows).where(eq(uploadRows.kind, "logo"));
+    await db.insert(uploadRows).values(row).onConflictDoUpdate({ target: uploadRows.id, set: row });
     return row;
   }
 
-  async function adopt(photos: (Omit<NewUpload, "kind" | "madeAt"> & { remoteKey: string | null })[]) {
+  /** Queues those of the files that this phone holds. */
+  async function adopt(lacking: NewUpload[]) {
     const held: NewUpload[] = [];
-    for (const { id, jobId, sha256, remoteKey } of photos) {
-      if (remoteKey || !(await media.files.uriOf(photoPath({ id, sha256 }))) || store.has(id)) continue;
-      held.push({ kind: "photo", id, jobId, sha256, madeAt: toInstant(clock.now()) });
-    }
+    for (const upload of lacking)
+      if ((await media.files.uriOf(pathOf(upload))) && !store.has(upload.id)) held.push(upload);
     if (held.length === 0) return;
     await database.write(async (tx) => {
       for (const upload of held) await insert(tx, upload);
@@ -80,20 +82,33 @@ export function createUploadQueue(deps: ServiceBase & { media: MediaPorts; recor
     });
   }
 
-  async function reviewEverything() {
-    await adopt(await database.read(keptPhotos));
-    await database.write(review);
-    await localFiles.tidy();
+  async function followCompany() {
+    const company = await records.find("company", identity.companyId);
+    const { unsent, arriving } = store.state.getState();
+    const isOnItsWay = [...unsent, ...arriving].some(({ kind }) => kind === "logo");
+    if (company?.logoLost && identity.role === "owner" && !isOnItsWay) {
+      await adopt([
+        { kind: "logo", id: deps.newId(), jobId: null, sha256: logoHashIn(company.logoUrl), madeAt: now() },
+      ]);
+    }
     await localFiles.prefetchLogo();
   }
 
+  async function reviewEverything() {
+    await adopt(lackingOnServer(await database.read(keptFiles), now()));
+    await database.write(review);
+    await localFiles.tidy();
+    await localFiles.letGo();
+    await followCompany();
+  }
+
   function follow(changed: readonly SyncedRecord[]) {
-    const photos = changed.filter((record) => record.entity === "photo");
-    inBackground(adopt(photos.filter(({ deletedAt }) => !deletedAt)));
+    const withFile = changed.filter(({ entity }) => jobFileKinds.some(({ name }) => name === entity));
+    inBackground(adopt(lackingOnServer(withFile.filter(({ deletedAt }) => !deletedAt).map(fileOf), now())));
     const mayFreeFiles = ({ entity, deletedAt }: SyncedRecord) =>
       entity === "company" || (deletedAt && (entity === "job" || entity === "photo"));
     if (changed.some(mayFreeFiles)) inBackground(database.write(review).then(localFiles.tidy));
-    if (changed.some(({ entity }) => entity === "company")) inBackground(localFiles.prefetchLogo());
+    if (changed.some(({ entity }) => entity === "company")) inBackground(followCompany());
   }
 
   const unsubscribe = records.subscribe(follow);
@@ -120,6 +135,7 @@ export function createUploadQueue(deps: ServiceBase & { media: MediaPorts; recor
   return {
     state: store.state,
     keep: localFiles.keep,
+    markOpened: localFiles.markOpened,
     fetchAndKeep: localFiles.fetchAndKeep,
     fetchLogo: localFiles.fetchLogo,
 
@@ -137,9 +153,8 @@ export function createUploadQueue(deps: ServiceBase & { media: MediaPorts; recor
       await choresDone();
     },
 
-    /** Call it inside `keep`'s transaction. A new logo takes the place of any earlier one. */
+    /** Call it inside `keep`'s transaction. */
     async enqueue(tx: Transaction, upload: NewUpload) {
-      if (upload.kind === "logo") await tx.db.delete(uploadRows).where(eq(uploadRows.kind, "logo"));
       const row = await insert(tx, upload);
       if (upload.kind === "photo") tx.afterCommit(() => store.addWaiting(row));
       else await review(tx);

@@ -14,6 +14,8 @@ export interface FileStore {
   uriOf(path: string): Promise<string | undefined>;
   /** The paths of a folder's files. */
   list(folder: string): Promise<string[]>;
+  /** Of all the files together. */
+  bytesUsed(): Promise<number>;
   remove(path: string): Promise<void>;
   eraseAll(): Promise<void>;
 }

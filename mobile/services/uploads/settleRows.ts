@@ -20,9 +20,9 @@ async function holdsEveryRecord(db: Queries) {
 export async function dropUnwanted(db: Queries, entries: UploadEntry[], companyId: string) {
   const isWhole = await holdsEveryRecord(db);
   const logoHash = await companyLogoHash(db, companyId);
-  const isUnwanted = ({ row, deleted, jobDeleted, remoteKey }: UploadEntry) =>
+  const isUnwanted = ({ row, deleted, jobDeleted, storedKey }: UploadEntry) =>
     ({
-      photo: deleted === null ? isWhole : deleted || jobDeleted === true || remoteKey !== null,
+      photo: deleted === null ? isWhole : deleted || jobDeleted === true || storedKey !== null,
       report: jobDeleted === true,
       logo: isWhole && row.state === "done" && row.pullsUnseen === null && row.sha256 !== logoHash,
     })[row.kind];
@@ -41,7 +41,7 @@ export async function confirmArrivals(db: Queries, open: UploadEntry[], companyI
   const groups: Record<"arrived" | "unseen" | "lost", UploadEntry[]> = { arrived: [], unseen: [], lost: [] };
   for (const entry of sent) {
     const { kind, sha256, pullsUnseen } = entry.row;
-    const hasArrived = { photo: false, report: entry.deleted !== null, logo: sha256 === logoHash }[kind];
+    const hasArrived = { photo: false, report: entry.storedKey !== null, logo: sha256 === logoHash }[kind];
     groups[hasArrived ? "arrived" : pullsUnseen === 0 ? "unseen" : "lost"].push(entry);
   }
   await updateRows(db, groups.arrived, { pullsUnseen: null });
@@ -55,9 +55,9 @@ export async function rejectStranded(
   tx: Transaction,
   open: UploadEntry[],
 ) {
-  for (const { row, deleted, remoteKey, isUnsynced, jobDeleted, isJobDeletionUnsent } of open) {
+  for (const { row, deleted, storedKey, isUnsynced, jobDeleted, isJobDeletionUnsent } of open) {
     const isDeletedElsewhere = jobDeleted && !isJobDeletionUnsent;
-    const isOnlyHere = row.kind === "photo" && row.state !== "done" && remoteKey === null;
+    const isOnlyHere = row.kind === "photo" && row.state !== "done" && storedKey === null;
     if (!isDeletedElsewhere || !isOnlyHere || deleted !== false || isUnsynced) continue;
     const [photo] = await selectRows(tx.db, eq(localRecords.id, row.id));
     const fields = photoEntity.fields.parse(photo);

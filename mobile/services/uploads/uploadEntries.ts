@@ -1,6 +1,7 @@
 // Reads the queue's rows beside the records that they belong to.
 import { logoHashIn } from "@restoration/core/protocol/media";
-import { and, eq, isNotNull, ne, or, sql } from "drizzle-orm";
+import { jobFileKinds } from "@restoration/core/records/entities";
+import { and, eq, inArray, isNotNull, ne, or, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/sqlite-core";
 import type { Queries } from "@/database/LocalDatabase";
 import { localRecords, queuedChanges } from "@/database/tables/records";
@@ -9,7 +10,12 @@ import { isAmong } from "../records/localRows";
 import { pathOf, logoPath, photoPath, thumbnailPath } from "./paths";
 
 const jobs = alias(localRecords, "jobs");
-const field = (name: "remoteKey" | "sha256" | "logoUrl") => sql<string | null>`${localRecords.data} ->> ${name}`;
+const field = (name: string) => sql<string | null>`${localRecords.data} ->> ${name}`;
+/** Set once the server has a job's file. */
+const storedKey = sql<string | null>`coalesce(${sql.join(
+  jobFileKinds.map(({ file }) => field(file?.keyField ?? "")),
+  sql`, `,
+)})`;
 const isOpen = or(ne(uploadRows.state, "done"), isNotNull(uploadRows.pullsUnseen));
 
 /** Open rows are those unsent, or sent and not yet seen in a pull. A `deleted` is null where the record is missing. */
@@ -18,7 +24,7 @@ export const readUploadEntries = (db: Queries, which: "open" | "all") =>
     .select({
       row: uploadRows,
       deleted: localRecords.deleted,
-      remoteKey: field("remoteKey"),
+      storedKey,
       isUnsynced: sql`${localRecords.serverCopy} is 'null' or ${jobs.serverCopy} is 'null'`.mapWith(Boolean),
       jobDeleted: jobs.deleted,
       isJobDeletionUnsent: sql`${jobs.serverCopy} is not null and ${jobs.serverCopy} ->> 'deletedAt' is null`.mapWith(
@@ -47,20 +53,30 @@ export async function updateRows(db: Queries, entries: readonly UploadEntry[], v
       .where(isAmong(uploadRows.id, idsOf(entries)));
 }
 
-/** The photos that no deletion hides. One deleted here still counts until the server, which may refuse, agrees. */
-export const keptPhotos = (db: Queries) =>
+/** The records with a file that no deletion hides. One deleted here still counts until the server, which may refuse, agrees. */
+export const keptFiles = (db: Queries) =>
   db
     .select({
       id: localRecords.id,
+      entity: localRecords.entity,
       jobId: localRecords.jobId,
       sha256: field("sha256"),
-      remoteKey: field("remoteKey"),
+      generatedAt: field("generatedAt"),
+      storedKey,
+      /** Null unless its job is finished, and the server knows that. */
+      finishedAt: sql<
+        string | null
+      >`case when ${jobs.listStatus} in ('completed', 'archived') and ${jobs.serverCopy} is null
+        then max(${jobs.data} ->> 'updatedAt', ${field("createdAt")}) end`,
     })
     .from(localRecords)
     .leftJoin(jobs, eq(jobs.id, localRecords.jobId))
     .where(
       and(
-        eq(localRecords.entity, "photo"),
+        inArray(
+          localRecords.entity,
+          jobFileKinds.map(({ name }) => name),
+        ),
         or(eq(localRecords.deleted, false), isNotNull(localRecords.serverCopy)),
         sql`${jobs.deleted} is not 1`,
       ),
@@ -74,8 +90,11 @@ export async function companyLogoHash(db: Queries, companyId: string) {
   return logoHashIn(company?.logoUrl ?? null);
 }
 
-/** Every file that a record, an upload or an unsent change refers to. A rejected photo has only its change. */
-export async function wantedPaths(db: Queries, companyId: string) {
+/**
+ * Every file that a record, an upload or an unsent change refers to. A rejected photo has only its change.
+ * Of a job finished before `lettingGoBefore`, the full-size photos that the server has are not wanted.
+ */
+export async function wantedPaths(db: Queries, companyId: string, lettingGoBefore = "") {
   const unsentPhotos = await db
     .select({ id: queuedChanges.recordId, sha256: sql<string | null>`${queuedChanges.change} ->> '$.fields.sha256'` })
     .from(queuedChanges)
@@ -83,9 +102,12 @@ export async function wantedPaths(db: Queries, companyId: string) {
   const rows = await db.select().from(uploadRows);
   const logoHash = await companyLogoHash(db, companyId);
 
-  const photos = [...(await keptPhotos(db)), ...unsentPhotos, ...rows.filter(({ kind }) => kind === "photo")];
+  const kept = (await keptFiles(db)).filter(({ entity }) => entity === "photo");
+  const unsent = [...unsentPhotos, ...rows.filter(({ kind }) => kind === "photo")];
+  const inUse = kept.filter(({ storedKey, finishedAt }) => !storedKey || !finishedAt || finishedAt >= lettingGoBefore);
   return new Set([
-    ...photos.flatMap((photo) => [photoPath(photo), thumbnailPath(photo)]),
+    ...[...kept, ...unsent].map(thumbnailPath),
+    ...[...inUse, ...unsent].map(photoPath),
     ...rows.map(pathOf),
     ...(logoHash ? [logoPath(logoHash)] : []),
   ]);

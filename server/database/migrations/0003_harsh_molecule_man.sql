@@ -1,0 +1,3 @@
+CREATE TABLE "removed_companies" (
+	"id" uuid PRIMARY KEY NOT NULL
+);
