@@ -1,15 +1,9 @@
-import { useQuery } from "@tanstack/react-query";
-import { useWorkspace } from "./useWorkspace";
+import { jobQuery } from "@/services/live/queries";
+import { useLiveQuery } from "./useLiveQuery";
 
 /** A job's client, without loading the rest of the job. */
 export function useJobName(jobId: string | null) {
-  const { records } = useWorkspace();
-  return useQuery({
-    queryKey: ["jobName", jobId],
-    async queryFn() {
-      if (!jobId) return null;
-      const job = await records.find("job", jobId);
-      return job && !job.deletedAt ? job.clientName : "Deleted job";
-    },
-  }).data;
+  const job = useLiveQuery(jobQuery(jobId));
+  if (!jobId || job === undefined) return null;
+  return job && !job.deletedAt ? job.clientName : "Deleted job";
 }

@@ -1,10 +1,10 @@
 import { authorName } from "@restoration/core/records/labels";
 import type { Member } from "@restoration/core/records/member";
 import { useCallback } from "react";
-import { useRoster } from "./useCompany";
+import { useCompanyRecords } from "./useCompany";
 
 /** Removed members are included, with `deletedAt` set. */
-export const useMembers = (): Member[] => useRoster().members;
+export const useMembers = (): Member[] => useCompanyRecords("member", { withDeleted: true });
 
 export function useMemberName(): (userId: string) => string {
   const members = useMembers();

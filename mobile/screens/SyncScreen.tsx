@@ -10,15 +10,17 @@ import { ChangeRow } from "@/components/sync/ChangeRow";
 import { RejectedCard } from "@/components/sync/RejectedCard";
 import { SyncSummary } from "@/components/sync/SyncSummary";
 import { useAction } from "@/hooks/useAction";
+import { useCompany } from "@/hooks/useCompany";
+import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { useSyncState } from "@/hooks/useSyncState";
-import { useUnsentWork } from "@/hooks/useUnsentWork";
 import { useWorkspace } from "@/hooks/useWorkspace";
 import type { ScreenProps } from "@/navigation/routes";
+import { unsentWorkQuery } from "@/services/live/queries";
 import { sendEverything } from "@/services/sync/sendEverything";
 
 export function SyncScreen({ navigation }: ScreenProps<"Sync">) {
   const workspace = useWorkspace();
-  const { waiting = [], rejected = [] } = useUnsentWork() ?? {};
+  const { waiting = [], rejected = [] } = useLiveQuery(unsentWorkQuery(useCompany())) ?? {};
   const unlisted = useSyncState((state) => state.pendingCount) - waiting.length;
   const syncAtOnce = useAction(() => sendEverything(workspace));
 

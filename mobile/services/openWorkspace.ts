@@ -2,6 +2,7 @@
 import { LocalDatabase, type SqliteConnection } from "@/database/LocalDatabase";
 import { createAccessService } from "./access/createAccessService";
 import { createPurchaseService } from "./billing/createPurchaseService";
+import { upgradeJobList } from "./jobs/upgradeJobList";
 import { createPhotoLibrary } from "./photos/createPhotoLibrary";
 import type { ServiceBase } from "./ports";
 import { createRecordStore } from "./records/createRecordStore";
@@ -21,6 +22,7 @@ interface WorkspacePorts extends Omit<ServiceBase, "database"> {
 /** Nothing is sent or received until `start`. */
 export async function openWorkspace({ sqlite, ...ports }: WorkspacePorts) {
   const base = { ...ports, database: await LocalDatabase.open(sqlite) };
+  await upgradeJobList(base.database);
   const records = createRecordStore(base);
   const sync = createSyncService({ ...base, records });
   const access = await createAccessService({ ...base, sync });

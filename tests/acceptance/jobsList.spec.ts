@@ -89,3 +89,21 @@ test("a new job is in view on the way back, whatever the list showed before", as
   await expect(page.getByRole("tab", { name: "Drying, 1", selected: true })).toBeVisible();
   await expect(page.getByRole("button", { name: "Sample Client" })).toBeVisible();
 });
+
+test("a tab that loses its only job while the list is covered leaves the list able to draw", async ({
+  server,
+  owner,
+  page,
+}) => {
+  await seedChanges(server, owner, [job("Sample Client")]);
+  await signIn(page, owner);
+  await expect(page.getByRole("button", { name: "Sample Client" })).toBeVisible();
+  await page.reload();
+  await page.getByRole("button", { name: "Sample Client" }).click();
+  await page.getByRole("radio", { name: "Drying" }).click();
+  await expect(page.getByRole("radio", { name: "Drying" })).toBeChecked();
+  await page.getByRole("button", { name: "Back" }).click();
+  await page.getByRole("tab", { name: "Drying, 1" }).click();
+
+  await expect(page.getByRole("button", { name: "Sample Client" })).toBeInViewport();
+});

@@ -9,7 +9,7 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { createStore } from "zustand/vanilla";
 import { OwnerPlans } from "@/components/billing/OwnerPlans";
-import { RosterContext } from "@/hooks/useCompany";
+import { CompanyContext } from "@/hooks/useCompany";
 import { WorkspaceContext } from "@/hooks/useWorkspace";
 import { createAccessService } from "@/services/access/createAccessService";
 
@@ -39,13 +39,13 @@ async function show({ entitlement = none, products = onSale, buy = undefined, ..
   render(
     <QueryClientProvider client={new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } })}>
       <WorkspaceContext value={{ access, purchases }}>
-        <RosterContext value={{ company, members: [] }}>
+        <CompanyContext value={{ company, records: [] }}>
           <NavigationContainer>
             <Stack.Navigator>
               <Stack.Screen name="Unlock">{() => <OwnerPlans header={null} log={log} />}</Stack.Screen>
             </Stack.Navigator>
           </NavigationContainer>
-        </RosterContext>
+        </CompanyContext>
       </WorkspaceContext>
     </QueryClientProvider>,
   );

@@ -38,7 +38,7 @@ function openTab({ canDownload }) {
     clock: systemClock,
     newId: () => "report",
     uploads,
-    records: { find: async () => sampleRecord("company"), members: async () => [], ofJob: async () => [job] },
+    records: { find: async () => sampleRecord("company"), ofCompany: async () => [], ofJob: async () => [job] },
     sync: { state: createStore(() => ({ pullComplete: true, serverOffsetMs: 0 })) },
     access: { watch: () => jest.fn(), forJob: () => ({ canDownload }), reportBlocker: () => null },
     photos: { logo: { dataUri: async () => null }, fetchMissing: async () => [] },

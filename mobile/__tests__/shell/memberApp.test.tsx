@@ -24,7 +24,7 @@ const press = async (role, name) => {
 const type = (label, text) => act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 const expectText = async (text) => expect(await screen.findByText(text, undefined, patiently)).toBeOnTheScreen();
 
-async function openApp() {
+async function openApp(records = []) {
   const company = sampleRecord("company");
   const workspace = await openWorkspace({
     identity: { userId: sampleUserId, companyId: company.id, role: "owner" },
@@ -37,7 +37,7 @@ async function openApp() {
     random: Math.random,
     reportError: captureException,
   });
-  await workspace.database.write(({ db }) => writeServerRows(db, [company, sampleRecord("member")]));
+  await workspace.database.write(({ db }) => writeServerRows(db, [company, sampleRecord("member"), ...records]));
   render(
     <SafeAreaProvider>
       <ConfirmProvider>
@@ -71,3 +71,15 @@ test("a job is made offline, every tab of it opens, and it is deleted", async ()
   await expectText("The job for Sample Client was deleted.");
   expect(captureException).not.toHaveBeenCalled();
 }, 180_000);
+
+test("the list's day number moves on at midnight", async () => {
+  jest.setSystemTime(new Date("2026-03-03T23:50:30Z"));
+  const job = sampleRecord("job", { timeZone: "UTC", status: "open" });
+  const chamber = sampleRecord("chamber", { jobId: job.id });
+  const unit = { jobId: job.id, chamberId: chamber.id, placedAt: "2026-03-02T09:00:00.000Z", removedAt: null };
+  await openApp([job, chamber, sampleRecord("equipment", unit)]);
+  await expectText("Day 2 · 1 unit running");
+
+  while (Date.now() < Date.parse("2026-03-04T00:00:00Z")) await act(() => jest.advanceTimersByTimeAsync(5_000));
+  expect(screen.getByText("Day 3 · 1 unit running")).toBeOnTheScreen();
+});

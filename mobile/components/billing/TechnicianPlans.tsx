@@ -7,13 +7,15 @@ import type { ReactNode } from "react";
 import { EmptyMessage } from "@/components/shared/EmptyMessage";
 import { Notice } from "@/components/shared/Notice";
 import { Page } from "@/components/shared/Page";
-import { useRoster } from "@/hooks/useCompany";
+import { useCompany } from "@/hooks/useCompany";
 import { useAccess } from "@/hooks/useJobAccess";
+import { useMembers } from "@/hooks/useMembers";
 import { useReportAfterUnlock } from "@/hooks/useReportAfterUnlock";
 import { JobStanding } from "./JobStanding";
 
 export function TechnicianPlans({ header, log }: { header: ReactNode; log: JobLog | undefined }) {
-  const { company, members } = useRoster();
+  const company = useCompany();
+  const members = useMembers();
   const subscriptionActive = useAccess((access) => access.state.getState().entitlement.subscriptionActive);
   useReportAfterUnlock(log, true);
   const owner = members.find(({ role }) => role === "owner")?.email ?? "the owner";

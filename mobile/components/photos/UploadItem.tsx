@@ -1,4 +1,3 @@
-import { useQuery } from "@tanstack/react-query";
 import FileText from "lucide-react-native/icons/file-text";
 import ImageIcon from "lucide-react-native/icons/image";
 import { memo } from "react";
@@ -13,9 +12,11 @@ import { ProgressBar } from "@/components/shared/ProgressBar";
 import { Row } from "@/components/shared/Row";
 import { sizes, space } from "@/constants/theme";
 import { useAction } from "@/hooks/useAction";
+import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { useSaveEdits } from "@/hooks/useSaveEdits";
 import { useUpload } from "@/hooks/useUpload";
 import { useWorkspace } from "@/hooks/useWorkspace";
+import { jobQuery } from "@/services/live/queries";
 import { deletePhoto } from "@/services/photos/photoEdits";
 import type { Upload } from "@/services/uploads/UploadStore";
 import { PhotoThumbnail } from "./PhotoThumbnail";
@@ -25,15 +26,11 @@ const names = { photo: "Photo", logo: "Company logo", report: "Report" };
 
 export const UploadItem = memo(function UploadItem({ upload }: { upload: Upload }) {
   const { id, kind, jobId, sha256, state, reason } = upload;
-  const { records, uploads } = useWorkspace();
+  const { uploads } = useWorkspace();
   const save = useSaveEdits();
   const confirm = useConfirm();
   const progress = useUpload(id)?.progress ?? 0;
-  const { data: clientName } = useQuery({
-    queryKey: ["clientName", jobId],
-    queryFn: async () => (jobId && (await records.find("job", jobId))?.clientName) ?? null,
-    gcTime: 0,
-  });
+  const clientName = useLiveQuery(jobQuery(jobId))?.clientName;
   const discard = useAction(async () => {
     const title = `Discard this ${names[kind].toLowerCase()}?`;
     const message = "It is only on this phone, and cannot be brought back.";

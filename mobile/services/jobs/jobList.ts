@@ -1,12 +1,10 @@
-// The jobs list's two queries. Both are answered from one index, and only a page of jobs is ever parsed.
-import { foldForSearch } from "@restoration/core/input/searchText";
+// The jobs list's two queries. Both are answered from one index, and only the jobs shown are parsed.
+import { searchWords } from "@restoration/core/input/searchText";
 import type { Job, JobStatus } from "@restoration/core/records/job";
-import { and, count, desc, eq, isNotNull, sql } from "drizzle-orm";
+import { and, count, desc, eq, isNotNull, or, sql } from "drizzle-orm";
 import type { Queries } from "@/database/LocalDatabase";
 import { localRecords } from "@/database/tables/records";
 import { parseRow } from "../records/localRows";
-
-export const jobsPerPage = 30;
 
 export type JobCounts = Record<JobStatus, number>;
 
@@ -14,7 +12,7 @@ const { listStatus, listOrder, listText } = localRecords;
 
 /** Every word must be found, in any field and any order. Unlike LIKE, instr gives no character a meaning. */
 const matching = (search: string) =>
-  (foldForSearch(search).match(/[^\s,]+/g) ?? []).map((word) => sql`instr(${listText}, ${word}) > 0`);
+  searchWords(search).map((spellings) => or(...spellings.map((word) => sql`instr(${listText}, ${word}) > 0`)));
 
 export async function countJobs(db: Queries, search: string): Promise<JobCounts> {
   const rows = await db
@@ -26,14 +24,12 @@ export async function countJobs(db: Queries, search: string): Promise<JobCounts>
   return { open: under("open"), drying: under("drying"), completed: under("completed"), archived: under("archived") };
 }
 
-/** Newest first. */
-export async function pageOfJobs(db: Queries, status: JobStatus, search: string, offset: number): Promise<Job[]> {
+export async function newestJobs(db: Queries, status: JobStatus, search: string, limit: number): Promise<Job[]> {
   const rows = await db
     .select({ data: localRecords.data })
     .from(localRecords)
     .where(and(eq(listStatus, status), ...matching(search)))
     .orderBy(desc(listOrder))
-    .limit(jobsPerPage)
-    .offset(offset);
+    .limit(limit);
   return rows.map(({ data }) => parseRow(data) as Job);
 }

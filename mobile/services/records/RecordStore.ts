@@ -12,8 +12,8 @@ export interface RecordStore {
   saveWithin(tx: Transaction, edits: readonly Edit[]): Promise<void>;
   /** Deleted records are found too. */
   find<Name extends EntityName>(entity: Name, id: string): Promise<RecordOf<Name> | undefined>;
-  /** Removed members are included. */
-  members(): Promise<RecordOf<"member">[]>;
+  /** The company and the records that belong to no job, deleted ones too. */
+  ofCompany(): Promise<SyncedRecord[]>;
   /** The job itself and the live records under it, for `assembleJobLog`. */
   ofJob(jobId: string): Promise<SyncedRecord[]>;
   /** After each commit, local or pulled, the records that changed. One that is gone comes with `deletedAt` set. */

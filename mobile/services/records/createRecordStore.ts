@@ -68,7 +68,7 @@ export function createRecordStore({ identity, clock, database, newId, reportErro
     find: async <Name extends EntityName>(entity: Name, id: string) =>
       (await select<Name>(and(eq(localRecords.id, id), eq(localRecords.entity, entity))))[0],
 
-    members: () => select<"member">(and(isNull(localRecords.jobId), eq(localRecords.entity, "member"))),
+    ofCompany: () => select(isNull(localRecords.jobId)),
 
     ofJob: (jobId) =>
       select(and(eq(localRecords.jobId, jobId), or(eq(localRecords.deleted, false), eq(localRecords.id, jobId)))),

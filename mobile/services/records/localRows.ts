@@ -20,7 +20,7 @@ export async function selectRows(db: Queries, where: SQLWrapper | undefined) {
 /** The server's own row, whatever is laid over it. It reads "null" for a record that the server does not have. */
 export const serverRowText = sql<string>`coalesce(${localRecords.serverCopy}, ${localRecords.data})`;
 
-async function updateJobsList(db: Queries, rows: readonly SyncedRecord[]) {
+export async function updateJobsList(db: Queries, rows: readonly SyncedRecord[]) {
   const jobs = rows
     .filter((row) => row.entity === "job")
     .map((job) => ({ id: job.id, ...jobListColumns(withDefaults(job)) }));

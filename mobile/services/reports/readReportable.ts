@@ -16,7 +16,7 @@ export interface ReportSources extends Pick<ServiceBase, "identity" | "clock"> {
 
 async function readNow({ identity, clock, records, sync, access }: ReportSources, jobId: string) {
   const company = await records.find("company", identity.companyId);
-  const members = await records.members();
+  const members = (await records.ofCompany()).filter((record) => record.entity === "member");
   const log = assembleJobLog(await records.ofJob(jobId));
   const { pullComplete, serverOffsetMs } = sync.state.getState();
   if (!pullComplete || !company) return new AppError("sync_incomplete");

@@ -1,10 +1,11 @@
 import { expect, test } from "vitest";
 import { changeJob, deleteJob, setJobStatus } from "@/services/jobs/jobEdits";
-import { countJobs, jobsPerPage, pageOfJobs } from "@/services/jobs/jobList";
+import { countJobs, newestJobs } from "@/services/jobs/jobList";
+import { upgradeJobList } from "@/services/jobs/upgradeJobList";
 import { detailsOf, openLocalJobs } from "./testing/localJobs";
 
-const namesFound = async ({ database }, search, offset = 0) =>
-  (await database.read((db) => pageOfJobs(db, "open", search, offset))).map((job) => job.clientName);
+const namesFound = async ({ database }, search, limit = 30) =>
+  (await database.read((db) => newestJobs(db, "open", search, limit))).map((job) => job.clientName);
 
 test.each([
   ["muller", ["Müller"]],
@@ -45,18 +46,62 @@ test("the counts follow a change of status, a new name and a deletion", async ()
   });
 });
 
-test("pages run newest first, with no job missed or repeated", async () => {
-  const phone = await openLocalJobs();
-  const names = Array.from({ length: jobsPerPage + 5 }, (_, number) => `Client ${number}`);
-  for (const clientName of names) await phone.addJob({ clientName });
+const numbered = {
+  clientName: "Numbered",
+  claimNumber: "AB778899",
+  clientContact: "(415) 555-0134",
+  insurer: "Example Mutual",
+};
+const waysToFindIt = [
+  "AB-778899",
+  "#AB778899",
+  "# ab – 778899",
+  "4155550134",
+  "415.555.0134",
+  "+14155550134",
+  "mutual",
+];
 
-  expect([...(await namesFound(phone, "")), ...(await namesFound(phone, "", jobsPerPage))]).toEqual(names.reverse());
+test.each(waysToFindIt)("%j finds the job, however its numbers were punctuated", async (search) => {
+  const phone = await openLocalJobs();
+  await phone.addJob(numbered);
+  await phone.addJob({
+    ...numbered,
+    clientName: "Reversed",
+    claimNumber: "#AB-778 899",
+    clientContact: "+14155550134",
+  });
+  await phone.addJob({ claimNumber: "AB778890", clientContact: "(415) 555-0135" });
+
+  expect(await namesFound(phone, search)).toEqual(["Reversed", "Numbered"]);
+});
+
+test("jobs that an earlier release stored are found in the same ways, and their rows are untouched", async () => {
+  const phone = await openLocalJobs();
+  await phone.addJob(numbered);
+  phone.file.run("update records set list_text = 'numbered' where entity = 'job'", []);
+  const rows = () => phone.file.run("select data, server_copy from records", []);
+  const before = rows();
+  await upgradeJobList(phone.database);
+
+  for (const search of waysToFindIt) expect(await namesFound(phone, search)).toEqual(["Numbered"]);
+  expect(rows()).toEqual(before);
+  phone.statements.length = 0;
+  await upgradeJobList(phone.database);
+  expect(phone.statements).toHaveLength(1);
+});
+
+test("the newest jobs come first, up to the limit", async () => {
+  const phone = await openLocalJobs();
+  for (const clientName of ["First", "Second", "Third"]) await phone.addJob({ clientName });
+
+  expect(await namesFound(phone, "", 2)).toEqual(["Third", "Second"]);
 });
 
 test("counting and paging walk the list's index, and sort nothing", async () => {
   const { database, statements, file } = await openLocalJobs();
   statements.length = 0;
-  await database.read((db) => Promise.all([countJobs(db, "sample"), pageOfJobs(db, "open", "sample", 0)]));
+  await database.read((db) => Promise.all([countJobs(db, "sample"), newestJobs(db, "open", "sample", 30)]));
 
   const plans = statements.map(({ sql, params }) =>
     file.run(`explain query plan ${sql}`, params).map((step) => step[3]),

@@ -2,16 +2,20 @@ import { randomUUID } from "node:crypto";
 import { assembleJobLog } from "@restoration/core/records/jobLog";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { addNote, deleteJob, setJobStatus } from "@/services/jobs/jobEdits";
-import { liveJobLog, liveRoster } from "@/services/jobs/liveViews";
+import { LiveQuery } from "@/services/live/LiveQuery";
+import { companyQuery, jobListQuery, jobLogQuery, progressQuery } from "@/services/live/queries";
 import { openLocalJobs } from "./testing/localJobs";
+
+const liveJobLog = (records, jobId) => new LiveQuery({ records }, jobLogQuery(jobId));
 
 async function watch(live) {
   const listener = vi.fn();
   const stop = live.subscribe(listener);
   onTestFinished(stop);
+  const leave = live.keepFresh();
   await vi.waitUntil(() => listener.mock.calls.length > 0, { interval: 1, timeout: 30_000 });
   listener.mockClear();
-  return { listener, stop, view: () => live.getSnapshot().view };
+  return { listener, stop, leave, view: () => live.getSnapshot().data.view };
 }
 
 const chamberOf = (jobId) => ({ entity: "chamber", id: randomUUID(), fields: { jobId, name: "Basement" } });
@@ -61,7 +65,7 @@ test("a deleted job is loaded, with no log", async () => {
   await watch(live);
   await save(jobId, deleteJob);
 
-  expect(live.getSnapshot()).toEqual({ loaded: true, view: undefined });
+  expect(live.getSnapshot().data).toHaveProperty("view", undefined);
 });
 
 test("a failed read is handed on, and the next subscriber reads afresh", async () => {
@@ -78,8 +82,42 @@ test("a failed read is handed on, and the next subscriber reads afresh", async (
 
 test("the company's units follow a change", async () => {
   const { records, company } = await openLocalJobs();
-  const { view } = await watch(liveRoster(records, company.id));
+  const { view } = await watch(new LiveQuery({ records }, companyQuery));
   await records.save([{ entity: "company", id: company.id, fields: { tempUnit: "F" } }]);
 
   expect(view().company.tempUnit).toBe("F");
+});
+
+test("a row that is out of view reads nothing, and on return reads once, and only if its job changed", async () => {
+  const phone = await openLocalJobs();
+  const jobId = await phone.addJob();
+  const query = progressQuery(await phone.records.find("job", jobId));
+  const read = vi.spyOn(query, "read");
+  const live = new LiveQuery(phone, query);
+  (await watch(live)).leave();
+  await phone.addJob();
+  live.keepFresh()();
+  await phone.records.save([chamberOf(jobId)]);
+  await phone.records.save([chamberOf(jobId)]);
+  expect(read).toHaveBeenCalledTimes(1);
+
+  live.keepFresh();
+  await vi.waitFor(() => expect(live.getSnapshot().data.chambers).toHaveLength(2));
+  expect(read).toHaveBeenCalledTimes(2);
+});
+
+test("jobs saved while the list is being read are all shown after one more read", async () => {
+  const phone = await openLocalJobs();
+  const query = jobListQuery("open", "", 30);
+  const { read } = query;
+  vi.spyOn(query, "read").mockImplementationOnce(async (sources) => {
+    const stale = await read(sources);
+    for (let added = 0; added < 3; added++) await phone.addJob();
+    return stale;
+  });
+  const live = new LiveQuery(phone, query);
+  await watch(live);
+
+  await vi.waitFor(() => expect(live.getSnapshot().data.jobs).toHaveLength(3));
+  expect(query.read).toHaveBeenCalledTimes(2);
 });
