@@ -13,7 +13,10 @@ const forbidImports = (files, ignores, ...patterns) => ({
       "error",
       {
         patterns,
-        paths: [{ name: "lucide-react-native", allowTypeImports: true, message: "Import each icon alone." }],
+        paths: [
+          { name: "lucide-react-native", allowTypeImports: true, message: "Import each icon alone." },
+          { name: "@shopify/flash-list", allowTypeImports: true, message: "Use components/shared/List." },
+        ],
       },
     ],
   },

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import Clock from "lucide-react-native/icons/clock";
 import { useCallback, useMemo, useState } from "react";
 import { NoteSheet } from "@/components/activity/NoteSheet";
@@ -6,6 +5,7 @@ import { TimelineItem } from "@/components/activity/TimelineItem";
 import { timelineRows } from "@/components/activity/timelineRows";
 import { AddButton } from "@/components/shared/AddButton";
 import { EmptyMessage } from "@/components/shared/EmptyMessage";
+import { List } from "@/components/shared/List";
 import { Page, useListPadding } from "@/components/shared/Page";
 import { useJobAccess } from "@/hooks/useJobAccess";
 import { useOpenJob } from "@/hooks/useJobLog";
@@ -25,7 +25,7 @@ export function ActivityScreen() {
 
   return (
     <Page scroll={false} floating={<AddButton label="Add note" disabled={!canEdit} onPress={() => setWriting(true)} />}>
-      <FlashList
+      <List
         data={rows}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}

@@ -1,6 +1,6 @@
 import type { Job } from "@restoration/core/records/job";
 import { countOf, statusLabels } from "@restoration/core/records/labels";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import Settings from "lucide-react-native/icons/settings";
 import { useCallback, useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -13,6 +13,7 @@ import { AppText } from "@/components/shared/AppText";
 import { CountedTabs } from "@/components/shared/CountedTabs";
 import { Header } from "@/components/shared/Header";
 import { IconButton } from "@/components/shared/IconButton";
+import { List } from "@/components/shared/List";
 import { Notice } from "@/components/shared/Notice";
 import { Page, useListPadding } from "@/components/shared/Page";
 import { SearchBox } from "@/components/shared/SearchBox";
@@ -85,7 +86,7 @@ export function JobsScreen({ navigation, route }: ScreenProps<"Jobs">) {
         </View>
       )}
       {list && (
-        <FlashList
+        <List
           ref={rows}
           data={list.jobs}
           keyExtractor={(job) => job.id}

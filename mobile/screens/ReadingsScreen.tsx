@@ -1,5 +1,4 @@
 // The Readings tab: the list by chamber and date, each point's chart, and the air log.
-import { FlashList } from "@shopify/flash-list";
 import ChartLine from "lucide-react-native/icons/chart-line";
 import Droplets from "lucide-react-native/icons/droplets";
 import Wind from "lucide-react-native/icons/wind";
@@ -14,6 +13,7 @@ import { rowsOfView, type ReadingsRow } from "@/components/readings/readingRows"
 import { AddButton } from "@/components/shared/AddButton";
 import { Choice } from "@/components/shared/Choice";
 import { EmptyMessage } from "@/components/shared/EmptyMessage";
+import { List } from "@/components/shared/List";
 import { Page, useListPadding } from "@/components/shared/Page";
 import { space } from "@/constants/theme";
 import { useJobAccess } from "@/hooks/useJobAccess";
@@ -82,7 +82,7 @@ export function ReadingsScreen({ navigation, route }: JobTabProps<"Readings">) {
           onChange={(chosen) => navigation.setParams({ view: chosen })}
         />
       </View>
-      <FlashList
+      <List
         key={view}
         data={rows}
         renderItem={renderRow}

@@ -2,10 +2,10 @@ import { formatShortDateTime } from "@restoration/core/drying/calendar";
 import type { JobLog } from "@restoration/core/records/jobLog";
 import { countOf } from "@restoration/core/records/labels";
 import type { Photo } from "@restoration/core/records/photo";
-import { FlashList } from "@shopify/flash-list";
 import { useMemo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { AppText } from "@/components/shared/AppText";
+import { List } from "@/components/shared/List";
 import { Row } from "@/components/shared/Row";
 import { space } from "@/constants/theme";
 import { PhotoCell } from "./PhotoCell";
@@ -37,7 +37,7 @@ export function PhotoGrid({ log: { job, chambers, photos }, header, onOpen }: Pr
   );
 
   return (
-    <FlashList
+    <List
       data={items}
       numColumns={columns}
       keyExtractor={(item) => item.id}

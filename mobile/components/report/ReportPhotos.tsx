@@ -4,12 +4,12 @@ import type { JobLog } from "@restoration/core/records/jobLog";
 import { limits } from "@restoration/core/records/limits";
 import type { Photo } from "@restoration/core/records/photo";
 import { reportPhotos } from "@restoration/core/report/reportData";
-import { FlashList } from "@shopify/flash-list";
 import Images from "lucide-react-native/icons/images";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { Button } from "@/components/shared/Button";
 import { Card } from "@/components/shared/Card";
+import { List } from "@/components/shared/List";
 import { ListRow } from "@/components/shared/ListRow";
 import { Notice } from "@/components/shared/Notice";
 import { Row } from "@/components/shared/Row";
@@ -57,7 +57,7 @@ export function ReportPhotos({ log }: { log: JobLog }) {
             </>
           }
         >
-          <FlashList
+          <List
             data={log.photos}
             keyExtractor={({ id }) => id}
             contentContainerStyle={styles.list}

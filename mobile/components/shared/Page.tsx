@@ -11,7 +11,7 @@ interface Props {
   footer?: ReactNode;
   /** An `AddButton`. */
   floating?: ReactNode;
-  /** Off for a child that scrolls by itself, such as a FlashList with `useListPadding()`. */
+  /** Off for a child that scrolls by itself, such as a `List` with `useListPadding()`. */
   scroll?: boolean;
 }
 

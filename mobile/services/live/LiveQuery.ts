@@ -34,14 +34,19 @@ export class LiveQuery<Data> {
     this.unwatch ??= this.query.watch(this.sources, (patch) => this.follow(patch));
     return () => {
       this.listeners.delete(listener);
-      if (this.listeners.size > 0) return;
-      this.unwatch?.();
-      this.unwatch = this.missed = undefined;
-      this.snapshot = {};
-      this.stale = true;
-      this.onUnused?.();
+      // When one screen replaces another, React lets go of the old just before it subscribes the new.
+      void Promise.resolve().then(() => this.releaseIfUnused());
     };
   };
+
+  private releaseIfUnused() {
+    if (this.listeners.size > 0 || !this.unwatch) return;
+    this.unwatch();
+    this.unwatch = this.missed = undefined;
+    this.snapshot = {};
+    this.stale = true;
+    this.onUnused?.();
+  }
 
   /** For a subscriber that is in view. With none, a change is only noted, and is read on their return. */
   keepFresh() {

@@ -76,7 +76,7 @@ test("a failed read is handed on, and the next subscriber reads afresh", async (
   const first = await watch(live);
   expect(live.getSnapshot().failure).toBe(failure);
 
-  first.stop();
+  await first.stop();
   expect((await watch(live)).view().job.clientName).toBe("Sample Client");
 });
 
@@ -120,4 +120,16 @@ test("jobs saved while the list is being read are all shown after one more read"
 
   await vi.waitFor(() => expect(live.getSnapshot().data.jobs).toHaveLength(3));
   expect(query.read).toHaveBeenCalledTimes(2);
+});
+
+test("a screen that replaces another takes over its answer", async () => {
+  const { records, addJob } = await openLocalJobs();
+  const live = liveJobLog(records, await addJob());
+  const { stop, view } = await watch(live);
+  const before = view();
+  stop();
+  onTestFinished(live.subscribe(vi.fn()));
+  await addJob();
+
+  expect(view()).toBe(before);
 });
