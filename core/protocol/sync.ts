@@ -16,7 +16,7 @@ const deviceTime = z
 
 export const changeSchema = z.object({
   changeId: z.string().regex(/^[\x20-\x7e]{1,100}$/, "Use 1 to 100 plain characters"),
-  entity: z.string(),
+  entity: z.string().describe("With @ and a schema version, as in job@2, any older server rejects the change"),
   id: recordId,
   updatedAt: deviceTime,
   fields: z
@@ -35,6 +35,19 @@ export const changeSchema = z.object({
 
 export type Change = z.infer<typeof changeSchema>;
 
+/**
+ * Version 1 ignores every key that it does not know, and would answer "applied" after dropping a newer field. It does
+ * reject a kind that it does not know, so the version that a change needs travels in the name of its kind.
+ */
+export const versionedEntity = (entity: string, needs: number) => (needs > 1 ? `${entity}@${needs}` : entity);
+
+export function parseVersionedEntity(text: string) {
+  const [, entity = text, needs = 1] = /^(\w+)@(\d{1,6})$/.exec(text) ?? [];
+  return { entity, needs: Number(needs) };
+}
+
+const schemaVersion = z.int().min(1).default(1).describe("The version of the records that the sender knows");
+
 const { $schema: _dialect, ...changeDescription } = z.toJSONSchema(changeSchema, {
   io: "input",
   unrepresentable: "any",
@@ -44,7 +57,8 @@ const changeResult = z.object({
   changeId: z.string().nullable(),
   outcome: z.enum(["applied", "superseded", "rejected"]),
   reason: z.string().optional(),
-  code: refusalCode.optional(),
+  // A later version may add codes. Its reason still says why.
+  code: refusalCode.catch("invalid").optional(),
   causeId: z.string().optional().describe("The record that is deleted, missing or locked"),
 });
 
@@ -71,6 +85,7 @@ export const syncEndpoint = defineEndpoint({
   summary: "Judges each change alone, and returns the records changed since the cursor",
   caller: "member",
   body: z.object({
+    schemaVersion,
     cursor: cursor.nullable().default(null),
     deviceNow: deviceTime.nullish(),
     // Each is parsed by itself later, so that a malformed one is rejected alone.
@@ -80,6 +95,7 @@ export const syncEndpoint = defineEndpoint({
     recovered: rowList.optional().describe("Rows, exactly as received, that a restored server has lost"),
   }),
   reply: z.object({
+    schemaVersion,
     results: z.array(changeResult),
     rows: rowList,
     cursor,

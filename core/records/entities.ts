@@ -4,7 +4,7 @@ import { activityEntity } from "./activity";
 import { airReadingEntity } from "./airReading";
 import { chamberEntity } from "./chamber";
 import { companyEntity } from "./company";
-import type { Kind } from "./defineEntity";
+import { defineEntity, type Kind } from "./defineEntity";
 import { equipmentEntity } from "./equipment";
 import { jobEntity } from "./job";
 import { memberEntity } from "./member";
@@ -37,15 +37,24 @@ export type Edit = { [Name in EntityName]: { entity: Name; id: string; fields: F
 
 export const isEntityName = (name: string): name is EntityName => Object.hasOwn(entities, name);
 
-export const kindOf = (entity: EntityName): Kind => entities[entity];
+/** Stands for a kind from a later version, whose rows are kept as they come and never shown or written. */
+const laterKind = defineEntity({
+  name: "",
+  noun: "record",
+  writable: {},
+  owned: {},
+  defaults: {},
+  writtenBy: "server",
+});
+
+export const kindOf = (entity: EntityName): Kind => entities[entity] ?? laterKind;
 export const allKinds = Object.values(entities) as (Kind & { name: EntityName })[];
 /** The kinds whose records belong to a job, and have a file each. */
 export const jobFileKinds = allKinds.filter(({ file, parents }) => file && parents);
 
 /** A stored row as code reads it, with the fields that were added since it was written. It no longer fits its seal. */
 export function withDefaults<Row extends SyncedRecord>(row: Row): Row {
-  // A newer server may send kinds that this version does not know.
-  const defaults = isEntityName(row.entity) ? entities[row.entity].defaults : {};
+  const { defaults } = kindOf(row.entity);
   for (const name in defaults) if (!(name in row)) return { ...defaults, ...row };
   return row;
 }

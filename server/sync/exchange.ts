@@ -1,8 +1,9 @@
 // One sync call, from its request to the text of its reply.
 import { AppError } from "@restoration/core/protocol/errors";
-import type { SyncReply, SyncRequest } from "@restoration/core/protocol/sync";
+import type { ChangeResult, SyncReply, SyncRequest } from "@restoration/core/protocol/sync";
 import { toInstant } from "@restoration/core/records/fields";
 import { limits } from "@restoration/core/records/limits";
+import { schemaVersion } from "@restoration/core/sync/schemaVersions";
 import { readEntitlement } from "../billing/entitlement";
 import { recheckCompany } from "../billing/recheck";
 import type { ServerContext } from "../context";
@@ -15,6 +16,12 @@ import { takeChanges } from "./takeChanges";
 
 export const tooManyChanges = () =>
   new AppError("too_large", `Send at most ${limits.syncChanges.toLocaleString("en-US")} changes at a time`);
+
+/** A version 1 app takes a reply with any other code for no reply, and sends the same changes for ever. */
+const version1Codes = new Set([undefined, "invalid", "not_found", "deleted", "job_locked", "owner_only"]);
+
+const withVersion1Code = (result: ChangeResult): ChangeResult =>
+  version1Codes.has(result.code) ? result : { ...result, code: "invalid" };
 
 async function pull(context: ServerContext, { companyId }: CompanyMember, request: SyncRequest, position: number) {
   const page = await readPage(context.db, companyId, { after: position, size: request.pageSize });
@@ -59,6 +66,8 @@ export async function exchange(context: ServerContext, caller: CompanyMember, re
 
   const reply: Omit<SyncReply, "rows"> = {
     ...outcome,
+    schemaVersion,
+    results: request.schemaVersion > 1 ? outcome.results : outcome.results.map(withVersion1Code),
     cursor: formatCursor(cursor),
     hasMore: cursor.position < cursor.head,
     progress: cursor.head === 0 ? 1 : cursor.position / cursor.head,

@@ -1,10 +1,11 @@
 // Parses a request's changes one by one, and puts their times on the server's clock.
 import { randomUUID } from "node:crypto";
-import { changeSchema, type SyncRequest } from "@restoration/core/protocol/sync";
+import { changeSchema, parseVersionedEntity, type SyncRequest } from "@restoration/core/protocol/sync";
 import { parseEdit, Refusal, refusalOfIssues } from "@restoration/core/records/applyEdit";
 import { entities, type Edit, type EntityName } from "@restoration/core/records/entities";
 import { correctTimes, significantOffset, trueEditTime } from "@restoration/core/sync/clocks";
 import type { IncomingVersion } from "@restoration/core/sync/fieldVersions";
+import { schemaVersion } from "@restoration/core/sync/schemaVersions";
 import { z } from "zod";
 
 export interface ReadChange {
@@ -39,7 +40,11 @@ export function readChanges({ changes, deviceNow, deviceId }: SyncRequest, userI
     const parsed = quickChangeSchema.safeParse(given);
     if (!parsed.success) return { changeId: changeIdOf(given), refusal: refusalOfIssues(parsed.error.issues) };
     const { changeId, updatedAt, clock, sequence, seenRevision } = parsed.data;
-    const edit = parseEdit(parsed.data, quickEditSchemaOf);
+    const { entity, needs } = parseVersionedEntity(parsed.data.entity);
+    if (needs > schemaVersion) {
+      return { changeId, refusal: new Refusal("server_outdated", `It needs a server of schema version ${needs}`) };
+    }
+    const edit = parseEdit({ ...parsed.data, entity }, quickEditSchemaOf);
     if (edit instanceof Refusal) return { changeId, refusal: edit };
     // A client may queue its upload state like any edit. There is nothing to store, and nothing to put right either.
     const isUploadState = edit.entity === "photo" && "uploadState" in parsed.data.fields;

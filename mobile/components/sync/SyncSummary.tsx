@@ -32,6 +32,16 @@ function troubleOf({ failure }: SyncState) {
   return `${cause}. Your work is safe on this phone, and the app keeps trying.`;
 }
 
+function versionNoticeOf({ heldCount, isOutdated }: SyncState) {
+  if (isOutdated)
+    return "This app is older than the server, and may not show all that colleagues record. Update it soon.";
+  if (heldCount === 0) return null;
+  return (
+    `The server is older than this app, and cannot take ${countOf(heldCount, "change")} yet. Ask whoever runs it to ` +
+    "upgrade it. Your work is safe on this phone, and is then sent by itself."
+  );
+}
+
 function clockNoticeOf({ serverOffsetMs }: SyncState) {
   if (Math.abs(serverOffsetMs) < noticeableOffsetMs) return null;
   const error = `${formatDistanceStrict(serverOffsetMs, 0)} ${serverOffsetMs > 0 ? "slow" : "fast"}`;
@@ -50,6 +60,7 @@ export function SyncSummary() {
       />
       <PullProgress />
       <Notice message={troubleOf(state)} />
+      <Notice message={versionNoticeOf(state)} />
       <Notice message={clockNoticeOf(state)} />
     </Card>
   );

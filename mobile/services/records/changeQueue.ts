@@ -21,8 +21,11 @@ export async function enqueue(db: Queries, entries: readonly { change: QueuedCha
     from json_each(${JSON.stringify(columns)})`);
 }
 
-export const isPending = sql`${queuedChanges.refusalCode} is null`;
-export const isRejected = sql`${queuedChanges.refusalCode} is not null`;
+export const isSendable = sql`${queuedChanges.refusalCode} is null`;
+/** It waits for the server to be upgraded. */
+export const isHeld = sql`${queuedChanges.refusalCode} is 'server_outdated'`;
+export const isPending = sql`(${isSendable} or ${isHeld})`;
+export const isRejected = sql`(${queuedChanges.refusalCode} is not null and not ${isHeld})`;
 
 /** Oldest first. */
 export async function readQueue(db: Queries, where: SQLWrapper | undefined, limit = -1) {

@@ -1,5 +1,6 @@
 // The record store on the phone's database.
-import { withDefaults, type EntityName, type RecordOf, type SyncedRecord } from "@restoration/core/records/entities";
+import { asKnown } from "@restoration/core/records/choices";
+import type { EntityName, RecordOf, SyncedRecord } from "@restoration/core/records/entities";
 import { toInstant } from "@restoration/core/records/fields";
 import { allowedLeadMs } from "@restoration/core/sync/clocks";
 import { and, eq, isNull, or, type SQL } from "drizzle-orm";
@@ -73,7 +74,7 @@ export function createRecordStore({ identity, clock, database, newId, reportErro
     ofJob: (jobId) =>
       select(and(eq(localRecords.jobId, jobId), or(eq(localRecords.deleted, false), eq(localRecords.id, jobId)))),
 
-    announce: (tx, changed) => tx.afterCommit(() => tell(subscribers, changed.map(withDefaults))),
+    announce: (tx, changed) => tx.afterCommit(() => tell(subscribers, changed.map(asKnown))),
     subscribe: listenTo(subscribers),
     onSaved: listenTo(saveListeners),
   };

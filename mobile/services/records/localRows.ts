@@ -1,5 +1,6 @@
 // Reads and writes the local records in bulk: many rows to a statement, in one parameter.
-import { jobIdOf, withDefaults, type SyncedRecord } from "@restoration/core/records/entities";
+import { asKnown } from "@restoration/core/records/choices";
+import { jobIdOf, type SyncedRecord } from "@restoration/core/records/entities";
 import type { Row } from "@restoration/core/sync/fieldVersions";
 import { sql, type SQLWrapper } from "drizzle-orm";
 import type { Queries } from "@/database/LocalDatabase";
@@ -10,7 +11,7 @@ export const isAmong = (column: SQLWrapper, values: readonly (string | number)[]
   sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
 
 /** For reading only. What is handed back to the server must be the stored text, or its seal is broken. */
-export const parseRow = (text: string) => withDefaults(JSON.parse(text) as Row);
+export const parseRow = (text: string) => asKnown(JSON.parse(text) as Row);
 
 export async function selectRows(db: Queries, where: SQLWrapper | undefined) {
   const found = await db.values<[string]>(sql`select data from ${localRecords} where ${where}`);
@@ -23,7 +24,7 @@ export const serverRowText = sql<string>`coalesce(${localRecords.serverCopy}, ${
 export async function updateJobsList(db: Queries, rows: readonly SyncedRecord[]) {
   const jobs = rows
     .filter((row) => row.entity === "job")
-    .map((job) => ({ id: job.id, ...jobListColumns(withDefaults(job)) }));
+    .map((job) => ({ id: job.id, ...jobListColumns(asKnown(job)) }));
   if (jobs.length === 0) return;
   await db.run(sql`
     update ${localRecords}

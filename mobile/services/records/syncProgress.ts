@@ -7,6 +7,7 @@ const progressSchema = z.object({
   pullComplete: z.boolean(),
   /** The server was restored from a backup, and this phone has yet to hand back all that it lost. */
   recovering: z.boolean(),
+  serverVersion: z.int().default(1),
   clock: z.object({ serverTime: z.number(), offsetMs: z.number() }),
   /** By the phone's clock. */
   lastSuccessAt: z.number().nullable(),

@@ -7,8 +7,9 @@ import type { AccessService } from "../access/createAccessService";
 import type { ServiceBase } from "../ports";
 import type { RecordStore } from "../records/RecordStore";
 import type { SyncService } from "../sync/createSyncService";
+import { isJobUnderstood } from "../sync/isJobUnderstood";
 
-export interface ReportSources extends Pick<ServiceBase, "identity" | "clock"> {
+export interface ReportSources extends Pick<ServiceBase, "identity" | "clock" | "database"> {
   records: RecordStore;
   sync: SyncService;
   access: AccessService;
@@ -31,6 +32,8 @@ export async function readReportable(sources: ReportSources, jobId: string) {
   if (first instanceof AppError) await sources.sync.runToEnd().catch(() => Promise.reject(first));
   const data = first instanceof AppError ? await readNow(sources, jobId) : first;
   if (data instanceof AppError) throw data;
+  const isUnderstood = await sources.database.read((db) => isJobUnderstood(db, jobId, data.company.id));
+  if (!isUnderstood) throw new AppError("app_outdated");
 
   const excess = reportPhotos(data.log).length - limits.reportPhotos;
   if (excess > 0) {

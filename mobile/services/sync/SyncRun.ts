@@ -3,6 +3,7 @@ import { hasCode } from "@restoration/core/protocol/errors";
 import { syncEndpoint, type SyncReply } from "@restoration/core/protocol/sync";
 import { toInstant } from "@restoration/core/records/fields";
 import { readClock, type ClockReading } from "@restoration/core/sync/clocks";
+import { schemaVersion } from "@restoration/core/sync/schemaVersions";
 import type { Queries, Transaction } from "@/database/LocalDatabase";
 import type { ServiceBase } from "../ports";
 import type { SyncedRecordStore } from "../records/createRecordStore";
@@ -10,7 +11,8 @@ import { rebaseUnsentEdits } from "../records/rebaseUnsentEdits";
 import { savedDeviceId, savedProgress, type SyncProgress } from "../records/syncProgress";
 import { applyReply, assertAnswers } from "./applyReply";
 import { sequencesWithClearedCause } from "./clearedCauses";
-import { emptyBatch, nextChanges, nextRecovered, type Batch } from "./nextBatch";
+import { releaseHeld, withHolds } from "./heldChanges";
+import { asSent, emptyBatch, nextChanges, nextRecovered, type Batch } from "./nextBatch";
 import { dropUnrecovered, rowsToOffer } from "./recovery";
 import { markRejected, requeueRejected } from "./rejectedChanges";
 import type { RequestSize } from "./RequestSize";
@@ -75,9 +77,13 @@ export class SyncRun {
     const { api, clock, size, signal } = this.deps;
     const sentAt = clock.now();
     const pageSize = size.pageSize;
-    const sender = { deviceId: this.deviceId, deviceNow: toInstant(sentAt) };
+    const sender = { schemaVersion, deviceId: this.deviceId, deviceNow: toInstant(sentAt) };
     try {
-      const reply = await api.call(syncEndpoint, { body: { cursor, pageSize, ...sender, ...sent } }, { signal });
+      const reply = await api.call(
+        syncEndpoint,
+        { body: { cursor, pageSize, ...sender, ...asSent(sent) } },
+        { signal },
+      );
       assertAnswers(reply, sent);
       this.isAnswered = true;
       return { sent, reply, clock: readClock(Date.parse(reply.serverTime), sentAt, clock.now()) };
@@ -117,7 +123,10 @@ export class SyncRun {
     const { identity, records, onReply, onRecovered } = this.deps;
     const { db } = tx;
     let recovering = reply.restored || (this.progress?.recovering ?? false);
-    records.announce(tx, await applyReply(db, identity, sent, reply, recovering));
+    const serverVersion = reply.schemaVersion;
+    if (serverVersion > (this.progress?.serverVersion ?? 0)) await releaseHeld(db);
+    const results = await withHolds(db, sent, reply);
+    records.announce(tx, await applyReply(db, identity, sent, { ...reply, results }, recovering));
 
     if (recovering && !reply.hasMore && (await rowsToOffer(db, 1)).length === 0) {
       recovering = false;
@@ -128,7 +137,14 @@ export class SyncRun {
     if (isCaughtUp) await this.requeueCleared(tx, reply);
 
     const lastSuccessAt = isCaughtUp ? this.deps.clock.now() : (this.progress?.lastSuccessAt ?? null);
-    const progress = { cursor: reply.cursor, pullComplete: !reply.hasMore, recovering, clock, lastSuccessAt };
+    const progress = {
+      cursor: reply.cursor,
+      pullComplete: !reply.hasMore,
+      recovering,
+      serverVersion,
+      clock,
+      lastSuccessAt,
+    };
     await savedProgress.write(db, progress);
     await onReply(tx, reply, progress);
     tx.afterCommit(() => (this.progress = progress));

@@ -1,19 +1,26 @@
 // What one request carries, within the server's limits.
-import type { Change } from "@restoration/core/protocol/sync";
+import { versionedEntity } from "@restoration/core/protocol/sync";
 import type { SyncedRecord } from "@restoration/core/records/entities";
 import { limits } from "@restoration/core/records/limits";
 import { sql } from "drizzle-orm";
 import type { Queries } from "@/database/LocalDatabase";
 import { queuedChanges } from "@/database/tables/records";
-import { isPending } from "../records/changeQueue";
+import { isSendable, type QueuedChange } from "../records/changeQueue";
+import { withVersionsNeeded } from "./heldChanges";
 import { rowsToOffer } from "./recovery";
 
 export interface Batch {
-  changes: (Change & { sequence: number })[];
+  /** `needs` is the oldest schema version that stores all of the change. */
+  changes: (QueuedChange & { sequence: number; needs: number })[];
   recovered: SyncedRecord[];
 }
 
 export const emptyBatch: Batch = { changes: [], recovered: [] };
+
+export const asSent = ({ changes, recovered }: Batch) => ({
+  changes: changes.map(({ needs, ...change }) => ({ ...change, entity: versionedEntity(change.entity, needs) })),
+  recovered,
+});
 
 /** No character takes more than three bytes, which leaves a quarter for the rest of the request. */
 const mostCharacters = limits.syncBytes / 4;
@@ -31,11 +38,11 @@ const countFor = (share: number) => Math.ceil(limits.syncChanges * share);
 export async function nextChanges(db: Queries, share: number, afterSequence = 0): Promise<Batch> {
   const entries = await db.values<[number, string]>(sql`
     select sequence, change from ${queuedChanges}
-    where sequence > ${afterSequence} and ${isPending} order by sequence limit ${countFor(share)}`);
+    where sequence > ${afterSequence} and ${isSendable} order by sequence limit ${countFor(share)}`);
   const changes = fitting(entries, ([, text]) => text, share).map(([sequence, text]) =>
-    Object.assign(JSON.parse(text) as Change, { sequence }),
+    Object.assign(JSON.parse(text) as QueuedChange, { sequence }),
   );
-  return { changes, recovered: [] };
+  return { changes: await withVersionsNeeded(db, changes, afterSequence), recovered: [] };
 }
 
 export async function nextRecovered(db: Queries, share: number): Promise<Batch> {

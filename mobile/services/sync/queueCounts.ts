@@ -2,16 +2,18 @@
 import { sql, type SQL } from "drizzle-orm";
 import type { Queries } from "@/database/LocalDatabase";
 import { queuedChanges } from "@/database/tables/records";
-import { isPending, isRejected } from "../records/changeQueue";
+import { isHeld, isPending, isRejected } from "../records/changeQueue";
 
 export interface QueueCounts {
   pendingCount: number;
   rejectedCount: number;
   /** The new photos among the pending, which the upload queue counts as well. */
   pendingPhotos: number;
+  /** Those of the pending that wait for the server to be upgraded. */
+  heldCount: number;
 }
 
-export const noneQueued: QueueCounts = { pendingCount: 0, rejectedCount: 0, pendingPhotos: 0 };
+export const noneQueued: QueueCounts = { pendingCount: 0, rejectedCount: 0, pendingPhotos: 0, heldCount: 0 };
 
 /** Three readings are three things, not six; but an automatic Activity entry left by itself is still unsent. */
 const countOfWork = (which: SQL) => sql`max(sum(${which} and not automatic), max(${which}))`.mapWith(Number);
@@ -22,6 +24,7 @@ export async function countQueue(db: Queries) {
       jobId: queuedChanges.jobId,
       pendingCount: countOfWork(isPending),
       rejectedCount: countOfWork(isRejected),
+      heldCount: countOfWork(isHeld),
       pendingPhotos: sql`sum(${isPending} and creates and entity = 'photo')`.mapWith(Number),
     })
     .from(queuedChanges)
@@ -32,6 +35,7 @@ export async function countQueue(db: Queries) {
     pendingCount: totalOf("pendingCount"),
     rejectedCount: totalOf("rejectedCount"),
     pendingPhotos: totalOf("pendingPhotos"),
+    heldCount: totalOf("heldCount"),
     byJob: Object.fromEntries(jobs.map(({ jobId, ...counts }) => [jobId ?? "", counts])),
   };
 }

@@ -6,7 +6,7 @@ import type { Author } from "@restoration/core/records/mergeEdit";
 import { and, max, sql } from "drizzle-orm";
 import type { Queries } from "@/database/LocalDatabase";
 import { queuedChanges } from "@/database/tables/records";
-import { enqueue, isRejected, type QueuedChange } from "../records/changeQueue";
+import { enqueue, isPending, isRejected, type QueuedChange } from "../records/changeQueue";
 import { rebaseUnsentEdits } from "../records/rebaseUnsentEdits";
 import { isAmong } from "../records/localRows";
 
@@ -31,8 +31,8 @@ export async function rejectDependants(db: Queries) {
     const marked = await db.values<[string]>(sql`
       update ${queuedChanges}
       set refusal_code = 'not_found', refusal_reason = 'What it belongs to was not accepted', cause_id = change ->> ${path}
-      where refusal_code is null
-        and change ->> ${path} in (select record_id from ${queuedChanges} where refusal_code is not null and creates)
+      where ${isPending}
+        and change ->> ${path} in (select record_id from ${queuedChanges} where ${isRejected} and creates)
       returning record_id`);
     ids.push(...marked.flat());
   }

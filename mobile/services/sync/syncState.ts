@@ -1,5 +1,6 @@
 // What screens and other services can watch of sync.
 import type { ErrorCode } from "@restoration/core/protocol/errors";
+import { schemaVersion } from "@restoration/core/sync/schemaVersions";
 import type { SyncProgress } from "../records/syncProgress";
 import { noneQueued, type QueueCounts } from "./queueCounts";
 
@@ -10,6 +11,8 @@ export interface SyncState extends QueueCounts {
   /** From 0 to 1, while the pull is incomplete. */
   pullProgress: number;
   recovering: boolean;
+  /** The server is of a later version than this app. */
+  isOutdated: boolean;
   isRunning: boolean;
   /** Why the last run failed. Null after one that did not. */
   failure: { code: ErrorCode; message: string } | null;
@@ -22,6 +25,7 @@ export interface SyncState extends QueueCounts {
 export const stateOfProgress = (progress: SyncProgress | undefined) => ({
   pullComplete: progress !== undefined && progress.pullComplete && !progress.recovering,
   recovering: progress?.recovering ?? false,
+  isOutdated: (progress?.serverVersion ?? 0) > schemaVersion,
   lastSuccessAt: progress?.lastSuccessAt ?? null,
   serverOffsetMs: progress?.clock.offsetMs ?? 0,
 });

@@ -1,6 +1,7 @@
+import { entities } from "@restoration/core/records/entities";
 import { addTechnician } from "@restoration/server/testing/accounts";
 import { backUpDatabase } from "@restoration/server/testing/backup";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 import { edited, site, withCrews } from "./crew";
 
 const newCrew = withCrews();
@@ -126,4 +127,23 @@ test("a row that was altered, or is another company's, is not taken back", async
   ];
   expect((await server.call("POST /sync", { as: technician, body: { recovered } })).status).toBe(200);
   expect(await onServer()).toEqual(before);
+});
+
+test("rows stored before a field was added read with its default, and all come back after a restore", async () => {
+  const { server, office, van, point, settle } = await newCrew();
+  const restore = await backUpDatabase(server);
+  const readings = [21, 22, 23].map((value) => van.reading(point, value));
+  await van.save(...readings);
+  await settle(van, office);
+
+  const { defaults } = entities.reading;
+  defaults.depthMm = 6;
+  onTestFinished(() => void delete defaults.depthMm);
+  await van.save(edited(readings[0], { value: 20 }));
+  await restore();
+
+  const rows = await settle(van, office);
+  expect(readings.map(({ id }) => rows[id].value)).toEqual([20, 22, 23]);
+  for (const reading of readings) expect(await office.find(reading)).toMatchObject({ depthMm: 6 });
+  expect([van.queued(), office.queued()]).toEqual([0, 0]);
 });
