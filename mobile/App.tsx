@@ -1,4 +1,5 @@
 import { StatusBar } from "expo-status-bar";
+import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
@@ -9,8 +10,11 @@ import { QueryProvider } from "@/components/shared/QueryProvider";
 import { colors, sizes } from "@/constants/theme";
 import { MemberApp } from "@/navigation/MemberApp";
 import { SessionGate } from "@/navigation/SessionGate";
+import { reportError } from "@/platform/crashReports";
+import { reloadIfPickerLost } from "@/platform/imagePicker";
 
 export function App() {
+  useEffect(() => void reloadIfPickerLost().catch(reportError), []);
   return (
     <GestureHandlerRootView style={styles.window}>
       <SafeAreaProvider>

@@ -71,6 +71,8 @@ const config: ExpoConfig = {
   },
   web: { output: "single", favicon: "./assets/icon.png", themeColor: colors.primary },
   plugins: [
+    // Built with Xcode 27, an app with no scene manifest crashes at launch.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     ["expo-splash-screen", { image: "./assets/mark.png", imageWidth: 240, backgroundColor: colors.primary }],
     [
       "expo-image-picker",
@@ -86,7 +88,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: "Your location is saved as the job site's position when you tap Use my location.",
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The library links Core Motion, so App Store Connect demands a text although the app never asks.
+        motionUsagePermission: "This app does not read motion data. Its location library includes that ability unused.",
       },
     ],
     ["expo-secure-store", { faceIDPermission: false }],

@@ -2,6 +2,7 @@
 import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 import pLimit from "p-limit";
 import migrations from "./migrations/statements.json";
+import { explainFullDisk } from "./storageFailure";
 
 export type SqlValue = string | number | null;
 
@@ -45,17 +46,30 @@ export class LocalDatabase {
 
   /** `work` must not call `read` or `write` itself: it would wait for its own turn to end. */
   read<Result>(work: (db: Queries) => PromiseLike<Result>): Promise<Result> {
-    return this.inTurn(() => work(this.db));
+    return this.inTurn(() => work(this.db)).catch((error) => Promise.reject(explainFullDisk(error)));
   }
 
   /** One transaction. The same caution holds as for `read`. */
   write<Result>(work: (tx: Transaction) => PromiseLike<Result>): Promise<Result> {
     return this.read(async (db) => {
       const committed: (() => void)[] = [];
-      const result = await db.transaction(async () => work({ db, afterCommit: (task) => committed.push(task) }));
+      const result = await this.inTransaction(() => work({ db, afterCommit: (task) => committed.push(task) }));
       for (const task of committed) task();
       return result;
     });
+  }
+
+  /** On a full disk SQLite rolls back by itself, and drizzle's own transaction would report only the failed rollback. */
+  private async inTransaction<Result>(work: () => PromiseLike<Result>) {
+    try {
+      await this.connection.query("begin", []);
+      const result = await work();
+      await this.connection.query("commit", []);
+      return result;
+    } catch (error) {
+      await Promise.allSettled([this.connection.query("rollback", [])]);
+      throw error;
+    }
   }
 
   close() {

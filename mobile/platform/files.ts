@@ -2,6 +2,7 @@
 import { Directory, File, Paths } from "expo-file-system";
 import type { Identity } from "@/services/ports";
 import type { FileStore } from "@/services/uploads/ports";
+import { writeWhole } from "./wholeFiles";
 
 export function openFileStore({ userId, companyId }: Pick<Identity, "userId" | "companyId">): FileStore {
   const root = () => new Directory(Paths.document, "media", `${userId}-${companyId}`);
@@ -14,8 +15,7 @@ export function openFileStore({ userId, companyId }: Pick<Identity, "userId" | "
     async write(path, bytes) {
       // Beside its target, so that the move is a rename and a temp file left by a crash is tidied like any stray.
       const tempFile = new File(root(), `${path}.tmp`);
-      tempFile.create({ intermediates: true, overwrite: true });
-      tempFile.write(bytes);
+      writeWhole(tempFile, bytes);
       await tempFile.move(new File(root(), path), { overwrite: true });
     },
     read: async (path) => existing(path)?.bytes(),

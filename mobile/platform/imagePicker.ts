@@ -1,6 +1,7 @@
 // The system's camera and photo picker. The picker needs no permission: it hands over only what is chosen.
 import { AppError } from "@restoration/core/protocol/errors";
-import { File } from "expo-file-system";
+import { reloadAppAsync } from "expo";
+import { Directory, File, Paths } from "expo-file-system";
 import {
   getPendingResultAsync,
   launchCameraAsync,
@@ -11,17 +12,19 @@ import {
 } from "expo-image-picker";
 import { Platform } from "react-native";
 import { z } from "zod";
-import type { ImageSources } from "@/services/uploads/ports";
+import { explainFullDisk } from "@/database/storageFailure";
+import type { ImageSources, PickedImage } from "@/services/uploads/ports";
 
 /** At full quality the picker copies each file as it is, where it would otherwise decode them all. */
 const options: ImagePickerOptions = { mediaTypes: ["images"], exif: true, quality: 1 };
 
+const cameraPhoto = "Camera photo";
 const exifText = z.string().optional().catch(undefined);
 
 const imagesIn = ({ assets }: ImagePickerResult) =>
   (assets ?? []).map(({ uri, fileName, exif }) => ({
     uri,
-    name: fileName ?? "Camera photo",
+    name: fileName ?? cameraPhoto,
     exifTime: exifText.parse(exif?.DateTimeOriginal),
     exifOffset: exifText.parse(exif?.OffsetTimeOriginal),
   }));
@@ -29,14 +32,50 @@ const imagesIn = ({ assets }: ImagePickerResult) =>
 /** iOS answers before its picker has slid away, and drops a sheet that is opened or closed meanwhile. */
 const slideAwayMs = Platform.OS === "ios" ? 600 : 0;
 
+/** When the picker that has yet to answer was opened. */
+let openSince: number | undefined;
+
 async function imagesFrom(picking: Promise<ImagePickerResult>, failure: string) {
+  openSince = Date.now();
   try {
     return imagesIn(await picking);
   } catch (cause) {
-    throw new AppError("file_unreadable", failure, { cause });
+    const error = explainFullDisk(cause);
+    throw error instanceof AppError ? error : new AppError("file_unreadable", failure, { cause });
   } finally {
+    openSince = undefined;
     await new Promise<void>((resolve) => setTimeout(resolve, slideAwayMs));
   }
+}
+
+/** The camera writes into the picker's folder whether or not the app lives. A later file is the picker's copy of it. */
+function cameraFile(openedAt: number) {
+  const folder = new Directory(Paths.cache, "ImagePicker");
+  const files = folder.exists ? folder.list().filter((entry) => entry instanceof File) : [];
+  return files
+    .map((file) => ({ file, writtenAt: file.lastModified ?? 0 }))
+    .filter(({ file, writtenAt }) => file.size > 0 && writtenAt >= openedAt)
+    .sort((a, b) => a.writtenAt - b.writtenAt)[0];
+}
+
+function interruptedPhoto(openedAt: number): PickedImage[] {
+  const found = cameraFile(openedAt);
+  if (!found) return [];
+  const exifTime = new Date(found.writtenAt).toISOString().slice(0, 19).replace(/-/g, ":").replace("T", " ");
+  return [{ uri: found.file.uri, name: cameraPhoto, exifTime, exifOffset: "+00:00" }];
+}
+
+/**
+ * Call it as the app's root mounts. If a picker is open then, Android has destroyed the activity behind it: it will
+ * never answer, and its native module refuses every later pick. Only a reload frees that, and then the photo is
+ * recovered as after a kill.
+ */
+export async function reloadIfPickerLost() {
+  if (openSince === undefined) return;
+  // The reload ends the abandoned call, which deletes the camera's file by its name.
+  const file = cameraFile(openSince)?.file;
+  file?.rename(`kept-${file.name}`);
+  await reloadAppAsync("The image picker lost its activity");
 }
 
 export const imageSources: ImageSources = {
@@ -50,7 +89,9 @@ export const imageSources: ImageSources = {
       "The library could not hand over those images. If they are in the cloud, connect first.",
     ),
 
-  async takeInterrupted() {
+  async takeInterrupted(source, openedAt) {
+    // The picker keeps a result only if the activity was told of its end, which a low-memory kill does not do.
+    if (source === "camera") return interruptedPhoto(openedAt);
     const result = await getPendingResultAsync();
     return result && "assets" in result ? imagesIn(result) : [];
   },

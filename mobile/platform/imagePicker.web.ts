@@ -37,3 +37,5 @@ export const imageSources: typeof phone.imageSources = {
   takeInterrupted: () => Promise.resolve([]),
   release: ({ uri }) => URL.revokeObjectURL(uri),
 };
+
+export const reloadIfPickerLost: typeof phone.reloadIfPickerLost = () => Promise.resolve();

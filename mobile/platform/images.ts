@@ -5,6 +5,7 @@ import { dataUri } from "@/services/photos/dataUri";
 import { fitWithin } from "@/services/photos/renditions";
 import type { Images, Rendition } from "@/services/uploads/ports";
 import { hasTransparency, onWhite } from "./transparency";
+import { takeWhole } from "./wholeFiles";
 
 async function draw(source: string | ImageRef, size?: { width: number; height: number }) {
   const context = ImageManipulator.manipulate(source);
@@ -19,8 +20,7 @@ async function encode(source: ImageRef, { longSide, format, quality }: Rendition
   const image = await draw(source, fitWithin(longSide, source));
   const options = { format: format === "png" ? SaveFormat.PNG : SaveFormat.JPEG, compress: quality };
   const { uri, width, height } = await image.saveAsync(options).finally(() => image.release());
-  const cached = new File(uri);
-  return { width, height, bytes: await cached.bytes().finally(() => cached.delete()) };
+  return { width, height, bytes: await takeWhole(uri, format) };
 }
 
 /** Android's JPEG encoder turns what is transparent black, and the image library can fill it only in a browser. */

@@ -2,20 +2,15 @@
 import { AppError } from "@restoration/core/protocol/errors";
 import { printLimits } from "@restoration/core/protocol/printing";
 import { pageMargins } from "@restoration/core/report/paper";
-import { File } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
 import pLimit from "p-limit";
 import type { CreatePrinter, PrintJob } from "@/services/reports/ports";
+import { takeWhole } from "./wholeFiles";
 
 async function printToBytes({ html, paper }: PrintJob) {
   // iOS takes its margins from here and Android from the HTML. Android would also apply the phone's font size.
   const { uri } = await printToFileAsync({ html, ...paper, margins: pageMargins, textZoom: 100 });
-  const printed = new File(uri);
-  try {
-    return await printed.bytes();
-  } finally {
-    printed.delete();
-  }
+  return takeWhole(uri, "pdf");
 }
 
 /** expo-print has no deadline of its own, and two prints at once can hang it. */

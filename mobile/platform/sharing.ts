@@ -1,38 +1,40 @@
-// Hands a PDF to a folder that the user picks, or to the system's share sheet.
-import { Directory, File, Paths } from "expo-file-system";
+// Hands a PDF to the system's save-file dialog, or to its share sheet.
+import { errorCodes, isErrorWithCode, saveDocuments } from "@react-native-documents/picker";
+import { AppError } from "@restoration/core/protocol/errors";
+import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
-import { z } from "zod";
-import type { Sharing } from "@/services/reports/ports";
+import { explainFullDisk } from "@/database/storageFailure";
+import type { NamedPdf, Sharing } from "@/services/reports/ports";
+import { writeWhole } from "./wholeFiles";
 
 const mimeType = "application/pdf";
-const pickerCancelled = z.object({ code: z.enum(["ERR_PICKER_CANCELLED", "ERR_FILE_PICKING_CANCELLED"]) });
 
-function freeName(folder: Directory, fileName: string) {
-  const taken = new Set(folder.list().map((entry) => entry.name));
-  let name = fileName;
-  for (let copy = 2; taken.has(name); copy++) name = fileName.replace(/\.pdf$/, ` (${copy}).pdf`);
-  return name;
+/**
+ * The share sheet and iOS's dialog use the file's own name. Another app may read it after the sheet has closed, so it
+ * is left for the system to clear with the cache.
+ */
+function namedCopy({ fileName, bytes }: NamedPdf) {
+  const copy = new File(Paths.cache, "shared-reports", fileName);
+  writeWhole(copy, bytes);
+  return copy.uri;
 }
 
 export const sharing: Sharing = {
-  async download({ fileName, bytes }) {
+  async download(pdf) {
     try {
-      const folder = await Directory.pickDirectoryAsync();
-      folder.createFile(freeName(folder, fileName), mimeType).write(bytes);
+      const sourceUris = [namedCopy(pdf)];
+      const [{ error }] = await saveDocuments({ sourceUris, fileName: pdf.fileName, mimeType, copy: true });
+      if (error)
+        throw new AppError("unavailable", "It could not be saved there. Choose another place", { cause: error });
       return true;
     } catch (error) {
-      if (pickerCancelled.safeParse(error).success) return false;
-      throw error;
+      if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return false;
+      throw explainFullDisk(error);
     }
   },
 
-  // The recipient sees the file's own name, so a named copy is shared. The other app may read it after the sheet
-  // has closed, so it is left for the system to clear with the cache.
-  async share({ fileName, bytes }) {
-    const copy = new File(Paths.cache, "shared-reports", fileName);
-    copy.create({ intermediates: true, overwrite: true });
-    copy.write(bytes);
-    await shareAsync(copy.uri, { mimeType, UTI: "com.adobe.pdf", dialogTitle: "Share the report" });
+  async share(pdf) {
+    await shareAsync(namedCopy(pdf), { mimeType, UTI: "com.adobe.pdf", dialogTitle: "Share the report" });
     return true;
   },
 };

@@ -3,6 +3,8 @@ import type { NamedPdf, Sharing } from "@/services/reports/ports";
 
 // Safari starts reading the address only after the user has agreed to the download.
 const addressLifeMs = 60_000;
+/** A download shows no dialog and ends at once, so the second half of a double tap would start another. */
+const doubleTapMs = 600;
 
 const asFile = ({ fileName, bytes }: NamedPdf) => new File([bytes.slice()], fileName, { type: "application/pdf" });
 
@@ -10,6 +12,7 @@ async function download(pdf: NamedPdf) {
   const href = URL.createObjectURL(asFile(pdf));
   Object.assign(document.createElement("a"), { href, download: pdf.fileName }).click();
   setTimeout(() => URL.revokeObjectURL(href), addressLifeMs);
+  await new Promise((resolve) => setTimeout(resolve, doubleTapMs));
   return true;
 }
 

@@ -12,12 +12,17 @@ function checkIos(folder) {
     "Camera",
     "LocalNetwork",
     "LocationWhenInUse",
+    "Motion",
     "PhotoLibrary",
   ]);
   doesNotMatch(info, /Allow \$\(PRODUCT_NAME\)/, "A permission still has its plugin's general text");
   match(info, /<string>restorationjobs<\/string>/);
   match(info, /<key>NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
   match(info, /<string>processing<\/string>/, "Background sync is not declared");
+  match(info, /<key>UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</, "There is no scene manifest");
+  const delegate = readFileSync(join(folder, "AppDelegate.swift"), "utf8");
+  match(delegate, /class AppDelegate: .*ExpoReactNativeFactoryProvider/, "The scene could not start React Native");
+  doesNotMatch(delegate, /startReactNative/, "React Native would start twice");
 
   const privacy = readFileSync(join(folder, "PrivacyInfo.xcprivacy"), "utf8");
   match(privacy, /<key>NSPrivacyTracking<\/key>\s*<false\/>/);

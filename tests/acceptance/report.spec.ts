@@ -93,6 +93,19 @@ test("a photo is left out of the next version, and a colleague opens the earlier
   expect((await downloadedReport(colleague, () => answer(colleague, "Download"))).photos).toHaveLength(2);
 });
 
+test("a double tap on Download saves once", async ({ server, owner, page }) => {
+  await openUnlockedJob({ server, owner, page });
+  await tap(page, "Generate");
+  await expect(version(page, 1)).toBeVisible(printing);
+  const downloads = [];
+  page.on("download", (download) => downloads.push(download));
+
+  const button = page.getByRole("button", { name: "Download" });
+  await downloadedReport(page, () => button.dblclick({ delay: 80 }));
+  await expect(button).toBeEnabled();
+  expect(downloads).toHaveLength(1);
+});
+
 test("a photo still on a colleague's phone is told of first, and marked", async ({ server, owner, page }) => {
   const photo = { takenAt: new Date().toISOString(), width: 8, height: 6 };
   await openUnlockedJob({ server, owner, page }, (jobId) => [changeOf("photo", { jobId, ...photo })]);

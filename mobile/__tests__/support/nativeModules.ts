@@ -17,3 +17,6 @@ jest.mock("@react-native-community/datetimepicker", () => ({
   default: () => null,
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock("../../../node_modules/@react-native-documents/picker/lib/module/spec/NativeDocumentPicker", () => ({
+  NativeDocumentPicker: { saveDocument: jest.fn(), writeDocuments: jest.fn() },
+}));

@@ -4,8 +4,8 @@ import { countOf } from "@restoration/core/records/labels";
 import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
 import { activityEntry } from "../editContext";
-import type { PickedImage } from "../uploads/ports";
-import { explainFullDisk } from "../uploads/storageFailure";
+import { explainFullDisk } from "@/database/storageFailure";
+import type { ImageSource, PickedImage } from "../uploads/ports";
 import { openBatch, type Batch } from "./openBatch";
 import { savePhoto, type PhotoDependencies } from "./savePhoto";
 
@@ -18,6 +18,11 @@ interface CaptureState {
   recovery: { jobId: string; message: string } | null;
 }
 
+const ifNothingCameBack = {
+  camera: "If you had just taken one, take it again.",
+  library: "If you had just chosen some, choose them again.",
+};
+
 export function createCapture(dependencies: PhotoDependencies) {
   const { clock, database, media, newId, records, reportError } = dependencies;
   const state = createStore<CaptureState>(() => ({ batch: null, progress: null, problems: [], recovery: null }));
@@ -27,9 +32,7 @@ export function createCapture(dependencies: PhotoDependencies) {
   const tell = (problem: string) => state.setState(({ problems }) => ({ problems: [...problems, problem] }));
 
   async function remember(batch: Batch) {
-    await database
-      .write(({ db }) => openBatch.write(db, batch))
-      .catch((error) => Promise.reject(explainFullDisk(error)));
+    await database.write(({ db }) => openBatch.write(db, batch));
     state.setState({ batch });
     return batch;
   }
@@ -86,14 +89,15 @@ export function createCapture(dependencies: PhotoDependencies) {
   async function recover() {
     const found = recovered ? undefined : await database.read(openBatch.read);
     if (found) {
-      const images = [...found.waiting, ...(found.away ? await media.sources.takeInterrupted() : [])];
+      const interrupted = found.away ? await media.sources.takeInterrupted(found.away, found.awayAt) : [];
+      const images = [...found.waiting, ...interrupted];
       // An image that has twice been in hand when the app died may be what kills it.
       if (found.recoveries > 0 && images[0]) tell(`“${images.shift()?.name}” could not be opened.`);
       const batch = await saveAll({ ...found, recoveries: found.recoveries + 1 }, images);
       const { length: saved } = batch.savedIds.slice(found.savedIds.length);
       const news = [
         ...(saved > 0 ? [`${countOf(saved, "photo")} saved since.`] : []),
-        ...(found.away === "camera" && images.length === 0 ? ["If you had just taken one, take it again."] : []),
+        ...(found.away && images.length === 0 ? [ifNothingCameBack[found.away]] : []),
         ...state.getState().problems,
       ];
       await close(batch);
@@ -109,7 +113,7 @@ export function createCapture(dependencies: PhotoDependencies) {
     const { batch } = state.getState();
     if (batch?.jobId === jobId) return batch;
     if (batch) await close(batch);
-    return { jobId, savedIds: [], savedAt: 0, waiting: [], away: null, recoveries: 0 };
+    return { jobId, savedIds: [], savedAt: 0, waiting: [], away: null, awayAt: 0, recoveries: 0 };
   }
 
   async function finishBatch() {
@@ -124,10 +128,10 @@ export function createCapture(dependencies: PhotoDependencies) {
     add: (jobId: string, images: PickedImage[]) => inOrder(async () => saveAll(await batchFor(jobId), images)),
 
     /** Opens the camera or the library, having noted which job for. Resolves to false if the user backs out. */
-    addFrom: (away: "camera" | "library", jobId: string) =>
+    addFrom: (away: ImageSource, jobId: string) =>
       inOrder(async () => {
         const { sources } = media;
-        const batch = await remember({ ...(await batchFor(jobId)), away });
+        const batch = await remember({ ...(await batchFor(jobId)), away, awayAt: clock.now() });
         state.setState({ problems: [] });
         let images: PickedImage[] = [];
         try {

@@ -18,6 +18,8 @@ const batchSchema = z.object({
   waiting: z.array(pickedImage),
   /** What was open over the app. */
   away: z.enum(["camera", "library"]).nullable(),
+  /** Since when. For a batch stored without it, no file is new enough. */
+  awayAt: z.number().default(Number.MAX_SAFE_INTEGER),
   /** Launches that have found the first waiting image there. */
   recoveries: z.int(),
 });

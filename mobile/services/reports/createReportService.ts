@@ -5,6 +5,7 @@ import type { Job } from "@restoration/core/records/job";
 import { reportFileName } from "@restoration/core/report/fileName";
 import { renderReport } from "@restoration/core/report/renderReport";
 import { createStore } from "zustand/vanilla";
+import { explainFullDisk } from "@/database/storageFailure";
 import { activityEntry } from "../editContext";
 import type { PhotoLibrary } from "../photos/createPhotoLibrary";
 import { toBase64 } from "../photos/dataUri";
@@ -64,10 +65,10 @@ export function createReportService(dependencies: Dependencies) {
     tell({ step: "saving" });
     const about = { title: printed.title, author: data.company.name, at: new Date(data.generatedAt) };
     const bytes = await printing.joinParts(printed.parts, about);
-    const report: ReportFile = { id: newId(), jobId, generatedAt: toInstant(data.generatedAt), sha256: null };
+    const report = { id: newId(), jobId, generatedAt: toInstant(data.generatedAt) };
     const entry = activityEntry({ now: clock.now(), newId }, { jobId, kind: "report", text: "Report generated" });
-    await reportFiles.keep({ ...report, bytes }, (tx) => records.saveWithin(tx, [entry]));
-    return report;
+    const sha256 = await reportFiles.keep({ ...report, bytes }, (tx) => records.saveWithin(tx, [entry]));
+    return { ...report, sha256 };
   }
 
   return {
@@ -78,7 +79,8 @@ export function createReportService(dependencies: Dependencies) {
       if (state.getState().making) throw new AppError("conflict", "Another report is being made. Try again after it");
       try {
         return await make(jobId, acceptMissing);
-      } catch (error) {
+      } catch (failure) {
+        const error = explainFullDisk(failure);
         state.setState({ failed: { jobId, message: messageFor(error) } });
         throw error;
       } finally {

@@ -6,13 +6,13 @@ import { toInstant } from "@restoration/core/records/fields";
 import { eq } from "drizzle-orm";
 import pLimit from "p-limit";
 import type { LocalDatabase, Transaction } from "@/database/LocalDatabase";
+import { explainFullDisk } from "@/database/storageFailure";
 import { uploadRows } from "@/database/tables/uploads";
 import type { ServiceBase } from "../ports";
 import { savedProgress } from "../records/syncProgress";
 import { download, type RemoteFile } from "./download";
 import { folders, logoPath } from "./paths";
 import type { Bytes, FileStore, MediaPorts } from "./ports";
-import { explainFullDisk } from "./storageFailure";
 import { companyLogoHash, wantedPaths } from "./uploadEntries";
 
 interface Dependencies extends Pick<ServiceBase, "api" | "clock" | "database" | "identity" | "reportError"> {

@@ -17,7 +17,7 @@ export function createReportFiles({ media, uploads }: { media: MediaPorts; uploa
   return {
     has,
 
-    /** `generatedAt` should be by the server's clock as last known: the newest report is the one generated last. */
+    /** Gives its hash. `generatedAt` should be by the server's clock as last known: the newest report is the one generated last. */
     async keep(
       { id, jobId, generatedAt, bytes }: NamedReport & { bytes: Bytes },
       alongside?: (tx: Transaction) => Promise<void>,
@@ -31,17 +31,24 @@ export function createReportFiles({ media, uploads }: { media: MediaPorts; uploa
         await uploads.enqueue(tx, { kind: "report", id, jobId, sha256, madeAt: generatedAt });
         await alongside?.(tx);
       });
+      return sha256;
     },
 
-    /** A PDF that is on the phone needs neither a connection nor the right to download. */
+    /** A PDF that is whole on the phone needs neither a connection nor the right to download. */
     async open({ id, jobId, generatedAt, sha256 }: NamedReport & { sha256: string | null }) {
       const path = reportPath(id);
-      if (!(await has({ id }))) {
-        const remote = { endpoint: getReportEndpoint, params: { id: jobId }, query: { id }, sha256 };
-        // The row lets this phone send the PDF back to a server that was restored without it.
-        const row = { kind: "report", id, jobId, sha256, madeAt: generatedAt, state: "done" } as const;
-        await uploads.fetchAndKeep(path, remote, ({ db }) => db.insert(uploadRows).values(row).onConflictDoNothing());
+      const held = await media.files.read(path);
+      if (held && (!sha256 || (await media.sha256(held)) === sha256)) return { bytes: held };
+
+      if (held && uploads.state.getState().unsent.some((upload) => upload.id === id)) {
+        // The only copy, which the server would refuse for ever.
+        await uploads.discard(id);
+        throw new AppError("file_unreadable", "This report was damaged on the phone. Generate it again");
       }
+      const remote = { endpoint: getReportEndpoint, params: { id: jobId }, query: { id }, sha256 };
+      // The row lets this phone send the PDF back to a server that was restored without it.
+      const row = { kind: "report", id, jobId, sha256, madeAt: generatedAt, state: "done" } as const;
+      await uploads.fetchAndKeep(path, remote, ({ db }) => db.insert(uploadRows).values(row).onConflictDoNothing());
       const bytes = await media.files.read(path);
       if (!bytes) throw new AppError("deleted");
       return { bytes };

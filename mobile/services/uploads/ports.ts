@@ -67,14 +67,16 @@ export interface PickedImage {
   exifOffset?: string;
 }
 
+export type ImageSource = "camera" | "library";
+
 /** Each gives no images when the user backs out. */
 export interface ImageSources {
   /** Asks the user, if they have not been asked before. */
   mayUseCamera(): Promise<boolean>;
   takePhoto(): Promise<PickedImage[]>;
   pickFromLibrary(options: { many: boolean }): Promise<PickedImage[]>;
-  /** What the camera or library returned to an app that Android had meanwhile killed. It is given once. */
-  takeInterrupted(): Promise<PickedImage[]>;
+  /** What the camera or library returned to an app that Android had meanwhile killed. */
+  takeInterrupted(source: ImageSource, openedAt: number): Promise<PickedImage[]>;
   /** Drops the picker's own copy, once the image has been kept or refused. */
   release(image: PickedImage): void;
 }

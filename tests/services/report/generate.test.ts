@@ -5,6 +5,7 @@ import { addTechnician, signUpOwner } from "@restoration/server/testing/accounts
 import { startTestServer } from "@restoration/server/testing/testServer";
 import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test, vi } from "vitest";
 import { changePhoto } from "@/services/photos/photoEdits";
+import { reportPath } from "@/services/uploads/paths";
 import { changedSince, listVersions } from "@/services/reports/versions";
 import { systemClock } from "@/services/systemClock";
 import { drawLogo } from "../../../scripts/sample/pictures";
@@ -173,4 +174,27 @@ test("a report is out of date after an edit, and not after its photos and itself
   expect(changedSince(report, await log())).toBe(false);
   await records.save(changePhoto(photoIds[0], { caption: "Another caption" }));
   expect(changedSince(report, await log())).toBe(true);
+});
+
+test("a damaged PDF is never handed over: it is fetched again, or given up if it was the only copy", async () => {
+  await unlock();
+  const { reports, reportFiles, media, uploads, sync, printing, log } = await syncedPhone();
+  const { job } = await log();
+  async function damage(report) {
+    const { bytes } = await reportFiles.open(report);
+    await media.files.write(reportPath(report.id), bytes.slice(0, -20));
+    return bytes;
+  }
+
+  const unsent = await reports.generate(jobId, accept);
+  await damage(unsent);
+  await expect(reports.handOver("share", job, unsent)).rejects.toThrow("Generate it again");
+  expect([printing.shared, uploads.state.getState().unsent]).toEqual([[], []]);
+
+  const sent = await reports.generate(jobId, accept);
+  await sync.runToEnd();
+  await uploads.runToEnd();
+  const whole = await damage(sent);
+  await reports.handOver("share", job, sent);
+  expect(printing.shared[0].bytes).toEqual(whole);
 });

@@ -109,10 +109,13 @@ it("Android kills the app behind the camera: the photo lands in the right job", 
   const otherJobId = await company.addJob();
   const phone = await company.openPhone();
   await phone.addPhotos(1);
+  const before = Date.now();
   const { media, photos } = await killBehindCamera(phone, otherJobId);
-  media.sources.takeInterrupted = async () => [await phone.pickNew()];
+  media.sources.takeInterrupted = vi.fn(async () => [await phone.pickNew()]);
   await photos.recover();
 
+  const [source, openedAt] = media.sources.takeInterrupted.mock.lastCall;
+  expect([source, openedAt >= before && openedAt <= Date.now()]).toEqual(["camera", true]);
   expect(await ofJob(phone, "photo", otherJobId)).toHaveLength(1);
   expect(await ofJob(phone, "activity", otherJobId)).toMatchObject([{ text: "Added 1 photo" }]);
   expect(captureState(phone).recovery).toEqual({

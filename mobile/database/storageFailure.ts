@@ -3,10 +3,12 @@ import { AppError } from "@restoration/core/protocol/errors";
 
 const fullDisk = /ENOSPC|no space left|out of space|enough space|disk is full|QuotaExceeded/i;
 
+export const phoneIsFull = (cause?: unknown) =>
+  new AppError("storage_full", "This phone's storage is full. Free some space and try again", { cause });
+
 export function explainFullDisk(error: unknown) {
   if (!(error instanceof Error) || error instanceof AppError) return error;
   // A failed query's own message holds whatever was typed; its cause holds SQLite's words.
   const { name, message } = error.cause instanceof Error ? error.cause : error;
-  if (!fullDisk.test(`${name} ${message}`)) return error;
-  return new AppError("storage_full", "This phone's storage is full. Free some space and try again", { cause: error });
+  return fullDisk.test(`${name} ${message}`) ? phoneIsFull(error) : error;
 }
