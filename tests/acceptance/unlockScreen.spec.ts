@@ -1,8 +1,11 @@
 // The Unlock screen and the locks, off the main path.
-import { addTechnician } from "@restoration/server/testing/accounts";
+import { rm } from "node:fs/promises";
+import { addTechnician, signUpOwner } from "@restoration/server/testing/accounts";
 import { customerFor } from "@restoration/server/testing/customer";
+import { createTestDatabase } from "@restoration/server/testing/testDatabase";
 import { seedJob } from "../support/sampleJob";
-import { goOffline, openJob, signIn } from "./support/device";
+import { scratchFolder, spawnCommand, startServerProcess } from "../support/serverProcess";
+import { goOffline, goOnline, openJob, signIn } from "./support/device";
 import { expect, test } from "./support/fixtures";
 import { button, confirmInStore, expectPdfFrom, goBack, openTestStore, openUnlock, shown } from "./support/purchases";
 import { reviewScreen } from "./support/screens";
@@ -108,4 +111,58 @@ test("offline for more than 24 hours, the app says why it makes no report", asyn
   await page.clock.setSystemTime(Date.now() + 25 * hourMs);
   await button(page, "Generate").click();
   await expect(shown(page, /Connect to the internet to verify purchases.*more than 24 hours ago/)).toBeVisible();
+});
+
+test("a failed renewal is told on the job, and the offline message goes on reconnecting", async ({ server, owner, page }) => {
+  const company = customerFor(server, owner);
+  await seedJob(server, owner);
+  await company.act(await company.subscribe(), "failRenewal");
+  await company.advanceDays(31);
+  await signIn(page, owner);
+  await openJob(page, "Sample Client", "Overview");
+  await expect(shown(page, "The subscription's renewal failed. Editing ends within 6 days.")).toBeVisible();
+  await reviewScreen(page, "renewal-failed");
+
+  await goOffline(page);
+  await button(page, "See plans").click();
+  const offlineMessage = shown(page, "Connect to the internet to verify purchases");
+  await expect(button(page, "Retry")).toBeVisible();
+  await button(page, "Restore purchases").click();
+  await expect(button(page, "Retry")).toHaveCount(0);
+  await expect(offlineMessage).toBeVisible();
+  await goOnline(page);
+  await expect(offlineMessage).toHaveCount(0);
+  await expect(page.getByRole("button", { name: "Test store" })).toBeVisible();
+});
+
+test("where no store is on, it says whom to ask, and offers the operator's credit", async ({ browser }) => {
+  const DATA_DIR = await scratchFolder();
+  const database = await createTestDatabase(DATA_DIR);
+  const env = { DATA_DIR, DATABASE_URL: database.databaseUrl, TEST_STORE: "off", BILLING_CONTACT: "pat@example.com" };
+  const server = await startServerProcess({ env });
+  const page = await browser.newPage({ baseURL: server.url });
+  try {
+    const owner = await signUpOwner(server);
+    await customerFor(server, owner).unlock((await seedJob(server, owner, { clientName: "Earlier Client" })).jobId);
+    await seedJob(server, owner);
+    await signIn(page, owner);
+    await openUnlock(page, "Sample Client");
+    await expect(shown(page, "For job unlocks or a subscription, ask pat@example.com.")).toBeVisible();
+    await expect(page.getByRole("button", { name: /^(Buy|Use|Subscribe|Restore)/ })).toHaveCount(0);
+    await reviewScreen(page, "unlock-no-store");
+
+    await goOffline(page);
+    await server.stop();
+    await spawnCommand(["grant", owner.email, "--credits", "2"], { env }).ended;
+    await server.start();
+    await goOnline(page);
+    await expect(shown(page, /^Granted/)).toHaveCount(2);
+    await reviewScreen(page, "unlock-granted");
+    await expectPdfFrom(page, () => button(page, "Use a credit").click());
+  } finally {
+    await page.close();
+    await server.close();
+    await database.drop();
+    await rm(DATA_DIR, { recursive: true });
+  }
 });

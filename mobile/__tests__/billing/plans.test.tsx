@@ -21,7 +21,7 @@ const period = { from: "2026-12-01T12:00:00.000Z", until: "2027-01-10T12:00:00.0
 const subscribed = { ...none, subscriptionActive: true, willRenew: true, expiresAt: period.until, periods: [period] };
 const onSale = { outcome: "done", value: [{ id: "monthly", price: "€45,00" }] };
 
-async function show({ entitlement = none, products = onSale, buy = undefined, ...overview } = {}) {
+async function show({ entitlement = none, products = onSale, buy = undefined, ready = "€45,00", ...overview } = {}) {
   const now = Date.parse(sampleTime);
   const access = await createAccessService({
     identity: { companyId: company.id },
@@ -36,9 +36,10 @@ async function show({ entitlement = none, products = onSale, buy = undefined, ..
     getProducts: async () => products,
     readOverview: async () => ({ entitlement, subscription: null, payments: [], ...overview }),
   };
+  const sync = { state: createStore(() => ({ lastSuccessAt: now })) };
   render(
     <QueryClientProvider client={new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } })}>
-      <WorkspaceContext value={{ access, purchases }}>
+      <WorkspaceContext value={{ access, purchases, sync }}>
         <CompanyContext value={{ company, records: [] }}>
           <NavigationContainer>
             <Stack.Navigator>
@@ -49,17 +50,17 @@ async function show({ entitlement = none, products = onSale, buy = undefined, ..
       </WorkspaceContext>
     </QueryClientProvider>,
   );
-  await screen.findByText(products.reason ?? "€45,00");
+  await screen.findByText(ready);
   return { access, purchases };
 }
 
 const button = (name) => screen.getByRole("button", { name });
 
-test("with no store, the paid buttons are off and say why, and the free unlock is on", async () => {
-  await show({ products: { outcome: "refused", reason: "Purchases are unavailable" } });
-  for (const name of ["Buy job unlock", "Subscribe monthly", "Restore purchases"]) expect(button(name)).toBeDisabled();
+test("with no store, nothing is on sale, and it says whom to ask", async () => {
+  const products = { outcome: "refused", reason: "Purchases are unavailable" };
+  await show({ entitlement: { ...none, hasStore: false }, products, billingContact: "Pat", ready: /ask Pat\.$/ });
+  expect(screen.queryByRole("button", { name: /Buy|Subscribe|Restore|Test store/ })).toBeNull();
   expect(button("Use free unlock")).toBeEnabled();
-  expect(screen.queryByText("Test store")).toBeNull();
 });
 
 test("only the policies that are configured are linked", async () => {
@@ -80,7 +81,7 @@ test("a payment in transit is shown until it is confirmed", async () => {
 });
 
 test("in grace it gives the date to fix the payment by", async () => {
-  await show({ entitlement: subscribed, subscription: "grace" });
+  await show({ entitlement: { ...subscribed, renewalFailed: true }, subscription: "grace" });
   expect(await screen.findByText(/A renewal failed.*by Jan 1[01], 2027/)).toBeOnTheScreen();
 });
 

@@ -47,7 +47,7 @@ export function JobUnlockCard({ plans, log }: { plans: Plans; log: JobLog | unde
           onPress={() => plans.spend(log.job.id, "free")}
         />
       )}
-      {log && (
+      {log && (credit || entitlement.hasStore) && (
         <Button
           label={credit ? "Use a credit" : "Buy job unlock"}
           variant={free ? "secondary" : "primary"}

@@ -14,8 +14,9 @@ export function LockBanner({ job }: { job: Job }) {
   const navigation = useNavigation();
   const { lockReason, daysLeft } = useJobAccess(job);
   const clockWarning = useAccess((access) => access.clockWarning());
+  const renewalFailed = useAccess((access) => access.state.getState().entitlement.renewalFailed);
   const onPress = () => navigation.navigate("Unlock", { jobId: job.id });
-  const endsSoon = daysLeft !== null && daysLeft <= warningDays;
+  const endsSoon = daysLeft !== null && (renewalFailed || daysLeft <= warningDays);
 
   return (
     <>
@@ -24,7 +25,8 @@ export function LockBanner({ job }: { job: Job }) {
         <Notice
           strip
           icon={Clock}
-          message={`Editing ends within ${countOf(daysLeft, "day")}.`}
+          tone={renewalFailed ? "attention" : "neutral"}
+          message={`${renewalFailed ? "The subscription's renewal failed. " : ""}Editing ends within ${countOf(daysLeft, "day")}.`}
           action={{ label: "See plans", onPress }}
         />
       )}

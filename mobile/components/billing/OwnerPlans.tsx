@@ -23,7 +23,7 @@ import { PaymentList } from "./PaymentList";
 import { SubscriptionCard } from "./SubscriptionCard";
 
 /** One message at a time: money in transit comes first, then the last tap's result, then why nothing can be bought. */
-function noticeFor({ confirming, pending, error, news, offline, unavailable, reload }: Plans) {
+function noticeFor({ confirming, pending, error, news, offline, unavailable, reload, entitlement, overview }: Plans) {
   if (confirming) {
     return <Notice icon={Hourglass} message="Your payment is being confirmed. There is no need to pay again." />;
   }
@@ -34,6 +34,10 @@ function noticeFor({ confirming, pending, error, news, offline, unavailable, rel
   }
   if (offline) {
     return <Notice icon={WifiOff} message={connectToVerify().message} action={{ label: "Retry", onPress: reload }} />;
+  }
+  if (!entitlement.hasStore) {
+    const contact = overview?.billingContact ?? "whoever runs your server";
+    return <Notice message={`Nothing is sold in this app. For job unlocks or a subscription, ask ${contact}.`} />;
   }
   return unavailable && <Notice message={unavailable} />;
 }
@@ -65,13 +69,13 @@ export function OwnerPlans({ header, log }: { header: ReactNode; log: JobLog | u
       {log && <JobStanding job={log.job} subscribed={subscribed} />}
       {offersUnlock && <JobUnlockCard plans={plans} log={log} />}
       <SubscriptionCard plans={plans} isOnlyOffer={!offersUnlock || !log} />
-      <Button
+      {entitlement.hasStore && <Button
         label="Restore purchases"
         variant="secondary"
         busy={busyWith === "restore"}
         disabled={busyWith !== undefined || plans.unavailable !== null}
         onPress={plans.restore}
-      />
+      />}
       {overview && <PaymentList payments={overview.payments} />}
       {plans.priceOf("monthly") && (
         <Card>

@@ -13,14 +13,14 @@ type Payment = NonNullable<Plans["overview"]>["payments"][number];
 
 const pageSize = 10;
 
-const PaymentRow = memo(function PaymentRow({ product, paidAt, until, refundedAt, jobId }: Payment) {
+const PaymentRow = memo(function PaymentRow({ product, paidAt, until, refundedAt, jobId, granted }: Payment) {
   const jobName = useJobName(jobId);
   const when = until ? `${dateOf(paidAt)} to ${dateOf(until)}` : dateOf(paidAt);
   const credit = !until && !jobId && <Badge tone="progress" label="Credit" />;
   return (
     <ListRow
       title={productLabels[product]}
-      detail={jobName ? `${when} · ${jobName}` : when}
+      detail={[granted && "Granted", when, jobName].filter(Boolean).join(" · ")}
       trailing={refundedAt ? <Badge tone="attention" label="Refunded" /> : credit}
     />
   );

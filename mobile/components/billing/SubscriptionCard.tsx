@@ -12,21 +12,21 @@ const benefits = ["Download the report of every job, for the whole company", "Ed
 export function SubscriptionCard({ plans, isOnlyOffer }: { plans: Plans; isOnlyOffer: boolean }) {
   const { entitlement, overview, unavailable, busyWith } = plans;
   const status = overview?.subscription;
-  const active = entitlement.subscriptionActive;
+  const { subscriptionActive: active, hasStore } = entitlement;
 
   return (
     <PlanCard
       icon={CalendarSync}
       title={productLabels.monthly}
-      detail="Every month"
+      detail={hasStore ? "Every month" : "By the month"}
       price={plans.priceOf("monthly")}
       benefits={benefits}
     >
       <Notice
-        tone={status === "grace" || status === "hold" ? "attention" : active ? "progress" : "neutral"}
+        tone={entitlement.renewalFailed || status === "hold" ? "attention" : active ? "progress" : "neutral"}
         message={describeSubscription(entitlement, status)}
       />
-      {!active && (
+      {!active && hasStore && (
         <Button
           label="Subscribe monthly"
           variant={isOnlyOffer ? "primary" : "secondary"}
@@ -36,7 +36,7 @@ export function SubscriptionCard({ plans, isOnlyOffer }: { plans: Plans; isOnlyO
         />
       )}
       <AppText variant="detail" color="textSecondary">
-        It renews every month until you cancel it in the store. When it ends, jobs without an unlock of their own lock
+        {hasStore && "It renews every month until you cancel it in the store. "}When it ends, jobs without an unlock of their own lock
         for editing and download. Nothing is deleted.
       </AppText>
     </PlanCard>

@@ -16,7 +16,7 @@ import { JobStanding } from "./JobStanding";
 export function TechnicianPlans({ header, log }: { header: ReactNode; log: JobLog | undefined }) {
   const company = useCompany();
   const members = useMembers();
-  const subscriptionActive = useAccess((access) => access.state.getState().entitlement.subscriptionActive);
+  const { subscriptionActive, renewalFailed } = useAccess((access) => access.state.getState().entitlement);
   useReportAfterUnlock(log, true);
   const owner = members.find(({ role }) => role === "owner")?.email ?? "the owner";
   const takesUnlock = log !== undefined && !hasOneOffUnlock(log.job);
@@ -25,6 +25,9 @@ export function TechnicianPlans({ header, log }: { header: ReactNode; log: JobLo
   return (
     <Page header={header}>
       {log && <JobStanding job={log.job} subscribed={subscriptionActive} />}
+      {renewalFailed && (
+        <Notice tone="attention" message={`A renewal failed. Ask ${owner} to update the payment method in the store.`} />
+      )}
       {!subscriptionActive && (
         <EmptyMessage
           icon={KeyRound}

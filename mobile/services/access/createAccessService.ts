@@ -85,6 +85,7 @@ export async function createAccessService({ identity, database, clock, sync, rep
     /** Calls back whenever an answer may have changed: with a new entitlement, and as time passes. */
     watch(watcher: () => void) {
       if (watchers.size === 0) cancelTick = clock.schedule(tickMs, tick);
+      noteTime();
       watchers.add(watcher);
       const unsubscribe = state.subscribe(watcher);
       return () => {

@@ -46,6 +46,7 @@ export function describeSubscription(entitlement: Entitlement, status: Subscript
       ? `On hold since ${date}, because a renewal failed. Update the payment method in the store.`
       : `Ended on ${date}.`;
   }
-  if (status === "grace") return `A renewal failed. Update the payment method in the store by ${date}.`;
-  return entitlement.willRenew ? `Active. Renews on ${date}.` : `Cancelled. It runs until ${date}.`;
+  if (entitlement.renewalFailed) return `A renewal failed. Update the payment method in the store by ${date}.`;
+  if (entitlement.willRenew) return `Active. Renews on ${date}.`;
+  return status === "cancelled" ? `Cancelled. It runs until ${date}.` : `Active until ${date}. It does not renew.`;
 }
