@@ -24,5 +24,9 @@ const options = {
   env: { INSTALLED_COMMAND: join(folder, "node_modules", ".bin", "restoration-job-reporting") },
   stdout: process.stdout,
 };
-runOrExit("node", ["scripts/testPostgres.js", "operations/command", "operations/production/serve"], options);
+runOrExit(
+  "node",
+  ["scripts/testPostgres.js", "operations/command", "operations/production/serve", "operations/production/operator"],
+  options,
+);
 runOrExit("playwright", ["test", "--grep", "@package", "--output", "test-results/package"], options);

@@ -12,6 +12,7 @@ import { createFairShares } from "./http/fairShares";
 import { serviceRoutes } from "./http/serviceRoutes";
 import { mediaRoutes } from "./media/mediaRoutes";
 import { createStorageQuota } from "./media/storageQuota";
+import { RequestLog } from "./monitoring/requestLog";
 import manifest from "./package.json";
 import { printingRoutes } from "./printing/routes";
 import { reportFileRoutes } from "./reports/reportFileRoutes";
@@ -38,6 +39,7 @@ export async function buildServer(context: ServerContext) {
     trustProxy: context.settings.trustProxy,
     connectionTimeout: longestSilenceMs,
     frameworkErrors: replyWithError,
+    logController: new RequestLog(),
     logger: {
       level: context.settings.logLevel,
       stream: context.output,

@@ -1,41 +1,43 @@
 #!/usr/bin/env node
 // The restoration-job-reporting command.
+import { parseArgs } from "node:util";
 import { version } from "../package.json";
-import { readVariables } from "./launch/environment";
+import { commands, type Command } from "./launch/commands";
 import { LaunchError } from "./launch/LaunchError";
-import { helpText, readyText } from "./launch/messages";
-import type { Settings } from "./settings";
+import { helpText, usageOf } from "./launch/messages";
 
 // The same path leads there from the packed command, dist/cli.js.
 const webFolder = new URL("../mobile/dist", import.meta.url);
 
-async function runUntilSignalled(mode: Settings["mode"]) {
-  const variables = readVariables(mode, process.env);
-  // Heard from the start, so that a signal never interrupts the making of the database. Repeats are ignored
-  // because npm passes on the Ctrl+C that the terminal has already sent.
-  const signalled = new Promise((resolve) => process.on("SIGTERM", resolve).on("SIGINT", resolve));
-  console.log("Opening the database");
-  const { launchServer } = await import("./launch/launchServer");
-  const server = await launchServer(mode, variables, webFolder);
-  console.log(readyText(server.settings, server.address));
-
-  await signalled;
-  console.log("Stopping, once the requests in flight are answered");
-  await server.stop();
+function readArguments(name: string, command: Command, args: string[]) {
+  const usage = `Usage: restoration-job-reporting ${usageOf(name, command)}`;
+  try {
+    const { positionals, values } = parseArgs({ args, options: command.options, allowPositionals: true });
+    const argument = positionals[0] ?? "";
+    if (command.argument ? argument && positionals.length === 1 : positionals.length === 0) {
+      return { argument, options: values };
+    }
+  } catch (error) {
+    if (!(error instanceof TypeError)) throw error;
+    throw new LaunchError(`${error.message.split(/\.\s/)[0]}.\n${usage}`);
+  }
+  throw new LaunchError(usage);
 }
 
 async function runCommand(args: string[]) {
-  if (args.includes("--help") || args.includes("-h")) return console.log(helpText);
-  if (args.includes("--version") || args.includes("-v")) return console.log(version);
-  const command = args.join(" ");
-  if (command === "trial") return runUntilSignalled("trial");
-  if (command === "serve") return runUntilSignalled("production");
-  throw new LaunchError(`${command ? `"${command}" is not a command.` : "Choose trial or serve."}\n\n${helpText}`);
+  if (args.includes("--help") || args.includes("-h")) return helpText(commands);
+  if (args.includes("--version") || args.includes("-v")) return version;
+  const [name = "", ...rest] = args;
+  const command = Object.hasOwn(commands, name) ? commands[name] : undefined;
+  if (command) return command.run({ ...readArguments(name, command, rest), webFolder });
+  throw new LaunchError(`${name ? `"${name}" is not a command.` : "Choose a command."}\n\n${helpText(commands)}`);
 }
 
+// Whatever a command writes, from a backup to the embedded database, holds clients' details.
+process.umask(0o077);
 try {
-  await runCommand(process.argv.slice(2));
-  process.exit(0);
+  // A long list is lost if the process ends before a pipe has taken it.
+  process.stdout.write(`${await runCommand(process.argv.slice(2))}\n`, () => process.exit(0));
 } catch (error) {
   console.error(error instanceof LaunchError ? error.message : error);
   process.exit(1);

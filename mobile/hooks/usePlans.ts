@@ -36,7 +36,8 @@ export function usePlans() {
   useEffect(
     () =>
       sync.state.subscribe((now, before) => {
-        if (now.lastSuccessAt !== before.lastSuccessAt) void client.invalidateQueries(billingQueries, { cancelRefetch: false });
+        if (now.lastSuccessAt !== before.lastSuccessAt)
+          void client.invalidateQueries(billingQueries, { cancelRefetch: false });
       }),
     [sync, client],
   );

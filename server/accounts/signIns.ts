@@ -2,11 +2,11 @@
 import { randomUUID } from "node:crypto";
 import type { SignedIn } from "@restoration/core/protocol/accounts";
 import { AppError } from "@restoration/core/protocol/errors";
-import { and, eq, lte, not } from "drizzle-orm";
+import { and, eq, lte, not, sql } from "drizzle-orm";
 import type { ServerContext } from "../context";
 import type { Database } from "../database/openDatabase";
 import { describeAccount, lockUser } from "./accounts";
-import { signIns, users, type User } from "./tables";
+import { deletedUsers, signIns, users, type User } from "./tables";
 import { issueTokens, readToken, tokenLifeMs, type TokenClaims } from "./tokens";
 
 export async function beginSignIn(context: ServerContext, user: User): Promise<SignedIn> {
@@ -34,7 +34,23 @@ export async function acceptRefreshToken(context: ServerContext, tx: Database, u
   return accepted.length > 0;
 }
 
+/** A database that has never had an account may be waiting for its backup, and a refusal would sign every phone out. */
+async function requireUsedDatabase({ db }: ServerContext) {
+  for (const table of [users, deletedUsers])
+    if (
+      (
+        await db
+          .select({ found: sql`1` })
+          .from(table)
+          .limit(1)
+      ).length > 0
+    )
+      return;
+  throw new AppError("unavailable", "The server's database is empty. Tell whoever runs the server");
+}
+
 export async function refreshSignIn(context: ServerContext, refreshToken: string) {
+  await requireUsedDatabase(context);
   const claims = await readToken(context, "refresh", refreshToken);
   if (!claims) throw new AppError("unauthorized");
   await context.db.transaction(async (tx) => {

@@ -29,7 +29,7 @@ export async function recheckCompany(context: ServerContext, companyId: string, 
     try {
       await settlePurchase(context, storeNamed(context, store), id);
     } catch (error) {
-      logFailure(context, "to check a purchase with its store", error);
+      logFailure(context, "to check a purchase with its store", error, companyId);
       await db
         .update(storePurchases)
         .set({ checkAt: new Date(now + retryMs) })

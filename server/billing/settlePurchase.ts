@@ -33,7 +33,7 @@ async function acknowledge(context: ServerContext, store: StoreVerifier, purchas
   try {
     await store.acknowledge(purchase.id);
   } catch (error) {
-    return logFailure(context, "to acknowledge a purchase", error);
+    return logFailure(context, "to acknowledge a purchase", error, companyId);
   }
   const checkAt = nextCheck({ ...purchase, acknowledged: true }, await companyTime(context, context.db, companyId));
   await context.db

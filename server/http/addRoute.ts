@@ -5,6 +5,7 @@ import { AppError } from "@restoration/core/protocol/errors";
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteShorthandOptions } from "fastify";
 import { identify } from "../accounts/identify";
 import type { ServerContext } from "../context";
+import { nameInLog } from "../monitoring/requestLog";
 import { admit, type Callers } from "./caller";
 import { callerAddress } from "./callerAddress";
 import { smallBytes, type FairShares } from "./fairShares";
@@ -72,6 +73,7 @@ export function addRoute<Described extends Endpoint>(
   // Before the body is read, so that a stranger cannot make the server take one in.
   async function onRequest(request: FastifyRequest, reply: FastifyReply) {
     const caller = await admitCaller(request);
+    nameInLog(reply, caller);
     const holder = holderOf(caller, request);
     admitted.set(request, { caller, holder, at: context.now() });
     if (!isStreamed) await shares.admitBody(holder, reply, { bodyLimit, isPublic });

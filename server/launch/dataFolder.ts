@@ -4,7 +4,7 @@ import { once } from "node:events";
 import * as fs from "node:fs";
 import { connect, createServer } from "node:net";
 import { tmpdir } from "node:os";
-import { join } from "node:path";
+import { join, resolve } from "node:path";
 import { codeOf, LaunchError } from "./LaunchError";
 
 export function prepareDataFolder(folder: string) {
@@ -14,6 +14,14 @@ export function prepareDataFolder(folder: string) {
   } catch (error) {
     throw new LaunchError(`Cannot write in ${folder} (${codeOf(error)}). Set DATA_DIR to a folder that you own.`);
   }
+}
+
+/** So that a command run in the wrong place, or with no DATABASE_URL, does not make a new database and use that. */
+export function requireEmbeddedDatabase(folder: string) {
+  if (fs.existsSync(join(folder, "database"))) return;
+  throw new LaunchError(
+    `There is no database in ${resolve(folder)}. Set DATABASE_URL and DATA_DIR as the server has them.`,
+  );
 }
 
 /** Made on the first run. Linked into place whole, so that two processes starting together agree on it. */
@@ -56,6 +64,6 @@ export async function claimDataFolder(folder: string) {
     await once(claim.listen(await freeSocketAddress(`restoration-${key}`)), "listening");
   } catch (error) {
     if (codeOf(error) !== "EADDRINUSE") throw error;
-    throw new LaunchError(`Another trial is using ${folder}. Stop it, or give this one its own DATA_DIR and PORT.`);
+    throw new LaunchError(`Another trial is using ${folder}. Stop it first, or choose another DATA_DIR.`);
   }
 }

@@ -7,6 +7,10 @@ import { LaunchError } from "./LaunchError";
 const webAddress = z.url({ protocol: /^https?$/, error: "must start with https:// or http://" });
 const startingWith = (scheme: RegExp, example: string) =>
   z.string().refine((text) => scheme.test(text), `must look like ${example}`);
+const port = z
+  .string()
+  .refine((text) => /^\d+$/.test(text) && Number(text) <= 65535, "must be a number from 0 to 65535")
+  .transform(Number);
 const onOrOff = z.stringbool({ error: "must be on or off" });
 const gigabytes = z
   .string()
@@ -16,12 +20,7 @@ const isProxy = (entry: string) =>
   ["loopback", "linklocal", "uniquelocal"].includes(entry) || isIP(entry.replace(/\/\d{1,3}$/, "")) !== 0;
 
 const variables = z.object({
-  PORT: z
-    .string()
-    .refine((text) => /^\d+$/.test(text) && Number(text) <= 65535, "must be a number from 0 to 65535")
-    .transform(Number)
-    .default(3000)
-    .describe("Port to listen on (3000)"),
+  PORT: port.default(3000).describe("Port to listen on (3000)"),
   HOST: z.string().default("127.0.0.1").describe("Address to listen on (127.0.0.1)"),
   DATA_DIR: z.string().default(".data").describe("Folder for photos and PDFs, and a trial's database (.data)"),
   DATABASE_URL: startingWith(/^postgres(ql)?:\/\//, "postgres://user:password@host/database")
@@ -62,6 +61,8 @@ const variables = z.object({
   TEST_STORE: onOrOff.optional().describe("Free test purchases and the test clock (on only in a trial)"),
   BROWSER_PRINTING: onOrOff.optional().describe("Print the browser app's PDFs here (on only in a trial)"),
   CHROMIUM_PATH: z.string().optional().describe("Chromium for that printing (found on the PATH)"),
+  METRICS_PORT: port.optional().describe("Port for Prometheus metrics, at /metrics (none)"),
+  METRICS_HOST: z.string().default("127.0.0.1").describe("Address for that port (127.0.0.1)"),
   LOG_LEVEL: z
     .enum(["silent", "warn", "info"], "must be silent, warn or info")
     .default("warn")

@@ -3,38 +3,28 @@ import type { FastifyInstance } from "fastify";
 import { setTimeout as sleep } from "node:timers/promises";
 import { fileURLToPath } from "node:url";
 import { buildServer } from "../app";
-import { openContext } from "../context";
+import { metricsServerFor } from "../monitoring/metrics";
 import type { Settings } from "../settings";
-import { claimDataFolder, prepareDataFolder } from "./dataFolder";
+import { prepareDataFolder } from "./dataFolder";
 import type { Variables } from "./environment";
 import { codeOf, LaunchError } from "./LaunchError";
-import { localAddress, resolveSettings } from "./resolveSettings";
+import { openServerData } from "./openServerData";
+import { localAddress } from "./resolveSettings";
 import { serveWebApp } from "./webApp";
 
 const drainDeadlineMs = 25_000;
 /** A database that does not answer must not keep the process alive. What it had not committed was not acknowledged. */
 const stopDeadlineMs = drainDeadlineMs + 3_000;
 
-async function openContextOrExplain(settings: Settings) {
-  try {
-    return await openContext(settings);
-  } catch (error) {
-    if (!(error instanceof Error)) throw error;
-    const place = settings.databaseUrl ? "at DATABASE_URL" : `in ${settings.dataDir}`;
-    const reason = error.cause instanceof Error ? error.cause : error;
-    throw new LaunchError(`Cannot open the database ${place}: ${reason.message || codeOf(reason)}`);
-  }
-}
-
-async function listenOrExplain(app: FastifyInstance, { HOST: host, PORT: port }: Variables) {
+async function listenOrExplain(app: FastifyInstance, host: string, port: number, prefix = "") {
   await app.ready();
   try {
     await app.listen({ host, port });
   } catch (error) {
     throw new LaunchError(
       codeOf(error) === "EADDRINUSE"
-        ? `Port ${port} is in use. Stop the program that has it, or choose another with PORT=${port + 1}.`
-        : `Cannot listen on ${host}, port ${port} (${codeOf(error)}). Check HOST and PORT.`,
+        ? `Port ${port} is in use. Stop the program that has it, or choose another with ${prefix}PORT=${port + 1}.`
+        : `Cannot listen on ${host}, port ${port} (${codeOf(error)}). Check ${prefix}HOST and ${prefix}PORT.`,
     );
   }
   const bound = app.server.address();
@@ -52,18 +42,21 @@ async function drain(app: FastifyInstance) {
 
 export async function launchServer(mode: Settings["mode"], variables: Variables, webFolder: URL) {
   prepareDataFolder(variables.DATA_DIR);
-  const settings = resolveSettings(mode, variables);
-  if (!settings.databaseUrl) await claimDataFolder(settings.dataDir);
-
-  const context = await openContextOrExplain(settings);
+  const context = await openServerData(mode, variables);
+  const { settings } = context;
   const app = await buildServer(context);
   const stop = () => Promise.race([drain(app).then(context.close), sleep(stopDeadlineMs, undefined, { ref: false })]);
   try {
     await serveWebApp(app, fileURLToPath(webFolder));
-    const address = await listenOrExplain(app, variables);
+    const { HOST, PORT, METRICS_HOST, METRICS_PORT } = variables;
+    const metricsAddress =
+      METRICS_PORT === undefined
+        ? undefined
+        : await listenOrExplain(metricsServerFor(app), METRICS_HOST, METRICS_PORT, "METRICS_");
+    const address = await listenOrExplain(app, HOST, PORT);
     // With PORT=0 the address is known only now.
     settings.publicUrl = variables.PUBLIC_URL ?? address;
-    return { settings, address, stop };
+    return { settings, address, metricsAddress, stop };
   } catch (error) {
     await stop();
     throw error;

@@ -113,7 +113,11 @@ test("offline for more than 24 hours, the app says why it makes no report", asyn
   await expect(shown(page, /Connect to the internet to verify purchases.*more than 24 hours ago/)).toBeVisible();
 });
 
-test("a failed renewal is told on the job, and the offline message goes on reconnecting", async ({ server, owner, page }) => {
+test("a failed renewal is told on the job, and the offline message goes on reconnecting", async ({
+  server,
+  owner,
+  page,
+}) => {
   const company = customerFor(server, owner);
   await seedJob(server, owner);
   await company.act(await company.subscribe(), "failRenewal");

@@ -22,6 +22,16 @@ test("an unknown command is refused with the help", async () => {
   expect(await outcomeOf(["run"])).toEqual(refusal('"run" is not a command.\n\nUsage:'));
 });
 
+test.each([
+  [["grant"], "Usage: restoration-job-reporting grant <email>"],
+  [["grant", "pat@example.com"], "Say what to grant"],
+  [["grant", "pat@example.com", "--months", "1.5"], "--months must be a whole number"],
+  [["grant", "pat@example.com", "--weeks", "1"], "Unknown option '--weeks'"],
+  [["companies"], "There is no database in"],
+])("%j is refused with the reason", async (args, reason) => {
+  expect(await outcomeOf(args, { DATA_DIR: "no-such-folder" })).toEqual(refusal(reason));
+});
+
 test("serve names each setting that it lacks", async () => {
   const missing = "DATABASE_URL is missing\nSMTP_URL is missing\nPUBLIC_URL is missing\nSECRET is missing";
   expect(await outcomeOf(["serve"])).toEqual(refusal(missing));
@@ -57,6 +67,26 @@ describe("a trial with its embedded database", () => {
     expect((await server.call("POST /auth/signin", { body: account })).status).toBe(200);
     expect(await readFile(secretFile, "utf8")).toBe(secret);
     expect((await stat(secretFile)).mode & 0o077).toBe(0);
+  });
+
+  test("is backed up while stopped, and restored over a database that has no account", async () => {
+    const { body: signedIn } = await server.call("POST /auth/signin", { body: account });
+    const folder = await scratchFolder();
+    onTestFinished(() => rm(folder, { recursive: true }));
+    const run = (command) => outcomeOf([command, folder], { DATA_DIR: server.dataDir });
+    const refresh = async () => (await server.call("POST /auth/refresh", { body: signedIn })).status;
+    expect(await run("backup")).toEqual(refusal("Stop it first"));
+    await server.stop();
+    expect((await run("backup")).status).toBe(0);
+    expect(await run("restore")).toEqual(refusal("has accounts in it"));
+
+    await rm(server.dataDir, { recursive: true });
+    await server.start();
+    expect(await refresh()).toBe(503);
+    await server.stop();
+    expect((await run("restore")).status).toBe(0);
+    await server.start();
+    expect(await refresh()).toBe(200);
   });
 
   test("stops cleanly on Ctrl+C, and says plainly when its port has been taken", async () => {

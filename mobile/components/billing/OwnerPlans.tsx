@@ -69,13 +69,15 @@ export function OwnerPlans({ header, log }: { header: ReactNode; log: JobLog | u
       {log && <JobStanding job={log.job} subscribed={subscribed} />}
       {offersUnlock && <JobUnlockCard plans={plans} log={log} />}
       <SubscriptionCard plans={plans} isOnlyOffer={!offersUnlock || !log} />
-      {entitlement.hasStore && <Button
-        label="Restore purchases"
-        variant="secondary"
-        busy={busyWith === "restore"}
-        disabled={busyWith !== undefined || plans.unavailable !== null}
-        onPress={plans.restore}
-      />}
+      {entitlement.hasStore && (
+        <Button
+          label="Restore purchases"
+          variant="secondary"
+          busy={busyWith === "restore"}
+          disabled={busyWith !== undefined || plans.unavailable !== null}
+          onPress={plans.restore}
+        />
+      )}
       {overview && <PaymentList payments={overview.payments} />}
       {plans.priceOf("monthly") && (
         <Card>

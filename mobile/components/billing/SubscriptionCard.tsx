@@ -36,8 +36,8 @@ export function SubscriptionCard({ plans, isOnlyOffer }: { plans: Plans; isOnlyO
         />
       )}
       <AppText variant="detail" color="textSecondary">
-        {hasStore && "It renews every month until you cancel it in the store. "}When it ends, jobs without an unlock of their own lock
-        for editing and download. Nothing is deleted.
+        {hasStore && "It renews every month until you cancel it in the store. "}When it ends, jobs without an unlock of
+        their own lock for editing and download. Nothing is deleted.
       </AppText>
     </PlanCard>
   );

@@ -26,7 +26,10 @@ export function TechnicianPlans({ header, log }: { header: ReactNode; log: JobLo
     <Page header={header}>
       {log && <JobStanding job={log.job} subscribed={subscriptionActive} />}
       {renewalFailed && (
-        <Notice tone="attention" message={`A renewal failed. Ask ${owner} to update the payment method in the store.`} />
+        <Notice
+          tone="attention"
+          message={`A renewal failed. Ask ${owner} to update the payment method in the store.`}
+        />
       )}
       {!subscriptionActive && (
         <EmptyMessage

@@ -1,24 +1,30 @@
-// Runs the backup and restore commands of docs/server.md, as they are written, under working phones.
+// Backs up and restores under working phones: by the command, and by the shell steps of docs/server.md as written.
 import { execFile } from "node:child_process";
-import { readFile, rm } from "node:fs/promises";
-import { delimiter } from "node:path";
+import { readdir, readFile, rm, stat } from "node:fs/promises";
+import { delimiter, join } from "node:path";
 import { promisify } from "node:util";
 import { signUpOwner } from "@restoration/server/testing/accounts";
 import { realPostgresUrl } from "@restoration/server/testing/testDatabase";
-import { expect, onTestFinished, test, vi } from "vitest";
+import { describe, expect, onTestFinished, test, vi } from "vitest";
 import { openDevice } from "../../support/device";
 import { findPostgresPrograms, runPostgresProgram } from "../../support/postgres";
 import { sampleJpeg, seedJob } from "../../support/sampleJob";
 import { pullRecords, sha256Of } from "../../support/seedRecords";
-import { scratchFolder } from "../../support/serverProcess";
+import { scratchFolder, spawnCommand } from "../../support/serverProcess";
 import { prepareDeployment } from "./deployment";
 
-async function followManual(heading, settings) {
+const PATH = findPostgresPrograms() + delimiter + process.env.PATH;
+const headings = { backup: "Back up", restore: "Restore" };
+
+async function followManual(command, settings) {
   const manual = await readFile(new URL("../../../docs/server.md", import.meta.url), "utf8");
-  const [, commands] = /```sh\n([^]*?)```/.exec(manual.split(`\n## ${heading}\n`)[1]);
-  const PATH = findPostgresPrograms() + delimiter + process.env.PATH;
+  const [, commands] = /```sh\n([^]*?)```/.exec(manual.split(`\n## ${headings[command]}\n`)[1]);
   await promisify(execFile)("sh", ["-ec", commands], { env: { ...settings, PATH } });
 }
+
+const tryCommand = (command, { BACKUP, ...env }) => spawnCommand([command, BACKUP], { env: { ...env, PATH } }).ended;
+const runCommand = async (command, settings) =>
+  expect(await tryCommand(command, settings)).toMatchObject({ status: 0 });
 
 async function loseEverything({ DATABASE_URL, DATA_DIR }) {
   const database = ["--maintenance-db", realPostgresUrl, new URL(DATABASE_URL).pathname.slice(1)];
@@ -29,7 +35,10 @@ async function loseEverything({ DATABASE_URL, DATA_DIR }) {
 
 const eventually = (check) => vi.waitFor(check, { timeout: 60_000, interval: 200 });
 
-test.skipIf(!realPostgresUrl)("after a restore, phones send back what the backup lacked", async () => {
+test.skipIf(!realPostgresUrl).each([
+  ["the shell steps", followManual],
+  ["the command", runCommand],
+])("after a start on the empty database and a restore by %s, phones send back what was lost", async (_, perform) => {
   const deployment = await prepareDeployment();
   const settings = { ...deployment.env, BACKUP: await scratchFolder() };
   onTestFinished(() => rm(settings.BACKUP, { recursive: true }).then(deployment.remove));
@@ -56,7 +65,7 @@ test.skipIf(!realPostgresUrl)("after a restore, phones send back what the backup
 
   await syncAll();
   const atBackup = await serverHoldings();
-  await followManual("Back up", settings);
+  await perform("backup", settings);
 
   const now = new Date().toISOString();
   await first.records.save([
@@ -77,7 +86,11 @@ test.skipIf(!realPostgresUrl)("after a restore, phones send back what the backup
   for (const phone of phones) phone.online = false;
   await server.stop();
   await loseEverything(settings);
-  await followManual("Restore", settings);
+  await server.start();
+  const { refreshToken } = owner;
+  expect((await server.call("POST /auth/refresh", { body: { refreshToken } })).status).toBe(503);
+  await server.stop();
+  await perform("restore", settings);
   await server.start();
   expect(await serverHoldings()).toEqual(atBackup);
 
@@ -88,4 +101,31 @@ test.skipIf(!realPostgresUrl)("after a restore, phones send back what the backup
     expect((await server.call(`GET /photos/${doomed.photoIds[0]}`, { as: owner })).status).toBe(410),
   );
   expect(phones.flatMap(({ errors }) => errors)).toEqual([]);
+});
+
+describe.skipIf(!realPostgresUrl)("the commands", () => {
+  test("write files that only the operator can read, and overwrite neither a backup nor accounts", async () => {
+    const deployment = await prepareDeployment();
+    const scratch = await scratchFolder();
+    onTestFinished(() => rm(scratch, { recursive: true }).then(deployment.remove));
+    const settings = { ...deployment.env, BACKUP: join(scratch, "monday") };
+    const server = await deployment.serve();
+    const owner = await signUpOwner(server);
+    await seedJob(server, owner, { photos: 1 });
+    const refused = async (command, changes) => {
+      const { status, output } = await tryCommand(command, { ...settings, ...changes });
+      return status === 1 && output;
+    };
+
+    expect(await refused("backup", { BACKUP: join(server.dataDir, "backup") })).toMatch("outside");
+    expect(await refused("backup", { DATA_DIR: join(scratch, "elsewhere") })).toMatch("photos and PDFs are not in");
+    expect(await refused("restore")).toMatch("not a whole backup");
+    await runCommand("backup", settings);
+    const modeOf = async (name) => (await stat(join(settings.BACKUP, name))).mode & 0o777;
+    expect(await Promise.all([".", ...(await readdir(settings.BACKUP))].map(modeOf))).toEqual([0o700, 0o600, 0o600]);
+
+    expect(await refused("backup")).toMatch("is not empty");
+    expect(await refused("restore")).toMatch("has accounts in it");
+    expect((await server.call("GET /purchases", { as: owner })).status).toBe(200);
+  });
 });

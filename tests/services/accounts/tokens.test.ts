@@ -3,6 +3,7 @@ import { inviteEndpoint } from "@restoration/core/protocol/members";
 import { day, minute, outcomeOf, shareAccountServer } from "@restoration/server/accounts/testing/accountServer";
 import { sampleEmail, signUpOwner } from "@restoration/server/testing/accounts";
 import { backUpDatabase } from "@restoration/server/testing/backup";
+import { sql } from "drizzle-orm";
 import { beforeEach, describe, expect, test, vi } from "vitest";
 import { failToConnect, holdReply, loseReply, signedInPhone } from "./sessionPhone";
 
@@ -21,6 +22,14 @@ const json = (status, body) => async () => Response.json(body, { status });
 beforeEach(async () => {
   owner = await signUpOwner(shared.server);
   phone = await signedInPhone(shared.server, owner);
+});
+
+test("a server started on an empty database, before its restore, signs nobody out", async () => {
+  const restore = await backUpDatabase(shared.server);
+  await shared.server.context.db.execute(sql`truncate users, deleted_users cascade`);
+  expect([await ask(), phone.status()]).toEqual(["unavailable", "signedIn"]);
+  await restore();
+  expect(await ask()).toBe("ok");
 });
 
 describe("faults seen in other products", () => {
