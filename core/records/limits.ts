@@ -7,6 +7,8 @@ export const limits = {
   notesCharacters: 20_000,
   syncChanges: 1_000,
   syncBytes: 4 * megabyte,
+  /** The stored records that one sync's changes name, with those that they belong to. */
+  namedRecordBytes: 6 * megabyte,
   photoBytes: 15 * megabyte,
   photoPixels: 50_000_000,
   logoBytes: 5 * megabyte,

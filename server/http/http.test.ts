@@ -1,5 +1,8 @@
+import { rm, writeFile } from "node:fs/promises";
+import { join } from "node:path";
 import { sql } from "drizzle-orm";
 import { afterAll, beforeAll, expect, test } from "vitest";
+import { databaseTrouble } from "../database/databaseTrouble";
 import { startTestServer } from "../testing/testServer";
 import { describeForLog } from "./errorReplies";
 
@@ -9,6 +12,42 @@ afterAll(() => server.close());
 
 test("health answers while the database does", async () => {
   expect(await server.call("GET /health")).toMatchObject({ status: 200, body: { status: "ok" } });
+});
+
+test("health fails while the database refuses writes", async () => {
+  const { db } = server.context;
+  await db.execute(sql`alter table attempts add constraint no_writes check (false) not valid`);
+  expect(await server.call("GET /health")).toMatchObject({ status: 503, body: { code: "unavailable" } });
+  await db.execute(sql`alter table attempts drop constraint no_writes`);
+  expect((await server.call("GET /health")).status).toBe(200);
+});
+
+test("health fails while no file can be written", async () => {
+  const incoming = join(server.settings.dataDir, "media", "incoming");
+  await rm(incoming, { recursive: true, force: true });
+  await writeFile(incoming, "");
+  expect((await server.call("GET /health")).body.message).toBe("The data folder cannot be written to");
+  await rm(incoming);
+  expect((await server.call("GET /health")).status).toBe(200);
+});
+
+test.each([
+  ["a full disk", "53100", 507],
+  ["a read-only database", "25006", 503],
+  ["a statement's timeout", "57014", 503],
+  ["a broken constraint", "23505", undefined],
+])("%s, SQLSTATE %s, is answered as trouble with status %s", async (_, state, status) => {
+  const raise = sql.raw(`do $$ begin raise exception using errcode = '${state}'; end $$`);
+  expect(databaseTrouble(await server.context.db.execute(raise).catch((error) => error))?.status).toBe(status);
+});
+
+test("the operator is told once of a proxy that was not declared", async () => {
+  const warnings = () => server.printed.filter((line) => line.includes("TRUST_PROXY"));
+  expect(warnings()).toEqual([]);
+  for (const client of ["192.0.2.1", "192.0.2.2"]) {
+    await server.call("GET /health", { headers: { "x-forwarded-for": client } });
+  }
+  expect(warnings()).toEqual([expect.stringContaining("A proxy at 127.0.0.1")]);
 });
 
 test("the OpenAPI document lists the routes", async () => {

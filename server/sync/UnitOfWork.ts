@@ -1,5 +1,7 @@
 // The records that one request touches, held in memory while its changes are judged and then written at once.
+import { AppError } from "@restoration/core/protocol/errors";
 import { withDefaults } from "@restoration/core/records/entities";
+import { limits } from "@restoration/core/records/limits";
 import { loadWithLineage } from "@restoration/core/records/lineage";
 import type { Row } from "@restoration/core/sync/fieldVersions";
 import { sql } from "drizzle-orm";
@@ -16,6 +18,11 @@ interface Entry {
   number: number | null;
 }
 
+const allBytes = sql`sum(octet_length(data::text)) over ()`;
+
+const namesTooMuch = () =>
+  new AppError("too_large", `Those changes name over ${limits.namedRecordBytes / 1024 / 1024} MB of records. Send fewer at a time`);
+
 export class UnitOfWork {
   private readonly entries = new Map<string, Entry>();
   private readonly changed = new Map<string, Entry>();
@@ -25,11 +32,14 @@ export class UnitOfWork {
 
   async load(ids: Iterable<string>) {
     const { tx, companyId } = this.commit;
+    let bytesLeft = limits.namedRecordBytes;
     await loadWithLineage(ids, async (wanted) => {
       // One probe of the primary key for each id, whatever the planner believes about a table that has just grown.
       const found = await tx
         .select({
-          row: sql<Row>`data`,
+          // Past the limit none is fetched: a small request could otherwise fill the memory, and its reply too.
+          row: sql<Row>`case when ${allBytes} <= ${bytesLeft} then data end`,
+          allBytes: allBytes.mapWith(Number),
           history: sql<RecordHistory | null>`history`,
           number: sql`number`.mapWith(Number),
         })
@@ -38,6 +48,8 @@ export class UnitOfWork {
             select data, history, number from ${records} where company_id = ${companyId} and id = wanted limit 1
           ) as found`,
         );
+      bytesLeft -= found[0]?.allBytes ?? 0;
+      if (bytesLeft < 0) throw namesTooMuch();
       for (const { row, history, number } of found)
         this.entries.set(row.id, { row: withDefaults(row), stored: row, history: history ?? {}, number });
       return found.map(({ row }) => row);
