@@ -32,7 +32,8 @@ test("a stranger who uses up an address's tries does not lock its holder out", a
 test("guessers at many addresses get fewer tries each, and the holder still signs in", async () => {
   const { email } = await signUpUser(shared.server);
   const allowed = [];
-  for (let caller = 1; caller <= 6; caller++) allowed.push(await countAllowed(() => guess(`198.51.100.${caller}`, email)));
+  for (let caller = 1; caller <= 6; caller++)
+    allowed.push(await countAllowed(() => guess(`198.51.100.${caller}`, email)));
   expect(allowed).toEqual([10, 10, 10, 10, 10, 2]);
   expect(await signIn("198.51.100.9", email)).toBe("ok");
 });

@@ -21,7 +21,10 @@ interface Entry {
 const allBytes = sql`sum(octet_length(data::text)) over ()`;
 
 const namesTooMuch = () =>
-  new AppError("too_large", `Those changes name over ${limits.namedRecordBytes / 1024 / 1024} MB of records. Send fewer at a time`);
+  new AppError(
+    "too_large",
+    `Those changes name over ${limits.namedRecordBytes / 1024 / 1024} MB of records. Send fewer at a time`,
+  );
 
 export class UnitOfWork {
   private readonly entries = new Map<string, Entry>();

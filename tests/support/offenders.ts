@@ -19,14 +19,18 @@ export function fromElsewhere(server) {
   return { ...server, headers, call: (route, options) => server.call(route, { ...options, headers }) };
 }
 
-export const newJob = (fields) => changeOf("job", { clientName: "Sample Client", address: "1 Example Street", ...fields });
-export const push = (server, as, changes, cursor = null) => server.call("POST /sync", { as, body: { cursor, changes } });
+export const newJob = (fields) =>
+  changeOf("job", { clientName: "Sample Client", address: "1 Example Street", ...fields });
+export const push = (server, as, changes, cursor = null) =>
+  server.call("POST /sync", { as, body: { cursor, changes } });
 
 export async function hugeThumbnails(server, jpegOptions = {}) {
   const as = await signUpOwner(server);
   const size = { width: 7_000, height: 7_000 };
   const create = { ...size, channels: 3, background: "teal" };
-  const body = await sharp({ create }).jpeg({ progressive: true, ...jpegOptions }).toBuffer();
+  const body = await sharp({ create })
+    .jpeg({ progressive: true, ...jpegOptions })
+    .toBuffer();
   const { jobId } = await seedJob(server, as);
   return async () => {
     const photo = changeOf("photo", { jobId, takenAt: new Date().toISOString(), ...size, sha256: sha256Of(body) });
@@ -75,11 +79,12 @@ export async function junkPdfs(server, megabytes = 50) {
   const { jobId } = await seedJob(server, as);
   await callOrThrow(server, `POST /jobs/${jobId}/unlock`, { as, body: { source: "free" } });
   const body = Buffer.alloc(megabytes * 1024 * 1024, "%PDF-");
-  const send = () => server.call(`POST /jobs/${jobId}/report?id=${randomUUID()}`, { as, body, type: "application/pdf" });
+  const send = () =>
+    server.call(`POST /jobs/${jobId}/report?id=${randomUUID()}`, { as, body, type: "application/pdf" });
   return async () => {
     const replies = [];
     await together(4, async () => {
-      for (let status = 200; status === 200; ) status = replies[replies.push(await send()) - 1].status;
+      for (let status = 200; status === 200;) status = replies[replies.push(await send()) - 1].status;
     });
     return replies;
   };

@@ -1,9 +1,9 @@
-// Decides which files go next: two at a time, a backoff for each that fails, and one pause for all while offline.
+// Decides which files go next: two at a time, a backoff for each that fails, and one pause for all while offline or turned away.
 import type { UploadRow } from "@/database/tables/uploads";
 import { backoffDelay } from "../backoff";
 import type { ServiceBase } from "../ports";
 
-export type Attempt = { outcome: "sent" | "offline" } | { outcome: "failed"; attempts: number };
+export type Attempt = { outcome: "sent" | "offline" } | { outcome: "failed"; attempts: number; isTurnedAway?: boolean };
 
 interface Dependencies extends Pick<ServiceBase, "clock" | "random" | "reportError"> {
   /** The files that may be sent, oldest first. */
@@ -96,9 +96,10 @@ export class UploadScheduler {
     if (result.outcome === "failed") {
       const cancel = clock.schedule(backoffDelay(result.attempts, random), () => this.retry(row.id));
       this.resting.set(row.id, cancel);
-    } else if (result.outcome === "sent") {
+    }
+    if (result.outcome === "sent") {
       this.pausesInARow = 0;
-    } else if (!signal.aborted) {
+    } else if (result.outcome === "failed" ? result.isTurnedAway : !signal.aborted) {
       this.cancelPause ??= clock.schedule(backoffDelay(++this.pausesInARow, random), () => this.resume());
     }
     this.advance();

@@ -8,12 +8,15 @@ import { sendUpload } from "./sendUpload";
 
 type Dependencies = Pick<ServiceBase, "api" | "clock" | "reportError"> & { media: MediaPorts };
 
-/** What to change in the file's row, or nothing when the server could not be asked. */
+/** What to change in the file's row. `isTurnedAway` says that the server has no room or time for the next file either. */
+type Outcome = Partial<UploadRow> & { isTurnedAway?: boolean };
+
+/** Gives nothing when the server could not be asked. */
 export async function attemptUpload(
   dependencies: Dependencies,
   row: UploadRow,
   options: TransferOptions,
-): Promise<Partial<UploadRow> | undefined> {
+): Promise<Outcome | undefined> {
   const failed = (reason: string) => ({ state: "failed", attempts: row.attempts + 1, reason }) as const;
   try {
     await sendUpload(dependencies, row, options);
@@ -26,6 +29,9 @@ export async function attemptUpload(
       return health.status === "fulfilled" ? failed("The connection broke while it was being sent") : undefined;
     }
     if (!(error instanceof AppError)) dependencies.reportError(error);
-    return failed(messageFor(error));
+    return {
+      ...failed(messageFor(error)),
+      isTurnedAway: hasCode(error, "storage_full", "rate_limited", "unavailable"),
+    };
   }
 }

@@ -39,13 +39,14 @@ export function createUploadQueue(deps: ServiceBase & { media: MediaPorts; recor
   async function attempt(row: UploadRow, signal: AbortSignal): Promise<Attempt> {
     store.begin(row.id);
     const onProgress = (fraction: number) => store.showProgress(row.id, fraction);
-    const changes = await attemptUpload(deps, row, { signal, onProgress });
+    const outcome = await attemptUpload(deps, row, { signal, onProgress });
+    const { isTurnedAway, ...changes } = outcome ?? {};
     try {
-      if (!changes) return { outcome: "offline" };
+      if (!outcome) return { outcome: "offline" };
       await database.read((db) => db.update(uploadRows).set(changes).where(eq(uploadRows.id, row.id)));
-      return changes.attempts ? { outcome: "failed", attempts: changes.attempts } : { outcome: "sent" };
+      return changes.attempts ? { outcome: "failed", attempts: changes.attempts, isTurnedAway } : { outcome: "sent" };
     } finally {
-      store.end(row.id, changes);
+      store.end(row.id, outcome && changes);
     }
   }
 

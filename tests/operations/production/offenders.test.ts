@@ -51,7 +51,10 @@ describe.skipIf(!realPostgresUrl).concurrent("a production server with a 512 MB 
     return { relay, relayed };
   }
 
-  test("fails its health check, and still stops, when the database falls silent", async ({ expect, onTestFinished }) => {
+  test("fails its health check, and still stops, when the database falls silent", async ({
+    expect,
+    onTestFinished,
+  }) => {
     const { relay, relayed } = await serveThroughRelay(onTestFinished);
     expect((await relayed.call("GET /health")).status).toBe(200);
     relay.isSilent = true;

@@ -1,6 +1,6 @@
 // Faults that other products have had.
 import { expect, test } from "vitest";
-import { edited, withCrews } from "./crew";
+import { edited, made, withCrews } from "./crew";
 
 const newCrew = withCrews();
 const withBody = (request, change) => ({ ...request, body: JSON.stringify(change(JSON.parse(request.body))) });
@@ -122,6 +122,43 @@ test("the retry never fires: the queue drains with no further edit, after backin
   expect(delays[0]).toBe(1_000);
   expect(Math.min(...delays.slice(-4))).toBeGreaterThanOrEqual(150_000);
   expect(Math.max(...delays)).toBeLessThanOrEqual(300_000);
+});
+
+test.each([
+  [429, "rate_limited"],
+  [503, "unavailable"],
+  [507, "storage_full"],
+])("the server answers %i: the work is kept, and sent after the wait that it asked for", async (status, code) => {
+  const { technician, point, phoneOf, onServer } = await newCrew();
+  const timers = heldTimers();
+  const phone = await phoneOf(technician, timers);
+  await phone.sync();
+  const reading = phone.reading(point);
+  await phone.save(reading);
+  phone.intercept = async () => Response.json({ code, message: "Not now", retryAfterSeconds: 40 }, { status });
+  await phone.device.workspace.sync.start();
+  await expect.poll(() => timers.all().map(({ delayMs }) => delayMs), { timeout: 20_000 }).toEqual([41_000]);
+  expect(phone.state()).toMatchObject({ pendingCount: 1, rejectedCount: 0, failure: { message: "Not now" } });
+
+  phone.intercept = (_, pass) => pass();
+  timers.all()[0].fire();
+  await expect.poll(phone.queued, { timeout: 20_000 }).toBe(0);
+  expect(await onServer()).toHaveProperty(reading.id);
+});
+
+test("edits to more long notes than one request may name all arrive, in smaller requests", async () => {
+  const { van, onServer } = await newCrew();
+  const jobs = Array.from({ length: 120 }, () =>
+    made("job", { clientName: "A", address: "B", notes: "水".repeat(20_000) }),
+  );
+  await van.save(...jobs);
+  await van.sync();
+  const statuses = [];
+  van.intercept = (_, pass) => pass().then((response) => (statuses.push(response.status), response));
+  await van.save(...jobs.map((job) => edited(job, { status: "drying" })));
+  await van.sync();
+  expect(statuses).toContain(413);
+  expect(Object.values(await onServer()).filter(({ status }) => status === "drying")).toHaveLength(120);
 });
 
 const falseReplies = {

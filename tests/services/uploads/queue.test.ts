@@ -84,6 +84,19 @@ it.each([
   await company.expectUploaded(photos);
 });
 
+it("over the quota, photos are kept and say why, the rest are not sent in vain, and all arrive once there is room", async () => {
+  const { phone, photos } = await phoneWithSyncedRecords(5);
+  const { settings } = company.server;
+  const usual = settings.storageQuota;
+  settings.storageQuota = { free: 0, paid: 0 };
+  await phone.workspace.uploads.runToEnd().finally(() => (settings.storageQuota = usual));
+  expect(states(phone)).toEqual(["failed", "failed", "pending", "pending", "pending"]);
+  expect(phone.unsent()[0].reason).toContain("storage is full");
+
+  await phone.catchUp();
+  await company.expectUploaded(photos);
+});
+
 it("an upload never ends: the deadline fires, but not while bytes keep moving", async () => {
   const { phone } = await phoneWithSyncedRecords(1);
   const { media, uploads } = phone.workspace;
