@@ -16,6 +16,11 @@ const anyPassword = z.string().max(limits.nameCharacters, `Use at most ${limits.
 export const typedPassword = anyPassword.min(1, "Enter your password");
 export const newPassword = anyPassword.min(shortestPassword, `Use at least ${shortestPassword} characters`);
 
+export const optionalPassword = z
+  .string()
+  .transform((typed) => typed || undefined)
+  .pipe(newPassword.optional());
+
 export const mailedCode = z
   .string()
   .overwrite((typed) => typed.normalize("NFKC").replace(/[\s-]/g, ""))

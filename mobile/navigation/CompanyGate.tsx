@@ -9,12 +9,12 @@ import { Notice } from "@/components/shared/Notice";
 import { Page } from "@/components/shared/Page";
 import { CompanyContext } from "@/hooks/useCompany";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
+import { useUnsentCount } from "@/hooks/useUnsentCount";
 import { companyQuery } from "@/services/live/queries";
 
 /** No reading can be shown or typed before the company's units are known, which on a new phone takes one sync. */
 export function CompanyGate({ children }: { children: ReactNode }) {
   const answer = useLiveQuery(companyQuery);
-  const signOut = useSignOut(0);
   if (answer?.view) return <CompanyContext value={answer.view}>{children}</CompanyContext>;
 
   return (
@@ -26,10 +26,19 @@ export function CompanyGate({ children }: { children: ReactNode }) {
           message="This needs a connection once. After that, the app works without one."
         >
           <Loading />
-          <Notice tone="attention" message={signOut.error} />
-          <Button variant="link" label="Sign out" onPress={signOut.run} />
+          <SignOut />
         </EmptyMessage>
       )}
     </Page>
+  );
+}
+
+function SignOut() {
+  const signOut = useSignOut(useUnsentCount());
+  return (
+    <>
+      <Notice tone="attention" message={signOut.error} />
+      <Button variant="link" label="Sign out" onPress={signOut.run} />
+    </>
   );
 }

@@ -7,7 +7,9 @@ import { Loading } from "@/components/shared/Loading";
 import { AccountContext } from "@/hooks/useAccount";
 import { useMailedLink } from "@/hooks/useMailedLink";
 import { WorkspaceContext } from "@/hooks/useWorkspace";
+import { InvitationScreen } from "@/screens/InvitationScreen";
 import { MailedLinkScreen } from "@/screens/MailedLinkScreen";
+import { PasswordOfferScreen } from "@/screens/PasswordOfferScreen";
 import { identityOf } from "@/services/session/createSession";
 import { isSameMembership } from "@/services/session/createWorkspaceHost";
 import type { SignInState } from "@/services/session/SignInStore";
@@ -21,16 +23,34 @@ export function SessionGate({ children }: { children: ReactNode }) {
   const { link, dismiss } = useMailedLink();
   useEffect(() => void workspaces.current(), [workspaces]);
   const account = state.status === "signedIn" ? state.account : null;
-  const linkShown = link !== null && state.status !== "loading";
+  const offers = useStore(session.offers);
+  const { passwordToken, invitationId } = offers.userId === account?.userId ? offers : {};
+  const invitation = account?.invitations.find(({ id }) => id === invitationId);
+  const entry =
+    link && state.status !== "loading" ? (
+      <MailedLinkScreen key={link.token} link={link} signedInAs={account?.email} onDone={dismiss} />
+    ) : (
+      passwordToken && <PasswordOfferScreen token={passwordToken} />
+    );
 
   return (
     <AccountContext value={account}>
-      {linkShown && <MailedLinkScreen key={link.token} link={link} signedInAs={account?.email} onDone={dismiss} />}
-      {/* Hidden rather than removed, so that a link opened by mistake loses nothing typed. */}
-      <View style={linkShown ? styles.hidden : styles.shown}>
-        <Admitted state={state}>{children}</Admitted>
-      </View>
+      <Covered by={entry}>
+        <Admitted state={state}>
+          <Covered by={invitation && <InvitationScreen invitation={invitation} />}>{children}</Covered>
+        </Admitted>
+      </Covered>
     </AccountContext>
+  );
+}
+
+/** Hides rather than removes, so that a link opened by mistake loses nothing typed. */
+function Covered({ by, children }: { by: ReactNode; children: ReactNode }) {
+  return (
+    <>
+      {by}
+      <View style={by ? styles.hidden : styles.shown}>{children}</View>
+    </>
   );
 }
 

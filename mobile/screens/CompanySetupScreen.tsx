@@ -6,12 +6,15 @@ import { useConfirm } from "@/components/shared/ConfirmDialog";
 import { FormPage } from "@/components/shared/FormPage";
 import { Notice } from "@/components/shared/Notice";
 import { useAccount } from "@/hooks/useAccount";
+import { usePolicies } from "@/hooks/usePolicies";
 import { reportError } from "@/platform/crashReports";
 import type { Bytes } from "@/services/uploads/ports";
 import { appSession } from "@/stores/appSession";
 
 const leftCompany =
   "You are no longer a member of your company. Work that this phone had not sent is kept, in case you are invited back.";
+
+const deletedCompany = "A company that you were in has been deleted. Its data has been erased from this phone.";
 
 const logoFailure = {
   title: "The logo was not saved",
@@ -22,8 +25,9 @@ const logoFailure = {
 
 export function CompanySetupScreen() {
   const { session, workspaces } = appSession();
-  const { email, formerCompanyIds } = useAccount();
+  const { email, formerCompanyIds, deletedCompanyIds } = useAccount();
   const company = useCompanyForm({ name: "", email });
+  const isClosed = usePolicies()?.openSignUp === false;
   const confirm = useConfirm();
 
   // The logo is kept in the new company's workspace. By then this screen is gone, so a failure needs a dialog.
@@ -51,7 +55,9 @@ export function CompanySetupScreen() {
       submitLabel="Save and continue"
       onSubmit={create}
     >
-      {formerCompanyIds.length > 0 && <Notice message={leftCompany} />}
+      {formerCompanyIds.length > deletedCompanyIds.length && <Notice message={leftCompany} />}
+      {deletedCompanyIds.length > 0 && <Notice message={deletedCompany} />}
+      {isClosed && <Notice message="This server takes no new companies. Ask your company's owner to invite you." />}
       <InvitationOffers />
       <CompanyFields company={company} />
       <AccountCard />

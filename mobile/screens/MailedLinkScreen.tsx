@@ -1,11 +1,11 @@
 // Where a mailed link leads. Nothing happens before the tap, because mail scanners open links too.
 import { zodResolver } from "@hookform/resolvers/zod";
-import { newPassword } from "@restoration/core/protocol/accounts";
+import { newPassword, optionalPassword } from "@restoration/core/protocol/accounts";
 import { appLinkBase, formatMailedLink, type MailedLink } from "@restoration/core/protocol/mailedLink";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
 import { EntryPage } from "@/components/accounts/EntryPage";
-import { PasswordField } from "@/components/accounts/PasswordField";
+import { firstPasswordHint, PasswordField } from "@/components/accounts/PasswordField";
 import { useSubmit } from "@/hooks/useSubmit";
 import { AppText } from "@/components/shared/AppText";
 import { Button } from "@/components/shared/Button";
@@ -16,17 +16,12 @@ import { appSession } from "@/stores/appSession";
 const wording = {
   signIn: { title: "Finish signing in", hint: "Forgot yours? Type a new one. That signs out your other devices." },
   reset: { title: "Choose a new password", hint: "It signs out your other devices." },
-  invitation: { title: "Join your team", hint: "Choose one now, or sign in by magic link each time." },
+  invitation: { title: "Join your team", hint: firstPasswordHint },
   confirm: {
     title: "Confirm your address",
     hint: "The one you signed up with. Without it, that password is cancelled and your other devices are signed out.",
   },
 };
-
-const optionalPassword = z
-  .string()
-  .transform((typed) => typed || undefined)
-  .pipe(newPassword.optional());
 
 interface Props {
   link: MailedLink;

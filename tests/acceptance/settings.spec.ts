@@ -119,6 +119,11 @@ test("a removed technician's phone loses the jobs, and sends its unsent one when
   await restoreApi(phone);
   await restartApp(phone);
   await expect(phone.getByText(/You are no longer a member/)).toBeVisible();
+  await tap(phone, "Sign out");
+  await expect(phone.getByText("Sign out with 1 item not sent?")).toBeVisible();
+  await answer(phone, "Cancel");
+  await tap(phone, "Delete account");
+  await expect(phone.getByText(/You will lose 1 item/)).toBeVisible();
 
   await mailAfter(server, technician.email, () => invite(page, technician.email));
   await restartApp(phone);
@@ -140,12 +145,15 @@ const isStored = (page, text) =>
     return holds(await navigator.storage.getDirectory());
   }, text);
 
-test("an owner deletes the account after a typed confirmation, and the phone forgets the company", async ({
+test("an owner deletes the account after a typed confirmation, and every phone forgets the company", async ({
   server,
   owner,
   page,
+  openDevice,
 }) => {
   await seedJob(server, owner);
+  const others = [await openDevice(owner), await openDevice(await addTechnician(server, owner))];
+  for (const phone of others) await expect(phone.getByRole("button", { name: "Sample Client" })).toBeVisible();
   await signIn(page, owner);
   await expect(page.getByRole("button", { name: "Sample Client" })).toBeVisible();
   expect(await isStored(page, "Sample Client")).toBe(true);
@@ -162,4 +170,11 @@ test("an owner deletes the account after a typed confirmation, and the phone for
   await expect(page.getByText("Your account has been deleted.")).toBeVisible();
   expect(await isStored(page, "Sample Client")).toBe(false);
   expect((await server.call("POST /auth/signin", { body: owner })).status).toBe(401);
+
+  for (const [index, phone] of others.entries()) {
+    await restartApp(phone);
+    await expect(phone.getByText(/has been deleted. Its data has been erased/)).toBeVisible();
+    await expect.poll(() => isStored(phone, "Sample Client")).toBe(false);
+    await reviewScreen(phone, `told-of-deletion-${index}`);
+  }
 });

@@ -1,4 +1,4 @@
-import { lastMailTo, sampleEmail, samplePassword } from "@restoration/server/testing/accounts";
+import { addTechnician, lastMailTo, sampleEmail, samplePassword, signUpConfirmedOwner } from "@restoration/server/testing/accounts";
 import { sampleJpeg, seedJob } from "../support/sampleJob";
 import { callOrThrow, pullRecords } from "../support/seedRecords";
 import { addJob, answer, browserLinkIn, expectScreen, field, mailAfter, signUp, tap } from "./support/accountSteps";
@@ -48,7 +48,7 @@ test("a wrong password and an unreachable server each say so, and keep what was 
   await expect(field(page, "E-mail")).toHaveValue(owner.email);
 });
 
-test("a magic link signs in on a tap, once, and leaves the address bar clean", async ({
+test("a magic link signs in on a tap, once, and offers to set the password that it cancelled", async ({
   server,
   owner,
   page,
@@ -67,7 +67,12 @@ test("a magic link signs in on a tap, once, and leaves the address bar clean", a
   await reviewScreen(page, "mailed-link");
   expect(page.url()).toBe(`${server.url}/`);
   await tap(page, "Continue");
+  await expect(page.getByText(/Your old password no longer works/)).toBeVisible();
+  await reviewScreen(page, "password-offer");
+  await field(page, "New password").fill(owner.password);
+  await tap(page, "Set password");
   await expectScreen(page, "Jobs");
+  await callOrThrow(server, "POST /auth/signin", { body: owner });
 
   await tap(scanner, "Continue");
   await expect(scanner.getByText("That link or code is wrong, used or expired")).toBeVisible();
@@ -101,6 +106,82 @@ test("a forgotten password is replaced by code, and the old phone's unsent job i
   await expect(oldPhone.getByRole("button", { name: "Unsent Client" })).toBeVisible();
   const account = await callOrThrow(server, "POST /auth/signin", { body: { ...owner, password: "a-new-password" } });
   await expect.poll(async () => JSON.stringify(await pullRecords(server, account))).toContain("Unsent Client");
+});
+
+test("a reset's page leads on to the phone app without spending the link, or takes a new password", async ({
+  server,
+  owner,
+  page,
+}) => {
+  await page.goto("/");
+  await field(page, "E-mail").fill(owner.email);
+  const { link, text } = await mailAfter(server, owner.email, () => tap(page, "Forgot your password?"));
+  await page.goto(link);
+  await expect(page.getByRole("button", { name: "Open the app" })).toBeVisible();
+  await reviewScreen(page, "reset-link");
+  // Headless Chromium has no app to hand the link to, so the page's attempt is heard and called off.
+  const heard = await page.evaluateHandle(() => {
+    const addresses = [];
+    navigation.addEventListener("navigate", (event) => addresses.push(event.destination.url) && event.preventDefault(), { once: true });
+    return addresses;
+  });
+  await tap(page, "Open the app");
+  expect(await heard.jsonValue()).toEqual([/restorationjobs:\S+/.exec(text)[0]]);
+
+  await tap(page, "Continue");
+  await expect(page.getByText("Use at least 8 characters")).toBeVisible();
+  await field(page, "New password").fill("a-new-password");
+  await tap(page, "Continue");
+  await expectScreen(page, "Jobs");
+  await callOrThrow(server, "POST /auth/signin", { body: { ...owner, password: "a-new-password" } });
+});
+
+test("an invitation's code has a place, and one who has a company is asked before joining", async ({
+  server,
+  owner,
+  page,
+}) => {
+  const inviter = await signUpConfirmedOwner(server, { name: "Other Drying" });
+  const invite = () => callOrThrow(server, "POST /members", { as: inviter, body: { email: owner.email } });
+  let member;
+  const withdrawn = await mailAfter(server, owner.email, async () => ({ member } = await invite()));
+  await callOrThrow(server, `DELETE /members/${member.id}`, { as: inviter });
+  const { code } = await mailAfter(server, owner.email, invite);
+
+  await page.goto("/");
+  await field(page, "E-mail").fill(owner.email);
+  await tap(page, "I have an invitation code");
+  await field(page, "Code").fill(withdrawn.code);
+  await tap(page, "Join");
+  await expect(page.getByText(/That invitation has been withdrawn/)).toBeVisible();
+  await reviewScreen(page, "invitation-code");
+  await field(page, "Code").fill(code);
+  await tap(page, "Join");
+  await tap(page, "Not now");
+  await expectScreen(page, "You are invited");
+  await reviewScreen(page, "invited-with-company");
+  await tap(page, "Join Other Drying");
+  await answer(page, "Delete mine and join");
+  await tap(page, "Settings");
+  await expect(page.getByText("Only the owner can change these.")).toBeVisible();
+});
+
+test("the privacy policy opens from Sign up and from a technician's Settings", async ({ server, owner, page }) => {
+  async function expectPolicy(screen) {
+    await page.getByRole("button", { name: "Privacy policy" }).scrollIntoViewIfNeeded();
+    await reviewScreen(page, screen);
+    const [opened] = await Promise.all([page.context().waitForEvent("page"), tap(page, "Privacy policy")]);
+    await expect(opened).toHaveURL(`${server.url}/health`);
+    await opened.close();
+  }
+  await page.context().route("**/policies", (route) => route.fulfill({ json: { openSignUp: false, privacyUrl: `${server.url}/health` } }));
+  await page.goto("/");
+  await tap(page, "Sign up");
+  await expect(page.getByText(/by invitation only/)).toBeVisible();
+  await expectPolicy("sign-up-closed");
+  await signIn(page, await addTechnician(server, owner));
+  await tap(page, "Settings");
+  await expectPolicy("settings-privacy");
 });
 
 test("signing out warns of unsent work, which the next user never sees", async ({ server, owner, page }) => {

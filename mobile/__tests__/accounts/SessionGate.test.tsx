@@ -41,7 +41,7 @@ beforeEach(async () => {
     status: 200,
     text: async () => JSON.stringify(url.endsWith("/redeem") ? lee : {}),
   }));
-  tokenVault.read.mockResolvedValue(JSON.stringify({ ...pat, droppedCompanyIds: [], deletionAsked: false }));
+  tokenVault.read.mockResolvedValue(JSON.stringify(pat));
   await appSession().session.load();
   render(
     <QueryProvider>

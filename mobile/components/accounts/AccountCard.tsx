@@ -12,6 +12,7 @@ import { useAction } from "@/hooks/useAction";
 import { requestCode, type CodeRequest } from "./codeRequest";
 import { CodeSheet } from "./CodeSheet";
 import { DeleteAccountSheet } from "./DeleteAccountSheet";
+import { PrivacyLink } from "./PrivacyLink";
 import { useSignOut } from "./useSignOut";
 
 export function AccountCard({ unsentCount = 0 }: { unsentCount?: number }) {
@@ -43,6 +44,7 @@ export function AccountCard({ unsentCount = 0 }: { unsentCount?: number }) {
       <Notice tone="attention" message={mail.error ?? signOut.error} />
       <ListRow icon={LogOut} title="Sign out" onPress={signOut.run} />
       <ListRow icon={UserX} tone="attention" title="Delete account" onPress={() => setDeleting(true)} />
+      <PrivacyLink />
       {request && (
         <CodeSheet
           title={request.setsPassword ? passwordTitle : "Confirm your address"}

@@ -3,6 +3,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { signInEndpoint, signUpEndpoint } from "@restoration/core/protocol/accounts";
 import { emailAddress } from "@restoration/core/records/fields";
 import Mail from "lucide-react-native/icons/mail";
+import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { Button } from "@/components/shared/Button";
 import { Notice } from "@/components/shared/Notice";
@@ -19,6 +20,7 @@ export interface CredentialsProps {
   email: string;
   notice?: string;
   onSwitch: (email: string) => void;
+  onInvited: (email: string) => void;
   onMailed: (request: CodeRequest) => void;
 }
 
@@ -28,10 +30,11 @@ interface Props extends CredentialsProps {
   intro: string;
   submitLabel: string;
   otherScreen: { question: string; label: string };
+  children?: ReactNode;
 }
 
 export function CredentialsPage(props: Props) {
-  const { newAccount, title, intro, submitLabel, otherScreen, email, notice, onSwitch, onMailed } = props;
+  const { newAccount, title, intro, submitLabel, otherScreen, email, notice, onSwitch, onInvited, onMailed, children } = props;
   const { session } = appSession();
   const schema = (newAccount ? signUpEndpoint : signInEndpoint).body;
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { email, password: "" } });
@@ -85,6 +88,8 @@ export function CredentialsPage(props: Props) {
           onPress={() => mail.run(true)}
         />
       )}
+      <Button compact variant="link" label="I have an invitation code" onPress={() => onInvited(form.getValues("email"))} />
+      {children}
     </EntryPage>
   );
 }

@@ -7,7 +7,7 @@ import { AppText } from "@/components/shared/AppText";
 import { FormSheet } from "@/components/shared/FormSheet";
 import { Notice } from "@/components/shared/Notice";
 import { TextField } from "@/components/shared/TextField";
-import { useAccount } from "@/hooks/useAccount";
+import { useAccount, useKeptUnsent } from "@/hooks/useAccount";
 import { appSession } from "@/stores/appSession";
 import { PasswordField } from "./PasswordField";
 
@@ -24,6 +24,7 @@ const confirmation = z.string().regex(/^\s*delete\s*$/i, "Type DELETE to confirm
 
 export function DeleteAccountSheet({ unsentCount, onClose }: { unsentCount: number; onClose: () => void }) {
   const { membership, hasPassword } = useAccount();
+  const lostCount = unsentCount + useKeptUnsent();
   const schema = z.object({ confirmation, password: hasPassword ? typedPassword : z.string() });
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { confirmation: "", password: "" } });
   const { control } = form;
@@ -39,10 +40,10 @@ export function DeleteAccountSheet({ unsentCount, onClose }: { unsentCount: numb
     >
       <AppText>{consequences[membership?.role ?? "none"]} It cannot be undone.</AppText>
       {membership?.role === "owner" && <Notice tone="attention" message={subscriptionWarning} />}
-      {unsentCount > 0 && (
+      {lostCount > 0 && (
         <Notice
           tone="attention"
-          message={`You will lose ${countOf(unsentCount, "item")} that this phone has not sent.`}
+          message={`You will lose ${countOf(lostCount, "item")} that this phone has not sent.`}
         />
       )}
       <TextField

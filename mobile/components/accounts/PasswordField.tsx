@@ -6,6 +6,8 @@ import type { FieldValues } from "react-hook-form";
 import { IconButton } from "@/components/shared/IconButton";
 import { TextField, type TextFieldProps } from "@/components/shared/TextField";
 
+export const firstPasswordHint = "Choose one now, or sign in by magic link each time.";
+
 export function PasswordField<Typed extends FieldValues, Valid>({
   isNew,
   ...props

@@ -5,9 +5,9 @@ import { useForm } from "react-hook-form";
 import { z } from "zod";
 import { Button } from "@/components/shared/Button";
 import { Notice } from "@/components/shared/Notice";
-import { TextField } from "@/components/shared/TextField";
 import { useAction } from "@/hooks/useAction";
 import { appSession } from "@/stores/appSession";
+import { CodeField } from "./CodeField";
 import { describeDelivery, type CodeRequest } from "./codeRequest";
 import { PasswordField } from "./PasswordField";
 
@@ -32,12 +32,10 @@ export function useCodeForm(request: CodeRequest, variant: "filled" | "underline
     sentTo: describeDelivery(request, "a code", email),
     fields: (onEnter?: () => void) => (
       <>
-        <TextField
+        <CodeField
           {...field}
           name="code"
           label="Code"
-          inputMode="numeric"
-          autoComplete="one-time-code"
           autoFocus
           onSubmitEditing={setsPassword ? () => form.setFocus("password") : onEnter}
         />

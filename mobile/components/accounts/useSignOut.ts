@@ -1,5 +1,6 @@
 import { countOf } from "@restoration/core/records/labels";
 import { useConfirm } from "@/components/shared/ConfirmDialog";
+import { useKeptUnsent } from "@/hooks/useAccount";
 import { useAction } from "@/hooks/useAction";
 import { appSession } from "@/stores/appSession";
 
@@ -16,7 +17,8 @@ const question = {
   confirmLabel: "Sign out",
 };
 
-export function useSignOut(unsentCount: number) {
+export function useSignOut(unsentInCompany: number) {
+  const unsentCount = unsentInCompany + useKeptUnsent();
   const confirm = useConfirm();
   return useAction(async () => {
     if (!(await confirm(unsentCount > 0 ? warningFor(unsentCount) : question))) return false;

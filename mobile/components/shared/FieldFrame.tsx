@@ -2,6 +2,7 @@ import { use, useImperativeHandle, useRef, type ReactNode, type Ref } from "reac
 import type { Control, FieldPath, FieldValues } from "react-hook-form";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { colors, radius, space } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { AppText } from "./AppText";
 import { RevealFieldContext } from "./FieldScrolling";
 
@@ -29,6 +30,7 @@ export function FieldFrame({ label, hint, optional, error, box, focused, style, 
   const frame = useRef<View>(null);
   const reveal = use(RevealFieldContext);
   useImperativeHandle(ref, () => ({ focus: () => frame.current && reveal?.(frame.current) }), [reveal]);
+  useAnnouncement(error && `${label}: ${error}`);
   const note = error ?? hint;
   return (
     <View ref={frame} style={[styles.field, style]}>

@@ -3,6 +3,7 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Info from "lucide-react-native/icons/info";
 import { StyleSheet } from "react-native";
 import { radius, sizes, space, tones, type Tone } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { AppText } from "./AppText";
 import { Row } from "./Row";
 import { Touchable } from "./Touchable";
@@ -18,6 +19,8 @@ interface Props {
 }
 
 export function Notice({ message, tone = "neutral", icon, action, strip }: Props) {
+  // A neutral notice is part of its page, and is read with it.
+  useAnnouncement(tone === "neutral" ? null : message);
   if (!message) return null;
   const { ink, tint } = tones[tone];
   const Icon = icon ?? (tone === "attention" ? CircleAlert : Info);
