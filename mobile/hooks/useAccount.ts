@@ -1,7 +1,6 @@
 import type { Account } from "@restoration/core/protocol/accounts";
 import { useQuery } from "@tanstack/react-query";
 import { createContext, use } from "react";
-import { useStore } from "zustand";
 import { appSession } from "@/stores/appSession";
 
 export const AccountContext = createContext<Account | null>(null);
@@ -25,6 +24,3 @@ export function useInvitations() {
   useQuery({ queryKey: ["account", userId], queryFn: reload, refetchInterval: checkEveryMs, retry: false });
   return invitations;
 }
-
-/** Unsent work that this phone keeps for companies that the user has left. */
-export const useKeptUnsent = () => useStore(appSession().workspaces.state, ({ keptUnsent }) => keptUnsent);

@@ -1,4 +1,4 @@
 import type * as phone from "./announce";
 
 /** A browser's screen reader hears the text's own `aria-live`. */
-export const announce: typeof phone.announce = () => {};
+export const announce: typeof phone.announce = () => undefined;

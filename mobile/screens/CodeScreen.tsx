@@ -18,7 +18,9 @@ export function CodeScreen({ request, onBack }: { request: CodeRequest; onBack: 
       <Notice tone="attention" message={submit.error} />
       <Button label="Continue" busy={submit.busy} onPress={submit.run} />
       {resendButton}
-      {request.setsPassword && <Notice message="If this address has no account, the e-mail says so, and has no code." />}
+      {request.setsPassword && (
+        <Notice message="If this address has no account, the e-mail says so, and has no code." />
+      )}
     </EntryPage>
   );
 }

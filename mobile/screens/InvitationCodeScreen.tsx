@@ -20,10 +20,22 @@ export function InvitationCodeScreen({ email, onBack }: { email: string; onBack:
   const field = { control: form.control, variant: "underlined" } as const;
 
   return (
-    <EntryPage title="Join your team" intro="Type the address that was invited, and the code in its e-mail." onBack={onBack}>
+    <EntryPage
+      title="Join your team"
+      intro="Type the address that was invited, and the code in its e-mail."
+      onBack={onBack}
+    >
       <EmailField {...field} name="email" label="E-mail" onSubmitEditing={() => form.setFocus("code")} />
       <CodeField {...field} name="code" label="Code" onSubmitEditing={() => form.setFocus("password")} />
-      <PasswordField {...field} isNew optional name="password" label="Password" hint={firstPasswordHint} onSubmitEditing={submit.run} />
+      <PasswordField
+        {...field}
+        isNew
+        optional
+        name="password"
+        label="Password"
+        hint={firstPasswordHint}
+        onSubmitEditing={submit.run}
+      />
       <Notice tone="attention" message={submit.error} />
       <Button label="Join" busy={submit.busy} onPress={submit.run} />
     </EntryPage>

@@ -1,4 +1,10 @@
-import { addTechnician, lastMailTo, sampleEmail, samplePassword, signUpConfirmedOwner } from "@restoration/server/testing/accounts";
+import {
+  addTechnician,
+  lastMailTo,
+  sampleEmail,
+  samplePassword,
+  signUpConfirmedOwner,
+} from "@restoration/server/testing/accounts";
 import { sampleJpeg, seedJob } from "../support/sampleJob";
 import { callOrThrow, pullRecords } from "../support/seedRecords";
 import { addJob, answer, browserLinkIn, expectScreen, field, mailAfter, signUp, tap } from "./support/accountSteps";
@@ -122,7 +128,11 @@ test("a reset's page leads on to the phone app without spending the link, or tak
   // Headless Chromium has no app to hand the link to, so the page's attempt is heard and called off.
   const heard = await page.evaluateHandle(() => {
     const addresses = [];
-    navigation.addEventListener("navigate", (event) => addresses.push(event.destination.url) && event.preventDefault(), { once: true });
+    navigation.addEventListener(
+      "navigate",
+      (event) => addresses.push(event.destination.url) && event.preventDefault(),
+      { once: true },
+    );
     return addresses;
   });
   await tap(page, "Open the app");
@@ -174,7 +184,11 @@ test("the privacy policy opens from Sign up and from a technician's Settings", a
     await expect(opened).toHaveURL(`${server.url}/health`);
     await opened.close();
   }
-  await page.context().route("**/policies", (route) => route.fulfill({ json: { openSignUp: false, privacyUrl: `${server.url}/health` } }));
+  await page
+    .context()
+    .route("**/policies", (route) =>
+      route.fulfill({ json: { openSignUp: false, privacyUrl: `${server.url}/health` } }),
+    );
   await page.goto("/");
   await tap(page, "Sign up");
   await expect(page.getByText(/by invitation only/)).toBeVisible();

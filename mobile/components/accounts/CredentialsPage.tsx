@@ -34,7 +34,8 @@ interface Props extends CredentialsProps {
 }
 
 export function CredentialsPage(props: Props) {
-  const { newAccount, title, intro, submitLabel, otherScreen, email, notice, onSwitch, onInvited, onMailed, children } = props;
+  const { newAccount, title, intro, submitLabel, otherScreen, email, notice, onSwitch, onInvited, onMailed, children } =
+    props;
   const { session } = appSession();
   const schema = (newAccount ? signUpEndpoint : signInEndpoint).body;
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { email, password: "" } });
@@ -88,7 +89,12 @@ export function CredentialsPage(props: Props) {
           onPress={() => mail.run(true)}
         />
       )}
-      <Button compact variant="link" label="I have an invitation code" onPress={() => onInvited(form.getValues("email"))} />
+      <Button
+        compact
+        variant="link"
+        label="I have an invitation code"
+        onPress={() => onInvited(form.getValues("email"))}
+      />
       {children}
     </EntryPage>
   );

@@ -3,11 +3,12 @@ import { typedPassword } from "@restoration/core/protocol/accounts";
 import { countOf } from "@restoration/core/records/labels";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
+import { useStore } from "zustand";
 import { AppText } from "@/components/shared/AppText";
 import { FormSheet } from "@/components/shared/FormSheet";
 import { Notice } from "@/components/shared/Notice";
 import { TextField } from "@/components/shared/TextField";
-import { useAccount, useKeptUnsent } from "@/hooks/useAccount";
+import { useAccount } from "@/hooks/useAccount";
 import { appSession } from "@/stores/appSession";
 import { PasswordField } from "./PasswordField";
 
@@ -24,7 +25,7 @@ const confirmation = z.string().regex(/^\s*delete\s*$/i, "Type DELETE to confirm
 
 export function DeleteAccountSheet({ unsentCount, onClose }: { unsentCount: number; onClose: () => void }) {
   const { membership, hasPassword } = useAccount();
-  const lostCount = unsentCount + useKeptUnsent();
+  const lostCount = unsentCount + useStore(appSession().workspaces.state, ({ keptUnsent }) => keptUnsent);
   const schema = z.object({ confirmation, password: hasPassword ? typedPassword : z.string() });
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { confirmation: "", password: "" } });
   const { control } = form;

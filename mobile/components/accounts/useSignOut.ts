@@ -1,6 +1,5 @@
 import { countOf } from "@restoration/core/records/labels";
 import { useConfirm } from "@/components/shared/ConfirmDialog";
-import { useKeptUnsent } from "@/hooks/useAccount";
 import { useAction } from "@/hooks/useAction";
 import { appSession } from "@/stores/appSession";
 
@@ -18,9 +17,9 @@ const question = {
 };
 
 export function useSignOut(unsentInCompany: number) {
-  const unsentCount = unsentInCompany + useKeptUnsent();
   const confirm = useConfirm();
   return useAction(async () => {
+    const unsentCount = unsentInCompany + (await appSession().workspaces.countKept());
     if (!(await confirm(unsentCount > 0 ? warningFor(unsentCount) : question))) return false;
     await appSession().session.signOut();
   });

@@ -90,6 +90,8 @@ export function createWorkspaceHost<Opened extends Closable>(dependencies: Depen
 
   return {
     state,
+    /** Waits for a removal that is being cleared away, whose work is not counted yet. */
+    countKept: () => inTurn(() => state.getState().keptUnsent),
     /** The open workspace, once any change under way has settled. Null for anyone but a signed-in member. */
     async current() {
       const { status } = session.state.getState();

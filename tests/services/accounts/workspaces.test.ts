@@ -88,16 +88,16 @@ describe("losing a company", () => {
     const phone = Object.assign(await signedInPhone(shared.server, technician), { unsentCount: 3 });
     await removeTechnician(shared.server, owner, technician);
     await phone.session.reloadAccount();
-    await phone.workspaces.current();
+    expect(await phone.workspaces.countKept()).toBe(3);
     await phone.relaunch();
-    expect(phone.workspaces.state.getState().keptUnsent).toBe(3);
+    expect(await phone.workspaces.countKept()).toBe(3);
 
     await deleteElsewhere(owner);
     await phone.session.reloadAccount();
     await phone.workspaces.current();
     await phone.relaunch();
     expect(await settledEvents(phone)).toEqual(["open", "close", "drop", "erase"]);
-    expect(phone.workspaces.state.getState().keptUnsent).toBe(0);
+    expect(await phone.workspaces.countKept()).toBe(0);
   });
 
   test("a deleted company is erased from its technician's phone", async () => {
