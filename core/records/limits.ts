@@ -20,6 +20,7 @@ export const limits = {
 
 /** "15 MB", "1.2 GB". */
 export function formatBytes(bytes: number) {
+  if (bytes > 0 && bytes < megabyte) return `${Math.ceil(bytes / 1024)} KB`;
   const megabytes = bytes / megabyte;
   return megabytes < 1024 ? `${Number(megabytes.toFixed(1))} MB` : `${Number((megabytes / 1024).toFixed(1))} GB`;
 }

@@ -1,4 +1,5 @@
 // Serves one endpoint from core: checks the caller, gives them their share, parses the request, and documents it.
+import { once } from "node:events";
 import { companyHeader } from "@restoration/core/protocol/accounts";
 import type { Endpoint, ParsedRequestOf, ReplyOf } from "@restoration/core/protocol/endpoint";
 import { AppError } from "@restoration/core/protocol/errors";
@@ -72,6 +73,8 @@ export function addRoute<Described extends Endpoint>(
 
   // Before the body is read, so that a stranger cannot make the server take one in.
   async function onRequest(request: FastifyRequest, reply: FastifyReply) {
+    // A reply queued behind another on its connection never hears of a hang-up, and would keep its share for ever.
+    if (!reply.raw.socket) await once(reply.raw, "socket");
     const caller = await admitCaller(request);
     nameInLog(reply, caller);
     const holder = holderOf(caller, request);

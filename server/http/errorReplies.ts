@@ -1,5 +1,6 @@
 // Turns every failure into `{code, message}`, and keeps users' content out of the log.
 import { AppError } from "@restoration/core/protocol/errors";
+import { formatBytes } from "@restoration/core/records/limits";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { databaseTrouble } from "../database/databaseTrouble";
 
@@ -23,9 +24,10 @@ function toAppError(error: FastifyError, request: FastifyRequest) {
     return new AppError("invalid", `${field}: ${problem.message}`);
   }
   if (error.statusCode === 413) {
-    const kilobytes = request.routeOptions.bodyLimit / 1024;
-    const limit = kilobytes < 1024 ? `${kilobytes} KB` : `${kilobytes / 1024} MB`;
-    return new AppError("too_large", `That request is over the limit of ${limit}`);
+    return new AppError(
+      "too_large",
+      `That request is over the limit of ${formatBytes(request.routeOptions.bodyLimit)}`,
+    );
   }
   if (error.statusCode === 415) return new AppError("unsupported_type");
   if (error.statusCode === 429) return new AppError("rate_limited");

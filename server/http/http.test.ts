@@ -2,6 +2,7 @@ import { rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { sql } from "drizzle-orm";
 import { afterAll, beforeAll, expect, test } from "vitest";
+import { buildServer } from "../app";
 import { databaseTrouble } from "../database/databaseTrouble";
 import { startTestServer } from "../testing/testServer";
 import { describeForLog } from "./errorReplies";
@@ -49,6 +50,20 @@ test("the operator is told once of a proxy that was not declared", async () => {
   }
   expect(warnings()).toEqual([expect.stringContaining("A proxy at 127.0.0.1")]);
 });
+
+test.each([
+  [false, 1],
+  ["loopback", 0],
+])(
+  "with an https address and TRUST_PROXY %s, the operator gets %i warnings at the start",
+  async (trustProxy, count) => {
+    const printed = [];
+    const settings = { ...server.settings, publicUrl: "https://reports.example.com", trustProxy };
+    const app = await buildServer({ ...server.context, settings, output: { write: (text) => printed.push(text) } });
+    await app.close();
+    expect(printed.filter((line) => line.includes("TRUST_PROXY"))).toHaveLength(count);
+  },
+);
 
 test("the OpenAPI document lists the routes", async () => {
   const { body } = await server.call("GET /openapi.json");

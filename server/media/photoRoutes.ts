@@ -23,21 +23,33 @@ import { fileKey, thumbnailKey } from "./storageKeys";
 
 /** Made when first asked for: a company with one phone never needs any. */
 async function makeThumbnail(context: ServerContext, photo: Photo) {
-  const bytes = await sharp(storedPath(context, fileKey(photo)), { autoOrient: true, failOn: "none" })
-    .resize(thumbnailLongSide, thumbnailLongSide, { fit: "inside", withoutEnlargement: true })
-    .jpeg({ quality: 70 })
-    .toBuffer()
-    .catch((error: unknown) => Promise.reject(unreadableImage(error)));
+  const path = storedPath(context, fileKey(photo));
+  const bytes = await inDecodingTurn(photo.companyId, path, () =>
+    sharp(path, { autoOrient: true, failOn: "none" })
+      .resize(thumbnailLongSide, thumbnailLongSide, { fit: "inside", withoutEnlargement: true })
+      .jpeg({ quality: 70 })
+      .toBuffer()
+      .catch((error: unknown) => Promise.reject(unreadableImage(error))),
+  );
   await withTempFile(context, { write: (file) => file.writeFile(bytes) }, (tempFile) =>
     inCompanyCommit(context.db, photo.companyId, async ({ tx, companyId }) => {
       await tempFile.storeAs(thumbnailKey(await livePhoto(tx, companyId, photo.id)));
     }),
   );
-  return openStored(context, thumbnailKey(photo));
 }
 
 export function addPhotoRoutes(app: FastifyInstance) {
   const { context } = app;
+
+  // Those who ask for one thumbnail together wait for the same work.
+  const beingMade = new Map<string, Promise<void>>();
+  async function openNewThumbnail(photo: Photo) {
+    const key = thumbnailKey(photo);
+    const making = beingMade.get(key) ?? makeThumbnail(context, photo).finally(() => beingMade.delete(key));
+    beingMade.set(key, making);
+    await making;
+    return openStored(context, key);
+  }
 
   addRoute(app, putPhotoEndpoint, ({ caller: { companyId }, params: { id }, request }) =>
     receiveFile(request, { companyId, kind: photoKind }, async (tempFile, sha256) => {
@@ -75,11 +87,7 @@ export function addPhotoRoutes(app: FastifyInstance) {
     const original = await openFileOf(app, photo);
     if (!original) throw new AppError("file_missing");
     await original.close();
-    const made = () => openStored(context, thumbnailKey(photo));
-    // Whoever had the turn before may have asked for the same one.
-    const make = async () => (await made()) ?? makeThumbnail(context, photo);
-    const thumbnail =
-      (await made()) ?? (await inDecodingTurn(photo.companyId, storedPath(context, fileKey(photo)), make));
+    const thumbnail = (await openStored(context, thumbnailKey(photo))) ?? (await openNewThumbnail(photo));
     return sendFile(reply, thumbnail, getThumbnailEndpoint.returns);
   });
 }

@@ -2,6 +2,7 @@
 import { createHash } from "node:crypto";
 import type { FileHandle } from "node:fs/promises";
 import { AppError } from "@restoration/core/protocol/errors";
+import { formatBytes } from "@restoration/core/records/limits";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import type { FileKind } from "./fileKinds";
 import { withTempFile, type TempFile } from "./mediaFolder";
@@ -42,7 +43,7 @@ export async function receiveFile<Result>(
 ) {
   function checkSize(bytes: number) {
     if (bytes <= kind.maxBytes) return;
-    throw new AppError("too_large", `That ${kind.noun} is over the limit of ${kind.maxBytes / 1024 / 1024} MB`);
+    throw new AppError("too_large", `That ${kind.noun} is over the limit of ${formatBytes(kind.maxBytes)}`);
   }
   const declaredBytes = Number(request.headers["content-length"] ?? 0);
   checkSize(declaredBytes);

@@ -1,6 +1,7 @@
 // How much a company may store, and how much of the disk uploads leave free. Records count towards neither.
 import { statfs } from "node:fs/promises";
 import { AppError } from "@restoration/core/protocol/errors";
+import { formatBytes } from "@restoration/core/records/limits";
 import { hasPaid } from "../billing/entitlement";
 import type { ServerContext } from "../context";
 import { serverDiskFull } from "../database/databaseTrouble";
@@ -28,9 +29,11 @@ async function requireReserve({ settings }: ServerContext, wantedBytes: number) 
 }
 
 function overQuota(quota: number, canRise: boolean) {
-  const size = Number((quota / gigabyte).toPrecision(3));
   const remedy = canRise ? "Subscribe or buy an unlock for more" : "Ask whoever runs the server for more";
-  return new AppError("storage_full", `The company's ${size} GB of storage is full. ${remedy}, or delete old jobs`);
+  return new AppError(
+    "storage_full",
+    `The company's ${formatBytes(quota)} of storage is full. ${remedy}, or delete old jobs`,
+  );
 }
 
 /** The disk is the only record of use, so no crash, deletion or restore can leave a count wrong. */

@@ -1,7 +1,7 @@
 // The records that one request touches, held in memory while its changes are judged and then written at once.
 import { AppError } from "@restoration/core/protocol/errors";
 import { withDefaults } from "@restoration/core/records/entities";
-import { limits } from "@restoration/core/records/limits";
+import { formatBytes, limits } from "@restoration/core/records/limits";
 import { loadWithLineage } from "@restoration/core/records/lineage";
 import type { Row } from "@restoration/core/sync/fieldVersions";
 import { sql } from "drizzle-orm";
@@ -23,7 +23,7 @@ const allBytes = sql`sum(octet_length(data::text)) over ()`;
 const namesTooMuch = () =>
   new AppError(
     "too_large",
-    `Those changes name over ${limits.namedRecordBytes / 1024 / 1024} MB of records. Send fewer at a time`,
+    `Those changes name over ${formatBytes(limits.namedRecordBytes)} of records. Send fewer at a time`,
   );
 
 export class UnitOfWork {
