@@ -32,6 +32,7 @@ const catalogue = {
   file_unreadable: [422, "That file cannot be read"],
   sync_incomplete: [409, "This phone is still receiving the company's records. Connect and let it finish"],
   app_outdated: [409, "Part of this job was recorded with a newer version of the app. Update the app to print it"],
+  unseen_work: [409, "It holds work that you have not seen"],
   server_outdated: [409, "The server must be upgraded before it can take this"],
   print_failed: [500, "The PDF could not be made. Try again"],
 

@@ -27,6 +27,14 @@ export const changeSchema = z.object({
     .meta({ type: "object" }),
   sequence: z.int().optional().describe("Rises with each change that the device makes"),
   seenRevision: z.number().optional().describe("The record's newest revision that the device held; left out to create"),
+  seen: z
+    .record(z.string(), z.number())
+    .optional()
+    .describe("For a deletion: the revision held of the record and of each under it, by id"),
+  describes: z
+    .array(z.object({ id: recordId, changeId: z.string() }))
+    .optional()
+    .describe("For an automatic Activity entry: the edits whose verdict it shares"),
   clock: z
     .object({ serverTime: z.int(), offsetMs: z.int() })
     .optional()
@@ -59,7 +67,7 @@ const changeResult = z.object({
   reason: z.string().optional(),
   // A later version may add codes. Its reason still says why.
   code: refusalCode.catch("invalid").optional(),
-  causeId: z.string().optional().describe("The record that is deleted, missing or locked"),
+  causeId: z.string().optional().describe("The record that is deleted, missing or locked, or was not deleted"),
 });
 
 export type ChangeResult = z.infer<typeof changeResult>;

@@ -6,7 +6,15 @@ import { entities, isEntityName, jobIdOf, kindOf, type Edit, type EntityName, ty
 import { lookupIn, parentOf, type FindRecord } from "./lineage";
 import { mergeEdit, withCompanyDefaults, type Author } from "./mergeEdit";
 
-export const refusalCode = z.enum(["invalid", "not_found", "deleted", "job_locked", "owner_only", "server_outdated"]);
+export const refusalCode = z.enum([
+  "invalid",
+  "not_found",
+  "deleted",
+  "job_locked",
+  "owner_only",
+  "server_outdated",
+  "unseen_work",
+]);
 export type RefusalCode = z.infer<typeof refusalCode>;
 
 /** Returned, not thrown: one request can hold a thousand, and none of them is a failure. */

@@ -33,6 +33,10 @@ type FieldName<Stored> = keyof Stored & string;
 interface Rules<Stored, Written> {
   /** What a user calls one. */
   noun: string;
+  /** Where adding an s is wrong. */
+  plural?: string;
+  /** Its word in a count of what a deletion takes, where that is not the noun. Null leaves it out. */
+  countedAs?(record: Stored): string | null;
   /** Any member, when left out. */
   writtenBy?: "owner" | "server";
   /**
@@ -46,6 +50,8 @@ interface Rules<Stored, Written> {
   times?: ByField<Stored, "stamped" | "picked" | "either">;
   /** When two people write one of these unaware of each other, the text that loses is kept in Activity. */
   freeText?: readonly FieldName<Stored>[];
+  /** What devices still receive of a deleted one, besides its place. Never anything that a person typed. */
+  inTombstone?: readonly FieldName<Stored>[];
   /** Once one of these has a value, it keeps it. */
   fixed?: readonly FieldName<Stored>[];
   /** The field that the server fills with the user who made it. */

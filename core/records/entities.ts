@@ -33,7 +33,15 @@ export type SyncedRecord = RecordOf<EntityName>;
 export type FieldsOf<Name extends EntityName> = z.infer<(typeof entities)[Name]["edit"]>;
 
 /** The edited fields of one record. The first edit to an id creates it; setting `deletedAt` deletes it. */
-export type Edit = { [Name in EntityName]: { entity: Name; id: string; fields: FieldsOf<Name> } }[EntityName];
+export type Edit = {
+  [Name in EntityName]: {
+    entity: Name;
+    id: string;
+    fields: FieldsOf<Name>;
+    /** The free text that the typing began with. A colleague's that has arrived since is kept in Activity. */
+    startedFrom?: FieldsOf<Name>;
+  };
+}[EntityName];
 
 export const isEntityName = (name: string): name is EntityName => Object.hasOwn(entities, name);
 

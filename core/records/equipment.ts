@@ -15,6 +15,7 @@ export function placementProblem({ placedAt, removedAt }: { placedAt: string; re
 export const equipmentEntity = defineEntity({
   name: "equipment",
   noun: "equipment",
+  countedAs: () => "equipment placement",
   writable: {
     chamberId: recordId,
     type: equipmentType,

@@ -56,6 +56,8 @@ export const jobEntity = defineEntity({
     editUntil: instant.nullable(),
   },
   freeText: ["notes", "cause"],
+  // A spent unlock must stay spent through a restore.
+  inTombstone: ["unlockType", "unlockedAt", "editUntil"],
   author: "createdBy",
   passesLock: (fields) => Boolean(fields.deletedAt) || (touchesOnly(fields, "status") && fields.status === "archived"),
   title: ({ clientName }) => clientName,

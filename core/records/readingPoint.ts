@@ -15,6 +15,7 @@ const inOwnScale = (value: number, _context: unknown, { scale }: { scale: Moistu
 export const readingPointEntity = defineEntity({
   name: "readingPoint",
   noun: "reading point",
+  countedAs: () => "point",
   writable: {
     chamberId: recordId,
     name: nameText.min(1, "Enter the point's name"),

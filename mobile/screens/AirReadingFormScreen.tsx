@@ -94,6 +94,7 @@ function AirReadingForm({ log, navigation, route }: ScreenProps<"AirReadingForm"
             form={form}
             log={log}
             what="air reading"
+            id={reading.id}
             message="Its figures will be noted in Activity and in the report."
             disabled={blockedReason !== null}
             build={(context) => deleteAirReading(context, reading)}

@@ -64,8 +64,8 @@ function EditJob({ log, atClaim, onDone }: Editing & { log: JobLog }) {
       banner={<LockBanner job={job} />}
       blockedReason={lockReason && "Unlock the job to save. What you typed stays here."}
       onBack={onDone}
-      onSave={async (details, notesSeen) => {
-        await save((context) => changeJob(context, details, notesSeen));
+      onSave={async (details, startedFrom) => {
+        await save((context) => changeJob(context, details, startedFrom));
         onDone();
       }}
     />

@@ -2,7 +2,6 @@
 import { pointForm } from "@restoration/core/drying/forms";
 import { moistureQuantity } from "@restoration/core/input/typedNumber";
 import type { JobLog } from "@restoration/core/records/jobLog";
-import { countOf } from "@restoration/core/records/labels";
 import { useState } from "react";
 import { FormProvider, useWatch } from "react-hook-form";
 import type { z } from "zod";
@@ -24,7 +23,7 @@ import { useSaveEdits } from "@/hooks/useSaveEdits";
 import { useTypedForm } from "@/hooks/useTypedForm";
 import type { ScreenProps } from "@/navigation/routes";
 import { addPlacedPoint } from "@/services/drying/formEdits";
-import { changePoint, countReadingsAt, deletePoint } from "@/services/drying/pointEdits";
+import { changePoint, deletePoint } from "@/services/drying/pointEdits";
 import { chamberNameIn } from "@/services/editContext";
 
 type Schema = ReturnType<typeof pointForm>;
@@ -114,7 +113,8 @@ function PointForm({ log, navigation, route: { params } }: ScreenProps<"PointFor
               form={form}
               {...{ log, disabled }}
               what="point"
-              message={`${point.name} will be deleted with its ${countOf(countReadingsAt(log, point), "reading")}. To keep its history, retire it instead.`}
+              id={point.id}
+              message="To keep its history, retire it instead."
               build={(context) => deletePoint(context, point)}
             />
           </>

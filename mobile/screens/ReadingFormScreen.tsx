@@ -87,6 +87,7 @@ function ReadingForm({ log, navigation, route: { params } }: ScreenProps<"Readin
             form={form}
             log={log}
             what="reading"
+            id={reading.id}
             message="Its value will be noted in Activity and in the report."
             disabled={blockedReason !== null}
             build={(context) => deleteReading(context, shownPoint, reading)}

@@ -7,6 +7,7 @@ import { Card } from "@/components/shared/Card";
 import { Header } from "@/components/shared/Header";
 import { Page } from "@/components/shared/Page";
 import { ChangeRow } from "@/components/sync/ChangeRow";
+import { RefusedDeletionCard } from "@/components/sync/RefusedDeletionCard";
 import { RejectedCard } from "@/components/sync/RejectedCard";
 import { SyncSummary } from "@/components/sync/SyncSummary";
 import { useAction } from "@/hooks/useAction";
@@ -43,9 +44,13 @@ export function SyncScreen({ navigation }: ScreenProps<"Sync">) {
           Not accepted, and kept on this phone
         </AppText>
       )}
-      {rejected.map((group) => (
-        <RejectedCard key={group.key} group={group} />
-      ))}
+      {rejected.map((group) =>
+        group.deletion ? (
+          <RefusedDeletionCard key={group.key} group={group} deletion={group.deletion} />
+        ) : (
+          <RejectedCard key={group.key} group={group} />
+        ),
+      )}
       {waiting.length > 0 && (
         <Card title="Waiting to be sent">
           {waiting.map((change) => (

@@ -64,8 +64,8 @@ test("the later edit wins field by field, in either order of arrival", async () 
 
 test("a deleted row never comes back, and nothing is added under it", async () => {
   const site = await newSite();
-  await sync(server, owner, [edit(site.job, { cause: "Storm" })]);
-  const deletion = await sync(server, owner, [edit(site.job, { deletedAt: iso(Date.now()) }, ago(30))]);
+  const { cursor } = await sync(server, owner, [edit(site.job, { cause: "Storm" })]);
+  const deletion = await sync(server, owner, [edit(site.job, { deletedAt: iso(Date.now()) }, ago(30))], { cursor });
   const reply = await sync(server, technician, [
     edit(site.job, { deletedAt: null, clientName: "Back again" }),
     { ...site.job, changeId: randomUUID(), ...ago(0) },

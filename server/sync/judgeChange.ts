@@ -1,6 +1,7 @@
 // The verdict on one change.
 import { jobAccess, needsEditRight, wasOrIsAllowed } from "@restoration/core/access/jobAccess";
 import { applyEdit, Refusal } from "@restoration/core/records/applyEdit";
+import { changedFields, isEmpty } from "@restoration/core/records/changedFields";
 import { jobIdOf, kindOf, type Edit } from "@restoration/core/records/entities";
 import { toInstant } from "@restoration/core/records/fields";
 import {
@@ -11,12 +12,12 @@ import {
   type IncomingVersion,
   type Row,
 } from "@restoration/core/sync/fieldVersions";
-import { keepCollidingNotes } from "./collidingNotes";
-import type { UnitOfWork } from "./UnitOfWork";
-import type { Judging } from "./judging";
+import { isWork } from "@restoration/core/sync/unseenWork";
+import { unseenWorkRefusal } from "./judgeDeletion";
+import { followEdits } from "./judgeEntry";
+import type { Judging, Verdict } from "./judging";
+import { keepLosingText } from "./losingText";
 import type { ReadChange } from "./readChanges";
-
-export type Verdict = "applied" | "superseded" | Refusal;
 
 function lockRefusal({ unit, entitlement, now, openJobs }: Judging, { edit, madeAt }: ReadChange, record: Row) {
   const job = unit.find(jobIdOf(record) ?? "");
@@ -27,7 +28,7 @@ function lockRefusal({ unit, entitlement, now, openJobs }: Judging, { edit, made
   return new Refusal("job_locked", lockReason, job.id);
 }
 
-/** A deletion always stands, whenever it was made. */
+/** Clocks do not decide a deletion. */
 function standingPart(edit: Edit, current: Row, version: IncomingVersion) {
   const standing = Object.entries(edit.fields).filter(([name, value]) =>
     name === "deletedAt" ? value !== null : replaces(version, versionOf(current, name)),
@@ -49,22 +50,32 @@ function newVersions(
   return stamps;
 }
 
-function settle(unit: UnitOfWork, row: Row, changeId: string, outcome: "applied" | "superseded") {
+function settle(
+  { unit, now }: Judging,
+  row: Row,
+  { changeId, version }: ReadChange,
+  outcome: "applied" | "superseded",
+) {
   const history = unit.historyOf(row.id);
   (history[outcome] ??= []).push(changeId);
   unit.put(row, history);
+  if (outcome === "applied" && isWork(row)) unit.noteArrival(row.id, version.by, now);
   return outcome;
 }
 
-function judgeCreation(judging: Judging, change: ReadChange): Verdict {
+function judgeCreation(judging: Judging, given: ReadChange): Verdict {
+  const change = followEdits(judging, given);
+  if (change instanceof Refusal || change === "superseded") return change;
   const { unit, author, now } = judging;
-  const { changeId, edit, madeAt, version } = change;
+  const { edit, madeAt, version } = change;
   if (version.seenRevision !== undefined) {
     return new Refusal("not_found", `The ${kindOf(edit.entity).noun} has not been received`, edit.id);
   }
   const record = applyEdit(edit, author, toInstant(madeAt), unit.find);
   if (record instanceof Refusal) return record;
-  return lockRefusal(judging, change, record) ?? settle(unit, versionedAsNew(record, madeAt, now), changeId, "applied");
+  return (
+    lockRefusal(judging, change, record) ?? settle(judging, versionedAsNew(record, madeAt, now), change, "applied")
+  );
 }
 
 function judgeEdit(judging: Judging, change: ReadChange, current: Row): Verdict {
@@ -74,15 +85,19 @@ function judgeEdit(judging: Judging, change: ReadChange, current: Row): Verdict 
   const record = applyEdit(standing, author, toInstant(version.at), unit.find);
   if (record instanceof Refusal) {
     const isGoneAlready = record.code === "deleted" && edit.fields.deletedAt;
-    return isGoneAlready ? settle(unit, current, changeId, "superseded") : record;
+    return isGoneAlready ? settle(judging, current, change, "superseded") : record;
   }
-  const locked = lockRefusal(judging, change, record);
-  if (locked) return locked;
+  const refused =
+    lockRefusal(judging, change, record) ?? (record.deletedAt && unseenWorkRefusal(judging, change, current));
+  if (refused) return refused;
 
-  const stands = Object.keys(standing.fields).length > 0;
+  const stands = !isEmpty(standing.fields);
   const row = stands ? { ...record, stamps: newVersions(current, standing, version, now) } : current;
-  keepCollidingNotes(judging, change, current, row);
-  return settle(unit, row, changeId, stands ? "applied" : "superseded");
+  keepLosingText(judging, change, current, row);
+  const history = unit.historyOf(row.id);
+  if (row.deletedAt) history.isDeletedHere = true;
+  if (stands && !isEmpty(changedFields<object>(row, edit.fields))) (history.partlySuperseded ??= []).push(changeId);
+  return settle(judging, row, change, stands ? "applied" : "superseded");
 }
 
 export function judgeChange(judging: Judging, change: ReadChange): Verdict {

@@ -1,7 +1,10 @@
 // What every change in one request is judged against.
 import type { Entitlement } from "@restoration/core/access/entitlement";
+import type { Refusal } from "@restoration/core/records/applyEdit";
 import type { Author } from "@restoration/core/records/mergeEdit";
 import type { UnitOfWork } from "./UnitOfWork";
+
+export type Verdict = "applied" | "superseded" | Refusal;
 
 export interface Judging {
   unit: UnitOfWork;
@@ -12,4 +15,6 @@ export interface Judging {
   position: number;
   /** The jobs already found to be editable now. */
   openJobs: Set<string>;
+  /** The verdicts so far, by change id. */
+  verdicts: Map<string, Verdict>;
 }

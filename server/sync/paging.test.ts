@@ -19,14 +19,17 @@ async function readToEnd(from, owner, reader, pageSize) {
   return reader.rows;
 }
 
-test.each([1, 3, 1_000])("pages of %d bring every record once, deletions included", async (pageSize) => {
-  const owner = await signUpOwner(server);
-  const site = siteChanges();
-  await sync(server, owner, [...site.all, site.reading(), site.reading()]);
-  const whole = await sync(server, owner, [edit(site.chamber, { deletedAt: iso(Date.now()) })]);
-  expect(whole.rows).toHaveLength(7);
-  expect(await readToEnd(server, owner, { cursor: null, rows: [] }, pageSize)).toEqual(whole.rows);
-});
+test.each([1, 3, 1_000])(
+  "pages of %d bring every record once, and of a deleted one only its tombstone",
+  async (pageSize) => {
+    const owner = await signUpOwner(server);
+    const site = siteChanges();
+    await sync(server, owner, [...site.all, site.reading(), site.reading()]);
+    const whole = await sync(server, owner, [edit(site.chamber, { deletedAt: iso(Date.now()) })]);
+    expect(whole.rows).toHaveLength(4);
+    expect(await readToEnd(server, owner, { cursor: null, rows: [] }, pageSize)).toEqual(whole.rows);
+  },
+);
 
 test("a reply is compressed for a client that accepts it", async () => {
   const owner = await signUpOwner(server);

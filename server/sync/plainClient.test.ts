@@ -63,3 +63,20 @@ test("a photo's upload state is settled and not stored", async () => {
 test("a null deviceNow is one left out", async () => {
   expect((await sync(server, owner, [siteChanges().job], { deviceNow: null })).outcomes).toEqual(["applied"]);
 });
+
+test.each(["its cursor", "its time"])("a deletion has seen what lies behind %s, and takes no more", async (by) => {
+  const site = siteChanges(ago(60));
+  const first = await sync(server, owner, site.all);
+  const deletion = () => edit(site.chamber, { deletedAt: iso(Date.now()) }, { updatedAt: iso(server.now()) });
+  const early = deletion();
+  server.now = () => Date.now() + 1_000;
+  const second = await sync(server, owner, [site.reading({}, ago(30))]);
+  const from = ({ cursor }) => (by === "its cursor" ? { cursor } : {});
+
+  expect((await sync(server, owner, [early], from(first))).results).toMatchObject([
+    { outcome: "rejected", code: "invalid", causeId: site.chamber.id, reason: expect.stringContaining("1 reading") },
+  ]);
+  const last = await sync(server, owner, [deletion()], from(second));
+  expect(last.outcomes).toEqual(["applied"]);
+  expect(last.row(site.chamber)).not.toHaveProperty("name");
+});

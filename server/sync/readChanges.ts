@@ -1,6 +1,6 @@
 // Parses a request's changes one by one, and puts their times on the server's clock.
 import { randomUUID } from "node:crypto";
-import { changeSchema, parseVersionedEntity, type SyncRequest } from "@restoration/core/protocol/sync";
+import { changeSchema, parseVersionedEntity, type Change, type SyncRequest } from "@restoration/core/protocol/sync";
 import { parseEdit, Refusal, refusalOfIssues } from "@restoration/core/records/applyEdit";
 import { entities, type Edit, type EntityName } from "@restoration/core/records/entities";
 import { correctTimes, significantOffset, trueEditTime } from "@restoration/core/sync/clocks";
@@ -8,10 +8,12 @@ import type { IncomingVersion } from "@restoration/core/sync/fieldVersions";
 import { schemaVersion } from "@restoration/core/sync/schemaVersions";
 import { z } from "zod";
 
-export interface ReadChange {
+export interface ReadChange extends Pick<Change, "seen" | "describes"> {
   changeId: string;
   edit: Edit;
   madeAt: number;
+  /** The server's time at the device's last sync before the edit. */
+  lastSyncAt?: number;
   version: IncomingVersion;
 }
 
@@ -30,16 +32,24 @@ function changeIdOf(given: unknown) {
   return typeof changeId === "string" ? changeId : null;
 }
 
+/** A correction that does not name its edit was queued directly after it. */
+function editBefore(edit: Edit, sequence: number | undefined, previous: ReadChange | undefined) {
+  if (edit.entity !== "activity" || edit.fields.mark !== "correction" || !previous || !sequence) return undefined;
+  const isItsEdit = previous.version.sequence === sequence - 1 && previous.version.seenRevision !== undefined;
+  return isItsEdit ? [{ id: previous.edit.id, changeId: previous.changeId }] : undefined;
+}
+
 export function readChanges({ changes, deviceNow, deviceId }: SyncRequest, userId: string, now: number) {
   const requestClock = { serverTime: now, offsetMs: deviceNow ? significantOffset(now - Date.parse(deviceNow)) : 0 };
   // One user can have two devices, so a client that names none is known only for the length of its request.
   const by = deviceId ?? randomUUID();
   let madeAt = 0;
+  let previous: ReadChange | undefined;
 
   return changes.map((given): ReadChange | MalformedChange => {
     const parsed = quickChangeSchema.safeParse(given);
     if (!parsed.success) return { changeId: changeIdOf(given), refusal: refusalOfIssues(parsed.error.issues) };
-    const { changeId, updatedAt, clock, sequence, seenRevision } = parsed.data;
+    const { changeId, updatedAt, clock, sequence, seenRevision, seen, describes } = parsed.data;
     const { entity, needs } = parseVersionedEntity(parsed.data.entity);
     if (needs > schemaVersion) {
       return { changeId, refusal: new Refusal("server_outdated", `It needs a server of schema version ${needs}`) };
@@ -54,11 +64,15 @@ export function readChanges({ changes, deviceNow, deviceId }: SyncRequest, userI
 
     const stampedAt = Date.parse(updatedAt);
     madeAt = trueEditTime(stampedAt, clock, requestClock, madeAt);
-    return {
+    previous = {
       changeId,
+      seen,
+      describes: describes ?? editBefore(edit, sequence, previous),
+      lastSyncAt: clock?.serverTime,
       edit: correctTimes(edit, stampedAt, madeAt, now),
       madeAt,
       version: { at: Math.min(madeAt, now), by, userId, sequence, seenRevision },
     };
+    return previous;
   });
 }

@@ -1,14 +1,17 @@
-// The next rows after a position, joined into text by the database so that none is parsed on its way out.
+// The next rows after a position, joined into text by the database so that no live one is parsed on its way out.
 import { AppError } from "@restoration/core/protocol/errors";
+import { tombstoneOf } from "@restoration/core/records/deletion";
 import { limits } from "@restoration/core/records/limits";
+import type { Row } from "@restoration/core/sync/fieldVersions";
 import { and, eq, isNull, sql } from "drizzle-orm";
 import type { Database } from "../database/openDatabase";
 import type { Cursor } from "./cursor";
-import { commits, companyCounters, records } from "./tables";
+import { sealedText } from "./seals";
+import { commits, companyCounters, records, sealKeys } from "./tables";
 
 interface Page {
   /** JSON objects with commas between them. */
-  text: string | null;
+  text: string;
   cursor: Cursor;
 }
 
@@ -28,17 +31,21 @@ export async function readPage(
       head: lastNumber,
       tag: commits.tag,
       text: sql<string | null>`page.text`,
+      deleted: sql<Row[] | null>`page.deleted`,
+      sealKey: sealKeys.key,
       last: sql`page.last`.mapWith(Number),
       isFull: sql<boolean | null>`page.is_full`,
     })
     .from(companyCounters)
+    .innerJoin(sealKeys, eq(sealKeys.companyId, companyCounters.companyId))
     .leftJoin(commits, and(eq(commits.companyId, companyCounters.companyId), eq(commits.number, lastNumber)))
     .crossJoin(
       sql`(
-        select string_agg(text, ',') as text, max(number) as last,
+        select string_agg(text, ',') filter (where gone is null) as text,
+          json_agg(text::json) filter (where gone = 'deleted') as deleted, max(number) as last,
           count(*) = ${size} or max(bytes) >= ${limits.syncBytes} as is_full
         from (
-          select number, data::text as text, sum(octet_length(data::text)) over (order by number rows unbounded preceding) as bytes
+          select number, gone, data::text as text, sum(octet_length(data::text)) over (order by number rows unbounded preceding) as bytes
           from ${records} where company_id = ${companyId} and number > ${after} and number <= ${upTo}
           order by number limit (select ${size}::int)
         ) as next_rows
@@ -48,7 +55,9 @@ export async function readPage(
     .where(eq(companyCounters.companyId, companyId));
   if (!page) throw new AppError("no_company");
 
-  const { head, tag, text, last, isFull } = page;
+  const { head, tag, deleted, sealKey, last, isFull } = page;
+  const tombstones = (deleted ?? []).map((row) => sealedText(tombstoneOf(row), sealKey));
+  const text = [page.text, ...tombstones].filter(Boolean).join();
   return { text, cursor: { position: isFull && last < upTo ? last : head, head, tag: tag ?? "" } };
 }
 
@@ -57,6 +66,6 @@ export async function readCompanyRows(db: Database, companyId: string) {
   const rows = await db
     .select({ text: sql<string>`data::text` })
     .from(records)
-    .where(and(eq(records.companyId, companyId), isNull(records.jobId)));
+    .where(and(eq(records.companyId, companyId), isNull(records.jobId), isNull(records.gone)));
   return rows.map(({ text }) => text);
 }

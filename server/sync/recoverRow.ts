@@ -2,8 +2,8 @@
 import { kindOf, withDefaults } from "@restoration/core/records/entities";
 import { rederive } from "@restoration/core/records/mergeEdit";
 import { isLater, type Row } from "@restoration/core/sync/fieldVersions";
-import { keepRecoveredNotes } from "./collidingNotes";
-import type { UnitOfWork } from "./UnitOfWork";
+import type { Judging } from "./judging";
+import { keepRecoveredText } from "./losingText";
 
 const notUnlocked = { unlockType: "none", unlockedAt: null, editUntil: null } as const;
 
@@ -28,7 +28,8 @@ function withLaterFields(current: Row, recovered: Row): Row {
   return rederive(merged);
 }
 
-export function recoverRow(unit: UnitOfWork, sealed: Row, now: number) {
+export function recoverRow(judging: Judging, sealed: Row) {
+  const { unit } = judging;
   // A member stands for an account, which cannot be made from a row.
   if (sealed.entity === "member") return;
   const recovered = withDefaults(sealed);
@@ -36,8 +37,6 @@ export function recoverRow(unit: UnitOfWork, sealed: Row, now: number) {
   if (current && current.entity !== recovered.entity) return;
 
   const merged = current ? withLaterFields(current, recovered) : withoutGrants(recovered);
-  if (current?.entity === "job" && recovered.entity === "job" && merged.entity === "job") {
-    keepRecoveredNotes(unit, current, recovered, merged, now);
-  }
+  if (current) keepRecoveredText(judging, current, recovered, merged);
   if (merged !== current) unit.put(merged);
 }

@@ -35,7 +35,13 @@ export interface RecordHistory {
   /** Change ids, by outcome, so that a retry changes nothing. */
   applied?: string[];
   superseded?: string[];
-  /** The revisions of a job's notes that it has held, and the newest that came back from a phone after a restore. */
+  /** Those of the applied in which some field lost. */
+  partlySuperseded?: string[];
+  /** Where in the company's order, and when, each device's latest work on it arrived. */
+  arrivals?: Record<string, [number: number, at: number]>;
+  /** Its deletion was judged here, and not handed back after a restore. */
+  isDeletedHere?: boolean;
+  /** The revisions of its free text that it has held, and the newest that came back from a phone after a restore. */
   notesHeld?: number[];
   notesRecovered?: number;
 }
@@ -52,6 +58,8 @@ export const records = pgTable(
     // Not jsonb: the text is sent on as it is, and its seal covers the order of its keys.
     data: json("data").$type<SyncedRecord>().notNull(),
     history: json("history").$type<RecordHistory>(),
+    /** Pages carry a tombstone for a deleted record, and nothing for one hidden under it. */
+    gone: text("gone", { enum: ["deleted", "hidden"] }),
   },
   (table) => [
     primaryKey({ columns: [table.companyId, table.id] }),

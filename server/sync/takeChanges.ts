@@ -1,13 +1,15 @@
 // Judges a request's changes and recovered rows in one turn on the company's counter.
 import type { ChangeResult, SyncRequest } from "@restoration/core/protocol/sync";
 import { Refusal } from "@restoration/core/records/applyEdit";
+import { deletedAbove } from "@restoration/core/records/deletion";
 import { referencesOf } from "@restoration/core/records/lineage";
 import { recoverUnlocks } from "../billing/recoverUnlocks";
 import type { ServerContext } from "../context";
 import type { SyncCommit } from "./companyCommit";
 import { UnitOfWork } from "./UnitOfWork";
-import { judgeChange, type Verdict } from "./judgeChange";
-import type { Judging } from "./judging";
+import { judgeChange } from "./judgeChange";
+import { mayRecover } from "./judgeDeletion";
+import type { Judging, Verdict } from "./judging";
 import type { MalformedChange, ReadChange } from "./readChanges";
 import { readPage } from "./readPage";
 import { recoverRow } from "./recoverRow";
@@ -28,14 +30,15 @@ function judgeAll(judging: Judging, changes: Changes) {
       const isWaiting = earlier instanceof Refusal && "edit" in change && isEarly(earlier, change, judging);
       if (earlier && !isWaiting) continue;
       verdicts[index] = "edit" in change ? judgeChange(judging, change) : change.refusal;
+      if (change.changeId !== null) judging.verdicts.set(change.changeId, verdicts[index]);
       progressed ||= !(verdicts[index] instanceof Refusal);
     }
   }
   return verdicts;
 }
 
-const isEarly = ({ causeId }: Refusal, { edit }: ReadChange, { unit }: Judging) =>
-  unit.find(causeId ?? edit.id) !== undefined;
+const isEarly = ({ causeId }: Refusal, { edit, describes }: ReadChange, { unit }: Judging) =>
+  describes !== undefined || unit.find(causeId ?? edit.id) !== undefined;
 
 const resultOf = (changeId: string | null, verdict: Verdict): ChangeResult =>
   verdict instanceof Refusal ? { changeId, outcome: "rejected", ...verdict } : { changeId, outcome: verdict };
@@ -45,7 +48,7 @@ export async function takeChanges(
   commit: SyncCommit,
   { recovered = [], pageSize }: SyncRequest,
   changes: Changes,
-  terms: Omit<Judging, "unit" | "openJobs">,
+  terms: Omit<Judging, "unit" | "openJobs" | "verdicts">,
 ) {
   const { tx, companyId, sealKey, startNumber } = commit;
   const genuine = recovered.filter((row) => isSealed(row, sealKey));
@@ -53,24 +56,34 @@ export async function takeChanges(
   const touched = new Set([...genuine, ...edits].map(({ id }) => id));
 
   const unit = new UnitOfWork(commit);
-  await unit.load([companyId, ...touched, ...edits.flatMap(({ fields }) => referencesOf(fields))]);
-  for (const row of genuine) recoverRow(unit, row, terms.now);
+  const described = changes.flatMap((change) => ("edit" in change && change.describes) || []).map(({ id }) => id);
+  const named = [...genuine, ...edits.map(({ fields }) => fields)].flatMap(referencesOf);
+  await unit.load([companyId, ...touched, ...named, ...described]);
+  await unit.loadUnder([
+    ...edits.flatMap(({ id, fields }) => (fields.deletedAt && unit.find(id)) || []),
+    ...genuine.filter((row) => row.deletedAt ?? deletedAbove(row, unit.find)),
+  ]);
+
+  const judging: Judging = { ...terms, unit, openJobs: new Set(), verdicts: new Map() };
+  const offered = new Map(genuine.map((row) => [row.id, row]));
+  for (const row of genuine) if (mayRecover(unit, row, offered)) recoverRow(judging, row);
   await recoverUnlocks(
     context,
     commit,
     unit,
     genuine.filter((row) => row.entity === "job"),
   );
-  const verdicts = judgeAll({ ...terms, unit, openJobs: new Set() }, changes);
+  const verdicts = judgeAll(judging, changes);
   const written = await unit.save();
 
   // Every record that the request named comes back with its verdict, however far behind the caller's paging is.
   const { text, cursor } = await readPage(tx, companyId, { after: terms.position, size: pageSize, upTo: startNumber });
   const unchanged = [...touched].filter((id) => {
     const number = unit.numberOf(id);
-    return number !== null && !unit.isChanged(id) && (number <= terms.position || number > cursor.position);
+    if (number === null || unit.isChanged(id)) return false;
+    return number <= terms.position || number > cursor.position || unit.isHidden(id);
   });
-  const rows = [...(text ? [text] : []), ...unchanged.map((id) => JSON.stringify(unit.storedRow(id))), ...written];
+  const rows = [...(text ? [text] : []), ...unchanged.map(unit.storedText), ...written];
   const results = verdicts.map((verdict, index) => resultOf(changes[index]?.changeId ?? null, verdict));
   return { results, text: rows.join(), cursor };
 }

@@ -31,7 +31,7 @@ const kindIcons: Record<Activity["kind"], LucideIcon> = {
   report: FileText,
   unlock: LockOpen,
 };
-const markLabels = { correction: "Correction", replacedNotes: "Notes replaced by a later edit" };
+const markLabels = { correction: "Correction", replacedNotes: "Text replaced by a later edit" };
 const dotSize = 32;
 
 interface Props {

@@ -12,7 +12,7 @@ import { TextField } from "@/components/shared/TextField";
 import { useCompany } from "@/hooks/useCompany";
 import { useSaveEdits } from "@/hooks/useSaveEdits";
 import { useTypedForm } from "@/hooks/useTypedForm";
-import { addChamber, changeChamber, deleteChamber, describeChamberContents } from "@/services/drying/chamberEdits";
+import { addChamber, changeChamber, deleteChamber } from "@/services/drying/chamberEdits";
 
 export function ChamberSheet({ log, chamberId, onClose }: { log: JobLog; chamberId?: string; onClose: () => void }) {
   const { record: chamber, blockedReason } = useEditedRecord(log, log.chambers, chamberId);
@@ -22,7 +22,6 @@ export function ChamberSheet({ log, chamberId, onClose }: { log: JobLog; chamber
     name: chamber?.name ?? "",
     areaSqm: shownNumber(chamber?.areaSqm && fromSquareMetres(chamber.areaSqm, lengthUnit)),
   });
-  const contents = chamber && describeChamberContents(log, chamber);
 
   return (
     <FormSheet
@@ -40,7 +39,8 @@ export function ChamberSheet({ log, chamberId, onClose }: { log: JobLog; chamber
           form={form}
           log={log}
           what="chamber"
-          message={`${chamber.name} will be deleted${contents ? ` with ${contents}` : ""}. Its photos stay with the job. This cannot be undone.`}
+          id={chamber.id}
+          message="Its photos stay with the job. This cannot be undone."
           disabled={blockedReason !== null}
           build={(context) => deleteChamber(context, chamber)}
           onDeleted={onClose}

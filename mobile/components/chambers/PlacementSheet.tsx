@@ -86,6 +86,7 @@ export function PlacementSheet({ log, chamberId, placementId, onClose }: Props) 
           form={form}
           log={log}
           what="placement"
+          id={placement.id}
           message="Its hours will no longer be counted. If the unit ran and was taken out, give it a removal time instead."
           disabled={blockedReason !== null}
           build={(context) => deletePlacement(context, placement)}

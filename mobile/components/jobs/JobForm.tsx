@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { changedFields } from "@restoration/core/records/changedFields";
 import type { Job } from "@restoration/core/records/job";
 import { useMemo, useState, type ReactNode } from "react";
 import { useForm } from "react-hook-form";
@@ -17,7 +18,7 @@ import { PositionField } from "./PositionField";
 interface Props {
   /** Left out for a new job. Fields that have not been touched follow it as it syncs. */
   job?: Job;
-  onSave: (details: JobDetails, notesSeen: string) => Promise<void>;
+  onSave: (details: JobDetails, startedFrom: Partial<JobDetails>) => Promise<void>;
   onBack: () => void;
   blockedReason?: string | null;
   banner?: ReactNode;
@@ -34,8 +35,12 @@ export function JobForm({ job, onSave, onBack, blockedReason, banner, atClaim }:
     resetOptions: { keepDirtyValues: true, keepErrors: true, keepIsSubmitted: true },
   });
   const { control, formState } = form;
-  const [notesSeen, setNotesSeen] = useState(values.notes);
-  if (!formState.dirtyFields.notes && notesSeen !== values.notes) setNotesSeen(values.notes);
+  // A field that has not been typed in follows the colleague's text; one that has remembers what it began with.
+  const [startedFrom, setStartedFrom] = useState(values);
+  const followed = Object.entries(changedFields(startedFrom, values)).filter(
+    ([name]) => !formState.dirtyFields[name as keyof JobDetails],
+  );
+  if (followed.length > 0) setStartedFrom({ ...startedFrom, ...Object.fromEntries(followed) });
   const thenTo = (name: keyof JobDetails) =>
     ({ enterKeyHint: "next", submitBehavior: "submit", onSubmitEditing: () => form.setFocus(name) }) as const;
 
@@ -43,7 +48,7 @@ export function JobForm({ job, onSave, onBack, blockedReason, banner, atClaim }:
     <FormPage
       title={job ? "Edit job" : "New job"}
       submitLabel="Save job"
-      onSubmit={(details) => onSave(details, notesSeen)}
+      onSubmit={(details) => onSave(details, startedFrom)}
       {...{ form, onBack, blockedReason, banner }}
     >
       <Card title="Client and site">
@@ -78,7 +83,7 @@ export function JobForm({ job, onSave, onBack, blockedReason, banner, atClaim }:
           optional
           multiline
           hint={
-            notesSeen === values.notes
+            startedFrom.notes === values.notes
               ? undefined
               : "A colleague has just changed the notes. If you save, theirs are kept in Activity."
           }

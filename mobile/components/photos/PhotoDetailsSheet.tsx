@@ -53,9 +53,9 @@ export function PhotoDetailsSheet({ photos, chambers, problems = [], onTakeAnoth
     const wanted = photos.map((photo) => ({ ...photo, chamberId, caption: typed[photo.id] || sharedCaption }));
     const editOf = ({ id, caption }: Photo) => {
       const before = [...baseline, ...photos].find((photo) => photo.id === id);
-      return changedFields(before ?? {}, { caption, chamberId });
+      return changePhoto(id, changedFields(before ?? {}, { caption, chamberId }), before);
     };
-    await saveEdits(() => wanted.flatMap((photo) => changePhoto(photo.id, editOf(photo))));
+    await saveEdits(() => wanted.flatMap(editOf));
     setBaseline(wanted);
   }
 

@@ -1,19 +1,22 @@
 import { useNavigation } from "@react-navigation/native";
+import { describeLoss } from "@restoration/core/drying/deletionLoss";
 import type { JobLog } from "@restoration/core/records/jobLog";
 import Trash from "lucide-react-native/icons/trash";
 import { useEffect, useEffectEvent, useState } from "react";
 import { Button } from "@/components/shared/Button";
-import { useConfirm } from "@/components/shared/ConfirmDialog";
 import { Notice } from "@/components/shared/Notice";
+import { useConfirmDeletion } from "@/components/shared/useConfirmDeletion";
 import { useAction } from "@/hooks/useAction";
 import { useSaveEdits, type BuildEdits } from "@/hooks/useSaveEdits";
 
 interface Props {
   form: { reset(): void };
   log: JobLog;
+  /** The record that `build` deletes. The warning counts all that goes with it. */
+  id: string;
   /** A noun, such as "reading". */
   what: string;
-  /** What the deletion takes with it. */
+  /** What else the warning should say. */
   message: string;
   build: BuildEdits;
   disabled: boolean;
@@ -21,14 +24,13 @@ interface Props {
   onDeleted?: () => void;
 }
 
-export function DeleteButton({ form, log, what, message, build, disabled, onDeleted }: Props) {
+export function DeleteButton({ form, log, id, what, message, build, disabled, onDeleted }: Props) {
   const navigation = useNavigation();
   const save = useSaveEdits(log);
-  const confirm = useConfirm();
+  const confirm = useConfirmDeletion(what, (now) => `${describeLoss(log, id, now)} ${message}`.trim());
   const [deleted, setDeleted] = useState(false);
   const { run, busy, error } = useAction(async () => {
-    if (!(await confirm({ title: `Delete this ${what}?`, message, confirmLabel: "Delete", danger: true })))
-      return false;
+    if (!(await confirm())) return false;
     await save(build);
     form.reset();
     setDeleted(true);

@@ -11,18 +11,14 @@ import { Row } from "@/components/shared/Row";
 import { useAction } from "@/hooks/useAction";
 import { useWorkspace } from "@/hooks/useWorkspace";
 import type { RejectedGroup } from "@/services/sync/unsentWork";
-import { ChangeRow } from "./ChangeRow";
+import { ChangeList } from "./ChangeList";
 import { MoveSheet } from "./MoveSheet";
-
-const firstShown = 4;
-const moreShown = 30;
 
 export function RejectedCard({ group }: { group: RejectedGroup }) {
   const { title, explanation, changes, sequences, code, jobId, canMove } = group;
   const { sync } = useWorkspace();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const [shown, setShown] = useState(firstShown);
   const [isMoving, setMoving] = useState(false);
 
   const retry = useAction(() => sync.retry(sequences));
@@ -39,17 +35,7 @@ export function RejectedCard({ group }: { group: RejectedGroup }) {
   return (
     <Card title={title}>
       <Notice tone="attention" message={explanation} />
-      {changes.slice(0, shown).map((change) => (
-        <ChangeRow key={change.sequence} change={change} whole />
-      ))}
-      {changes.length > shown && (
-        <Button
-          variant="link"
-          compact
-          label={`Show more (${changes.length - shown})`}
-          onPress={() => setShown(shown + moreShown)}
-        />
-      )}
+      <ChangeList changes={changes} />
       {canMove && <Button label="Move this work" onPress={() => setMoving(true)} />}
       {code === "job_locked" && jobId && (
         <Button label="See how to unlock" onPress={() => navigation.navigate("Unlock", { jobId })} />

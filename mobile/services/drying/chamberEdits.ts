@@ -1,11 +1,10 @@
 // Adding, changing and deleting a chamber.
+import { describeContents } from "@restoration/core/drying/deletionLoss";
 import { formatArea } from "@restoration/core/drying/units";
 import type { Chamber } from "@restoration/core/records/chamber";
 import { changedFields, isEmpty } from "@restoration/core/records/changedFields";
 import type { Edit } from "@restoration/core/records/entities";
 import { toInstant } from "@restoration/core/records/fields";
-import type { JobLog } from "@restoration/core/records/jobLog";
-import { countOf } from "@restoration/core/records/labels";
 import { changeOf, correctionEntry, eventEntry, type EditContext } from "../editContext";
 
 type ChamberDetails = Pick<Chamber, "name" | "areaSqm">;
@@ -28,22 +27,8 @@ export function changeChamber(context: EditContext, chamber: Chamber, wanted: Pa
   ];
 }
 
-/** What a chamber's deletion takes with it: "2 points, 8 readings". Empty for an empty chamber. */
-export function describeChamberContents(log: JobLog, { id }: Chamber) {
-  const within = <Item extends { chamberId: string | null }>(items: Item[]) =>
-    items.filter((item) => item.chamberId === id);
-  const pointIds = new Set(within(log.points).map((point) => point.id));
-  const counts = [
-    [pointIds.size, "point"],
-    [log.readings.filter(({ pointId }) => pointIds.has(pointId)).length, "reading"],
-    [within(log.airReadings).length, "air reading"],
-    [within(log.equipment).length, "equipment placement"],
-  ] as const;
-  return counts.flatMap(([count, noun]) => (count > 0 ? [countOf(count, noun)] : [])).join(", ");
-}
-
 export function deleteChamber(context: EditContext, chamber: Chamber): Edit[] {
-  const contents = describeChamberContents(context.log, chamber);
+  const contents = describeContents(context.log, chamber.id);
   return [
     { entity: "chamber", id: chamber.id, fields: { deletedAt: toInstant(context.now) } },
     contents

@@ -1,10 +1,10 @@
 // Adding, changing, retiring and deleting a reading point.
+import { describeContents } from "@restoration/core/drying/deletionLoss";
 import { formatMoisture } from "@restoration/core/drying/units";
 import { changedFields, isEmpty } from "@restoration/core/records/changedFields";
 import type { Edit } from "@restoration/core/records/entities";
 import { toInstant } from "@restoration/core/records/fields";
 import type { JobLog } from "@restoration/core/records/jobLog";
-import { countOf } from "@restoration/core/records/labels";
 import type { ReadingPoint } from "@restoration/core/records/readingPoint";
 import { changeOf, correctionEntry, eventEntry, inChamber, type EditContext } from "../editContext";
 
@@ -13,9 +13,6 @@ export type NewPoint = PointDetails & Pick<ReadingPoint, "chamberId" | "scale">;
 
 export const pointTitle = (log: Pick<JobLog, "chambers">, point: Pick<ReadingPoint, "name" | "chamberId">) =>
   inChamber(log, point.name, point.chamberId);
-
-export const countReadingsAt = ({ readings }: JobLog, point: ReadingPoint) =>
-  readings.filter(({ pointId }) => pointId === point.id).length;
 
 export const addPoint = (context: EditContext, point: NewPoint, id = context.newId()): Edit[] => [
   { entity: "readingPoint", id, fields: point },
@@ -50,12 +47,10 @@ export const setPointRetired = (context: EditContext, point: ReadingPoint, retir
 ];
 
 export function deletePoint(context: EditContext, point: ReadingPoint): Edit[] {
-  const readings = countReadingsAt(context.log, point);
+  const contents = describeContents(context.log, point.id);
   const text = `Point deleted: ${pointTitle(context.log, point)}`;
   return [
     { entity: "readingPoint", id: point.id, fields: { deletedAt: toInstant(context.now) } },
-    readings > 0
-      ? correctionEntry(context, "reading", `${text}, with ${countOf(readings, "reading")}`)
-      : eventEntry(context, "reading", text),
+    contents ? correctionEntry(context, "reading", `${text}, with ${contents}`) : eventEntry(context, "reading", text),
   ];
 }

@@ -20,20 +20,13 @@ export const addJob = (
   activityEntry(context, { jobId: id, kind: "created", text: "Job created" }),
 ];
 
-/** `notesSeen` is what the typed notes started from. Notes that arrived since are kept in Activity. */
-export function changeJob(context: EditContext, details: JobDetails, notesSeen: string): Edit[] {
+export function changeJob(context: EditContext, details: JobDetails, startedFrom: Partial<JobDetails>): Edit[] {
   const { job } = context.log;
   const fields = changedFields(job, details);
   if (isEmpty(fields)) return [];
   // Half a position would be nowhere.
   const position = ("lat" in fields || "lng" in fields) && { lat: details.lat, lng: details.lng };
-  const replacesUnseen = fields.notes !== undefined && job.notes !== notesSeen && job.notes !== "";
-  return [
-    editOf(context, { ...fields, ...position }),
-    ...(replacesUnseen
-      ? [activityEntry(context, { jobId: job.id, kind: "note", mark: "replacedNotes", text: job.notes })]
-      : []),
-  ];
+  return [{ entity: "job", id: job.id, fields: { ...fields, ...position }, startedFrom }];
 }
 
 export const setJobStatus = (context: EditContext, status: JobStatus) => [editOf(context, { status })];

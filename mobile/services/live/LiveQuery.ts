@@ -1,7 +1,7 @@
 // An answer from the phone's database, held in memory and kept current for as long as somebody is subscribed.
 import type { Workspace } from "../openWorkspace";
 
-export type Sources = Pick<Workspace, "database" | "identity" | "records" | "sync">;
+export type Sources = Pick<Workspace, "clock" | "database" | "identity" | "records" | "sync">;
 type Patch<Data> = (held: Data) => Data;
 
 export interface Query<Data> {

@@ -102,6 +102,6 @@ export const progressQuery = (job: Job) =>
 /** The queue in words, read again whenever it is counted again. */
 export const unsentWorkQuery = (units: Units): Query<UnsentWork> => ({
   key: `unsent ${units.tempUnit} ${units.lengthUnit}`,
-  read: ({ database, identity }) => database.read((db) => readUnsentWork(db, identity, units)),
+  read: ({ clock, database, identity }) => database.read((db) => readUnsentWork(db, identity, units, clock.now())),
   watch: ({ sync }, changed) => sync.state.subscribe((now, before) => now.byJob !== before.byJob && changed()),
 });

@@ -1,5 +1,6 @@
 // The queue of changes: adding to it, and reading it back.
 import type { Change } from "@restoration/core/protocol/sync";
+import { isAutomatic } from "@restoration/core/records/activity";
 import type { Edit } from "@restoration/core/records/entities";
 import { correctTimes, likelyOffset } from "@restoration/core/sync/clocks";
 import { sql, type SQLWrapper } from "drizzle-orm";
@@ -8,12 +9,17 @@ import { queuedChanges } from "@/database/tables/records";
 
 export type QueuedChange = Omit<Change, "entity" | "fields"> & Edit;
 
-const isAutomatic = (edit: Edit) => edit.entity === "activity" && (edit.fields.kind ?? "note") !== "note";
-
 export async function enqueue(db: Queries, entries: readonly { change: QueuedChange; jobId: string | null }[]) {
   const columns = entries.map(({ change, jobId }) => {
     const creates = change.seenRevision === undefined;
-    return [change.id, change.entity, jobId, Number(creates), Number(isAutomatic(change)), change];
+    return [
+      change.id,
+      change.entity,
+      jobId,
+      Number(creates),
+      Number(isAutomatic(change.entity, change.fields)),
+      change,
+    ];
   });
   await db.run(sql`
     insert into ${queuedChanges} (record_id, entity, job_id, creates, automatic, change)

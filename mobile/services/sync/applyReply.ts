@@ -7,11 +7,14 @@ import { and } from "drizzle-orm";
 import type { Queries } from "@/database/LocalDatabase";
 import { queuedChanges } from "@/database/tables/records";
 import { isPending } from "../records/changeQueue";
+import { isTombstone, writeTombstones } from "../records/deletedRecords";
 import { rebaseUnsentEdits } from "../records/rebaseUnsentEdits";
 import { isAmong, writeServerRows } from "../records/localRows";
 import type { Batch } from "./nextBatch";
 import { markAllUnverified, verifyRows } from "./recovery";
+import { reopenDeletions } from "./refusedDeletion";
 import { markRejected, rejectDependants } from "./rejectedChanges";
+import { rejectEntriesOfRejected } from "./sharedVerdicts";
 
 /** Whether the reply judges exactly the changes that were sent. Anything else is some other request's reply. */
 export function assertAnswers({ results, restored }: SyncReply, { changes }: Batch) {
@@ -49,8 +52,14 @@ export async function applyReply(db: Queries, author: Author, sent: Batch, reply
   const rows: readonly SyncedRecord[] = recovering ? await verifyRows(db, reply.rows, offeredIds) : reply.rows;
 
   await acknowledge(db, sent, reply.results);
-  await writeServerRows(db, rows);
-  const orphaned = reply.results.some(({ outcome }) => outcome === "rejected") ? await rejectDependants(db) : [];
+  await writeServerRows(
+    db,
+    rows.filter((row) => !isTombstone(row)),
+  );
+  await writeTombstones(db, rows.filter(isTombstone));
+  if (offeredIds.length > 0) await reopenDeletions(db, author, sent.recovered, rows);
+  const hasRejection = reply.results.some(({ outcome }) => outcome === "rejected");
+  const orphaned = hasRejection ? [...(await rejectDependants(db)), ...(await rejectEntriesOfRejected(db))] : [];
 
   const changed = new Map(rows.map((row) => [row.id, row]));
   const unanswered = sent.changes.map(({ id }) => id).filter((id) => !changed.has(id));

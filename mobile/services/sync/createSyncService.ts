@@ -8,9 +8,11 @@ import { createStore } from "zustand/vanilla";
 import type { Transaction } from "@/database/LocalDatabase";
 import type { ServiceBase } from "../ports";
 import type { SyncedRecordStore } from "../records/createRecordStore";
+import { forgetDeleted } from "../records/deletedRecords";
 import { savedProgress } from "../records/syncProgress";
 import { moveRejected, type MoveTarget } from "./moveRejected";
 import { countQueue } from "./queueCounts";
+import { deleteAnyway } from "./refusedDeletion";
 import { addRejected, discardRejected, requeueRejected } from "./rejectedChanges";
 import { RequestSize } from "./RequestSize";
 import { SyncLoop } from "./SyncLoop";
@@ -53,6 +55,7 @@ export function createSyncService(deps: ServiceBase & { records: SyncedRecordSto
         onRecovered: (tx) => callHooks(restoreHooks, tx),
         async onReply(tx, reply, progress) {
           await callHooks(replyHooks, tx, reply);
+          if (!progress.recovering) records.announce(tx, await forgetDeleted(tx.db));
           await publish(tx, { ...stateOfProgress(progress), pullProgress: reply.progress, failure: null });
         },
       }).toEnd();
@@ -72,6 +75,7 @@ export function createSyncService(deps: ServiceBase & { records: SyncedRecordSto
   async function changeQueue(work: (tx: Transaction) => Promise<unknown>) {
     await database.write(async (tx) => {
       await work(tx);
+      if (!(await savedProgress.read(tx.db))?.recovering) records.announce(tx, await forgetDeleted(tx.db));
       await publish(tx);
     });
     loop.wake();
@@ -114,6 +118,8 @@ export function createSyncService(deps: ServiceBase & { records: SyncedRecordSto
         records.announce(tx, await moveRejected(tx.db, deps, sequences, target));
         await callHooks(discardHooks, tx);
       }),
+    /** For a refused deletion and its Activity entry. Discarding them keeps the record. */
+    deleteAnyway: (sequences: readonly number[]) => changeQueue((tx) => deleteAnyway(tx, deps, sequences)),
     discard: (sequences: readonly number[]) =>
       changeQueue(async (tx) => {
         await discardRejected(tx.db, sequences);

@@ -18,12 +18,12 @@ export interface MoveTarget {
   chamberId?: string;
 }
 
-/** New records, and later edits to them. An edit to a record that the server has cannot go anywhere else. */
+/** New records, and later edits to them. An edit to a record that the server has cannot go anywhere else, nor its entry. */
 export function movableAmong(entries: readonly QueueEntry[]) {
   const created = new Set(
     entries.filter(({ creates, entity }) => creates && entity !== "job").map((each) => each.recordId),
   );
-  return entries.filter(({ recordId }) => created.has(recordId));
+  return entries.filter(({ change }) => [change, ...(change.describes ?? [])].every(({ id }) => created.has(id)));
 }
 
 type MadeAt = Pick<QueuedChange, "updatedAt" | "clock">;

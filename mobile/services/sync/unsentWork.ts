@@ -9,13 +9,17 @@ import { isPending, isRejected, readQueue, type QueueEntry } from "../records/ch
 import { describeChange, wordingFor, type Units } from "./describeChange";
 import { movableAmong } from "./moveRejected";
 import { recordsBehind } from "./queueContext";
+import { describeRefusedDeletion } from "./refusedDeletion";
 
 const mostWaitingListed = 30;
 
 /** Each group is led by the change whose rejection explains the rest. */
 function groupByCause(rejected: readonly QueueEntry[]) {
   const creations = new Map(rejected.filter(({ creates }) => creates).map((entry) => [entry.recordId, entry]));
+  const byChangeId = new Map(rejected.map((entry) => [entry.change.changeId, entry]));
   const leaderOf = (entry: QueueEntry): QueueEntry => {
+    const described = entry.change.describes?.map(({ changeId }) => byChangeId.get(changeId)).find(Boolean);
+    if (described) return leaderOf(described);
     const parent = entry.refusalCode === "not_found" ? creations.get(entry.causeId ?? "") : undefined;
     return parent && parent.sequence < entry.sequence ? leaderOf(parent) : entry;
   };
@@ -45,17 +49,19 @@ function explanationOf(
   return refusalCode === "not_found" ? `${reason}. This work is sent by itself when that arrives.` : `${reason}.`;
 }
 
-export async function readUnsentWork(db: Queries, author: Author, units: Units) {
+export async function readUnsentWork(db: Queries, author: Author, units: Units, now: number) {
   const rejected = await readQueue(db, isRejected);
   const waiting = await readQueue(db, and(isPending, eq(queuedChanges.automatic, false)), mostWaitingListed);
   const known = await recordsBehind(db, author, [...rejected, ...waiting]);
   const find = (id: string) => known.get(id);
   const titleIn = (entry: QueueEntry, id: string | null) => wordingFor(entry, find, units).titleOf(id);
   const describe = (entry: QueueEntry) => describeChange(entry, find, units);
+  const groups = groupByCause(rejected);
+  const deletions = await Promise.all(groups.map(({ leader }) => describeRefusedDeletion(db, leader, units, now)));
 
   return {
     waiting: waiting.map((entry) => ({ ...describe(entry), jobName: titleIn(entry, entry.jobId) })),
-    rejected: groupByCause(rejected).map(({ leader, entries }) => {
+    rejected: groups.map(({ leader, entries }, index) => {
       const byHand = entries.filter(({ automatic }) => !automatic);
       return {
         key: leader.sequence,
@@ -64,6 +70,7 @@ export async function readUnsentWork(db: Queries, author: Author, units: Units) 
         title: titleIn(leader, leader.jobId) ?? (leader.jobId ? "Job" : "Company details"),
         explanation: explanationOf(leader, find, titleIn(leader, leader.causeId)),
         canMove: leader.refusalCode === "deleted" && movableAmong(entries).length > 0,
+        deletion: deletions[index],
         sequences: entries.map(({ sequence }) => sequence),
         changes: (byHand.length > 0 ? byHand : entries).map(describe),
       };

@@ -30,8 +30,10 @@ export class UploadStore {
 
   replace(open: readonly UploadEntry[]) {
     if (open.length + this.entries.size === 0) return;
+    // The files of a job deleted here stay in the table, in case the deletion is refused.
+    const shown = open.filter(({ isJobDeletionUnsent }) => !isJobDeletionUnsent);
     this.entries = new Map(
-      open.map(({ row, isUnsynced, deleted }) => {
+      shown.map(({ row, isUnsynced, deleted }) => {
         const isReady = !isUnsynced && (row.kind !== "photo" || deleted === false);
         return [row.id, { row, isReady }];
       }),

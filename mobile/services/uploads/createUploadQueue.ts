@@ -113,7 +113,6 @@ export function createUploadQueue(deps: ServiceBase & { media: MediaPorts; recor
   }
 
   const unsubscribe = records.subscribe(follow);
-  // Ahead of any reply, which could not tell a deletion made here just before the app closed from a colleague's.
   inBackground(database.write(review));
   sync.onReply(async (tx) => {
     const open = await readUploadEntries(tx.db, "open");

@@ -6,7 +6,7 @@ import type { Queries, Transaction } from "@/database/LocalDatabase";
 import { localRecords } from "@/database/tables/records";
 import type { ServiceBase } from "../ports";
 import { selectRows } from "../records/localRows";
-import { savedProgress } from "../records/syncProgress";
+import { savedDeviceId, savedProgress } from "../records/syncProgress";
 import type { SyncService } from "../sync/createSyncService";
 import { companyLogoHash, dropRows, updateRows, type UploadEntry } from "./uploadEntries";
 
@@ -22,8 +22,8 @@ export async function dropUnwanted(db: Queries, entries: UploadEntry[], companyI
   const logoHash = await companyLogoHash(db, companyId);
   const isUnwanted = ({ row, deleted, jobDeleted, storedKey }: UploadEntry) =>
     ({
-      photo: deleted === null ? isWhole : deleted || jobDeleted === true || storedKey !== null,
-      report: jobDeleted === true,
+      photo: deleted === null ? isWhole : deleted || jobDeleted || storedKey !== null,
+      report: jobDeleted,
       logo: isWhole && row.state === "done" && row.pullsUnseen === null && row.sha256 !== logoHash,
     })[row.kind];
   await dropRows(db, entries.filter(isUnwanted));
@@ -55,8 +55,9 @@ export async function rejectStranded(
   tx: Transaction,
   open: UploadEntry[],
 ) {
-  for (const { row, deleted, storedKey, isUnsynced, jobDeleted, isJobDeletionUnsent } of open) {
-    const isDeletedElsewhere = jobDeleted && !isJobDeletionUnsent;
+  const deviceId = await savedDeviceId.read(tx.db);
+  for (const { row, deleted, storedKey, isUnsynced, jobDeleted, jobDeletedBy } of open) {
+    const isDeletedElsewhere = jobDeleted && jobDeletedBy !== deviceId;
     const isOnlyHere = row.kind === "photo" && row.state !== "done" && storedKey === null;
     if (!isDeletedElsewhere || !isOnlyHere || deleted !== false || isUnsynced) continue;
     const [photo] = await selectRows(tx.db, eq(localRecords.id, row.id));

@@ -1,7 +1,7 @@
 // Reads the queue's rows beside the records that they belong to.
 import { logoHashIn } from "@restoration/core/protocol/media";
 import { jobFileKinds } from "@restoration/core/records/entities";
-import { and, eq, inArray, isNotNull, ne, or, sql } from "drizzle-orm";
+import { and, eq, inArray, isNotNull, ne, not, or, sql, type SQLWrapper } from "drizzle-orm";
 import { alias } from "drizzle-orm/sqlite-core";
 import type { Queries } from "@/database/LocalDatabase";
 import { localRecords, queuedChanges } from "@/database/tables/records";
@@ -16,6 +16,9 @@ const storedKey = sql<string | null>`coalesce(${sql.join(
   jobFileKinds.map(({ file }) => field(file?.keyField ?? "")),
   sql`, `,
 )})`;
+/** A deletion made here counts once the server, which may refuse it, agrees. */
+const isDeletedOnServer = ({ serverCopy, data }: Record<"serverCopy" | "data", SQLWrapper>) =>
+  sql`(coalesce(${serverCopy}, ${data}) ->> 'deletedAt' is not null)`;
 const isOpen = or(ne(uploadRows.state, "done"), isNotNull(uploadRows.pullsUnseen));
 
 /** Open rows are those unsent, or sent and not yet seen in a pull. A `deleted` is null where the record is missing. */
@@ -26,10 +29,9 @@ export const readUploadEntries = (db: Queries, which: "open" | "all") =>
       deleted: localRecords.deleted,
       storedKey,
       isUnsynced: sql`${localRecords.serverCopy} is 'null' or ${jobs.serverCopy} is 'null'`.mapWith(Boolean),
-      jobDeleted: jobs.deleted,
-      isJobDeletionUnsent: sql`${jobs.serverCopy} is not null and ${jobs.serverCopy} ->> 'deletedAt' is null`.mapWith(
-        Boolean,
-      ),
+      jobDeleted: sql`${isDeletedOnServer(jobs)}`.mapWith(Boolean),
+      jobDeletedBy: sql<string | null>`${jobs.data} ->> '$.stamps.deletedAt.by'`,
+      isJobDeletionUnsent: sql`${jobs.deleted} is 1 and not ${isDeletedOnServer(jobs)}`.mapWith(Boolean),
     })
     .from(uploadRows)
     .leftJoin(localRecords, eq(localRecords.id, uploadRows.id))
@@ -53,7 +55,7 @@ export async function updateRows(db: Queries, entries: readonly UploadEntry[], v
       .where(isAmong(uploadRows.id, idsOf(entries)));
 }
 
-/** The records with a file that no deletion hides. One deleted here still counts until the server, which may refuse, agrees. */
+/** The records with a file that no deletion hides. */
 export const keptFiles = (db: Queries) =>
   db
     .select({
@@ -77,8 +79,8 @@ export const keptFiles = (db: Queries) =>
           localRecords.entity,
           jobFileKinds.map(({ name }) => name),
         ),
-        or(eq(localRecords.deleted, false), isNotNull(localRecords.serverCopy)),
-        sql`${jobs.deleted} is not 1`,
+        or(eq(localRecords.deleted, false), not(isDeletedOnServer(localRecords))),
+        sql`(${jobs.deleted} is not 1 or not ${isDeletedOnServer(jobs)})`,
       ),
     );
 

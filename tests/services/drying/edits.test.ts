@@ -59,7 +59,7 @@ test("saving what a record already holds writes nothing", async () => {
 test("deleting a chamber is a correction that says what went with it", async () => {
   const phone = await openPhone({ points: 2, days: 3 });
   const log = await phone.save((context, { chambers }) => deleteChamber(context, chambers[0]));
-  expect(correctionsIn(log)).toEqual(["Chamber deleted: Kitchen, with 2 points, 6 readings, 1 equipment placement"]);
+  expect(correctionsIn(log)).toEqual(["Chamber deleted: Kitchen, with 1 equipment placement, 2 points, 6 readings"]);
 });
 
 test("a unit moved twice stays one unit, under one identifier", async () => {

@@ -131,12 +131,28 @@ describe("deletion", () => {
     expect(phone.files()).toHaveLength(2);
   });
 
+  it("a job's unsent photos outlive a deletion that is refused", async () => {
+    const [mine, theirs] = await twoPhones();
+    await mine.addPhotos(2);
+    await deleteJob(mine);
+    await mine.restart();
+    await mine.workspace.uploads.runToEnd();
+    await theirs.addPhotos(1);
+    await theirs.catchUp();
+    await mine.catchUp();
+    await mine.catchUp();
+    const photos = await company.onServer("photo");
+    expect(photos).toHaveLength(3);
+    await company.expectUploaded(photos);
+  });
+
   async function strandPhotos() {
     const [mine, theirs] = await twoPhones();
     const [announced] = await theirs.addPhotos(1);
     await theirs.workspace.records.save(changePhoto(announced.id, { caption: "Behind the washer" }));
     await theirs.workspace.sync.runToEnd();
     await theirs.addPhotos(1);
+    await mine.catchUp();
     await deleteJob(mine);
     await mine.catchUp();
     await theirs.catchUp();

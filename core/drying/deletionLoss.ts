@@ -1,0 +1,27 @@
+// What deleting a record would take from a job, in words, for the warning and for Activity.
+import { countRecords, recordsUnder } from "../records/deletion";
+import type { SyncedRecord } from "../records/entities";
+import type { Equipment } from "../records/equipment";
+import type { JobLog } from "../records/jobLog";
+import { countOf } from "../records/labels";
+import { equipmentUnits } from "./equipmentTime";
+
+const daysOf = (placements: readonly Equipment[], now: number) =>
+  equipmentUnits(placements, now).reduce((sum, { days }) => sum + days, 0);
+
+const recordsUnderIn = (log: JobLog, id: string) => recordsUnder([id], Object.values(log).flat() as SyncedRecord[]);
+
+/** "2 points, 8 readings". Empty when nothing lies under the record. */
+export const describeContents = (log: JobLog, id: string) => countRecords(recordsUnderIn(log, id));
+
+/** Sentences that name all that goes with the record. A unit that also stood elsewhere keeps its days there. */
+export function describeLoss(log: JobLog, id: string, now: number) {
+  const under = recordsUnderIn(log, id);
+  const goneIds = new Set([id, ...under.map((record) => record.id)]);
+  const staying = log.equipment.filter((placement) => !goneIds.has(placement.id));
+  const days = daysOf(log.equipment, now) - daysOf(staying, now);
+  const contents = countRecords(under);
+  return [contents && `Deleted with it: ${contents}.`, days > 0 && `${countOf(days, "equipment day")} will be lost.`]
+    .filter(Boolean)
+    .join(" ");
+}

@@ -1,0 +1,58 @@
+// What a deletion takes with it, and what is left of a deleted record, as the kinds' descriptions give them.
+import { groupBy } from "../drying/groupBy";
+import type { Row } from "../sync/fieldVersions";
+import type { Fields } from "./defineEntity";
+import { allKinds, kindOf, type EntityName, type SyncedRecord } from "./entities";
+import { countOf } from "./labels";
+import { parentOf, type FindRecord } from "./lineage";
+
+/** The kinds that can lie under this one, at any depth. */
+export function kindsUnder(entity: EntityName) {
+  const names = [entity];
+  for (const { name, parents = {} } of allKinds) {
+    if (names.some((above) => Object.values(parents).includes(above))) names.push(name);
+  }
+  return names.slice(1);
+}
+
+/** Those of the records that belong to one of these ids, at any depth. A deleted record shelters what is under it. */
+export function recordsUnder<Found extends SyncedRecord>(ids: readonly string[], records: readonly Found[]) {
+  const children = groupBy(records, (record) => parentOf(record.entity, record)?.id);
+  const found = new Set(ids.flatMap((id) => children.get(id) ?? []));
+  for (const { id, deletedAt } of found) if (!deletedAt) for (const child of children.get(id) ?? []) found.add(child);
+  return [...found].filter(({ deletedAt }) => !deletedAt);
+}
+
+/** The nearest deleted record that this one belongs to. Where a parent is missing, its job still tells. */
+export function deletedAbove(record: SyncedRecord & Fields, find: FindRecord): SyncedRecord | undefined {
+  const link = parentOf(record.entity, record);
+  const parent = link && (find(link.id) ?? find(String(record.jobId)));
+  return parent && (parent.deletedAt ? parent : deletedAbove(parent, find));
+}
+
+/** A removed member is sent whole, so that their work keeps their name. */
+export function leavesTombstone(entity: EntityName) {
+  const { writtenBy, parents } = kindOf(entity);
+  return writtenBy !== "server" || parents !== undefined;
+}
+
+const placeFields = ["entity", "id", "companyId", "jobId", "createdAt", "updatedAt", "deletedAt"];
+
+/** Where the record stood, and who deleted it and when, with nothing that anybody typed or measured. */
+export function tombstoneOf(row: Row & Fields) {
+  const { parents = {}, inTombstone = [] } = kindOf(row.entity);
+  const names = [...placeFields, ...Object.keys(parents), ...inTombstone].filter((name) => name in row);
+  const stamps = row.stamps?.deletedAt && { deletedAt: row.stamps.deletedAt };
+  return { ...Object.fromEntries(names.map((name) => [name, row[name]])), ...(stamps && { stamps }) } as Row;
+}
+
+/** "2 points, 8 readings, 1 note", in the order of the kinds. Empty when there is nothing to count. */
+export function countRecords(records: readonly SyncedRecord[]) {
+  const byKind = groupBy(records, ({ entity }) => entity);
+  const counts = allKinds.flatMap(({ name, noun, plural, countedAs }) =>
+    [...groupBy(byKind.get(name) ?? [], (record) => (countedAs ? countedAs(record) : noun))].flatMap(([word, same]) =>
+      word === null ? [] : countOf(same.length, word, plural),
+    ),
+  );
+  return counts.join(", ");
+}

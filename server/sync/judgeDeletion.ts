@@ -1,0 +1,53 @@
+// A deletion takes only what its author had seen.
+import { Refusal } from "@restoration/core/records/applyEdit";
+import { countRecords, deletedAbove } from "@restoration/core/records/deletion";
+import { kindOf } from "@restoration/core/records/entities";
+import { revisionOf, type Row } from "@restoration/core/sync/fieldVersions";
+import { isUnseen, isWork } from "@restoration/core/sync/unseenWork";
+import type { Judging } from "./judging";
+import type { ReadChange } from "./readChanges";
+import type { UnitOfWork } from "./UnitOfWork";
+
+/** For a client that does not say what it saw: what lies behind its cursor or, with none, what had arrived by then. */
+function arrivedLater({ unit, position }: Judging, { version, madeAt, lastSyncAt }: ReadChange, row: Row) {
+  // A long queue moves its own cursor on, so the last sync before the deletion counts too.
+  const seenUntil = lastSyncAt ?? (position > 0 ? Infinity : madeAt);
+  const { arrivals } = unit.historyOf(row.id);
+  const lastWrite = [unit.numberOf(row.id) ?? Infinity, Math.max(revisionOf(row), Date.parse(row.updatedAt))] as const;
+  return Object.entries(arrivals ?? { "": lastWrite }).some(
+    ([by, [number, at]]) => by !== version.by && ((position > 0 && number > position) || at > seenUntil),
+  );
+}
+
+export function unseenWorkRefusal(judging: Judging, change: ReadChange, target: Row) {
+  const { unit } = judging;
+  const { seen, version } = change;
+  const isOwn = ({ id }: Row) => Object.keys(unit.historyOf(id).arrivals ?? {}).join() === version.by;
+  const isNews = (row: Row) =>
+    seen ? isUnseen(row, seen, version.by) && (row.id in seen || !isOwn(row)) : arrivedLater(judging, change, row);
+
+  // Whoever deletes a record knows that it was made.
+  const isChanged = revisionOf(target) > (version.seenRevision ?? 0) && isNews(target);
+  const arrived = countRecords(unit.under(target).filter((row) => isWork(row) && isNews(row)));
+  if (!isChanged && !arrived) return undefined;
+  const news = [isChanged && "changed it", arrived && `added or changed ${arrived}`].filter(Boolean).join(", and ");
+  return new Refusal(
+    "unseen_work",
+    `The ${kindOf(target.entity).noun} was not deleted: another device has ${news}`,
+    target.id,
+  );
+}
+
+/** After a restore, neither a lost deletion nor lost work may take the place of what was done on the restored server. */
+export function mayRecover(unit: UnitOfWork, row: Row, offered: ReadonlyMap<string, Row>) {
+  const current = unit.find(row.id);
+  if (!current) {
+    const deleted = row.deletedAt ? undefined : deletedAbove(row, (id) => unit.find(id) ?? offered.get(id));
+    return !deleted || !unit.historyOf(deleted.id).isDeletedHere;
+  }
+  if (!row.deletedAt || current.deletedAt) return true;
+  const deletedAt = revisionOf(row);
+  const isWorkedOnSince = ({ id }: Row) =>
+    Object.values(unit.historyOf(id).arrivals ?? {}).some(([, at]) => at > deletedAt);
+  return ![current, ...unit.under(current)].some(isWorkedOnSince);
+}
