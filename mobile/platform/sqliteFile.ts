@@ -14,7 +14,8 @@ export const openSqliteFile: OpenSqlite = async (name) => {
         const result = await statement.executeForRawResultAsync<Record<string, unknown>>(params);
         return await result.getAllAsync();
       } finally {
-        await statement.finalizeAsync();
+        // Finalizing fails only if the statement did, and in a browser its error would hide the one that says why.
+        await Promise.allSettled([statement.finalizeAsync()]);
       }
     },
     close: () => database.closeAsync(),
