@@ -1,6 +1,6 @@
 // Puts a backup into a database that has no account, whether or not a server has been started on it.
 import { existsSync } from "node:fs";
-import { mkdtemp, readdir, rename, rm } from "node:fs/promises";
+import { mkdtemp, rename, rm } from "node:fs/promises";
 import { join, resolve } from "node:path";
 import { readMigrationFiles } from "drizzle-orm/migrator";
 import { users } from "../accounts/tables";
@@ -46,14 +46,10 @@ async function restoreEmbedded({ dump, files }: Backup, dataDir: string) {
   // Half a database must never be where a trial would open it, so it is unpacked aside and moved in last.
   const unpacked = await mkdtemp(join(dataDir, "restoring-"));
   try {
-    await runProgram("tar", ["-xf", files, "-C", unpacked]);
-    if (!existsSync(join(unpacked, "database")))
-      throw new LaunchError(`The backup has no database: ${dump} is missing.`);
-    const others = (await readdir(unpacked)).filter((name) => name !== "database");
-    for (const name of [...others, "database"]) {
-      await rm(join(dataDir, name), { recursive: true, force: true });
-      await rename(join(unpacked, name), join(dataDir, name));
-    }
+    await runProgram("tar", ["-xf", files, "-C", unpacked, "./database"]);
+    await runProgram("tar", ["-xf", files, "-C", dataDir, "--exclude=./database"]);
+    await rm(join(dataDir, "database"), { recursive: true, force: true });
+    await rename(join(unpacked, "database"), join(dataDir, "database"));
   } finally {
     await rm(unpacked, { recursive: true });
   }

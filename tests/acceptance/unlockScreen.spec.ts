@@ -144,7 +144,7 @@ test("where no store is on, it says whom to ask, and offers the operator's credi
   const database = await createTestDatabase(DATA_DIR);
   const env = { DATA_DIR, DATABASE_URL: database.databaseUrl, TEST_STORE: "off", BILLING_CONTACT: "pat@example.com" };
   const server = await startServerProcess({ env });
-  const page = await browser.newPage({ baseURL: server.url });
+  const page = await (await browser.newContext({ baseURL: server.url })).newPage();
   try {
     const owner = await signUpOwner(server);
     await customerFor(server, owner).unlock((await seedJob(server, owner, { clientName: "Earlier Client" })).jobId);
@@ -164,7 +164,7 @@ test("where no store is on, it says whom to ask, and offers the operator's credi
     await reviewScreen(page, "unlock-granted");
     await expectPdfFrom(page, () => button(page, "Use a credit").click());
   } finally {
-    await page.close();
+    await page.context().close();
     await server.close();
     await database.drop();
     await rm(DATA_DIR, { recursive: true });

@@ -1,7 +1,7 @@
 import { once } from "node:events";
-import { readFile, rm, stat } from "node:fs/promises";
+import { mkdir, readFile, rm, stat, writeFile } from "node:fs/promises";
 import { createServer } from "node:net";
-import { join } from "node:path";
+import { dirname, join } from "node:path";
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from "vitest";
 import { version } from "../../package.json";
 import { freePort } from "../support/freePort";
@@ -84,7 +84,10 @@ describe("a trial with its embedded database", () => {
     await server.start();
     expect(await refresh()).toBe(503);
     await server.stop();
+    const survivor = join(server.dataDir, "media", "newer-than-the-backup.jpg");
+    await mkdir(dirname(survivor), { recursive: true }).then(() => writeFile(survivor, "photo"));
     expect((await run("restore")).status).toBe(0);
+    expect(await readFile(survivor, "utf8")).toBe("photo");
     await server.start();
     expect(await refresh()).toBe(200);
   });
