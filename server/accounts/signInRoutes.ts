@@ -28,11 +28,11 @@ import { users } from "./tables";
 export async function signInRoutes(app: FastifyInstance) {
   const { context } = app;
   const { db, settings } = context;
-  const logUnsent = (err: unknown) => app.log.warn({ err }, "confirmation_not_sent");
 
   addRoute(app, policiesEndpoint, async () => ({ openSignUp: settings.openSignUp, privacyUrl: settings.privacyUrl }));
 
-  addRoute(app, signUpEndpoint, async ({ body: { email, password }, from }) => {
+  addRoute(app, signUpEndpoint, async ({ body: { email, password }, from, request }) => {
+    const logUnsent = (err: unknown) => request.log.warn({ err }, "confirmation_not_sent");
     await countSignUp(context, from);
     if (!(await maySignUp(context, db, email))) throw new AppError("sign_up_closed");
     const values = { id: randomUUID(), email, passwordHash: await hashPassword(password) };
