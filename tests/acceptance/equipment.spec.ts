@@ -67,7 +67,9 @@ test("a chamber is renamed, and deleted after saying what goes with it", async (
 
   await button(page, "Edit Galley <b>").click();
   await button(page, "Delete chamber").click();
-  await expect(page.getByText("with 2 points, 6 readings, 1 equipment placement.")).toBeVisible();
+  await expect(
+    page.getByText(/with it: 1 equipment placement, 2 points, 6 readings\. \d+ equipment days? will be lost/),
+  ).toBeVisible();
   await page.getByRole("button", { name: "Delete", exact: true }).click();
   await expect(page.getByText("No chambers yet")).toBeVisible();
 });

@@ -34,7 +34,7 @@ test("a job is archived, and deleted after a question that gives its counts", as
   await expect(page.getByText("This job is archived")).toBeVisible();
 
   await button(page, "Delete job").click();
-  await expect(page.getByRole("dialog")).toContainText("1 photo, 6 readings, 2 chambers");
+  await expect(page.getByRole("dialog")).toContainText(/2 chambers, 1 photo, .*6 readings/);
   await reviewScreen(page, "delete-dialog");
   await button(page, "Cancel").click();
   await button(page, "Delete job").click();

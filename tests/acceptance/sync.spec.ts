@@ -50,6 +50,34 @@ test("check 5: three readings added in airplane mode are pending, and sync after
   expect(await storedValues(server, owner, jobId)).toEqual([31, 32, 33]);
 });
 
+test("a deletion that meets a colleague's reading is refused, and its author chooses again", async ({
+  server,
+  owner,
+  page,
+}) => {
+  const { jobId } = await seedJob(server, owner, oneEmptyPoint);
+  const point = (await pullRecords(server, owner)).find(({ entity }) => entity === "readingPoint");
+  await signIn(page, owner);
+  await openJob(page, "Sample Client");
+  await goOffline(page);
+  await button(page, "Delete job").click();
+  await button(page, "Delete").click();
+  await seedChanges(server, owner, [
+    changeOf("reading", { pointId: point.id, value: 31, takenAt: new Date().toISOString() }),
+  ]);
+  await syncIcons(page).first().click();
+  await goOnline(page);
+
+  await expect(page.getByText("The job “Sample Client” was not deleted")).toBeVisible();
+  await expect(page.getByText("Moisture: 31 % WME")).toBeVisible();
+  await reviewScreen(page, "sync-refused-deletion");
+  await button(page, "Delete anyway").click();
+  await expect(page.getByRole("dialog")).toContainText("1 reading");
+  await button(page, "Delete").click();
+  await expect(page.getByText("Everything is synced")).toBeVisible();
+  expect(await storedValues(server, owner, jobId)).toEqual([]);
+});
+
 test("check 11: a deleted job disappears on a second device after sync", async ({
   server,
   owner,
