@@ -9,10 +9,20 @@ import { deviceValue } from "@/database/deviceValue";
 import type { Queries } from "@/database/LocalDatabase";
 import { localRecords } from "@/database/tables/records";
 import { readQueue } from "./changeQueue";
-import { isAmong, removeRows, selectRows, writeEditedRows, writeServerRows } from "./localRows";
+import { isAmong, removeRows, selectRows, serverRowText, writeEditedRows, writeServerRows } from "./localRows";
 
 /** The deleted records of which, or under which, some content may still be held. */
 const savedUnforgotten = deviceValue("deletedWithContent", z.array(z.string()));
+
+/** A database from the first release has no such list, and may hold content under any deletion. */
+async function readUnforgotten(db: Queries) {
+  const saved = await savedUnforgotten.read(db);
+  if (saved) return saved;
+  const confirmed = await selectRows(db, sql`${localRecords.deleted} and ${serverRowText} ->> 'deletedAt' is not null`);
+  const ids = confirmed.filter(isTombstone).map(({ id }) => id);
+  await savedUnforgotten.write(db, ids);
+  return ids;
+}
 
 const selectByIds = (db: Queries, ids: readonly string[]) => selectRows(db, isAmong(localRecords.id, ids));
 
@@ -53,7 +63,7 @@ export async function writeTombstones(db: Queries, tombstones: readonly SyncedRe
     db,
     held.map((row) => ({ ...partForUnsentWork(row), ...byId.get(row.id) }) as SyncedRecord),
   );
-  await savedUnforgotten.write(db, [...new Set([...((await savedUnforgotten.read(db)) ?? []), ...byId.keys()])]);
+  await savedUnforgotten.write(db, [...new Set([...(await readUnforgotten(db)), ...byId.keys()])]);
 }
 
 /** The records that queued changes name, with all that those belong to: what it takes to read the work and move it. */
@@ -67,7 +77,7 @@ async function neededByQueue(db: Queries) {
 
 /** Gives the records that it removed. Not while recovering from a restore, when a deletion may yet be refused. */
 export async function forgetDeleted(db: Queries) {
-  const ids = (await savedUnforgotten.read(db)) ?? [];
+  const ids = await readUnforgotten(db);
   if (ids.length === 0) return [];
   const deleted = (await selectByIds(db, ids)).filter(({ deletedAt }) => deletedAt);
   const needed = await neededByQueue(db);

@@ -95,6 +95,17 @@ test("of a deleted job a new phone gets a tombstone, and a colleague's keeps onl
   expect(van.rows()).toEqual(fresh.rows());
 });
 
+test("what the first release kept under a deleted job goes at the next sync", async () => {
+  const { van, job } = await newCrew();
+  const { sqliteFile } = van.device;
+  sqliteFile.run("delete from device_values where name = 'deletedWithContent'");
+  sqliteFile.run(
+    `update records set deleted = 1, data = json_set(data, '$.deletedAt', '${van.nowText()}') where id = '${job.id}'`,
+  );
+  await van.sync();
+  expect(everything(van)).not.toMatch(/Basement|North wall/);
+});
+
 test("after a restore a waiting deletion takes the work that it saw, and no other", async () => {
   const { server, office, van, chamber, point, settle } = await newCrew();
   const restore = await backUpDatabase(server);
