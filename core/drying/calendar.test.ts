@@ -1,6 +1,19 @@
 import fc from "fast-check";
 import { afterEach, expect, test, vi } from "vitest";
-import { addDays, dayOf, daysFromTo, formatDateTime, formatDay, formatTime, formatWeekday, noonOf } from "./calendar";
+import {
+  addDays,
+  dayOf,
+  daysFromTo,
+  formatDateTime,
+  formatDay,
+  formatFullDay,
+  formatShortDateTime,
+  formatTime,
+  isFarFromJob,
+  noonOf,
+  timeAt,
+  wallTimeOf,
+} from "./calendar";
 
 const zones = [
   "America/Chicago",
@@ -36,7 +49,7 @@ test("the clock jumps at the very minute that daylight saving starts and ends", 
 });
 
 test("an evening reading belongs to the site's day, not to UTC's", () => {
-  expect(formatWeekday(dayOf("2027-01-05T02:30:00Z", "America/Chicago"))).toBe("Mon, Jan 4");
+  expect(formatFullDay(dayOf("2027-01-05T02:30:00Z", "America/Chicago"))).toBe("Mon, Jan 4, 2027");
 });
 
 test("days run on over a leap day and a year's end", () => {
@@ -66,4 +79,28 @@ test("a month of 1,800 readings asks Intl about once a day", () => {
 
 test("a zone that this phone does not know reads as the phone's own", () => {
   expect(formatTime(new Date(2027, 0, 4, 16, 5).getTime(), "Europe/Newly_Named")).toBe("4:05 PM");
+});
+
+test("a time picked on the site's clock reads back as picked", () =>
+  holds((time, timeZone) => {
+    const shown = wallTimeOf(time, timeZone);
+    expect(wallTimeOf(timeAt(shown, timeZone), timeZone)).toBe(shown);
+  }));
+
+const job = { timeZone: "America/Chicago", createdAt: "2027-01-04T15:00:00.000Z", lossDate: null };
+
+test("a year is shown only when it is not the job's", () => {
+  expect(formatShortDateTime("2027-01-04T15:00:00Z", job)).toBe("Jan 4, 9:00 AM");
+  expect(formatShortDateTime("2026-01-04T15:00:00Z", job)).toBe("Jan 4, 2026, 9:00 AM");
+});
+
+test.each([
+  ["2026-01-04", null, true],
+  ["2028-01-04", null, true],
+  ["2026-12-28", null, false],
+  ["2027-03-01", null, false],
+  ["2026-10-03", "2026-10-01", false],
+  ["2026-01-04", "2026-10-01", true],
+])("%s, with the loss on %s, is far from the job: %s", (day, lossDate, expected) => {
+  expect(isFarFromJob(day, { ...job, lossDate })).toBe(expected);
 });

@@ -1,5 +1,6 @@
 // Days and times as they read at the job's site, whatever zone the phone is in. A day is text: "2027-01-04".
-export const hourMs = 3_600_000;
+export const minuteMs = 60_000;
+export const hourMs = 60 * minuteMs;
 export const dayMs = 24 * hourMs;
 
 type Time = string | number;
@@ -24,7 +25,7 @@ function createOffsetLookup(timeZone: string) {
     const [month = 1, day, year = 1970, hour = 0, minute] = (text.match(/\d+/g) ?? []).map(Number);
     // An iPhone set to 24-hour time leaves out AM and PM, even for en-US.
     const hourOfDay = /[AP]M/i.test(text) ? (hour % 12) + (/PM/i.test(text) ? 12 : 0) : hour % 24;
-    return Date.UTC(year, month - 1, day, hourOfDay, minute) - Math.floor(time / 60_000) * 60_000;
+    return Date.UTC(year, month - 1, day, hourOfDay, minute) - Math.floor(time / minuteMs) * minuteMs;
   };
 
   // Intl is slow, and an offset that is the same at both ends of a day holds all through it.
@@ -46,7 +47,8 @@ const offsetLookups = new Map<string, (time: number) => number>();
 export function offsetMs(time: Time, timeZone: string) {
   const lookup = offsetLookups.get(timeZone) ?? createOffsetLookup(timeZone);
   offsetLookups.set(timeZone, lookup);
-  return lookup(toMs(time));
+  // A year that is being typed passes through 0002 and 0020, which Date.UTC would take for 1902 and 1920.
+  return lookup(Math.max(0, toMs(time)));
 }
 
 /** A date whose UTC fields are the site's wall clock. */
@@ -62,22 +64,44 @@ export const daysBetween = (first: string, last: string) => (toMs(last) - toMs(f
 export const daysFromTo = (first: string, last: string) =>
   Array.from({ length: daysBetween(first, last) + 1 }, (_, index) => addDays(first, index));
 
-export function noonOf(day: string, timeZone: string) {
-  const noonInUtc = toMs(day) + dayMs / 2;
-  return noonInUtc - offsetMs(noonInUtc - offsetMs(noonInUtc, timeZone), timeZone);
+/** "2027-01-04T16:05" */
+export const wallTimeOf = (time: Time, timeZone: string) => wallClock(time, timeZone).toISOString().slice(0, 16);
+
+/** When the site's clocks read "2027-01-04T16:05". Not a number for text that is no time. */
+export function timeAt(wallTime: string, timeZone: string) {
+  const inUtc = Date.parse(`${wallTime}Z`);
+  return inUtc && inUtc - offsetMs(inUtc - offsetMs(inUtc, timeZone), timeZone);
 }
+
+export const noonOf = (day: string, timeZone: string) => timeAt(`${day}T12:00`, timeZone);
 
 const months = ["Jan", "Feb", "Mar", "Apr", "May", "Jun", "Jul", "Aug", "Sep", "Oct", "Nov", "Dec"];
 const weekdays = ["Sun", "Mon", "Tue", "Wed", "Thu", "Fri", "Sat"];
 
-/** "Jan 4" */
-export const formatShortDay = (day: string) => `${months[Number(day.slice(5, 7)) - 1]} ${Number(day.slice(8))}`;
+/** What dates need of a job. Its year is the one in which it was made. */
+export interface JobCalendar {
+  timeZone: string;
+  createdAt: string;
+}
+
+/** "Jan 4", for a chart's axis. */
+export const formatMonthDay = (day: string) => `${months[Number(day.slice(5, 7)) - 1]} ${Number(day.slice(8))}`;
 
 /** "Jan 4, 2027" */
-export const formatDay = (day: string) => `${formatShortDay(day)}, ${day.slice(0, 4)}`;
+export const formatDay = (day: string) => `${formatMonthDay(day)}, ${day.slice(0, 4)}`;
 
-/** "Mon, Jan 4" */
-export const formatWeekday = (day: string) => `${weekdays[new Date(day).getUTCDay()]}, ${formatShortDay(day)}`;
+/** "Jan 4", with the year when it is not the job's. */
+export const formatShortDay = (day: string, { createdAt, timeZone }: JobCalendar) =>
+  day.slice(0, 4) === dayOf(createdAt, timeZone).slice(0, 4) ? formatMonthDay(day) : formatDay(day);
+
+/** "Mon" */
+export const weekdayOf = (day: string) => weekdays[new Date(day).getUTCDay()];
+
+/** "Mon, Jan 4", with the year when it is not the job's. */
+export const formatWeekday = (day: string, job: JobCalendar) => `${weekdayOf(day)}, ${formatShortDay(day, job)}`;
+
+/** "Mon, Jan 4, 2027" */
+export const formatFullDay = (day: string) => `${weekdayOf(day)}, ${formatDay(day)}`;
 
 /** "4:05 PM" */
 export function formatTime(time: Time, timeZone: string) {
@@ -86,10 +110,24 @@ export function formatTime(time: Time, timeZone: string) {
   return `${hour % 12 || 12}:${String(clock.getUTCMinutes()).padStart(2, "0")} ${hour < 12 ? "AM" : "PM"}`;
 }
 
-/** "Jan 4, 4:05 PM" */
-export const formatShortDateTime = (time: Time, timeZone: string) =>
-  `${formatShortDay(dayOf(time, timeZone))}, ${formatTime(time, timeZone)}`;
+/** "Jan 4, 4:05 PM", with the year when it is not the job's. */
+export const formatShortDateTime = (time: Time, job: JobCalendar) =>
+  `${formatShortDay(dayOf(time, job.timeZone), job)}, ${formatTime(time, job.timeZone)}`;
 
 /** "Jan 4, 2027, 4:05 PM" */
 export const formatDateTime = (time: Time, timeZone: string) =>
   `${formatDay(dayOf(time, timeZone))}, ${formatTime(time, timeZone)}`;
+
+/** "Los Angeles" */
+export const zoneName = (timeZone: string) => timeZone.slice(timeZone.lastIndexOf("/") + 1).replaceAll("_", " ");
+
+export const phoneTimeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+/** Whether a day is too far from the job to be taken without a question. A job may be written up long after its loss. */
+export function isFarFromJob(day: string, job: JobCalendar & { lossDate?: string | null }) {
+  const isWithin = (from: string, least: number, most: number) => {
+    const days = daysBetween(from, day);
+    return days >= least && days <= most;
+  };
+  return !isWithin(dayOf(job.createdAt, job.timeZone), -30, 180) && !(job.lossDate && isWithin(job.lossDate, 0, 60));
+}

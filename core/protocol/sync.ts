@@ -25,6 +25,10 @@ export const changeSchema = z.object({
       "Give an object",
     )
     .meta({ type: "object" }),
+  picked: z
+    .array(z.string())
+    .optional()
+    .describe("The fields whose times a person picked. They are not corrected for a wrong clock"),
   sequence: z.int().optional().describe("Rises with each change that the device makes"),
   seenRevision: z.number().optional().describe("The record's newest revision that the device held; left out to create"),
   seen: z

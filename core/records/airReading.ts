@@ -28,7 +28,7 @@ export const airReadingEntity = defineEntity({
   author: "takenBy",
   derive: ({ tempC, rhPct }) => ({ gpp: grainsPerPound(tempC, rhPct) }),
   title: ({ chamberId, place }, { titleOf }) => titleOf(chamberId) ?? airPlaceLabels[place],
-  wording: airWording,
+  wording: { place: ["Place", (place) => airPlaceLabels[place]], chamberId: "Chamber", ...airWording },
 });
 
 export type AirReading = z.infer<typeof airReadingEntity.record>;

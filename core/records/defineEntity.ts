@@ -46,7 +46,10 @@ interface Rules<Stored, Written> {
   parents?: ByField<Stored, string>;
   /** Other records that it names. Once one is deleted, the job's log reads the field as null. */
   links?: ByField<Stored, string>;
-  /** A stamped time comes from the phone's clock, and is corrected with it. A picked time is never moved. */
+  /**
+   * A stamped time comes from the phone's clock, is corrected with it, and cannot lie ahead, as `either` can. A time is
+   * never moved if it is picked: here, for always, or in its edit's `picked`.
+   */
   times?: ByField<Stored, "stamped" | "picked" | "either">;
   /** When two people write one of these unaware of each other, the text that loses is kept in Activity. */
   freeText?: readonly FieldName<Stored>[];

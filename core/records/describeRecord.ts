@@ -1,5 +1,5 @@
 // Records and edits in plain words, as each kind's description words them.
-import { formatShortDateTime } from "../drying/calendar";
+import { formatDateTime } from "../drying/calendar";
 import { changedFields } from "./changedFields";
 import type { Fields, WordingContext } from "./defineEntity";
 import { kindOf, type SyncedRecord } from "./entities";
@@ -30,7 +30,7 @@ function describeValue(record: SyncedRecord, field: string, value: unknown, cont
   if (typeof words === "object") return words[1](value, context, record);
   if (typeof value === "boolean") return value ? "yes" : "no";
   if (typeof value !== "string") return String(value);
-  if (times?.[field]) return formatShortDateTime(value, context.timeZone);
+  if (times?.[field]) return formatDateTime(value, context.timeZone);
   return (parents?.[field] ?? links?.[field]) ? (context.titleOf(value) ?? "none") : value;
 }
 

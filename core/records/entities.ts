@@ -40,6 +40,8 @@ export type Edit = {
     fields: FieldsOf<Name>;
     /** The free text that the typing began with. A colleague's that has arrived since is kept in Activity. */
     startedFrom?: FieldsOf<Name>;
+    /** The times among its fields that a person picked. The rest came from the phone's clock. */
+    picked?: string[];
   };
 }[EntityName];
 

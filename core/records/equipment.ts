@@ -32,7 +32,12 @@ export const equipmentEntity = defineEntity({
   times: { placedAt: "either", removedAt: "either" },
   problem: placementProblem,
   title: ({ type, label }) => `${equipmentLabels[type]} ${label}`.trim(),
-  wording: { label: "Identifier", placedAt: "Placed", removedAt: "Removed" },
+  wording: {
+    type: ["Type", (type) => equipmentLabels[type]],
+    label: "Identifier",
+    placedAt: "Placed",
+    removedAt: "Removed",
+  },
 });
 
 export type Equipment = z.infer<typeof equipmentEntity.record>;

@@ -5,4 +5,5 @@ import type { WordingContext } from "./defineEntity";
 export const airWording = {
   tempC: ["Temperature", (tempC: number, { tempUnit }: WordingContext) => formatTemperature(tempC, tempUnit)],
   rhPct: ["Humidity", formatHumidity],
+  takenAt: "Time",
 } as const;

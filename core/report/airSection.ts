@@ -1,6 +1,6 @@
 // The air at each visit. It states the figures and passes no verdict on them.
 import { airLog, type AirEntry } from "../drying/airLog";
-import { formatTime, formatWeekday } from "../drying/calendar";
+import { formatTime, formatFullDay } from "../drying/calendar";
 import { gramsPerKilogram } from "../drying/psychrometrics";
 import { formatFigure, fromCelsius, tempSymbols } from "../drying/units";
 import { airPlaceLabels } from "../records/labels";
@@ -44,7 +44,7 @@ export function airSection({ log, company: { tempUnit } }: ReportData) {
     ${table(
       [{ head: "Time", width: 11 }, { head: "Place" }, ...columns],
       visits.map(({ day, entries }) => ({
-        title: `${formatWeekday(day)}, ${day.slice(0, 4)}`,
+        title: formatFullDay(day),
         rows: entries.map(row),
       })),
     )}

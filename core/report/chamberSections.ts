@@ -25,6 +25,6 @@ export const chamberSections = ({ log, company }: ReportData, allStatuses: reado
         total > 0 && `${dry} of ${countOf(total, "point")} at goal`,
       ),
     );
-    return markup`<section>${heading}${moistureGrids(index + 1, statuses, log.job.timeZone)}${gridKey}
+    return markup`<section>${heading}${moistureGrids(index + 1, statuses, log.job)}${gridKey}
       ${gallery(dryingCharts(statuses, log.job.timeZone), 3, chartsHeading(index + 1))}</section>`;
   });

@@ -1,5 +1,5 @@
 // One small chart a point, over real time. Side by side they need no colours or legend, and print in black and white.
-import { dayMs, dayOf, daysFromTo, formatShortDay, noonOf } from "../drying/calendar";
+import { dayMs, dayOf, daysFromTo, formatMonthDay, noonOf } from "../drying/calendar";
 import { meetsGoal, type PointStatus } from "../drying/dryStatus";
 import { formatFigure, moistureSymbols } from "../drying/units";
 import { markup, typed } from "./markup";
@@ -28,7 +28,7 @@ function timeAxis(statuses: readonly PointStatus[], timeZone: string) {
     .map((day) => {
       const at = formatFigure(x(noonOf(day, timeZone)));
       return markup`<path class="axis" d="M${at} ${plot.bottom}v2.5"/>
-        <text x="${at}" y="${plot.bottom + 10}" text-anchor="middle">${formatShortDay(day)}</text>`;
+        <text x="${at}" y="${plot.bottom + 10}" text-anchor="middle">${formatMonthDay(day)}</text>`;
     });
   return { x, labels };
 }

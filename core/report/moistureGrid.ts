@@ -1,5 +1,5 @@
 // A chamber's every moisture reading: points down, days across.
-import { dayOf, formatShortDay, formatTime, formatWeekday } from "../drying/calendar";
+import { dayOf, formatShortDay, formatTime, weekdayOf, type JobCalendar } from "../drying/calendar";
 import { dryStateLabels, meetsGoal, type PointStatus } from "../drying/dryStatus";
 import { groupBy } from "../drying/groupBy";
 import { formatMoisture } from "../drying/units";
@@ -21,16 +21,17 @@ function dayCell({ point, drySince }: PointStatus, readings: Reading[] | undefin
   });
 }
 
-function stateCell({ point, state, drySince }: PointStatus, timeZone: string) {
+function stateCell({ point, state, drySince }: PointStatus, job: JobCalendar) {
   const since = point.retiredAt ?? drySince?.takenAt;
   return [
     markup`<b class="${state}">${dryStateLabels[state]}</b>`,
-    subline(since && formatShortDay(dayOf(since, timeZone))),
+    subline(since && formatShortDay(dayOf(since, job.timeZone), job)),
   ];
 }
 
 /** A long job's days continue in further tables of about equal width. The last one ends with each point's state. */
-export function moistureGrids(chamberNumber: number, statuses: readonly PointStatus[], timeZone: string) {
+export function moistureGrids(chamberNumber: number, statuses: readonly PointStatus[], job: JobCalendar) {
+  const { timeZone } = job;
   const lines = statuses.map((status) => ({
     status,
     byDay: groupBy(status.readings, ({ takenAt }) => dayOf(takenAt, timeZone)),
@@ -44,10 +45,7 @@ export function moistureGrids(chamberNumber: number, statuses: readonly PointSta
     const columns: Column[] = [
       { head: [subline(`Chamber ${chamberNumber}`), "Point and material"], width: span.length > 5 ? 23 : 30 },
       { head: "Dry goal", width: 13 },
-      ...span.map((day) => {
-        const [weekday, date] = formatWeekday(day).split(", ");
-        return { head: [subline(weekday), date], align: "center" as const };
-      }),
+      ...span.map((day) => ({ head: [subline(weekdayOf(day)), formatShortDay(day, job)], align: "center" as const })),
       ...(last ? [{ head: "Status", width: 9, align: "right" as const }] : []),
     ];
     const rows = lines.map(({ status, byDay }) => {
@@ -56,7 +54,7 @@ export function moistureGrids(chamberNumber: number, statuses: readonly PointSta
         [markup`<b>${typed(name)}</b>`, subline(typed(material))],
         [formatMoisture(dryGoal, scale), subline(dryStandard !== null && `Dry standard ${dryStandard}`)],
         ...span.map((day) => dayCell(status, byDay.get(day), timeZone)),
-        ...(last ? [stateCell(status, timeZone)] : []),
+        ...(last ? [stateCell(status, job)] : []),
       ];
     });
     return table(columns, [{ rows }]);

@@ -1,5 +1,5 @@
 // Turns the times of a phone whose clock may be wrong, and may have jumped since, into the server's.
-import { dayMs } from "../drying/calendar";
+import { dayMs, minuteMs } from "../drying/calendar";
 import { allKinds, type Edit } from "../records/entities";
 import { toInstant } from "../records/fields";
 
@@ -60,18 +60,25 @@ const timesOf = new Map(
 );
 
 /**
- * Moves the edit's own times by as much as its stamp was wrong, and brings what cannot lie ahead back to `now`.
- * A time far from the stamp and nearer the truth came from a calendar or a photo, not from the clock, and stays.
+ * Whether a time that is not said to be picked came from the clock, rather than from a calendar, a photo or a
+ * colleague's record. An edit that says nothing of picking is judged by its seconds too: a picker gives none.
  */
+function isFromClock(time: number, stampedAt: number, errorMs: number, saysNothing: boolean) {
+  const distance = Math.abs(time - stampedAt);
+  if (Math.abs(errorMs) > dayMs / 2) return distance <= Math.max(dayMs / 2, Math.abs(time - stampedAt - errorMs));
+  return distance <= dayMs / 2 && !(saysNothing && time % minuteMs === 0 && distance >= minuteMs);
+}
+
+/** Moves the times that the clock gave by as much as it was wrong, and brings what cannot lie ahead back to `now`. */
 export function correctTimes(edit: Edit, stampedAt: number, madeAt: number, now = Infinity): Edit {
   const given: Record<string, unknown> = edit.fields;
+  const errorMs = madeAt - stampedAt;
   let fields = given;
   for (const [name, how] of timesOf.get(edit.entity) ?? []) {
     const text = given[name];
-    if (typeof text !== "string") continue;
+    if (typeof text !== "string" || edit.picked?.includes(name)) continue;
     const time = Date.parse(text);
-    const isFromClock = Math.abs(time - stampedAt) <= Math.max(dayMs / 2, Math.abs(time - madeAt));
-    const moved = isFromClock ? Math.max(0, time + madeAt - stampedAt) : time;
+    const moved = isFromClock(time, stampedAt, errorMs, !edit.picked) ? Math.max(0, time + errorMs) : time;
     const corrected = how === "stamped" && moved > now + allowedLeadMs ? now : moved;
     if (corrected !== time) fields = { ...fields, [name]: toInstant(corrected) };
   }

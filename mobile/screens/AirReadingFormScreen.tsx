@@ -10,7 +10,7 @@ import { AirFields, shownAir } from "@/components/readings/AirFields";
 import { optionsOf } from "@/components/readings/ChamberFields";
 import { DeleteButton } from "@/components/readings/DeleteButton";
 import { JobScreen } from "@/components/readings/JobScreen";
-import { TimeField } from "@/components/readings/TimeField";
+import { TimeField } from "@/components/shared/TimeField";
 import { useEditedRecord } from "@/components/readings/useEditedRecord";
 import { Card } from "@/components/shared/Card";
 import { ChoiceField } from "@/components/shared/ChoiceField";
@@ -39,7 +39,7 @@ function AirReadingForm({ log, navigation, route }: ScreenProps<"AirReadingForm"
   const { record: reading, blockedReason } = useEditedRecord(log, log.airReadings, route.params.airReadingId);
   const save = useSaveEdits(log);
   const now = useNow();
-  const { form, touched } = useTypedForm<z.input<Schema>, z.output<Schema>>(
+  const { form, touched, markPicked } = useTypedForm<z.input<Schema>, z.output<Schema>>(
     (typed, time) => airReadingForm(typed, time, reading?.takenAt),
     {
       ...shownAir(reading, useCompany().tempUnit),
@@ -56,9 +56,17 @@ function AirReadingForm({ log, navigation, route }: ScreenProps<"AirReadingForm"
     const { place, tempC, rhPct } = valid;
     const chamberId = isInChamber(place) ? valid.chamberId : null;
     await save((context) =>
-      reading
-        ? correctAirReading(context, reading, edited.place ? { ...edited, chamberId } : edited)
-        : addAirReading(context, { place, chamberId, tempC, rhPct, takenAt: edited.takenAt ?? toInstant(context.now) }),
+      markPicked(
+        reading
+          ? correctAirReading(context, reading, edited.place ? { ...edited, chamberId } : edited)
+          : addAirReading(context, {
+              place,
+              chamberId,
+              tempC,
+              rhPct,
+              takenAt: edited.takenAt ?? toInstant(context.now),
+            }),
+      ),
     );
     navigation.goBack();
   }
@@ -87,7 +95,7 @@ function AirReadingForm({ log, navigation, route }: ScreenProps<"AirReadingForm"
         </Card>
         <Card>
           <AirFields />
-          <TimeField control={control} name="takenAt" label="Taken" timeZone={log.job.timeZone} />
+          <TimeField control={control} name="takenAt" label="Taken" job={log.job} />
         </Card>
         {reading && (
           <DeleteButton

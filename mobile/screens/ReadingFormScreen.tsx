@@ -10,7 +10,7 @@ import { DeleteButton } from "@/components/readings/DeleteButton";
 import { JobScreen } from "@/components/readings/JobScreen";
 import { MaterialFields } from "@/components/readings/MaterialFields";
 import { MoistureField } from "@/components/readings/MoistureField";
-import { TimeField } from "@/components/readings/TimeField";
+import { TimeField } from "@/components/shared/TimeField";
 import { useEditedRecord } from "@/components/readings/useEditedRecord";
 import { useReadingForm } from "@/components/readings/useReadingForm";
 import { Card } from "@/components/shared/Card";
@@ -41,7 +41,7 @@ function ReadingForm({ log, navigation, route: { params } }: ScreenProps<"Readin
   const hint =
     last &&
     shownPoint &&
-    `Last: ${formatMoisture(last.value, shownPoint.scale)}, ${formatShortDateTime(last.takenAt, log.job.timeZone)}`;
+    `Last: ${formatMoisture(last.value, shownPoint.scale)}, ${formatShortDateTime(last.takenAt, log.job)}`;
 
   return (
     <FormProvider {...form}>
@@ -80,7 +80,7 @@ function ReadingForm({ log, navigation, route: { params } }: ScreenProps<"Readin
           <AirFields optional />
         </Card>
         <Card>
-          <TimeField control={control} name="takenAt" label="Taken" timeZone={log.job.timeZone} />
+          <TimeField control={control} name="takenAt" label="Taken" job={log.job} />
         </Card>
         {reading && shownPoint && (
           <DeleteButton

@@ -59,7 +59,7 @@ export function ReadingsScreen({ navigation, route }: JobTabProps<"Readings">) {
       case "reading":
         return <ReadingRow {...row} timeZone={job.timeZone} canEdit={canEdit} />;
       case "point":
-        return <PointCard {...row} timeZone={job.timeZone} canEdit={canEdit} />;
+        return <PointCard {...row} job={job} canEdit={canEdit} />;
       case "air":
         return <AirCard {...row} job={job} canEdit={canEdit} />;
     }

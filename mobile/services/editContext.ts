@@ -1,7 +1,9 @@
 // What every edit is built from, and the Activity entries that go with one.
-import type { Activity } from "@restoration/core/records/activity";
+import { entryTopics, type Activity, type EntryTopic } from "@restoration/core/records/activity";
 import type { Company } from "@restoration/core/records/company";
-import type { Edit, FieldsOf } from "@restoration/core/records/entities";
+import type { Fields } from "@restoration/core/records/defineEntity";
+import { describeDifferences, wordingContext } from "@restoration/core/records/describeRecord";
+import { kindOf, type Edit, type FieldsOf, type SyncedRecord } from "@restoration/core/records/entities";
 import { toInstant } from "@restoration/core/records/fields";
 import type { JobLog } from "@restoration/core/records/jobLog";
 import { limits } from "@restoration/core/records/limits";
@@ -17,32 +19,42 @@ export interface EditContext extends CompanyEditContext {
   log: JobLog;
 }
 
-export const activityEntry = (
+type EntryFields = Omit<FieldsOf<"activity">, "kind" | "topic"> &
+  Pick<Activity, "jobId" | "text"> & { topic: EntryTopic };
+
+export function activityEntry(
   { now, newId }: Pick<EditContext, "now" | "newId">,
-  { text, ...fields }: FieldsOf<"activity"> & Pick<Activity, "jobId" | "kind" | "text">,
-): Edit => ({
-  entity: "activity",
-  id: newId(),
-  fields: { at: toInstant(now), text: text.slice(0, limits.notesCharacters), ...fields },
-});
+  { topic, text, at, ...fields }: EntryFields,
+): Edit {
+  const kind = entryTopics[topic];
+  const told = { kind, topic: topic === kind ? null : topic, text: text.slice(0, limits.notesCharacters) };
+  return { entity: "activity", id: newId(), fields: { at: at ?? toInstant(now), ...told, ...fields } };
+}
 
-const entryMarked = (mark: Activity["mark"]) => (context: EditContext, kind: Activity["kind"], text: string) =>
-  activityEntry(context, { jobId: context.log.job.id, kind, mark, text });
+/** `at` is when it happened, if that was not now. */
+export const eventEntry = (context: EditContext, topic: EntryTopic, text: string, at?: string) =>
+  activityEntry(context, { jobId: context.log.job.id, topic, text, at });
 
-export const eventEntry = entryMarked(null);
 /** Corrections are printed in the report. */
-export const correctionEntry = entryMarked("correction");
+export const correctionEntry = (context: EditContext, topic: EntryTopic, text: string) =>
+  activityEntry(context, { jobId: context.log.job.id, topic, text, mark: "correction" });
 
-/** "value from 41 % WME to 14 % WME", or nothing for a field that was not edited. */
-export function changeOf<Value>(
-  name: string,
-  before: Value | null,
-  after: Value | null | undefined,
-  show: (value: Value) => string,
-) {
-  if (after === undefined) return [];
-  const shown = (value: Value | null) => (value === null || value === "" ? "none" : show(value));
-  return [`${name} from ${shown(before)} to ${shown(after)}`];
+/** Says in each edit which of its times are among those that a person picked, so that no wrong clock moves them. */
+export const withPicked = (edits: readonly Edit[], times: readonly unknown[]): Edit[] =>
+  edits.map((edit) => {
+    const fields: Fields = edit.fields;
+    const isPicked = (name: string) => typeof fields[name] === "string" && times.includes(fields[name]);
+    return {
+      ...edit,
+      picked: [...(edit.picked ?? []), ...Object.keys(kindOf(edit.entity).times ?? {}).filter(isPicked)],
+    };
+  });
+
+/** "moisture from 41 % WME to 14 % WME", in the words of the record's kind. */
+export function differences({ log, company }: EditContext, record: SyncedRecord, wanted: Fields) {
+  const records: SyncedRecord[] = Object.values(log).flat();
+  const find = (id: string) => records.find((each) => each.id === id);
+  return describeDifferences(record, wanted, wordingContext(find, { ...company, timeZone: log.job.timeZone }));
 }
 
 export const chamberNameIn = ({ chambers }: Pick<JobLog, "chambers">, chamberId: string | null) =>

@@ -29,7 +29,17 @@ function entry({ context, userId }: BillingContext, job: Job, text: string): Act
   const at = toInstant(context.now());
   const stamps = { at, createdAt: at, updatedAt: at, deletedAt: null };
   const place = { id: randomUUID(), companyId: job.companyId, jobId: job.id };
-  return { entity: "activity", kind: "unlock", mark: null, text, userId, ...place, ...stamps };
+  return {
+    entity: "activity",
+    kind: "unlock",
+    topic: null,
+    heldChanges: [],
+    mark: null,
+    text,
+    userId,
+    ...place,
+    ...stamps,
+  };
 }
 
 /** The job, if an unlock may be spent on it. Otherwise throws the reason. */

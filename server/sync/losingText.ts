@@ -46,6 +46,8 @@ function keep({ unit, author, now }: Judging, winner: Row & Fields, loser: Loser
     deletedAt: null,
     jobId,
     kind: "note",
+    topic: null,
+    heldChanges: [],
     mark: "replacedNotes",
     at,
     text: prefix.length + text.length > limits.notesCharacters ? text : prefix + text,

@@ -49,7 +49,7 @@ export function readChanges({ changes, deviceNow, deviceId }: SyncRequest, userI
   return changes.map((given): ReadChange | MalformedChange => {
     const parsed = quickChangeSchema.safeParse(given);
     if (!parsed.success) return { changeId: changeIdOf(given), refusal: refusalOfIssues(parsed.error.issues) };
-    const { changeId, updatedAt, clock, sequence, seenRevision, seen, describes } = parsed.data;
+    const { changeId, updatedAt, clock, sequence, seenRevision, seen, describes, picked } = parsed.data;
     const { entity, needs } = parseVersionedEntity(parsed.data.entity);
     if (needs > schemaVersion) {
       return { changeId, refusal: new Refusal("server_outdated", `It needs a server of schema version ${needs}`) };
@@ -69,7 +69,7 @@ export function readChanges({ changes, deviceNow, deviceId }: SyncRequest, userI
       seen,
       describes: describes ?? editBefore(edit, sequence, previous),
       lastSyncAt: clock?.serverTime,
-      edit: correctTimes(edit, stampedAt, madeAt, now),
+      edit: correctTimes({ ...edit, picked }, stampedAt, madeAt, now),
       madeAt,
       version: { at: Math.min(madeAt, now), by, userId, sequence, seenRevision },
     };

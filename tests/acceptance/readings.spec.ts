@@ -90,7 +90,7 @@ test("a correction changes only what was touched, and leaves both figures in Act
   await expect(page.getByText("No readings yet")).toBeVisible();
   await page.getByRole("tab", { name: "Activity" }).click();
   for (const text of [
-    "value from 41 % WME to 14 % WME",
+    "moisture from 41 % WME to 14 % WME",
     "dry goal from 15 % WME to 16 % WME",
     "deleted: it was 14 % WME",
   ]) {

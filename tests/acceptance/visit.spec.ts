@@ -66,7 +66,7 @@ test("a visit walks the air and the points, takes a slip back, and ends with the
   await reviewScreen(page, "overview-drying");
   await expect.poll(() => valuesOfVisit(server, owner, pointIds)).toEqual([[14], [18], [22.5]]);
   await page.getByRole("tab", { name: "Activity" }).click();
-  await expect(page.getByText("value from 41 % WME to 14 % WME")).toBeVisible();
+  await expect(page.getByText("moisture from 41 % WME to 14 % WME")).toBeVisible();
   await expect(page.getByText("Visit finished: 3 moisture readings, 4 air readings")).toBeVisible();
 });
 

@@ -1,10 +1,13 @@
-import { formatTime, formatWeekday } from "@restoration/core/drying/calendar";
-import type { Activity } from "@restoration/core/records/activity";
+import { formatTime, formatFullDay } from "@restoration/core/drying/calendar";
+import { topicOf, type EntryTopic } from "@restoration/core/records/activity";
 import { countOf } from "@restoration/core/records/labels";
 import type { LucideIcon } from "lucide-react-native";
 import Camera from "lucide-react-native/icons/camera";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
+import ClipboardList from "lucide-react-native/icons/clipboard-list";
+import Clock from "lucide-react-native/icons/clock";
+import Crosshair from "lucide-react-native/icons/crosshair";
 import Droplets from "lucide-react-native/icons/droplets";
 import Fan from "lucide-react-native/icons/fan";
 import FileText from "lucide-react-native/icons/file-text";
@@ -22,7 +25,11 @@ import { colors, radius, sizes, space } from "@/constants/theme";
 import { useMemberName } from "@/hooks/useMembers";
 import type { TimelineRow } from "./timelineRows";
 
-const kindIcons: Record<Activity["kind"], LucideIcon> = {
+const topicIcons: Record<EntryTopic, LucideIcon> = {
+  job: Flag,
+  clock: Clock,
+  point: Crosshair,
+  visit: ClipboardList,
   created: Flag,
   photo: Camera,
   reading: Droplets,
@@ -31,7 +38,12 @@ const kindIcons: Record<Activity["kind"], LucideIcon> = {
   report: FileText,
   unlock: LockOpen,
 };
-const markLabels = { correction: "Correction", replacedNotes: "Text replaced by a later edit" };
+const markLabels = {
+  correction: "Correction",
+  claimChange: "Claim detail",
+  internal: "Internal",
+  replacedNotes: "Text replaced by a later edit",
+};
 const dotSize = 32;
 
 interface Props {
@@ -47,13 +59,15 @@ export const TimelineItem = memo(function TimelineItem({ row, timeZone, endsDay,
   if (row.type === "day") {
     return (
       <AppText role="heading" variant="label" color="textSecondary" style={styles.day}>
-        {formatWeekday(row.day)}, {row.day.slice(0, 4)}
+        {formatFullDay(row.day)}
       </AppText>
     );
   }
 
-  const { kind, mark, text, at, userId } = row.type === "run" ? row.newest : row.activity;
-  const dot = <IconCircle icon={kindIcons[kind]} tone={mark ? "attention" : "progress"} size={dotSize} />;
+  const entry = row.type === "run" ? row.newest : row.activity;
+  const { mark, text, at, userId } = entry;
+  const topic = topicOf(entry);
+  const dot = <IconCircle icon={topicIcons[topic]} tone={mark ? "attention" : "progress"} size={dotSize} />;
   const times = new Set([row.type === "run" ? row.oldest.at : at, at].map((time) => formatTime(time, timeZone)));
   const whenAndWho = (
     <AppText variant="detail" color="textSecondary">
@@ -67,7 +81,7 @@ export const TimelineItem = memo(function TimelineItem({ row, timeZone, endsDay,
       <Touchable aria-expanded={row.unfolded} onPress={() => onToggle(row.key)}>
         <OnLine dot={dot} endsDay={endsDay}>
           <Row>
-            <AppText variant="strong">{countOf(row.count, kind)}</AppText>
+            <AppText variant="strong">{countOf(row.count, topic)}</AppText>
             <Chevron size={sizes.icon} color={colors.textSecondary} />
           </Row>
           {whenAndWho}

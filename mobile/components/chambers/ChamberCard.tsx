@@ -86,7 +86,7 @@ export function ChamberCard({ log, chamber, units, canEdit, onOpen }: Props) {
         <PlacementRow
           key={placement.id}
           {...{ placement, unit, canEdit }}
-          timeZone={log.job.timeZone}
+          job={log.job}
           onEdit={() => onOpen({ sheet: "placement", chamberId, placementId: placement.id })}
           onTakeOut={() => onOpen({ sheet: "departure", placementId: placement.id })}
         />

@@ -7,7 +7,7 @@ import { countOf } from "@restoration/core/records/labels";
 import { useWatch } from "react-hook-form";
 import type { z } from "zod";
 import { optionsOf } from "@/components/readings/ChamberFields";
-import { TimeField } from "@/components/readings/TimeField";
+import { TimeField } from "@/components/shared/TimeField";
 import { ChoiceField } from "@/components/shared/ChoiceField";
 import { FormSheet } from "@/components/shared/FormSheet";
 import { useJobAccess } from "@/hooks/useJobAccess";
@@ -34,10 +34,13 @@ export function DepartureSheet({ log, placementId, onClose }: Props) {
   const one = placementId ? leaving[0] : undefined;
   const shownNow = toInstant(useNow());
   const lastPlaced = leaving.at(-1)?.placedAt ?? shownNow;
-  const { form } = useTypedForm<z.input<Schema>, z.output<Schema>>((_typed, now) => departureForm(now, lastPlaced), {
-    chamberId: null,
-    at: shownNow < lastPlaced ? lastPlaced : shownNow,
-  });
+  const { form, markPicked } = useTypedForm<z.input<Schema>, z.output<Schema>>(
+    (_typed, now) => departureForm(now, lastPlaced),
+    {
+      chamberId: null,
+      at: shownNow < lastPlaced ? lastPlaced : shownNow,
+    },
+  );
   const { control } = form;
   const moving = useWatch({ control, name: "chamberId" }) !== null;
   const otherChambers = one ? log.chambers.filter(({ id }) => id !== one.chamberId) : [];
@@ -50,7 +53,9 @@ export function DepartureSheet({ log, placementId, onClose }: Props) {
       blockedReason={lockReason ?? (leaving.length === 0 ? "This equipment has been removed." : null)}
       onSubmit={({ chamberId, at }) =>
         save((context) =>
-          one && chamberId ? moveEquipment(context, one, chamberId, at) : removeEquipment(context, leaving, at),
+          markPicked(
+            one && chamberId ? moveEquipment(context, one, chamberId, at) : removeEquipment(context, leaving, at),
+          ),
         )
       }
     >
@@ -63,7 +68,7 @@ export function DepartureSheet({ log, placementId, onClose }: Props) {
           options={[{ value: null, label: "Off site" }, ...optionsOf(otherChambers)]}
         />
       )}
-      <TimeField control={control} name="at" label={moving ? "Moved" : "Removed"} timeZone={log.job.timeZone} />
+      <TimeField control={control} name="at" label={moving ? "Moved" : "Removed"} job={log.job} />
     </FormSheet>
   );
 }

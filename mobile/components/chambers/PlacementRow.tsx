@@ -1,5 +1,5 @@
 // One unit's time in one chamber, with the hours and days of the unit's whole stay.
-import { formatShortDateTime } from "@restoration/core/drying/calendar";
+import { formatShortDateTime, type JobCalendar } from "@restoration/core/drying/calendar";
 import { equipmentName, isRunning, roundHoursUp, type EquipmentUnit } from "@restoration/core/drying/equipmentTime";
 import type { Equipment } from "@restoration/core/records/equipment";
 import { countOf } from "@restoration/core/records/labels";
@@ -20,16 +20,16 @@ const icons = { dehumidifier: DropletOff, air_mover: Fan, air_scrubber: AirVent,
 interface Props {
   placement: Equipment;
   unit: EquipmentUnit;
-  timeZone: string;
+  job: JobCalendar;
   canEdit: boolean;
   onEdit: () => void;
   onTakeOut: () => void;
 }
 
-export function PlacementRow({ placement, unit, timeZone, canEdit, onEdit, onTakeOut }: Props) {
+export function PlacementRow({ placement, unit, job, canEdit, onEdit, onTakeOut }: Props) {
   const { placedAt, removedAt, type } = placement;
   const name = equipmentName(placement);
-  const time = (instant: string) => formatShortDateTime(instant, timeZone);
+  const time = (instant: string) => formatShortDateTime(instant, job);
   const stay = removedAt ? `${time(placedAt)} to ${time(removedAt)}` : `Running since ${time(placedAt)}`;
   const total = `${roundHoursUp(unit.hours).toLocaleString("en-US")} h · ${countOf(unit.days, "day")}${unit.placements.length > 1 ? " in all" : ""}`;
   const running = isRunning(placement);

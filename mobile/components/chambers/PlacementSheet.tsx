@@ -7,7 +7,7 @@ import { countOf, equipmentLabels } from "@restoration/core/records/labels";
 import { useWatch } from "react-hook-form";
 import type { z } from "zod";
 import { DeleteButton } from "@/components/readings/DeleteButton";
-import { TimeField } from "@/components/readings/TimeField";
+import { TimeField } from "@/components/shared/TimeField";
 import { useEditedRecord } from "@/components/readings/useEditedRecord";
 import { ChoiceField } from "@/components/shared/ChoiceField";
 import { FormSheet } from "@/components/shared/FormSheet";
@@ -34,7 +34,7 @@ export function PlacementSheet({ log, chamberId, placementId, onClose }: Props) 
   const { record: placement, blockedReason } = useEditedRecord(log, log.equipment, placementId);
   const save = useSaveEdits(log);
   const now = useNow();
-  const { form, touched } = useTypedForm<z.input<Schema>, z.output<Schema>>(
+  const { form, touched, markPicked } = useTypedForm<z.input<Schema>, z.output<Schema>>(
     (_typed, time) => placementForm(time, placement),
     {
       type: placement?.type ?? "air_mover",
@@ -45,7 +45,7 @@ export function PlacementSheet({ log, chamberId, placementId, onClose }: Props) 
   );
   const { control } = form;
   const labels = useWatch({ control, name: "labels" });
-  const { timeZone } = log.job;
+  const { job } = log;
   const setCount = (count: number) =>
     form.setValue(
       "labels",
@@ -54,9 +54,9 @@ export function PlacementSheet({ log, chamberId, placementId, onClose }: Props) 
     );
 
   function submit(valid: z.output<Schema>) {
-    if (!placement) return save((context) => placeEquipment(context, { ...valid, chamberId }));
+    if (!placement) return save((context) => markPicked(placeEquipment(context, { ...valid, chamberId })));
     const { labels: editedLabels, ...edited } = touched(valid);
-    return save((context) => correctPlacement(context, placement, { ...edited, label: editedLabels?.[0] }));
+    return save((context) => markPicked(correctPlacement(context, placement, { ...edited, label: editedLabels?.[0] })));
   }
 
   return (
@@ -79,8 +79,8 @@ export function PlacementSheet({ log, chamberId, placementId, onClose }: Props) 
           optional
         />
       ))}
-      <TimeField {...{ control, timeZone }} name="placedAt" label="Placed" />
-      <TimeField {...{ control, timeZone }} name="removedAt" label="Removed" optional />
+      <TimeField {...{ control, job }} name="placedAt" label="Placed" />
+      <TimeField {...{ control, job }} name="removedAt" label="Removed" optional />
       {placement && (
         <DeleteButton
           form={form}

@@ -47,7 +47,7 @@ export function PhotoGrid({ log: { job, chambers, photos }, header, onOpen }: Pr
       }}
       renderItem={({ item }) =>
         item.entity === "photo" ? (
-          <PhotoCell photo={item} time={formatShortDateTime(item.takenAt, job.timeZone)} onOpen={onOpen} />
+          <PhotoCell photo={item} time={formatShortDateTime(item.takenAt, job)} onOpen={onOpen} />
         ) : (
           <Row style={styles.heading}>
             <AppText role="heading" variant="heading" numberOfLines={1} style={styles.name}>

@@ -26,7 +26,7 @@ export function DryingSummary({ log }: { log: JobLog }) {
     { caption: "Units running", value: String(running) },
   ];
   const note = hasPoints
-    ? latest && `Last read ${formatShortDateTime(latest.takenAt, log.job.timeZone)}`
+    ? latest && `Last read ${formatShortDateTime(latest.takenAt, log.job)}`
     : "Add the points that you will read each day. A visit then walks you through them.";
 
   return (

@@ -57,7 +57,12 @@ export function GapList({ log, onReadPoint }: Props) {
         </AppText>
       )}
       {gaps.map((gap) => (
-        <ListRow key={gap.kind} tone="attention" {...describeGap(gap)} onPress={canEdit ? () => fix(gap) : undefined} />
+        <ListRow
+          key={gap.kind}
+          tone="attention"
+          {...describeGap(gap, log.job)}
+          onPress={canEdit ? () => fix(gap) : undefined}
+        />
       ))}
       {opened && <GapSheet log={log} gap={opened} onRead={read} onClose={() => setOpened(undefined)} />}
     </Card>

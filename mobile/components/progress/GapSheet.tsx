@@ -20,7 +20,7 @@ interface Props {
 
 export function GapSheet({ log, gap, onRead, onClose }: Props) {
   return (
-    <Sheet title={describeGap(gap).title} onClose={onClose}>
+    <Sheet title={describeGap(gap, log.job).title} onClose={onClose}>
       <AppText variant="detail" color="textSecondary">
         {"days" in gap
           ? "Choose a day to enter the readings taken then. If nobody visited, say why in a note in Activity."
@@ -29,7 +29,7 @@ export function GapSheet({ log, gap, onRead, onClose }: Props) {
       {"days" in gap &&
         gap.days
           .slice(-mostDaysListed)
-          .map((day) => <ListRow key={day} title={formatWeekday(day)} onPress={() => onRead({ day })} />)}
+          .map((day) => <ListRow key={day} title={formatWeekday(day, log.job)} onPress={() => onRead({ day })} />)}
       {"points" in gap &&
         gap.points.map(({ id, name, chamberId }) => (
           <ListRow

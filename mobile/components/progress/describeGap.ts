@@ -1,5 +1,5 @@
 // A gap's words and icon.
-import { formatShortDay } from "@restoration/core/drying/calendar";
+import { formatShortDay, type JobCalendar } from "@restoration/core/drying/calendar";
 import { equipmentName } from "@restoration/core/drying/equipmentTime";
 import type { Gap } from "@restoration/core/drying/gaps";
 import { countOf } from "@restoration/core/records/labels";
@@ -11,13 +11,13 @@ import Fan from "lucide-react-native/icons/fan";
 import Hash from "lucide-react-native/icons/hash";
 import { firstFew } from "./firstFew";
 
-export function describeGap(gap: Gap) {
+export function describeGap(gap: Gap, job: JobCalendar) {
   switch (gap.kind) {
     case "unreadDays":
       return {
         icon: CalendarX,
         title: `${countOf(gap.days.length, "day")} with equipment running and no reading`,
-        detail: firstFew(gap.days.map(formatShortDay)),
+        detail: firstFew(gap.days.map((day) => formatShortDay(day, job))),
       };
     case "missedPoints":
       return {

@@ -1,6 +1,6 @@
 // A point with its status, figures and chart.
 import { useNavigation } from "@react-navigation/native";
-import { dayOf, formatShortDay } from "@restoration/core/drying/calendar";
+import { dayOf, formatShortDay, type JobCalendar } from "@restoration/core/drying/calendar";
 import type { PointStatus } from "@restoration/core/drying/dryStatus";
 import { formatMoisture } from "@restoration/core/drying/units";
 import Pencil from "lucide-react-native/icons/pencil";
@@ -17,11 +17,11 @@ import { DryingChart } from "./DryingChart";
 
 interface Props {
   status: PointStatus;
-  timeZone: string;
+  job: JobCalendar;
   canEdit: boolean;
 }
 
-export const PointCard = memo(function PointCard({ status, timeZone, canEdit }: Props) {
+export const PointCard = memo(function PointCard({ status, job, canEdit }: Props) {
   const navigation = useNavigation();
   const { point, state, latest, drySince } = status;
   const since = point.retiredAt ?? drySince?.takenAt;
@@ -38,7 +38,9 @@ export const PointCard = memo(function PointCard({ status, timeZone, canEdit }: 
       <Row wrap>
         <DryBadge state={state} />
         <AppText variant="detail" color="textSecondary" style={styles.detail}>
-          {[since && `since ${formatShortDay(dayOf(since, timeZone))}`, point.material].filter(Boolean).join(" · ")}
+          {[since && `since ${formatShortDay(dayOf(since, job.timeZone), job)}`, point.material]
+            .filter(Boolean)
+            .join(" · ")}
         </AppText>
       </Row>
       <FigureStrip
@@ -48,7 +50,7 @@ export const PointCard = memo(function PointCard({ status, timeZone, canEdit }: 
           ...figure("Dry standard", point.dryStandard),
         ]}
       />
-      {latest && <DryingChart status={status} timeZone={timeZone} />}
+      {latest && <DryingChart status={status} timeZone={job.timeZone} />}
     </Card>
   );
 });

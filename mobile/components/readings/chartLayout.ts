@@ -1,5 +1,5 @@
 // Where a point's readings fall on its chart. The chart library spaces by index, so time becomes a gap after each dot.
-import { dayMs, dayOf, daysFromTo, formatShortDay, noonOf } from "@restoration/core/drying/calendar";
+import { dayMs, dayOf, daysFromTo, formatMonthDay, noonOf } from "@restoration/core/drying/calendar";
 import type { Reading } from "@restoration/core/records/reading";
 
 const roundSteps = [1, 2, 5, 10, 15, 20, 25, 50, 100, 150, 200, 250, 300];
@@ -29,6 +29,6 @@ export function timeAxis(readings: readonly Pick<Reading, "takenAt">[], timeZone
     xs: times.map(xOf),
     labels: days
       .filter((_, index) => index % everyNth === 0)
-      .map((day) => ({ day, text: formatShortDay(day), x: xOf(noonOf(day, timeZone)) })),
+      .map((day) => ({ day, text: formatMonthDay(day), x: xOf(noonOf(day, timeZone)) })),
   };
 }

@@ -26,7 +26,7 @@ function listRows({ job, chambers, points, readings }: JobLog) {
       );
       if (read.length === 0) return [];
       return [
-        { kind: "heading", key: day + id, title: name, detail: formatWeekday(day) },
+        { kind: "heading", key: day + id, title: name, detail: formatWeekday(day, job) },
         ...read.map((row, index): ReadingsRow => ({
           kind: "reading",
           key: row.reading.id,
@@ -56,7 +56,7 @@ const airRows = (log: JobLog) =>
   airLog(log)
     .reverse()
     .flatMap(({ day, entries }): ReadingsRow[] => [
-      { kind: "heading", key: day, title: formatWeekday(day) },
+      { kind: "heading", key: day, title: formatWeekday(day, log.job) },
       ...entries.map((entry): ReadingsRow => ({
         kind: "air",
         key: entry.id,

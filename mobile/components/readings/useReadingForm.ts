@@ -14,6 +14,7 @@ import { useTypedForm } from "@/hooks/useTypedForm";
 import { addReadingAtNewPoint, addReadingAtPoint, livePoint } from "@/services/drying/formEdits";
 import { changePoint } from "@/services/drying/pointEdits";
 import { correctReading } from "@/services/drying/readingEdits";
+import type { EditContext } from "@/services/editContext";
 import { shownAir } from "./AirFields";
 import { shownChamber } from "./ChamberFields";
 import { shownMaterial } from "./MaterialFields";
@@ -33,7 +34,7 @@ export function useReadingForm(log: JobLog, reading: Reading | undefined, opened
   const [shownPoint, setShownPoint] = useState(findPoint(reading?.pointId ?? opened.pointId));
 
   const chamber = shownChamber(log, (shownPoint ?? findPoint(log.readings.at(-1)?.pointId))?.chamberId);
-  const { form, touched } = useTypedForm<z.input<Schema>, z.output<Schema>>(
+  const { form, touched, markPicked } = useTypedForm<z.input<Schema>, z.output<Schema>>(
     (typed, time) => readingForm(typed, time, reading?.takenAt),
     {
       ...chamber,
@@ -55,33 +56,35 @@ export function useReadingForm(log: JobLog, reading: Reading | undefined, opened
     form.setValue("dryGoal", dryGoal, { shouldValidate: form.formState.isSubmitted });
   }
 
+  function editsFor(context: EditContext, valid: z.output<Schema>) {
+    const { pointId, chamberId, chamberName, name, scale } = valid;
+    const { material, dryGoal } = touchedValues(valid, shownMaterial(shownPoint, scale), form.getValues());
+    const edited = touched(valid);
+    if (reading) {
+      const point = livePoint(log, pointId);
+      const { value, tempC, rhPct, takenAt } = edited;
+      return [
+        ...changePoint(context, point, { material, dryGoal }),
+        ...correctReading(context, point, reading, { value, tempC, rhPct, takenAt }),
+      ];
+    }
+    const takenAt = edited.takenAt ?? (opened.day ? valid.takenAt : toInstant(context.now));
+    const details = { value: valid.value, tempC: valid.tempC, rhPct: valid.rhPct, takenAt };
+    if (pointId !== newRecord) return addReadingAtPoint(context, pointId, { material, dryGoal }, details);
+    const point = {
+      chamberId,
+      chamberName,
+      name,
+      scale,
+      material: valid.material,
+      dryGoal: valid.dryGoal,
+      dryStandard: null,
+    };
+    return addReadingAtNewPoint(context, point, details);
+  }
+
   const submit = (valid: z.output<Schema>) =>
-    save((context) => {
-      const { pointId, chamberId, chamberName, name, scale } = valid;
-      const { material, dryGoal } = touchedValues(valid, shownMaterial(shownPoint, scale), form.getValues());
-      const edited = touched(valid);
-      if (reading) {
-        const point = livePoint(log, pointId);
-        const { value, tempC, rhPct, takenAt } = edited;
-        return [
-          ...changePoint(context, point, { material, dryGoal }),
-          ...correctReading(context, point, reading, { value, tempC, rhPct, takenAt }),
-        ];
-      }
-      const takenAt = edited.takenAt ?? (opened.day ? valid.takenAt : toInstant(context.now));
-      const details = { value: valid.value, tempC: valid.tempC, rhPct: valid.rhPct, takenAt };
-      if (pointId !== newRecord) return addReadingAtPoint(context, pointId, { material, dryGoal }, details);
-      const point = {
-        chamberId,
-        chamberName,
-        name,
-        scale,
-        material: valid.material,
-        dryGoal: valid.dryGoal,
-        dryStandard: null,
-      };
-      return addReadingAtNewPoint(context, point, details);
-    });
+    save((context) => markPicked(editsFor(context, valid), opened.day && valid.takenAt));
 
   return {
     form,

@@ -65,7 +65,7 @@ export function ReportPhotos({ log }: { log: JobLog }) {
               <PhotoChoice
                 photo={item}
                 title={item.caption || "No caption"}
-                detail={formatShortDateTime(item.takenAt, log.job.timeZone)}
+                detail={formatShortDateTime(item.takenAt, log.job)}
                 onChange={choose}
               />
             )}

@@ -6,7 +6,7 @@ import { colors, radius, space } from "@/constants/theme";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
 
-interface Question {
+export interface Question {
   title: string;
   message?: string;
   confirmLabel: string;

@@ -10,6 +10,7 @@ import { IconButton } from "./IconButton";
 interface Props<Typed extends FieldValues, Valid> extends BoundFieldProps<Typed, Valid> {
   /** A date is held as "2026-03-14", a date and time as an ISO instant, and nothing as null. */
   mode?: DateTimeInputProps["mode"];
+  timeZone?: string;
 }
 
 /** A half-typed date is held as "", which every schema refuses, so that it is never saved as no date. */
@@ -22,6 +23,7 @@ export function DateField<Typed extends FieldValues, Valid>({
   control,
   name,
   mode = "date",
+  timeZone,
   ...frame
 }: Props<Typed, Valid>) {
   const {
@@ -33,7 +35,7 @@ export function DateField<Typed extends FieldValues, Valid>({
 
   return (
     <FieldFrame {...frame} ref={ref} box="filled" error={fieldState.error?.message}>
-      <DateTimeInput label={frame.label} mode={mode} value={held ? parseISO(held) : null} onChange={hold} />
+      <DateTimeInput label={frame.label} {...{ mode, timeZone }} value={held ? parseISO(held) : null} onChange={hold} />
       {frame.optional && held ? (
         <IconButton icon={X} label={`Clear ${frame.label}`} onPress={() => hold(null)} />
       ) : null}

@@ -4,6 +4,7 @@ import { useSubmit } from "@/hooks/useSubmit";
 import { Button } from "./Button";
 import { useConfirm } from "./ConfirmDialog";
 import { Notice } from "./Notice";
+import { questionsOnSave } from "./questionsOnSave";
 
 export interface FormProps<Typed extends FieldValues, Valid> {
   form: UseFormReturn<Typed, unknown, Valid>;
@@ -21,7 +22,10 @@ export function useFormFooter<Typed extends FieldValues, Valid>(props: FormProps
   const { isDirty, errors } = useFormState({ control: form.control });
   const blockedReason = useDeletionNotice(isDirty) ?? props.blockedReason;
   const confirm = useConfirm();
-  const save = useSubmit(form, onSubmit);
+  const save = useSubmit(form, async (values) => {
+    for (const question of questionsOnSave(form.control)) if (!(await confirm(question))) return false;
+    return onSubmit(values);
+  });
   const invalid = Object.keys(errors).length > 0 ? "Check the marked fields." : null;
 
   return {

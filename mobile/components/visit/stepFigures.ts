@@ -12,7 +12,8 @@ import { fieldsOf, type VisitState } from "@/services/drying/visitState";
 export function stepFigures(log: JobLog, state: VisitState, step: VisitStep, now: number): Figure[] {
   const { timeZone } = log.job;
   const ownId = state.taken[step.key]?.id;
-  const lastCaption = ({ takenAt }: { takenAt: string }) => `Last, ${formatShortDay(dayOf(takenAt, timeZone))}`;
+  const lastCaption = ({ takenAt }: { takenAt: string }) =>
+    `Last, ${formatShortDay(dayOf(takenAt, timeZone), log.job)}`;
 
   if (step.kind === "point") {
     const { id, dryGoal, dryStandard } = step.point;

@@ -1,11 +1,10 @@
 // Adding, changing and deleting a chamber.
 import { describeContents } from "@restoration/core/drying/deletionLoss";
-import { formatArea } from "@restoration/core/drying/units";
 import type { Chamber } from "@restoration/core/records/chamber";
 import { changedFields, isEmpty } from "@restoration/core/records/changedFields";
 import type { Edit } from "@restoration/core/records/entities";
 import { toInstant } from "@restoration/core/records/fields";
-import { changeOf, correctionEntry, eventEntry, type EditContext } from "../editContext";
+import { correctionEntry, differences, eventEntry, type EditContext } from "../editContext";
 
 type ChamberDetails = Pick<Chamber, "name" | "areaSqm">;
 
@@ -17,13 +16,9 @@ export const addChamber = (context: EditContext, details: ChamberDetails, id = c
 export function changeChamber(context: EditContext, chamber: Chamber, wanted: Partial<ChamberDetails>): Edit[] {
   const fields = changedFields(chamber, wanted);
   if (isEmpty(fields)) return [];
-  const changes = [
-    ...changeOf("name", chamber.name, fields.name, String),
-    ...changeOf("area", chamber.areaSqm, fields.areaSqm, (area) => formatArea(area, context.company.lengthUnit)),
-  ];
   return [
     { entity: "chamber", id: chamber.id, fields },
-    eventEntry(context, "equipment", `Chamber ${chamber.name} changed: ${changes.join("; ")}`),
+    eventEntry(context, "equipment", `Chamber ${chamber.name} changed: ${differences(context, chamber, fields)}`),
   ];
 }
 

@@ -6,7 +6,7 @@ import type { Edit } from "@restoration/core/records/entities";
 import type { Equipment } from "@restoration/core/records/equipment";
 import { toInstant } from "@restoration/core/records/fields";
 import { countOf, equipmentLabels } from "@restoration/core/records/labels";
-import { chamberNameIn, changeOf, correctionEntry, eventEntry, inChamber, type EditContext } from "../editContext";
+import { chamberNameIn, correctionEntry, differences, eventEntry, inChamber, type EditContext } from "../editContext";
 
 type PlacementDetails = Pick<Equipment, "type" | "label" | "placedAt" | "removedAt">;
 type NewUnits = Omit<PlacementDetails, "label"> & { chamberId: string; labels: readonly string[] };
@@ -26,7 +26,7 @@ export function placeEquipment(context: EditContext, { labels, ...shared }: NewU
   const units = `${equipmentLabels[shared.type]}${labels.length > 1 ? ` × ${labels.length}` : ""}${named && ` (${named})`}`;
   return [
     ...labels.map((label) => editOf(context.newId(), { ...shared, label })),
-    eventEntry(context, "equipment", `Placed: ${inChamber(context.log, units, shared.chamberId)}`),
+    eventEntry(context, "equipment", `Placed: ${inChamber(context.log, units, shared.chamberId)}`, shared.placedAt),
   ];
 }
 
@@ -44,6 +44,7 @@ export function moveEquipment(context: EditContext, placement: Equipment, chambe
       context,
       "equipment",
       `Moved: ${placementTitle(context, placement)} to ${chamberNameIn(context.log, chamberId) ?? "another chamber"}`,
+      movedAt,
     ),
   ];
 }
@@ -57,7 +58,7 @@ export function removeEquipment(context: EditContext, placements: readonly Equip
       : `${countOf(placements.length, "unit")} (${placements.map(equipmentName).join(", ")})`;
   return [
     ...placements.map((placement) => editOf(placement.id, { removedAt: notBeforePlacement(time, placement) })),
-    eventEntry(context, "equipment", `Removed: ${removed}`),
+    eventEntry(context, "equipment", `Removed: ${removed}`, time),
   ];
 }
 
@@ -68,13 +69,6 @@ export function correctPlacement(
 ): Edit[] {
   const fields = changedFields(placement, wanted);
   if (isEmpty(fields)) return [];
-  const time = (instant: string) => formatDateTime(instant, context.log.job.timeZone);
-  const changes = [
-    ...changeOf("type", placement.type, fields.type, (type) => equipmentLabels[type]),
-    ...changeOf("identifier", placement.label, fields.label, String),
-    ...changeOf("placed", placement.placedAt, fields.placedAt, time),
-    ...changeOf("removed", placement.removedAt, fields.removedAt, time),
-  ];
   // Type and identifier belong to the unit, in whichever chambers it has stood.
   const elsewhere = context.log.equipment
     .filter((other) => other.id !== placement.id && unitIdOf(other) === unitIdOf(placement))
@@ -86,7 +80,11 @@ export function correctPlacement(
   return [
     editOf(placement.id, fields),
     ...elsewhere,
-    entry(context, "equipment", `${placementTitle(context, placement)} changed: ${changes.join("; ")}`),
+    entry(
+      context,
+      "equipment",
+      `${placementTitle(context, placement)} changed: ${differences(context, placement, fields)}`,
+    ),
   ];
 }
 

@@ -6,7 +6,7 @@ import type { Edit } from "@restoration/core/records/entities";
 import { toInstant } from "@restoration/core/records/fields";
 import type { JobLog } from "@restoration/core/records/jobLog";
 import type { ReadingPoint } from "@restoration/core/records/readingPoint";
-import { changeOf, correctionEntry, eventEntry, inChamber, type EditContext } from "../editContext";
+import { correctionEntry, differences, eventEntry, inChamber, type EditContext } from "../editContext";
 
 export type PointDetails = Pick<ReadingPoint, "name" | "material" | "dryGoal" | "dryStandard">;
 export type NewPoint = PointDetails & Pick<ReadingPoint, "chamberId" | "scale">;
@@ -18,7 +18,7 @@ export const addPoint = (context: EditContext, point: NewPoint, id = context.new
   { entity: "readingPoint", id, fields: point },
   eventEntry(
     context,
-    "reading",
+    "point",
     `Point added: ${pointTitle(context.log, point)}, dry goal ${formatMoisture(point.dryGoal, point.scale)}`,
   ),
 ];
@@ -26,24 +26,17 @@ export const addPoint = (context: EditContext, point: NewPoint, id = context.new
 export function changePoint(context: EditContext, point: ReadingPoint, wanted: Partial<PointDetails>): Edit[] {
   const fields = changedFields(point, wanted);
   if (isEmpty(fields)) return [];
-  const moisture = (value: number) => formatMoisture(value, point.scale);
-  const changes = [
-    ...changeOf("name", point.name, fields.name, String),
-    ...changeOf("material", point.material, fields.material, String),
-    ...changeOf("dry goal", point.dryGoal, fields.dryGoal, moisture),
-    ...changeOf("dry standard", point.dryStandard, fields.dryStandard, moisture),
-  ];
   const altersFigure = fields.dryGoal !== undefined || (fields.dryStandard !== undefined && point.dryStandard !== null);
   const entry = altersFigure ? correctionEntry : eventEntry;
   return [
     { entity: "readingPoint", id: point.id, fields },
-    entry(context, "reading", `${pointTitle(context.log, point)} changed: ${changes.join("; ")}`),
+    entry(context, "point", `${pointTitle(context.log, point)} changed: ${differences(context, point, fields)}`),
   ];
 }
 
 export const setPointRetired = (context: EditContext, point: ReadingPoint, retired: boolean): Edit[] => [
   { entity: "readingPoint", id: point.id, fields: { retiredAt: retired ? toInstant(context.now) : null } },
-  eventEntry(context, "reading", `Point ${retired ? "retired" : "back in use"}: ${pointTitle(context.log, point)}`),
+  eventEntry(context, "point", `Point ${retired ? "retired" : "back in use"}: ${pointTitle(context.log, point)}`),
 ];
 
 export function deletePoint(context: EditContext, point: ReadingPoint): Edit[] {
@@ -51,6 +44,6 @@ export function deletePoint(context: EditContext, point: ReadingPoint): Edit[] {
   const text = `Point deleted: ${pointTitle(context.log, point)}`;
   return [
     { entity: "readingPoint", id: point.id, fields: { deletedAt: toInstant(context.now) } },
-    contents ? correctionEntry(context, "reading", `${text}, with ${contents}`) : eventEntry(context, "reading", text),
+    contents ? correctionEntry(context, "point", `${text}, with ${contents}`) : eventEntry(context, "point", text),
   ];
 }

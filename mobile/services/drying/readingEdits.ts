@@ -8,7 +8,7 @@ import { toInstant } from "@restoration/core/records/fields";
 import { airPlaceLabels } from "@restoration/core/records/labels";
 import type { Reading } from "@restoration/core/records/reading";
 import type { ReadingPoint } from "@restoration/core/records/readingPoint";
-import { chamberNameIn, changeOf, correctionEntry, eventEntry, inChamber, type EditContext } from "../editContext";
+import { correctionEntry, differences, eventEntry, inChamber, type EditContext } from "../editContext";
 import { pointTitle } from "./pointEdits";
 
 type AirFigures = Pick<Reading, "tempC" | "rhPct" | "takenAt">;
@@ -18,22 +18,13 @@ type ReadPoint = Pick<ReadingPoint, "id" | "name" | "chamberId" | "scale">;
 
 const timeAt = ({ log }: EditContext, time: string) => formatDateTime(time, log.job.timeZone);
 
-const airChanges = (context: EditContext, before: AirFigures, after: Partial<AirFigures>) => [
-  ...changeOf("temperature", before.tempC, after.tempC, (tempC) => formatTemperature(tempC, context.company.tempUnit)),
-  ...changeOf("RH", before.rhPct, after.rhPct, formatHumidity),
-  ...changeOf("time", before.takenAt, after.takenAt, (time) => timeAt(context, time)),
-];
-
-/** A reading entered long after it was taken says so. */
-const backdating = (context: EditContext, takenAt: string) =>
-  context.now - Date.parse(takenAt) > 15 * 60_000 ? `, taken ${timeAt(context, takenAt)}` : "";
-
 export const addReading = (context: EditContext, point: ReadPoint, details: ReadingDetails): Edit[] => [
   { entity: "reading", id: context.newId(), fields: { pointId: point.id, ...details } },
   eventEntry(
     context,
     "reading",
-    `Reading at ${pointTitle(context.log, point)}: ${formatMoisture(details.value, point.scale)}${backdating(context, details.takenAt)}`,
+    `Reading at ${pointTitle(context.log, point)}: ${formatMoisture(details.value, point.scale)}`,
+    details.takenAt,
   ),
 ];
 
@@ -48,13 +39,13 @@ export function correctReading(
 ): Edit[] {
   const fields = changedFields(reading, wanted);
   if (isEmpty(fields)) return [];
-  const changes = [
-    ...changeOf("value", reading.value, fields.value, (value) => formatMoisture(value, point.scale)),
-    ...airChanges(context, reading, fields),
-  ];
   return [
     { entity: "reading", id: reading.id, fields },
-    correctionEntry(context, "reading", `${readingTitle(context, point, reading)} corrected: ${changes.join("; ")}`),
+    correctionEntry(
+      context,
+      "reading",
+      `${readingTitle(context, point, reading)} corrected: ${differences(context, reading, fields)}`,
+    ),
   ];
 }
 
@@ -75,25 +66,16 @@ const airFigures = ({ company }: EditContext, { tempC, rhPct }: AirDetails) =>
 
 export const addAirReading = (context: EditContext, details: AirDetails): Edit[] => [
   { entity: "airReading", id: context.newId(), fields: { jobId: context.log.job.id, ...details } },
-  eventEntry(
-    context,
-    "reading",
-    `${airTitle(context, details)}: ${airFigures(context, details)}${backdating(context, details.takenAt)}`,
-  ),
+  eventEntry(context, "reading", `${airTitle(context, details)}: ${airFigures(context, details)}`, details.takenAt),
 ];
 
 export function correctAirReading(context: EditContext, reading: AirReading, wanted: Partial<AirDetails>): Edit[] {
   const fields = changedFields(reading, wanted);
   if (isEmpty(fields)) return [];
-  const changes = [
-    ...changeOf("place", reading.place, fields.place, (place) => airPlaceLabels[place]),
-    ...changeOf("chamber", reading.chamberId, fields.chamberId, (id) => chamberNameIn(context.log, id) ?? "none"),
-    ...airChanges(context, reading, fields),
-  ];
   const title = `${airTitle(context, reading)}, ${timeAt(context, reading.takenAt)}`;
   return [
     { entity: "airReading", id: reading.id, fields },
-    correctionEntry(context, "reading", `${title}, corrected: ${changes.join("; ")}`),
+    correctionEntry(context, "reading", `${title}, corrected: ${differences(context, reading, fields)}`),
   ];
 }
 

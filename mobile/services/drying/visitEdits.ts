@@ -35,10 +35,10 @@ export function enterStep(
   return [{ entity: "airReading", id: context.newId(), fields: { ...where, tempC, rhPct, takenAt } }];
 }
 
-export const visitStarted = (context: EditContext) => eventEntry(context, "reading", "Visit started");
+export const visitStarted = (context: EditContext) => eventEntry(context, "visit", "Visit started");
 
 export function visitFinished(context: EditContext, taken: readonly Taken[]) {
   const moisture = taken.filter(({ entity }) => entity === "reading").length;
   const counts = `${countOf(moisture, "moisture reading")}, ${countOf(taken.length - moisture, "air reading")}`;
-  return eventEntry(context, "reading", `Visit finished: ${counts}`);
+  return eventEntry(context, "visit", `Visit finished: ${counts}`);
 }

@@ -17,7 +17,7 @@ export const addJob = (
   id = context.newId(),
 ): Edit[] => [
   { entity: "job", id, fields },
-  activityEntry(context, { jobId: id, kind: "created", text: "Job created" }),
+  activityEntry(context, { jobId: id, topic: "created", text: "Job created" }),
 ];
 
 export function changeJob(context: EditContext, details: JobDetails, startedFrom: Partial<JobDetails>): Edit[] {

@@ -79,7 +79,7 @@ export function createCapture(dependencies: PhotoDependencies) {
     const text = `Added ${countOf(savedIds.length, "photo")}`;
     const isWorthNoting = savedIds.length > 0 && (await liveJob(jobId));
     await database.write(async (tx) => {
-      const entry = activityEntry({ now: savedAt, newId }, { jobId, kind: "photo", text });
+      const entry = activityEntry({ now: savedAt, newId }, { jobId, topic: "photo", text });
       if (isWorthNoting) await records.saveWithin(tx, [entry]);
       await openBatch.clear(tx.db);
     });

@@ -66,7 +66,7 @@ export function createReportService(dependencies: Dependencies) {
     const about = { title: printed.title, author: data.company.name, at: new Date(data.generatedAt) };
     const bytes = await printing.joinParts(printed.parts, about);
     const report = { id: newId(), jobId, generatedAt: toInstant(data.generatedAt) };
-    const entry = activityEntry({ now: clock.now(), newId }, { jobId, kind: "report", text: "Report generated" });
+    const entry = activityEntry({ now: clock.now(), newId }, { jobId, topic: "report", text: "Report generated" });
     const sha256 = await reportFiles.keep({ ...report, bytes }, (tx) => records.saveWithin(tx, [entry]));
     return { ...report, sha256 };
   }

@@ -19,7 +19,7 @@ export const wordingFor = ({ jobId }: QueueEntry, find: FindRecord, units: Units
 export function describeChange(entry: QueueEntry, find: FindRecord, units: Units) {
   const { sequence, change, creates } = entry;
   const { edit, madeAt } = asShown(change);
-  const { noun, defaults } = kindOf(edit.entity);
+  const { noun, defaults, times } = kindOf(edit.entity);
   const fields: Fields = edit.fields;
   const context = wordingFor(entry, find, units);
   // A removed member's phone holds an edit without its record.
@@ -27,7 +27,9 @@ export function describeChange(entry: QueueEntry, find: FindRecord, units: Units
   const name = context.titleOf(edit.id);
   const verb = creates ? "New" : edit.fields.deletedAt ? "Deleted" : "Edited";
 
-  const goesWithoutSaying = (field: string) => creates && (fields[field] === defaults[field] || fields[field] === name);
+  const isStamped = (field: string) => times?.[field] === "stamped" && !change.picked?.includes(field);
+  const goesWithoutSaying = (field: string) =>
+    creates && (isStamped(field) || fields[field] === defaults[field] || fields[field] === name);
   const told = describeFields(record, fields, context).filter(({ field }) => !goesWithoutSaying(field));
   return {
     sequence,

@@ -27,6 +27,7 @@ export function movableAmong(entries: readonly QueueEntry[]) {
 }
 
 type MadeAt = Pick<QueuedChange, "updatedAt" | "clock">;
+type Copied = Pick<QueuedChange, "entity" | "id" | "picked"> & { fields: object };
 
 class Move {
   readonly changes: QueuedChange[] = [];
@@ -49,7 +50,7 @@ class Move {
     if (!creates && this.changes.some((made) => made.id === id)) this.copy(change, change);
   }
 
-  private copy({ entity, id, fields }: { entity: string; id: string; fields: object }, { updatedAt, clock }: MadeAt) {
+  private copy({ entity, id, fields, picked }: Copied, { updatedAt, clock }: MadeAt) {
     const moved: Record<string, unknown> = { ...fields };
     const stamp = { updatedAt, clock };
     if (moved.jobId) moved.jobId = this.log.job.id;
@@ -60,7 +61,7 @@ class Move {
     }
     const newId = this.newIds.get(id) ?? this.newId();
     this.newIds.set(id, newId);
-    this.changes.push({ ...stamp, changeId: this.newId(), entity, id: newId, fields: moved } as QueuedChange);
+    this.changes.push({ ...stamp, changeId: this.newId(), entity, id: newId, fields: moved, picked } as QueuedChange);
   }
 
   private unitInJob(unitId: string) {

@@ -66,7 +66,9 @@ export async function describeRefusedDeletion(db: Queries, entry: QueueEntry, un
       revision === undefined || (row.stamps?.[field]?.revision ?? 0) > revision;
     const name = context.titleOf(row.id);
     const told = describeFields(row, row, context).filter(
-      (each) => isNews(each) && (revision !== undefined || each.text !== "none"),
+      (each) =>
+        isNews(each) &&
+        (revision !== undefined || (each.text !== "none" && kindOf(row.entity).times?.[each.field] !== "stamped")),
     );
     return {
       sequence: index,

@@ -40,8 +40,8 @@ test("a correction gives the old and new figures in the company's units and the 
   );
   expect(correctionsIn(log)).toEqual([
     "North wall in Kitchen changed: dry goal from 15 % WME to 16 % WME",
-    "Reading of Jan 5, 2026, 4:00 PM at North wall in Kitchen corrected: value from 41 % WME to 14 % WME; " +
-      "temperature from 68 °F to 77 °F; RH from none to 40%; time from Jan 5, 2026, 4:00 PM to Jan 4, 2026, 9:00 AM",
+    "Reading of Jan 5, 2026, 4:00 PM at North wall in Kitchen corrected: moisture from 41 % WME to 14 % WME; " +
+      "temperature from 68 °F to 77 °F; humidity from none to 40%; time from Jan 5, 2026, 4:00 PM to Jan 4, 2026, 9:00 AM",
   ]);
 });
 

@@ -91,7 +91,7 @@ test("going back corrects the reading, and Next returns to where the visit was",
   await visit.flush();
   expect(nameOf(stepOf(visit))).toBe("East wall");
   expect(valuesIn(await phone.log())).toEqual([[14], [22], []]);
-  expect(correctionsIn(await phone.log())).toEqual([expect.stringContaining("value from 41 % WME to 14 % WME")]);
+  expect(correctionsIn(await phone.log())).toEqual([expect.stringContaining("moisture from 41 % WME to 14 % WME")]);
 });
 
 test("a slip fixed before it is stored makes one reading", async () => {
@@ -113,7 +113,7 @@ test("fixing the humidity leaves the temperature exactly as it was", async () =>
   await visit.flush();
   const log = await phone.log();
   expect(log.airReadings).toMatchObject([{ tempC: ((70.123 - 32) * 5) / 9, rhPct: 45 }]);
-  expect(correctionsIn(log)).toEqual([expect.stringMatching(/corrected: RH from 55% to 45%$/)]);
+  expect(correctionsIn(log)).toEqual([expect.stringMatching(/corrected: humidity from 55% to 45%$/)]);
 });
 
 test("killed at any statement, it resumes at the first point with no reading", async () => {

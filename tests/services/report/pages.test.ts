@@ -1,6 +1,6 @@
 // Three whole reports, made by the app's services and read back as PDFs. REPORTS names a folder to keep them in.
 import { mkdir, writeFile } from "node:fs/promises";
-import { dayOf, formatShortDay, formatTime } from "@restoration/core/drying/calendar";
+import { dayOf, formatMonthDay, formatTime } from "@restoration/core/drying/calendar";
 import { assembleJobLog } from "@restoration/core/records/jobLog";
 import { pageMargins } from "@restoration/core/report/paper";
 import { signUpOwner } from "@restoration/server/testing/accounts";
@@ -62,7 +62,7 @@ function expectEveryReading(report) {
   const { job, points, readings } = report.log;
   const names = new Map(points.map(({ id, name }) => [id, name.slice(0, 10).trim()]));
   const expected = readings.map(({ pointId, takenAt, value }) =>
-    [names.get(pointId), formatShortDay(dayOf(takenAt, job.timeZone)), formatTime(takenAt, job.timeZone), value].join(),
+    [names.get(pointId), formatMonthDay(dayOf(takenAt, job.timeZone)), formatTime(takenAt, job.timeZone), value].join(),
   );
   expect(gridCells(report, [...names.values()]).sort()).toEqual(expected.sort());
 }

@@ -1,4 +1,5 @@
 import { expect, test, vi } from "vitest";
+import { withPicked } from "@/services/editContext";
 import { edited, made, withCrews } from "./crew";
 
 const newCrew = withCrews();
@@ -115,3 +116,44 @@ test("a phone a year slow can remove equipment that a colleague placed, and a da
   expect(rows[unit.id]).toMatchObject({ placedAt: unit.fields.placedAt, removedAt: near(server.now()) });
   expect(rows[backdated.id].takenAt).toBe(yesterday);
 });
+
+const lastMinuteOf = (time) => new Date(Math.floor(time / (24 * hour)) * 24 * hour - 60_000).toISOString();
+
+test.each([-120_000, 5_000, 3 * hour, year, -year])(
+  "a picked time is stored as picked by a phone %d ms out",
+  async (wrongBy) => {
+    const { server, van, chamber, point, settle } = await newCrew();
+    van.wrongBy = wrongBy;
+    await van.sync();
+    const [lateLastNight, justNow] = [lastMinuteOf(server.now()), new Date(server.now() - 200_123).toISOString()];
+    const reading = made("reading", { pointId: point.id, value: 20, takenAt: justNow });
+    const unit = made("equipment", {
+      chamberId: chamber.id,
+      type: "heater",
+      placedAt: lateLastNight,
+      removedAt: van.nowText(),
+    });
+    await van.save(...withPicked([reading, unit], [lateLastNight, justNow]));
+    expect((await van.find(reading)).takenAt).toBe(justNow);
+
+    const rows = await settle(van);
+    expect(rows[reading.id].takenAt).toBe(justNow);
+    expect(rows[unit.id]).toMatchObject({ placedAt: lateLastNight, removedAt: near(server.now()) });
+  },
+);
+
+test.each([-120_000, 5_000])(
+  "an edit that says nothing of picking, %d ms out, keeps a time on the minute",
+  async (wrongBy) => {
+    const { server, van, point, settle } = await newCrew();
+    van.wrongBy = wrongBy;
+    const times = [
+      lastMinuteOf(server.now() - 24 * hour),
+      new Date(server.now() - (server.now() % hour) - hour).toISOString(),
+    ];
+    const readings = times.map((takenAt) => made("reading", { pointId: point.id, value: 20, takenAt }));
+    await van.save(...readings);
+    const rows = await settle(van);
+    expect(readings.map(({ id }) => rows[id].takenAt)).toEqual(times);
+  },
+);
