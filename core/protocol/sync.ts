@@ -85,7 +85,7 @@ const isRow = (row: unknown): row is SyncedRecord =>
   typeof row.entity === "string";
 
 // Rows pass through untouched: a seal covers their exact form, and a newer server's fields must be kept.
-const rowList = z
+export const rowList = z
   .custom<SyncedRecord[]>((rows) => Array.isArray(rows) && rows.every(isRow))
   .meta({ type: "array", items: { type: "object", required: ["entity", "id"] } });
 

@@ -48,6 +48,7 @@ export const activityEntity = defineEntity({
   list: { name: "activities", by: "at" },
   times: { at: "stamped" },
   author: "userId",
+  staysInJob: ({ kind }) => kind === "created" || kind === "report" || kind === "unlock",
   passesLock: ({ kind }) => kind === "report",
   wording: { text: "Note" },
 });

@@ -16,6 +16,7 @@ export const chamberEntity = defineEntity({
   owned: {},
   parents: { jobId: "job" },
   list: { name: "chambers", by: "createdAt" },
+  samePlace: ["name"],
   title: ({ name }) => name,
   wording: { name: "Name", areaSqm: ["Area", (area, { lengthUnit }) => formatArea(area, lengthUnit)] },
 });

@@ -57,6 +57,10 @@ interface Rules<Stored, Written> {
   inTombstone?: readonly FieldName<Stored>[];
   /** Once one of these has a value, it keeps it. */
   fixed?: readonly FieldName<Stored>[];
+  /** Marks a place. Work that is moved joins the new job's own if they agree in these, and otherwise brings it along. */
+  samePlace?: readonly FieldName<Stored>[];
+  /** A new one that would be untrue of any other job, and so cannot be moved. */
+  staysInJob?(fields: Partial<Written>): boolean;
   /** The field that the server fills with the user who made it. */
   author?: FieldName<Stored>;
   /** Its bytes travel apart from it. The server sets `keyField` once it has them. */

@@ -32,6 +32,7 @@ export const readingPointEntity = defineEntity({
   parents: { chamberId: "chamber" },
   list: { name: "points", by: "createdAt" },
   times: { retiredAt: "either" },
+  samePlace: ["name", "material", "scale", "dryGoal", "retiredAt"],
   fromCompany: ({ moistureScale: scale }) => ({ scale }),
   problem: ({ dryGoal, dryStandard, scale }) =>
     scaleProblem("dryGoal", dryGoal, scale) ?? scaleProblem("dryStandard", dryStandard, scale),

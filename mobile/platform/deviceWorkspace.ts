@@ -43,11 +43,17 @@ export async function openDeviceWorkspace(identity: Identity, api: Api): Promise
   };
 }
 
+/** Its database and files alone, with no services. */
+export const openStoredWork = async (membership: Membership) => ({
+  database: await LocalDatabase.open(await openSqlite(databaseName(membership))),
+  files: openFileStore(membership),
+});
+
 export async function dropDeviceSyncedData(membership: Membership) {
-  const database = await LocalDatabase.open(await openSqlite(databaseName(membership)));
+  const { database, files } = await openStoredWork(membership);
   try {
     await dropSyncedData(database);
-    await dropSyncedFiles(database, openFileStore(membership), membership.companyId);
+    await dropSyncedFiles(database, files, membership.companyId);
     return await database.read(countUnsent);
   } finally {
     await database.close();

@@ -17,6 +17,7 @@ import { List } from "@/components/shared/List";
 import { Notice } from "@/components/shared/Notice";
 import { Page, useListPadding } from "@/components/shared/Page";
 import { SearchBox } from "@/components/shared/SearchBox";
+import { EarlierWorkNotice } from "@/components/sync/EarlierWorkNotice";
 import { PullProgress } from "@/components/sync/PullProgress";
 import { SyncIcon } from "@/components/sync/SyncIcon";
 import { space } from "@/constants/theme";
@@ -80,6 +81,7 @@ export function JobsScreen({ navigation, route }: ScreenProps<"Jobs">) {
         action={{ label: "Dismiss", onPress: forgetDeleted }}
       />
       <CaptureRecoveryNotice />
+      <EarlierWorkNotice />
       {!pullComplete && (
         <View style={styles.pull}>
           <PullProgress />

@@ -1,22 +1,35 @@
 // The app's one session and the workspace that follows it, shared by the screens and the background task.
 import { apiAddress } from "@/platform/apiAddress";
 import { reportError } from "@/platform/crashReports";
-import { dropDeviceSyncedData, eraseDeviceWorkspace, openDeviceWorkspace } from "@/platform/deviceWorkspace";
-import { tokenVault } from "@/platform/tokenVault";
+import {
+  dropDeviceSyncedData,
+  eraseDeviceWorkspace,
+  openDeviceWorkspace,
+  openStoredWork,
+} from "@/platform/deviceWorkspace";
+import { tokenVault, workspaceListVault } from "@/platform/tokenVault";
+import { createEarlierWork } from "@/services/session/createEarlierWork";
 import { createSession } from "@/services/session/createSession";
 import { createWorkspaceHost } from "@/services/session/createWorkspaceHost";
 import { systemClock } from "@/services/systemClock";
 
 function createAppSession() {
   const session = createSession({ baseUrl: apiAddress, fetch, vault: tokenVault, clock: systemClock, reportError });
-  const workspaces = createWorkspaceHost({
+  const earlierWork = createEarlierWork({
     session,
-    open: openDeviceWorkspace,
-    dropSynced: dropDeviceSyncedData,
+    list: workspaceListVault,
+    openStored: openStoredWork,
     erase: eraseDeviceWorkspace,
     reportError,
   });
-  return { session, workspaces };
+  const workspaces = createWorkspaceHost({
+    session,
+    open: (identity, api) => openDeviceWorkspace(identity, api).then(earlierWork.follow),
+    dropSynced: dropDeviceSyncedData,
+    erase: earlierWork.erase,
+    reportError,
+  });
+  return { session, workspaces, earlierWork };
 }
 
 let created: ReturnType<typeof createAppSession> | undefined;

@@ -32,7 +32,7 @@ export function createCompany(context: ServerContext, userId: string, details: C
   });
   return context.db.transaction(async (tx) => {
     const { email } = await lockUser(tx, userId);
-    await createCompanyCounter(tx, id);
+    await createCompanyCounter(context, tx, id);
     await inCompanyCommit(tx, id, async (commit) => {
       await commit.write([company]);
       await addMember(context, commit, { id: randomUUID(), userId, email, role: "owner" });

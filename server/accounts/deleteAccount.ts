@@ -16,9 +16,11 @@ import { readHolder } from "./tokens";
 
 const hashOfId = (context: ServerContext, userId: string) => keyedHash(context, "deletedUser", userId);
 
-async function blankAddress(context: ServerContext, commit: CompanyCommit, userId: string) {
+/** By address too: work from before a restore can name the same person under an earlier id. */
+async function blankAddress(context: ServerContext, commit: CompanyCommit, userId: string, email: string) {
   for (const member of await listRecords(commit.tx, commit.companyId, "member", null)) {
-    if (member.userId === userId) await editMemberRecord(context, commit, member.id, { email: "" });
+    const isTheirs = member.userId === userId || (member.deletedAt !== null && member.email === email);
+    if (isTheirs) await editMemberRecord(context, commit, member.id, { email: "" });
   }
 }
 
@@ -43,7 +45,7 @@ export async function removeAccount(context: ServerContext, userId: string) {
     const { companyId } = formerMemberships;
     const left = tx.select({ companyId }).from(formerMemberships).where(eq(formerMemberships.userId, userId));
     for (const company of await tx.select().from(companyCounters).where(inArray(companyCounters.companyId, left))) {
-      await inCompanyCommit(tx, company.companyId, (commit) => blankAddress(context, commit, userId));
+      await inCompanyCommit(tx, company.companyId, (commit) => blankAddress(context, commit, userId, email));
     }
     await spendProofs(tx, email);
     await tx

@@ -53,14 +53,20 @@ export async function rememberDepartures(tx: Database, departed: readonly Member
   if (rows.length > 0) await tx.insert(formerMemberships).values(rows).onConflictDoNothing();
 }
 
-/** The record stays, deleted, so that the member's work keeps their name. An invitation has no work to name. */
-export async function removeMember(context: ServerContext, commit: CompanyCommit, id: string) {
+/** The caller writes the member's record. */
+export async function endMembership(commit: CompanyCommit, id: string) {
   const ofCompany = and(eq(memberships.id, id), eq(memberships.companyId, commit.companyId));
   const [removed] = await commit.tx.delete(memberships).where(ofCompany).returning();
   if (!removed) throw new AppError("not_found", "That person is no longer a member");
   if (removed.role === "owner") throw new AppError("conflict", "The owner cannot be removed");
 
   await rememberDepartures(commit.tx, [removed]);
+  return removed;
+}
+
+/** The record stays, deleted, so that the member's work keeps their name. An invitation has no work to name. */
+export async function removeMember(context: ServerContext, commit: CompanyCommit, id: string) {
+  const removed = await endMembership(commit, id);
   const email = removed.userId ? removed.email : "";
   await editMemberRecord(context, commit, id, { email, deletedAt: toInstant(context.now()) });
 }

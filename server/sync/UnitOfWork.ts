@@ -135,7 +135,8 @@ export class UnitOfWork {
   private async markGone() {
     const { tx, companyId } = this.commit;
     const hidden = this.rows().filter(({ id }) => this.isHidden(id));
-    for (const [gone, rows] of [["deleted", this.deleted] as const, ["hidden", hidden] as const]) {
+    const deleted = this.deleted.filter(({ entity }) => leavesTombstone(entity));
+    for (const [gone, rows] of [["deleted", deleted] as const, ["hidden", hidden] as const]) {
       if (rows.length === 0) continue;
       const isListed = sql`${records.id} = any(${`{${rows.map(({ id }) => id).join()}}`}::uuid[])`;
       await tx

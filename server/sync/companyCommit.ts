@@ -4,10 +4,11 @@ import { AppError } from "@restoration/core/protocol/errors";
 import { jobIdOf, type SyncedRecord } from "@restoration/core/records/entities";
 import { eq, sql } from "drizzle-orm";
 import { PgTransaction } from "drizzle-orm/pg-core";
+import type { ServerContext } from "../context";
 import type { Database } from "../database/openDatabase";
 import { liftStatementTimeout } from "../database/openPool";
 import { createTurns } from "../http/turns";
-import { sealedText } from "./seals";
+import { sealedText, sealKeyFor } from "./seals";
 import { commits, companyCounters, records, sealKeys, type RecordHistory } from "./tables";
 
 export interface CompanyCommit {
@@ -28,9 +29,9 @@ export interface SyncCommit extends CompanyCommit {
   store(entries: readonly { row: SyncedRecord; history?: RecordHistory; number?: number | null }[]): Promise<string[]>;
 }
 
-export async function createCompanyCounter(tx: Database, companyId: string) {
+export async function createCompanyCounter(context: ServerContext, tx: Database, companyId: string) {
   await tx.insert(companyCounters).values({ companyId });
-  await tx.insert(sealKeys).values({ companyId, key: randomBytes(32).toString("base64url") });
+  await tx.insert(sealKeys).values({ companyId, key: sealKeyFor(context, companyId) });
 }
 
 /** The counter goes first, so that a writer still at work finishes and no other can start. */

@@ -30,7 +30,7 @@ function withLaterFields(current: Row, recovered: Row): Row {
 
 export function recoverRow(judging: Judging, sealed: Row) {
   const { unit } = judging;
-  // A member stands for an account, which cannot be made from a row.
+  // A member stands for an account, and is left to `recoverMembers`.
   if (sealed.entity === "member") return;
   const recovered = withDefaults(sealed);
   const current = unit.find(recovered.id);

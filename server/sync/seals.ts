@@ -1,8 +1,13 @@
 // Every row carries a seal, so that after a restore a phone can hand it back, author and all, but cannot alter it.
 import { hash, timingSafeEqual } from "node:crypto";
 import type { Row } from "@restoration/core/sync/fieldVersions";
+import { keyedHash } from "../accounts/keyedHash";
+import type { ServerContext } from "../context";
 
 const sealLength = 16;
+
+/** Not random, so that the rows of a company that a restore has lost can still be checked. */
+export const sealKeyFor = (context: ServerContext, companyId: string) => keyedHash(context, "seals", companyId);
 
 /** The row as JSON, with its seal as the last key. */
 export function sealedText(row: Row, key: string) {

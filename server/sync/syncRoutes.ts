@@ -1,5 +1,6 @@
 import { constants } from "node:zlib";
 import compress from "@fastify/compress";
+import { earlierWorkEndpoint } from "@restoration/core/protocol/earlierWork";
 import { syncEndpoint } from "@restoration/core/protocol/sync";
 import { limits } from "@restoration/core/records/limits";
 import type { FastifyInstance } from "fastify";
@@ -7,6 +8,7 @@ import { addRoute } from "../http/addRoute";
 import { holdsTooManyValues } from "../http/holdsTooManyValues";
 import { reconcileRecovered } from "../media/reconcile";
 import { exchange, tooManyChanges } from "./exchange";
+import { belongsHere } from "./lostCompanies";
 
 /** More than the largest record has, with the version of each of its fields. */
 const valuesPerChange = 150;
@@ -36,4 +38,7 @@ export async function syncRoutes(app: FastifyInstance) {
     },
     { bodyLimit: limits.syncBytes },
   );
+  addRoute(app, earlierWorkEndpoint, async ({ caller, body }) => ({
+    belongsHere: await belongsHere(context, caller, body),
+  }));
 }

@@ -19,6 +19,13 @@ export const sealKeys = pgTable("seal_keys", {
   key: text("key").notNull(),
 });
 
+/** Companies that a restore lost, whose sealed rows this company takes as its own. */
+export const lostCompanies = pgTable(
+  "lost_companies",
+  { companyId: companyId(), lostId: uuid("lost_id").notNull() },
+  (table) => [primaryKey({ columns: [table.companyId, table.lostId] })],
+);
+
 /** A random tag for each value that the counter has stood at. After a restore the numbers repeat; the tags do not. */
 export const commits = pgTable(
   "commits",

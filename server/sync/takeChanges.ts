@@ -2,7 +2,9 @@
 import type { ChangeResult, SyncRequest } from "@restoration/core/protocol/sync";
 import { Refusal } from "@restoration/core/records/applyEdit";
 import { deletedAbove } from "@restoration/core/records/deletion";
+import { recordId } from "@restoration/core/records/fields";
 import { referencesOf } from "@restoration/core/records/lineage";
+import { recoverMembers } from "../accounts/recoverMembers";
 import { recoverUnlocks } from "../billing/recoverUnlocks";
 import type { ServerContext } from "../context";
 import type { SyncCommit } from "./companyCommit";
@@ -10,10 +12,10 @@ import { UnitOfWork } from "./UnitOfWork";
 import { judgeChange } from "./judgeChange";
 import { mayRecover } from "./judgeDeletion";
 import type { Judging, Verdict } from "./judging";
+import { genuineAmong } from "./lostCompanies";
 import type { MalformedChange, ReadChange } from "./readChanges";
 import { readPage } from "./readPage";
 import { recoverRow } from "./recoverRow";
-import { isSealed } from "./seals";
 
 type Changes = readonly (ReadChange | MalformedChange)[];
 
@@ -50,15 +52,18 @@ export async function takeChanges(
   changes: Changes,
   terms: Omit<Judging, "unit" | "openJobs" | "verdicts">,
 ) {
-  const { tx, companyId, sealKey, startNumber } = commit;
-  const genuine = recovered.filter((row) => isSealed(row, sealKey));
+  const { tx, companyId, startNumber } = commit;
+  const genuine = await genuineAmong(context, commit, recovered);
+  const members = genuine.filter((row) => row.entity === "member");
   const edits = changes.flatMap((change) => ("edit" in change ? change.edit : []));
-  const touched = new Set([...genuine, ...edits].map(({ id }) => id));
+  // A row that is not taken back is answered too, so that the phone can tell what of it is lost.
+  const offeredIds = recovered.flatMap(({ id }) => recordId.safeParse(id).data ?? []);
+  const touched = new Set([...offeredIds, ...edits.map(({ id }) => id)]);
 
   const unit = new UnitOfWork(commit);
   const described = changes.flatMap((change) => ("edit" in change && change.describes) || []).map(({ id }) => id);
   const named = [...genuine, ...edits.map(({ fields }) => fields)].flatMap(referencesOf);
-  await unit.load([companyId, ...touched, ...named, ...described]);
+  await unit.load([companyId, ...touched, ...named, ...described, ...members.flatMap(({ userId }) => userId ?? [])]);
   await unit.loadUnder([
     ...edits.flatMap(({ id, fields }) => (fields.deletedAt && unit.find(id)) || []),
     ...genuine.filter((row) => row.deletedAt ?? deletedAbove(row, unit.find)),
@@ -67,6 +72,7 @@ export async function takeChanges(
   const judging: Judging = { ...terms, unit, openJobs: new Set(), verdicts: new Map() };
   const offered = new Map(genuine.map((row) => [row.id, row]));
   for (const row of genuine) if (mayRecover(unit, row, offered)) recoverRow(judging, row);
+  await recoverMembers(commit, unit, members, terms.now);
   await recoverUnlocks(
     context,
     commit,

@@ -48,6 +48,11 @@ export const expectations = {
     ({ jobId }) => ({ body: { cursor: null, changes: [changeOf("job", { notes: "Mine now" }, jobId)] } }),
   ],
 
+  "POST /sync/earlier-work": [
+    members("ok"),
+    () => ({ body: { email: sampleEmail(), companyId: randomUUID(), owners: [] } }),
+  ],
+
   "PUT /photos/{id}": [members("not_found"), ({ photoId, jpeg }) => ({ id: photoId, body: jpeg, type: "image/jpeg" })],
   "GET /photos/{id}": [members("not_found"), ({ photoId }) => ({ id: photoId })],
   "GET /photos/{id}/thumbnail": [members("not_found"), ({ photoId }) => ({ id: photoId })],

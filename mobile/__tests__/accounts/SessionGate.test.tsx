@@ -8,9 +8,16 @@ import { tokenVault } from "@/platform/tokenVault";
 import { appSession } from "@/stores/appSession";
 
 jest.mock("@/platform/links", () => ({ watchLinks: jest.fn(), openInApp: null }));
-jest.mock("@/platform/tokenVault", () => ({ tokenVault: { read: jest.fn(), write: jest.fn() } }));
+jest.mock("@/platform/tokenVault", () => ({
+  tokenVault: { read: jest.fn(), write: jest.fn() },
+  workspaceListVault: { read: jest.fn(), write: jest.fn() },
+}));
 jest.mock("@/platform/deviceWorkspace", () => ({
-  openDeviceWorkspace: async (identity) => ({ identity, close() {} }),
+  openDeviceWorkspace: async (identity) => ({
+    identity,
+    sync: { state: { getState: () => ({}), subscribe: () => () => {} } },
+    close() {},
+  }),
 }));
 jest.mock("@/components/photos/LogoField", () => ({ LogoField: () => null }));
 

@@ -60,8 +60,14 @@ export function MoveSheet({ group, onClose }: Props) {
   // Work under a deleted chamber most likely stays in its job.
   const [jobId, setJobId] = useState(group.jobId ?? "");
   const { log, gone } = useJobLogState(jobId);
+  const staying = group.changes.length - group.movableCount;
   return (
-    <Sheet title={`Move ${countOf(group.changes.length, "change")}`} onClose={onClose}>
+    <Sheet title={`Move ${countOf(group.movableCount, "change")}`} onClose={onClose}>
+      <Notice
+        message={
+          staying > 0 ? `${countOf(staying, "other change")} cannot move, and will stay on the Sync screen.` : null
+        }
+      />
       {log && <ChamberStep group={group} log={log} onChangeJob={() => setJobId("")} onClose={onClose} />}
       {gone && <JobChooser onChoose={setJobId} />}
     </Sheet>

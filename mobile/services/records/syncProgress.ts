@@ -3,7 +3,7 @@ import { z } from "zod";
 import { deviceValue } from "@/database/deviceValue";
 
 const progressSchema = z.object({
-  cursor: z.string(),
+  cursor: z.string().nullable(),
   pullComplete: z.boolean(),
   /** The server was restored from a backup, and this phone has yet to hand back all that it lost. */
   recovering: z.boolean(),

@@ -43,6 +43,11 @@ export class SyncLoop {
     return (this.waiting ??= this.inTurn(() => this.attempt(signal)));
   }
 
+  /** No run starts until the work is done, and `stop` waits for it. */
+  betweenRuns(work: () => Promise<void>) {
+    return this.inTurn(work);
+  }
+
   private async attempt(signal: AbortSignal) {
     const { clock, random, reportError } = this.base;
     this.waiting = undefined;

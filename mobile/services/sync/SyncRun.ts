@@ -13,7 +13,7 @@ import { applyReply, assertAnswers } from "./applyReply";
 import { sequencesWithClearedCause } from "./clearedCauses";
 import { releaseHeld, withHolds } from "./heldChanges";
 import { asSent, emptyBatch, nextChanges, nextRecovered, type Batch } from "./nextBatch";
-import { dropUnrecovered, rowsToOffer } from "./recovery";
+import { rowsToOffer, settleUnrecovered } from "./recovery";
 import { markRejected, requeueRejected } from "./rejectedChanges";
 import type { RequestSize } from "./RequestSize";
 
@@ -131,7 +131,7 @@ export class SyncRun {
     if (recovering && !reply.hasMore && (await rowsToOffer(db, 1)).length === 0) {
       recovering = false;
       await onRecovered(tx);
-      records.announce(tx, await dropUnrecovered(db, identity));
+      records.announce(tx, await settleUnrecovered(db, identity));
     }
     const isCaughtUp = !reply.hasMore && !recovering;
     if (isCaughtUp) await this.requeueCleared(tx, reply);

@@ -98,6 +98,12 @@ export function createSyncService(deps: ServiceBase & { records: SyncedRecordSto
     /** Resolves once everything sendable is sent and everything new is received. Throws when that cannot be done. */
     runToEnd: () => loop.runToEnd(),
 
+    /** For work that changes what a run goes by. */
+    async betweenRuns(work: () => Promise<void>) {
+      await loop.betweenRuns(() => work().finally(load));
+      loop.wake();
+    },
+
     /** Runs inside each reply's transaction, after its rows are written. */
     onReply: (hook: Hook<[SyncReply]>) => void replyHooks.push(hook),
     /** Runs once the records that a restore lost are back on the server, while the lost reports' rows are still here. */

@@ -4,7 +4,7 @@ import type { Fields, WordingContext } from "@restoration/core/records/defineEnt
 import { describeFields, wordingContext } from "@restoration/core/records/describeRecord";
 import { kindOf, type SyncedRecord } from "@restoration/core/records/entities";
 import { jobEntity } from "@restoration/core/records/job";
-import { lookupIn, type FindRecord } from "@restoration/core/records/lineage";
+import { lookupIn, parentOf, type FindRecord } from "@restoration/core/records/lineage";
 import { photoEntity } from "@restoration/core/records/photo";
 import { format } from "date-fns/format";
 import { asShown, type QueueEntry } from "../records/changeQueue";
@@ -16,10 +16,25 @@ export const formatMoment = (time: string | number) => format(new Date(time), "M
 export const wordingFor = ({ jobId }: QueueEntry, find: FindRecord, units: Units): WordingContext =>
   wordingContext(find, { ...units, timeZone: lookupIn(find)(jobEntity, jobId)?.timeZone ?? "UTC" });
 
+/** What the record lies in below its job, outermost first. */
+function placesOf(record: SyncedRecord | undefined, find: FindRecord, context: WordingContext): string[] {
+  const parent = record && parentOf(record.entity, record);
+  if (!parent || parent.entity === "job") return [];
+  return [...placesOf(find(parent.id), find, context), context.titleOf(parent.id) ?? ""];
+}
+
+/** "New reading: Cellar · Stud". A reading is titled by its point, which is also where it lies. */
+export function titleOfChange(verb: string, record: SyncedRecord, find: FindRecord, context: WordingContext) {
+  const path = [...new Set([...placesOf(record, find, context), context.titleOf(record.id)])]
+    .filter(Boolean)
+    .join(" · ");
+  return `${verb} ${kindOf(record.entity).noun}${path && `: ${path}`}`;
+}
+
 export function describeChange(entry: QueueEntry, find: FindRecord, units: Units) {
   const { sequence, change, creates } = entry;
   const { edit, madeAt } = asShown(change);
-  const { noun, defaults, times } = kindOf(edit.entity);
+  const { defaults, times } = kindOf(edit.entity);
   const fields: Fields = edit.fields;
   const context = wordingFor(entry, find, units);
   // A removed member's phone holds an edit without its record.
@@ -34,7 +49,7 @@ export function describeChange(entry: QueueEntry, find: FindRecord, units: Units
   return {
     sequence,
     entity: edit.entity,
-    title: `${verb} ${noun}${name ? `: ${name}` : ""}`,
+    title: titleOfChange(verb, record, find, context),
     content: told.map(({ label, text }) => `${label}: ${text}`).join(" · "),
     madeAt,
     photo: lookupIn(find)(photoEntity, edit.id),

@@ -8,25 +8,29 @@ import { isHeld, isPending, readQueue, type QueuedChange } from "../records/chan
 import { isAmong } from "../records/localRows";
 import type { Batch } from "./nextBatch";
 
-const ownNeed = (change: QueuedChange) => versionNeeded(change, change.seenRevision === undefined);
+/** Version 1 ignores what a deletion says it saw, and would take a colleague's unseen work with it. */
+const ownNeed = (change: QueuedChange) =>
+  Math.max(change.seen ? 2 : 1, versionNeeded(change, change.seenRevision === undefined));
 
-/** A change never overtakes an earlier one to its record, so it needs whatever that one needs. */
+const recordsNamed = ({ id, describes = [] }: QueuedChange) => [id, ...describes.map((edit) => edit.id)];
+
+/** A change never overtakes an earlier one to its record, or one that it describes, so it needs what they need. */
 export async function withVersionsNeeded(
   db: Queries,
   changes: (QueuedChange & { sequence: number })[],
   sentUpTo: number,
 ): Promise<Batch["changes"]> {
   const { recordId, sequence } = queuedChanges;
-  const ids = changes.map(({ id }) => id);
+  const ids = changes.flatMap(recordsNamed);
   const ahead = await readQueue(db, and(isPending, or(isHeld, lte(sequence, sentUpTo)), isAmong(recordId, ids)));
   const needs = new Map<string, number>();
-  const raise = (id: string, need: number) => {
-    const highest = Math.max(need, needs.get(id) ?? 1);
-    needs.set(id, highest);
+  const raise = (change: QueuedChange, need: number) => {
+    const highest = Math.max(need, ...recordsNamed(change).map((id) => needs.get(id) ?? 1));
+    needs.set(change.id, highest);
     return highest;
   };
-  for (const { change, refusalCode } of ahead) raise(change.id, refusalCode ? schemaVersion : ownNeed(change));
-  return changes.map((change) => ({ ...change, needs: raise(change.id, ownNeed(change)) }));
+  for (const { change, refusalCode } of ahead) raise(change, refusalCode ? schemaVersion : ownNeed(change));
+  return changes.map((change) => ({ ...change, needs: raise(change, ownNeed(change)) }));
 }
 
 /** The reply's verdicts, with a hold for each change that the server is too old for, and for what is made on those. */

@@ -20,7 +20,7 @@ import { selectUnder } from "../records/deletedRecords";
 import { isAmong, selectRows } from "../records/localRows";
 import type { RecordStore } from "../records/RecordStore";
 import { savedDeviceId } from "../records/syncProgress";
-import { wordingFor, type DescribedChange, type Units } from "./describeChange";
+import { titleOfChange, wordingFor, type DescribedChange, type Units } from "./describeChange";
 import { addRejected, discardRejected, rejectedAmong } from "./rejectedChanges";
 
 const isRefusedDeletion = ({ refusalCode, automatic }: QueueEntry) => refusalCode === "unseen_work" && !automatic;
@@ -57,14 +57,14 @@ export async function describeRefusedDeletion(db: Queries, entry: QueueEntry, un
   const found = isRefusedDeletion(entry) && (await readArrived(db, entry));
   if (!found) return undefined;
   const { target, arrived, seen, known } = found;
-  const context = wordingFor(entry, (id) => known.get(id), units);
+  const find = (id: string) => known.get(id);
+  const context = wordingFor(entry, find, units);
   const log = assembleJobLog(await selectRows(db, eq(localRecords.jobId, entry.jobId ?? "")));
 
   const describe = (row: Row, index: number): DescribedChange => {
     const revision = seen[row.id];
     const isNews = ({ field }: { field: string }) =>
       revision === undefined || (row.stamps?.[field]?.revision ?? 0) > revision;
-    const name = context.titleOf(row.id);
     const told = describeFields(row, row, context).filter(
       (each) =>
         isNews(each) &&
@@ -73,7 +73,7 @@ export async function describeRefusedDeletion(db: Queries, entry: QueueEntry, un
     return {
       sequence: index,
       entity: row.entity,
-      title: `${revision === undefined ? "New" : "Edited"} ${kindOf(row.entity).noun}${name ? `: ${name}` : ""}`,
+      title: titleOfChange(revision === undefined ? "New" : "Edited", row, find, context),
       content: told.map(({ label, text }) => `${label}: ${text}`).join(" · "),
       madeAt: row.updatedAt,
       photo: context.lookup(photoEntity, row.id),

@@ -7,6 +7,7 @@ import type { Queries } from "@/database/LocalDatabase";
 import { queuedChanges } from "@/database/tables/records";
 import { isPending, isRejected, readQueue, type QueueEntry } from "../records/changeQueue";
 import { describeChange, wordingFor, type Units } from "./describeChange";
+import { isLostRow } from "./lostRows";
 import { movableAmong } from "./moveRejected";
 import { recordsBehind } from "./queueContext";
 import { describeRefusedDeletion } from "./refusedDeletion";
@@ -21,13 +22,15 @@ function groupByCause(rejected: readonly QueueEntry[]) {
     const described = entry.change.describes?.map(({ changeId }) => byChangeId.get(changeId)).find(Boolean);
     if (described) return leaderOf(described);
     const parent = entry.refusalCode === "not_found" ? creations.get(entry.causeId ?? "") : undefined;
+    if (parent && isLostRow(parent)) return parent;
     return parent && parent.sequence < entry.sequence ? leaderOf(parent) : entry;
   };
 
   const groups = new Map<string, { leader: QueueEntry; entries: QueueEntry[] }>();
   for (const entry of rejected) {
     const leader = leaderOf(entry);
-    const key = `${leader.refusalCode} ${leader.causeId ?? leader.sequence}`;
+    const isLost = leader.refusalCode === "not_found" && isLostRow(leader);
+    const key = `${leader.refusalCode} ${isLost ? `lost ${leader.jobId}` : (leader.causeId ?? leader.sequence)}`;
     const group = groups.get(key) ?? { leader, entries: [] };
     group.entries.push(entry);
     groups.set(key, group);
@@ -35,16 +38,14 @@ function groupByCause(rejected: readonly QueueEntry[]) {
   return [...groups.values()];
 }
 
-function explanationOf(
-  { refusalCode, refusalReason, causeId }: QueueEntry,
-  find: FindRecord,
-  causeName: string | undefined,
-) {
+function explanationOf(leader: QueueEntry, find: FindRecord, causeName: string | undefined) {
+  const { refusalCode, refusalReason, causeId } = leader;
   const cause = find(causeId ?? "");
   const reason = (refusalReason ?? "The server gave no reason").replace(/\.$/, "");
   if (refusalCode === "deleted" && cause) {
     return `The ${kindOf(cause.entity).noun} “${causeName ?? cause.entity}” was deleted before this work was sent.`;
   }
+  if (isLostRow(leader)) return `${reason}. Retry sends it again under your name.`;
   if (refusalCode === "job_locked") return `${reason}. This work is sent by itself once the job can be edited again.`;
   return refusalCode === "not_found" ? `${reason}. This work is sent by itself when that arrives.` : `${reason}.`;
 }
@@ -63,16 +64,20 @@ export async function readUnsentWork(db: Queries, author: Author, units: Units, 
     waiting: waiting.map((entry) => ({ ...describe(entry), jobName: titleIn(entry, entry.jobId) })),
     rejected: groups.map(({ leader, entries }, index) => {
       const byHand = entries.filter(({ automatic }) => !automatic);
+      const listed = byHand.length > 0 ? byHand : entries;
+      const movable = new Set(leader.refusalCode === "deleted" || isLostRow(leader) ? movableAmong(entries) : []);
+      const movableCount = listed.filter((entry) => movable.has(entry)).length;
       return {
         key: leader.sequence,
         code: leader.refusalCode,
         jobId: leader.jobId,
         title: titleIn(leader, leader.jobId) ?? (leader.jobId ? "Job" : "Company details"),
         explanation: explanationOf(leader, find, titleIn(leader, leader.causeId)),
-        canMove: leader.refusalCode === "deleted" && movableAmong(entries).length > 0,
+        canMove: movableCount > 0,
+        movableCount,
         deletion: deletions[index],
         sequences: entries.map(({ sequence }) => sequence),
-        changes: (byHand.length > 0 ? byHand : entries).map(describe),
+        changes: listed.map(describe),
       };
     }),
   };

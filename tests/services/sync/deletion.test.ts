@@ -29,7 +29,7 @@ test.each(["job", "chamber", "point"])(
     expect((await logOf(office, job)).readings).toHaveLength(3);
     const [{ deletion, sequences }] = await rejectedOn(office);
     expect(deletion.arrived.map(({ title, content }) => `${title} ${content}`).sort()).toEqual(
-      [21, 22, 23].map((value) => `New reading: North wall Moisture: ${value} % WME`),
+      [21, 22, 23].map((value) => `New reading: Basement · North wall Moisture: ${value} % WME`),
     );
     await office.device.workspace.sync.deleteAnyway(sequences);
     const rows = await settle(office, van);

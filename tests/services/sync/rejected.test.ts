@@ -24,7 +24,7 @@ test("work under a job that a colleague deleted stays on the phone, through rest
     {
       explanation: "The job “Sample Client” was deleted before this work was sent.",
       changes: [
-        { title: "New reading: North wall", content: "Moisture: 14.5 % WME · Temperature: 68 °F" },
+        { title: "New reading: Basement · North wall", content: "Moisture: 14.5 % WME · Temperature: 68 °F" },
         { title: "Edited job: Sample Client", content: "Notes: Mould behind the stairs" },
       ],
     },
@@ -99,7 +99,9 @@ test("a child that was not yet sent stays with its rejected parent", async () =>
   await expect(van.sync()).rejects.toMatchObject({ code: "offline" });
   expect(await van.unsentWork()).toMatchObject({
     waiting: [],
-    rejected: [{ changes: [{ title: "New reading point: Sill" }, { title: "New reading: Sill" }] }],
+    rejected: [
+      { changes: [{ title: "New reading point: Basement · Sill" }, { title: "New reading: Basement · Sill" }] },
+    ],
   });
 });
 

@@ -106,7 +106,7 @@ test("the free unlock comes back with its dates, and a member who joined after t
   const rows = await settle(office);
   expect(rows[job.id]).toMatchObject({ unlockType: "free", unlockedAt, editUntil });
   expect(rows[owner.companyId].freeUnlockUsed).toBe(true);
-  expect(Object.values(rows).filter(({ entity }) => entity === "member")).toHaveLength(2);
+  expect(Object.values(rows).filter(({ entity, deletedAt }) => entity === "member" && !deletedAt)).toHaveLength(2);
 });
 
 test("a row that was altered, or is another company's, is not taken back", async () => {

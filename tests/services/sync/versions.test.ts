@@ -76,6 +76,17 @@ describe("a phone newer than its server", () => {
     expect([other.id in (await onServer()), van.state().heldCount]).toEqual([true, 1]);
   });
 
+  test("holds a deletion, which version 1 would not check, and the Activity entry of a held edit", async () => {
+    const { van, job, chamber, onServer } = await newCrew();
+    const before = await onServer();
+    putBetween(van, withVersion1Server);
+    const entry = made("activity", { jobId: job.id, kind: "created", text: "Insurer set", at: van.nowText() });
+    await van.save(edited(job, { insurer: "Sample Mutual" }), entry);
+    await van.save(van.deletion(chamber));
+    await van.sync();
+    expect([await onServer(), van.queued(), van.state().rejectedCount]).toEqual([before, 3, 0]);
+  });
+
   test("this server rejects a change that needs a later one, in words that the caller's version knows", async () => {
     const { server, owner, job } = await newCrew();
     const changes = [change("job@3", { notes: "Later", mould: true }, { id: job.id })];
