@@ -17,7 +17,7 @@ export const currentSchema = (): Schema =>
     ]),
   );
 
-function takesWhole(schema: Schema, { entity, fields }: Edit, creates: boolean) {
+export function takesWhole(schema: Schema, { entity, fields }: Edit, creates: boolean) {
   const known = schema[entity];
   if (!known) return false;
   const { defaults } = kindOf(entity);

@@ -1,106 +1,66 @@
-// What must hold of the records once the faults have stopped.
+// What must hold of the records once the faults have stopped, asked of what users can see.
 import assert from "node:assert/strict";
-import { parentOf } from "@restoration/core/records/lineage";
-import { clockSlackMs } from "./phone";
+import { isSame } from "@restoration/core/records/changedFields";
+import { kindOf } from "@restoration/core/records/entities";
+import { checkRejections } from "./checkRejections";
+import { checkSaves } from "./checkSaves";
+import { describe, History } from "./History";
+import { visibleAmong, visibleOn } from "./visibleRecords";
 
-/** The simulation never writes the same value twice to these, so a value names the save that it came from. */
-const traceableFields = ["clientName", "notes", "name", "dryGoal", "value", "caption", "label"];
-
-const byId = (records) => new Map(records.map((record) => [record.id, record]));
-const describe = ({ phone, entity, id, fields }) => `${phone.name}'s ${entity} ${id} ${JSON.stringify(fields)}`;
-
-function checkPhonesAgree({ phones, freshPhone }, onServer) {
-  for (const phone of [...phones, freshPhone]) {
-    const held = byId(phone.held());
-    for (const id of new Set([...held.keys(), ...onServer.keys()])) {
-      assert.deepEqual(held.get(id), onServer.get(id), `${phone.name} and the server differ on ${id}`);
-    }
-  }
-}
-
-const carries = (change, { id, fields }) =>
-  change.id === id &&
-  traceableFields.every((name) => !(name in change.fields) || change.fields[name] === fields[name]) &&
-  Object.keys(change.fields).some((name) => name in fields);
-
-function isUnderDeletion(record, find) {
-  if (!record) return false;
-  const links = new Set([parentOf(record.entity, record)?.field, "jobId"]);
-  return (
-    Boolean(record.deletedAt) || [...links].some((field) => record[field] && isUnderDeletion(find(record[field]), find))
-  );
-}
-
-function checkRejections({ phones, saves, mayBeLocked }, onServer) {
-  const asCreated = byId(saves.toReversed().map(({ entity, id, fields }) => ({ entity, id, ...fields })));
-  const find = (id) => onServer.get(id) ?? asCreated.get(id);
+async function checkPhonesAgree(phones, visible) {
   for (const phone of phones) {
-    const rejected = phone.queue();
-    const isRejectedHere = (id) => rejected.some((change) => change.id === id);
-    for (const change of rejected) {
-      const record = { ...find(change.id), ...change.fields, deletedAt: onServer.get(change.id)?.deletedAt };
-      const isJust = {
-        deleted: isUnderDeletion(record, find),
-        not_found: [record.jobId, record.chamberId, record.pointId, record.id].some(
-          (id) => id && !onServer.has(id) && isRejectedHere(id),
-        ),
-        job_locked: mayBeLocked,
-        // Two phones whose clocks disagree can put a removal before its placement.
-        invalid: change.entity === "equipment" && "removedAt" in change.fields,
-      };
-      assert(isJust[change.code], `${describe({ ...change, phone })} was rejected without cause: ${change.reason}`);
-    }
-    const shown = phone.workspace.sync.state.getState().rejectedCount;
-    const isUsersOwn = ({ entity, fields }) => entity !== "activity" || fields.kind === "note";
-    assert(shown > 0 || !rejected.some(isUsersOwn), `${phone.name} does not show its rejected changes`);
-  }
-}
-
-const isCertainlyLater = (save, other, order) =>
-  save.phone === other.phone
-    ? order.indexOf(save) > order.indexOf(other)
-    : save.knewTime && other.knewTime && save.at > other.at + 2 * clockSlackMs;
-
-function checkSaves({ phones, saves, answered }, onServer) {
-  const queues = new Map(phones.map((phone) => [phone, phone.queue()]));
-  const isRejected = (save) => queues.get(save.phone).some((change) => carries(change, save));
-  const accepted = saves.filter((save) => save.isCommitted && !isRejected(save));
-
-  for (const save of accepted) {
-    const record = onServer.get(save.id);
-    assert(record, `${describe(save)} was lost`);
-    const isSent = answered.some((change) => carries(change, save));
-    assert(isSent || !traceableFields.some((name) => name in save.fields), `${describe(save)} was never sent`);
-    if (save.fields.deletedAt)
-      assert(
-        isUnderDeletion(record, (id) => onServer.get(id)),
-        `${describe(save)} came back`,
-      );
-
-    for (const name of traceableFields.filter((each) => each in save.fields && record[each] !== save.fields[each])) {
-      const winner = saves.findLast(({ id, fields }) => id === save.id && fields[name] === record[name]);
-      assert(winner, `${name} of ${save.id} holds what nobody saved`);
-      assert(!isCertainlyLater(save, winner, saves), `${describe(save)} lost to the earlier ${describe(winner)}`);
+    const shown = await visibleOn(phone);
+    for (const id of new Set([...shown.keys(), ...visible.keys()])) {
+      assert.deepEqual(shown.get(id), visible.get(id), `${phone.name} and the server differ on ${id}`);
     }
   }
 }
 
-function checkNothingDoubled({ saves }, onServer) {
-  const savedIds = new Set(saves.map(({ id }) => id));
-  const others = [...onServer.values()].filter(({ id }) => !savedIds.has(id));
-  const isServers = ({ entity, kind, mark }) =>
-    ["company", "member", "report"].includes(entity) || kind === "unlock" || mark === "replacedNotes";
-  assert.deepEqual(
-    others.filter((record) => !isServers(record)),
-    [],
-    "The server holds records that nobody saved",
-  );
+const isServers = ({ entity, kind, mark }) =>
+  entity === "company" || kindOf(entity).writtenBy === "server" || kind === "unlock" || mark === "replacedNotes";
 
-  const keptNotes = others.flatMap(({ mark, text }) => (mark === "replacedNotes" ? text : []));
-  assert.equal(new Set(keptNotes).size, keptNotes.length, "Replaced notes were kept twice");
+function checkNothingInvented(history, visible) {
+  for (const record of visible.values()) {
+    const { fields, defaults, derive, author } = kindOf(record.entity);
+    const creations = history.appliedTo(record.id).filter(({ creates }) => creates);
+    if (creations.length === 0) {
+      assert(isServers(record), `Nobody saved ${JSON.stringify(record)}`);
+      continue;
+    }
+    for (const name of Object.keys(fields.shape)) {
+      const isSaved = isSame(record[name], defaults[name]) || history.sourcesOf(record, name).length > 0;
+      assert(isSaved, `${describe(creations[0])} shows ${name} ${JSON.stringify(record[name])}, which nobody saved`);
+    }
+    assert.deepEqual({ ...record, ...derive?.(record) }, record, `The derived fields of ${record.id} are stale`);
+    assert(!author || creations.some(({ phone }) => phone.account.userId === record[author]), `${record.id} changed its author`);
+  }
 }
 
-export function checkRecords(world, serverRecords) {
-  const onServer = byId(serverRecords);
-  for (const check of [checkPhonesAgree, checkRejections, checkSaves, checkNothingDoubled]) check(world, onServer);
+function checkKeptOnce(history, visible) {
+  const kept = [...visible.values()].filter(({ id, mark }) => mark === "replacedNotes" && history.savesTo(id).length === 0);
+  const texts = kept.map(({ jobId, text }) => `${jobId} ${text}`);
+  assert.deepEqual(texts.filter((text, index) => texts.indexOf(text) < index), [], "Losing text was kept twice");
+}
+
+/** Whatever text only deleted records had must not be anywhere in a new phone's database. */
+function checkDeletedStaysAway(history, visible, freshPhone) {
+  const shown = JSON.stringify([...visible.values()]);
+  const stored = JSON.stringify(freshPhone.held());
+  for (const save of history.saves.filter(({ id }) => !visible.has(id))) {
+    const texts = JSON.stringify(save.fields).match(/Sample \d+\./g) ?? [];
+    const leaked = texts.filter((text) => stored.includes(text) && !shown.includes(text));
+    assert.deepEqual(leaked, [], `A new phone received the deleted ${describe(save)}`);
+  }
+}
+
+export async function checkRecords(world, serverRecords) {
+  const { phones, freshPhone } = world;
+  const visible = visibleAmong(serverRecords);
+  const history = new History(world);
+  await checkPhonesAgree([...phones, freshPhone], visible);
+  checkSaves(history, visible);
+  checkNothingInvented(history, visible);
+  checkKeptOnce(history, visible);
+  await checkRejections(history, visible, phones);
+  checkDeletedStaysAway(history, visible, freshPhone);
 }

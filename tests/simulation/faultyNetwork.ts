@@ -4,6 +4,17 @@ import { request } from "node:http";
 const lost = () => Promise.reject(new TypeError("Network request failed"));
 const webPage = (status) => new Response("<html>Welcome</html>", { status, headers: { "content-type": "text/html" } });
 
+/** By node:http, because `fetch` takes a tenth of a seed's time. */
+const exchange = (url, { method, headers, body }) =>
+  new Promise((resolve, reject) => {
+    const sending = request(url, { method, headers }, (response) => {
+      const chunks = [];
+      response.on("data", (chunk) => chunks.push(chunk)).on("error", reject);
+      response.on("end", () => resolve({ status: response.statusCode, headers: response.headers, bytes: Buffer.concat(chunks) }));
+    });
+    sending.on("error", reject).end(body);
+  }).catch(lost);
+
 /** Announces the whole body, sends part of it, and drops the socket. */
 const cutRequest = (url, { method, headers }, body, offset) =>
   new Promise((closed) => {
@@ -12,14 +23,12 @@ const cutRequest = (url, { method, headers }, body, offset) =>
     sending.write(body.subarray(0, offset), () => sending.destroy());
   });
 
-export function createFaultyFetch({ time, tally, isHealed, answered }, dice) {
-  const carry = (url, { signal: _signal, ...init }) =>
+export function createFaultyFetch({ time, tally, isHealed, transcript }, dice) {
+  const carry = (url, init) =>
     time.track(
-      fetch(url, init).then(async (response) => {
-        const { status, headers } = response;
-        const bytes = Buffer.from(await response.arrayBuffer());
-        if (status === 200 && url.endsWith("/sync")) answered.push(...JSON.parse(init.body).changes);
-        return { status, headers, bytes };
+      exchange(url, init).then((reply) => {
+        if (reply.status === 200 && url.endsWith("/sync")) transcript.note(JSON.parse(init.body), JSON.parse(reply.bytes));
+        return reply;
       }),
     );
   const deliver = ({ bytes, ...head }) => new Response(bytes, head);

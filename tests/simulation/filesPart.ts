@@ -7,6 +7,7 @@ import { removeQueuedFiles } from "@restoration/server/media/removals";
 import { changePhoto, deletePhoto } from "@/services/photos/photoEdits";
 import { sampleJpeg } from "../support/sampleJob";
 import { sha256Of } from "../support/seedRecords";
+import { unknownIn } from "./olderAppPart";
 import { onEditableJob } from "./recordsPart";
 
 const onPhoto = (weight, work) =>
@@ -31,7 +32,9 @@ async function generateReport(world, phone) {
   if (!job) return;
   printing.printer.print = async () => Buffer.from(`%PDF-1.7\n${world.unique.text().repeat(500)}\n%%EOF\n`);
   printing.joinParts = async ([bytes]) => bytes;
+  const unknown = unknownIn(phone, job.id);
   const report = await reports.generate(job.id, async () => true);
+  assert(!unknownIn(phone, job.id).some((id) => unknown.includes(id)), "An older app printed what it cannot read");
   world.reports.push({ ...report, phone });
 }
 

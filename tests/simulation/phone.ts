@@ -1,14 +1,19 @@
-// One simulated phone: a real device with a bad network and its own clock, and a journal of what its user saved.
+// One simulated phone: a real device with a bad network and its own clock.
 import { assembleJobLog } from "@restoration/core/records/jobLog";
-import { savedProgress } from "@/services/records/syncProgress";
+import { LocalDatabase } from "@/database/LocalDatabase";
+import { dropSyncedData } from "@/services/sync/dropSyncedData";
+import { readUnsentWork } from "@/services/sync/unsentWork";
+import { dropSyncedFiles } from "@/services/uploads/createLocalFiles";
 import { openDevice } from "../support/device";
+import { createNodeMedia } from "../support/nodeMedia";
 import { createDice } from "./dice";
 import { createFaultyFetch } from "./faultyNetwork";
+import { createJournal } from "./journal";
+import { whileBehind } from "./olderAppPart";
 
-/** Sync treats a clock within half a minute as right, and a delayed request can add as much again. */
-export const clockSlackMs = 60_000;
+const queueColumns = "sequence, job_id, creates, automatic, refusal_code, refusal_reason, cause_id";
 
-export async function openPhone(world, name, account) {
+export async function openPhone(world, name, account, { isBehind = false } = {}) {
   const { time, seed } = world;
   const ownDice = (purpose) => createDice(`${seed} ${name} ${purpose}`);
   let statementsLeft = Infinity;
@@ -22,6 +27,8 @@ export async function openPhone(world, name, account) {
     /** How many of its next calls the network spares, so that a long exchange can reach its later steps. */
     soundCalls: 0,
     isAlive: false,
+    /** See `olderAppPart`. */
+    isBehind,
     device: undefined,
     workspace: undefined,
 
@@ -35,7 +42,13 @@ export async function openPhone(world, name, account) {
     killAfter: (statements) => (statementsLeft = statements),
     spare: () => (statementsLeft = Infinity),
 
-    launch() {
+    async launch() {
+      if (!JSON.parse(phone.device.keychain()).account.membership) {
+        await leaveCompany();
+        if (world.isRemoved) return undefined;
+        // Its user signs in again, where there is a signal.
+        Object.assign(phone, { soundCalls: 1 }).device.online = true;
+      }
       death = newDeath();
       return phone.untilKilled(phone.device.launch);
     },
@@ -43,34 +56,40 @@ export async function openPhone(world, name, account) {
     /** A killed app never finishes what it was doing. */
     untilKilled: (work) => Promise.race([work(), death.promise]),
 
-    /** Every record that the phone holds, as its screens would show it. */
-    held: () => phone.device.sqliteFile.run("select data from records").map(([data]) => JSON.parse(data)),
+    /** The stored rows, with unsent edits laid on top. */
+    held: (where = "true", ...params) =>
+      phone.device.sqliteFile.run(`select data from records where ${where}`, params).map(([data]) => JSON.parse(data)),
+    find: (id) => phone.held("id = ?", id)[0],
+    liveJobs: () => phone.held("entity = 'job' and not deleted order by rowid"),
+    logOf: async (jobId) => assembleJobLog(await phone.workspace.records.ofJob(jobId)),
 
-    queue: () =>
+    queue: (afterSequence = 0) =>
       phone.device.sqliteFile
-        .run("select sequence, change, refusal_code, refusal_reason from queued_changes")
-        .map(([sequence, change, code, reason]) => ({ ...JSON.parse(change), sequence, code, reason })),
+        .run(`select change, ${queueColumns} from queued_changes where sequence > ?`, [afterSequence])
+        .map(([change, sequence, jobId, creates, automatic, code, reason, causeId]) => {
+          return { ...JSON.parse(change), sequence, jobId, creates, automatic, code, reason, causeId };
+        }),
 
-    async logOf(jobId) {
-      return assembleJobLog(await phone.workspace.records.ofJob(jobId));
+    /** As the Sync screen lists them. */
+    async rejectedGroups() {
+      const { database, identity } = phone.workspace;
+      return (await database.read((db) => readUnsentWork(db, identity, { tempUnit: "C", lengthUnit: "m" }, time.now()))).rejected;
     },
-
-    liveJobs: () => phone.held().filter(({ entity, deletedAt }) => entity === "job" && !deletedAt),
   };
 
-  function keepJournal({ records }) {
-    const { saveWithin } = records;
-    records.saveWithin = async (tx, edits) => {
-      const believedOffsetMs = (await savedProgress.read(tx.db))?.clock.offsetMs ?? 0;
-      const knewTime = Math.abs(believedOffsetMs + phone.skewMs) <= clockSlackMs;
-      await saveWithin(tx, edits);
-      const saves = edits.map((edit) => ({ ...edit, phone, at: time.now(), knewTime, isCommitted: false }));
-      world.saves.push(...saves);
-      tx.afterCommit(() => saves.forEach((save) => (save.isCommitted = true)));
-    };
+  const journal = createJournal(world, phone);
+
+  /** What the app does once it hears that its user has been removed. */
+  async function leaveCompany() {
+    const { sqliteFile, folder } = phone.device;
+    const database = await LocalDatabase.open(sqliteFile.open());
+    await dropSyncedData(database);
+    await dropSyncedFiles(database, createNodeMedia({ folder }).files, account.companyId);
+    world.tally("drop of a former company");
   }
 
-  function onOpened(workspace) {
+  function onOpened(workspace, session) {
+    session.state.subscribe(({ account: held }) => held && !held.membership && phone.workspace === workspace && phone.kill());
     const { files, transfers, images } = workspace.media;
     const killed = death.promise;
     const tracked =
@@ -87,25 +106,23 @@ export async function openPhone(world, name, account) {
       const response = await transfers.fetch(url, { ...head, signal, body: await files.read(path) });
       return { status: response.status, text: await response.text() };
     };
-    keepJournal(workspace);
+    journal.watch(workspace);
     Object.assign(phone, { workspace, isAlive: true });
   }
 
+  const isHealed = () => world.isHealed() || phone.soundCalls-- > 0;
   death = newDeath();
   phone.device = await openDevice(world.server, account, {
     onOpened,
     clock: { now: () => time.now() + phone.skewMs, schedule: time.schedule },
-    fetch: createFaultyFetch(
-      { ...world, isHealed: () => world.isHealed() || phone.soundCalls-- > 0 },
-      ownDice("network"),
-    ),
+    fetch: whileBehind(phone, createFaultyFetch({ ...world, isHealed }, ownDice("network"))),
     random: ownDice("jitter").random,
     newId: ownDice("ids").newId,
   });
-  phone.device.beforeStatement = () => {
-    if (statementsLeft-- > 0) return;
+  phone.device.beforeStatement = (sql) => {
+    if (statementsLeft-- > 0) return journal.beforeStatement(sql);
     world.tally("kill between statements");
-    phone.kill();
+    return phone.kill();
   };
   return phone;
 }

@@ -17,9 +17,13 @@ function pickJob({ dice }, phone) {
   return dice.pick(phone.liveJobs().filter(({ id, unlockType }) => unlockType === "none" && withContent.includes(id)));
 }
 
+/** See `restorePart`. */
+const isPossible = ({ backup }) => !backup;
+
 const byOwner = (weight, work) => ({
   weight,
   needsNetwork: true,
+  isPossible,
   run(world, phone) {
     if (phone.account !== world.owner) return undefined;
     // A purchase takes about eight calls, and few would get as far as paying if each could fail.
@@ -32,6 +36,7 @@ const byOwner = (weight, work) => ({
 /** Done straight at the store, over a sound network. */
 const atStore = (weight, work) => ({
   weight,
+  isPossible,
   async run(world) {
     await renewTokens(world.server, world.owner);
     await work(world, world.customer);
@@ -94,7 +99,7 @@ async function advanceCompanyClock({ dice, time, server, owner }, customer) {
 
 export const purchasesPart = {
   async prepare(world) {
-    Object.assign(world, { mayBeLocked: true, refundedByHand: new Set() });
+    world.refundedByHand = new Set();
     world.customer = customerFor(world.server, world.owner);
     await world.customer.adjust({ notifications: world.dice.pick(notificationWay.options) });
   },

@@ -1,6 +1,7 @@
 // People capture and correct records through the app's own edit builders; afterwards, every save must be accounted for.
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { toInstant } from "@restoration/core/records/fields";
+import { byTime } from "@restoration/core/records/jobLog";
 import { addChamber, changeChamber, deleteChamber } from "@/services/drying/chamberEdits";
 import { moveEquipment, placeEquipment, removeEquipment } from "@/services/drying/equipmentEdits";
 import { addPoint, changePoint, deletePoint, setPointRetired } from "@/services/drying/pointEdits";
@@ -8,6 +9,7 @@ import { addAirReading, addReading, correctReading, deleteReading } from "@/serv
 import { openVisit } from "@/services/drying/visitRun";
 import { addJob, addNote } from "@/services/jobs/jobEdits";
 import { checkRecords } from "./checkRecords";
+import { canMake } from "./olderAppPart";
 
 const company = { tempUnit: "F", lengthUnit: "ft" };
 
@@ -15,7 +17,9 @@ const company = { tempUnit: "F", lengthUnit: "ft" };
 export const onEditableJob = (weight, work) => ({
   weight,
   async run(world, phone) {
-    const job = world.dice.pick(phone.liveJobs().filter((each) => phone.workspace.access.forJob(each).canEdit));
+    const jobs = phone.liveJobs().filter((each) => phone.workspace.access.forJob(each).canEdit);
+    // Mostly the same one, so that people meet.
+    const job = world.dice.chance(0.7) ? jobs.sort(byTime("createdAt"))[0] : world.dice.pick(jobs);
     const log = job && (await phone.logOf(job.id));
     if (log) await work(world, phone, log);
   },
@@ -23,12 +27,14 @@ export const onEditableJob = (weight, work) => ({
 
 /** Saves what `build` makes of one item from a list of the job's log. */
 const editOne = (weight, list, build) =>
-  onEditableJob(weight, async (world, { workspace }, log) => {
+  onEditableJob(weight, async (world, phone, log) => {
+    const { workspace } = phone;
     const item = list ? world.dice.pick(log[list]) : log.job;
     if (!item) return;
     const now = workspace.clock.now();
     const context = { log, company, now, newId: workspace.newId };
-    await workspace.records.save(build(context, item, { ...world.unique, dice: world.dice, time: toInstant(now) }));
+    const edits = build(context, item, { ...world.unique, dice: world.dice, time: toInstant(now) });
+    if (canMake(phone, edits)) await workspace.records.save(edits);
   });
 
 const editJob = (weight, fieldsOf) =>
@@ -73,14 +79,15 @@ export const recordsPart = {
     "deletes a job": editJob(0.7, ({ time }) => ({ deletedAt: time })),
     "adds a note": editOne(2, null, (context, _job, { text }) => addNote(context, text())),
 
-    "adds a chamber": editOne(5, null, (context, _job, { text }) => addChamber(context, { name: text(), areaSqm: 20 })),
+    // Names repeat, as they do on site, so that moved work meets places named like its own.
+    "adds a chamber": editOne(5, null, (context, _job, { dice }) => addChamber(context, { name: dice.pick(["Cellar", "Attic"]), areaSqm: 20 })),
     "renames a chamber": editOne(2, "chambers", (context, it, { text }) =>
       changeChamber(context, it, { name: text() }),
     ),
     "deletes a chamber": editOne(0.7, "chambers", deleteChamber),
 
-    "adds a point": editOne(6, "chambers", (context, { id }, { text, figure }) =>
-      addPoint(context, { chamberId: id, name: text(), material: "Drywall", dryGoal: figure(), scale: "WME" }),
+    "adds a point": editOne(6, "chambers", (context, { id }, { figure }) =>
+      addPoint(context, { chamberId: id, name: "Stud", material: "Drywall", dryGoal: figure(), scale: "WME" }),
     ),
     "changes a goal": editOne(2, "points", (context, it, { figure }) =>
       changePoint(context, it, { dryGoal: figure() }),
@@ -98,7 +105,7 @@ export const recordsPart = {
     "reads the air": editOne(2, "chambers", (context, { id }, { time }) =>
       addAirReading(context, { place: "chamber", chamberId: id, ...air, takenAt: time }),
     ),
-    "makes a visit": onEditableJob(3, visit),
+    "makes a visit": { ...onEditableJob(4, visit), isPossible: (_world, { isBehind }) => !isBehind },
 
     "places equipment": editOne(2, "chambers", (context, { id }, { text, time }) =>
       placeEquipment(context, {
@@ -113,12 +120,6 @@ export const recordsPart = {
       moveEquipment(context, it, dice.pick(context.log.chambers).id, time),
     ),
     "removes equipment": editOne(1, "equipment", (context, it, { time }) => removeEquipment(context, [it], time)),
-
-    "retries what was rejected": {
-      weight: 1,
-      run: (_world, phone) =>
-        phone.workspace.sync.retry(phone.queue().flatMap((each) => (each.code ? each.sequence : []))),
-    },
   },
 
   isAtRest: ({ phones }) => phones.every((phone) => phone.queue().every(({ code }) => code)),

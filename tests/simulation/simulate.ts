@@ -1,24 +1,32 @@
 // One seeded run: three phones work through faults, the faults stop, and every part checks its promises.
 import assert from "node:assert/strict";
 import { addTechnician, renewTokens, signUpOwner } from "@restoration/server/testing/accounts";
+import { backUpDatabase } from "@restoration/server/testing/backup";
 import { seedJob } from "../support/sampleJob";
 import { pullRecords } from "../support/seedRecords";
-import { createDice } from "./dice";
+import { anyKindPart } from "./anyKindPart";
+import { createDice, createUnique } from "./dice";
 import { filesPart } from "./filesPart";
+import { membersPart } from "./membersPart";
 import { mishaps } from "./mishaps";
+import { olderAppPart } from "./olderAppPart";
 import { openPhone } from "./phone";
 import { purchasesPart } from "./purchasesPart";
 import { recordsPart } from "./recordsPart";
+import { rejectedWorkPart } from "./rejectedWorkPart";
+import { restorePart } from "./restorePart";
+import { Transcript } from "./Transcript";
 import { VirtualTime } from "./VirtualTime";
 
 /**
  * A part may have `prepare(world)`; `actions` that a phone's user takes and `events` that befall the world, each
- * `{ weight, run }`; `heal(world)`; `isAtRest(world)`; and `check(world, serverRecords)`.
+ * `{ weight, run, isPossible? }`; `heal(world)`; `isAtRest(world)`; and `check(world, serverRecords)`.
  */
-const parts = [mishaps, recordsPart, filesPart, purchasesPart];
+const parts = [mishaps, recordsPart, anyKindPart, rejectedWorkPart, filesPart, purchasesPart, restorePart, membersPart, olderAppPart];
 const actions = Object.assign({}, ...parts.map((part) => part.actions));
 const events = Object.assign({}, ...parts.map((part) => part.events));
 
+const firstActions = ["creates a job", "adds a chamber", "adds a point", "takes a reading"];
 const steps = 200;
 /** Several times the longest backoff. */
 const healingMinutes = 30;
@@ -26,21 +34,20 @@ const healingMinutes = 30;
 async function createWorld(server, seed) {
   const time = new VirtualTime(server.now());
   server.now = time.now;
-  let made = 0;
   const world = {
     server,
     seed,
     time,
     dice: createDice(`${seed} world`),
-    unique: { text: () => `Sample ${++made}.`, figure: () => 1 + ++made / 1000 },
+    unique: createUnique(),
     hasFaults: false,
     isHealed: () => !world.hasFaults,
     counts: {},
     tally: (what) => (world.counts[what] = (world.counts[what] ?? 0) + 1),
     story: [],
     saves: [],
-    /** The changes that reached the server. */
-    answered: [],
+    transcript: new Transcript(),
+    restoredAt: [],
     unfinished: new Set(),
     surprises: [],
     phones: [],
@@ -50,11 +57,14 @@ async function createWorld(server, seed) {
   await seedJob(server, world.stranger);
   world.strangersRecords = await pullRecords(server, world.stranger);
 
-  const accounts = { "The owner's phone": world.owner, "The owner's tablet": world.owner };
-  accounts["The technician's phone"] = await addTechnician(server, world.owner);
-  for (const [name, account] of Object.entries(accounts)) world.phones.push(await openPhone(world, name, account));
+  world.technician = await addTechnician(server, world.owner);
+  world.phones.push(
+    await openPhone(world, "The owner's phone", world.owner),
+    await openPhone(world, "The owner's tablet", world.owner, { isBehind: true }),
+    await openPhone(world, "The technician's phone", world.technician),
+  );
   await time.settle();
-  await actions["creates a job"].run(world, world.phones[0]);
+  for (const action of firstActions) await actions[action].run(world, world.phones[0]);
   for (const part of parts) await part.prepare?.(world);
   await time.advance(30_000);
   return world;
@@ -72,18 +82,21 @@ async function act(world, phone, { run, needsNetwork }) {
   if (!needsNetwork) await acting;
 }
 
+const choose = (world, options, phone) =>
+  world.dice.weighted(Object.fromEntries(Object.entries(options).filter(([, it]) => !it.isPossible || it.isPossible(world, phone))));
+
 async function takeStep(world) {
   const { dice, time } = world;
   const phone = dice.pick(world.phones);
   const tell = (what) => world.story.push(`${new Date(time.now()).toISOString()} ${what}`);
-  if (dice.chance(0.06)) {
-    const event = dice.weighted(events);
+  if (dice.chance(0.08)) {
+    const event = choose(world, events);
     tell(event);
     world.tally(event);
     await time.settle();
     await events[event].run(world);
   } else if (phone.isAlive) {
-    const action = dice.weighted(actions);
+    const action = choose(world, actions, phone);
     tell(`${phone.name} ${action}`);
     world.tally(action);
     await act(world, phone, actions[action]);
@@ -101,16 +114,17 @@ async function heal(world) {
   for (const phone of world.phones) {
     phone.spare();
     phone.device.online = true;
-    if (!phone.isAlive) await phone.launch();
   }
   for (const part of parts) await part.heal?.(world);
 
   const isAtRest = () =>
     world.unfinished.size === 0 &&
-    world.phones.every(({ workspace }) => !workspace.sync.state.getState().failure) &&
+    world.phones.every(({ isAlive, workspace }) => isAlive && !workspace.sync.state.getState().failure) &&
     parts.every((part) => part.isAtRest?.(world) ?? true);
   for (let halfMinutes = 0, quiet = 0; quiet < 5; halfMinutes++) {
     assert(halfMinutes < 2 * healingMinutes, "The queues did not drain");
+    // A reply that was held back can still tell a phone of a removal, which closes it.
+    for (const phone of world.phones) if (!phone.isAlive) await phone.launch();
     await world.time.advance(30_000);
     quiet = isAtRest() ? quiet + 1 : 0;
   }
@@ -131,6 +145,7 @@ async function check(world) {
 
 /** Gives how often each action and fault occurred. A failure carries the run's `story`. */
 export async function simulate(server, seed) {
+  const emptyDatabase = await backUpDatabase(server);
   const world = await createWorld(server, seed);
   try {
     world.hasFaults = true;
@@ -139,11 +154,13 @@ export async function simulate(server, seed) {
     await check(world);
     return { ...world.counts, saves: world.saves.length };
   } catch (error) {
-    throw Object.assign(error, { story: world.story });
+    throw Object.assign(error, { story: world.story, counts: world.counts });
   } finally {
     const phones = [...world.phones, world.freshPhone].filter(Boolean);
     for (const phone of phones) phone.kill();
     await world.time.settle();
     await Promise.all(phones.map(({ device }) => device.close()));
+    // Backups and the server's rounds cover every company, so each seed would cost more than the last.
+    await emptyDatabase();
   }
 }

@@ -83,7 +83,7 @@ export async function openDevice(server, account, { idle = false, stored, onOpen
       const printing = createNodePrinting(base);
       const workspace = await openWorkspace({ ...base, media, printing, sqlite: { ...connection, query } });
       Object.assign(device, { session, workspace });
-      onOpened(workspace);
+      onOpened(workspace, session);
       if (!idle) await workspace.start();
       return workspace;
     },

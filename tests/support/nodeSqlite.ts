@@ -5,16 +5,22 @@ import initSqlJs from "sql.js";
 export async function createSqliteFile(bytes = undefined) {
   const { Database } = await initSqlJs();
   const database = new Database(bytes);
+  // Otherwise each statement locks a file, and each transaction writes another, in an emulated file system.
+  database.exec("pragma locking_mode = exclusive; pragma journal_mode = memory; pragma temp_store = memory");
+  // Compiling a statement costs more than running it.
+  const statements = new Map();
   let current;
 
   function run(sql, params = []) {
-    const statement = database.prepare(sql, params);
+    if (!statements.has(sql)) statements.set(sql, database.prepare(sql));
+    const statement = statements.get(sql);
     try {
+      statement.bind(params);
       const rows = [];
       while (statement.step()) rows.push(statement.get());
       return rows;
     } finally {
-      statement.free();
+      statement.reset();
     }
   }
 
@@ -36,7 +42,11 @@ export async function createSqliteFile(bytes = undefined) {
     },
     /** For a test's own look at the tables. */
     run,
-    toBytes: () => database.export(),
+    toBytes() {
+      // Exporting frees them.
+      statements.clear();
+      return database.export();
+    },
     delete: () => database.close(),
   };
 }
