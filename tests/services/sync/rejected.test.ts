@@ -148,15 +148,34 @@ test("work refused by a lock is sent by itself once the company subscribes", asy
 });
 
 test("a removed member's phone drops the company's records, and sends its own work if they are invited back", async () => {
-  const { server, owner, technician, van, job, point, settle } = await newCrew();
+  const { server, owner, technician, van, job, chamber, point, settle } = await newCrew();
   const reading = van.reading(point);
   await van.save(reading, edited(job, { cause: "Burst pipe" }));
   await removeTechnician(server, owner, technician);
   await expect(van.sync()).rejects.toMatchObject({ code: "no_company" });
   await dropSyncedData(van.device.workspace.database);
-  expect(Object.keys(van.rows())).toEqual([reading.id]);
+  expect(new Set(Object.keys(van.rows()))).toEqual(new Set([reading.id, point.id, chamber.id]));
 
   await addTechnician(server, owner, technician.email);
   await van.device.restart();
   expect(await settle(van)).toMatchObject({ [reading.id]: { value: 30 }, [job.id]: { cause: "Burst pipe" } });
+});
+
+test("work under a job that was deleted while its author was out of the company can still be moved", async () => {
+  const { server, owner, technician, office, van, job, point, settle } = await newCrew();
+  await van.save(van.reading(point, 14.5));
+  await removeTechnician(server, owner, technician);
+  await dropSyncedData(van.device.workspace.database);
+  const other = site("Second Client");
+  await office.save(office.deletion(job), other.job);
+  await office.sync();
+
+  await addTechnician(server, owner, technician.email);
+  await van.device.restart();
+  await settle(van);
+  const [{ sequences }] = (await van.unsentWork()).rejected;
+  await van.device.workspace.sync.move(sequences, { jobId: other.job.id });
+  const { points, readings } = logOf(await settle(van, office), other.job);
+  expect(points).toMatchObject([{ name: point.fields.name, dryGoal: point.fields.dryGoal }]);
+  expect(readings).toMatchObject([{ value: 14.5, pointId: points[0].id }]);
 });
