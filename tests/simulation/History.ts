@@ -26,19 +26,24 @@ export class History {
   queued = ({ phone, sequence }) => this.queues.get(phone).find((entry) => entry.sequence === sequence);
 
   /** Its phone has been told that the server took it, and has let go of it. */
-  isSettled = (save) =>
-    !this.queued(save) && !save.isGivenUp && this.transcript.wasEver(save, "applied", "superseded");
+  isSettled = (save) => !this.queued(save) && !save.isGivenUp && this.transcript.wasEver(save, "applied", "superseded");
 
   appliedTo = (id) => this.savesTo(id).filter((save) => this.transcript.wasEver(save, "applied"));
 
   /** The record, and all that it has ever been put under. */
   lineageOf(id) {
-    const forms = [...this.savesTo(id).map(({ entity, fields }) => ({ entity, ...fields })), ...this.transcript.formsOf(id)];
-    const parentIds = forms.flatMap((form) => Object.keys(kindOf(form.entity).parents ?? {}).flatMap((field) => form[field] ?? []));
+    const forms = [
+      ...this.savesTo(id).map(({ entity, fields }) => ({ entity, ...fields })),
+      ...this.transcript.formsOf(id),
+    ];
+    const parentIds = forms.flatMap((form) =>
+      Object.keys(kindOf(form.entity).parents ?? {}).flatMap((field) => form[field] ?? []),
+    );
     return [id, ...[...new Set(parentIds)].flatMap((parentId) => this.lineageOf(parentId))];
   }
 
-  deletionsOver = (id) => [...new Set(this.lineageOf(id))].flatMap(this.appliedTo).filter(({ fields }) => fields.deletedAt);
+  deletionsOver = (id) =>
+    [...new Set(this.lineageOf(id))].flatMap(this.appliedTo).filter(({ fields }) => fields.deletedAt);
 
   /** Whether the save's own value of this field may have become `value`. */
   gives(save, name, value) {
@@ -86,5 +91,6 @@ export class History {
 
   /** Whether the record holds the save's value, or that of a save that had the right to replace it. */
   accountsFor = (record, save, name) =>
-    this.gives(save, name, record[name]) || this.sourcesOf(record, name).some((winner) => this.mayBeat(winner, save, name));
+    this.gives(save, name, record[name]) ||
+    this.sourcesOf(record, name).some((winner) => this.mayBeat(winner, save, name));
 }

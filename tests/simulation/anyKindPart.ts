@@ -2,7 +2,15 @@
 import { jobIdOf, kindOf } from "@restoration/core/records/entities";
 import { canMake } from "./olderAppPart";
 import { onEditableJob } from "./recordsPart";
-import { creatableKinds, editableFields, mayWrite, sampleChange, sampleChild, sampleCreation, sampleDeletion } from "./sampleEdits";
+import {
+  creatableKinds,
+  editableFields,
+  mayWrite,
+  sampleChange,
+  sampleChild,
+  sampleCreation,
+  sampleDeletion,
+} from "./sampleEdits";
 import { companyRecords, recordsOfLog } from "./visibleRecords";
 
 function sceneOf({ dice, unique }, phone, log) {
@@ -14,7 +22,9 @@ function sceneOf({ dice, unique }, phone, log) {
 /** Each kind is as likely as another, however many records it has. What the app or the server wrote is left alone. */
 function pickRecord({ dice, saves }, { records, author }) {
   const madeByHand = new Set(saves.flatMap(({ id, creates, automatic }) => (creates && !automatic ? id : [])));
-  const open = records.filter(({ entity, id }) => mayWrite(kindOf(entity), author) && (entity === "company" || madeByHand.has(id)));
+  const open = records.filter(
+    ({ entity, id }) => mayWrite(kindOf(entity), author) && (entity === "company" || madeByHand.has(id)),
+  );
   const entity = dice.pick([...new Set(open.map((record) => record.entity))]);
   return dice.pick(open.filter((record) => record.entity === entity));
 }

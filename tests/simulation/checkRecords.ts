@@ -32,14 +32,23 @@ function checkNothingInvented(history, visible) {
       assert(isSaved, `${describe(creations[0])} shows ${name} ${JSON.stringify(record[name])}, which nobody saved`);
     }
     assert.deepEqual({ ...record, ...derive?.(record) }, record, `The derived fields of ${record.id} are stale`);
-    assert(!author || creations.some(({ phone }) => phone.account.userId === record[author]), `${record.id} changed its author`);
+    assert(
+      !author || creations.some(({ phone }) => phone.account.userId === record[author]),
+      `${record.id} changed its author`,
+    );
   }
 }
 
 function checkKeptOnce(history, visible) {
-  const kept = [...visible.values()].filter(({ id, mark }) => mark === "replacedNotes" && history.savesTo(id).length === 0);
+  const kept = [...visible.values()].filter(
+    ({ id, mark }) => mark === "replacedNotes" && history.savesTo(id).length === 0,
+  );
   const texts = kept.map(({ jobId, text }) => `${jobId} ${text}`);
-  assert.deepEqual(texts.filter((text, index) => texts.indexOf(text) < index), [], "Losing text was kept twice");
+  assert.deepEqual(
+    texts.filter((text, index) => texts.indexOf(text) < index),
+    [],
+    "Losing text was kept twice",
+  );
 }
 
 /** Whatever text only deleted records had must not be anywhere in a new phone's database. */

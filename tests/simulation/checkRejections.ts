@@ -19,22 +19,33 @@ function hadLock({ transcript }, { jobId, timing }, { at, entitlement }) {
   const whenMade = timing.knewTime ? [-clockSlackMs, 0, clockSlackMs].map((ms) => timing.at + ms) : [at];
   return transcript
     .formsOf(jobId)
-    .some((job) => job.createdAt && isLocked(job, entitlement, at) && whenMade.some((time) => isLocked(job, entitlement, time)));
+    .some(
+      (job) =>
+        job.createdAt && isLocked(job, entitlement, at) && whenMade.some((time) => isLocked(job, entitlement, time)),
+    );
 }
 
 /** Two edits that are each allowed can break a rule together, such as a removal before a placement. */
 function brokeRule({ transcript }, save) {
   const { problem, fixed = [], times = {} } = kindOf(save.entity);
   if (problem && !save.timing.isExact && writtenFields(save).some((name) => name in times)) return true;
-  const liveForms = (id) => transcript.formsOf(id).filter(({ deletedAt }) => !deletedAt).map(withDefaults);
+  const liveForms = (id) =>
+    transcript
+      .formsOf(id)
+      .filter(({ deletedAt }) => !deletedAt)
+      .map(withDefaults);
   const parts = [save.fields, ...writtenFields(save).map((name) => ({ [name]: save.fields[name] }))];
 
   return (save.creates ? [kindOf(save.entity).defaults] : liveForms(save.id)).some((held) =>
     (save.creates ? [save.fields] : parts).some((fields) => {
-      if (fixed.some((name) => name in fields && held[name] != null && !isSame(held[name], fields[name]))) return !save.creates;
+      if (fixed.some((name) => name in fields && held[name] != null && !isSame(held[name], fields[name])))
+        return !save.creates;
       const record = { id: save.id, jobId: save.jobId, ...held, ...fields };
       return [undefined, ...referencesOf(record).flatMap(liveForms)].some((form) =>
-        problem?.(record, lookupIn((id) => (id === form?.id ? form : liveForms(id).at(-1)))),
+        problem?.(
+          record,
+          lookupIn((id) => (id === form?.id ? form : liveForms(id).at(-1))),
+        ),
       );
     }),
   );
@@ -47,7 +58,8 @@ const metUnseenWork = (history, deletion, { at }) =>
       save.phone !== deletion.phone &&
       history.transcript.verdictsOn(save).some((it) => it.outcome === "applied" && it.at <= at) &&
       history.lineageOf(save.id).includes(deletion.id) &&
-      (history.restoredAt.length > 0 || history.transcript.verdictsOn(save)[0].at >= (deletion.clock?.serverTime ?? 0) - clockSlackMs),
+      (history.restoredAt.length > 0 ||
+        history.transcript.verdictsOn(save)[0].at >= (deletion.clock?.serverTime ?? 0) - clockSlackMs),
   );
 
 function hadCause(history, save, verdict) {
@@ -88,7 +100,10 @@ export async function checkRejections(history, visible, phones) {
       assert(hadCause(history, save, verdict), `${describe(save)} was rejected without cause: ${verdict.reason}`);
     }
     // The server takes back every row that a restore lost, unless a deletion and unseen work have met.
-    assert(!save.isSetAside || ["deleted", "unseen_work"].includes(save.code), `${describe(save)} was set aside: ${save.reason}`);
+    assert(
+      !save.isSetAside || ["deleted", "unseen_work"].includes(save.code),
+      `${describe(save)} was set aside: ${save.reason}`,
+    );
     const entry = history.queued(save);
     if (entry && !sharesVerdict) {
       assert(isStillBarred(history, visible, save, entry), `${describe(save)} is still held back: ${entry.reason}`);
@@ -97,7 +112,14 @@ export async function checkRejections(history, visible, phones) {
   for (const phone of phones) {
     const listed = (await phone.rejectedGroups()).flatMap(({ sequences }) => sequences);
     const own = phone.queue().filter(({ automatic }) => !automatic);
-    assert.deepEqual(own.filter(({ sequence }) => !listed.includes(sequence)), [], `${phone.name} does not list its rejected changes`);
-    assert(own.length === 0 || phone.workspace.sync.state.getState().rejectedCount > 0, `${phone.name} shows no rejections`);
+    assert.deepEqual(
+      own.filter(({ sequence }) => !listed.includes(sequence)),
+      [],
+      `${phone.name} does not list its rejected changes`,
+    );
+    assert(
+      own.length === 0 || phone.workspace.sync.state.getState().rejectedCount > 0,
+      `${phone.name} shows no rejections`,
+    );
   }
 }

@@ -23,9 +23,17 @@ function checkTextSurvives(history, visible, record, save, name) {
   if (!text || record[name].includes(text) || !jobIdOf(record)) return;
   const isReplacedKnowingly = history
     .savesTo(save.id)
-    .some((other) => name in other.fields && other.order > save.order && (other.phone === save.phone || other.before?.[name] === text));
+    .some(
+      (other) =>
+        name in other.fields &&
+        other.order > save.order &&
+        (other.phone === save.phone || other.before?.[name] === text),
+    );
   const keeps = (entry) => entry.entity === "activity" && entry.jobId === jobIdOf(record) && entry.text.includes(text);
-  assert(isReplacedKnowingly || [...visible.values()].some(keeps), `The ${name} in ${describe(save)} lost, and is kept nowhere`);
+  assert(
+    isReplacedKnowingly || [...visible.values()].some(keeps),
+    `The ${name} in ${describe(save)} lost, and is kept nowhere`,
+  );
 }
 
 function checkVisible(history, visible, record, save) {
@@ -43,8 +51,14 @@ function checkVisible(history, visible, record, save) {
 function checkEntry(history, visible, entry, edits) {
   const wasApplied = (edit) => history.transcript.wasEver(edit, "applied");
   if (visible.has(entry.id)) assert(edits.some(wasApplied), `${describe(entry)} tells of an edit that was not applied`);
-  else if (edits.every((edit) => history.transcript.verdictsOn(edit).every(({ outcome }) => outcome === "applied")) && edits.every(history.isSettled)) {
-    assert(history.queued(entry) || entry.isGivenUp || history.deletionsOver(entry.id).length > 0, `${describe(entry)} was lost`);
+  else if (
+    edits.every((edit) => history.transcript.verdictsOn(edit).every(({ outcome }) => outcome === "applied")) &&
+    edits.every(history.isSettled)
+  ) {
+    assert(
+      history.queued(entry) || entry.isGivenUp || history.deletionsOver(entry.id).length > 0,
+      `${describe(entry)} was lost`,
+    );
   }
 }
 

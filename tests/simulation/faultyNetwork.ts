@@ -10,7 +10,9 @@ const exchange = (url, { method, headers, body }) =>
     const sending = request(url, { method, headers }, (response) => {
       const chunks = [];
       response.on("data", (chunk) => chunks.push(chunk)).on("error", reject);
-      response.on("end", () => resolve({ status: response.statusCode, headers: response.headers, bytes: Buffer.concat(chunks) }));
+      response.on("end", () =>
+        resolve({ status: response.statusCode, headers: response.headers, bytes: Buffer.concat(chunks) }),
+      );
     });
     sending.on("error", reject).end(body);
   }).catch(lost);
@@ -27,7 +29,8 @@ export function createFaultyFetch({ time, tally, isHealed, transcript }, dice) {
   const carry = (url, init) =>
     time.track(
       exchange(url, init).then((reply) => {
-        if (reply.status === 200 && url.endsWith("/sync")) transcript.note(JSON.parse(init.body), JSON.parse(reply.bytes));
+        if (reply.status === 200 && url.endsWith("/sync"))
+          transcript.note(JSON.parse(init.body), JSON.parse(reply.bytes));
         return reply;
       }),
     );

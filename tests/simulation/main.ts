@@ -63,5 +63,13 @@ await Promise.all(Array.from({ length: workers }, keepWorking));
 await postgres?.stop();
 const database = process.env.TEST_DATABASE_URL ? "PostgreSQL" : "embedded";
 const cpuSecondsPerSeed = Number((cpuSeconds / seedsRun).toFixed(2));
-console.log(JSON.stringify({ database, seeds: seedsRun, failingSeeds: failingSeeds.sort((a, b) => a - b), cpuSecondsPerSeed, totals }));
+console.log(
+  JSON.stringify({
+    database,
+    seeds: seedsRun,
+    failingSeeds: failingSeeds.sort((a, b) => a - b),
+    cpuSecondsPerSeed,
+    totals,
+  }),
+);
 process.exitCode = failingSeeds.length > 0 ? 1 : 0;

@@ -73,7 +73,8 @@ export async function openPhone(world, name, account, { isBehind = false } = {})
     /** As the Sync screen lists them. */
     async rejectedGroups() {
       const { database, identity } = phone.workspace;
-      return (await database.read((db) => readUnsentWork(db, identity, { tempUnit: "C", lengthUnit: "m" }, time.now()))).rejected;
+      return (await database.read((db) => readUnsentWork(db, identity, { tempUnit: "C", lengthUnit: "m" }, time.now())))
+        .rejected;
     },
   };
 
@@ -89,7 +90,9 @@ export async function openPhone(world, name, account, { isBehind = false } = {})
   }
 
   function onOpened(workspace, session) {
-    session.state.subscribe(({ account: held }) => held && !held.membership && phone.workspace === workspace && phone.kill());
+    session.state.subscribe(
+      ({ account: held }) => held && !held.membership && phone.workspace === workspace && phone.kill(),
+    );
     const { files, transfers, images } = workspace.media;
     const killed = death.promise;
     const tracked =

@@ -80,7 +80,9 @@ export const recordsPart = {
     "adds a note": editOne(2, null, (context, _job, { text }) => addNote(context, text())),
 
     // Names repeat, as they do on site, so that moved work meets places named like its own.
-    "adds a chamber": editOne(5, null, (context, _job, { dice }) => addChamber(context, { name: dice.pick(["Cellar", "Attic"]), areaSqm: 20 })),
+    "adds a chamber": editOne(5, null, (context, _job, { dice }) =>
+      addChamber(context, { name: dice.pick(["Cellar", "Attic"]), areaSqm: 20 }),
+    ),
     "renames a chamber": editOne(2, "chambers", (context, it, { text }) =>
       changeChamber(context, it, { name: text() }),
     ),

@@ -12,13 +12,15 @@ async function givingUp(saves, phone, work) {
   for (const save of saves) save.isGivenUp = !queued.includes(save.changeId);
 }
 
-const contentOf = (fields) => Object.entries(fields).filter(([, value]) => value !== null && !recordId.safeParse(value).success);
+const contentOf = (fields) =>
+  Object.entries(fields).filter(([, value]) => value !== null && !recordId.safeParse(value).success);
 
 /** A chamber or a point may be joined to one that the job has. All else must be saved again as it was. */
 function checkMoved({ saves: journal }, phone, moved, made) {
   const isPlace = ({ entity }) => entity === "chamber" || entity === "readingPoint";
   for (const save of moved.filter((each) => each.creates && !each.automatic && !isPlace(each))) {
-    const isCopy = ({ entity, fields }) => entity === save.entity && contentOf(save.fields).every(([name, value]) => isSame(fields[name], value));
+    const isCopy = ({ entity, fields }) =>
+      entity === save.entity && contentOf(save.fields).every(([name, value]) => isSame(fields[name], value));
     const copies = made.filter(isCopy);
     assert(copies.length > 0, `${describe(save)} was lost in a move`);
     if (save.entity !== "reading") continue;
@@ -38,14 +40,24 @@ async function moveWork(world, phone, { sequences }, saves) {
   const from = world.saves.length;
   await givingUp(saves, phone, () => sync.move(sequences, { jobId: job.id, chamberId }));
   const made = world.saves.slice(from).filter((save) => save.phone === phone);
-  checkMoved(world, phone, saves.filter(({ isGivenUp }) => isGivenUp), made);
+  checkMoved(
+    world,
+    phone,
+    saves.filter(({ isGivenUp }) => isGivenUp),
+    made,
+  );
 }
 
-const bySync = (method) => (_world, phone, { sequences }, saves) =>
-  givingUp(saves, phone, () => phone.workspace.sync[method](sequences));
+const bySync =
+  (method) =>
+  (_world, phone, { sequences }, saves) =>
+    givingUp(saves, phone, () => phone.workspace.sync[method](sequences));
 
 const answers = {
-  "retry of rejected work": { weight: 2, run: (_world, { workspace }, { sequences }) => workspace.sync.retry(sequences) },
+  "retry of rejected work": {
+    weight: 2,
+    run: (_world, { workspace }, { sequences }) => workspace.sync.retry(sequences),
+  },
   "discard of rejected work": { weight: 1, run: bySync("discard") },
   "move of rejected work": { weight: 8, isOffered: ({ canMove }) => canMove, run: moveWork },
   "deletion asked for again": { weight: 3, isOffered: ({ deletion }) => deletion, run: bySync("deleteAnyway") },

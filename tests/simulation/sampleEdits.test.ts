@@ -14,7 +14,11 @@ const source = { dice, unique: createUnique(), now: Date.parse(madeAt), ids: [] 
 test("every field that a device may edit can be drawn from its schema", () => {
   const undrawable = Object.values(entities).flatMap((kind) =>
     editableFields(kind)
-      .filter((name) => Array.from({ length: 20 }, () => sampleValue(kind.fields.shape[name], source) ?? null).every((value) => value === null))
+      .filter((name) =>
+        Array.from({ length: 20 }, () => sampleValue(kind.fields.shape[name], source) ?? null).every(
+          (value) => value === null,
+        ),
+      )
       .map((name) => `${kind.name}.${name}`),
   );
   expect(undrawable).toEqual([]);
@@ -37,7 +41,10 @@ test("lists, tuples, objects and unions are drawn whole", () => {
   const point = z.tuple([z.number().min(0).max(1), z.int().min(-5).max(-1)]);
   const schema = z.object({
     strokes: z.array(z.array(point).min(2)).min(1),
-    pin: z.discriminatedUnion("on", [z.object({ on: z.literal("photo"), id: recordId }), z.object({ on: z.literal("room") })]),
+    pin: z.discriminatedUnion("on", [
+      z.object({ on: z.literal("photo"), id: recordId }),
+      z.object({ on: z.literal("room") }),
+    ]),
     factors: z.record(z.enum(["low", "high"]), z.number().positive()),
   });
   const values = Array.from({ length: 20 }, () => sampleValue(schema, source));

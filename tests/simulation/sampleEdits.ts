@@ -28,7 +28,8 @@ function sampleField(scene, kind, name) {
   return schema.safeParse(null).success && (ids.length === 0 || dice.chance(0.3)) ? null : dice.pick(ids);
 }
 
-const sampleFields = (scene, kind, names) => Object.fromEntries(names.map((name) => [name, sampleField(scene, kind, name)]));
+const sampleFields = (scene, kind, names) =>
+  Object.fromEntries(names.map((name) => [name, sampleField(scene, kind, name)]));
 
 /** The rules that span fields are met by drawing again. */
 function firstAllowed({ records, author, now }, draw) {

@@ -32,7 +32,8 @@ function sampleText({ format }, { dice, unique, now, ids }, attempt) {
 function sample(shape, source, attempt) {
   const { dice } = source;
   const inner = (each) => sample(each, source, attempt);
-  const choices = shape.anyOf ?? shape.oneOf ?? (Array.isArray(shape.type) && shape.type.map((type) => ({ ...shape, type })));
+  const choices =
+    shape.anyOf ?? shape.oneOf ?? (Array.isArray(shape.type) && shape.type.map((type) => ({ ...shape, type })));
   if (choices) return inner(dice.pick(choices.filter(({ type }) => type !== "null" || dice.chance(0.4))));
   if ("const" in shape) return shape.const;
   if (shape.enum) return dice.pick(shape.enum);

@@ -22,7 +22,17 @@ import { VirtualTime } from "./VirtualTime";
  * A part may have `prepare(world)`; `actions` that a phone's user takes and `events` that befall the world, each
  * `{ weight, run, isPossible? }`; `heal(world)`; `isAtRest(world)`; and `check(world, serverRecords)`.
  */
-const parts = [mishaps, recordsPart, anyKindPart, rejectedWorkPart, filesPart, purchasesPart, restorePart, membersPart, olderAppPart];
+const parts = [
+  mishaps,
+  recordsPart,
+  anyKindPart,
+  rejectedWorkPart,
+  filesPart,
+  purchasesPart,
+  restorePart,
+  membersPart,
+  olderAppPart,
+];
 const actions = Object.assign({}, ...parts.map((part) => part.actions));
 const events = Object.assign({}, ...parts.map((part) => part.events));
 
@@ -83,7 +93,9 @@ async function act(world, phone, { run, needsNetwork }) {
 }
 
 const choose = (world, options, phone) =>
-  world.dice.weighted(Object.fromEntries(Object.entries(options).filter(([, it]) => !it.isPossible || it.isPossible(world, phone))));
+  world.dice.weighted(
+    Object.fromEntries(Object.entries(options).filter(([, it]) => !it.isPossible || it.isPossible(world, phone))),
+  );
 
 async function takeStep(world) {
   const { dice, time } = world;

@@ -9,7 +9,9 @@ export const recordsOfLog = (log) => (log ? [log.job, ...allKinds.flatMap(({ lis
 
 export const companyRecords = (rows) =>
   rows
-    .filter(({ entity, deletedAt }) => isEntityName(entity) && entity !== "job" && !kindOf(entity).parents && !deletedAt)
+    .filter(
+      ({ entity, deletedAt }) => isEntityName(entity) && entity !== "job" && !kindOf(entity).parents && !deletedAt,
+    )
     .map(withDefaults);
 
 export function visibleAmong(rows) {
