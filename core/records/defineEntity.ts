@@ -65,6 +65,8 @@ interface Rules<Stored, Written> {
   author?: FieldName<Stored>;
   /** Its bytes travel apart from it. The server sets `keyField` once it has them. */
   file?: { kind: FileKind; extension: string; keyField: FieldName<Stored> };
+  /** The photos that its own section of the report prints large. They are not repeated among the job's photos. */
+  printsLarge?(record: Stored): readonly (string | null)[];
   /** What a new record takes from the company for the fields that it leaves out. */
   fromCompany?(company: CompanyDefaults): Partial<Written>;
   /** Fields worked out again after each edit. */

@@ -3,6 +3,7 @@ import type { AirPlace } from "./airReading";
 import type { EquipmentType } from "./equipment";
 import type { JobStatus } from "./job";
 import type { Member } from "./member";
+import type { PhotoStage } from "./photo";
 
 export const disclaimer =
   "This app supports restoration documentation. It is not a substitute for professional training, " +
@@ -43,9 +44,29 @@ export const airPlaceLabels: Record<AirPlace, string> = {
   outlet: "Dehumidifier outlet",
 };
 
+export const photoStageLabels: Record<PhotoStage, string> = {
+  arrival: "Arrival",
+  cause: "Cause",
+  damage: "Damage",
+  tear_out: "Tear-out",
+  drying: "Drying",
+  finished: "Finished",
+};
+
+export const memberName = ({ name, email }: { name: string; email: string }) => name || email;
+
+/** Someone who was invited back has a record for each time. The newest that has a name speaks for them. */
+export function memberOf(members: readonly Member[], userId: string) {
+  const own = members.filter((member) => member.userId === userId && member.email);
+  own.sort((left, right) => right.createdAt.localeCompare(left.createdAt));
+  return own.find(({ name }) => name) ?? own[0];
+}
+
 /** Pass removed members too: their work keeps their name until they delete their account. */
-export const authorName = (members: readonly Member[], userId: string) =>
-  members.find((member) => member.userId === userId && member.email)?.email ?? "Former member";
+export function authorName(members: readonly Member[], userId: string) {
+  const member = memberOf(members, userId);
+  return member ? memberName(member) : "Former member";
+}
 
 /** "1 photo", "2 photos". */
 export const countOf = (count: number, one: string, many = `${one}s`) =>

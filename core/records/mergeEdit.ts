@@ -28,8 +28,7 @@ function newRecord({ entity, id, fields }: Edit, { author, madeAt, jobId }: Maki
     deletedAt: null,
   };
   if (kind.parents) record.jobId = jobId;
-  if (kind.author) record[kind.author] = author.userId;
-  return Object.assign(record, kind.defaults, fields);
+  return Object.assign(record, kind.defaults, kind.author && { [kind.author]: author.userId }, fields);
 }
 
 /** Works out the derived fields again, in place. */

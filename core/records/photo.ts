@@ -1,6 +1,11 @@
 import { z } from "zod";
 import { defineEntity, touchesOnly } from "./defineEntity";
 import { captionText, instant, recordId, sha256Hex } from "./fields";
+import { photoStageLabels } from "./labels";
+
+/** In the order in which the report shows them. */
+export const photoStage = z.enum(["arrival", "cause", "damage", "tear_out", "drying", "finished"]);
+export type PhotoStage = z.infer<typeof photoStage>;
 
 export const photoEntity = defineEntity({
   name: "photo",
@@ -8,6 +13,8 @@ export const photoEntity = defineEntity({
   writable: {
     jobId: recordId,
     chamberId: recordId.nullable(),
+    pointId: recordId.nullable(),
+    stage: photoStage.nullable(),
     caption: captionText,
     takenAt: instant,
     width: z.int().positive(),
@@ -15,17 +22,37 @@ export const photoEntity = defineEntity({
     sha256: sha256Hex.nullable(),
     inReport: z.boolean(),
   },
-  defaults: { chamberId: null, caption: "", sha256: null, inReport: true, remoteKey: null },
-  owned: { remoteKey: z.string().nullable() },
+  defaults: {
+    chamberId: null,
+    pointId: null,
+    stage: null,
+    takenBy: null,
+    caption: "",
+    sha256: null,
+    inReport: true,
+    remoteKey: null,
+  },
+  owned: {
+    remoteKey: z.string().nullable(),
+    /** Null for a photo from version 1.0.0. */
+    takenBy: recordId.nullable(),
+  },
   parents: { jobId: "job" },
-  links: { chamberId: "chamber" },
+  links: { chamberId: "chamber", pointId: "readingPoint" },
   list: { name: "photos", by: "takenAt" },
   times: { takenAt: "stamped" },
   freeText: ["caption"],
+  author: "takenBy",
   fixed: ["sha256"],
   file: { kind: "photo", extension: "jpg", keyField: "remoteKey" },
   passesLock: (fields) => touchesOnly(fields, "inReport"),
-  wording: { caption: "Caption", chamberId: "Chamber", inReport: "In the report" },
+  wording: {
+    caption: "Caption",
+    chamberId: "Chamber",
+    pointId: "Point",
+    stage: ["Stage", (stage) => photoStageLabels[stage]],
+    inReport: "In the report",
+  },
 });
 
 export type Photo = z.infer<typeof photoEntity.record>;

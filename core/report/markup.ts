@@ -32,6 +32,9 @@ export const flatten = (content: Content): Content[] =>
 /** What a user typed, isolated so that right-to-left text cannot reorder the figures beside it. */
 export const typed = (text: string) => text && markup`<bdi>${text}</bdi>`;
 
+/** Tells when the report was made, as a running unit's hours do. Its moving on does not put a report out of date. */
+export const asOfPrinting = (content: Content) => markup`<!--as of-->${content}<!--/as of-->`;
+
 /** Any text as a CSS string. Every character is escaped, so none can end the string or its style element. */
 export const cssString = (text: string) =>
   new Markup([`"${Array.from(text, (character) => `\\${character.codePointAt(0)?.toString(16)} `).join("")}"`]);

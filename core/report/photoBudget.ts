@@ -24,6 +24,9 @@ const sizes = [
 ] as const;
 const smallest = sizes[9];
 
+/** For a map or a paper form, whose handwriting must read across a page however many photos there are. */
+export const largePrint: PrintSize = { longSide: 1600, quality: 0.7 };
+
 const bytesOf = (dataUri?: string | null) => ((dataUri?.length ?? 0) * 3) / 4;
 
 /** A generous guess at what the fonts, tables, charts and logo take. */
@@ -37,8 +40,9 @@ function bytesBesidePhotos({ job, readings, airReadings, photos }: JobLog, logo:
  * Gives a function that makes one photo's copy. What a plain photo leaves unspent goes to those after it, and each
  * copy's size is guessed from the ones before, so that most photos are encoded only once.
  */
-export function createPhotoBudget(log: JobLog, photoCount: number, logo: string | null) {
+export function createPhotoBudget(log: JobLog, photoCount: number, logo: string | null, large: string[] = []) {
   let bytesLeft = budgetBytes * Math.max(1, photoCount / photosPerBudget) - bytesBesidePhotos(log, logo);
+  for (const copy of large) bytesLeft -= bytesOf(copy);
   let photosLeft = photoCount;
   /** How these photos' bytes compare with the table's. */
   let detail = 1;

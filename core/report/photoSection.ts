@@ -4,7 +4,8 @@ import { countOf } from "../records/labels";
 import type { Photo } from "../records/photo";
 import { dotted, markup, typed } from "./markup";
 import { gallery, longSection, sectionHeading, subline } from "./parts";
-import { chamberName, reportPhotos, type ReportData } from "./reportData";
+import { reportPhotos } from "./photoOrder";
+import { chamberName, type ReportData } from "./reportData";
 
 const gap = markup`<p>Photo not available.<br>Its picture was not on this device when the report was generated.</p>`;
 

@@ -17,7 +17,5 @@ export interface ReportData {
 
 export const reportTitle = "Water damage drying report";
 
-export const reportPhotos = ({ photos }: Pick<JobLog, "photos">) => photos.filter((photo) => photo.inReport);
-
 export const chamberName = ({ chambers }: Pick<JobLog, "chambers">, chamberId: string | null) =>
   chambers.find(({ id }) => id === chamberId)?.name ?? "";

@@ -8,7 +8,8 @@ import type { Job } from "../records/job";
 import { authorName, categoryLabels, equipmentLabels, waterClassLabels } from "../records/labels";
 import { dotted, markup, typed, type Content } from "./markup";
 import { facts, noFigure, notRecorded, subline, table } from "./parts";
-import { reportPhotos, reportTitle, type ReportData } from "./reportData";
+import { reportPhotos } from "./photoOrder";
+import { reportTitle, type ReportData } from "./reportData";
 
 const masthead = ({ company, logo }: ReportData) => markup`<header>
   ${logo && markup`<img src="${logo}" alt="">`}

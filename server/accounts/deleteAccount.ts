@@ -1,4 +1,4 @@
-// Deletes an account. An owner's company goes with it; a technician's work stays, without their address.
+// Deletes an account. An owner's company goes with it; a technician's work stays, without their name or address.
 import { AppError } from "@restoration/core/protocol/errors";
 import { eq, inArray } from "drizzle-orm";
 import type { ServerContext } from "../context";
@@ -17,10 +17,10 @@ import { readHolder } from "./tokens";
 const hashOfId = (context: ServerContext, userId: string) => keyedHash(context, "deletedUser", userId);
 
 /** By address too: work from before a restore can name the same person under an earlier id. */
-async function blankAddress(context: ServerContext, commit: CompanyCommit, userId: string, email: string) {
+async function forgetPerson(context: ServerContext, commit: CompanyCommit, userId: string, email: string) {
   for (const member of await listRecords(commit.tx, commit.companyId, "member", null)) {
     const isTheirs = member.userId === userId || (member.deletedAt !== null && member.email === email);
-    if (isTheirs) await editMemberRecord(context, commit, member.id, { email: "" });
+    if (isTheirs) await editMemberRecord(context, commit, member.id, { email: "", name: "", certification: "" });
   }
 }
 
@@ -45,7 +45,7 @@ export async function removeAccount(context: ServerContext, userId: string) {
     const { companyId } = formerMemberships;
     const left = tx.select({ companyId }).from(formerMemberships).where(eq(formerMemberships.userId, userId));
     for (const company of await tx.select().from(companyCounters).where(inArray(companyCounters.companyId, left))) {
-      await inCompanyCommit(tx, company.companyId, (commit) => blankAddress(context, commit, userId, email));
+      await inCompanyCommit(tx, company.companyId, (commit) => forgetPerson(context, commit, userId, email));
     }
     await spendProofs(tx, email);
     await tx

@@ -36,7 +36,16 @@ export async function addMember(context: ServerContext, commit: CompanyCommit, p
 
   const now = toInstant(context.now());
   const status = place.userId ? "active" : "invited";
-  const member: Member = { entity: "member", ...membership, status, createdAt: now, updatedAt: now, deletedAt: null };
+  const member: Member = {
+    entity: "member",
+    ...membership,
+    name: "",
+    certification: "",
+    status,
+    createdAt: now,
+    updatedAt: now,
+    deletedAt: null,
+  };
   await commit.write([member]);
   return member;
 }

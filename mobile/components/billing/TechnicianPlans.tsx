@@ -2,6 +2,7 @@
 import { hasOneOffUnlock } from "@restoration/core/access/jobAccess";
 import { unlockRefusal } from "@restoration/core/access/unlocking";
 import type { JobLog } from "@restoration/core/records/jobLog";
+import { memberName } from "@restoration/core/records/labels";
 import KeyRound from "lucide-react-native/icons/key-round";
 import type { ReactNode } from "react";
 import { EmptyMessage } from "@/components/shared/EmptyMessage";
@@ -18,7 +19,7 @@ export function TechnicianPlans({ header, log }: { header: ReactNode; log: JobLo
   const members = useMembers();
   const { subscriptionActive, renewalFailed } = useAccess((access) => access.state.getState().entitlement);
   useReportAfterUnlock(log, true);
-  const owner = members.find(({ role }) => role === "owner")?.email ?? "the owner";
+  const owner = members.filter(({ role }) => role === "owner").map(memberName)[0] ?? "the owner";
   const takesUnlock = log !== undefined && !hasOneOffUnlock(log.job);
   const free = takesUnlock && !company.freeUnlockUsed ? " The company's free unlock is available." : "";
 

@@ -3,7 +3,7 @@ import { formatShortDateTime } from "@restoration/core/drying/calendar";
 import type { JobLog } from "@restoration/core/records/jobLog";
 import { limits } from "@restoration/core/records/limits";
 import type { Photo } from "@restoration/core/records/photo";
-import { reportPhotos } from "@restoration/core/report/reportData";
+import { reportPhotos } from "@restoration/core/report/photoOrder";
 import Images from "lucide-react-native/icons/images";
 import { useState } from "react";
 import { StyleSheet } from "react-native";

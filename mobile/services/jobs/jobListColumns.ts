@@ -3,16 +3,16 @@ import { foldForSearch, withoutPunctuation } from "@restoration/core/input/searc
 import type { SyncedRecord } from "@restoration/core/records/entities";
 
 /** Raise it with any change below, so that the jobs already on a phone follow. */
-export const jobListVersion = 2;
+export const jobListVersion = 3;
 
 export function jobListColumns(record: SyncedRecord) {
   if (record.entity !== "job" || record.deletedAt) return { listStatus: null, listOrder: null, listText: null };
 
-  const { clientName, clientContact, address, insurer, claimNumber } = record;
-  const bare = [claimNumber, clientContact].map(withoutPunctuation);
+  const { clientName, clientContact, address, insurer, claimNumber, jobNumber } = record;
+  const bare = [claimNumber, jobNumber, clientContact].map(withoutPunctuation);
   return {
     listStatus: record.status,
     listOrder: record.createdAt + record.id,
-    listText: foldForSearch([clientName, clientContact, address, insurer, claimNumber, ...bare].join("\n")),
+    listText: foldForSearch([clientName, clientContact, address, insurer, claimNumber, jobNumber, ...bare].join("\n")),
   };
 }

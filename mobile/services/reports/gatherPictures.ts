@@ -1,8 +1,8 @@
 // The logo and the photos' printed copies, fetched first where this phone lacks them.
 import { AppError, hasCode } from "@restoration/core/protocol/errors";
 import type { JobLog } from "@restoration/core/records/jobLog";
-import { createPhotoBudget } from "@restoration/core/report/photoBudget";
-import { reportPhotos } from "@restoration/core/report/reportData";
+import { createPhotoBudget, largePrint } from "@restoration/core/report/photoBudget";
+import { largePhotos, reportPhotos } from "@restoration/core/report/photoOrder";
 import type { PhotoLibrary } from "../photos/createPhotoLibrary";
 
 /** What could not be had, and so would be missing from the report. */
@@ -15,16 +15,21 @@ export type ReportProgress =
   { step: "checking" | "printing" | "saving" } | { step: "fetching" | "sizing"; done: number; total: number };
 
 export async function gatherPictures(library: PhotoLibrary, log: JobLog, tell: (progress: ReportProgress) => void) {
-  const photos = reportPhotos(log);
+  const large = largePhotos(log);
+  const photos = [...large, ...reportPhotos(log)];
   const logo = await library.logo.dataUri().catch((error: unknown) => {
     if (!(error instanceof AppError) || hasCode(error, "storage_full")) throw error;
     return undefined;
   });
   const absent = new Set(await library.fetchMissing(photos, (done, total) => tell({ step: "fetching", done, total })));
-  const present = photos.filter((photo) => !absent.has(photo));
+  const present = photos.slice(large.length).filter((photo) => !absent.has(photo));
 
   const pictures = new Map<string, string>();
-  const fitToBudget = createPhotoBudget(log, present.length, logo ?? null);
+  for (const photo of large) {
+    const copy = await library.printCopy(photo, largePrint.longSide, largePrint.quality);
+    if (copy) pictures.set(photo.id, copy);
+  }
+  const fitToBudget = createPhotoBudget(log, present.length, logo ?? null, [...pictures.values()]);
   for (const [index, photo] of present.entries()) {
     tell({ step: "sizing", done: index + 1, total: present.length });
     const copy = await fitToBudget(({ longSide, quality }) => library.printCopy(photo, longSide, quality));

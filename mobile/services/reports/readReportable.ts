@@ -2,7 +2,7 @@
 import { AppError } from "@restoration/core/protocol/errors";
 import { assembleJobLog } from "@restoration/core/records/jobLog";
 import { limits } from "@restoration/core/records/limits";
-import { reportPhotos } from "@restoration/core/report/reportData";
+import { reportPhotos } from "@restoration/core/report/photoOrder";
 import type { AccessService } from "../access/createAccessService";
 import type { ServiceBase } from "../ports";
 import type { RecordStore } from "../records/RecordStore";
