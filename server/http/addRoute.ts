@@ -35,7 +35,7 @@ interface Admitted {
   caller: Callers[keyof Callers];
   holder: string;
   at: number;
-  endTurn?: () => void;
+  endTurn?: (status: number) => void;
 }
 
 interface RouteOptions extends Pick<RouteShorthandOptions, "bodyLimit"> {
@@ -84,7 +84,7 @@ export function addRoute<Described extends Endpoint>(
 
   async function answer(early: Admitted, request: FastifyRequest, reply: FastifyReply) {
     if (staysOpen) request.raw.setTimeout(0);
-    else early.endTurn = await (carriesFile ? shares.transfers : shares.calls).begin(early.holder);
+    else early.endTurn = await shares.beginTurn(early.holder, carriesFile);
     try {
       const { params, query, body } = request;
       const caller = context.now() - early.at < recheckAfterMs ? early.caller : await admitCaller(request);
@@ -92,8 +92,11 @@ export function addRoute<Described extends Endpoint>(
       const result = await handle(call as unknown as Call<Described>);
       // A handler that returns `reply` has answered by itself, and awaiting it waited for that answer's end.
       if (!reply.sent && !reply.raw.destroyed) return result ?? {};
+    } catch (error) {
+      if (error instanceof AppError) early.endTurn?.(error.status);
+      throw error;
     } finally {
-      early.endTurn?.();
+      early.endTurn?.(reply.statusCode);
     }
   }
 
@@ -112,7 +115,7 @@ export function addRoute<Described extends Endpoint>(
       const early = admitted.get(request);
       if (early && !carriesFile) {
         // A slow link then costs its company some memory, and none of its turns.
-        early.endTurn?.();
+        early.endTurn?.(reply.statusCode);
         shares.admitReply(early.holder, reply, payload);
       }
       done();

@@ -31,7 +31,7 @@ test("a line that is too long is refused at once", async () => {
 
 test("memory is limited for each holder and for all, until it is let go", () => {
   const hold = createMemoryBudget();
-  const bytes = 20 * 1024 * 1024;
+  const bytes = 16 * 1024 * 1024;
   const [letGo] = [..."abcd"].map((holder) => hold(holder, bytes));
   expect(() => hold("a", bytes)).toThrow("Too many requests");
   expect(() => hold("e", bytes)).toThrow("The server is busy");

@@ -11,6 +11,8 @@ const longestWaitMs = 15_000;
 /** A body has this long to arrive, and more for its size. */
 const graceMs = { stranger: 10_000, user: 30_000 };
 const slowestBytesPerMs = 64;
+/** A turn that ends at a limit rests, or a caller who asks again at once would keep the process busy refusing. */
+const restMs = { call: 25, largeBody: 250 };
 
 /** The socket's own timeout is for silence, which a body sent a byte at a time never meets. */
 function limitArrival(reply: FastifyReply, deadlineMs: number) {
@@ -27,17 +29,31 @@ function onceOver(reply: FastifyReply, end: () => void) {
   else reply.raw.once("close", end);
 }
 
+function endOrRest(end: () => void, status: number, rest: number) {
+  if (status === 413 || status === 429) setTimeout(end, rest);
+  else end();
+}
+
 export function createFairShares() {
   const hold = createMemoryBudget();
   const largeBodies = createTurns({ each: 2, longestWaitMs });
+  const calls = createTurns({ each: 4, longestWaitMs });
+  // Apart from other calls, because a file keeps its turn for as long as the link takes.
+  const transfers = createTurns({ each: 16, all: 400, longestWaitMs });
   const handling = new WeakMap<FastifyReply, Promise<unknown>>();
 
   return {
     /** Looking a token up, before its company is known. */
     lookups: createTurns({ each: 2, longestWaitMs }),
-    calls: createTurns({ each: 4, longestWaitMs }),
-    /** Apart from other calls, because a file keeps its turn for as long as the link takes. */
-    transfers: createTurns({ each: 16, all: 400, longestWaitMs }),
+
+    /** Resolves with the function that ends the turn, given the reply's status. */
+    async beginTurn(holder: string, carriesFile: boolean) {
+      let end: (() => void) | undefined = await (carriesFile ? transfers : calls).begin(holder);
+      return (status: number) => {
+        if (end) endOrRest(end, status, restMs.call);
+        end = undefined;
+      };
+    },
 
     /** Call it before the body is read: until then it costs the server nothing. */
     async admitBody(holder: string, reply: FastifyReply, rules: { bodyLimit: number; isPublic: boolean }) {
@@ -49,7 +65,8 @@ export function createFairShares() {
         // A caller who hangs up frees nothing until the handler has done with the body.
         const afterUse = (end: () => void) =>
           onceOver(reply, () => void Promise.allSettled([handling.get(reply)]).then(end));
-        afterUse(await largeBodies.begin(holder));
+        const endTurn = await largeBodies.begin(holder);
+        afterUse(() => endOrRest(endTurn, reply.statusCode, restMs.largeBody));
         afterUse(hold(holder, bytes));
       }
       limitArrival(reply, (rules.isPublic ? graceMs.stranger : graceMs.user) + bytes / slowestBytesPerMs);

@@ -2,7 +2,7 @@
 import { serverBusy, tooManyAtOnce } from "./turns";
 
 const megabyte = 1024 * 1024;
-const budget = { each: 24 * megabyte, all: 80 * megabyte };
+const budget = { each: 24 * megabyte, all: 64 * megabyte };
 
 export function createMemoryBudget() {
   const held = new Map<string, number>();
