@@ -50,9 +50,11 @@ export function createJournal({ saves, time }, phone) {
         for (const { id } of edits) if (!saving.has(id)) saving.set(id, phone.find(id));
         await saveWithin(tx, edits, ...rest);
         const queued = phone.queue(lastSequence);
-        for (const { entity, id, fields } of edits) {
+        for (const { entity, id, fields, picked = [] } of edits) {
           const sent = Object.assign({}, ...queued.flatMap((change) => (change.id === id ? change.fields : [])));
           const left = Object.keys(changedFields(saving.get(id) ?? {}, fields)).filter((name) => !(name in sent));
+          const saidPicked = queued.flatMap((change) => (change.id === id && change.picked) || []);
+          left.push(...picked.filter((name) => name in sent && !saidPicked.includes(name)));
           assert.deepEqual(left, [], `${phone.name} saved ${entity} ${id}, and did not queue all of it`);
         }
       };

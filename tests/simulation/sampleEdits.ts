@@ -31,11 +31,17 @@ function sampleField(scene, kind, name) {
 const sampleFields = (scene, kind, names) =>
   Object.fromEntries(names.map((name) => [name, sampleField(scene, kind, name)]));
 
+/** Any time but the present was picked. */
+function sayingPicked(edit, now) {
+  const isPicked = (name) => edit.fields[name] && edit.fields[name] !== toInstant(now);
+  return { ...edit, picked: Object.keys(kindOf(edit.entity).times ?? {}).filter(isPicked) };
+}
+
 /** The rules that span fields are met by drawing again. */
 function firstAllowed({ records, author, now }, draw) {
   const find = (id) => records.find((record) => record.id === id);
   for (let attempt = 0; attempt < 100; attempt++) {
-    const edit = draw();
+    const edit = sayingPicked(draw(), now);
     if (isEmpty(edit.fields) || Object.values(edit.fields).includes(undefined)) continue;
     if (!(applyEdit(edit, author, toInstant(now), find) instanceof Refusal)) return edit;
   }
