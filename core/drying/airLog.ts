@@ -1,9 +1,11 @@
 // The air at each visit, from air readings and from the temperature and humidity entered with moisture readings.
 import type { AirPlace } from "../records/airReading";
 import { byTime, type JobLog } from "../records/jobLog";
-import { dayOf } from "./calendar";
+import type { Reading } from "../records/reading";
 import { groupBy } from "./groupBy";
+import { dehumidifiersOf, outletUnit, type Dehumidifier } from "./outlets";
 import { dewPointC, grainsPerPound } from "./psychrometrics";
+import { visitsOf, type LoggedVisit } from "./visits";
 
 export interface AirEntry {
   /** The id of the record that `source` names. */
@@ -11,6 +13,8 @@ export interface AirEntry {
   source: "airReading" | "reading";
   place: AirPlace;
   chamberId: string | null;
+  /** For an outlet, where it is known. */
+  unit: Dehumidifier | undefined;
   takenAt: string;
   /** A point's reading may hold only one of these two. */
   tempC: number | null;
@@ -22,15 +26,14 @@ export interface AirEntry {
 }
 
 type Measured = Omit<AirEntry, "gpp" | "dewPointC" | "grainDepression">;
-type AirSources = Pick<JobLog, "job" | "points" | "readings" | "airReadings">;
 
-function toEntry({ id, source, place, chamberId, takenAt, tempC, rhPct }: Measured): AirEntry {
+function toEntry({ id, source, place, chamberId, unit, takenAt, tempC, rhPct }: Measured): AirEntry {
   const whole = tempC !== null && rhPct !== null;
   const figures = {
     gpp: whole ? grainsPerPound(tempC, rhPct) : null,
     dewPointC: whole ? dewPointC(tempC, rhPct) : null,
   };
-  return { id, source, place, chamberId, takenAt, tempC, rhPct, ...figures, grainDepression: null };
+  return { id, source, place, chamberId, unit, takenAt, tempC, rhPct, ...figures, grainDepression: null };
 }
 
 /** The same figures entered with each point of a chamber are one measurement of its air. */
@@ -64,23 +67,36 @@ function visitEntries(measured: readonly Measured[]) {
   });
 }
 
-/** A visit is a calendar day at the site. Days and their entries run from oldest to newest. */
-export function airLog({ job, points, readings, airReadings }: AirSources): { day: string; entries: AirEntry[] }[] {
-  const chamberOfPoint = new Map(points.map(({ id, chamberId }) => [id, chamberId]));
-  const measured: Measured[] = [
-    ...airReadings.map((reading) => ({ ...reading, source: "airReading" as const })),
-    ...readings
-      .filter(({ tempC, rhPct }) => tempC !== null || rhPct !== null)
-      .map((reading) => ({
+/** The visits at which any air was read, and their entries, from oldest to newest. */
+export function airLog(log: JobLog, visits = visitsOf(log)): (LoggedVisit & { entries: AirEntry[] })[] {
+  const chamberOfPoint = new Map(log.points.map(({ id, chamberId }) => [id, chamberId]));
+  const dehumidifiers = dehumidifiersOf(log);
+  return visits.flatMap((visit) => {
+    const measured: Measured[] = [
+      ...visit.airReadings.map((reading) => ({
         ...reading,
-        source: "reading" as const,
-        place: "chamber" as const,
-        chamberId: chamberOfPoint.get(reading.pointId) ?? null,
+        source: "airReading" as const,
+        unit: reading.place === "outlet" ? outletUnit(dehumidifiers, reading) : undefined,
       })),
-  ].sort(byTime("takenAt"));
+      ...visit.readings
+        .filter(({ tempC, rhPct }) => tempC !== null || rhPct !== null)
+        .map((reading) => ({
+          ...reading,
+          source: "reading" as const,
+          place: "chamber" as const,
+          chamberId: chamberOfPoint.get(reading.pointId) ?? null,
+          unit: undefined,
+        })),
+    ];
+    return measured.length === 0 ? [] : { ...visit, entries: visitEntries(measured.sort(byTime("takenAt"))) };
+  });
+}
 
-  return [...groupBy(measured, ({ takenAt }) => dayOf(takenAt, job.timeZone))].map(([day, ofDay]) => ({
-    day,
-    entries: visitEntries(ofDay),
-  }));
+/** The moisture readings that one entry of the air log stands for: its own, and those that repeat its figures. */
+export function readingsSharingAir(log: JobLog, reading: Reading) {
+  const chamberOf = ({ pointId }: Reading) => log.points.find(({ id }) => id === pointId)?.chamberId;
+  const visit = visitsOf(log).find(({ readings }) => readings.some(({ id }) => id === reading.id));
+  return (visit?.readings ?? []).filter(
+    (each) => each.tempC === reading.tempC && each.rhPct === reading.rhPct && chamberOf(each) === chamberOf(reading),
+  );
 }

@@ -1,7 +1,7 @@
 import { describe, expect, test } from "vitest";
 import { dailyReadings, january, logOf } from "../testing/sampleLog";
 import { sampleRecord } from "../testing/sampleRecords";
-import { countDry, pointStatuses } from "./dryStatus";
+import { countDry, dryingOutcome, isFarFromLast, pointStatuses } from "./dryStatus";
 import { findGaps } from "./gaps";
 import { dryingProgress } from "./progress";
 
@@ -24,6 +24,20 @@ describe("dry status", () => {
     expect(statusOf(dailyReadings(point, values)).state).toBe(state);
   });
 
+  test.each([
+    [81, 18, "WME", true],
+    [41, 14, "WME", true],
+    [18, 81, "WME", true],
+    [2, 25, "WME", true],
+    [20, 41, "WME", false],
+    [24, 18, "WME", false],
+    [12, 5, "WME", false],
+    [165, 410, "REF", false],
+    [16, 165, "REF", true],
+  ])("%d after %d %s is queried: %s", (value, last, scale, isFar) => {
+    expect(isFarFromLast(value, last, scale)).toBe(isFar);
+  });
+
   test("a backdated reading does not become the latest", () => {
     const backdated = sampleRecord("reading", { pointId: point.id, value: 40, takenAt: january(2) });
     expect(statusOf([...dailyReadings(point, [14]), backdated]).state).toBe("dry");
@@ -34,19 +48,27 @@ describe("dry status", () => {
     expect(statusOf(dailyReadings(point, [14, 19])).drySince).toBeUndefined();
   });
 
-  test("a retired point keeps its history and is neither wet nor counted", () => {
+  test("a removed point keeps its history, is not wet, and is counted apart", () => {
     const retired = pointWith({ retiredAt: january(6) });
     const statuses = pointStatuses(
       logOf([chamber, point, retired, ...dailyReadings(point, [12]), ...dailyReadings(retired, [40, 38])]),
     );
-    expect(statuses[1]).toMatchObject({ state: "retired", readings: { length: 2 } });
-    expect(countDry(statuses)).toEqual({ dry: 1, total: 1 });
+    expect(statuses[1]).toMatchObject({ state: "removed", readings: { length: 2 } });
+    expect(countDry(statuses)).toEqual({ dry: 1, removed: 1, total: 2 });
+    expect(dryingOutcome(countDry(statuses))).toBe("1 of 2 points dried to goal; 1 was removed");
+    expect(dryingOutcome({ dry: 7, removed: 3, total: 10 })).toBe("7 of 10 points dried to goal; 3 were removed");
   });
 });
 
 describe("progress", () => {
   test("has no day before anything is read or placed", () => {
-    expect(dryingProgress(logOf([chamber, point]), at(9))).toEqual({ day: null, dry: 0, total: 1, running: 0 });
+    expect(dryingProgress(logOf([chamber, point]), at(9))).toEqual({
+      day: null,
+      dry: 0,
+      removed: 0,
+      total: 1,
+      running: 0,
+    });
   });
 
   test("counts calendar days at the site from the first placement", () => {

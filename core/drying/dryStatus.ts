@@ -1,16 +1,18 @@
 // Whether each point is dry: its latest value at or below its goal.
 import type { JobLog } from "../records/jobLog";
+import { countOf } from "../records/labels";
+import { ranges, type MoistureScale } from "../records/measures";
 import type { Reading } from "../records/reading";
 import type { ReadingPoint } from "../records/readingPoint";
 import { groupBy } from "./groupBy";
 
-export type DryState = "unread" | "wet" | "dry" | "retired";
+export type DryState = "unread" | "wet" | "dry" | "removed";
 
 export const dryStateLabels: Record<DryState, string> = {
   unread: "Not read",
   wet: "Wet",
   dry: "Dry",
-  retired: "Retired",
+  removed: "Removed",
 };
 
 export interface PointStatus {
@@ -25,8 +27,12 @@ export interface PointStatus {
 
 export const meetsGoal = (value: number, { dryGoal }: Pick<ReadingPoint, "dryGoal">) => value <= dryGoal;
 
+/** Likely a slip of the thumb, as 81 after 18 or 2 after 25. Drying can halve a value in a day, so a fall has more room. */
+export const isFarFromLast = (value: number, last: number, scale: MoistureScale) =>
+  Math.abs(value - last) > ranges[scale].max / 10 && (value > 2 * last || value < last / 3);
+
 function stateOf(point: ReadingPoint, latest: Reading | undefined): DryState {
-  if (point.retiredAt !== null) return "retired";
+  if (point.retiredAt !== null) return "removed";
   if (!latest) return "unread";
   return meetsGoal(latest.value, point) ? "dry" : "wet";
 }
@@ -42,8 +48,26 @@ export function pointStatuses(log: Pick<JobLog, "points" | "readings">): PointSt
   });
 }
 
-/** Retired points count as neither wet nor dry, and are left out of the total. */
-export function countDry(statuses: readonly PointStatus[]) {
-  const count = (wanted: DryState) => statuses.filter(({ state }) => state === wanted).length;
-  return { dry: count("dry"), total: statuses.length - count("retired") };
+export interface DryCount {
+  dry: number;
+  removed: number;
+  /** Removed points too: they are often the wettest, and "7 of 7" would hide them. */
+  total: number;
 }
+
+export function countDry(statuses: readonly PointStatus[]): DryCount {
+  const count = (wanted: DryState) => statuses.filter(({ state }) => state === wanted).length;
+  return { dry: count("dry"), removed: count("removed"), total: statuses.length };
+}
+
+/** No point is left to dry. */
+export const isDryingDone = ({ dry, removed, total }: DryCount) => total > 0 && dry + removed === total;
+
+/** "7 of 10 dry · 3 removed" */
+export const formatDryCount = ({ dry, removed, total }: DryCount) =>
+  `${dry} of ${total} dry${removed > 0 ? ` · ${removed} removed` : ""}`;
+
+/** "7 of 10 points dried to goal; 3 were removed" */
+export const dryingOutcome = ({ dry, removed, total }: DryCount) =>
+  `${dry} of ${countOf(total, "point")} dried to goal` +
+  (removed > 0 ? `; ${countOf(removed, "was", "were")} removed` : "");

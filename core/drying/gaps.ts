@@ -5,7 +5,7 @@ import type { ReadingPoint } from "../records/readingPoint";
 import { addDays, dayOf, daysFromTo } from "./calendar";
 import { pointStatuses } from "./dryStatus";
 import { equipmentUnits, placementSpan } from "./equipmentTime";
-import { visitDays } from "./progress";
+import { hasReadings, visitsOf } from "./visits";
 
 export type Gap =
   | { kind: "unreadDays"; days: string[] }
@@ -30,12 +30,19 @@ function daysWithEquipment({ job, equipment }: JobLog, now: number) {
 }
 
 export function findGaps(log: JobLog, now: number): Gap[] {
-  const visited = visitDays(log);
-  const lastVisit = visited.at(-1);
-  const statuses = pointStatuses(log).filter(({ state }) => state !== "retired");
+  const visits = visitsOf(log).filter(hasReadings);
+  const { day: lastVisit, endedAt } = visits.at(-1) ?? {};
+  const visited = visits.map(({ day }) => day);
+  // A visit that ran past midnight counts on the day it began, but today is not yet a missed one.
+  const today = dayOf(now, log.job.timeZone);
+  if (endedAt && dayOf(endedAt, log.job.timeZone) === today) visited.push(today);
+  const lastRead = new Set(
+    visits.filter(({ day }) => day === lastVisit).flatMap(({ readings }) => readings.map(({ pointId }) => pointId)),
+  );
+  const statuses = pointStatuses(log).filter(({ state }) => state !== "removed");
 
   const days = daysWithEquipment(log, now).filter((day) => !visited.includes(day));
-  const missed = statuses.filter(({ latest }) => !latest || dayOf(latest.takenAt, log.job.timeZone) !== lastVisit);
+  const missed = statuses.filter(({ point }) => !lastRead.has(point.id));
   const wet = statuses.filter(({ state }) => state === "wet");
   const running = equipmentUnits(log.equipment, now).filter((unit) => unit.running);
 

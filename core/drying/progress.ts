@@ -1,37 +1,41 @@
 // Where a job's drying stands.
 import type { JobLog } from "../records/jobLog";
 import { dayOf, daysBetween } from "./calendar";
-import { countDry, pointStatuses } from "./dryStatus";
+import { countDry, isDryingDone, pointStatuses, type DryCount } from "./dryStatus";
 import { isRunning, unitIdOf } from "./equipmentTime";
+import { hasReadings, visitsOf, type VisitSources } from "./visits";
 
-interface DryingProgress {
+interface DryingProgress extends DryCount {
   /** Day 1 is the day of the first reading or placement; null before there is either. */
   day: number | null;
-  dry: number;
-  total: number;
   running: number;
 }
 
 /** Progress needs only each point's latest reading and the job's first and last, so a list may load just those. */
-type ProgressSources = Pick<JobLog, "job" | "points" | "readings" | "airReadings" | "equipment">;
+type ProgressSources = VisitSources & Pick<JobLog, "points" | "equipment">;
 
-/** The days on which anything was read, oldest first. */
-export const visitDays = ({ job, readings, airReadings }: Pick<JobLog, "job" | "readings" | "airReadings">) =>
-  [...new Set([...readings, ...airReadings].map(({ takenAt }) => dayOf(takenAt, job.timeZone)))].sort();
+/** The days on which a visit began and read anything, oldest first. */
+export const visitDays = (log: VisitSources) => [
+  ...new Set(
+    visitsOf(log)
+      .filter(hasReadings)
+      .map(({ day }) => day),
+  ),
+];
 
 export function dryingProgress(log: ProgressSources, now: number): DryingProgress {
-  const { job, readings, airReadings, equipment } = log;
-  const { dry, total } = countDry(pointStatuses(log));
+  const { job, equipment } = log;
+  const count = countDry(pointStatuses(log));
   const running = new Set(equipment.filter(isRunning).map(unitIdOf)).size;
 
-  const days = [
-    ...[readings[0], readings.at(-1), airReadings[0], airReadings.at(-1)].map((reading) => reading?.takenAt),
-    ...equipment.flatMap(({ placedAt, removedAt }) => [placedAt, removedAt]),
-  ].flatMap((time) => (time ? [dayOf(time, job.timeZone)] : []));
+  const days = equipment
+    .flatMap(({ placedAt, removedAt }) => [placedAt, removedAt])
+    .flatMap((time) => (time ? [dayOf(time, job.timeZone)] : []))
+    .concat(visitDays(log));
   // The count stops once the work is over, so that an old job does not read "Day 400".
-  const over = job.status === "completed" || job.status === "archived" || (running === 0 && total > 0 && dry === total);
+  const over = job.status === "completed" || job.status === "archived" || (running === 0 && isDryingDone(count));
   if (days.length > 0 && !over) days.push(dayOf(now, job.timeZone));
 
   const [first] = days.sort();
-  return { day: first === undefined ? null : daysBetween(first, days.at(-1) ?? first) + 1, dry, total, running };
+  return { day: first === undefined ? null : daysBetween(first, days.at(-1) ?? first) + 1, ...count, running };
 }

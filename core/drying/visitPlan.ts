@@ -3,33 +3,35 @@ import type { AirPlace } from "../records/airReading";
 import type { Chamber } from "../records/chamber";
 import type { JobLog } from "../records/jobLog";
 import type { ReadingPoint } from "../records/readingPoint";
-import { isRunning } from "./equipmentTime";
+import { dehumidifiersIn, dehumidifiersOf, type Dehumidifier } from "./outlets";
 
 export type VisitStep =
   | { kind: "point"; key: string; chamber: Chamber; point: ReadingPoint }
-  | { kind: "air"; key: string; chamber: Chamber | undefined; place: AirPlace };
+  | { kind: "air"; key: string; chamber: Chamber | undefined; place: AirPlace; unit: Dehumidifier | undefined };
 
-const airStep = (place: AirPlace, chamber?: Chamber): VisitStep => ({
+export const airStepKey = (place: AirPlace, chamberId?: string | null, unitId?: string | null) =>
+  [place, chamberId ?? "site", unitId].filter(Boolean).join(" ");
+
+const airStep = (place: AirPlace, chamber?: Chamber, unit?: Dehumidifier): VisitStep => ({
   kind: "air",
-  key: `${place} ${chamber?.id ?? "site"}`,
+  key: airStepKey(place, chamber?.id, unit?.id),
   chamber,
   place,
+  unit,
 });
 
-/** Each chamber's air, the outlet of a dehumidifier running there, and its points; then the air to compare with. */
-export function planVisit({
-  chambers,
-  points,
-  equipment,
-}: Pick<JobLog, "chambers" | "points" | "equipment">): VisitStep[] {
-  const dehumidifiers = equipment.filter(({ type }) => type === "dehumidifier");
-  const inChambers = chambers.flatMap((chamber) => [
+/**
+ * Each chamber's air, the outlet of each dehumidifier running there, and its points; then the air to compare with.
+ * A visit entered afterwards passes its time, and gets the units and points of then.
+ */
+export function planVisit(log: JobLog, past?: string): VisitStep[] {
+  const dehumidifiers = dehumidifiersOf(log);
+  const isInUse = ({ retiredAt }: ReadingPoint) => retiredAt === null || (past !== undefined && past <= retiredAt);
+  const inChambers = log.chambers.flatMap((chamber) => [
     airStep("chamber", chamber),
-    ...(dehumidifiers.some((unit) => unit.chamberId === chamber.id && isRunning(unit))
-      ? [airStep("outlet", chamber)]
-      : []),
-    ...points
-      .filter(({ chamberId, retiredAt }) => chamberId === chamber.id && retiredAt === null)
+    ...dehumidifiersIn(dehumidifiers, chamber.id, past).map((unit) => airStep("outlet", chamber, unit)),
+    ...log.points
+      .filter((point) => point.chamberId === chamber.id && isInUse(point))
       .map((point): VisitStep => ({ kind: "point", key: point.id, chamber, point })),
   ]);
   // Equipment is often logged after the first readings, so a job with no dehumidifier yet is still asked for one outlet.

@@ -12,6 +12,7 @@ import { photoEntity } from "./photo";
 import { readingEntity } from "./reading";
 import { readingPointEntity } from "./readingPoint";
 import { reportEntity } from "./report";
+import { visitEntity } from "./visit";
 
 export const entities = {
   company: companyEntity,
@@ -21,6 +22,7 @@ export const entities = {
   photo: photoEntity,
   equipment: equipmentEntity,
   readingPoint: readingPointEntity,
+  visit: visitEntity,
   reading: readingEntity,
   airReading: airReadingEntity,
   activity: activityEntity,

@@ -26,8 +26,9 @@ export const readingPointEntity = defineEntity({
     dryStandard: moistureValue.nullable(),
     /** When the material was torn out. */
     retiredAt: instant.nullable(),
+    retiredReason: nameText,
   },
-  defaults: { material: "", dryStandard: null, retiredAt: null },
+  defaults: { material: "", dryStandard: null, retiredAt: null, retiredReason: "" },
   owned: { jobId: recordId },
   parents: { chamberId: "chamber" },
   list: { name: "points", by: "createdAt" },
@@ -42,7 +43,8 @@ export const readingPointEntity = defineEntity({
     material: "Material",
     dryGoal: ["Dry goal", inOwnScale],
     dryStandard: ["Dry standard", inOwnScale],
-    retiredAt: "Retired",
+    retiredAt: "Removed",
+    retiredReason: "Reason",
   },
 });
 

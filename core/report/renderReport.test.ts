@@ -92,11 +92,11 @@ describe("the moisture grid", () => {
     expect(html.match(/(?<=class="dry first">)\d+/g)).toEqual(["15"]);
   });
 
-  test("keeps a retired point's history, and lists a point that was never read", () => {
+  test("keeps a removed point's history, and lists a point that was never read", () => {
     const unread = sampleRecord("readingPoint", { chamberId: chamber.id, name: "Ceiling" });
     const text = textOf([chamber, { ...point, retiredAt: hoursOn(24) }, unread, reading(58, 0)]);
-    expect(text).toContain("58 4:00 PM Retired Jan 5 Ceiling 15 % WME – Not read");
-    expect(text).toContain("0 of 1 point at goal");
+    expect(text).toContain("58 4:00 PM Removed Jan 5 Ceiling 15 % WME – Not read");
+    expect(text).toContain("0 of 2 points dried to goal; 1 was removed.");
   });
 });
 

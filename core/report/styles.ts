@@ -51,6 +51,7 @@ const summary = markup`
   .figures p { flex: auto; padding: 0 12pt; font-size: 8pt; color: var(--quiet); }
   .figures p + p { border-left: 0.75pt solid var(--rule); }
   .figures b { display: block; font-size: 19pt; line-height: 1.2; color: var(--navy); }
+  .outcome { margin-top: 8pt; font-size: 10.5pt; font-weight: 700; color: var(--navy); }
   .summary h3, .about h3 { margin-bottom: 0; padding-bottom: 4pt; border-bottom: 0.75pt solid var(--navy); }
   .summary table { margin-top: 14pt; font-size: 9pt; }
   .summary thead th { padding-top: 0; line-height: 12.8pt; }

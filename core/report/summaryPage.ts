@@ -1,6 +1,6 @@
 // The first page: who, where, what was lost, and the figures that an invoice rests on.
 import { dayOf, formatDay } from "../drying/calendar";
-import { countDry, type PointStatus } from "../drying/dryStatus";
+import { countDry, dryingOutcome, isDryingDone, type PointStatus } from "../drying/dryStatus";
 import { equipmentDaysByType, type EquipmentUnit } from "../drying/equipmentTime";
 import { visitDays } from "../drying/progress";
 import { formatArea } from "../drying/units";
@@ -77,18 +77,19 @@ function equipmentTotals(units: EquipmentUnit[]) {
 
 function chamberTotals({ log, company }: ReportData, statuses: PointStatus[]) {
   const rows = log.chambers.map(({ id, name, areaSqm }, index) => {
-    const counted = statuses.filter(({ point, state }) => point.chamberId === id && state !== "retired");
-    const { dry, total } = countDry(counted);
-    const dryTimes = counted.flatMap(({ drySince }) => (drySince ? [drySince.takenAt] : [])).sort();
-    const lastToDry = dry === total && dryTimes.at(-1);
+    const counted = statuses.filter(({ point }) => point.chamberId === id);
+    const count = countDry(counted);
+    const { dry, removed, total } = count;
+    const dryTimes = counted.flatMap(({ point, drySince }) => point.retiredAt ?? drySince?.takenAt ?? []).sort();
+    const lastToDry = isDryingDone(count) && dry > 0 && dryTimes.at(-1);
     return [
       index + 1,
       typed(name),
       areaSqm === null ? noFigure : formatArea(areaSqm, company.lengthUnit),
-      total > 0 ? `${dry} of ${total}` : noFigure,
+      total > 0 ? [`${dry} of ${total}`, subline(removed > 0 && `${removed} removed`)] : noFigure,
       lastToDry
         ? markup`<b class="dry">${formatDay(dayOf(lastToDry, log.job.timeZone))}</b>`
-        : total > 0
+        : total > removed
           ? "Not yet"
           : noFigure,
     ];
@@ -107,6 +108,7 @@ export function summaryPage(data: ReportData, statuses: PointStatus[], units: Eq
     <h1 class="${job.clientName.length > 60 && "long"}">${typed(job.clientName)}</h1>
     <p class="site typed">${typed(job.address)}</p>${subline(position)}
     ${keyFigures(data, statuses, units)}
+    ${statuses.length > 0 && markup`<p class="outcome">${dryingOutcome(countDry(statuses))}.</p>`}
     ${sideBySide(panel("Loss", lossFacts(job)), panel("Claim", claimFacts(job)))}
     ${sideBySide(visits && panel("Visits", visits), units.length > 0 && markup`<div>${equipmentTotals(units)}</div>`)}
     ${chambers.length > 0 && chamberTotals(data, statuses)}

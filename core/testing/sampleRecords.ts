@@ -26,6 +26,7 @@ const required = {
   chamber: { jobId, name: "Basement" },
   equipment: { jobId, type: "dehumidifier", placedAt: sampleTime },
   readingPoint: { jobId, name: "North wall", dryGoal: 15, scale: "WME" },
+  visit: { jobId, startedAt: sampleTime, visitedBy: sampleUserId },
   reading: { ...air, value: 30, gpp: null },
   airReading: { ...air, tempC: 20, rhPct: 50, gpp: 50.82 },
   activity: { jobId, kind: "note", text: "Sample note", at: sampleTime, userId: sampleUserId },

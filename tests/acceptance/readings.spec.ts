@@ -159,6 +159,6 @@ test("points are added one after another, and a retired one no longer counts", a
   await expect(button(page, "Put back in use")).toBeVisible();
   await reviewScreen(page, "point-retired");
   await button(page, /^Back$/).click();
-  await expect(page.getByText("0 of 2 dry", { exact: true })).toBeVisible();
+  await expect(page.getByText("0 of 3 dry · 1 removed", { exact: true })).toBeVisible();
   await expect.poll(() => stored("chamber")).toMatchObject([{ name: "Affected area" }]);
 });

@@ -1,6 +1,7 @@
 // Overview's first card: how far the drying has come, and the way into today's visit.
 import { useNavigation } from "@react-navigation/native";
 import { formatShortDateTime } from "@restoration/core/drying/calendar";
+import { isDryingDone } from "@restoration/core/drying/dryStatus";
 import { dryingProgress } from "@restoration/core/drying/progress";
 import type { JobLog } from "@restoration/core/records/jobLog";
 import Plus from "lucide-react-native/icons/plus";
@@ -16,13 +17,15 @@ import { StartVisitButton } from "./StartVisitButton";
 export function DryingSummary({ log }: { log: JobLog }) {
   const navigation = useNavigation();
   const { canEdit } = useJobAccess(log.job);
-  const { day, dry, total, running } = dryingProgress(log, useNow());
+  const progress = dryingProgress(log, useNow());
+  const { day, dry, removed, total, running } = progress;
   const latest = log.readings.at(-1);
   const addPoints = () => navigation.navigate("PointForm", { jobId: log.job.id });
   const hasPoints = log.points.length > 0;
   const figures: Figure[] = [
     { caption: "Day", value: day === null ? "–" : String(day) },
-    { caption: "Points dry", value: `${dry} of ${total}`, tone: total > 0 && dry === total ? "progress" : undefined },
+    { caption: "Points dry", value: `${dry} of ${total}`, tone: isDryingDone(progress) ? "progress" : undefined },
+    ...(removed > 0 ? [{ caption: "Removed", value: String(removed) }] : []),
     { caption: "Units running", value: String(running) },
   ];
   const note = hasPoints
@@ -32,7 +35,7 @@ export function DryingSummary({ log }: { log: JobLog }) {
   return (
     <Card title="Drying">
       {(hasPoints || day !== null) && <FigureStrip figures={figures} />}
-      {total > 0 && <ProgressBar label="Points dry" fraction={dry / total} />}
+      {total > 0 && <ProgressBar label="Points dry" fraction={(dry + removed) / total} />}
       {note ? (
         <AppText variant="detail" color="textSecondary">
           {note}

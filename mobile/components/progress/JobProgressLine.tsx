@@ -1,4 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
+import { formatDryCount } from "@restoration/core/drying/dryStatus";
 import { dryingProgress } from "@restoration/core/drying/progress";
 import type { Job } from "@restoration/core/records/job";
 import { countOf } from "@restoration/core/records/labels";
@@ -13,10 +14,10 @@ export function JobProgressLine({ job }: { job: Job }) {
   const now = useNow();
   const progress = sources && dryingProgress({ ...sources, job }, now);
   if (!progress || progress.day === null) return null;
-  const { day, dry, total, running } = progress;
+  const { day, total, running } = progress;
   const parts = [
     `Day ${day}`,
-    total > 0 && `${dry} of ${total} dry`,
+    total > 0 && formatDryCount(progress),
     running > 0 && `${countOf(running, "unit")} running`,
   ];
   return (

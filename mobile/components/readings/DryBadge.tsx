@@ -9,7 +9,7 @@ const looks = {
   unread: { tone: "neutral", icon: CircleDashed },
   wet: { tone: "attention", icon: Droplets },
   dry: { tone: "progress", icon: Check },
-  retired: { tone: "neutral", icon: Archive },
+  removed: { tone: "neutral", icon: Archive },
 } as const;
 
 export const dryStateOf = (value: number, point: { dryGoal: number }) => (meetsGoal(value, point) ? "dry" : "wet");

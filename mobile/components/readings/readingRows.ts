@@ -1,7 +1,7 @@
 // The rows of the Readings tab's three views. The newest day comes first.
 import { airLog, type AirEntry } from "@restoration/core/drying/airLog";
 import { dayOf, formatWeekday } from "@restoration/core/drying/calendar";
-import { countDry, pointStatuses, type PointStatus } from "@restoration/core/drying/dryStatus";
+import { countDry, formatDryCount, pointStatuses, type PointStatus } from "@restoration/core/drying/dryStatus";
 import { groupBy } from "@restoration/core/drying/groupBy";
 import type { JobLog } from "@restoration/core/records/jobLog";
 import type { Reading } from "@restoration/core/records/reading";
@@ -44,9 +44,8 @@ function chartRows(log: JobLog) {
   return log.chambers.flatMap(({ id, name }): ReadingsRow[] => {
     const statuses = byChamber.get(id);
     if (!statuses) return [];
-    const { dry, total } = countDry(statuses);
     return [
-      { kind: "heading", key: id, title: name, detail: `${dry} of ${total} dry` },
+      { kind: "heading", key: id, title: name, detail: formatDryCount(countDry(statuses)) },
       ...statuses.map((status): ReadingsRow => ({ kind: "point", key: status.point.id, status })),
     ];
   });

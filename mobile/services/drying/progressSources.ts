@@ -6,7 +6,7 @@ import type { Queries } from "@/database/LocalDatabase";
 import { localRecords } from "@/database/tables/records";
 import { parseRow } from "../records/localRows";
 
-/** Chambers, points and equipment, with only the first and last reading of each point and of each chamber's air. */
+/** Chambers, points, equipment and visits, with only the first and last reading of each point and of each chamber's air. */
 export async function readProgressSources(db: Queries, job: Job) {
   const { id, data, entity, jobId, deleted } = localRecords;
   const live = sql`from ${localRecords} where ${jobId} = ${job.id} and not ${deleted}`;
@@ -17,7 +17,7 @@ export async function readProgressSources(db: Queries, job: Job) {
     group by coalesce(json_extract(${data}, '$.pointId'), json_extract(${data}, '$.chamberId'))`;
 
   const rows = await db.values<[string]>(sql`
-    select ${data}, null ${live} and ${entity} in ('chamber', 'readingPoint', 'equipment')
+    select ${data}, null ${live} and ${entity} in ('chamber', 'readingPoint', 'equipment', 'visit')
     union all ${endOfEachSeries("min")}
     union all ${endOfEachSeries("max")}`);
   return assembleJobLog([job, ...rows.map(([json]) => parseRow(json))]) ?? null;
