@@ -15,6 +15,7 @@ import { equipmentType, placementProblem } from "../records/equipment";
 import { instant, nameText } from "../records/fields";
 import { moistureScale, tempUnit, type LengthUnit, type MoistureScale, type TempUnit } from "../records/measures";
 import { readingPointEntity } from "../records/readingPoint";
+import { visitEntity } from "../records/visit";
 
 /** Chosen in place of a chamber's or a point's id. */
 export const newRecord = "new";
@@ -46,6 +47,27 @@ const pointFields = (typed: { chamberId: string; scale: MoistureScale }) => ({
 export const pointForm = (typed: { chamberId: string; scale: MoistureScale }) =>
   z.object({ ...pointFields(typed), name: pointName, dryStandard: optionalTypedNumber(moistureQuantity(typed.scale)) });
 
+export const removalForm = (now: number) =>
+  z.object({ retiredReason: nameText.min(1, "Say why it was removed"), retiredAt: pastTime(now) });
+
+/** `lastsMs` is how long the visit took: all of it moves with its start. */
+export const visitForm = (now: number, held?: { startedAt: string; lastsMs: number }) =>
+  z.object({
+    startedAt: pastTime(now, held?.startedAt).refine(
+      (time) => !held || time === held.startedAt || Date.parse(time) + held.lastsMs <= now,
+      "The visit would then end in the future",
+    ),
+    note: visitEntity.fields.shape.note,
+  });
+
+const optionalAir = (typed: { tempUnit: TempUnit }) => ({
+  tempUnit,
+  tempC: optionalTypedNumber(temperatureQuantity(typed.tempUnit)),
+  rhPct: optionalTypedNumber(humidityQuantity),
+});
+
+export const readingAirForm = (typed: { tempUnit: TempUnit }) => z.object(optionalAir(typed));
+
 export const readingForm = (
   typed: { chamberId: string; pointId: string; scale: MoistureScale; tempUnit: TempUnit },
   now: number,
@@ -56,9 +78,7 @@ export const readingForm = (
     pointId: z.string().min(1, "Choose a point"),
     name: typed.pointId === newRecord ? pointName : z.string(),
     value: requiredTypedNumber(moistureQuantity(typed.scale), "Enter the moisture value"),
-    tempUnit,
-    tempC: optionalTypedNumber(temperatureQuantity(typed.tempUnit)),
-    rhPct: optionalTypedNumber(humidityQuantity),
+    ...optionalAir(typed),
     takenAt: pastTime(now, heldTime),
   });
 
@@ -66,6 +86,7 @@ export const airReadingForm = (typed: { tempUnit: TempUnit }, now: number, heldT
   z.object({
     place: airPlace,
     chamberId: z.string().nullable(),
+    unitId: z.string().nullable().default(null),
     tempUnit,
     tempC: requiredTypedNumber(temperatureQuantity(typed.tempUnit), "Enter the temperature"),
     rhPct: requiredTypedNumber(humidityQuantity, "Enter the relative humidity"),

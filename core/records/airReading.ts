@@ -32,7 +32,12 @@ export const airReadingEntity = defineEntity({
   author: "takenBy",
   derive: ({ tempC, rhPct }) => ({ gpp: grainsPerPound(tempC, rhPct) }),
   title: ({ chamberId, place }, { titleOf }) => titleOf(chamberId) ?? airPlaceLabels[place],
-  wording: { place: ["Place", (place) => airPlaceLabels[place]], chamberId: "Chamber", ...airWording },
+  wording: {
+    place: ["Place", (place) => airPlaceLabels[place]],
+    chamberId: "Chamber",
+    unitId: ["Unit", (unitId, { titleOf }) => titleOf(unitId) ?? "another"],
+    ...airWording,
+  },
 });
 
 export type AirReading = z.infer<typeof airReadingEntity.record>;

@@ -5,6 +5,13 @@ import { haptics } from "@/platform/haptics";
 
 const unexpectedFailure = "That did not work. Try again; if it keeps failing, check that the phone has free space.";
 
+/** One that nobody expected is reported too. */
+export function messageOfFailure(failure: unknown) {
+  if (failure instanceof AppError) return failure.message;
+  reportError(failure);
+  return unexpectedFailure;
+}
+
 /**
  * Runs `work` for a tap: never twice at once, with a haptic for the outcome and a message for a failure.
  * Work that resolves to `false` was called off by the user and gets no haptic.
@@ -22,8 +29,7 @@ export function useAction<Args extends unknown[]>(work: (...args: Args) => Promi
     try {
       if ((await work(...args)) !== false) haptics.saved();
     } catch (failure) {
-      if (!(failure instanceof AppError)) reportError(failure);
-      setError(failure instanceof AppError ? failure.message : unexpectedFailure);
+      setError(messageOfFailure(failure));
       haptics.failed();
     } finally {
       running.current = false;

@@ -28,7 +28,8 @@ export type StackRoutes = {
   TestStore: undefined;
   /** `day` backdates a new reading. */
   ReadingForm: { jobId: string; readingId?: string; pointId?: string; day?: string };
-  AirReadingForm: { jobId: string; airReadingId?: string };
+  /** `readingId` opens the air that was entered with that moisture reading. */
+  AirReadingForm: { jobId: string; airReadingId?: string; readingId?: string };
   PointForm: { jobId: string; chamberId?: string; pointId?: string };
   Visit: { jobId: string };
   PhotoViewer: { jobId: string; photoId: string };

@@ -1,5 +1,6 @@
 // Adds or corrects a reading of the air, which needs no moisture point.
 import { airReadingForm } from "@restoration/core/drying/forms";
+import { dehumidifiersOf } from "@restoration/core/drying/outlets";
 import { airPlace } from "@restoration/core/records/airReading";
 import { toInstant } from "@restoration/core/records/fields";
 import type { JobLog } from "@restoration/core/records/jobLog";
@@ -11,6 +12,7 @@ import { optionsOf } from "@/components/readings/ChamberFields";
 import { DeleteButton } from "@/components/readings/DeleteButton";
 import { JobScreen } from "@/components/readings/JobScreen";
 import { TimeField } from "@/components/shared/TimeField";
+import { ReadingAirForm } from "@/components/readings/ReadingAirForm";
 import { useEditedRecord } from "@/components/readings/useEditedRecord";
 import { Card } from "@/components/shared/Card";
 import { ChoiceField } from "@/components/shared/ChoiceField";
@@ -28,9 +30,10 @@ const placeOptions = airPlace.options.map((place) => ({ value: place, label: air
 const isInChamber = (place: string) => place === "chamber" || place === "outlet";
 
 export function AirReadingFormScreen(props: ScreenProps<"AirReadingForm">) {
+  const { jobId, readingId } = props.route.params;
   return (
-    <JobScreen jobId={props.route.params.jobId} title="Air reading">
-      {(log) => <AirReadingForm log={log} {...props} />}
+    <JobScreen jobId={jobId} title="Air reading">
+      {(log) => (readingId ? <ReadingAirForm {...{ log, readingId }} /> : <AirReadingForm log={log} {...props} />)}
     </JobScreen>
   );
 }
@@ -45,23 +48,30 @@ function AirReadingForm({ log, navigation, route }: ScreenProps<"AirReadingForm"
       ...shownAir(reading, useCompany().tempUnit),
       place: reading?.place ?? "chamber",
       chamberId: reading ? reading.chamberId : (log.chambers[0]?.id ?? null),
+      unitId: reading?.unitId ?? null,
       takenAt: reading?.takenAt ?? toInstant(now),
     },
   );
   const { control } = form;
-  const chosenPlace = useWatch({ control, name: "place" });
+  const [chosenPlace, chosenChamberId] = useWatch({ control, name: ["place", "chamberId"] });
+  const units = dehumidifiersOf(log).filter(
+    ({ placements }) => chosenPlace === "outlet" && placements.some(({ chamberId }) => chamberId === chosenChamberId),
+  );
 
   async function submit(valid: z.output<Schema>) {
     const { tempUnit, ...edited } = touched(valid);
     const { place, tempC, rhPct } = valid;
     const chamberId = isInChamber(place) ? valid.chamberId : null;
+    const unitId = units.find(({ id }) => id === valid.unitId)?.id ?? null;
+    const isMoved = ["place", "chamberId", "unitId"].some((name) => name in edited);
     await save((context) =>
       markPicked(
         reading
-          ? correctAirReading(context, reading, edited.place ? { ...edited, chamberId } : edited)
+          ? correctAirReading(context, reading, isMoved ? { ...edited, chamberId, unitId } : edited)
           : addAirReading(context, {
               place,
               chamberId,
+              unitId,
               tempC,
               rhPct,
               takenAt: edited.takenAt ?? toInstant(context.now),
@@ -92,9 +102,18 @@ function AirReadingForm({ log, navigation, route }: ScreenProps<"AirReadingForm"
               options={[...optionsOf(log.chambers), { value: null, label: "None" }]}
             />
           )}
+          {units.length > 1 && (
+            <ChoiceField
+              control={control}
+              name="unitId"
+              label="Dehumidifier"
+              variant="chips"
+              options={optionsOf(units)}
+            />
+          )}
         </Card>
         <Card>
-          <AirFields />
+          <AirFields saved={reading} />
           <TimeField control={control} name="takenAt" label="Taken" job={log.job} />
         </Card>
         {reading && (

@@ -1,6 +1,7 @@
 // Adds reading points, one after another, or changes, retires or deletes one.
-import { pointForm } from "@restoration/core/drying/forms";
+import { newRecord, pointForm } from "@restoration/core/drying/forms";
 import { moistureQuantity } from "@restoration/core/input/typedNumber";
+import { nameText } from "@restoration/core/records/fields";
 import type { JobLog } from "@restoration/core/records/jobLog";
 import { useState } from "react";
 import { FormProvider, useWatch } from "react-hook-form";
@@ -10,6 +11,7 @@ import { DeleteButton } from "@/components/readings/DeleteButton";
 import { JobScreen } from "@/components/readings/JobScreen";
 import { MaterialFields, shownMaterial } from "@/components/readings/MaterialFields";
 import { RetireCard } from "@/components/readings/RetireCard";
+import { useAddedPoints } from "@/components/readings/useAddedPoints";
 import { useEditedRecord } from "@/components/readings/useEditedRecord";
 import { Button } from "@/components/shared/Button";
 import { Card } from "@/components/shared/Card";
@@ -17,12 +19,10 @@ import { FormPage } from "@/components/shared/FormPage";
 import { Notice } from "@/components/shared/Notice";
 import { NumberField } from "@/components/shared/NumberField";
 import { TextField } from "@/components/shared/TextField";
-import { useAction } from "@/hooks/useAction";
 import { useCompany } from "@/hooks/useCompany";
 import { useSaveEdits } from "@/hooks/useSaveEdits";
 import { useTypedForm } from "@/hooks/useTypedForm";
 import type { ScreenProps } from "@/navigation/routes";
-import { addPlacedPoint } from "@/services/drying/formEdits";
 import { changePoint, deletePoint } from "@/services/drying/pointEdits";
 import { chamberNameIn } from "@/services/editContext";
 
@@ -39,8 +39,12 @@ export function PointFormScreen(props: ScreenProps<"PointForm">) {
 function PointForm({ log, navigation, route: { params } }: ScreenProps<"PointForm"> & { log: JobLog }) {
   const { record: point, blockedReason } = useEditedRecord(log, log.points, params.pointId);
   const save = useSaveEdits(log);
-  const [added, setAdded] = useState<string>();
-  const { form, touched } = useTypedForm<z.input<Schema>, z.output<Schema>>(pointForm, {
+  const added = useAddedPoints(log);
+  const [isAdding, setIsAdding] = useState(false);
+  // After the first of several points, no name means that there are no more.
+  const schemaFor = (typed: z.input<Schema>) =>
+    isAdding ? pointForm(typed).extend({ name: nameText }) : pointForm(typed);
+  const { form, touched } = useTypedForm<z.input<Schema>, z.output<Schema>>(schemaFor, {
     ...shownChamber(log, point?.chamberId ?? params.chamberId),
     ...shownMaterial(point, useCompany().moistureScale),
     name: point?.name ?? "",
@@ -52,28 +56,28 @@ function PointForm({ log, navigation, route: { params } }: ScreenProps<"PointFor
 
   async function submit(valid: z.output<Schema>) {
     const { name, material, dryGoal, dryStandard } = touched(valid);
-    await save((context) =>
-      point
-        ? changePoint(context, point, { name, material, dryGoal, dryStandard })
-        : addPlacedPoint(context, valid).edits,
-    );
-    navigation.goBack();
+    if (point) await save((context) => changePoint(context, point, { name, material, dryGoal, dryStandard }));
+    else if (valid.name) await added.addLast(valid);
+    else await added.settled();
+    // A point that could not be saved has put its name back.
+    if (form.getValues("name").trim() && !valid.name) return false;
+    return navigation.goBack();
   }
 
   // The next point is usually the same material in the same chamber, so only its name is cleared.
-  const addAnother = useAction(
-    form.handleSubmit(async (valid) => {
-      let { chamberId } = valid;
-      await save((context) => {
-        const placed = addPlacedPoint(context, valid);
-        chamberId = placed.point.chamberId;
-        return placed.edits;
-      });
-      setAdded(valid.name);
-      form.reset({ ...form.getValues(), chamberId, chamberName: "", name: "" }, { keepFieldsRef: true });
-      form.setFocus("name");
-    }),
-  );
+  const addAnother = form.handleSubmit(async (valid) => {
+    form.setFocus("name");
+    if (!valid.name) return;
+    setIsAdding(true);
+    form.reset({ ...form.getValues(), name: "" }, { keepFieldsRef: true });
+    const chamberId = await added.addAnother(valid);
+    const typed = form.getValues();
+    if (!chamberId && !typed.name) form.setValue("name", valid.name, { shouldDirty: true });
+    if (chamberId && typed.chamberId === newRecord && typed.chamberName.trim() === valid.chamberName) {
+      form.reset({ ...typed, chamberId, chamberName: "", name: "" }, { keepFieldsRef: true });
+      form.setValue("name", typed.name, { shouldDirty: true });
+    }
+  });
 
   return (
     <FormProvider {...form}>
@@ -92,8 +96,12 @@ function PointForm({ log, navigation, route: { params } }: ScreenProps<"PointFor
             name="name"
             label="Point name"
             placeholder="North wall, under the window"
-            hint={added && `${added} is saved. Name the next one, or go back.`}
-            {...(added && { enterKeyHint: "next", submitBehavior: "submit", onSubmitEditing: () => addAnother.run() })}
+            hint={added.lastSaved && `${added.lastSaved} is saved. Name the next one, or go back.`}
+            {...(isAdding && {
+              enterKeyHint: "next",
+              submitBehavior: "submit",
+              onSubmitEditing: () => void addAnother(),
+            })}
           />
           <MaterialFields isNewPoint={!point} />
           <NumberField
@@ -105,10 +113,10 @@ function PointForm({ log, navigation, route: { params } }: ScreenProps<"PointFor
             optional
           />
         </Card>
-        <Notice tone="attention" message={addAnother.error} />
+        <Notice tone="attention" message={added.problem} />
         {point ? (
           <>
-            <RetireCard {...{ log, point, disabled }} />
+            <RetireCard {...{ log, point, blockedReason }} />
             <DeleteButton
               form={form}
               {...{ log, disabled }}
@@ -123,8 +131,7 @@ function PointForm({ log, navigation, route: { params } }: ScreenProps<"PointFor
             label="Save and add another"
             variant="secondary"
             disabled={disabled}
-            busy={addAnother.busy}
-            onPress={addAnother.run}
+            onPress={() => void addAnother()}
           />
         )}
       </FormPage>

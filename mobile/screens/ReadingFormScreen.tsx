@@ -77,7 +77,7 @@ function ReadingForm({ log, navigation, route: { params } }: ScreenProps<"Readin
           {pointId !== "" && <MaterialFields isNewPoint={pointId === newRecord} />}
         </Card>
         <Card>
-          <AirFields optional />
+          <AirFields optional saved={reading} />
         </Card>
         <Card>
           <TimeField control={control} name="takenAt" label="Taken" job={log.job} />

@@ -4,7 +4,7 @@ import { toInstant } from "@restoration/core/records/fields";
 import { byTime } from "@restoration/core/records/jobLog";
 import { addChamber, changeChamber, deleteChamber } from "@/services/drying/chamberEdits";
 import { moveEquipment, placeEquipment, removeEquipment } from "@/services/drying/equipmentEdits";
-import { addPoint, changePoint, deletePoint, setPointRetired } from "@/services/drying/pointEdits";
+import { addPoint, changePoint, deletePoint, restorePoint, retirePoint } from "@/services/drying/pointEdits";
 import { addAirReading, addReading, correctReading, deleteReading } from "@/services/drying/readingEdits";
 import { openVisit } from "@/services/drying/visitRun";
 import { addJob, addNote } from "@/services/jobs/jobEdits";
@@ -94,7 +94,11 @@ export const recordsPart = {
     "changes a goal": editOne(2, "points", (context, it, { figure }) =>
       changePoint(context, it, { dryGoal: figure() }),
     ),
-    "retires a point": editOne(0.5, "points", (context, it) => setPointRetired(context, it, !it.retiredAt)),
+    "retires a point": editOne(0.5, "points", (context, it) =>
+      it.retiredAt
+        ? restorePoint(context, it)
+        : retirePoint(context, it, { retiredAt: new Date(context.now).toISOString(), retiredReason: "Cut out" }),
+    ),
     "deletes a point": editOne(0.7, "points", deletePoint),
 
     "takes a reading": editOne(12, "points", (context, it, { figure, time }) =>

@@ -2,8 +2,8 @@
 import { useNavigation } from "@react-navigation/native";
 import type { AirEntry } from "@restoration/core/drying/airLog";
 import { formatTime } from "@restoration/core/drying/calendar";
+import { airPlaceName } from "@restoration/core/drying/outlets";
 import type { Job } from "@restoration/core/records/job";
-import { airPlaceLabels } from "@restoration/core/records/labels";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/shared/AppText";
@@ -25,13 +25,13 @@ export const AirCard = memo(function AirCard({ entry, chamberName, job, canEdit 
   const { tempUnit } = useCompany();
   const edit = () =>
     entry.source === "reading"
-      ? navigation.navigate("ReadingForm", { jobId: job.id, readingId: entry.id })
+      ? navigation.navigate("AirReadingForm", { jobId: job.id, readingId: entry.id })
       : navigation.navigate("AirReadingForm", { jobId: job.id, airReadingId: entry.id });
 
   return (
     <Card onPress={canEdit ? edit : undefined} style={styles.card}>
       <View>
-        <AppText variant="strong">{airPlaceLabels[entry.place]}</AppText>
+        <AppText variant="strong">{airPlaceName(entry)}</AppText>
         <AppText variant="detail" color="textSecondary">
           {[formatTime(entry.takenAt, job.timeZone), chamberName].filter(Boolean).join(" · ")}
         </AppText>

@@ -21,8 +21,8 @@ export const shownAir = (air: Air | undefined, unit: TempUnit) => ({
 });
 
 /** Needs a FormProvider whose form has the fields of `shownAir`. */
-export function AirFields({ optional }: { optional?: boolean }) {
-  const { control } = useFormContext<ReturnType<typeof shownAir>>();
+export function AirFields({ optional, saved }: { optional?: boolean; saved: Air | undefined }) {
+  const { control, resetField } = useFormContext<ReturnType<typeof shownAir>>();
   const { field: unit } = useController({ control, name: "tempUnit", rules: { deps: "tempC" } });
   const [typedTemp, typedHumidity] = useWatch({ control, name: ["tempC", "rhPct"] });
   const temperature = temperatureQuantity(unit.value);
@@ -31,6 +31,13 @@ export function AirFields({ optional }: { optional?: boolean }) {
     rhPct: readTypedNumber(typedHumidity, humidityQuantity).value ?? null,
   };
 
+  /** A typed figure is read in the unit chosen. A saved one is only shown in it, and does not count as changed. */
+  function switchUnit(chosen: TempUnit) {
+    if (typedTemp === "" || typedTemp !== shownAir(saved, unit.value).tempC) return unit.onChange(chosen);
+    resetField("tempUnit", { defaultValue: chosen });
+    resetField("tempC", { defaultValue: shownAir(saved, chosen).tempC });
+  }
+
   return (
     <>
       <NumberField
@@ -38,7 +45,7 @@ export function AirFields({ optional }: { optional?: boolean }) {
         name="tempC"
         label="Temperature"
         quantity={temperature}
-        trailing={<Choice label="Unit" options={unitOptions} value={unit.value} onChange={unit.onChange} />}
+        trailing={<Choice label="Unit" options={unitOptions} value={unit.value} onChange={switchUnit} />}
       />
       <NumberField {...{ control, optional }} name="rhPct" label="Relative humidity" quantity={humidityQuantity} />
       <FigureStrip figures={derivedFigures(air, useCompany().tempUnit)} />

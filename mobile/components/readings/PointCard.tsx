@@ -38,7 +38,7 @@ export const PointCard = memo(function PointCard({ status, job, canEdit }: Props
       <Row wrap>
         <DryBadge state={state} />
         <AppText variant="detail" color="textSecondary" style={styles.detail}>
-          {[since && `since ${formatShortDay(dayOf(since, job.timeZone), job)}`, point.material]
+          {[since && `since ${formatShortDay(dayOf(since, job.timeZone), job)}`, point.retiredReason, point.material]
             .filter(Boolean)
             .join(" · ")}
         </AppText>

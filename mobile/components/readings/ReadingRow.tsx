@@ -44,7 +44,7 @@ export const ReadingRow = memo(function ReadingRow({ reading, point, first, last
           </AppText>
         </View>
         <View style={styles.mark}>
-          <DryBadge state={dryStateOf(reading.value, point)} />
+          <DryBadge state={point.retiredAt ? "removed" : dryStateOf(reading.value, point)} />
         </View>
       </Row>
       {air ? <AppText variant="label">{air}</AppText> : null}

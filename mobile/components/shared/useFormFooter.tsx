@@ -14,11 +14,13 @@ export interface FormProps<Typed extends FieldValues, Valid> {
   /** Disables the button and says why. */
   blockedReason?: string | null;
   danger?: boolean;
+  /** For a small form on the page of another. */
+  secondary?: boolean;
 }
 
 /** What a form's page and a form's sheet share: saving, the footer, and the question before typing is lost. */
 export function useFormFooter<Typed extends FieldValues, Valid>(props: FormProps<Typed, Valid>) {
-  const { form, onSubmit, submitLabel = "Save", danger } = props;
+  const { form, onSubmit, submitLabel = "Save", danger, secondary } = props;
   const { isDirty, errors } = useFormState({ control: form.control });
   const blockedReason = useDeletionNotice(isDirty) ?? props.blockedReason;
   const confirm = useConfirm();
@@ -43,7 +45,7 @@ export function useFormFooter<Typed extends FieldValues, Valid>(props: FormProps
         <Notice tone={blockedReason ? "neutral" : "attention"} message={blockedReason || (save.error ?? invalid)} />
         <Button
           label={submitLabel}
-          variant={danger ? "danger" : "primary"}
+          variant={danger ? "danger" : secondary ? "secondary" : "primary"}
           busy={save.busy}
           disabled={Boolean(blockedReason)}
           onPress={save.run}

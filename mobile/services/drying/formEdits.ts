@@ -15,7 +15,7 @@ export function livePoint({ points }: JobLog, pointId: string) {
 }
 
 /** `chamberName` is used when `chamberId` is `newRecord`. */
-type PlacedPoint = NewPoint & { chamberName: string };
+export type PlacedPoint = NewPoint & { chamberName: string };
 
 export function addPlacedPoint(context: EditContext, { chamberName, ...point }: PlacedPoint) {
   const isNewChamber = point.chamberId === newRecord;

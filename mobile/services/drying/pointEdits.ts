@@ -34,9 +34,23 @@ export function changePoint(context: EditContext, point: ReadingPoint, wanted: P
   ];
 }
 
-export const setPointRetired = (context: EditContext, point: ReadingPoint, retired: boolean): Edit[] => [
-  { entity: "readingPoint", id: point.id, fields: { retiredAt: retired ? toInstant(context.now) : null } },
-  eventEntry(context, "point", `Point ${retired ? "retired" : "back in use"}: ${pointTitle(context.log, point)}`),
+export const retirePoint = (
+  context: EditContext,
+  point: ReadingPoint,
+  fields: { retiredAt: string; retiredReason: string },
+): Edit[] => [
+  { entity: "readingPoint", id: point.id, fields },
+  eventEntry(
+    context,
+    "point",
+    `Point removed: ${pointTitle(context.log, point)}. ${fields.retiredReason}`,
+    fields.retiredAt,
+  ),
+];
+
+export const restorePoint = (context: EditContext, point: ReadingPoint): Edit[] => [
+  { entity: "readingPoint", id: point.id, fields: { retiredAt: null, retiredReason: "" } },
+  eventEntry(context, "point", `Point back in use: ${pointTitle(context.log, point)}`),
 ];
 
 export function deletePoint(context: EditContext, point: ReadingPoint): Edit[] {

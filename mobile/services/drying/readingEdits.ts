@@ -1,6 +1,9 @@
 // Adding, correcting and deleting moisture readings and air readings.
+import { readingsSharingAir } from "@restoration/core/drying/airLog";
 import { formatDateTime } from "@restoration/core/drying/calendar";
+import { airPlaceName, dehumidifiersOf } from "@restoration/core/drying/outlets";
 import { formatHumidity, formatMoisture, formatTemperature } from "@restoration/core/drying/units";
+import { visitIdAt } from "@restoration/core/drying/visits";
 import type { AirReading } from "@restoration/core/records/airReading";
 import { changedFields, isEmpty } from "@restoration/core/records/changedFields";
 import type { Edit } from "@restoration/core/records/entities";
@@ -13,13 +16,20 @@ import { pointTitle } from "./pointEdits";
 
 type AirFigures = Pick<Reading, "tempC" | "rhPct" | "takenAt">;
 export type ReadingDetails = AirFigures & Pick<Reading, "value">;
-type AirDetails = Pick<AirReading, "place" | "chamberId" | "tempC" | "rhPct" | "takenAt">;
+type AirDetails = Pick<AirReading, "place" | "chamberId" | "tempC" | "rhPct" | "takenAt"> &
+  Partial<Pick<AirReading, "unitId">>;
 type ReadPoint = Pick<ReadingPoint, "id" | "name" | "chamberId" | "scale">;
 
 const timeAt = ({ log }: EditContext, time: string) => formatDateTime(time, log.job.timeZone);
 
+/** A reading whose time falls in a visit belongs to it. */
+function withVisit<Details extends { takenAt?: string }>({ log }: EditContext, details: Details) {
+  const visitId = details.takenAt && visitIdAt(log, details.takenAt);
+  return visitId ? { ...details, visitId } : details;
+}
+
 export const addReading = (context: EditContext, point: ReadPoint, details: ReadingDetails): Edit[] => [
-  { entity: "reading", id: context.newId(), fields: { pointId: point.id, ...details } },
+  { entity: "reading", id: context.newId(), fields: { pointId: point.id, ...withVisit(context, details) } },
   eventEntry(
     context,
     "reading",
@@ -40,7 +50,7 @@ export function correctReading(
   const fields = changedFields(reading, wanted);
   if (isEmpty(fields)) return [];
   return [
-    { entity: "reading", id: reading.id, fields },
+    { entity: "reading", id: reading.id, fields: withVisit(context, fields) },
     correctionEntry(
       context,
       "reading",
@@ -58,14 +68,31 @@ export const deleteReading = (context: EditContext, point: ReadPoint, reading: R
   ),
 ];
 
-const airTitle = ({ log }: EditContext, { place, chamberId }: AirDetails) =>
-  inChamber(log, airPlaceLabels[place], chamberId);
+/** For the air that was entered with moisture readings, whose values stay. Null for both figures deletes it. */
+export function correctReadingAir(
+  context: EditContext,
+  reading: Reading,
+  wanted: Partial<Omit<AirFigures, "takenAt">>,
+): Edit[] {
+  const { log } = context;
+  const fields = changedFields(reading, wanted);
+  if (isEmpty(fields)) return [];
+  const chamberId = log.points.find(({ id }) => id === reading.pointId)?.chamberId ?? null;
+  const title = `${inChamber(log, airPlaceLabels.chamber, chamberId)}, ${timeAt(context, reading.takenAt)}`;
+  return [
+    ...readingsSharingAir(log, reading).map(({ id }): Edit => ({ entity: "reading", id, fields })),
+    correctionEntry(context, "reading", `${title}, corrected: ${differences(context, reading, fields)}`),
+  ];
+}
+
+const airTitle = ({ log }: EditContext, { place, chamberId, unitId }: AirDetails) =>
+  inChamber(log, airPlaceName({ place, unit: dehumidifiersOf(log).find(({ id }) => id === unitId) }), chamberId);
 
 const airFigures = ({ company }: EditContext, { tempC, rhPct }: AirDetails) =>
   `${formatTemperature(tempC, company.tempUnit)}, ${formatHumidity(rhPct)} RH`;
 
 export const addAirReading = (context: EditContext, details: AirDetails): Edit[] => [
-  { entity: "airReading", id: context.newId(), fields: { jobId: context.log.job.id, ...details } },
+  { entity: "airReading", id: context.newId(), fields: { jobId: context.log.job.id, ...withVisit(context, details) } },
   eventEntry(context, "reading", `${airTitle(context, details)}: ${airFigures(context, details)}`, details.takenAt),
 ];
 
@@ -74,7 +101,7 @@ export function correctAirReading(context: EditContext, reading: AirReading, wan
   if (isEmpty(fields)) return [];
   const title = `${airTitle(context, reading)}, ${timeAt(context, reading.takenAt)}`;
   return [
-    { entity: "airReading", id: reading.id, fields },
+    { entity: "airReading", id: reading.id, fields: withVisit(context, fields) },
     correctionEntry(context, "reading", `${title}, corrected: ${differences(context, reading, fields)}`),
   ];
 }

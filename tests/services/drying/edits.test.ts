@@ -5,7 +5,7 @@ import { expect, test } from "vitest";
 import { changeChamber, deleteChamber } from "@/services/drying/chamberEdits";
 import { correctPlacement, moveEquipment, placeEquipment, removeEquipment } from "@/services/drying/equipmentEdits";
 import { addReadingAtNewPoint, addReadingAtPoint } from "@/services/drying/formEdits";
-import { deletePoint, setPointRetired } from "@/services/drying/pointEdits";
+import { deletePoint, retirePoint } from "@/services/drying/pointEdits";
 import { readProgressSources } from "@/services/drying/progressSources";
 import { addAirReading, correctReading, deleteReading } from "@/services/drying/readingEdits";
 import { correctionsIn, dryingPhones } from "./dryingPhone";
@@ -98,7 +98,7 @@ test("the jobs list's few rows give the same progress as the whole log", async (
       readings.findLast(({ pointId }) => pointId === points[0].id),
     ),
     ...deletePoint(context, points[1]),
-    ...setPointRetired(context, points[5], true),
+    ...retirePoint(context, points[5], { retiredAt: new Date(context.now).toISOString(), retiredReason: "Cut out" }),
     ...addAirReading(context, { place: "outside", chamberId: null, tempC: 5, rhPct: 80, takenAt: monday }),
   ]);
   const few = await phone.device.workspace.database.read((db) => readProgressSources(db, log.job));

@@ -1,6 +1,6 @@
 import { dayMs } from "@restoration/core/drying/calendar";
 import { expect, test } from "vitest";
-import { addPoint, deletePoint, setPointRetired } from "@/services/drying/pointEdits";
+import { addPoint, deletePoint, retirePoint } from "@/services/drying/pointEdits";
 import { deleteReading } from "@/services/drying/readingEdits";
 import { currentStep, fieldsOf } from "@/services/drying/visitState";
 import { correctionsIn, dryingPhones } from "./dryingPhone";
@@ -30,7 +30,9 @@ async function atFirstPoint() {
 
 test("walks each chamber's air, outlet and points in use, then the air to compare with", async () => {
   const phone = await openPhone({ chambers: 2, points: 3 });
-  await phone.save((context, { points }) => setPointRetired(context, points[0], true));
+  await phone.save((context, { points }) =>
+    retirePoint(context, points[0], { retiredAt: new Date(context.now).toISOString(), retiredReason: "Cut out" }),
+  );
   const { steps } = (await phone.openVisit()).state.getState();
   expect(steps.map(nameOf)).toEqual([
     "chamber",
