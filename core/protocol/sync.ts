@@ -76,6 +76,12 @@ const changeResult = z.object({
 
 export type ChangeResult = z.infer<typeof changeResult>;
 
+const strandedEdit = z
+  .object({ id: z.string(), fields: z.array(z.string()), causeId: z.string() })
+  .describe("The fields of a recovered row that were not taken back, and the record deleted since the restore");
+
+export type StrandedEdit = z.infer<typeof strandedEdit>;
+
 const isRow = (row: unknown): row is SyncedRecord =>
   typeof row === "object" &&
   row !== null &&
@@ -110,6 +116,7 @@ export const syncEndpoint = defineEndpoint({
     schemaVersion,
     results: z.array(changeResult),
     rows: rowList,
+    strandedEdits: z.array(strandedEdit).optional(),
     cursor,
     hasMore: z.boolean(),
     progress: z.number().describe("How far the cursor has come, from 0 to 1"),

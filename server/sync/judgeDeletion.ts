@@ -1,8 +1,9 @@
 // A deletion takes only what its author had seen.
+import type { StrandedEdit } from "@restoration/core/protocol/sync";
 import { Refusal } from "@restoration/core/records/applyEdit";
 import { countRecords, deletedAbove } from "@restoration/core/records/deletion";
 import { kindOf } from "@restoration/core/records/entities";
-import { revisionOf, type Row } from "@restoration/core/sync/fieldVersions";
+import { isLater, revisionOf, type Row } from "@restoration/core/sync/fieldVersions";
 import { isUnseen, isWork } from "@restoration/core/sync/unseenWork";
 import type { Judging } from "./judging";
 import type { ReadChange } from "./readChanges";
@@ -50,4 +51,20 @@ export function mayRecover(unit: UnitOfWork, row: Row, offered: ReadonlyMap<stri
   const isWorkedOnSince = ({ id }: Row) =>
     Object.values(unit.historyOf(id).arrivals ?? {}).some(([, at]) => at > deletedAt);
   return ![current, ...unit.under(current)].some(isWorkedOnSince);
+}
+
+/** Edits that a restore lost, and that a deletion made without them would hide. A tombstone cannot show which they are. */
+export function strandedEditOf(unit: UnitOfWork, row: Row): StrandedEdit | undefined {
+  const current = unit.find(row.id);
+  if (!current || row.deletedAt || !isWork(row)) return undefined;
+  const lost = Object.entries(row.stamps ?? {}).filter(([name, version]) => {
+    const held = current.stamps?.[name];
+    return name in kindOf(row.entity).fields.shape && (!held || isLater(version, held));
+  });
+  const fields = lost.map(([name]) => name);
+  // One of them may put the record under another parent.
+  const merged = { ...current, ...Object.fromEntries(Object.entries(row).filter(([name]) => fields.includes(name))) };
+  const deleted = current.deletedAt ? current : (deletedAbove(current, unit.find) ?? deletedAbove(merged, unit.find));
+  if (fields.length === 0 || !deleted || !unit.historyOf(deleted.id).isDeletedHere) return undefined;
+  return { id: row.id, fields, causeId: deleted.id };
 }

@@ -10,7 +10,7 @@ import type { ServerContext } from "../context";
 import type { SyncCommit } from "./companyCommit";
 import { UnitOfWork } from "./UnitOfWork";
 import { judgeChange } from "./judgeChange";
-import { mayRecover } from "./judgeDeletion";
+import { mayRecover, strandedEditOf } from "./judgeDeletion";
 import type { Judging, Verdict } from "./judging";
 import { genuineAmong } from "./lostCompanies";
 import type { MalformedChange, ReadChange } from "./readChanges";
@@ -71,7 +71,9 @@ export async function takeChanges(
 
   const judging: Judging = { ...terms, unit, openJobs: new Set(), verdicts: new Map() };
   const offered = new Map(genuine.map((row) => [row.id, row]));
-  for (const row of genuine) if (mayRecover(unit, row, offered)) recoverRow(judging, row);
+  const strandedEdits = genuine.flatMap((row) => strandedEditOf(unit, row) ?? []);
+  const strandedIds = new Set(strandedEdits.map(({ id }) => id));
+  for (const row of genuine) if (!strandedIds.has(row.id) && mayRecover(unit, row, offered)) recoverRow(judging, row);
   await recoverMembers(commit, unit, members, terms.now);
   await recoverUnlocks(
     context,
@@ -91,5 +93,5 @@ export async function takeChanges(
   });
   const rows = [...(text ? [text] : []), ...unchanged.map(unit.storedText), ...written];
   const results = verdicts.map((verdict, index) => resultOf(changes[index]?.changeId ?? null, verdict));
-  return { results, text: rows.join(), cursor };
+  return { results, text: rows.join(), cursor, ...(strandedEdits.length > 0 && { strandedEdits }) };
 }

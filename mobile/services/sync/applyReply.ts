@@ -49,7 +49,7 @@ async function idsWithUnsentEdits(db: Queries, ids: readonly string[]) {
 export async function applyReply(db: Queries, author: Author, sent: Batch, reply: SyncReply, recovering: boolean) {
   if (reply.restored) await markAllUnverified(db);
   const offeredIds = reply.restored ? [] : sent.recovered.map(({ id }) => id);
-  const rows: readonly SyncedRecord[] = recovering ? await verifyRows(db, reply.rows, offeredIds) : reply.rows;
+  const rows: readonly SyncedRecord[] = recovering ? await verifyRows(db, reply, offeredIds) : reply.rows;
 
   await acknowledge(db, sent, reply.results);
   await writeServerRows(

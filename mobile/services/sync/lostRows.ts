@@ -1,4 +1,5 @@
 // What a restored server would not take back becomes rejected work, to be read, sent again as new, or moved.
+import type { StrandedEdit } from "@restoration/core/protocol/sync";
 import { Refusal } from "@restoration/core/records/applyEdit";
 import { changedFields, isEmpty } from "@restoration/core/records/changedFields";
 import type { Fields } from "@restoration/core/records/defineEntity";
@@ -55,14 +56,15 @@ export async function keepLostRows(db: Queries, rows: readonly Row[]) {
 }
 
 /** For a row that was handed back, and the server's answer to it. */
-export async function keepLostEdits(db: Queries, held: Row, answer: Row) {
-  if (held.deletedAt ?? answer.deletedAt) return;
+export async function keepLostEdits(db: Queries, held: Row, answer: Row, stranded?: StrandedEdit) {
+  if (!stranded && (held.deletedAt ?? answer.deletedAt)) return;
   const lost = writtenFields(held).filter(([name]) => {
     const [mine, theirs] = [held.stamps?.[name], answer.stamps?.[name]];
-    return mine && (!theirs || isLater(mine, theirs));
+    return stranded ? stranded.fields.includes(name) : mine && (!theirs || isLater(mine, theirs));
   });
   const fields = changedFields<Fields>(answer, Object.fromEntries(lost));
   if (isEmpty(fields)) return;
   const change = { ...changeOf(held, fields, Date.parse(held.updatedAt)), seenRevision: revisionOf(answer) };
-  await addRejected(db, change, jobIdOf(held), new Refusal("invalid", reason, jobIdOf(held) ?? held.id));
+  const refusal = new Refusal(stranded ? "deleted" : "invalid", reason, stranded?.causeId ?? jobIdOf(held) ?? held.id);
+  await addRejected(db, change, jobIdOf(held), refusal);
 }

@@ -1,5 +1,6 @@
 // After the server is restored from a backup, every row that the phone holds is unverified. It pulls everything again,
 // and hands back the rows that did not come, or came different.
+import type { SyncReply } from "@restoration/core/protocol/sync";
 import { isEntityName, type SyncedRecord } from "@restoration/core/records/entities";
 import type { Author } from "@restoration/core/records/mergeEdit";
 import type { Row } from "@restoration/core/sync/fieldVersions";
@@ -16,7 +17,8 @@ export async function markAllUnverified(db: Queries) {
 }
 
 /** The rows that may be written. One that differs from a unverified row is held off until that has been handed back. */
-export async function verifyRows(db: Queries, rows: readonly Row[], offeredIds: readonly string[]) {
+export async function verifyRows(db: Queries, reply: SyncReply, offeredIds: readonly string[]) {
+  const rows: readonly Row[] = reply.rows;
   await db.update(unverifiedRecords).set({ offered: true }).where(isAmong(unverifiedRecords.id, offeredIds));
   const unverified = await db
     .select({
@@ -39,7 +41,8 @@ export async function verifyRows(db: Queries, rows: readonly Row[], offeredIds: 
   const answers = new Map(rows.map((row) => [row.id, row]));
   for (const { id, offeredText } of unverified) {
     const answer = answers.get(id);
-    if (offeredText && answer) await keepLostEdits(db, JSON.parse(offeredText) as Row, answer);
+    const stranded = reply.strandedEdits?.find((each) => each.id === id);
+    if (offeredText && answer) await keepLostEdits(db, JSON.parse(offeredText) as Row, answer, stranded);
   }
   await db.delete(unverifiedRecords).where(
     isAmong(

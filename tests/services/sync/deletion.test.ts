@@ -134,6 +134,27 @@ test("a deletion lost in a restore does not take work done since, and its author
   expect(await rejectedOn(office)).toMatchObject([{ deletion: { name: "Basement" } }]);
 });
 
+test.each(["reading", "point", "job"])(
+  "a correction lost in a restore is shown, if its %s is deleted without it",
+  async (what) => {
+    const { server, office, van, job, point, wait, settle } = await newCrew();
+    const reading = office.reading(point, 41);
+    await office.save(reading, edited(reading, { tempC: 20 }));
+    await settle(office, van);
+    const restore = await backUpDatabase(server);
+    await wait(1_000);
+    await van.save(edited(reading, { value: 14 }));
+    await van.sync();
+    await restore();
+    await office.save(office.deletion({ reading, point, job }[what]));
+    await office.sync();
+
+    await settle(van, office);
+    expect(await rejectedOn(office)).toEqual([]);
+    expect(await rejectedOn(van)).toMatchObject([{ code: "deleted", changes: [{ content: "Moisture: 14 % WME" }] }]);
+  },
+);
+
 test.each([1_000, 1])(
   "a correction to a deleted reading is rejected with its entry (%d to a request)",
   async (most) => {
