@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { defineEntity, type Fields } from "./defineEntity";
+import { editionSchema } from "./edition";
 import { instant, nameText, notesText, recordId } from "./fields";
 
 /** Never add one: version 1 cannot draw an entry of a kind that it does not know. Add a topic. */
@@ -41,8 +42,10 @@ export const activityEntity = defineEntity({
     mark: z.enum(["correction", "claimChange", "replacedNotes", "internal"]).nullable(),
     /** For a report's entry: the claim changes that the report already held. */
     heldChanges: z.array(recordId),
+    /** For a report's entry. */
+    edition: editionSchema.nullable(),
   },
-  defaults: { topic: null, mark: null, heldChanges: [] },
+  defaults: { topic: null, mark: null, heldChanges: [], edition: null },
   owned: { userId: recordId },
   parents: { jobId: "job" },
   list: { name: "activities", by: "at" },

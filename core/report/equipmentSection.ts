@@ -8,7 +8,7 @@ import {
   type EquipmentUnit,
 } from "../drying/equipmentTime";
 import { countOf, equipmentLabels } from "../records/labels";
-import { markup, typed, type Content } from "./markup";
+import { asOfPrinting, markup, typed, type Content } from "./markup";
 import { noFigure, sectionHeading, table, type Column } from "./parts";
 import { chamberName, type ReportData } from "./reportData";
 
@@ -28,18 +28,24 @@ const formatHours = (hours: number) => roundHoursUp(hours).toFixed(1);
 const sortKey = ({ latest }: EquipmentUnit) => latest.label.replace(/\d+/g, (digits) => digits.padStart(9, "0"));
 const byLabel = (left: EquipmentUnit, right: EquipmentUnit) => sortKey(left).localeCompare(sortKey(right));
 
-function unitRows({ placements, latest, hours, days }: EquipmentUnit, { log, generatedAt }: ReportData): Content[][] {
-  const totals = [formatHours(hours), markup`<b>${days}</b>`];
+function unitRows(
+  { placements, latest, running, hours, days }: EquipmentUnit,
+  { log, generatedAt }: ReportData,
+): Content[][] {
+  const totals = [running ? asOfPrinting(formatHours(hours)) : formatHours(hours), markup`<b>${days}</b>`];
   const moved = placements.length > 1;
   const rows = placements.map((placement, index) => {
     const { from, until } = placementSpan(placement, generatedAt);
+    const span = formatHours((until - from) / hourMs);
     return [
       index === 0 && equipmentLabels[latest.type],
       index === 0 && (typed(latest.label) || noFigure),
       typed(chamberName(log, placement.chamberId)),
       formatDateTime(from, log.job.timeZone),
       placement.removedAt === null ? markup`<b>Still running</b>` : formatDateTime(until, log.job.timeZone),
-      ...(moved ? [markup`<span class="quiet">${formatHours((until - from) / hourMs)}</span>`, null] : totals),
+      ...(moved
+        ? [markup`<span class="quiet">${placement.removedAt ? span : asOfPrinting(span)}</span>`, null]
+        : totals),
     ];
   });
   return moved ? [...rows, [null, null, null, null, "This unit in all", ...totals]] : rows;

@@ -35,6 +35,17 @@ export const typed = (text: string) => text && markup`<bdi>${text}</bdi>`;
 /** Tells when the report was made, as a running unit's hours do. Its moving on does not put a report out of date. */
 export const asOfPrinting = (content: Content) => markup`<!--as of-->${content}<!--/as of-->`;
 
+/** Names a piece of the summary, for the list of what has changed. */
+export const summaryPart = (title: string, content: Content) =>
+  content && markup`<!--part ${title}-->${content}<!--/part-->`;
+
+/** The words that a piece of this module's HTML shows. */
+export const textOf = (source: string) =>
+  Object.entries(entities).reduceRight(
+    (text, [character, entity]) => text.replaceAll(entity, character),
+    source.replace(/<[^>]*>/g, ""),
+  );
+
 /** Any text as a CSS string. Every character is escaped, so none can end the string or its style element. */
 export const cssString = (text: string) =>
   new Markup([`"${Array.from(text, (character) => `\\${character.codePointAt(0)?.toString(16)} `).join("")}"`]);

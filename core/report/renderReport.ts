@@ -7,7 +7,7 @@ import { chamberSections } from "./chamberSections";
 import { aboutSection, activitySection } from "./closingSections";
 import { cutIntoParts } from "./cutIntoParts";
 import { equipmentSection } from "./equipmentSection";
-import { dotted, markup, sourceOf, typed } from "./markup";
+import { asOfPrinting, dotted, markup, sourceOf, typed } from "./markup";
 import { paperFor } from "./paper";
 import { photoSection } from "./photoSection";
 import { reportTitle, type ReportData } from "./reportData";
@@ -16,13 +16,13 @@ import { summaryPage } from "./summaryPage";
 
 /** Printed, its first sheet holds only the footer, which is then drawn on the other pages. */
 export function renderReport(data: ReportData) {
-  const { log, company, generatedAt } = data;
-  const { clientName, claimNumber, address, timeZone } = log.job;
+  const { log, company, generatedAt, version } = data;
+  const { clientName, claimNumber, jobNumber, address, timeZone } = log.job;
   const statuses = pointStatuses(log);
   const units = equipmentUnits(log.equipment, generatedAt);
   const paper = paperFor(company.lengthUnit);
   const title = `${reportTitle}: ${clientName}`;
-  const generated = `Generated ${formatDateTime(generatedAt, timeZone)}`;
+  const generated = [`Generated ${formatDateTime(generatedAt, timeZone)}`, version?.name].filter(Boolean).join(" · ");
   const reference = claimNumber ? ["Claim ", typed(claimNumber)] : typed(address);
 
   const head = sourceOf(markup`<!doctype html><html lang="en"><head><meta charset="utf-8">
@@ -30,11 +30,11 @@ export function renderReport(data: ReportData) {
     <meta name="viewport" content="width=device-width"><meta name="format-detection" content="telephone=no">
     <title>${title}</title><style>${reportStyles(paper, `${clientName} · ${generated}`)}</style></head>`);
   const footerSheet = markup`<div class="footer-sheet">
-    <p>${dotted(markup`<bdi class="job">${clientName}</bdi>`, reference)}</p>
+    <p>${dotted(markup`<bdi class="job">${clientName}</bdi>`, jobNumber && ["Job ", typed(jobNumber)], reference)}</p>
     <p>${dotted(typed(company.name), generated)}</p></div>`;
 
   const sections = [
-    markup`${footerSheet}<div class="summary">${summaryPage(data, statuses, units)}</div>`,
+    markup`${asOfPrinting(footerSheet)}<div class="summary">${summaryPage(data, statuses, units)}</div>`,
     chamberSections(data, statuses),
     airSection(data),
     equipmentSection(data, units),
@@ -47,6 +47,8 @@ export function renderReport(data: ReportData) {
   return {
     paper,
     title,
+    /** The summary first. */
+    sections,
     /** Documents to print one after another, each built when it is asked for. */
     parts: () => cutIntoParts(sections, documentOf),
     /** The whole report as one document, of any size. */

@@ -58,6 +58,7 @@ const summary = markup`
   .summary thead th:first-child, .summary thead th:nth-last-child(4) { font-size: 9.5pt; }
   dl > div { display: flex; padding: 3.5pt 0; border-bottom: 0.5pt solid var(--rule); }
   dt { flex: none; width: 72pt; color: var(--quiet); }
+  .changes dt { width: 96pt; }
   dd { flex: 1; }
   dd > bdi { white-space: pre-wrap; }
   .notes { padding-top: 6pt; line-height: 1.45; }

@@ -1,12 +1,14 @@
 // The first page: who, where, what was lost, and the figures that an invoice rests on.
-import { dayOf, formatDay } from "../drying/calendar";
-import { countDry, dryingOutcome, isDryingDone, type PointStatus } from "../drying/dryStatus";
-import { equipmentDaysByType, type EquipmentUnit } from "../drying/equipmentTime";
+import { dayOf, formatDateTime, formatDay } from "../drying/calendar";
+import { countDry, dryingOutcome, isDryingDone, pointStatuses, type PointStatus } from "../drying/dryStatus";
+import { equipmentDaysByType, equipmentUnits, type EquipmentUnit } from "../drying/equipmentTime";
 import { visitDays } from "../drying/progress";
 import { formatArea } from "../drying/units";
+import type { Fields } from "../records/defineEntity";
+import { allKinds } from "../records/entities";
 import type { Job } from "../records/job";
-import { authorName, categoryLabels, equipmentLabels, waterClassLabels } from "../records/labels";
-import { dotted, markup, typed, type Content } from "./markup";
+import { authorName, categoryLabels, equipmentLabels, memberOf, waterClassLabels } from "../records/labels";
+import { asOfPrinting, dotted, markup, summaryPart, typed, type Content } from "./markup";
 import { facts, noFigure, notRecorded, subline, table } from "./parts";
 import { reportPhotos } from "./photoOrder";
 import { reportTitle, type ReportData } from "./reportData";
@@ -17,24 +19,36 @@ const masthead = ({ company, logo }: ReportData) => markup`<header>
   <div class="contact"><p class="typed">${typed(company.address)}</p>
     <p>${dotted(typed(company.phone), typed(company.email))}</p></div></header>`;
 
-function keyFigures({ log }: ReportData, statuses: PointStatus[], units: EquipmentUnit[]) {
-  const { dry, total } = countDry(statuses);
-  const figures: [noun: string, count: number][] = [
+/** Those that are not zero. */
+export function keyFigures({ log, generatedAt }: ReportData) {
+  const { dry, total } = countDry(pointStatuses(log));
+  const units = equipmentUnits(log.equipment, generatedAt);
+  const counts: [noun: string, count: number][] = [
     ["Visit day", visitDays(log).length],
     ["Moisture reading", log.readings.length],
     ["Equipment day", units.reduce((sum, { days }) => sum + days, 0)],
     ["Photo", reportPhotos(log).length],
   ];
-  const cell = (figure: string, label: string) => markup`<p><b>${figure}</b> ${label}</p>`;
-  const cells = [
-    ...(total > 0 ? [cell(`${dry} of ${total}`, "Points at dry goal")] : []),
-    ...figures
+  return [
+    ...(total > 0 ? [{ label: "Points at dry goal", value: `${dry} of ${total}` }] : []),
+    ...counts
       .filter(([, count]) => count > 0)
-      .map(([noun, count]) => cell(count.toLocaleString("en-US"), count === 1 ? noun : `${noun}s`)),
+      .map(([noun, count]) => ({ label: `${noun}s`, value: count.toLocaleString("en-US") })),
   ];
+}
+
+function figureStrip(data: ReportData) {
+  const cells = keyFigures(data).map(
+    ({ label, value }) => markup`<p><b>${value}</b> ${value === "1" ? label.slice(0, -1) : label}</p>`,
+  );
   // One figure alone is no summary.
   return cells.length > 1 && markup`<div class="figures">${cells}</div>`;
 }
+
+const changeList = ({ version }: ReportData) =>
+  version?.since &&
+  markup`<div class="changes"><h3>Changed since ${version.since.name}</h3>
+    ${facts(version.since.changes.map(([label, text]) => [label, typed(text)]))}</div>`;
 
 const panel = (title: string, content: Content) => markup`<div><h3>${title}</h3>${content}</div>`;
 const sideBySide = (...panels: Content[]) => markup`<div class="gallery of-2 whole">${panels}</div>`;
@@ -49,6 +63,7 @@ const lossFacts = ({ lossDate, category, waterClass, cause }: Job) =>
 
 const claimFacts = (job: Job) =>
   facts([
+    ["Job number", typed(job.jobNumber)],
     ["Insurer", typed(job.insurer)],
     ["Claim number", typed(job.claimNumber) || notRecorded],
     ["Policy number", typed(job.policyNumber)],
@@ -56,17 +71,33 @@ const claimFacts = (job: Job) =>
     ["Client contact", typed(job.clientContact)],
   ]);
 
-function visitFacts({ log, members }: ReportData) {
-  const days = visitDays(log);
+/** Whoever recorded work on site. A note in Activity can come from the office. */
+function technicians({ log, members }: ReportData) {
+  const lists: Record<string, unknown> = log;
+  const userIds = allKinds.flatMap(({ name, list, author }) =>
+    list && author && name !== "activity" ? (lists[list.name] as Fields[]).map((record) => record[author]) : [],
+  );
+  const people = [...new Set(userIds)]
+    .filter((userId) => typeof userId === "string")
+    .map((userId) => [authorName(members, userId), memberOf(members, userId)?.certification ?? ""] as const);
+  return [...new Map(people)]
+    .sort(([left], [right]) => (left < right ? -1 : 1))
+    .map(([name, certification]) => markup`<p>${typed(name)}${subline(typed(certification))}</p>`);
+}
+
+function visitFacts(data: ReportData) {
+  const { firstContactAt, arrivedAt, timeZone } = data.log.job;
+  const days = visitDays(data.log);
   const [first, last] = [days[0], days.at(-1)];
-  if (!first || !last) return null;
-  const readers = new Set([...log.readings, ...log.airReadings].map(({ takenBy }) => takenBy));
-  const names = new Set([...readers].map((userId) => authorName(members, userId)));
-  return facts([
-    ["First visit", formatDay(first)],
-    ["Last visit", formatDay(last)],
-    ["Readings by", [...names].map((name) => markup`<p>${typed(name)}</p>`)],
-  ]);
+  const people = technicians(data);
+  const entries: [string, Content][] = [
+    ["First contact", firstContactAt && formatDateTime(firstContactAt, timeZone)],
+    ["Arrival", arrivedAt && formatDateTime(arrivedAt, timeZone)],
+    ["First visit", first && formatDay(first)],
+    ["Last visit", last && formatDay(last)],
+    ["Technicians", people.length > 0 && people],
+  ];
+  return entries.some(([, value]) => value) && facts(entries);
 }
 
 function equipmentTotals(units: EquipmentUnit[]) {
@@ -103,14 +134,15 @@ export function summaryPage(data: ReportData, statuses: PointStatus[], units: Eq
   const { job, chambers } = data.log;
   const position = job.lat !== null && job.lng !== null && `GPS ${job.lat.toFixed(5)}, ${job.lng.toFixed(5)}`;
   const visits = visitFacts(data);
-  return markup`${masthead(data)}
-    <p class="kind">${dotted(reportTitle, formatDay(dayOf(data.generatedAt, job.timeZone)))}</p>
-    <h1 class="${job.clientName.length > 60 && "long"}">${typed(job.clientName)}</h1>
-    <p class="site typed">${typed(job.address)}</p>${subline(position)}
-    ${keyFigures(data, statuses, units)}
+  return markup`${summaryPart("Company details", masthead(data))}
+    <p class="kind">${asOfPrinting(dotted(reportTitle, formatDay(dayOf(data.generatedAt, job.timeZone)), data.version?.name))}</p>
+    ${summaryPart("Client", markup`<h1 class="${job.clientName.length > 60 && "long"}">${typed(job.clientName)}</h1>`)}
+    ${summaryPart("Site", markup`<p class="site typed">${typed(job.address)}</p>${subline(position)}`)}
+    ${figureStrip(data)}
     ${statuses.length > 0 && markup`<p class="outcome">${dryingOutcome(countDry(statuses))}.</p>`}
+    ${changeList(data)}
     ${sideBySide(panel("Loss", lossFacts(job)), panel("Claim", claimFacts(job)))}
     ${sideBySide(visits && panel("Visits", visits), units.length > 0 && markup`<div>${equipmentTotals(units)}</div>`)}
     ${chambers.length > 0 && chamberTotals(data, statuses)}
-    ${job.notes && markup`<h3>Notes</h3><p class="notes typed">${job.notes}</p>`}`;
+    ${summaryPart("Job notes", job.notes && markup`<h3>Notes</h3><p class="notes typed">${job.notes}</p>`)}`;
 }

@@ -9,6 +9,8 @@ import { LatestReport } from "@/components/report/LatestReport";
 import { ReportPhotos } from "@/components/report/ReportPhotos";
 import { ReportProgressBar } from "@/components/report/ReportProgressBar";
 import { ReportViewer } from "@/components/report/ReportViewer";
+import { describeFreshness } from "@/components/report/reportWords";
+import { useFreshness } from "@/components/report/useFreshness";
 import { useReportActions } from "@/components/report/useReportActions";
 import { useReportVersions } from "@/components/report/useReportVersions";
 import { Button } from "@/components/shared/Button";
@@ -20,7 +22,7 @@ import { space } from "@/constants/theme";
 import { useJobAccess } from "@/hooks/useJobAccess";
 import { useOpenJob } from "@/hooks/useJobLog";
 import type { JobTabProps } from "@/navigation/routes";
-import { changedSince } from "@/services/reports/versions";
+import type { Sharing } from "@/services/reports/ports";
 
 const contents = "Readings, drying charts, the air log, equipment days and photos, in one PDF for the insurer.";
 
@@ -29,12 +31,14 @@ export function ReportScreen({ navigation, route }: JobTabProps<"Report">) {
   const { job } = log;
   const { canDownload } = useJobAccess(job);
   const versions = useReportVersions(log);
-  const { run, busy, progress, error, news } = useReportActions(job);
-  const [viewedId, setViewedId] = useState<string>();
+  const actions = useReportActions(job);
+  const { run, busy, progress, error, news } = actions;
+  /** With no id it shows the newest, whichever that becomes. */
+  const [viewing, setViewing] = useState<{ id?: string }>();
 
   const generateAndDownload = useEffectEvent(() => {
     navigation.setParams({ generate: undefined });
-    run({ way: "download" });
+    run("download");
   });
   const justUnlocked = route.params?.generate;
   useEffect(() => {
@@ -42,16 +46,16 @@ export function ReportScreen({ navigation, route }: JobTabProps<"Report">) {
   }, [justUnlocked]);
 
   const [latest, ...earlier] = versions;
-  const viewed = versions.find(({ id }) => id === viewedId);
-  const outdated = latest !== undefined && changedSince(latest, log);
+  const viewed = viewing && versions.find(({ id }) => id === (viewing.id ?? id));
+  const warning = describeFreshness(useFreshness(log, latest?.id), canDownload);
   const unlock = () => navigation.navigate("Unlock", { jobId: job.id });
-  const button = (label: string, primary: boolean, request: Parameters<typeof run>[0]) => (
+  const button = (label: string, primary: boolean, way?: keyof Sharing) => (
     <Button
       compact
       label={label}
       variant={primary ? "primary" : "secondary"}
       disabled={busy}
-      onPress={() => (canDownload || request.report ? run(request) : unlock())}
+      onPress={() => (canDownload || (way && latest) ? run(way) : unlock())}
       style={styles.button}
     />
   );
@@ -63,9 +67,9 @@ export function ReportScreen({ navigation, route }: JobTabProps<"Report">) {
           <Notice tone="attention" message={error} />
           {progress && <ReportProgressBar progress={progress} />}
           <Row>
-            {button("Generate", canDownload && (!latest || outdated), {})}
-            {button("Download", false, { report: latest, way: "download" })}
-            {button("Share", latest !== undefined && !outdated, { report: latest, way: "share" })}
+            {button("Generate", canDownload && !latest)}
+            {button("Download", false, "download")}
+            {button("Share", latest !== undefined, "share")}
           </Row>
         </>
       }
@@ -83,16 +87,21 @@ export function ReportScreen({ navigation, route }: JobTabProps<"Report">) {
           message={busy ? contents : `${contents} Tap Generate to make it.`}
         />
       )}
-      {canDownload && outdated && !progress && (
-        <Notice tone="attention" message="The job has changed since this report. Generate it again before sending." />
-      )}
+      <Notice tone="attention" message={progress ? null : warning} />
       {latest && (
-        <LatestReport key={latest.id} version={latest} timeZone={job.timeZone} onOpen={() => setViewedId(latest.id)} />
+        <LatestReport key={latest.id} version={latest} timeZone={job.timeZone} onOpen={() => setViewing({})} />
       )}
       <GapList log={log} />
       <ReportPhotos log={log} />
-      <EarlierVersions versions={earlier} timeZone={job.timeZone} onOpen={({ id }) => setViewedId(id)} />
-      {viewed && <ReportViewer job={job} version={viewed} onClose={() => setViewedId(undefined)} />}
+      <EarlierVersions versions={earlier} timeZone={job.timeZone} onOpen={({ id }) => setViewing({ id })} />
+      {viewed && (
+        <ReportViewer
+          {...{ job, warning, actions }}
+          version={viewed}
+          isEarlier={viewed !== latest}
+          onClose={() => setViewing(undefined)}
+        />
+      )}
     </Page>
   );
 }

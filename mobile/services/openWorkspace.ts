@@ -30,7 +30,7 @@ export async function openWorkspace({ sqlite, ...ports }: WorkspacePorts) {
   const uploads = createUploadQueue({ ...base, records, sync });
   const photos = createPhotoLibrary({ ...base, records, uploads });
   const reportFiles = createReportFiles({ ...base, uploads });
-  const reports = createReportService({ ...base, records, sync, access, photos, reportFiles });
+  const reports = createReportService({ ...base, records, sync, access, uploads, photos, reportFiles });
   const loops = [sync, uploads, purchases];
 
   return {

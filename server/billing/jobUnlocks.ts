@@ -34,6 +34,7 @@ function entry({ context, userId }: BillingContext, job: Job, text: string): Act
     kind: "unlock",
     topic: null,
     heldChanges: [],
+    edition: null,
     mark: null,
     text,
     userId,

@@ -48,6 +48,7 @@ function keep({ unit, author, now }: Judging, winner: Row & Fields, loser: Loser
     kind: "note",
     topic: null,
     heldChanges: [],
+    edition: null,
     mark: "replacedNotes",
     at,
     text: prefix.length + text.length > limits.notesCharacters ? text : prefix + text,

@@ -17,6 +17,8 @@ jest.mock("expo-print/build/ExponentPrint", () => ({ printToFileAsync: jest.fn()
 jest.mock("expo-sharing/build/SharingNativeModule", () => ({ shareAsync: jest.fn() }));
 jest.mock("@/components/progress/GapList", () => ({ GapList: () => null }));
 jest.mock("@/hooks/useCompany");
+jest.mock("@/components/report/useFreshness");
+jest.mock("@react-navigation/native", () => ({ useFocusEffect: jest.fn() }));
 jest.mock("@/platform/PdfPages", () => ({ __esModule: true, default: "PdfPages" }));
 const { printToFileAsync } = jest.requireMock("expo-print/build/ExponentPrint");
 const { shareAsync } = jest.requireMock("expo-sharing/build/SharingNativeModule");
@@ -39,9 +41,14 @@ function openTab({ canDownload }) {
     newId: () => "report",
     uploads,
     records: { find: async () => sampleRecord("company"), ofCompany: async () => [], ofJob: async () => [job] },
-    sync: { state: createStore(() => ({ pullComplete: true, serverOffsetMs: 0 })) },
+    sync: {
+      state: createStore(() => ({ pullComplete: true, serverOffsetMs: 0 })),
+      onReply: jest.fn(),
+      runToEnd: jest.fn(),
+    },
+    media: { sha256: async () => "hash" },
     access: { watch: () => jest.fn(), forJob: () => ({ canDownload }), reportBlocker: () => null },
-    photos: { logo: { dataUri: async () => null }, fetchMissing: async () => [] },
+    photos: { logo: { dataUri: async () => null, currentHash: async () => null }, fetchMissing: async () => [] },
     printing: createPrintingPorts({ clock: systemClock }),
     reportFiles: {
       open: async ({ id }) => ({ bytes: kept.get(id) }),

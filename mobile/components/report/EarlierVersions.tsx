@@ -1,8 +1,8 @@
-import { formatDateTime } from "@restoration/core/drying/calendar";
 import FileText from "lucide-react-native/icons/file-text";
 import { Card } from "@/components/shared/Card";
 import { ListRow } from "@/components/shared/ListRow";
 import { versionName, type ReportVersion } from "@/services/reports/versions";
+import { versionDetail } from "./reportWords";
 import { UnsentBadge } from "./UnsentBadge";
 
 interface Props {
@@ -20,8 +20,8 @@ export function EarlierVersions({ versions, timeZone, onOpen }: Props) {
           key={version.id}
           icon={FileText}
           title={versionName(version)}
-          detail={formatDateTime(version.generatedAt, timeZone)}
-          trailing={version.number === null && <UnsentBadge version={version} />}
+          detail={versionDetail(version, timeZone)}
+          trailing={!version.isUploaded && <UnsentBadge version={version} />}
           onPress={() => onOpen(version)}
         />
       ))}

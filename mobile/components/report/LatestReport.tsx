@@ -1,5 +1,4 @@
 // The newest version, with the top of its first page.
-import { formatDateTime } from "@restoration/core/drying/calendar";
 import { countOf } from "@restoration/core/records/labels";
 import Maximize from "lucide-react-native/icons/maximize-2";
 import { StyleSheet, View } from "react-native";
@@ -13,6 +12,7 @@ import { Touchable } from "@/components/shared/Touchable";
 import { colors, radius, sizes, space } from "@/constants/theme";
 import { PdfView } from "@/platform/PdfView";
 import { versionName, type ReportVersion } from "@/services/reports/versions";
+import { versionDetail } from "./reportWords";
 import { UnsentBadge } from "./UnsentBadge";
 import { useReportPages } from "./useReportPages";
 
@@ -28,7 +28,7 @@ export function LatestReport({ version, timeZone, onOpen }: Props) {
     <Card>
       <ListRow
         title={versionName(version)}
-        detail={formatDateTime(version.generatedAt, timeZone)}
+        detail={versionDetail(version, timeZone)}
         trailing={<UnsentBadge version={version} />}
       />
       {failure ? (

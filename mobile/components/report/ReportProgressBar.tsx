@@ -4,7 +4,7 @@ import type { ReportProgress } from "@/services/reports/gatherPictures";
 
 /** Each step's words, and the part of the bar that it covers. */
 const steps = {
-  checking: { words: "Reading the job", from: 0.02, until: 0.02 },
+  checking: { words: "Checking for changes", from: 0.02, until: 0.02 },
   fetching: { words: "Downloading photos", from: 0.02, until: 0.25 },
   sizing: { words: "Preparing photos", from: 0.25, until: 0.75 },
   printing: { words: "Laying out the pages", from: 0.75, until: 0.75 },

@@ -1,5 +1,4 @@
 // Every page of one version, exactly as its recipient will see it.
-import { formatDateTime } from "@restoration/core/drying/calendar";
 import type { Job } from "@restoration/core/records/job";
 import Download from "lucide-react-native/icons/download";
 import Share from "lucide-react-native/icons/share-2";
@@ -12,12 +11,13 @@ import { IconButton } from "@/components/shared/IconButton";
 import { Loading } from "@/components/shared/Loading";
 import { Notice } from "@/components/shared/Notice";
 import { Row } from "@/components/shared/Row";
-import { useAction } from "@/hooks/useAction";
-import { useWorkspace } from "@/hooks/useWorkspace";
 import { PdfView } from "@/platform/PdfView";
 import type { Sharing } from "@/services/reports/ports";
 import { versionName, type ReportVersion } from "@/services/reports/versions";
 import { FullScreen } from "./FullScreen";
+import { ReportProgressBar } from "./ReportProgressBar";
+import { versionDetail } from "./reportWords";
+import type { ReportActions } from "./useReportActions";
 import { useReportPages } from "./useReportPages";
 
 /** On a phone, this brings the report's text to about its size on paper. */
@@ -26,26 +26,31 @@ const readingZoom = 2.2;
 interface Props {
   job: Job;
   version: ReportVersion;
+  /** An earlier version is handed over as it is. The newest is brought up to date first. */
+  isEarlier: boolean;
+  /** Why the newest is out of date. */
+  warning: string | null;
+  actions: ReportActions;
   onClose: () => void;
 }
 
-export function ReportViewer({ job, version, onClose }: Props) {
-  const { reports } = useWorkspace();
-  const { view, pageCount, failure, retry } = useReportPages(version);
+export function ReportViewer({ job, version, isEarlier, warning, actions, onClose }: Props) {
   const [zoomed, setZoomed] = useState(false);
-  const { run, busy, error } = useAction((way: keyof Sharing) => reports.handOver(way, job, version));
+  const { busy, error, progress, news } = actions;
+  const run = (way: keyof Sharing) => actions.run(way, isEarlier ? version : undefined);
 
   const zoom = zoomed ? { icon: ZoomOut, label: "Zoom out" } : { icon: ZoomIn, label: "Zoom in" };
   const button = { compact: true, disabled: busy, style: styles.button };
   return (
     <FullScreen
       title={versionName(version)}
-      subtitle={formatDateTime(version.generatedAt, job.timeZone)}
+      subtitle={versionDetail(version, job.timeZone)}
       onClose={onClose}
       actions={<IconButton onDark {...zoom} onPress={() => setZoomed(!zoomed)} />}
       footer={
         <>
-          <Notice tone="attention" message={error} />
+          <Notice tone="attention" message={error ?? news} />
+          {progress && <ReportProgressBar progress={progress} />}
           <Row>
             <Button {...button} variant="secondary" icon={Download} label="Download" onPress={() => run("download")} />
             <Button {...button} icon={Share} label="Share" onPress={() => run("share")} />
@@ -53,10 +58,20 @@ export function ReportViewer({ job, version, onClose }: Props) {
         </>
       }
     >
-      <Notice strip tone="attention" message={failure} action={retry} />
-      {!failure && <PdfView zoom={zoomed ? readingZoom : 1} {...view} />}
-      {!failure && pageCount === undefined && <Loading />}
+      <Notice strip tone="attention" message={isEarlier ? "This is an earlier version." : warning} />
+      <Pages key={version.id} version={version} zoom={zoomed ? readingZoom : 1} />
     </FullScreen>
+  );
+}
+
+function Pages({ version, zoom }: { version: ReportVersion; zoom: number }) {
+  const { view, pageCount, failure, retry } = useReportPages(version);
+  if (failure) return <Notice strip tone="attention" message={failure} action={retry} />;
+  return (
+    <>
+      <PdfView zoom={zoom} {...view} />
+      {pageCount === undefined && <Loading />}
+    </>
   );
 }
 

@@ -3,4 +3,4 @@ import { Badge } from "@/components/shared/Badge";
 import type { ReportVersion } from "@/services/reports/versions";
 
 export const UnsentBadge = ({ version }: { version: ReportVersion }) =>
-  version.number === null && <Badge icon={CloudUpload} label="Not uploaded" />;
+  !version.isUploaded && <Badge icon={CloudUpload} label="Not uploaded" />;

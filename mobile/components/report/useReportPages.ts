@@ -1,5 +1,5 @@
 import { messageFor } from "@restoration/core/protocol/errors";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useWorkspace } from "@/hooks/useWorkspace";
 import type { ReportVersion } from "@/services/reports/versions";
 
@@ -7,9 +7,14 @@ const drawingFailed = "The preview could not be drawn here. Download or Share st
 
 /** Feeds one version to a `PdfView`, and tells how far that has got. */
 export function useReportPages(version: ReportVersion) {
-  const { reports } = useWorkspace();
+  const { reports, sync } = useWorkspace();
   const [pageCount, setPageCount] = useState<number>();
   const [failure, setFailure] = useState<string>();
+  // The signal is back, so a PDF that could not be fetched may be now.
+  useEffect(
+    () => sync.state.subscribe((now, before) => before.failure && !now.failure && setFailure(undefined)),
+    [sync],
+  );
 
   const view = {
     read: () =>

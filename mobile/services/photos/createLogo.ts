@@ -26,6 +26,8 @@ export function createLogo({ clock, identity, media, newId, records, uploads }: 
   }
 
   return {
+    currentHash,
+
     /** Takes what `pickLogo` gave, or null to remove the logo. */
     async save(bytes: Bytes | null) {
       if (identity.role !== "owner") throw new AppError("owner_only");

@@ -38,6 +38,9 @@ export function createPhotoFiles({ media: { files, images }, uploads }: PhotoDep
   return {
     uriOf,
 
+    /** On this phone, or on the server. */
+    canBeHad: async (photo: ShownPhoto) => Boolean(photo.remoteKey ?? (await files.uriOf(photoPath(photo)))),
+
     /** Downloads whichever of the photos this phone lacks, and gives those that could not be had. */
     async fetchMissing<Wanted extends ShownPhoto>(
       photos: readonly Wanted[],

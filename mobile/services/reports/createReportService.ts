@@ -1,98 +1,123 @@
-// Makes a job's PDF, keeps it on the phone and in the upload queue, and hands versions over.
-import { AppError, messageFor } from "@restoration/core/protocol/errors";
-import { toInstant } from "@restoration/core/records/fields";
+// Gives a job's PDF as the job stands, making a new version where need be, and hands versions over.
+import { AppError, messageFor, type ErrorCode } from "@restoration/core/protocol/errors";
 import type { Job } from "@restoration/core/records/job";
 import { reportFileName } from "@restoration/core/report/fileName";
-import { renderReport } from "@restoration/core/report/renderReport";
 import { createStore } from "zustand/vanilla";
 import { explainFullDisk } from "@/database/storageFailure";
-import { activityEntry } from "../editContext";
-import type { PhotoLibrary } from "../photos/createPhotoLibrary";
 import { toBase64 } from "../photos/dataUri";
-import type { ServiceBase } from "../ports";
-import type { ReportFiles } from "../uploads/createReportFiles";
-import { gatherPictures, type MissingPictures, type ReportProgress } from "./gatherPictures";
-import type { PrintingPorts, Sharing } from "./ports";
-import { readReportable, type ReportSources } from "./readReportable";
+import { readStanding, type Freshness, type Standing } from "./freshness";
+import type { ReportProgress } from "./gatherPictures";
+import { makeReport, type AcceptMissing, type ReportDependencies } from "./makeReport";
+import type { Sharing } from "./ports";
 import type { ReportFile } from "./versions";
 
-interface Dependencies extends ReportSources, Pick<ServiceBase, "newId"> {
-  photos: PhotoLibrary;
-  reportFiles: ReportFiles;
-  printing: PrintingPorts;
-}
+/** On a poor signal, a report waits no longer than this for colleagues' work. */
+export const briefSyncMs = 5_000;
+
+const curedBySync: (ErrorCode | undefined)[] = ["offline", "entitlement_stale", "sync_incomplete", "unlock_required"];
 
 interface ReportState {
   making: (ReportProgress & { jobId: string }) | null;
   /** The last attempt, for a user who left the job while it ran. */
-  failed: { jobId: string; message: string } | null;
+  failed: { jobId: string; message: string; code: ErrorCode | undefined } | null;
 }
 
-/** Asked before anything is printed. False calls the report off. */
-type AcceptMissing = (missing: MissingPictures) => Promise<boolean>;
+export interface Questions {
+  acceptMissing: AcceptMissing;
+  /** The newest report is out of date, or may be, and `obstacle` forbids another. False calls it off. */
+  acceptOutdated(freshness: Freshness, obstacle: AppError): Promise<boolean>;
+}
 
-type Reportable = Awaited<ReturnType<typeof readReportable>>;
-
-export function createReportService(dependencies: Dependencies) {
-  const { clock, newId, records, photos, reportFiles, printing } = dependencies;
-  // One report at a time, because each holds all its photos in memory.
+export function createReportService(dependencies: ReportDependencies) {
+  const { clock, sync, reportFiles, printing } = dependencies;
   const state = createStore<ReportState>(() => ({ making: null, failed: null }));
+  const dismissFailure = () => state.setState({ failed: null });
+  sync.onReply(async (tx) => {
+    if (curedBySync.includes(state.getState().failed?.code)) tx.afterCommit(dismissFailure);
+  });
 
-  /** Apart from `make`, so that the photos' printed copies are freed before the parts are joined. */
-  async function print(data: Reportable, acceptMissing: AcceptMissing, tell: (progress: ReportProgress) => void) {
-    const { missing, ...images } = await gatherPictures(photos, data.log, tell);
-    if ((missing.photos > 0 || missing.logo) && !(await acceptMissing(missing))) return "calledOff";
-
-    tell({ step: "printing" });
-    const rendered = renderReport({ ...data, ...images });
-    const job = { jobId: data.log.job.id, paper: rendered.paper, wholeReport: () => rendered.html };
-    const parts: Uint8Array[] = [];
-    for (const html of rendered.parts()) {
-      const part = await printing.printer.print({ ...job, html });
-      if (!part) return "printDialog";
-      parts.push(part);
+  async function remembering<Result>(jobId: string, work: () => Promise<Result>) {
+    dismissFailure();
+    try {
+      return await work();
+    } catch (failure) {
+      const error = explainFullDisk(failure);
+      const code = error instanceof AppError ? error.code : undefined;
+      state.setState({ failed: { jobId, code, message: messageFor(error) } });
+      throw error;
     }
-    return { parts, title: rendered.title };
   }
 
-  async function make(jobId: string, acceptMissing: AcceptMissing) {
-    const tell = (progress: ReportProgress) => state.setState({ making: { jobId, ...progress }, failed: null });
-    tell({ step: "checking" });
-    const data = await readReportable(dependencies, jobId);
-    const printed = await print(data, acceptMissing, tell);
-    if (typeof printed === "string") return printed;
+  /** A failed sync is shown by the sync icon. Here it only means going on with what the phone has. */
+  async function syncAndRead(jobId: string, hasFallback: boolean) {
+    const run = Promise.allSettled([sync.runToEnd()]).then(([{ status }]) => status === "fulfilled");
+    const isSynced = await new Promise<boolean>((resolve) => {
+      const cancel = clock.schedule(briefSyncMs, () => resolve(false));
+      void run.then(resolve).then(cancel);
+    });
+    const standing = await readStanding(dependencies, jobId);
+    const mustWait = !isSynced && curedBySync.includes(standing.obstacle?.code);
+    if (!mustWait || (hasFallback && standing.versions.length > 0)) return { ...standing, isSynced };
+    return { isSynced: await run, ...(await readStanding(dependencies, jobId)) };
+  }
 
-    tell({ step: "saving" });
-    const about = { title: printed.title, author: data.company.name, at: new Date(data.generatedAt) };
-    const bytes = await printing.joinParts(printed.parts, about);
-    const report = { id: newId(), jobId, generatedAt: toInstant(data.generatedAt) };
-    const entry = activityEntry({ now: clock.now(), newId }, { jobId, topic: "report", text: "Report generated" });
-    const sha256 = await reportFiles.keep({ ...report, bytes }, (tx) => records.saveWithin(tx, [entry]));
-    return { ...report, sha256 };
+  /** One report at a time, because each holds all its photos in memory. */
+  const inTurn = <Result>(jobId: string, work: (tell: (progress: ReportProgress) => void) => Promise<Result>) =>
+    remembering(jobId, async () => {
+      if (state.getState().making) throw new AppError("conflict", "Another report is being made. Try again after it");
+      const tell = (progress: ReportProgress) => state.setState({ making: { jobId, ...progress } });
+      tell({ step: "checking" });
+      return work(tell).finally(() => state.setState({ making: null }));
+    });
+
+  /** The newest version, if it says what a new one would and its PDF can be had. */
+  async function reusable({ versions: [latest], freshness, isSynced }: Standing & { isSynced: boolean }) {
+    if (!latest || freshness === "changed" || freshness === "unknown") return undefined;
+    if (!isSynced && !(await reportFiles.has(latest))) return undefined;
+    try {
+      await reportFiles.open(latest);
+      return latest;
+    } catch (error) {
+      if (error instanceof AppError) return undefined;
+      throw error;
+    }
   }
 
   return {
     state,
+    dismissFailure,
 
-    /** Gives the new report, or why there is none although nothing failed. */
-    async generate(jobId: string, acceptMissing: AcceptMissing) {
-      if (state.getState().making) throw new AppError("conflict", "Another report is being made. Try again after it");
-      try {
-        return await make(jobId, acceptMissing);
-      } catch (failure) {
-        const error = explainFullDisk(failure);
-        state.setState({ failed: { jobId, message: messageFor(error) } });
-        throw error;
-      } finally {
-        state.setState({ making: null });
-      }
-    },
+    /** Of the job's newest report, by what this phone has. */
+    freshness: async (jobId: string) => (await readStanding(dependencies, jobId)).freshness,
+
+    /** Gives a new version, or why there is none although nothing failed. */
+    generate: (jobId: string, acceptMissing: AcceptMissing) =>
+      inTurn(jobId, async (tell) => {
+        const standing = await syncAndRead(jobId, false);
+        if (standing.obstacle) throw standing.obstacle;
+        return makeReport(dependencies, { ...standing, acceptMissing, tell });
+      }),
+
+    /** Like `generate`, but gives the newest version where that will do, or where no other may be made. */
+    current: (jobId: string, { acceptMissing, acceptOutdated }: Questions) =>
+      inTurn(jobId, async (tell) => {
+        const standing = await syncAndRead(jobId, true);
+        const { obstacle, freshness, versions } = standing;
+        if (obstacle) {
+          if (!versions[0]) throw obstacle;
+          return freshness === "current" || (await acceptOutdated(freshness, obstacle)) ? versions[0] : "calledOff";
+        }
+        const standIn = await reusable(standing);
+        if (standIn && freshness === "current") return standIn;
+        return makeReport(dependencies, { ...standing, acceptMissing, tell, standIn });
+      }),
 
     /** Resolves to false if the user calls it off. */
-    async handOver(way: keyof Sharing, job: Job, report: ReportFile) {
-      const { bytes } = await reportFiles.open(report);
-      return printing.sharing[way]({ fileName: reportFileName(job, report.generatedAt), bytes });
-    },
+    handOver: (way: keyof Sharing, job: Job, report: ReportFile) =>
+      remembering(job.id, async () => {
+        const { bytes } = await reportFiles.open(report);
+        return printing.sharing[way]({ fileName: reportFileName(job, report.generatedAt), bytes });
+      }),
 
     /** For the preview, whose WebView takes only text. */
     readBase64: async (report: ReportFile) => toBase64((await reportFiles.open(report)).bytes),

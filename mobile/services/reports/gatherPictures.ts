@@ -35,6 +35,7 @@ export async function gatherPictures(library: PhotoLibrary, log: JobLog, tell: (
     const copy = await fitToBudget(({ longSide, quality }) => library.printCopy(photo, longSide, quality));
     if (copy) pictures.set(photo.id, copy);
   }
-  const missing: MissingPictures = { photos: photos.length - pictures.size, logo: logo === undefined };
-  return { logo: logo ?? null, pictures, missing };
+  const gaps = photos.map(({ id }) => id).filter((id) => !pictures.has(id));
+  const missing: MissingPictures = { photos: gaps.length, logo: logo === undefined };
+  return { logo: logo ?? null, pictures, gaps, missing };
 }
