@@ -1,15 +1,15 @@
 // Each save must be visible, replaced by a later one, deleted by someone who had seen it, or shown as rejected.
 import assert from "node:assert/strict";
 import { jobIdOf, kindOf } from "@restoration/core/records/entities";
-import { describe, writtenFields } from "./History";
+import { describe } from "./History";
 
-function checkHidden(history, save) {
+function checkHidden(history, save, names) {
   const deletions = history.deletionsOver(save.id);
   assert(deletions.length > 0, `${describe(save)} cannot be seen, and nobody deleted it`);
   const hadSeen = ({ phone, held }) => {
     const record = held.get(save.id);
     const isOwn = (name) => history.savesTo(save.id).some((each) => each.phone === phone && name in each.fields);
-    return record && writtenFields(save).every((name) => history.accountsFor(record, save, name) || isOwn(name));
+    return record && names.every((name) => history.accountsFor(record, save, name) || isOwn(name));
   };
   const isWork = !save.fields.deletedAt && history.savesTo(save.id).every(({ automatic }) => !automatic);
   assert(
@@ -36,9 +36,9 @@ function checkTextSurvives(history, visible, record, save, name) {
   );
 }
 
-function checkVisible(history, visible, record, save) {
+function checkVisible(history, visible, record, save, names) {
   assert(!save.fields.deletedAt, `${describe(save)} came back`);
-  for (const name of writtenFields(save)) {
+  for (const name of names) {
     assert(
       history.accountsFor(record, save, name),
       `${describe(save)} shows ${name} ${JSON.stringify(record[name])}, from ${history.sourcesOf(record, name).map(describe).join() || "no save"}`,
@@ -62,11 +62,15 @@ function checkEntry(history, visible, entry, edits) {
   }
 }
 
-const setsAside = (history, other, save) =>
-  other.isSetAside &&
-  (save.fields.deletedAt
-    ? other.fields.deletedAt
-    : writtenFields(save).every((name) => history.accountsFor({ id: save.id, ...other.fields }, save, name)));
+/** A restore may undo what was once applied, so long as a phone then shows it as rejected. */
+function fieldsNotSetAside(history, save) {
+  const setAside = history
+    .savesTo(save.id)
+    .flatMap(({ isSetAside, id, fields }) => (isSetAside ? { id, ...fields } : []));
+  const isShown = (name) =>
+    setAside.some((it) => (name === "deletedAt" ? it.deletedAt : history.accountsFor(it, save, name)));
+  return Object.keys(save.fields).filter((name) => !isShown(name));
+}
 
 export function checkSaves(history, visible) {
   for (const save of history.saves) {
@@ -74,11 +78,11 @@ export function checkSaves(history, visible) {
     if (edits.length > 0) checkEntry(history, visible, save, edits);
     if (history.queued(save) || save.isGivenUp || (edits.length > 0 && !visible.has(save.id))) continue;
 
-    // A restore may undo what was once applied, so long as a phone then shows it as rejected.
-    if (history.savesTo(save.id).some((other) => setsAside(history, other, save))) continue;
+    const names = fieldsNotSetAside(history, save);
+    if (names.length === 0) continue;
     assert(history.isSettled(save), `${describe(save)} left the queue, though the server never took it`);
     const record = visible.get(save.id);
-    if (record) checkVisible(history, visible, record, save);
-    else checkHidden(history, save);
+    if (record) checkVisible(history, visible, record, save, names);
+    else checkHidden(history, save, names);
   }
 }

@@ -66,6 +66,8 @@ export function withPhoneBehind(fetch, isOn = () => true, [schema] = earlierSche
 /** Ends `withPhoneBehind` as an update of the app would: what the phone stored becomes known. Turn `isOn` off first. */
 export async function updateApp(device) {
   device.kill();
+  // Or the update would be part of a transaction that the kill left open, and be undone with it.
+  device.sqliteFile.open();
   device.sqliteFile.run(
     `update records set data = replace(data, '${later}', ''), entity = replace(entity, '${later}', ''),
       server_copy = replace(server_copy, '${later}', '')`,
