@@ -11,6 +11,7 @@ export const entryTopics = {
   created: "created",
   job: "created",
   clock: "created",
+  form: "created",
   photo: "photo",
   reading: "reading",
   point: "reading",

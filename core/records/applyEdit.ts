@@ -83,7 +83,8 @@ const requiredFields = new Map(
 );
 
 function contentRefusal(current: Fields | undefined, record: SyncedRecord & Fields, find: FindRecord) {
-  const { noun, fixed, problem } = kindOf(record.entity);
+  const { noun, fixed, neverDeleted, problem } = kindOf(record.entity);
+  if (neverDeleted && record.deletedAt) return new Refusal("invalid", neverDeleted);
   const lacking = !current && requiredFields.get(record.entity)?.find((name) => !(name in record));
   if (lacking) return invalid(lacking, "This is required");
   const replaced = current && fixed?.find((name) => current[name] !== null && !isSame(current[name], record[name]));

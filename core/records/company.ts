@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { defineEntity } from "./defineEntity";
-import { captionText, emailAddress, nameText } from "./fields";
+import { captionText, emailAddress, nameText, notesText } from "./fields";
 import { lengthUnit, moistureScale, tempUnit } from "./measures";
 
 export const companyEntity = defineEntity({
@@ -16,6 +16,10 @@ export const companyEntity = defineEntity({
     tempUnit,
     lengthUnit,
     moistureScale,
+    /** The forms' wording. Where it is empty, the starter text is used. */
+    authorizationWording: notesText,
+    certificateWording: notesText,
+    earlyRemovalWording: notesText,
   },
   defaults: {
     phone: "",
@@ -24,6 +28,9 @@ export const companyEntity = defineEntity({
     tempUnit: "C",
     lengthUnit: "m",
     moistureScale: "WME",
+    authorizationWording: "",
+    certificateWording: "",
+    earlyRemovalWording: "",
     logoUrl: null,
     logoLost: false,
     freeUnlockUsed: false,
@@ -45,6 +52,9 @@ export const companyEntity = defineEntity({
     tempUnit: "Temperature unit",
     lengthUnit: "Length unit",
     moistureScale: "Moisture scale",
+    authorizationWording: "Work authorization",
+    certificateWording: "Certificate of completion",
+    earlyRemovalWording: "Early removal",
   },
 });
 

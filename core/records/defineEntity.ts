@@ -57,6 +57,8 @@ interface Rules<Stored, Written> {
   inTombstone?: readonly FieldName<Stored>[];
   /** Once one of these has a value, it keeps it. */
   fixed?: readonly FieldName<Stored>[];
+  /** Why one cannot be deleted by itself. It still goes with its job. */
+  neverDeleted?: string;
   /** Marks a place. Work that is moved joins the new job's own if they agree in these, and otherwise brings it along. */
   samePlace?: readonly FieldName<Stored>[];
   /** A new one that would be untrue of any other job, and so cannot be moved. */

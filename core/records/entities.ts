@@ -12,6 +12,7 @@ import { photoEntity } from "./photo";
 import { readingEntity } from "./reading";
 import { readingPointEntity } from "./readingPoint";
 import { reportEntity } from "./report";
+import { signedFormEntity } from "./signedForm";
 import { visitEntity } from "./visit";
 
 export const entities = {
@@ -25,6 +26,7 @@ export const entities = {
   visit: visitEntity,
   reading: readingEntity,
   airReading: airReadingEntity,
+  signedForm: signedFormEntity,
   activity: activityEntity,
   report: reportEntity,
 };

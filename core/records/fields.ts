@@ -7,7 +7,7 @@ export const toInstant = (time: number | string | Date) => new Date(time).toISOS
 /** PostgreSQL refuses a NUL, and half an emoji. */
 const cleanText = (text: string) => text.replaceAll("\0", "").replace(/[\uD800-\uDFFF]/gu, "\uFFFD");
 
-const textUpTo = (characters: number) =>
+export const textUpTo = (characters: number) =>
   z
     .string()
     .overwrite(cleanText)

@@ -5,6 +5,10 @@ export const limits = {
   nameCharacters: 200,
   captionCharacters: 1_000,
   notesCharacters: 20_000,
+  /** About 2,500 points of a finger's path. */
+  signatureCharacters: 12_000,
+  formListCharacters: 100_000,
+  formPages: 10,
   syncChanges: 1_000,
   syncBytes: 4 * megabyte,
   /** The stored records that one sync's changes name, with those that they belong to. */

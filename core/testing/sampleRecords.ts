@@ -29,6 +29,15 @@ const required = {
   visit: { jobId, startedAt: sampleTime, visitedBy: sampleUserId },
   reading: { ...air, value: 30, gpp: null },
   airReading: { ...air, tempC: 20, rhPct: 50, gpp: 50.82 },
+  signedForm: {
+    jobId,
+    type: "authorization",
+    content: { company: "Sample Restoration", contact: "", facts: "", findings: "", lists: [], wording: "I agree." },
+    signedAt: sampleTime,
+    customerName: "Sample Client",
+    customerStrokes: "M10 10l80 40",
+    takenBy: sampleUserId,
+  },
   activity: { jobId, kind: "note", text: "Sample note", at: sampleTime, userId: sampleUserId },
   report: { jobId, storageKey: "sample", sha256: "0".repeat(64), generatedAt: sampleTime, version: 1 },
 };

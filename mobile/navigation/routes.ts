@@ -3,6 +3,7 @@ import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { JobStatus } from "@restoration/core/records/job";
+import type { FormType } from "@restoration/core/records/signedForm";
 
 export type JobTabRoutes = {
   Overview: undefined;
@@ -32,6 +33,12 @@ export type StackRoutes = {
   AirReadingForm: { jobId: string; airReadingId?: string; readingId?: string };
   PointForm: { jobId: string; chamberId?: string; pointId?: string };
   Visit: { jobId: string };
+  Forms: { jobId: string };
+  /** Leads through the signing to the customer's copy, and then back to the screen that opened it. */
+  SignForm: { jobId: string; type: FormType };
+  PaperForm: { jobId: string; type: FormType };
+  SignedForm: { jobId: string; formId: string };
+  FormWording: undefined;
   PhotoViewer: { jobId: string; photoId: string };
 };
 

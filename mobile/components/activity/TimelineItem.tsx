@@ -14,6 +14,7 @@ import FileText from "lucide-react-native/icons/file-text";
 import Flag from "lucide-react-native/icons/flag";
 import LockOpen from "lucide-react-native/icons/lock-open";
 import MessageSquareText from "lucide-react-native/icons/message-square-text";
+import Signature from "lucide-react-native/icons/signature";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/shared/AppText";
@@ -31,6 +32,7 @@ const topicIcons: Record<EntryTopic, LucideIcon> = {
   point: Crosshair,
   visit: ClipboardList,
   created: Flag,
+  form: Signature,
   photo: Camera,
   reading: Droplets,
   equipment: Fan,
