@@ -1,7 +1,7 @@
 // Inviting, joining and removing a company's members. The list of them arrives by sync.
 import { z } from "zod";
 import { emailAddress, recordId } from "../records/fields";
-import { memberEntity } from "../records/member";
+import { memberEntity, memberProfile } from "../records/member";
 import { accountSchema, mailReceipt } from "./accounts";
 import { defineEndpoint } from "./endpoint";
 
@@ -31,6 +31,14 @@ export const removeMemberEndpoint = defineEndpoint({
   summary: "Removes a technician, or withdraws an invitation",
   caller: "owner",
   params,
+});
+
+export const setProfileEndpoint = defineEndpoint({
+  method: "PUT",
+  path: "/account/profile",
+  summary: "Sets the caller's own name and certification, which their company's members and reports show",
+  caller: "member",
+  body: memberProfile,
 });
 
 export const acceptInvitationEndpoint = defineEndpoint({

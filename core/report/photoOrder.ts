@@ -23,12 +23,30 @@ export function largePhotos(log: JobLog) {
   return log.photos.filter(({ id }) => ids.has(id));
 }
 
+export type Filing = Pick<Photo, "stage" | "chamberId" | "pointId">;
+
+/** A photo of a point is wherever that point is, also after the point has moved. */
+export function filingOf({ points }: JobLog, { stage, chamberId, pointId }: Photo): Filing {
+  const point = pointId ? points.find(({ id }) => id === pointId) : undefined;
+  return { stage, pointId, chamberId: point?.chamberId ?? chamberId };
+}
+
+/** "Basement · North wall". Empty for a photo that is filed nowhere. */
+export function placeName(log: JobLog, photo: Photo) {
+  const { chamberId, pointId } = filingOf(log, photo);
+  const names = [
+    log.chambers.find(({ id }) => id === chamberId)?.name,
+    log.points.find(({ id }) => id === pointId)?.name,
+  ];
+  return names.filter(Boolean).join(" · ");
+}
+
 const stageRank = ({ stage }: Photo) => (stage ? photoStage.options.indexOf(stage) : photoStage.options.length);
 
 /** Every photo: by place, then stage, then time. */
-export function photoGroups({ chambers, points, photos }: JobLog): PhotoGroup[] {
-  const pointsById = new Map(points.map((point) => [point.id, point]));
-  const placeOf = ({ pointId, chamberId }: Photo) => pointsById.get(pointId ?? "")?.chamberId ?? chamberId;
+export function photoGroups(log: JobLog): PhotoGroup[] {
+  const { chambers, photos } = log;
+  const placeOf = (photo: Photo) => filingOf(log, photo).chamberId;
   const byPlace = groupBy(
     [...photos].sort((left, right) => stageRank(left) - stageRank(right)),
     placeOf,

@@ -1,34 +1,36 @@
-// The photos by chamber, numbered, each whole and with its capture time.
+// The photos by place and stage, numbered, each whole and with its time and author.
 import { formatDateTime } from "../drying/calendar";
-import { countOf } from "../records/labels";
+import { authorName, countOf, photoStageLabels } from "../records/labels";
 import type { Photo } from "../records/photo";
 import { dotted, markup, typed } from "./markup";
 import { gallery, longSection, sectionHeading, subline } from "./parts";
-import { reportPhotos } from "./photoOrder";
-import { chamberName, type ReportData } from "./reportData";
+import { photoGroups, photoNumbers, placeName } from "./photoOrder";
+import type { ReportData } from "./reportData";
 
 const gap = markup`<p>Photo not available.<br>Its picture was not on this device when the report was generated.</p>`;
 
-export function photoSection({ log, pictures }: ReportData) {
-  const photos = reportPhotos(log);
-  if (photos.length === 0) return null;
+export function photoSection({ log, members, pictures }: ReportData) {
+  const numbers = photoNumbers(log);
+  if (numbers.size === 0) return null;
 
-  let number = 0;
-  const figure = ({ id, caption, takenAt, chamberId, width, height }: Photo) => {
+  const figure = (photo: Photo) => {
+    const { id, caption, stage, takenBy, width, height } = photo;
     const picture = pictures.get(id);
     const wide = picture !== undefined && width > height;
+    const title = dotted(`Photo ${numbers.get(id)}`, stage && photoStageLabels[stage]);
+    const author = takenBy && typed(authorName(members, takenBy));
     return markup`<figure><div class="frame ${wide && "wide"}">${picture ? markup`<img src="${picture}" alt="${caption}">` : gap}</div>
-      <figcaption><p class="typed"><b>Photo ${++number}</b>  ${typed(caption)}</p>
-        ${subline(dotted(formatDateTime(takenAt, log.job.timeZone), typed(chamberName(log, chamberId))))}</figcaption></figure>`;
+      <figcaption><p class="typed"><b>${title}</b>  ${typed(caption)}</p>
+        ${subline(dotted(formatDateTime(photo.takenAt, log.job.timeZone), typed(placeName(log, photo)), author))}</figcaption></figure>`;
   };
 
-  const groups = [...log.chambers, { id: null, name: "General" }]
-    .map(({ id, name }) => ({ id, name, photos: photos.filter(({ chamberId }) => chamberId === id) }))
-    .filter((group) => group.photos.length > 0);
-  const galleries = groups.map((group, index) =>
-    gallery(group.photos.map(figure), photos.length === 1 ? 1 : 2, [
-      index === 0 && sectionHeading("Photos", countOf(photos.length, "photo")),
-      (index > 0 || group.id !== null) && markup`<h3>${typed(group.name)}</h3>`,
+  const groups = photoGroups(log)
+    .map((group) => ({ ...group, photos: group.photos.filter(({ id }) => numbers.has(id)) }))
+    .filter(({ photos }) => photos.length > 0);
+  const galleries = groups.map(({ id, name, photos }, index) =>
+    gallery(photos.map(figure), numbers.size === 1 ? 1 : 2, [
+      index === 0 && sectionHeading("Photos", countOf(numbers.size, "photo")),
+      (index > 0 || id !== null) && markup`<h3>${typed(name)}</h3>`,
     ]),
   );
   return longSection("photos", galleries);

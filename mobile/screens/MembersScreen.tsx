@@ -1,4 +1,5 @@
 import type { MailReceipt } from "@restoration/core/protocol/accounts";
+import { memberName } from "@restoration/core/records/labels";
 import type { Member } from "@restoration/core/records/member";
 import { useState } from "react";
 import { requestCode, type CodeRequest } from "@/components/accounts/codeRequest";
@@ -18,7 +19,7 @@ import type { ScreenProps } from "@/navigation/routes";
 import { appSession } from "@/stores/appSession";
 
 const ownerFirst = (one: Member, other: Member) =>
-  one.role.localeCompare(other.role) || one.email.localeCompare(other.email);
+  one.role.localeCompare(other.role) || memberName(one).localeCompare(memberName(other));
 
 export function MembersScreen({ navigation }: ScreenProps<"Members">) {
   const { name } = useCompany();

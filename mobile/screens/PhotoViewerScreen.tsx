@@ -1,12 +1,12 @@
 import { formatDateTime } from "@restoration/core/drying/calendar";
 import type { JobLog } from "@restoration/core/records/jobLog";
 import type { Photo } from "@restoration/core/records/photo";
+import { photoGroups, photoNumbers } from "@restoration/core/report/photoOrder";
 import ImageOff from "lucide-react-native/icons/image-off";
 import Trash from "lucide-react-native/icons/trash";
 import { useMemo, useState } from "react";
 import { PhotoDetailsSheet } from "@/components/photos/PhotoDetailsSheet";
 import { PhotoFacts } from "@/components/photos/PhotoFacts";
-import { noChamber, photoGroups } from "@/components/photos/photoGroups";
 import { PhotoStage } from "@/components/photos/PhotoStage";
 import { useConfirm } from "@/components/shared/ConfirmDialog";
 import { EmptyMessage } from "@/components/shared/EmptyMessage";
@@ -30,13 +30,15 @@ export function PhotoViewerScreen(props: ScreenProps<"PhotoViewer">) {
   );
 }
 
-function Viewer({ log: { job, chambers, photos }, navigation, route }: ScreenProps<"PhotoViewer"> & { log: JobLog }) {
+function Viewer({ log, navigation, route }: ScreenProps<"PhotoViewer"> & { log: JobLog }) {
+  const { job } = log;
   const save = useSaveEdits();
   const confirm = useConfirm();
   const { canEdit, lockReason } = useJobAccess(job);
   // Kept, so that a caption being typed outlasts a colleague's deletion of the photo.
   const [edited, setEdited] = useState<Photo>();
-  const ordered = useMemo(() => photoGroups({ chambers, photos }).flatMap((group) => group.photos), [chambers, photos]);
+  const ordered = useMemo(() => photoGroups(log).flatMap((group) => group.photos), [log]);
+  const numbers = useMemo(() => photoNumbers(log), [log]);
   const { photoId } = route.params;
   const index = ordered.findIndex(({ id }) => id === photoId);
   const photo = ordered[index];
@@ -64,20 +66,13 @@ function Viewer({ log: { job, chambers, photos }, navigation, route }: ScreenPro
       scroll={false}
       header={
         <Header
-          title={`Photo ${index + 1} of ${ordered.length}`}
+          title={numbers.has(photoId) ? `Photo ${numbers.get(photoId)} of ${numbers.size}` : "Photo"}
           subtitle={formatDateTime(photo.takenAt, job.timeZone)}
           onBack={navigation.goBack}
           actions={<IconButton onDark icon={Trash} label="Delete photo" disabled={!canEdit} onPress={remove.run} />}
         />
       }
-      footer={
-        <PhotoFacts
-          photo={photo}
-          chamberName={chambers.find(({ id }) => id === photo.chamberId)?.name ?? noChamber}
-          canEdit={canEdit}
-          onEdit={() => setEdited(photo)}
-        />
-      }
+      footer={<PhotoFacts photo={photo} log={log} canEdit={canEdit} onEdit={() => setEdited(photo)} />}
     >
       <Notice strip tone={remove.error ? "attention" : "neutral"} message={remove.error ?? lockReason} />
       <PhotoStage photo={photo} hasPrevious={index > 0} hasNext={index < ordered.length - 1} onStep={step} />
@@ -91,7 +86,7 @@ function Viewer({ log: { job, chambers, photos }, navigation, route }: ScreenPro
         <PhotoDetailsSheet
           title="Edit photo"
           photos={[photo ?? edited]}
-          chambers={chambers}
+          log={log}
           blockedReason={photo ? lockReason : "This has been deleted."}
           onClose={() => setEdited(undefined)}
         />

@@ -1,13 +1,16 @@
 import { countOf } from "@restoration/core/records/labels";
 import Camera from "lucide-react-native/icons/camera";
 import Images from "lucide-react-native/icons/images";
+import ListChecks from "lucide-react-native/icons/list-checks";
 import { useCallback, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { CameraDeniedSheet } from "@/components/photos/CameraDeniedSheet";
 import { PhotoDetailsSheet } from "@/components/photos/PhotoDetailsSheet";
 import { PhotoGrid } from "@/components/photos/PhotoGrid";
+import { SelectionBar } from "@/components/photos/SelectionBar";
 import { UploadSummary } from "@/components/photos/UploadSummary";
+import { usePhotoSelection } from "@/components/photos/usePhotoSelection";
 import { AppText } from "@/components/shared/AppText";
 import { Button } from "@/components/shared/Button";
 import { EmptyMessage } from "@/components/shared/EmptyMessage";
@@ -30,7 +33,9 @@ export function PhotosScreen({ navigation }: JobTabProps<"Photos">) {
   const [source, setSource] = useState<"camera" | "library">("library");
   // It stays up while the library is open over it: iOS drops a picker that is opened as a sheet closes.
   const [cameraDenied, setCameraDenied] = useState(false);
-  const [isTakingAnother, setTakingAnother] = useState(false);
+  /** How many photos the open batch had before each trip to the camera or the library. */
+  const [tripStarts, setTripStarts] = useState([0]);
+  const selection = usePhotoSelection();
 
   const add = useAction(async (from: "camera" | "library") => {
     if (from === "camera" && !(await media.sources.mayUseCamera())) {
@@ -38,7 +43,7 @@ export function PhotosScreen({ navigation }: JobTabProps<"Photos">) {
       return false;
     }
     setSource(from);
-    setTakingAnother(Boolean(batch?.savedIds.length));
+    setTripStarts(batch?.jobId === jobId ? [...tripStarts, batch.savedIds.length] : [0]);
     return photos.addFrom(from, jobId).finally(() => setCameraDenied(false));
   });
   const finish = useAction(photos.finishBatch);
@@ -48,43 +53,48 @@ export function PhotosScreen({ navigation }: JobTabProps<"Photos">) {
   );
 
   const ownBatch = batch?.jobId === jobId ? batch : null;
-  const added = (ownBatch?.savedIds ?? []).flatMap((id) => log.photos.filter((photo) => photo.id === id));
+  const savedIds = ownBatch?.savedIds ?? [];
+  // Only the last trip that brought any: the photos before it were filed as the camera opened again.
+  const lastIds = savedIds.slice(tripStarts.findLast((start) => start < savedIds.length));
+  const added = lastIds.flatMap((id) => log.photos.filter((photo) => photo.id === id));
+  const isTakingAnother = tripStarts.length > 1;
   const isAsking = added.length > 0 && (add.busy ? isTakingAnother : !progress) && !finish.busy && !finish.error;
 
-  const footer =
-    progress && ownBatch ? (
-      <>
-        <AppText role="status" variant="label">
-          Saving photo {progress.done + 1} of {progress.total}
-        </AppText>
-        <ProgressBar label="Saving photos" fraction={progress.done / progress.total} />
-      </>
-    ) : (
-      <>
-        <Notice
-          tone="attention"
-          message={add.error ?? finish.error ?? (ownBatch && added.length === 0 ? problems.join("\n") : null)}
-          action={ownBatch ? { label: "OK", onPress: finish.run } : undefined}
+  const footer = selection.selected ? (
+    <SelectionBar log={log} selected={selection.selected} blockedReason={lockReason} onDone={selection.stop} />
+  ) : progress && ownBatch ? (
+    <>
+      <AppText role="status" variant="label">
+        Saving photo {progress.done + 1} of {progress.total}
+      </AppText>
+      <ProgressBar label="Saving photos" fraction={progress.done / progress.total} />
+    </>
+  ) : (
+    <>
+      <Notice
+        tone="attention"
+        message={add.error ?? finish.error ?? (ownBatch && added.length === 0 ? problems.join("\n") : null)}
+        action={ownBatch ? { label: "OK", onPress: finish.run } : undefined}
+      />
+      <Row>
+        <Button
+          icon={Camera}
+          label="Camera"
+          disabled={!canEdit}
+          onPress={() => add.run("camera")}
+          style={styles.half}
         />
-        <Row>
-          <Button
-            icon={Camera}
-            label="Camera"
-            disabled={!canEdit}
-            onPress={() => add.run("camera")}
-            style={styles.half}
-          />
-          <Button
-            icon={Images}
-            variant="secondary"
-            label="Library"
-            disabled={!canEdit}
-            onPress={() => add.run("library")}
-            style={styles.half}
-          />
-        </Row>
-      </>
-    );
+        <Button
+          icon={Images}
+          variant="secondary"
+          label="Library"
+          disabled={!canEdit}
+          onPress={() => add.run("library")}
+          style={styles.half}
+        />
+      </Row>
+    </>
+  );
 
   return (
     <Page scroll={log.photos.length === 0} footer={footer}>
@@ -95,16 +105,35 @@ export function PhotosScreen({ navigation }: JobTabProps<"Photos">) {
           message="Photograph the damage before you move anything, then each room as it dries. No connection is needed."
         />
       ) : (
-        <PhotoGrid log={log} header={<UploadSummary jobId={jobId} />} onOpen={open} />
+        <PhotoGrid
+          log={log}
+          selection={selection}
+          onOpen={open}
+          header={
+            <>
+              <UploadSummary jobId={jobId} />
+              {canEdit && log.photos.length > 1 && !selection.selected && (
+                <Button
+                  compact
+                  variant="link"
+                  icon={ListChecks}
+                  label="Select to refile"
+                  onPress={selection.start}
+                  style={styles.select}
+                />
+              )}
+            </>
+          }
+        />
       )}
       {cameraDenied && !progress && (
         <CameraDeniedSheet onLibrary={() => add.run("library")} onClose={() => setCameraDenied(false)} />
       )}
       {isAsking && (
         <PhotoDetailsSheet
-          title={`${countOf(added.length, "photo")} saved`}
+          title={`${countOf(savedIds.length, "photo")} saved`}
           photos={added}
-          chambers={log.chambers}
+          log={log}
           problems={problems}
           blockedReason={lockReason}
           onTakeAnother={source === "camera" ? () => add.run("camera") : undefined}
@@ -115,4 +144,4 @@ export function PhotosScreen({ navigation }: JobTabProps<"Photos">) {
   );
 }
 
-const styles = StyleSheet.create({ half: { flex: 1 } });
+const styles = StyleSheet.create({ half: { flex: 1 }, select: { alignSelf: "flex-end" } });

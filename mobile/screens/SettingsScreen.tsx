@@ -2,6 +2,7 @@ import { AccountCard } from "@/components/accounts/AccountCard";
 import { CompanySummary } from "@/components/accounts/CompanySummary";
 import { InvitationOffers } from "@/components/accounts/InvitationOffers";
 import { OwnerSettings } from "@/components/accounts/OwnerSettings";
+import { ProfileCard } from "@/components/accounts/ProfileCard";
 import { StorageCard } from "@/components/photos/StorageCard";
 import { Header } from "@/components/shared/Header";
 import { Page } from "@/components/shared/Page";
@@ -15,6 +16,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
   const offers = <InvitationOffers unsentCount={unsentCount} />;
   const account = (
     <>
+      <ProfileCard />
       <StorageCard />
       <AccountCard unsentCount={unsentCount} />
     </>

@@ -18,6 +18,8 @@ export async function addSampleCompany(server, login) {
   const tokens = await callOrThrow(server, "POST /auth/signup", { body: login });
   const { id: companyId } = await callOrThrow(server, "POST /company", { as: tokens, body: company });
   await callOrThrow(server, "PUT /company/logo", { as: tokens, body: await drawLogo(), type: "image/png" });
+  const profile = { name: "Sam Sample", certification: "Water restoration technician no. 000000" };
+  await callOrThrow(server, "PUT /account/profile", { as: tokens, body: profile });
   const jobId = await sendJob(server, tokens, await fourDayJob());
   return { owner: { ...login, ...tokens, companyId }, jobId };
 }

@@ -5,6 +5,7 @@ import {
   inviteEndpoint,
   removeMemberEndpoint,
   resendInvitationEndpoint,
+  setProfileEndpoint,
 } from "@restoration/core/protocol/members";
 import type { FastifyInstance } from "fastify";
 import { addRoute } from "../http/addRoute";
@@ -13,7 +14,7 @@ import { describeAccount } from "./accounts";
 import { createCompany } from "./companies";
 import { deleteAccount } from "./deleteAccount";
 import { acceptInvitation, invite, resendInvitation } from "./invitations";
-import { removeMember } from "./memberships";
+import { removeMember, setProfile } from "./memberships";
 import { signInRoutes } from "./signInRoutes";
 import { sweepExpired } from "./sweep";
 
@@ -28,6 +29,9 @@ export async function accountRoutes(app: FastifyInstance) {
     deleteAccount(context, caller.userId, body.password, from),
   );
   addRoute(app, createCompanyEndpoint, ({ caller, body }) => createCompany(context, caller.userId, body));
+  addRoute(app, setProfileEndpoint, ({ caller, body }) =>
+    inCompanyCommit(context.db, caller.companyId, (commit) => setProfile(context, commit, caller.userId, body)),
+  );
 
   addRoute(app, inviteEndpoint, ({ caller, body, from }) => invite(context, caller, body.email, from));
   addRoute(app, resendInvitationEndpoint, ({ caller, params, from }) =>

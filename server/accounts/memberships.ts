@@ -28,6 +28,17 @@ export async function editMemberRecord(
   if (member) await commit.write([{ ...member, ...edit, updatedAt: toInstant(context.now()) }]);
 }
 
+export async function setProfile(
+  context: ServerContext,
+  commit: CompanyCommit,
+  userId: string,
+  profile: Pick<Member, "name" | "certification">,
+) {
+  const membership = await findMembershipOf(commit.tx, userId);
+  if (membership?.companyId !== commit.companyId) throw new AppError("no_company");
+  await editMemberRecord(context, commit, membership.id, profile);
+}
+
 /** With no user, the member is an invitation. */
 export async function addMember(context: ServerContext, commit: CompanyCommit, place: Omit<Membership, "companyId">) {
   const membership = { ...place, companyId: commit.companyId };

@@ -35,6 +35,7 @@ export const expectations = {
     () => ({ body: { password: "a-guess" } }),
   ],
   "POST /company": [users("has_company", "ok", "has_company"), () => ({ body: { name: "Another" } })],
+  "PUT /account/profile": [members("ok"), () => ({ body: { name: "Sam Sample", certification: "" } })],
   "POST /members": [owners("ok"), stranger],
   "POST /members/{id}/resend": [owners("not_found"), ({ invited }) => ({ id: invited.id })],
   "DELETE /members/{id}": [owners("not_found"), ({ invited }) => ({ id: invited.id })],

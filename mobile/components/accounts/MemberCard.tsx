@@ -1,4 +1,5 @@
 import type { MailReceipt } from "@restoration/core/protocol/accounts";
+import { memberName } from "@restoration/core/records/labels";
 import type { Member } from "@restoration/core/records/member";
 import Mail from "lucide-react-native/icons/mail";
 import User from "lucide-react-native/icons/user";
@@ -33,7 +34,7 @@ interface Props {
 }
 
 export const MemberCard = memo(function MemberCard({ member, mailed }: Props) {
-  const { id, email, role, status } = member;
+  const { id, name, certification, email, role, status } = member;
   const calls = useMemberCalls();
   const confirm = useConfirm();
   const [resent, setResent] = useState<MailReceipt | null>();
@@ -47,7 +48,12 @@ export const MemberCard = memo(function MemberCard({ member, mailed }: Props) {
   });
   const remove = useAction(async () => {
     if (
-      !(await confirm({ title: `${verb} ${what}?`, message: `${email} ${effect}`, confirmLabel: verb, danger: true }))
+      !(await confirm({
+        title: `${verb} ${what}?`,
+        message: `${memberName(member)} ${effect}`,
+        confirmLabel: verb,
+        danger: true,
+      }))
     )
       return false;
     await calls.remove(id);
@@ -59,8 +65,10 @@ export const MemberCard = memo(function MemberCard({ member, mailed }: Props) {
       <ListRow
         icon={invited ? Mail : User}
         tone={invited ? "neutral" : "progress"}
-        title={email}
-        detail={`${roleLabels[role]} · ${invited ? "Invited" : "Active"}`}
+        title={memberName(member)}
+        detail={[roleLabels[role], invited ? "Invited" : "Active", certification, name && email]
+          .filter(Boolean)
+          .join(" · ")}
       />
       {invited && receipt && (
         <Notice

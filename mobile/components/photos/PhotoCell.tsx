@@ -1,5 +1,8 @@
+import { photoStageLabels } from "@restoration/core/records/labels";
 import type { Photo } from "@restoration/core/records/photo";
 import EyeOff from "lucide-react-native/icons/eye-off";
+import Square from "lucide-react-native/icons/square";
+import SquareCheck from "lucide-react-native/icons/square-check";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/shared/AppText";
@@ -15,16 +18,25 @@ interface Props {
   photo: Photo;
   /** Stands in for a missing caption. */
   time: string;
+  /** Left out unless photos are being selected. */
+  isSelected?: boolean;
   onOpen: (photoId: string) => void;
+  onSelect: (photoIds: string[], isOn: boolean) => void;
 }
 
-export const PhotoCell = memo(function PhotoCell({ photo, time, onOpen }: Props) {
+export const PhotoCell = memo(function PhotoCell({ photo, time, isSelected, onOpen, onSelect }: Props) {
   const upload = useUpload(photo.id);
   const look = upload ? uploadLooks[upload.state] : photo.remoteKey ? uploadLooks.done : undefined;
-  const label = ["Photo", photo.caption || time, look?.label, !photo.inReport && "left out of the report"];
+  const stage = photo.stage && photoStageLabels[photo.stage];
+  const Box = isSelected ? SquareCheck : Square;
+  const use =
+    isSelected === undefined
+      ? { onPress: () => onOpen(photo.id) }
+      : ({ role: "checkbox", "aria-checked": isSelected, onPress: () => onSelect([photo.id], !isSelected) } as const);
+  const label = ["Photo", photo.caption || time, stage, look?.label, !photo.inReport && "left out of the report"];
 
   return (
-    <Touchable aria-label={label.filter(Boolean).join(", ")} onPress={() => onOpen(photo.id)} style={styles.cell}>
+    <Touchable aria-label={label.filter(Boolean).join(", ")} {...use} style={styles.cell}>
       <View>
         <PhotoThumbnail photo={photo} />
         <View aria-hidden style={styles.marks}>
@@ -40,6 +52,11 @@ export const PhotoCell = memo(function PhotoCell({ photo, time, onOpen }: Props)
             </View>
           )}
         </View>
+        {isSelected !== undefined && (
+          <View style={[styles.box, isSelected && styles.ticked]}>
+            <Box size={sizes.icon} color={isSelected ? colors.onPrimary : colors.textSecondary} />
+          </View>
+        )}
         {!photo.inReport && (
           <View style={[styles.mark, styles.leftOut]}>
             <EyeOff size={sizes.smallIcon} color={colors.attention} />
@@ -49,14 +66,28 @@ export const PhotoCell = memo(function PhotoCell({ photo, time, onOpen }: Props)
       <AppText variant="caption" color={photo.caption ? "text" : "textSecondary"} numberOfLines={1}>
         {photo.caption || time}
       </AppText>
+      {stage && (
+        <AppText variant="caption" color="textSecondary">
+          {stage}
+        </AppText>
+      )}
     </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
-  cell: { gap: space.xs, paddingHorizontal: space.xs, paddingBottom: space.md },
+  cell: { gap: space.xxs, paddingHorizontal: space.xs, paddingBottom: space.md },
   marks: { position: "absolute", left: space.xs, right: space.xs, bottom: space.xs, alignItems: "flex-end" },
   progress: { alignSelf: "stretch" },
   mark: { padding: space.xs, borderRadius: radius.pill, backgroundColor: colors.card },
+  box: {
+    position: "absolute",
+    top: space.xs,
+    left: space.xs,
+    padding: space.xxs,
+    borderRadius: space.xs,
+    backgroundColor: colors.card,
+  },
+  ticked: { backgroundColor: colors.primary },
   leftOut: { position: "absolute", top: space.xs, right: space.xs },
 });

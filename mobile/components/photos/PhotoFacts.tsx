@@ -1,5 +1,8 @@
 // What the viewer says about a photo, and the two things that can be changed about it.
+import type { JobLog } from "@restoration/core/records/jobLog";
+import { photoStageLabels } from "@restoration/core/records/labels";
 import type { Photo } from "@restoration/core/records/photo";
+import { placeName } from "@restoration/core/report/photoOrder";
 import Eye from "lucide-react-native/icons/eye";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import Pencil from "lucide-react-native/icons/pencil";
@@ -10,6 +13,7 @@ import { Button } from "@/components/shared/Button";
 import { Notice } from "@/components/shared/Notice";
 import { Row } from "@/components/shared/Row";
 import { useAction } from "@/hooks/useAction";
+import { useMemberName } from "@/hooks/useMembers";
 import { useSaveEdits } from "@/hooks/useSaveEdits";
 import { useUpload } from "@/hooks/useUpload";
 import { useWorkspace } from "@/hooks/useWorkspace";
@@ -17,13 +21,15 @@ import { changePhoto } from "@/services/photos/photoEdits";
 import { uploadLooks } from "./uploadLooks";
 
 interface Props {
+  log: JobLog;
   photo: Photo;
-  chamberName: string;
   canEdit: boolean;
   onEdit: () => void;
 }
 
-export function PhotoFacts({ photo: { id, caption, inReport, remoteKey }, chamberName, canEdit, onEdit }: Props) {
+export function PhotoFacts({ log, photo, canEdit, onEdit }: Props) {
+  const { id, caption, stage, takenBy, inReport, remoteKey } = photo;
+  const nameOf = useMemberName();
   const { uploads } = useWorkspace();
   const upload = useUpload(id);
   const save = useSaveEdits();
@@ -33,9 +39,12 @@ export function PhotoFacts({ photo: { id, caption, inReport, remoteKey }, chambe
     <>
       <ScrollView tabIndex={0} style={styles.caption}>
         <AppText color={caption ? "text" : "textSecondary"}>{caption || "No caption"}</AppText>
+        <AppText variant="detail" color="textSecondary">
+          {[placeName(log, photo) || "No chamber", takenBy && `By ${nameOf(takenBy)}`].filter(Boolean).join(" · ")}
+        </AppText>
       </ScrollView>
       <Row wrap>
-        <Badge label={chamberName} />
+        {stage && <Badge label={photoStageLabels[stage]} />}
         {upload || remoteKey ? <Badge {...uploadLooks[upload?.state ?? "done"]} /> : null}
         {!inReport && <Badge icon={EyeOff} tone="attention" label="Not in the report" />}
       </Row>

@@ -2,43 +2,61 @@ import { formatShortDateTime } from "@restoration/core/drying/calendar";
 import type { JobLog } from "@restoration/core/records/jobLog";
 import { countOf } from "@restoration/core/records/labels";
 import type { Photo } from "@restoration/core/records/photo";
+import { photoGroups } from "@restoration/core/report/photoOrder";
 import { useMemo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { AppText } from "@/components/shared/AppText";
+import { Button } from "@/components/shared/Button";
 import { List } from "@/components/shared/List";
 import { Row } from "@/components/shared/Row";
 import { space } from "@/constants/theme";
 import { PhotoCell } from "./PhotoCell";
-import { photoGroups } from "./photoGroups";
+import type { PhotoSelection } from "./usePhotoSelection";
 
 const columns = 3;
 
-type Item = Photo | { entity: "heading"; id: string; name: string; count: number };
+type Item = Photo | { entity: "heading"; id: string; name: string; photoIds: string[] };
 
 interface Props {
   log: JobLog;
   header: ReactElement;
+  selection: PhotoSelection;
   onOpen: (photoId: string) => void;
 }
 
-export function PhotoGrid({ log: { job, chambers, photos }, header, onOpen }: Props) {
+export function PhotoGrid({ log, header, selection: { selected, select }, onOpen }: Props) {
+  const { job } = log;
   const items = useMemo(
     () =>
-      photoGroups({ chambers, photos }).flatMap(({ id, name, photos: inGroup }): Item[] => [
+      photoGroups(log).flatMap(({ id, name, photos }, index): Item[] => [
         {
           entity: "heading",
           id: id ?? name,
-          name: photos.some(({ chamberId }) => chamberId) ? name : "All photos",
-          count: inGroup.length,
+          name: id === null && index === 0 ? "All photos" : name,
+          photoIds: photos.map((photo) => photo.id),
         },
-        ...inGroup,
+        ...photos,
       ]),
-    [chambers, photos],
+    [log],
   );
+  function selectAll(name: string, photoIds: string[]) {
+    const isOn = photoIds.some((id) => !selected?.has(id));
+    const label = isOn ? "Select all" : "Select none";
+    return (
+      <Button
+        compact
+        variant="link"
+        label={label}
+        aria-label={`${label}: ${name}`}
+        onPress={() => select(photoIds, isOn)}
+      />
+    );
+  }
 
   return (
     <List
       data={items}
+      extraData={selected}
       numColumns={columns}
       keyExtractor={(item) => item.id}
       getItemType={(item) => item.entity}
@@ -47,15 +65,25 @@ export function PhotoGrid({ log: { job, chambers, photos }, header, onOpen }: Pr
       }}
       renderItem={({ item }) =>
         item.entity === "photo" ? (
-          <PhotoCell photo={item} time={formatShortDateTime(item.takenAt, job)} onOpen={onOpen} />
+          <PhotoCell
+            photo={item}
+            time={formatShortDateTime(item.takenAt, job)}
+            isSelected={selected?.has(item.id)}
+            onOpen={onOpen}
+            onSelect={select}
+          />
         ) : (
           <Row style={styles.heading}>
             <AppText role="heading" variant="heading" numberOfLines={1} style={styles.name}>
               {item.name}
             </AppText>
-            <AppText variant="detail" color="textSecondary">
-              {countOf(item.count, "photo")}
-            </AppText>
+            {selected ? (
+              selectAll(item.name, item.photoIds)
+            ) : (
+              <AppText variant="detail" color="textSecondary">
+                {countOf(item.photoIds.length, "photo")}
+              </AppText>
+            )}
           </Row>
         )
       }
