@@ -54,9 +54,10 @@ export function PhotosScreen({ navigation }: JobTabProps<"Photos">) {
 
   const ownBatch = batch?.jobId === jobId ? batch : null;
   const savedIds = ownBatch?.savedIds ?? [];
+  const saved = savedIds.map((id) => log.photos.find((photo) => photo.id === id));
   // Only the last trip that brought any: the photos before it were filed as the camera opened again.
-  const lastIds = savedIds.slice(tripStarts.findLast((start) => start < savedIds.length));
-  const added = lastIds.flatMap((id) => log.photos.filter((photo) => photo.id === id));
+  const lastStart = tripStarts.findLast((start) => saved.slice(start).some(Boolean));
+  const added = saved.slice(lastStart).flatMap((photo) => photo ?? []);
   const isTakingAnother = tripStarts.length > 1;
   const isAsking = added.length > 0 && (add.busy ? isTakingAnother : !progress) && !finish.busy && !finish.error;
 

@@ -12,6 +12,7 @@ const jobFields = {
   waterClass: 2,
   cause: "Burst dishwasher supply line",
   insurer: "Example Mutual",
+  jobNumber: "J-0042",
   claimNumber: "SAMPLE-20417",
   policyNumber: "HO-000-1234",
   adjuster: "Alex Example",
@@ -49,12 +50,12 @@ const elsewhere = { outside: ["48 66", "52 61", "45 70", "50 58"], unaffected: [
 const arrivalHours = [15, 10, 10, 9];
 
 const photos = [
-  [0, 0, "wetKitchen", "Standing water and the tide line on arrival"],
-  [0, 0, "wetMeter", "Wall behind the dishwasher on the first visit"],
-  [0, 1, "dryingKitchen", "Dehumidifier and air mover in place"],
-  [0, 3, "dryMeter", "The same wall at its goal"],
-  [1, 0, "wetBasement", "North wall, below the kitchen"],
-  [1, 1, "openedBasement", "Drywall cut out to 2 ft, framing exposed"],
+  [0, 0, "wetKitchen", "Standing water and the tide line on arrival", "arrival"],
+  [0, 0, "wetMeter", "Wall behind the dishwasher on the first visit", "damage"],
+  [0, 1, "dryingKitchen", "Dehumidifier and air mover in place", "drying"],
+  [0, 3, "dryMeter", "The same wall at its goal", "finished"],
+  [1, 0, "wetBasement", "North wall, below the kitchen", "damage"],
+  [1, 1, "openedBasement", "Drywall cut out to 2 ft, framing exposed", "tear_out"],
 ];
 
 function addVisits({ jobId, add, at }, chamberIds) {
@@ -103,9 +104,15 @@ export async function fourDayJob(now = Date.now()) {
   );
   addVisits(job, chamberIds);
   addEquipment(job, chamberIds);
-  for (const [index, [chamber, day, scene, caption]] of photos.entries()) {
+  for (const [index, [chamber, day, scene, caption, stage]] of photos.entries()) {
     const takenAt = at(day, arrivalHours[day], day === 1 ? 80 + index : 12 + index);
-    job.addPhoto(await drawScene(scenes[scene]), { chamberId: chamberIds[chamber], caption, takenAt, ...pictureSize });
+    job.addPhoto(await drawScene(scenes[scene]), {
+      chamberId: chamberIds[chamber],
+      caption,
+      stage,
+      takenAt,
+      ...pictureSize,
+    });
   }
   const note = (time, text, more) => add("activity", { jobId, kind: "note", text, at: time, ...more });
   note(at(0, 15), "Job created", { kind: "created" });

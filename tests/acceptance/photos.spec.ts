@@ -61,7 +61,11 @@ test("shoots one photo after another, captions them, and edits and deletes in th
   await page.getByLabel("Caption", { exact: true }).fill("Stain by the <b>door</b> 💧");
   await page.getByRole("radio", { name: "Basement" }).click();
   await choose(page, "Take another", asFile("second.jpg", await sampleJpeg(2)));
-  await page.getByLabel("Caption for all").fill("Before extraction");
+  await expect(page.getByText("2 photos saved", { exact: true })).toBeVisible();
+  await page.getByLabel("Caption", { exact: true }).fill("Before extraction");
+  await expect(page.getByRole("radio", { name: "Basement" })).toBeChecked();
+  await page.getByRole("radio", { name: "Kitchen" }).click();
+  await page.getByRole("radio", { name: "Damage" }).click();
   await reviewScreen(page, "photo-batch");
   await button(page, "Done").click();
   await expect(cells(page, "Waiting")).toHaveCount(2);
@@ -80,11 +84,36 @@ test("shoots one photo after another, captions them, and edits and deletes in th
   await expect(page.getByText("Not in the report")).toBeVisible();
   await reviewScreen(page, "photo-viewer");
 
-  const kept = { caption: "Stain by the <b>door</b> 💧", chamberId: chamberIds[1], inReport: false };
+  const kept = { caption: "Stain by the <b>door</b> 💧", chamberId: chamberIds[1], stage: null, inReport: false };
   await expect.poll(() => photosOn(server, owner)).toMatchObject([kept]);
   await button(page, "Back").click();
   await page.getByRole("tab", { name: "Activity" }).click();
   await expect(page.getByText("Added 2 photos")).toBeVisible();
+});
+
+test("refiles many photos at once, and the viewer numbers them as the report does", async ({ server, owner, page }) => {
+  const { photoIds, pointIds } = await seedJob(server, owner, { chambers: 2, photos: 4 });
+  await seedChanges(server, owner, [changeOf("photo", { stage: "finished" }, photoIds[3])]);
+  await openPhotos(page, owner);
+  await button(page, "Select to refile").click();
+  for (const name of ["Photo 2", "Photo 4"]) await page.getByRole("checkbox", { name }).click();
+  await reviewScreen(page, "photos-selecting");
+  await button(page, "Refile 2 photos").click();
+  await page.getByRole("radio", { name: "Kitchen" }).click();
+  await button(page, "Choose a point").click();
+  await page.getByRole("radio", { name: "North wall" }).click();
+  await reviewScreen(page, "photos-refile");
+  await button(page, "Save").click();
+
+  const filed = async () => (await photosOn(server, owner)).filter(({ pointId }) => pointId === pointIds[0]);
+  await expect
+    .poll(async () => Object.fromEntries((await filed()).map((each) => [each.caption, each.stage])))
+    .toEqual({ "Photo 2": null, "Photo 4": "finished" });
+  await reviewScreen(page, "photos-refiled");
+  await cells(page, "Photo 4").click();
+  await expect(page.getByRole("heading", { name: "Photo 1 of 4" })).toBeVisible();
+  await expect(page.getByText(`By ${owner.email}`)).toBeVisible();
+  await reviewScreen(page, "photo-filed");
 });
 
 test("turns photos upright, keeps their time, drops their GPS, and names the files it cannot read", async ({
