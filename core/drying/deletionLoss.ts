@@ -1,13 +1,9 @@
 // What deleting a record would take from a job, in words, for the warning and for Activity.
 import { countRecords, recordsUnder } from "../records/deletion";
 import type { SyncedRecord } from "../records/entities";
-import type { Equipment } from "../records/equipment";
 import type { JobLog } from "../records/jobLog";
 import { countOf } from "../records/labels";
-import { equipmentUnits } from "./equipmentTime";
-
-const daysOf = (placements: readonly Equipment[], now: number) =>
-  equipmentUnits(placements, now).reduce((sum, { days }) => sum + days, 0);
+import { equipmentUnits, totalDays } from "./equipmentTime";
 
 const recordsUnderIn = (log: JobLog, id: string) => recordsUnder([id], Object.values(log).flat() as SyncedRecord[]);
 
@@ -19,7 +15,7 @@ export function describeLoss(log: JobLog, id: string, now: number) {
   const under = recordsUnderIn(log, id);
   const goneIds = new Set([id, ...under.map((record) => record.id)]);
   const staying = log.equipment.filter((placement) => !goneIds.has(placement.id));
-  const days = daysOf(log.equipment, now) - daysOf(staying, now);
+  const days = totalDays(equipmentUnits(log, now)) - totalDays(equipmentUnits({ ...log, equipment: staying }, now));
   const contents = countRecords(under);
   return [contents && `Deleted with it: ${contents}.`, days > 0 && `${countOf(days, "equipment day")} will be lost.`]
     .filter(Boolean)

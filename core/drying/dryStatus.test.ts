@@ -102,7 +102,7 @@ describe("gaps", () => {
     const air = sampleRecord("airReading", { takenAt: january(6) });
     expect(gapsIn([running, air], at(7))).toEqual([
       { kind: "unreadDays", days: ["2027-01-04", "2027-01-05", "2027-01-07"] },
-      { kind: "runningEquipment", equipment: [running] },
+      { kind: "runningEquipment", equipment: [expect.objectContaining(running)] },
     ]);
   });
 

@@ -1,13 +1,34 @@
 import { expect, test } from "vitest";
-import { january } from "../testing/sampleLog";
+import { january, logOf } from "../testing/sampleLog";
 import { sampleRecord } from "../testing/sampleRecords";
-import { equipmentDaysByType, equipmentUnits, roundHoursUp } from "./equipmentTime";
+import { equipmentDaysBySize, equipmentUnits, roundHoursUp } from "./equipmentTime";
 
-const chamberId = sampleRecord("chamber").id;
+const chamber = sampleRecord("chamber");
 const placed = (placedAt, removedAt, fields) =>
-  sampleRecord("equipment", { chamberId, placedAt, removedAt, ...fields });
-const timesOf = (placements, now = january(20)) =>
-  equipmentUnits(placements, Date.parse(now)).map(({ hours, days }) => [hours, days]);
+  sampleRecord("equipment", { chamberId: chamber.id, placedAt, removedAt, ...fields });
+const unitsOf = (placements, now = january(20), job = {}) =>
+  equipmentUnits(logOf([chamber, ...placements], job), Date.parse(now));
+const timesOf = (...given) => unitsOf(...given).map(({ hours, days }) => [hours, days]);
+
+test.each([
+  ["periods", 3],
+  ["exact", 2.75],
+  ["dates", 4],
+])("Monday 16:00 to Thursday 10:00, counted by %s, is %d days", (equipmentDayRule, days) => {
+  const first = placed(january(4, 16), january(7, 10));
+  const move = placed(january(5, 18), january(7, 10), { unitId: first.id, arrival: "moved" });
+  expect(timesOf([first, move], undefined, { equipmentDayRule })).toEqual([[66, days]]);
+});
+
+test("calendar dates are the site's, and leave out those between two stays", () => {
+  const stays = [placed(january(5, 3), january(5, 6)), placed(january(8, 3), january(8, 7))];
+  const unit = stays.map((stay) => ({ ...stay, label: "DH-1", arrival: "placed" }));
+  expect(timesOf(unit, undefined, { equipmentDayRule: "dates", timeZone: "America/Chicago" })).toEqual([[7, 3]]);
+});
+
+test("in at 09:00:05 and out three days later at 09:00:35 is 72 hours and 3 days", () => {
+  expect(timesOf([placed("2027-01-04T09:00:05Z", "2027-01-07T09:00:35Z")])).toEqual([[72, 3]]);
+});
 
 test("Monday 16:00 to Thursday 10:00 is 66 hours and 3 days, even with a move on Tuesday", () => {
   const first = placed(january(4, 16), january(5, 18));
@@ -47,9 +68,32 @@ test("a unit that two phones moved at once is not billed twice", () => {
 
 test("units with one label stay apart, and each is rounded before the total", () => {
   const mover = () => placed(january(4, 8), january(4, 10), { type: "air_mover", label: "AM" });
-  expect(equipmentDaysByType(equipmentUnits([mover(), mover(), placed(january(4), january(7))], 0))).toEqual([
-    { type: "dehumidifier", units: 1, days: 3 },
-    { type: "air_mover", units: 2, days: 2 },
+  expect(equipmentDaysBySize(unitsOf([mover(), mover(), placed(january(4), january(7))]), "ft")).toMatchObject([
+    { label: "Dehumidifier", units: { length: 1 }, days: 3 },
+    { label: "Air mover", units: { length: 2 }, days: 2 },
+  ]);
+});
+
+test("dehumidifiers are totalled by billing size, in either unit system", () => {
+  const rated = [160, 69, 70, 109, 110, 159].map((pints) => ({ kind: "lgr", capacity: pints * 0.473176473 }));
+  const units = unitsOf(
+    [{ kind: "desiccant", capacity: 510 }, ...rated].map((size) => placed(january(4), january(6), size)),
+  );
+  const totals = (lengthUnit) =>
+    equipmentDaysBySize(units, lengthUnit).map(({ label, days }) => `${label.slice(14)}: ${days}`);
+  expect(totals("ft")).toEqual([
+    "up to 69 pints: 2",
+    "70 to 109 pints: 4",
+    "110 to 159 pints: 4",
+    "160 pints or more: 2",
+    "desiccant, 300.2 CFM: 2",
+  ]);
+  expect(totals("m")).toEqual([
+    "up to 32 L: 2",
+    "33 to 51 L: 4",
+    "52 to 75 L: 4",
+    "76 L or more: 2",
+    "desiccant, 510 m³/h: 2",
   ]);
 });
 

@@ -1,71 +1,82 @@
-// How long each unit ran. Days are started 24-hour periods of its placements added up.
-import { equipmentType, type Equipment, type EquipmentType } from "../records/equipment";
-import { equipmentLabels } from "../records/labels";
-import { dayMs, hourMs } from "./calendar";
+// How long each unit ran, to the minute, and the days that this makes by the job's rule.
+import { equipmentType } from "../records/equipment";
+import type { EquipmentDayRule } from "../records/equipmentRules";
+import type { JobLog } from "../records/jobLog";
+import type { LengthUnit } from "../records/measures";
+import { addDays, dayMs, dayOf, daysBetween, daysFromTo, hourMs } from "./calendar";
 import { groupBy } from "./groupBy";
+import { toMinute } from "./stays";
+import { unitHistories, type Placement, type UnitHistory } from "./unitHistory";
+import { billingSize } from "./unitSize";
 
-export const equipmentDayRule =
-  "Equipment days are started 24-hour periods. A unit's time in every chamber is added up before rounding.";
+const addedUp = "A unit's time in every chamber is added up before rounding.";
 
-export interface EquipmentUnit {
-  id: string;
-  /** Oldest first. */
-  placements: Equipment[];
-  /** The last placement, whose type and label name the unit. */
-  latest: Equipment;
-  running: boolean;
+export const dayRuleSentences: Record<EquipmentDayRule, string> = {
+  periods: `Equipment days are started 24-hour periods. ${addedUp}`,
+  exact: `Equipment days are the exact time run, to a hundredth of a day. ${addedUp}`,
+  dates: "Equipment days are the calendar dates on which a unit ran. Each date counts once for each unit.",
+};
+
+export interface EquipmentUnit extends UnitHistory {
   /** Unrounded. */
   hours: number;
   days: number;
 }
 
-export const unitIdOf = (placement: Equipment) => placement.unitId ?? placement.id;
-
-export const isRunning = (placement: Equipment) => placement.removedAt === null;
-
-/** "Air mover AM-3" */
-export const equipmentName = ({ type, label }: Pick<Equipment, "type" | "label">) =>
-  `${equipmentLabels[type]} ${label}`.trim();
-
 /** A placement that was never removed runs until `now`. */
-export function placementSpan({ placedAt, removedAt }: Equipment, now: number) {
-  const from = Date.parse(placedAt);
-  return { from, until: Math.max(from, removedAt === null ? now : Date.parse(removedAt)) };
+export function placementSpan({ placedAt, removedAt }: Placement, now: number) {
+  const from = toMinute(placedAt);
+  return { from, until: Math.max(from, toMinute(removedAt ?? now)) };
 }
 
-/** Two phones can move one unit while offline. Time in which its placements overlap counts once. */
-function runningMs(placements: readonly Equipment[], now: number) {
-  let total = 0;
-  let countedUntil = -Infinity;
-  for (const placement of placements) {
-    const { from, until } = placementSpan(placement, now);
-    total += Math.max(0, until - Math.max(from, countedUntil));
-    countedUntil = Math.max(countedUntil, until);
+/** The first and last date of each stretch, with no date in two. A unit removed on the stroke of midnight did not run on the new day. */
+function dateRanges(placements: readonly Placement[], timeZone: string, now: number) {
+  const ranges: [first: string, last: string][] = [];
+  for (const { from, until } of placements.map((each) => placementSpan(each, now)).sort((a, b) => a.from - b.from)) {
+    const [placed, last] = [dayOf(from, timeZone), dayOf(Math.max(from, until - 1), timeZone)];
+    const listed = ranges.at(-1)?.[1] ?? "";
+    if (last > listed) ranges.push([listed >= placed ? addDays(listed, 1) : placed, last]);
   }
-  return total;
+  return ranges;
 }
 
-/** Takes a log's placements, oldest first. */
-export const equipmentUnits = (equipment: readonly Equipment[], now: number): EquipmentUnit[] =>
-  [...groupBy(equipment, unitIdOf)].map(([id, placements]) => {
-    const elapsed = runningMs(placements, now);
-    const running = placements.some(isRunning);
-    const days = Math.max(Math.ceil(elapsed / dayMs), running ? 1 : 0);
-    return { id, placements, latest: placements.at(-1) ?? placements[0], running, hours: elapsed / hourMs, days };
+/** The dates up to today on which any of these placements ran, oldest first. */
+export function datesRunning(placements: readonly Placement[], timeZone: string, now: number) {
+  const today = dayOf(now, timeZone);
+  return dateRanges(placements, timeZone, now).flatMap(([first, last]) =>
+    daysFromTo(first, last < today ? last : today),
+  );
+}
+
+const toHundredth = (days: number) => Math.round(days * 100) / 100;
+
+export function equipmentUnits(log: Pick<JobLog, "job" | "equipment">, now: number): EquipmentUnit[] {
+  const { equipmentDayRule, timeZone } = log.job;
+  return unitHistories(log).map((unit) => {
+    const elapsed = unit.placements
+      .map((placement) => placementSpan(placement, now))
+      .reduce((sum, { from, until }) => sum + until - from, 0);
+    const daysBy = {
+      periods: () => Math.max(Math.ceil(elapsed / dayMs), unit.running ? 1 : 0),
+      exact: () => toHundredth(elapsed / dayMs),
+      dates: () =>
+        dateRanges(unit.placements, timeZone, now).reduce((sum, range) => sum + daysBetween(...range) + 1, 0),
+    };
+    return { ...unit, hours: elapsed / hourMs, days: daysBy[equipmentDayRule]() };
   });
+}
 
 /** To a tenth, upwards: a unit a minute into its second day must not read "24 hours, 2 days". */
 export const roundHoursUp = (hours: number) => Math.ceil(Math.round(hours * hourMs) / (hourMs / 10)) / 10;
 
-interface EquipmentTotal {
-  type: EquipmentType;
-  units: number;
-  days: number;
-}
+export const totalDays = (units: readonly EquipmentUnit[]) =>
+  toHundredth(units.reduce((sum, { days }) => sum + days, 0));
 
-/** Only the types that were used. */
-export const equipmentDaysByType = (units: readonly EquipmentUnit[]): EquipmentTotal[] =>
-  equipmentType.options.flatMap((type) => {
-    const ofType = units.filter(({ latest }) => latest.type === type);
-    return ofType.length ? [{ type, units: ofType.length, days: ofType.reduce((sum, { days }) => sum + days, 0) }] : [];
-  });
+/** One entry for each billing size that was used, by type and then from small to large. */
+export const equipmentDaysBySize = (units: readonly EquipmentUnit[], lengthUnit: LengthUnit) =>
+  [...groupBy(units, (unit) => billingSize(unit, lengthUnit).label).values()]
+    .map((same) => ({ ...billingSize(same[0], lengthUnit), type: same[0].type, units: same, days: totalDays(same) }))
+    .sort(
+      (left, right) =>
+        equipmentType.options.indexOf(left.type) - equipmentType.options.indexOf(right.type) || left.rank - right.rank,
+    );

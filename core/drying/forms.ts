@@ -11,7 +11,6 @@ import {
 import { airPlace } from "../records/airReading";
 import { chamberEntity } from "../records/chamber";
 import { changedFields } from "../records/changedFields";
-import { equipmentType, placementProblem } from "../records/equipment";
 import { instant, nameText } from "../records/fields";
 import { moistureScale, tempUnit, type LengthUnit, type MoistureScale, type TempUnit } from "../records/measures";
 import { readingPointEntity } from "../records/readingPoint";
@@ -19,13 +18,12 @@ import { visitEntity } from "../records/visit";
 
 /** Chosen in place of a chamber's or a point's id. */
 export const newRecord = "new";
-export const mostUnitsAtOnce = 50;
 
 const chamberName = chamberEntity.fields.shape.name;
 const pointName = readingPointEntity.fields.shape.name;
 
 /** A time that the record already holds passes, even if the phone that stamped it ran fast. */
-const pastTime = (now: number, held?: string | null) =>
+export const pastTime = (now: number, held?: string | null) =>
   z
     .string()
     .nullable()
@@ -92,28 +90,6 @@ export const airReadingForm = (typed: { tempUnit: TempUnit }, now: number, heldT
     rhPct: requiredTypedNumber(humidityQuantity, "Enter the relative humidity"),
     takenAt: pastTime(now, heldTime),
   });
-
-function addPlacementProblem(times: Parameters<typeof placementProblem>[0], field: string, context: z.RefinementCtx) {
-  const problem = placementProblem(times);
-  if (problem) context.addIssue({ code: "custom", path: [field], message: problem.message });
-}
-
-/** One label for each unit. */
-export const placementForm = (now: number, held?: { placedAt: string; removedAt: string | null }) =>
-  z
-    .object({
-      type: equipmentType,
-      labels: z.array(nameText).min(1).max(mostUnitsAtOnce),
-      placedAt: pastTime(now, held?.placedAt),
-      removedAt: pastTime(now, held?.removedAt).nullable(),
-    })
-    .superRefine((times, context) => addPlacementProblem(times, "removedAt", context));
-
-/** When units leave their chamber, for another or for good. `placedAt` is the latest of their placements. */
-export const departureForm = (now: number, placedAt: string) =>
-  z
-    .object({ chamberId: z.string().nullable(), at: pastTime(now, placedAt) })
-    .superRefine(({ at }, context) => addPlacementProblem({ placedAt, removedAt: at }, "at", context));
 
 /**
  * The valid values of the fields whose text changed. A field shows its figure rounded and in the company's unit,

@@ -2,9 +2,10 @@
 import type { Equipment } from "../records/equipment";
 import type { JobLog } from "../records/jobLog";
 import type { ReadingPoint } from "../records/readingPoint";
-import { addDays, dayOf, daysFromTo } from "./calendar";
+import { dayOf } from "./calendar";
 import { pointStatuses } from "./dryStatus";
-import { equipmentUnits, placementSpan } from "./equipmentTime";
+import { datesRunning } from "./equipmentTime";
+import { allPlacements, isRunning } from "./unitHistory";
 import { hasReadings, visitsOf } from "./visits";
 
 export type Gap =
@@ -14,20 +15,6 @@ export type Gap =
   | { kind: "runningEquipment"; equipment: Equipment[] }
   | { kind: "noPhotos" }
   | { kind: "noClaimNumber" };
-
-/** Placements come oldest first, so each adds only the days after those already listed. */
-function daysWithEquipment({ job, equipment }: JobLog, now: number) {
-  const days: string[] = [];
-  for (const placement of equipment) {
-    const { from, until } = placementSpan(placement, now);
-    const [placed, listed] = [dayOf(from, job.timeZone), days.at(-1)];
-    const first = listed && listed >= placed ? addDays(listed, 1) : placed;
-    // A unit removed on the stroke of midnight did not run on the new day.
-    const lastRunning = Math.min(now, Math.max(from, until - 1));
-    for (const day of daysFromTo(first, dayOf(lastRunning, job.timeZone))) days.push(day);
-  }
-  return days;
-}
 
 export function findGaps(log: JobLog, now: number): Gap[] {
   const visits = visitsOf(log).filter(hasReadings);
@@ -41,16 +28,17 @@ export function findGaps(log: JobLog, now: number): Gap[] {
   );
   const statuses = pointStatuses(log).filter(({ state }) => state !== "removed");
 
-  const days = daysWithEquipment(log, now).filter((day) => !visited.includes(day));
+  const placements = allPlacements(log);
+  const days = datesRunning(placements, log.job.timeZone, now).filter((day) => !visited.includes(day));
   const missed = statuses.filter(({ point }) => !lastRead.has(point.id));
   const wet = statuses.filter(({ state }) => state === "wet");
-  const running = equipmentUnits(log.equipment, now).filter((unit) => unit.running);
+  const running = placements.filter(isRunning);
 
   const gaps: (Gap | false)[] = [
     days.length > 0 && { kind: "unreadDays", days },
     missed.length > 0 && { kind: "missedPoints", day: lastVisit, points: missed.map(({ point }) => point) },
     wet.length > 0 && { kind: "wetPoints", points: wet.map(({ point }) => point) },
-    running.length > 0 && { kind: "runningEquipment", equipment: running.map(({ latest }) => latest) },
+    running.length > 0 && { kind: "runningEquipment", equipment: running },
     !log.photos.some(({ inReport }) => inReport) && { kind: "noPhotos" },
     log.job.claimNumber === "" && { kind: "noClaimNumber" },
   ];

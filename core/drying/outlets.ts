@@ -1,20 +1,18 @@
 // The dehumidifiers whose outlets are read, and what each is called.
-import type { Equipment } from "../records/equipment";
 import type { JobLog } from "../records/jobLog";
 import { airPlaceLabels } from "../records/labels";
 import type { AirPlace } from "../records/airReading";
-import { equipmentUnits } from "./equipmentTime";
+import { findUnit, unitHistories, type Placement } from "./unitHistory";
 
 export interface Dehumidifier {
   id: string;
   /** Its identifier. One that has none is numbered, if the job has several. */
   name: string;
-  placements: Equipment[];
+  placements: Placement[];
 }
 
 export function dehumidifiersOf(log: JobLog): Dehumidifier[] {
-  // Hours are not used here, so any time serves.
-  const units = equipmentUnits(log.equipment, 0).filter(({ latest }) => latest.type === "dehumidifier");
+  const units = unitHistories(log).filter(({ latest }) => latest.type === "dehumidifier");
   return units.map(({ id, latest, placements }, index) => ({
     id,
     name: latest.label || (units.length > 1 ? `no. ${index + 1}` : ""),
@@ -24,7 +22,7 @@ export function dehumidifiersOf(log: JobLog): Dehumidifier[] {
 
 /** Those that stood in the chamber at a time, or that still do. */
 export function dehumidifiersIn(units: readonly Dehumidifier[], chamberId: string | null, time?: string) {
-  const isThere = ({ placedAt, removedAt }: Equipment) =>
+  const isThere = ({ placedAt, removedAt }: Placement) =>
     time === undefined ? removedAt === null : placedAt <= time && time <= (removedAt ?? time);
   return units.filter(({ placements }) => placements.some((each) => each.chamberId === chamberId && isThere(each)));
 }
@@ -34,7 +32,7 @@ export function outletUnit(
   units: readonly Dehumidifier[],
   { unitId, chamberId, takenAt }: { unitId: string | null; chamberId: string | null; takenAt: string },
 ) {
-  if (unitId !== null) return units.find(({ id }) => id === unitId);
+  if (unitId !== null) return findUnit(units, unitId);
   const [only, another] = dehumidifiersIn(units, chamberId, takenAt);
   return another ? undefined : only;
 }

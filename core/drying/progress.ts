@@ -2,7 +2,7 @@
 import type { JobLog } from "../records/jobLog";
 import { dayOf, daysBetween } from "./calendar";
 import { countDry, isDryingDone, pointStatuses, type DryCount } from "./dryStatus";
-import { isRunning, unitIdOf } from "./equipmentTime";
+import { allPlacements, isRunning } from "./unitHistory";
 import { hasReadings, visitsOf, type VisitSources } from "./visits";
 
 interface DryingProgress extends DryCount {
@@ -24,9 +24,10 @@ export const visitDays = (log: VisitSources) => [
 ];
 
 export function dryingProgress(log: ProgressSources, now: number): DryingProgress {
-  const { job, equipment } = log;
+  const { job } = log;
+  const equipment = allPlacements(log);
   const count = countDry(pointStatuses(log));
-  const running = new Set(equipment.filter(isRunning).map(unitIdOf)).size;
+  const running = equipment.filter(isRunning).length;
 
   const days = equipment
     .flatMap(({ placedAt, removedAt }) => [placedAt, removedAt])

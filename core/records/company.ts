@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { defineEntity } from "./defineEntity";
 import { captionText, emailAddress, nameText, notesText } from "./fields";
+import { dayRuleWording, equipmentDayRule } from "./equipmentRules";
 import { lengthUnit, moistureScale, tempUnit } from "./measures";
 
 export const companyEntity = defineEntity({
@@ -20,6 +21,7 @@ export const companyEntity = defineEntity({
     authorizationWording: notesText,
     certificateWording: notesText,
     earlyRemovalWording: notesText,
+    equipmentDayRule,
   },
   defaults: {
     phone: "",
@@ -31,6 +33,7 @@ export const companyEntity = defineEntity({
     authorizationWording: "",
     certificateWording: "",
     earlyRemovalWording: "",
+    equipmentDayRule: "periods",
     logoUrl: null,
     logoLost: false,
     freeUnlockUsed: false,
@@ -55,6 +58,7 @@ export const companyEntity = defineEntity({
     authorizationWording: "Work authorization",
     certificateWording: "Certificate of completion",
     earlyRemovalWording: "Early removal",
+    equipmentDayRule: dayRuleWording,
   },
 });
 

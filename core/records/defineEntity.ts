@@ -1,6 +1,7 @@
 // The whole description of one kind of synced record. Saving, judging, merging, the job's log and the Sync screen's
 // words all follow from it.
 import { z } from "zod";
+import type { EquipmentDayRule } from "./equipmentRules";
 import { instant, recordId } from "./fields";
 import type { LengthUnit, MoistureScale, TempUnit } from "./measures";
 
@@ -89,6 +90,7 @@ export type FileKind = (typeof fileKinds)[number];
 /** What new records may take from the company. It is stated here because the company is itself described by this file. */
 interface CompanyDefaults {
   moistureScale: MoistureScale;
+  equipmentDayRule: EquipmentDayRule;
 }
 
 const shared = {

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { formatDay } from "../drying/calendar";
 import { defineEntity, touchesOnly } from "./defineEntity";
+import { dayRuleWording, equipmentDayRule } from "./equipmentRules";
 import { calendarDate, captionText, instant, nameText, notesText, recordId, timeZoneName } from "./fields";
 import { statusLabels } from "./labels";
 import { numberWithin } from "./measures";
@@ -32,6 +33,7 @@ export const jobEntity = defineEntity({
     policyNumber: nameText,
     adjuster: nameText,
     cause: captionText,
+    equipmentDayRule,
   },
   defaults: {
     clientContact: "",
@@ -52,6 +54,7 @@ export const jobEntity = defineEntity({
     policyNumber: "",
     adjuster: "",
     cause: "",
+    equipmentDayRule: "periods",
     unlockType: "none",
     unlockedAt: null,
     editUntil: null,
@@ -67,6 +70,7 @@ export const jobEntity = defineEntity({
   // A spent unlock must stay spent through a restore.
   inTombstone: ["unlockType", "unlockedAt", "editUntil"],
   author: "createdBy",
+  fromCompany: ({ equipmentDayRule }) => ({ equipmentDayRule }),
   passesLock: (fields) => Boolean(fields.deletedAt) || (touchesOnly(fields, "status") && fields.status === "archived"),
   title: ({ clientName }) => clientName,
   wording: {
@@ -88,6 +92,7 @@ export const jobEntity = defineEntity({
     policyNumber: "Policy number",
     adjuster: "Adjuster",
     cause: "Cause",
+    equipmentDayRule: dayRuleWording,
   },
 });
 

@@ -1,6 +1,6 @@
 // The words for records' coded values, the same on screen and in the report.
 import type { AirPlace } from "./airReading";
-import type { EquipmentType } from "./equipment";
+import type { DehumidifierKind, EquipmentType } from "./equipment";
 import type { JobStatus } from "./job";
 import type { Member } from "./member";
 import type { PhotoStage } from "./photo";
@@ -35,6 +35,12 @@ export const equipmentLabels: Record<EquipmentType, string> = {
   air_scrubber: "Air scrubber",
   heater: "Heater",
   other: "Other equipment",
+};
+
+export const dehumidifierLabels: Record<DehumidifierKind, string> = {
+  conventional: "Conventional",
+  lgr: "LGR",
+  desiccant: "Desiccant",
 };
 
 export const airPlaceLabels: Record<AirPlace, string> = {

@@ -17,6 +17,7 @@ export const ranges = {
   tempC: { min: -20, max: 60 },
   rhPct: { min: 0, max: 100 },
   areaSqm: { min: 0, max: 1_000_000 },
+  capacity: { min: 1, max: 100_000 },
   WME: { min: 0, max: 100 },
   REF: { min: 0, max: 999 },
 } satisfies Record<string, Range>;

@@ -119,8 +119,17 @@ test("the air log has the air of a point's reading, even half of it, and no dew 
 describe("equipment", () => {
   test("a moved unit is added up before it is rounded", () => {
     const first = placement({ label: "DH-1", removedAt: hoursOn(25) });
-    const second = placement({ label: "DH-1", unitId: first.id, placedAt: hoursOn(25), removedAt: hoursOn(66) });
-    expect(textOf([chamber, first, second])).toMatch(/25\.0 .* 41\.0 This unit in all 66\.0 3 Dehumidifier 1 unit 3 /);
+    const hallway = sampleRecord("chamber");
+    const second = placement({
+      chamberId: hallway.id,
+      label: "DH-1",
+      unitId: first.id,
+      placedAt: hoursOn(25),
+      removedAt: hoursOn(66),
+    });
+    expect(textOf([chamber, hallway, first, second])).toMatch(
+      /25\.0 .* 41\.0 This unit in all 66\.0 3 Dehumidifier 1 unit 3 /,
+    );
   });
 
   test("hours never look too few for their days", () => {

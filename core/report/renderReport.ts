@@ -19,7 +19,7 @@ export function renderReport(data: ReportData) {
   const { log, company, generatedAt, version } = data;
   const { clientName, claimNumber, jobNumber, address, timeZone } = log.job;
   const statuses = pointStatuses(log);
-  const units = equipmentUnits(log.equipment, generatedAt);
+  const units = equipmentUnits(log, generatedAt);
   const paper = paperFor(company.lengthUnit);
   const title = `${reportTitle}: ${clientName}`;
   const generated = [`Generated ${formatDateTime(generatedAt, timeZone)}`, version?.name].filter(Boolean).join(" · ");

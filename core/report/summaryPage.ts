@@ -1,13 +1,13 @@
 // The first page: who, where, what was lost, and the figures that an invoice rests on.
 import { dayOf, formatDateTime, formatDay } from "../drying/calendar";
 import { countDry, dryingOutcome, isDryingDone, pointStatuses, type PointStatus } from "../drying/dryStatus";
-import { equipmentDaysByType, equipmentUnits, type EquipmentUnit } from "../drying/equipmentTime";
+import { equipmentDaysBySize, equipmentUnits, totalDays, type EquipmentUnit } from "../drying/equipmentTime";
 import { visitDays } from "../drying/progress";
 import { formatArea } from "../drying/units";
 import type { Fields } from "../records/defineEntity";
 import { allKinds } from "../records/entities";
 import type { Job } from "../records/job";
-import { authorName, categoryLabels, equipmentLabels, memberOf, waterClassLabels } from "../records/labels";
+import { authorName, categoryLabels, memberOf, waterClassLabels } from "../records/labels";
 import { asOfPrinting, dotted, markup, summaryPart, typed, type Content } from "./markup";
 import { facts, noFigure, notRecorded, subline, table } from "./parts";
 import { reportPhotos } from "./photoOrder";
@@ -22,11 +22,11 @@ const masthead = ({ company, logo }: ReportData) => markup`<header>
 /** Those that are not zero. */
 export function keyFigures({ log, generatedAt }: ReportData) {
   const { dry, total } = countDry(pointStatuses(log));
-  const units = equipmentUnits(log.equipment, generatedAt);
+  const units = equipmentUnits(log, generatedAt);
   const counts: [noun: string, count: number][] = [
     ["Visit day", visitDays(log).length],
     ["Moisture reading", log.readings.length],
-    ["Equipment day", units.reduce((sum, { days }) => sum + days, 0)],
+    ["Equipment day", totalDays(units)],
     ["Photo", reportPhotos(log).length],
   ];
   return [
@@ -100,8 +100,8 @@ function visitFacts(data: ReportData) {
   return entries.some(([, value]) => value) && facts(entries);
 }
 
-function equipmentTotals(units: EquipmentUnit[]) {
-  const rows = equipmentDaysByType(units).map((total) => [equipmentLabels[total.type], total.units, total.days]);
+function equipmentTotals({ company }: ReportData, units: EquipmentUnit[]) {
+  const rows = equipmentDaysBySize(units, company.lengthUnit).map((size) => [size.label, size.units.length, size.days]);
   const figure = { width: 20, align: "right" } as const;
   return table([{ head: "Equipment" }, { head: "Units", ...figure }, { head: "Days", ...figure }], [{ rows }]);
 }
@@ -142,7 +142,7 @@ export function summaryPage(data: ReportData, statuses: PointStatus[], units: Eq
     ${statuses.length > 0 && markup`<p class="outcome">${dryingOutcome(countDry(statuses))}.</p>`}
     ${changeList(data)}
     ${sideBySide(panel("Loss", lossFacts(job)), panel("Claim", claimFacts(job)))}
-    ${sideBySide(visits && panel("Visits", visits), units.length > 0 && markup`<div>${equipmentTotals(units)}</div>`)}
+    ${sideBySide(visits && panel("Visits", visits), units.length > 0 && markup`<div>${equipmentTotals(data, units)}</div>`)}
     ${chambers.length > 0 && chamberTotals(data, statuses)}
     ${summaryPart("Job notes", job.notes && markup`<h3>Notes</h3><p class="notes typed">${job.notes}</p>`)}`;
 }

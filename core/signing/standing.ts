@@ -11,7 +11,7 @@ export const standingForm = ({ signedForms }: Pick<JobLog, "signedForms">, type:
 export const isAuthorized = (log: Pick<JobLog, "signedForms">) => standingForm(log, "authorization") !== undefined;
 
 // Hours are not used here, so any time serves.
-export const unitsOf = (log: JobLog) => equipmentUnits(log.equipment, 0);
+export const unitsOf = (log: JobLog) => equipmentUnits(log, 0);
 
 export const certificateBasis = (log: JobLog) => ({
   pointStates: pointStatuses(log)

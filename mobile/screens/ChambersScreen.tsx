@@ -1,12 +1,13 @@
 // The Chambers & Equipment tab.
 import { equipmentUnits } from "@restoration/core/drying/equipmentTime";
 import Fan from "lucide-react-native/icons/fan";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { ChamberCard, type ChamberTask } from "@/components/chambers/ChamberCard";
 import { ChamberSheet } from "@/components/chambers/ChamberSheet";
 import { DepartureSheet } from "@/components/chambers/DepartureSheet";
 import { EquipmentTotals } from "@/components/chambers/EquipmentTotals";
 import { PlacementSheet } from "@/components/chambers/PlacementSheet";
+import { PlaceSheet } from "@/components/chambers/PlaceSheet";
 import { AddButton } from "@/components/shared/AddButton";
 import { EmptyMessage } from "@/components/shared/EmptyMessage";
 import { Page } from "@/components/shared/Page";
@@ -17,7 +18,9 @@ import { useNow } from "@/hooks/useNow";
 export function ChambersScreen() {
   const log = useOpenJob();
   const { canEdit } = useJobAccess(log.job);
-  const units = equipmentUnits(log.equipment, useNow());
+  const { job, equipment } = log;
+  const now = useNow();
+  const units = useMemo(() => equipmentUnits({ job, equipment }, now), [job, equipment, now]);
   const [task, setTask] = useState<ChamberTask>();
   const sheet = { log, onClose: () => setTask(undefined) };
 
@@ -33,12 +36,13 @@ export function ChambersScreen() {
         />
       )}
       {units.length > 0 && (
-        <EquipmentTotals {...{ units, canEdit }} onRemoveAll={() => setTask({ sheet: "departure" })} />
+        <EquipmentTotals {...{ log, units, canEdit }} onRemoveAll={() => setTask({ sheet: "departure" })} />
       )}
       {log.chambers.map((chamber) => (
         <ChamberCard key={chamber.id} {...{ log, chamber, units, canEdit }} onOpen={setTask} />
       ))}
       {task?.sheet === "chamber" && <ChamberSheet {...sheet} {...task} />}
+      {task?.sheet === "place" && <PlaceSheet {...sheet} {...task} />}
       {task?.sheet === "placement" && <PlacementSheet {...sheet} {...task} />}
       {task?.sheet === "departure" && <DepartureSheet {...sheet} {...task} />}
     </Page>

@@ -3,7 +3,7 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 import { toInstant } from "@restoration/core/records/fields";
 import { byTime } from "@restoration/core/records/jobLog";
 import { addChamber, changeChamber, deleteChamber } from "@/services/drying/chamberEdits";
-import { moveEquipment, placeEquipment, removeEquipment } from "@/services/drying/equipmentEdits";
+import { moveEquipment, placeEquipment, removeAllEquipment, removeEquipment } from "@/services/drying/equipmentEdits";
 import { addPoint, changePoint, deletePoint, restorePoint, retirePoint } from "@/services/drying/pointEdits";
 import { addAirReading, addReading, correctReading, deleteReading } from "@/services/drying/readingEdits";
 import { openVisit } from "@/services/drying/visitRun";
@@ -116,16 +116,16 @@ export const recordsPart = {
     "places equipment": editOne(2, "chambers", (context, { id }, { text, time }) =>
       placeEquipment(context, {
         chamberId: id,
-        type: "air_mover",
-        labels: [text(), text()],
+        units: [text(), text()].map((label) => ({ type: "air_mover", label })),
         placedAt: time,
         removedAt: null,
       }),
     ),
     "moves equipment": editOne(1, "equipment", (context, it, { dice, time }) =>
-      moveEquipment(context, it, dice.pick(context.log.chambers).id, time),
+      moveEquipment(context, it, { chamberId: dice.pick(context.log.chambers).id }, time),
     ),
     "removes equipment": editOne(1, "equipment", (context, it, { time }) => removeEquipment(context, [it], time)),
+    "removes all equipment": editOne(0.5, "equipment", (context, _it, { time }) => removeAllEquipment(context, time)),
   },
 
   isAtRest: ({ phones }) => phones.every((phone) => phone.queue().every(({ code }) => code)),

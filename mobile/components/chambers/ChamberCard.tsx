@@ -1,6 +1,6 @@
-// A chamber with its points and its equipment, running units first and then by name.
+// A chamber with its points and its equipment.
 import { useNavigation } from "@react-navigation/native";
-import { equipmentName, isRunning, type EquipmentUnit } from "@restoration/core/drying/equipmentTime";
+import type { EquipmentUnit } from "@restoration/core/drying/equipmentTime";
 import { formatArea } from "@restoration/core/drying/units";
 import type { Chamber } from "@restoration/core/records/chamber";
 import type { JobLog } from "@restoration/core/records/jobLog";
@@ -17,12 +17,9 @@ import { ListRow } from "@/components/shared/ListRow";
 import { Row } from "@/components/shared/Row";
 import { space } from "@/constants/theme";
 import { useCompany } from "@/hooks/useCompany";
-import { PlacementRow } from "./PlacementRow";
+import { ChamberEquipment, type EquipmentTask } from "./ChamberEquipment";
 
-export type ChamberTask =
-  | { sheet: "chamber"; chamberId?: string }
-  | { sheet: "placement"; chamberId: string; placementId?: string }
-  | { sheet: "departure"; placementId?: string };
+export type ChamberTask = { sheet: "chamber"; chamberId?: string } | EquipmentTask;
 
 interface Props {
   log: JobLog;
@@ -37,21 +34,11 @@ export function ChamberCard({ log, chamber, units, canEdit, onOpen }: Props) {
   const { lengthUnit } = useCompany();
   const { id: chamberId, name, areaSqm } = chamber;
   const points = log.points.filter((point) => point.chamberId === chamberId);
-  const placed = units
-    .flatMap((unit) =>
-      unit.placements
-        .filter((placement) => placement.chamberId === chamberId)
-        .map((placement) => ({ placement, unit })),
-    )
-    .sort(
-      ({ placement: left }, { placement: right }) =>
-        Number(isRunning(right)) - Number(isRunning(left)) ||
-        equipmentName(left).localeCompare(equipmentName(right), "en", { numeric: true }),
-    );
+  const hasEquipment = units.some(({ placements }) => placements.some((each) => each.chamberId === chamberId));
   const facts = [
     areaSqm !== null && formatArea(areaSqm, lengthUnit),
     points.length === 0 && "no points",
-    placed.length === 0 && "no equipment",
+    !hasEquipment && "no equipment",
   ].filter(Boolean);
   const button = { variant: "secondary", compact: true, disabled: !canEdit, style: styles.button } as const;
 
@@ -82,21 +69,13 @@ export function ChamberCard({ log, chamber, units, canEdit, onOpen }: Props) {
           }
         />
       )}
-      {placed.map(({ placement, unit }) => (
-        <PlacementRow
-          key={placement.id}
-          {...{ placement, unit, canEdit }}
-          job={log.job}
-          onEdit={() => onOpen({ sheet: "placement", chamberId, placementId: placement.id })}
-          onTakeOut={() => onOpen({ sheet: "departure", placementId: placement.id })}
-        />
-      ))}
+      <ChamberEquipment {...{ log, chamberId, units, canEdit, onOpen }} />
       <Row wrap>
         <Button
           {...button}
           label="Place equipment"
           aria-label={`Place equipment in ${name}`}
-          onPress={() => onOpen({ sheet: "placement", chamberId })}
+          onPress={() => onOpen({ sheet: "place", chamberId })}
         />
         <Button
           {...button}

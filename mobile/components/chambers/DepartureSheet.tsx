@@ -1,6 +1,7 @@
 // Takes running units out: one, off site or to another chamber, or all of the job's at once.
-import { equipmentName, isRunning } from "@restoration/core/drying/equipmentTime";
-import { departureForm } from "@restoration/core/drying/forms";
+import { departureForm } from "@restoration/core/drying/equipmentForms";
+import { findUnit, unitHistories } from "@restoration/core/drying/unitHistory";
+import { equipmentName } from "@restoration/core/records/equipment";
 import { toInstant } from "@restoration/core/records/fields";
 import type { JobLog } from "@restoration/core/records/jobLog";
 import { countOf } from "@restoration/core/records/labels";
@@ -14,26 +15,29 @@ import { useJobAccess } from "@/hooks/useJobAccess";
 import { useNow } from "@/hooks/useNow";
 import { useSaveEdits } from "@/hooks/useSaveEdits";
 import { useTypedForm } from "@/hooks/useTypedForm";
-import { moveEquipment, removeEquipment } from "@/services/drying/equipmentEdits";
+import { moveEquipment, removeAllEquipment, removeEquipment } from "@/services/drying/equipmentEdits";
 
 type Schema = ReturnType<typeof departureForm>;
 
 interface Props {
   log: JobLog;
   /** Left out, every running unit is removed. */
-  placementId?: string;
+  unitId?: string;
   onClose: () => void;
 }
 
-export function DepartureSheet({ log, placementId, onClose }: Props) {
+export function DepartureSheet({ log, unitId, onClose }: Props) {
   const { lockReason } = useJobAccess(log.job);
   const save = useSaveEdits(log);
-  const leaving = log.equipment.filter(
-    (placement) => isRunning(placement) && (!placementId || placement.id === placementId),
-  );
-  const one = placementId ? leaving[0] : undefined;
+  const running = unitHistories(log).filter((unit) => unit.running);
+  const one = findUnit(running, unitId ?? null)?.latest;
+  const leaving = unitId ? (one ? [one] : []) : running.map(({ latest }) => latest);
   const shownNow = toInstant(useNow());
-  const lastPlaced = leaving.at(-1)?.placedAt ?? shownNow;
+  const lastPlaced =
+    leaving
+      .map(({ placedAt }) => placedAt)
+      .sort()
+      .at(-1) ?? shownNow;
   const { form, markPicked } = useTypedForm<z.input<Schema>, z.output<Schema>>(
     (_typed, now) => departureForm(now, lastPlaced),
     {
@@ -52,11 +56,13 @@ export function DepartureSheet({ log, placementId, onClose }: Props) {
       submitLabel={moving ? "Move" : `Remove ${countOf(leaving.length, "unit")}`}
       blockedReason={lockReason ?? (leaving.length === 0 ? "This equipment has been removed." : null)}
       onSubmit={({ chamberId, at }) =>
-        save((context) =>
-          markPicked(
-            one && chamberId ? moveEquipment(context, one, chamberId, at) : removeEquipment(context, leaving, at),
-          ),
-        )
+        save((context) => {
+          if (!unitId) return markPicked(removeAllEquipment(context, at));
+          const unit = { id: unitId };
+          return markPicked(
+            chamberId ? moveEquipment(context, unit, { chamberId }, at) : removeEquipment(context, [unit], at),
+          );
+        })
       }
     >
       {otherChambers.length > 0 && (

@@ -1,19 +1,22 @@
-import { equipmentDayRule, equipmentDaysByType, type EquipmentUnit } from "@restoration/core/drying/equipmentTime";
-import { countOf, equipmentLabels } from "@restoration/core/records/labels";
+import { dayRuleSentences, equipmentDaysBySize, type EquipmentUnit } from "@restoration/core/drying/equipmentTime";
+import type { JobLog } from "@restoration/core/records/jobLog";
+import { countOf } from "@restoration/core/records/labels";
 import { AppText } from "@/components/shared/AppText";
 import { Button } from "@/components/shared/Button";
 import { Card } from "@/components/shared/Card";
 import { FigureStrip } from "@/components/shared/FigureStrip";
+import { useCompany } from "@/hooks/useCompany";
 
 interface Props {
+  log: JobLog;
   units: EquipmentUnit[];
   canEdit: boolean;
   onRemoveAll: () => void;
 }
 
-export function EquipmentTotals({ units, canEdit, onRemoveAll }: Props) {
-  const figures = equipmentDaysByType(units).map(({ type, units: count, days }) => ({
-    caption: `${equipmentLabels[type]} × ${count}`,
+export function EquipmentTotals({ log, units, canEdit, onRemoveAll }: Props) {
+  const figures = equipmentDaysBySize(units, useCompany().lengthUnit).map(({ label, units: same, days }) => ({
+    caption: `${label} × ${same.length}`,
     value: countOf(days, "day"),
   }));
   const removeAll = <Button compact variant="link" label="Remove all" disabled={!canEdit} onPress={onRemoveAll} />;
@@ -21,7 +24,7 @@ export function EquipmentTotals({ units, canEdit, onRemoveAll }: Props) {
     <Card title="Equipment days" action={units.some(({ running }) => running) && removeAll}>
       <FigureStrip figures={figures} />
       <AppText variant="detail" color="textSecondary">
-        {equipmentDayRule}
+        {dayRuleSentences[log.job.equipmentDayRule]}
       </AppText>
     </Card>
   );

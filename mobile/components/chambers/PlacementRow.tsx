@@ -1,7 +1,9 @@
 // One unit's time in one chamber, with the hours and days of the unit's whole stay.
 import { formatShortDateTime, type JobCalendar } from "@restoration/core/drying/calendar";
-import { equipmentName, isRunning, roundHoursUp, type EquipmentUnit } from "@restoration/core/drying/equipmentTime";
-import type { Equipment } from "@restoration/core/records/equipment";
+import { roundHoursUp, type EquipmentUnit } from "@restoration/core/drying/equipmentTime";
+import { isRunning, type Placement } from "@restoration/core/drying/unitHistory";
+import { describeUnit } from "@restoration/core/drying/unitSize";
+import { equipmentName } from "@restoration/core/records/equipment";
 import { countOf } from "@restoration/core/records/labels";
 import AirVent from "lucide-react-native/icons/air-vent";
 import DropletOff from "lucide-react-native/icons/droplet-off";
@@ -14,11 +16,12 @@ import { AppText } from "@/components/shared/AppText";
 import { ListRow } from "@/components/shared/ListRow";
 import { Touchable } from "@/components/shared/Touchable";
 import { colors, sizes, space } from "@/constants/theme";
+import { useCompany } from "@/hooks/useCompany";
 
 const icons = { dehumidifier: DropletOff, air_mover: Fan, air_scrubber: AirVent, heater: Heater, other: Plug };
 
 interface Props {
-  placement: Equipment;
+  placement: Placement;
   unit: EquipmentUnit;
   job: JobCalendar;
   canEdit: boolean;
@@ -32,6 +35,12 @@ export function PlacementRow({ placement, unit, job, canEdit, onEdit, onTakeOut 
   const time = (instant: string) => formatShortDateTime(instant, job);
   const stay = removedAt ? `${time(placedAt)} to ${time(removedAt)}` : `Running since ${time(placedAt)}`;
   const total = `${roundHoursUp(unit.hours).toLocaleString("en-US")} h · ${countOf(unit.days, "day")}${unit.placements.length > 1 ? " in all" : ""}`;
+  const outcome = placement.movedOut
+    ? "Moved to another chamber"
+    : placement === unit.latest
+      ? total
+      : "Placed again later";
+  const details = describeUnit(unit, useCompany().lengthUnit);
   const running = isRunning(placement);
   const takeOut = (
     <Touchable
@@ -52,7 +61,7 @@ export function PlacementRow({ placement, unit, job, canEdit, onEdit, onTakeOut 
       icon={icons[type]}
       tone={running ? "progress" : "neutral"}
       title={name}
-      detail={`${stay}\n${placement === unit.latest ? total : "Moved to another chamber"}`}
+      detail={[details, stay, outcome].filter(Boolean).join("\n")}
       onPress={canEdit ? onEdit : undefined}
       trailing={running && takeOut}
     />

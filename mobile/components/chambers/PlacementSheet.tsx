@@ -1,98 +1,116 @@
-// Places one or several units in a chamber, or corrects one placement.
-import { placementForm } from "@restoration/core/drying/forms";
-import { equipmentType } from "@restoration/core/records/equipment";
-import { toInstant } from "@restoration/core/records/fields";
+// Corrects one placement, and the details of its unit.
+import { correctionForm } from "@restoration/core/drying/equipmentForms";
+import { allPlacements, findUnit, removedWith, unitHistories } from "@restoration/core/drying/unitHistory";
+import type { Placement } from "@restoration/core/drying/unitHistory";
+import { capacityUnit } from "@restoration/core/drying/unitSize";
 import type { JobLog } from "@restoration/core/records/jobLog";
-import { countOf, equipmentLabels } from "@restoration/core/records/labels";
 import { useWatch } from "react-hook-form";
 import type { z } from "zod";
+import { shownNumber } from "@/components/readings/AirFields";
 import { DeleteButton } from "@/components/readings/DeleteButton";
-import { TimeField } from "@/components/shared/TimeField";
 import { useEditedRecord } from "@/components/readings/useEditedRecord";
 import { ChoiceField } from "@/components/shared/ChoiceField";
 import { FormSheet } from "@/components/shared/FormSheet";
 import { TextField } from "@/components/shared/TextField";
-import { useNow } from "@/hooks/useNow";
+import { TimeField } from "@/components/shared/TimeField";
+import { useCompany } from "@/hooks/useCompany";
 import { useSaveEdits } from "@/hooks/useSaveEdits";
 import { useTypedForm } from "@/hooks/useTypedForm";
-import { correctPlacement, deletePlacement, placeEquipment } from "@/services/drying/equipmentEdits";
-import { inChamber } from "@/services/editContext";
-import { UnitCounter } from "./UnitCounter";
+import { correctPlacement, deletePlacement } from "@/services/drying/placementCorrections";
+import { chamberNameIn, inChamber } from "@/services/editContext";
+import { typeOptions, UnitFields } from "./UnitFields";
 
-type Schema = ReturnType<typeof placementForm>;
-
-const typeOptions = equipmentType.options.map((type) => ({ value: type, label: equipmentLabels[type] }));
+type Schema = ReturnType<typeof correctionForm>;
 
 interface Props {
   log: JobLog;
-  chamberId: string;
-  placementId?: string;
+  /** As it stood when the sheet was opened. */
+  placement: Placement;
   onClose: () => void;
 }
 
-export function PlacementSheet({ log, chamberId, placementId, onClose }: Props) {
-  const { record: placement, blockedReason } = useEditedRecord(log, log.equipment, placementId);
+export function PlacementSheet({ log, placement: opened, onClose }: Props) {
+  const { job } = log;
+  const { lengthUnit } = useCompany();
   const save = useSaveEdits(log);
-  const now = useNow();
+  const own = findUnit(unitHistories(log), opened.id)?.placements ?? [];
+  const others = allPlacements(log).filter(({ id }) => !own.some((each) => each.id === id));
+  const { record: placement = opened, blockedReason } = useEditedRecord(log, own, opened.id);
+  const { type, label, model, kind, capacity, placedAt, removedAt, movedIn, movedOut } = placement;
   const { form, touched, markPicked } = useTypedForm<z.input<Schema>, z.output<Schema>>(
-    (_typed, time) => placementForm(time, placement),
+    (typed, now) => correctionForm(typed, lengthUnit, now, { placement, own, others, job }),
     {
-      type: placement?.type ?? "air_mover",
-      labels: [placement?.label ?? ""],
-      placedAt: placement?.placedAt ?? toInstant(now),
-      removedAt: placement?.removedAt ?? null,
+      ...{ type, label, model, kind, placedAt, removedAt, alone: false },
+      capacity: shownNumber(capacity && capacity / capacityUnit(kind, lengthUnit).stored),
     },
   );
   const { control } = form;
-  const labels = useWatch({ control, name: "labels" });
-  const { job } = log;
-  const setCount = (count: number) =>
-    form.setValue(
-      "labels",
-      Array.from({ length: count }, (_, index) => labels[index] ?? ""),
-      { shouldDirty: true },
-    );
+  const isRemovalChanged = useWatch({ control, name: "removedAt" }) !== removedAt;
+  const companions = removedWith(others, placement).length;
+  const cameFrom = movedIn && chamberNameIn(log, own[own.indexOf(placement) - 1]?.chamberId ?? null);
 
   function submit(valid: z.output<Schema>) {
-    if (!placement) return save((context) => markPicked(placeEquipment(context, { ...valid, chamberId })));
-    const { labels: editedLabels, ...edited } = touched(valid);
-    return save((context) => markPicked(correctPlacement(context, placement, { ...edited, label: editedLabels?.[0] })));
+    const edited = touched(valid);
+    // The same figure is another capacity once it is read in another unit.
+    const isReread = valid.type !== type || (valid.kind === "desiccant") !== (kind === "desiccant");
+    const size = isReread && { kind: valid.kind, capacity: valid.capacity };
+    return save((context) => markPicked(correctPlacement(context, placement, { ...edited, ...size })));
   }
 
   return (
     <FormSheet
       {...{ form, onClose, blockedReason }}
-      title={inChamber(log, placement ? "Edit equipment" : "Place equipment", chamberId)}
-      submitLabel={placement ? "Save equipment" : `Place ${countOf(labels.length, "unit")}`}
+      title={inChamber(log, "Edit equipment", placement.chamberId)}
+      submitLabel="Save equipment"
       onSubmit={submit}
     >
-      <ChoiceField control={control} name="type" label="Type" variant="chips" options={typeOptions} />
-      {!placement && <UnitCounter count={labels.length} onChange={setCount} />}
-      {labels.map((_, index) => (
-        <TextField
-          key={index}
+      <TimeField
+        {...{ control, job }}
+        name="placedAt"
+        label="Placed"
+        hint={cameFrom ? `When it was moved here from ${cameFrom}` : undefined}
+      />
+      <TimeField
+        {...{ control, job }}
+        name="removedAt"
+        label="Removed"
+        hint={movedOut ? "When it was moved to its next chamber" : undefined}
+        optional={!movedOut}
+      />
+      {isRemovalChanged && companions > 0 && (
+        <ChoiceField
           control={control}
-          name={`labels.${index}`}
-          label={labels.length > 1 ? `Identifier ${index + 1}` : "Identifier"}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          optional
-        />
-      ))}
-      <TimeField {...{ control, job }} name="placedAt" label="Placed" />
-      <TimeField {...{ control, job }} name="removedAt" label="Removed" optional />
-      {placement && (
-        <DeleteButton
-          form={form}
-          log={log}
-          what="placement"
-          id={placement.id}
-          message="Its hours will no longer be counted. If the unit ran and was taken out, give it a removal time instead."
-          disabled={blockedReason !== null}
-          build={(context) => deletePlacement(context, placement)}
-          onDeleted={onClose}
+          name="alone"
+          label="Change it for"
+          options={[
+            { value: false, label: `All ${companions + 1} taken out then` },
+            { value: true, label: "Only this unit" },
+          ]}
         />
       )}
+      <ChoiceField control={control} name="type" label="Type" variant="chips" options={typeOptions} />
+      <TextField
+        control={control}
+        name="label"
+        label="Identifier"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        optional
+      />
+      <UnitFields control={control} />
+      <DeleteButton
+        {...{ form, log }}
+        what="placement"
+        id={placement.id}
+        message={
+          cameFrom
+            ? `The move is undone, and the unit stays in ${cameFrom}.`
+            : "Its hours will no longer be counted. If the unit ran and was taken out, give it a removal time instead."
+        }
+        disabled={blockedReason !== null}
+        build={(context) => deletePlacement(context, placement)}
+        onDeleted={onClose}
+      />
     </FormSheet>
   );
 }

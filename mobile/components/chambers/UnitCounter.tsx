@@ -1,4 +1,4 @@
-import { mostUnitsAtOnce } from "@restoration/core/drying/forms";
+import { mostUnitsAtOnce } from "@restoration/core/drying/equipmentForms";
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
 import { StyleSheet } from "react-native";

@@ -1,6 +1,6 @@
 // A gap's words and icon.
 import { formatShortDay, type JobCalendar } from "@restoration/core/drying/calendar";
-import { equipmentName } from "@restoration/core/drying/equipmentTime";
+import { equipmentName } from "@restoration/core/records/equipment";
 import type { Gap } from "@restoration/core/drying/gaps";
 import { countOf } from "@restoration/core/records/labels";
 import CalendarX from "lucide-react-native/icons/calendar-x";

@@ -1,97 +1,81 @@
-// Placing, moving, removing and correcting equipment.
-import { formatDateTime } from "@restoration/core/drying/calendar";
-import { equipmentName, unitIdOf } from "@restoration/core/drying/equipmentTime";
-import { changedFields, isEmpty } from "@restoration/core/records/changedFields";
+// Placing, moving and removing equipment.
+import { groupBy } from "@restoration/core/drying/groupBy";
+import { unitIdOf } from "@restoration/core/drying/stays";
+import { findUnit, unitHistories, type Placement } from "@restoration/core/drying/unitHistory";
 import type { Edit } from "@restoration/core/records/entities";
-import type { Equipment } from "@restoration/core/records/equipment";
-import { toInstant } from "@restoration/core/records/fields";
+import { detailsOf, equipmentName, type Equipment, type UnitDetails } from "@restoration/core/records/equipment";
 import { countOf, equipmentLabels } from "@restoration/core/records/labels";
-import { chamberNameIn, correctionEntry, differences, eventEntry, inChamber, type EditContext } from "../editContext";
+import { chamberNameIn, eventEntry, inChamber, type EditContext } from "../editContext";
+import { setJobStatus } from "../jobs/jobEdits";
+import { notBefore, sparedSince, writeStay, type Wanted } from "./stayEdits";
 
-type PlacementDetails = Pick<Equipment, "type" | "label" | "placedAt" | "removedAt">;
-type NewUnits = Omit<PlacementDetails, "label"> & { chamberId: string; labels: readonly string[] };
+type Place = Pick<Equipment, "chamberId">;
+type NewUnit = Pick<UnitDetails, "type" | "label"> & Partial<UnitDetails>;
+export type Arrivals = Place & Pick<Equipment, "placedAt" | "removedAt"> & { units: readonly NewUnit[] };
 
-const editOf = (id: string, fields: Extract<Edit, { entity: "equipment" }>["fields"]): Edit => ({
-  entity: "equipment",
-  id,
-  fields,
-});
-
-const placementTitle = ({ log }: EditContext, placement: Equipment) =>
+export const placementTitle = ({ log }: EditContext, placement: Placement) =>
   inChamber(log, equipmentName(placement), placement.chamberId);
 
-/** One unit for each label; a label may be empty. */
-export function placeEquipment(context: EditContext, { labels, ...shared }: NewUnits): Edit[] {
-  const named = labels.filter(Boolean).join(", ");
-  const units = `${equipmentLabels[shared.type]}${labels.length > 1 ? ` × ${labels.length}` : ""}${named && ` (${named})`}`;
+const newRecord = ({ newId }: EditContext, fields: Wanted): Edit => ({ entity: "equipment", id: newId(), fields });
+
+/** "Dehumidifier (DH-1), Air mover × 2 (AM-1, AM-2)" */
+const listUnits = (units: readonly NewUnit[]) =>
+  [...groupBy(units, ({ type }) => type)]
+    .map(([type, same]) => {
+      const named = same.flatMap(({ label }) => label || []).join(", ");
+      return `${equipmentLabels[type]}${same.length > 1 ? ` × ${same.length}` : ""}${named && ` (${named})`}`;
+    })
+    .join(", ");
+
+/** A job's first equipment turns it from Open to Drying. */
+export function placeEquipment(context: EditContext, { units, ...shared }: Arrivals): Edit[] {
+  if (units.length === 0) return [];
+  const { log } = context;
+  const { placedAt, chamberId } = shared;
+  const removal = shared.removedAt ? { removedAt: notBefore(shared.removedAt, shared) } : sparedSince(log, placedAt);
   return [
-    ...labels.map((label) => editOf(context.newId(), { ...shared, label })),
-    eventEntry(context, "equipment", `Placed: ${inChamber(context.log, units, shared.chamberId)}`, shared.placedAt),
+    ...units.map((unit) => newRecord(context, { ...shared, ...removal, ...unit, arrival: "placed" })),
+    eventEntry(context, "equipment", `Placed: ${inChamber(log, listUnits(units), chamberId)}`, placedAt),
+    ...(log.job.status === "open" && log.equipment.length === 0 ? setJobStatus(context, "drying") : []),
   ];
 }
 
-/** A colleague's clock can be a little ahead, and nothing ends before it began. */
-const notBeforePlacement = (time: string, { placedAt }: Equipment) => (time < placedAt ? placedAt : time);
-
-/** The unit keeps its id, so that its hours go on adding up. */
-export function moveEquipment(context: EditContext, placement: Equipment, chamberId: string, time: string): Edit[] {
-  const { type, label } = placement;
-  const movedAt = notBeforePlacement(time, placement);
-  return [
-    editOf(placement.id, { removedAt: movedAt }),
-    editOf(context.newId(), { chamberId, type, label, placedAt: movedAt, unitId: unitIdOf(placement) }),
-    eventEntry(
-      context,
-      "equipment",
-      `Moved: ${placementTitle(context, placement)} to ${chamberNameIn(context.log, chamberId) ?? "another chamber"}`,
-      movedAt,
-    ),
-  ];
+/** Where these units stand, by the id of each or of any of its placements. Those that are off site are left out. */
+function runningPlacements({ log }: EditContext, wanted: readonly { id: string }[]) {
+  const units = unitHistories(log);
+  return [...new Set(wanted.map(({ id }) => findUnit(units, id)))].flatMap((unit) =>
+    unit?.running ? unit.latest : [],
+  );
 }
 
-export function removeEquipment(context: EditContext, placements: readonly Equipment[], time: string): Edit[] {
-  const [first] = placements;
+/** A move is one record. The placement before it ends because it begins. */
+export const moveEquipment = (context: EditContext, unit: { id: string }, to: Place, time: string): Edit[] =>
+  runningPlacements(context, [unit]).flatMap((from) => {
+    if (from.chamberId === to.chamberId) return [];
+    const placedAt = notBefore(time, from.records.at(-1) ?? from);
+    const unitId = unitIdOf(from.stay.records[0]);
+    const chamber = chamberNameIn(context.log, to.chamberId) ?? "another chamber";
+    return [
+      newRecord(context, { ...detailsOf(from), ...to, placedAt, unitId, arrival: "moved" }),
+      eventEntry(context, "equipment", `Moved: ${placementTitle(context, from)} to ${chamber}`, placedAt),
+    ];
+  });
+
+function remove(context: EditContext, leaving: readonly Placement[], time: string, marks: Wanted) {
+  const [first, second] = leaving;
   if (!first) return [];
-  const removed =
-    placements.length === 1
-      ? placementTitle(context, first)
-      : `${countOf(placements.length, "unit")} (${placements.map(equipmentName).join(", ")})`;
+  const removed = second
+    ? `${countOf(leaving.length, "unit")} (${leaving.map(equipmentName).join(", ")})`
+    : placementTitle(context, first);
   return [
-    ...placements.map((placement) => editOf(placement.id, { removedAt: notBeforePlacement(time, placement) })),
+    ...leaving.flatMap((each) => writeStay({ ...each.stay, removedAt: notBefore(time, each) }, () => marks)),
     eventEntry(context, "equipment", `Removed: ${removed}`, time),
   ];
 }
 
-export function correctPlacement(
-  context: EditContext,
-  placement: Equipment,
-  wanted: Partial<PlacementDetails>,
-): Edit[] {
-  const fields = changedFields(placement, wanted);
-  if (isEmpty(fields)) return [];
-  // Type and identifier belong to the unit, in whichever chambers it has stood.
-  const elsewhere = context.log.equipment
-    .filter((other) => other.id !== placement.id && unitIdOf(other) === unitIdOf(placement))
-    .map((other) => editOf(other.id, changedFields(other, { type: fields.type, label: fields.label })))
-    .filter((edit) => !isEmpty(edit.fields));
-  const altersDays =
-    (fields.type ?? fields.placedAt) !== undefined || (fields.removedAt !== undefined && placement.removedAt !== null);
-  const entry = altersDays ? correctionEntry : eventEntry;
-  return [
-    editOf(placement.id, fields),
-    ...elsewhere,
-    entry(
-      context,
-      "equipment",
-      `${placementTitle(context, placement)} changed: ${differences(context, placement, fields)}`,
-    ),
-  ];
-}
+export const removeEquipment = (context: EditContext, units: readonly { id: string }[], time: string): Edit[] =>
+  remove(context, runningPlacements(context, units), time, {});
 
-export function deletePlacement(context: EditContext, placement: Equipment): Edit[] {
-  const placed = formatDateTime(placement.placedAt, context.log.job.timeZone);
-  return [
-    editOf(placement.id, { deletedAt: toInstant(context.now) }),
-    correctionEntry(context, "equipment", `Placement deleted: ${placementTitle(context, placement)}, placed ${placed}`),
-  ];
-}
+/** Everything leaves the site, with whatever other phones turn out to have placed or moved before then. */
+export const removeAllEquipment = (context: EditContext, time: string): Edit[] =>
+  remove(context, runningPlacements(context, unitHistories(context.log)), time, { inRemoveAll: true });

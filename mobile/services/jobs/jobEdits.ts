@@ -6,7 +6,7 @@ import { jobEntity, type JobStatus } from "@restoration/core/records/job";
 import type { z } from "zod";
 import { activityEntry, eventEntry, type CompanyEditContext, type EditContext } from "../editContext";
 
-export const jobDetails = jobEntity.fields.omit({ timeZone: true });
+export const jobDetails = jobEntity.fields.omit({ equipmentDayRule: true, timeZone: true });
 export type JobDetails = z.infer<typeof jobDetails>;
 
 const editOf = ({ log }: EditContext, fields: FieldsOf<"job">): Edit => ({ entity: "job", id: log.job.id, fields });

@@ -1,9 +1,8 @@
 import { dryingProgress } from "@restoration/core/drying/progress";
-import { equipmentUnits } from "@restoration/core/drying/equipmentTime";
 import { newRecord } from "@restoration/core/drying/forms";
 import { expect, test } from "vitest";
 import { changeChamber, deleteChamber } from "@/services/drying/chamberEdits";
-import { correctPlacement, moveEquipment, placeEquipment, removeEquipment } from "@/services/drying/equipmentEdits";
+import { correctPlacement } from "@/services/drying/placementCorrections";
 import { addReadingAtNewPoint, addReadingAtPoint } from "@/services/drying/formEdits";
 import { deletePoint, retirePoint } from "@/services/drying/pointEdits";
 import { readProgressSources } from "@/services/drying/progressSources";
@@ -60,33 +59,6 @@ test("deleting a chamber is a correction that says what went with it", async () 
   const phone = await openPhone({ points: 2, days: 3 });
   const log = await phone.save((context, { chambers }) => deleteChamber(context, chambers[0]));
   expect(correctionsIn(log)).toEqual(["Chamber deleted: Kitchen, with 1 equipment placement, 2 points, 6 readings"]);
-});
-
-test("a unit moved twice stays one unit, under one identifier", async () => {
-  const phone = await openPhone({ chambers: 2 });
-  const heaters = ({ equipment }) => equipment.filter(({ type }) => type === "heater");
-  await phone.save((context, { chambers }) =>
-    placeEquipment(context, {
-      chamberId: chambers[0].id,
-      type: "heater",
-      labels: ["H-1"],
-      placedAt: monday,
-      removedAt: null,
-    }),
-  );
-  await phone.save((context, log) =>
-    moveEquipment(context, heaters(log)[0], log.chambers[1].id, "2026-01-06T23:00:00.000Z"),
-  );
-  await phone.save((context, log) =>
-    moveEquipment(context, heaters(log)[1], log.chambers[0].id, "2026-01-07T01:00:00.000Z"),
-  );
-  await phone.save((context, log) => correctPlacement(context, heaters(log)[1], { label: "H-7" }));
-  const log = await phone.save((context, log) =>
-    removeEquipment(context, [heaters(log)[2]], "2026-01-08T16:00:00.000Z"),
-  );
-
-  expect(heaters(log).map(({ label }) => label)).toEqual(["H-7", "H-7", "H-7"]);
-  expect(equipmentUnits(heaters(log), Date.now())).toMatchObject([{ hours: 66, days: 3, running: false }]);
 });
 
 test("the jobs list's few rows give the same progress as the whole log", async () => {

@@ -1,0 +1,44 @@
+// A chamber's equipment, running units first and then by name.
+import type { EquipmentUnit } from "@restoration/core/drying/equipmentTime";
+import { isRunning, type Placement } from "@restoration/core/drying/unitHistory";
+import { byIdentifier } from "@restoration/core/input/identifier";
+import { equipmentType } from "@restoration/core/records/equipment";
+import type { JobLog } from "@restoration/core/records/jobLog";
+import { PlacementRow } from "./PlacementRow";
+
+export type EquipmentTask =
+  | { sheet: "place"; chamberId: string }
+  | { sheet: "placement"; placement: Placement }
+  | { sheet: "departure"; unitId?: string };
+
+interface Props {
+  log: JobLog;
+  chamberId: string;
+  units: EquipmentUnit[];
+  canEdit: boolean;
+  onOpen: (task: EquipmentTask) => void;
+}
+
+const typeOrder = ({ type }: Placement) => equipmentType.options.indexOf(type);
+
+export function ChamberEquipment({ log, chamberId, units, canEdit, onOpen }: Props) {
+  return units
+    .flatMap((unit) =>
+      unit.placements.flatMap((placement) => (placement.chamberId === chamberId ? { placement, unit } : [])),
+    )
+    .sort(
+      ({ placement: left }, { placement: right }) =>
+        Number(isRunning(right)) - Number(isRunning(left)) ||
+        typeOrder(left) - typeOrder(right) ||
+        byIdentifier(left, right),
+    )
+    .map(({ placement, unit }) => (
+      <PlacementRow
+        key={placement.id}
+        {...{ placement, unit, canEdit }}
+        job={log.job}
+        onEdit={() => onOpen({ sheet: "placement", placement })}
+        onTakeOut={() => onOpen({ sheet: "departure", unitId: unit.id })}
+      />
+    ));
+}
