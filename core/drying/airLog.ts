@@ -4,6 +4,7 @@ import { byTime, type JobLog } from "../records/jobLog";
 import type { Reading } from "../records/reading";
 import { groupBy } from "./groupBy";
 import { dehumidifiersOf, outletUnit, type Dehumidifier } from "./outlets";
+import { chamberOfReading } from "./points";
 import { dewPointC, grainsPerPound } from "./psychrometrics";
 import { visitsOf, type LoggedVisit } from "./visits";
 
@@ -69,7 +70,7 @@ function visitEntries(measured: readonly Measured[]) {
 
 /** The visits at which any air was read, and their entries, from oldest to newest. */
 export function airLog(log: JobLog, visits = visitsOf(log)): (LoggedVisit & { entries: AirEntry[] })[] {
-  const chamberOfPoint = new Map(log.points.map(({ id, chamberId }) => [id, chamberId]));
+  const chamberOf = chamberOfReading(log);
   const dehumidifiers = dehumidifiersOf(log);
   return visits.flatMap((visit) => {
     const measured: Measured[] = [
@@ -84,7 +85,7 @@ export function airLog(log: JobLog, visits = visitsOf(log)): (LoggedVisit & { en
           ...reading,
           source: "reading" as const,
           place: "chamber" as const,
-          chamberId: chamberOfPoint.get(reading.pointId) ?? null,
+          chamberId: chamberOf(reading),
           unit: undefined,
         })),
     ];
@@ -94,7 +95,7 @@ export function airLog(log: JobLog, visits = visitsOf(log)): (LoggedVisit & { en
 
 /** The moisture readings that one entry of the air log stands for: its own, and those that repeat its figures. */
 export function readingsSharingAir(log: JobLog, reading: Reading) {
-  const chamberOf = ({ pointId }: Reading) => log.points.find(({ id }) => id === pointId)?.chamberId;
+  const chamberOf = chamberOfReading(log);
   const visit = visitsOf(log).find(({ readings }) => readings.some(({ id }) => id === reading.id));
   return (visit?.readings ?? []).filter(
     (each) => each.tempC === reading.tempC && each.rhPct === reading.rhPct && chamberOf(each) === chamberOf(reading),

@@ -5,6 +5,7 @@ import { ranges, type MoistureScale } from "../records/measures";
 import type { Reading } from "../records/reading";
 import type { ReadingPoint } from "../records/readingPoint";
 import { groupBy } from "./groupBy";
+import { pointsInOrder } from "./points";
 
 export type DryState = "unread" | "wet" | "dry" | "removed";
 
@@ -37,10 +38,10 @@ function stateOf(point: ReadingPoint, latest: Reading | undefined): DryState {
   return meetsGoal(latest.value, point) ? "dry" : "wet";
 }
 
-/** In the order of the log's points. */
+/** In walking order. */
 export function pointStatuses(log: Pick<JobLog, "points" | "readings">): PointStatus[] {
   const readingsByPoint = groupBy(log.readings, (reading) => reading.pointId);
-  return log.points.map((point) => {
+  return pointsInOrder(log).map((point) => {
     const readings = readingsByPoint.get(point.id) ?? [];
     const latest = readings.at(-1);
     const lastWet = readings.findLastIndex(({ value }) => !meetsGoal(value, point));

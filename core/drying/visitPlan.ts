@@ -4,6 +4,7 @@ import type { Chamber } from "../records/chamber";
 import type { JobLog } from "../records/jobLog";
 import type { ReadingPoint } from "../records/readingPoint";
 import { dehumidifiersIn, dehumidifiersOf, type Dehumidifier } from "./outlets";
+import { pointsInOrder } from "./points";
 
 export type VisitStep =
   | { kind: "point"; key: string; chamber: Chamber; point: ReadingPoint }
@@ -26,11 +27,12 @@ const airStep = (place: AirPlace, chamber?: Chamber, unit?: Dehumidifier): Visit
  */
 export function planVisit(log: JobLog, past?: string): VisitStep[] {
   const dehumidifiers = dehumidifiersOf(log);
+  const points = pointsInOrder(log);
   const isInUse = ({ retiredAt }: ReadingPoint) => retiredAt === null || (past !== undefined && past <= retiredAt);
   const inChambers = log.chambers.flatMap((chamber) => [
     airStep("chamber", chamber),
     ...dehumidifiersIn(dehumidifiers, chamber.id, past).map((unit) => airStep("outlet", chamber, unit)),
-    ...log.points
+    ...points
       .filter((point) => point.chamberId === chamber.id && isInUse(point))
       .map((point): VisitStep => ({ kind: "point", key: point.id, chamber, point })),
   ]);

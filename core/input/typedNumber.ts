@@ -48,7 +48,7 @@ export const areaQuantity = (unit: LengthUnit): Quantity => ({
   toStored: (shown) => toSquareMetres(shown, unit),
 });
 
-type TypedNumber = { value: number | null; problem?: never } | { problem: string; value?: never };
+export type TypedNumber = { value: number | null; problem?: never } | { problem: string; value?: never };
 
 const numberThenUnit = /^([+-]?(?:\d+[.,]?\d*|[.,]\d+))([^\d.,]*)$/;
 const thousandsOrDecimal = /^[+-]?[1-9]\d{0,2},\d{3}$/;
@@ -59,7 +59,7 @@ const symbolsOf = (unit: string): string[] =>
     .match(/[a-z]+|\S/g) ?? [];
 
 /** Keypads in other scripts give full-width, Arabic or Persian digits; each of those runs starts at a multiple of 16. */
-const toPlainCharacters = (typed: string) =>
+export const toPlainCharacters = (typed: string) =>
   typed
     .replace(/[０-９٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
     .replace(/[−–－]/g, "-")
@@ -86,13 +86,15 @@ export function readTypedNumber(typed: string, { unit, range, toStored }: Quanti
   return isWithin(shown, range) ? { value: toStored(shown) } : { problem: rangeMessage(range, unit) };
 }
 
-export const optionalTypedNumber = (quantity: Quantity) =>
+export const typedField = (read: (typed: string) => TypedNumber) =>
   z.string().transform((typed, context) => {
-    const { value, problem } = readTypedNumber(typed, quantity);
+    const { value, problem } = read(typed);
     if (problem === undefined) return value;
     context.addIssue(problem);
     return z.NEVER;
   });
+
+export const optionalTypedNumber = (quantity: Quantity) => typedField((typed) => readTypedNumber(typed, quantity));
 
 export const requiredTypedNumber = (quantity: Quantity, whenEmpty: string) =>
   optionalTypedNumber(quantity).pipe(z.number(whenEmpty));

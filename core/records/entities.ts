@@ -13,6 +13,7 @@ import { readingEntity } from "./reading";
 import { readingPointEntity } from "./readingPoint";
 import { reportEntity } from "./report";
 import { signedFormEntity } from "./signedForm";
+import { roomEntity } from "./room";
 import { visitEntity } from "./visit";
 
 export const entities = {
@@ -20,6 +21,7 @@ export const entities = {
   member: memberEntity,
   job: jobEntity,
   chamber: chamberEntity,
+  room: roomEntity,
   photo: photoEntity,
   equipment: equipmentEntity,
   readingPoint: readingPointEntity,

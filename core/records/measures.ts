@@ -18,6 +18,8 @@ export const ranges = {
   rhPct: { min: 0, max: 100 },
   areaSqm: { min: 0, max: 1_000_000 },
   capacity: { min: 1, max: 100_000 },
+  lengthM: { min: 0, max: 1_000 },
+  offsets: { min: 0, max: 99 },
   WME: { min: 0, max: 100 },
   REF: { min: 0, max: 999 },
 } satisfies Record<string, Range>;

@@ -1,8 +1,11 @@
-import type { z } from "zod";
+import { z } from "zod";
 import { formatMoisture, moistureSymbols } from "../drying/units";
 import { defineEntity } from "./defineEntity";
 import { instant, nameText, recordId } from "./fields";
 import { isWithin, moistureScale, moistureValue, rangeMessage, ranges, type MoistureScale } from "./measures";
+import { pin } from "./pin";
+
+export const mostChamberMoves = 50;
 
 export function scaleProblem(field: string, value: number | null, scale: MoistureScale) {
   if (value === null || isWithin(value, ranges[scale])) return null;
@@ -18,8 +21,17 @@ export const readingPointEntity = defineEntity({
   countedAs: () => "point",
   writable: {
     chamberId: recordId,
+    /** The chambers that it has left, oldest first. Air that was read with it stays where it was read. */
+    formerChambers: z.array(z.object({ chamberId: recordId, untilMs: z.int() })).max(mostChamberMoves),
+    roomId: recordId.nullable(),
+    pin: pin.nullable(),
+    /** As its phone gave it. Read it through `pointNumbers`. */
+    number: z.int().min(1).max(1_000_000).nullable(),
+    /** Its place in the walk through its room, where that is not its number. */
+    order: z.number().nullable(),
     name: nameText.min(1, "Enter the point's name"),
     material: nameText,
+    meter: nameText,
     dryGoal: moistureValue,
     scale: moistureScale,
     /** What the same material reads where it never got wet. */
@@ -28,19 +40,37 @@ export const readingPointEntity = defineEntity({
     retiredAt: instant.nullable(),
     retiredReason: nameText,
   },
-  defaults: { material: "", dryStandard: null, retiredAt: null, retiredReason: "" },
+  defaults: {
+    formerChambers: [],
+    roomId: null,
+    pin: null,
+    number: null,
+    order: null,
+    meter: "",
+    material: "",
+    dryStandard: null,
+    retiredAt: null,
+    retiredReason: "",
+  },
   owned: { jobId: recordId },
   parents: { chamberId: "chamber" },
+  links: { roomId: "room" },
   list: { name: "points", by: "createdAt" },
   times: { retiredAt: "either" },
-  samePlace: ["name", "material", "scale", "dryGoal", "retiredAt"],
+  samePlace: ["name", "number", "material", "scale", "dryGoal", "retiredAt"],
   fromCompany: ({ moistureScale: scale }) => ({ scale }),
   problem: ({ dryGoal, dryStandard, scale }) =>
     scaleProblem("dryGoal", dryGoal, scale) ?? scaleProblem("dryStandard", dryStandard, scale),
   title: ({ name }) => name,
   wording: {
     name: "Name",
+    number: "Number",
+    chamberId: "Chamber",
+    roomId: "Room",
+    pin: ["Pin", () => "placed"],
+    order: ["Order", () => "changed"],
     material: "Material",
+    meter: "Meter",
     dryGoal: ["Dry goal", inOwnScale],
     dryStandard: ["Dry standard", inOwnScale],
     retiredAt: "Removed",

@@ -24,6 +24,7 @@ const required = {
   },
   photo: { jobId, takenAt: sampleTime, width: 800, height: 600, remoteKey: null },
   chamber: { jobId, name: "Basement" },
+  room: { jobId, name: "Kitchen" },
   equipment: { jobId, type: "dehumidifier", placedAt: sampleTime },
   readingPoint: { jobId, name: "North wall", dryGoal: 15, scale: "WME" },
   visit: { jobId, startedAt: sampleTime, visitedBy: sampleUserId },

@@ -2,6 +2,7 @@
 import { readingsSharingAir } from "@restoration/core/drying/airLog";
 import { formatDateTime } from "@restoration/core/drying/calendar";
 import { airPlaceName, dehumidifiersOf } from "@restoration/core/drying/outlets";
+import { chamberOfReading } from "@restoration/core/drying/points";
 import { formatHumidity, formatMoisture, formatTemperature } from "@restoration/core/drying/units";
 import { visitIdAt } from "@restoration/core/drying/visits";
 import type { AirReading } from "@restoration/core/records/airReading";
@@ -77,7 +78,7 @@ export function correctReadingAir(
   const { log } = context;
   const fields = changedFields(reading, wanted);
   if (isEmpty(fields)) return [];
-  const chamberId = log.points.find(({ id }) => id === reading.pointId)?.chamberId ?? null;
+  const chamberId = chamberOfReading(log)(reading);
   const title = `${inChamber(log, airPlaceLabels.chamber, chamberId)}, ${timeAt(context, reading.takenAt)}`;
   return [
     ...readingsSharingAir(log, reading).map(({ id }): Edit => ({ entity: "reading", id, fields })),
