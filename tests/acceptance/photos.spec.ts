@@ -206,13 +206,13 @@ test("says that a photo is still on a colleague's phone, and swipes to the next"
   await expect(page.getByText("On a colleague's phone")).toBeVisible();
   await reviewScreen(page, "photos");
 
-  await cells(page).first().click();
+  await cells(page).last().click();
   await expect(page.getByText("It appears here once that phone has uploaded it")).toBeVisible();
-  await page.mouse.move(320, 400);
+  await page.mouse.move(60, 400);
   await page.mouse.down();
-  await page.mouse.move(60, 400, { steps: 8 });
+  await page.mouse.move(320, 400, { steps: 8 });
   await page.mouse.up();
-  await expect(page.getByRole("heading", { name: "Photo 2 of 8" })).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Photo 7 of 8" })).toBeVisible();
 
   const shown = page.getByRole("img", { name: /^Photo \d$/ }).last();
   await shown.dblclick({ delay: 20 });

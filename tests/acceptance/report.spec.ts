@@ -81,16 +81,35 @@ test("a photo is left out of the next version, and a colleague opens the earlier
   await reviewScreen(page, "report-photos");
   await tap(page, "Done");
   await expect(page.getByText("has changed since")).toBeVisible();
-  await tap(page, "Generate");
-  await expect(version(page, 2)).toBeVisible(printing);
-  expect((await downloadedReport(page, () => tap(page, "Download"))).photos).toHaveLength(1);
+  await reviewScreen(page, "report-outdated");
+  const second = await downloadedReport(page, () => tap(page, "Download"));
+  expect(second.photos).toHaveLength(1);
+  expect(second.pages[0].text).toMatch(/Changed since Version 1 \(\w{6}\) Photos 1, was 2/);
+  for (const { text } of second.pages) expect(text).toMatch(/Version 2 \(\w{6}\)/);
+  await expect(version(page, 2)).toBeVisible();
+  await expect(page.getByText("has changed since")).toHaveCount(0);
 
   const colleague = await openDevice(await addTechnician(server, owner));
   await openJob(colleague, "Sample Client", "Report");
   await version(colleague, 1).scrollIntoViewIfNeeded();
   await reviewScreen(colleague, "report-versions");
   await version(colleague, 1).click();
+  await expect(colleague.getByText("This is an earlier version.")).toBeVisible();
+  await reviewScreen(colleague, "report-earlier");
   expect((await downloadedReport(colleague, () => answer(colleague, "Download"))).photos).toHaveLength(2);
+});
+
+test("a failure is gone on coming back to the tab", async ({ server, owner, page }) => {
+  const json = { code: "storage_full", message: "The server's disk is full" };
+  await openUnlockedJob({ server, owner, page });
+  await tap(page, "Generate");
+  await expect(version(page, 1)).toBeVisible(printing);
+  await page.route("**/print", (route) => route.fulfill({ status: 507, json }));
+  await tap(page, "Generate");
+  await expect(page.getByText(json.message)).toBeVisible(printing);
+  for (const name of ["Overview", "Report"]) await page.getByRole("tab", { name }).click();
+  await expect(version(page, 1)).toBeVisible();
+  await expect(page.getByText(json.message)).toHaveCount(0);
 });
 
 test("a double tap on Download saves once", async ({ server, owner, page }) => {
