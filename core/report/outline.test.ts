@@ -44,7 +44,9 @@ test("a section that comes or goes changes none beside it", async () => {
 test("what is not printed changes nothing, nor does the date", async () => {
   const later = { generatedAt: Date.parse(january(25)), members: [{ ...member, email: "new@example.com" }] };
   const leftOut = { ...photo, inReport: false };
-  expect(await changes(dataOf([reading]), dataOf([reading, leftOut], { status: "archived" }, later))).toHaveProperty("Nothing");
+  expect(await changes(dataOf([reading]), dataOf([reading, leftOut], { status: "archived" }, later))).toHaveProperty(
+    "Nothing",
+  );
 });
 
 test("the report names people, the job's number and times, and each photo's stage, place and author", () => {

@@ -99,6 +99,7 @@ function addEquipment({ add, at }, [kitchen, basement]) {
 export async function fourDayJob(now = Date.now()) {
   const job = startJob(jobFields, { days: 4, now });
   const { jobId, add, at } = job;
+  Object.assign(job.changes[0].fields, { firstContactAt: at(0, 13, 40), arrivedAt: at(0, 14, 50) });
   const chamberIds = chambers.map(({ name, squareFeet }) =>
     add("chamber", { jobId, name, areaSqm: toSquareMetres(squareFeet, "ft") }),
   );

@@ -11,6 +11,7 @@ import {
   lastMailTo,
   removeTechnician,
   sampleEmail,
+  samplePassword,
   signUpConfirmedOwner,
   signUpOwner,
   signUpUser,
@@ -247,4 +248,18 @@ describe("removing a member", () => {
     expect(outcomeOf(await call(`DELETE /members/${id}`, { as: owner }))).toBe("conflict");
     expect((await account(owner)).body.membership.role).toBe("owner");
   });
+});
+
+test("a member sets only their own name, which stays when they are removed and goes with their account", async () => {
+  const owner = await newOwner();
+  const technician = await addTechnician(shared.server, owner);
+  const setProfile = (body) => call("PUT /account/profile", { as: technician, body });
+  const theirs = async () => (await members(owner)).find(({ userId }) => userId === technician.userId);
+
+  expect(outcomeOf(await setProfile({ name: "x".repeat(201), certification: "" }))).toBe("invalid");
+  await setProfile({ name: " Sam Sample ", certification: "Sample no. 1", role: "owner", userId: owner.userId });
+  await removeTechnician(shared.server, owner, technician);
+  expect(await theirs()).toMatchObject({ name: "Sam Sample", certification: "Sample no. 1", role: "technician" });
+  await call("DELETE /account", { as: technician, body: { password: samplePassword } });
+  expect(await theirs()).toMatchObject({ email: "", name: "", certification: "" });
 });

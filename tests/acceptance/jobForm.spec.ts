@@ -20,6 +20,9 @@ test.describe("far west of Greenwich, with location allowed", () => {
       "Client contact": "555-0100",
       "Site address": "1 Example Street",
       "Loss date": "2026-03-01",
+      "Job number": "J-7",
+      "First contact": "2026-03-01T08:05",
+      Arrival: "2026-03-01T09:30",
       Notes: "First line\nSecond line 💧",
       Insurer: "Sample Mutual",
       "Claim number": "CL-1",
@@ -46,6 +49,7 @@ test.describe("far west of Greenwich, with location allowed", () => {
       .poll(() => storedJob(server, owner))
       .toMatchObject({
         ...{ clientName: typed["Client name"].trim(), clientContact: "555-0100", address: "1 Example Street" },
+        ...{ jobNumber: "J-7", firstContactAt: "2026-03-01T18:05:00.000Z", arrivedAt: "2026-03-01T19:30:00.000Z" },
         ...{
           lat: 21.3,
           lng: -157.85,

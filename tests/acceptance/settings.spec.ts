@@ -30,6 +30,27 @@ test("Settings saves only what was edited, and leads back to Jobs", async ({ ser
     .toMatchObject({ name: "Renamed Restoration", lengthUnit: "ft", phone: "555-0199" });
 });
 
+test("a technician's name and certification take the place of their address", async ({
+  server,
+  owner,
+  page,
+  openDevice,
+}) => {
+  await openSettings(page, await addTechnician(server, owner));
+  await tap(page, /^Your name and certification/);
+  await field(page, "Full name").fill(" Sam Sample ");
+  await field(page, "Certification").fill("Sample no. 1");
+  await reviewScreen(page, "profile");
+  await answer(page, "Save");
+  await expect(page.getByText("Sam Sample · Sample no. 1")).toBeVisible();
+
+  const office = await openDevice(owner);
+  await tap(office, "Settings");
+  await tap(office, /^Members/);
+  await expect(office.getByText("Sam Sample", { exact: true })).toBeVisible();
+  await reviewScreen(office, "members-named");
+});
+
 test("a password is changed from Settings without leaving it", async ({ server, owner, page }) => {
   await openSettings(page, owner);
   await reviewScreen(page, "settings");

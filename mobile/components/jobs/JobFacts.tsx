@@ -1,4 +1,4 @@
-import { formatDay } from "@restoration/core/drying/calendar";
+import { formatDateTime, formatDay } from "@restoration/core/drying/calendar";
 import type { Job } from "@restoration/core/records/job";
 import { categoryLabels, waterClassLabels } from "@restoration/core/records/labels";
 import { StyleSheet, View } from "react-native";
@@ -21,6 +21,9 @@ const factsOf = (job: Job) => ({
   "Loss category": job.category ? `${job.category} · ${categoryLabels[job.category]}` : notSet,
   "Water class": job.waterClass ? `${job.waterClass} · ${waterClassLabels[job.waterClass]}` : notSet,
   "Cause of loss": job.cause,
+  "Job number": job.jobNumber,
+  "First contact": job.firstContactAt && formatDateTime(job.firstContactAt, job.timeZone),
+  Arrival: job.arrivedAt && formatDateTime(job.arrivedAt, job.timeZone),
   Insurer: job.insurer,
   "Claim number": job.claimNumber,
   "Policy number": job.policyNumber,

@@ -14,6 +14,7 @@ import { jobFormSchema, jobFormValues } from "./jobFormValues";
 import { statusOptions } from "./jobLooks";
 import { LossFields } from "./LossFields";
 import { PositionField } from "./PositionField";
+import { ResponseFields } from "./ResponseFields";
 
 interface Props {
   /** Left out for a new job. Fields that have not been touched follow it as it syncs. */
@@ -76,6 +77,7 @@ export function JobForm({ job, onSave, onBack, blockedReason, banner, atClaim }:
       <LossFields form={form} />
       <Card title="Work">
         <ChoiceField control={control} name="status" label="Status" options={statusOptions} />
+        <ResponseFields form={form} job={job} />
         <TextField
           control={control}
           name="notes"

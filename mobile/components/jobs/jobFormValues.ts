@@ -7,14 +7,26 @@ export type JobFormState = UseFormReturn<JobDetails, unknown, JobDetails>;
 
 /** A loss date already saved is left alone: where it was entered, it may have been today. */
 export const jobFormSchema = (job: Job | undefined, now: () => number) =>
-  jobDetails.extend({
-    lossDate: jobDetails.shape.lossDate
-      .refine(
-        (day) => day === null || day === job?.lossDate || day <= format(now(), "yyyy-MM-dd"),
-        "The loss date cannot be in the future",
-      )
-      .refine((day) => day === null || day >= "1970", "Enter the year in full"),
-  });
+  jobDetails
+    .extend({
+      lossDate: jobDetails.shape.lossDate
+        .refine(
+          (day) => day === null || day === job?.lossDate || day <= format(now(), "yyyy-MM-dd"),
+          "The loss date cannot be in the future",
+        )
+        .refine((day) => day === null || day >= "1970", "Enter the year in full"),
+    })
+    .superRefine((details, context) => {
+      const refuse = (name: keyof JobDetails, message: string) =>
+        context.addIssue({ code: "custom", path: [name], message });
+      for (const name of ["firstContactAt", "arrivedAt"] as const) {
+        const time = details[name];
+        if (time && time !== job?.[name] && Date.parse(time) > now()) refuse(name, "That time has not come yet");
+      }
+      const { firstContactAt, arrivedAt } = details;
+      if (firstContactAt && arrivedAt && arrivedAt < firstContactAt)
+        refuse("arrivedAt", "Arrival cannot be before first contact");
+    });
 
 const blankJob = { ...jobEntity.defaults, clientName: "", address: "" };
 

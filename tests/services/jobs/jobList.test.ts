@@ -49,6 +49,7 @@ test("the counts follow a change of status, a new name and a deletion", async ()
 const numbered = {
   clientName: "Numbered",
   claimNumber: "AB778899",
+  jobNumber: "J-2041",
   clientContact: "(415) 555-0134",
   insurer: "Example Mutual",
 };
@@ -60,6 +61,7 @@ const waysToFindIt = [
   "415.555.0134",
   "+14155550134",
   "mutual",
+  "j2041",
 ];
 
 test.each(waysToFindIt)("%j finds the job, however its numbers were punctuated", async (search) => {
