@@ -26,6 +26,7 @@ export interface AirEntry {
   grainDepression: number | null;
 }
 
+type Placed = Pick<AirEntry, "place" | "chamberId" | "takenAt" | "gpp">;
 type Measured = Omit<AirEntry, "gpp" | "dewPointC" | "grainDepression">;
 
 function toEntry({ id, source, place, chamberId, unit, takenAt, tempC, rhPct }: Measured): AirEntry {
@@ -50,13 +51,13 @@ function withoutRepeats(measured: readonly Measured[]) {
  * The GPP of the air that a dehumidifier took in: its chamber's, nearest in time among one visit's entries.
  * An outlet with no chamber has one only when a single chamber's air was read.
  */
-export function intakeGpp(outlet: Pick<AirEntry, "chamberId" | "takenAt">, visit: readonly AirEntry[]) {
+export function intakeGpp(outlet: Pick<Placed, "chamberId" | "takenAt">, visit: readonly Placed[]) {
   const candidates = visit.filter(
     ({ place, chamberId, gpp }) =>
       place === "chamber" && gpp !== null && (outlet.chamberId === null || chamberId === outlet.chamberId),
   );
   if (new Set(candidates.map(({ chamberId }) => chamberId)).size > 1) return null;
-  const apart = ({ takenAt }: AirEntry) => Math.abs(Date.parse(takenAt) - Date.parse(outlet.takenAt));
+  const apart = ({ takenAt }: Placed) => Math.abs(Date.parse(takenAt) - Date.parse(outlet.takenAt));
   return candidates.sort((left, right) => apart(left) - apart(right))[0]?.gpp ?? null;
 }
 

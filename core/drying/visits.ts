@@ -4,6 +4,7 @@ import { byTime, type JobLog } from "../records/jobLog";
 import type { Reading } from "../records/reading";
 import type { Visit } from "../records/visit";
 import { dayOf, formatTime, hourMs } from "./calendar";
+import type { PointStatus } from "./dryStatus";
 import { groupBy } from "./groupBy";
 
 export type VisitSources = Pick<JobLog, "job" | "visits" | "readings" | "airReadings">;
@@ -55,6 +56,20 @@ export function visitsOf({ job: { timeZone }, visits, readings, airReadings }: V
     return { id, record, day, startedAt, endedAt: later.at(-1) ?? startedAt, who, note: record?.note ?? "", ...own };
   });
   return logged.sort(byTime("startedAt"));
+}
+
+export interface GridColumn {
+  visit: LoggedVisit;
+  byPoint: Map<string, Reading[]>;
+}
+
+/** The visits that read any of these points. */
+export function gridColumns(visits: readonly LoggedVisit[], statuses: readonly PointStatus[]): GridColumn[] {
+  const pointIds = new Set(statuses.map(({ point }) => point.id));
+  return visits.flatMap((visit) => {
+    const readings = visit.readings.filter(({ pointId }) => pointIds.has(pointId));
+    return readings.length === 0 ? [] : { visit, byPoint: groupBy(readings, ({ pointId }) => pointId) };
+  });
 }
 
 export const hasReadings = ({ readings, airReadings }: LoggedVisit) => readings.length + airReadings.length > 0;

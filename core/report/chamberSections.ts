@@ -1,7 +1,10 @@
-// Each chamber that has reading points: its moisture grid and its charts.
+// Each chamber in which anything is read: its moisture grid, its charts and its air.
+import { airLog } from "../drying/airLog";
 import { countDry, type PointStatus } from "../drying/dryStatus";
 import { formatArea } from "../drying/units";
+import { visitsOf } from "../drying/visits";
 import { countOf } from "../records/labels";
+import { chamberAir } from "./airSection";
 import { dryingCharts } from "./dryingCharts";
 import { dotted, markup, typed } from "./markup";
 import { gridKey, moistureGrids } from "./moistureGrid";
@@ -13,18 +16,24 @@ const chartsHeading = (
 ) => markup`<h3>Chamber ${chamberNumber} over time <span class="quiet">The dashed line is the dry goal.
   A filled dot is at or below it.</span></h3>`;
 
-export const chamberSections = ({ log, company }: ReportData, allStatuses: readonly PointStatus[]) =>
-  log.chambers.map(({ id, name, areaSqm }, index) => {
+export function chamberSections(data: ReportData, allStatuses: readonly PointStatus[]) {
+  const { log, company } = data;
+  const visits = visitsOf(log);
+  const airByVisit = airLog(log, visits);
+  return log.chambers.map(({ id, name, areaSqm }, index) => {
     const statuses = allStatuses.filter(({ point }) => point.chamberId === id);
-    if (statuses.length === 0) return null;
-    const { dry, total } = countDry(statuses);
+    const air = chamberAir(data, airByVisit, id, `Chamber ${index + 1} air`);
+    if (statuses.length === 0 && !air) return null;
+    const { dry, removed, total } = countDry(statuses);
     const heading = sectionHeading(
       [markup`<span class="quiet">Chamber ${index + 1}</span> `, typed(name)],
       dotted(
         areaSqm !== null && formatArea(areaSqm, company.lengthUnit),
         total > 0 && `${dry} of ${countOf(total, "point")} at goal`,
+        removed > 0 && `${removed} removed`,
       ),
     );
-    return markup`<section>${heading}${moistureGrids(index + 1, statuses, log.job)}${gridKey}
-      ${gallery(dryingCharts(statuses, log.job.timeZone), 3, chartsHeading(index + 1))}</section>`;
+    return markup`<section>${heading}${total > 0 && [moistureGrids(index + 1, statuses, visits, log.job), gridKey]}
+      ${gallery(dryingCharts(statuses, log.job.timeZone), 3, chartsHeading(index + 1))}${air}</section>`;
   });
+}

@@ -13,6 +13,7 @@ import { photoSection } from "./photoSection";
 import { reportTitle, type ReportData } from "./reportData";
 import { reportStyles } from "./styles";
 import { summaryPage } from "./summaryPage";
+import { visitSection } from "./visitSection";
 
 /** Printed, its first sheet holds only the footer, which is then drawn on the other pages. */
 export function renderReport(data: ReportData) {
@@ -36,6 +37,7 @@ export function renderReport(data: ReportData) {
   const sections = [
     markup`${asOfPrinting(footerSheet)}<div class="summary">${summaryPage(data, statuses, units)}</div>`,
     chamberSections(data, statuses),
+    visitSection(data),
     airSection(data),
     equipmentSection(data, units),
     photoSection(data),

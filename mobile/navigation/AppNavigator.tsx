@@ -15,6 +15,7 @@ import { SettingsScreen } from "@/screens/SettingsScreen";
 import { SyncScreen } from "@/screens/SyncScreen";
 import { TestStoreScreen } from "@/screens/TestStoreScreen";
 import { UnlockScreen } from "@/screens/UnlockScreen";
+import { VisitFormScreen } from "@/screens/VisitFormScreen";
 import { VisitScreen } from "@/screens/VisitScreen";
 import type { StackRoutes } from "./routes";
 
@@ -39,6 +40,7 @@ export function AppNavigator() {
         <Stack.Screen name="AirReadingForm" component={AirReadingFormScreen} />
         <Stack.Screen name="PointForm" component={PointFormScreen} />
         <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={edgeSwipeOnly} />
+        <Stack.Screen name="VisitForm" component={VisitFormScreen} />
         <Stack.Screen name="Visit" component={VisitScreen} options={edgeSwipeOnly} />
       </Stack.Navigator>
       <TestStoreSheet />

@@ -8,7 +8,7 @@ import type { FormType } from "@restoration/core/records/signedForm";
 export type JobTabRoutes = {
   Overview: undefined;
   Photos: undefined;
-  Readings: { view?: "list" | "charts" | "air" } | undefined;
+  Readings: { view?: "list" | "visits" | "charts" | "air" } | undefined;
   Chambers: undefined;
   Activity: undefined;
   /** `generate` makes the report with no further tap. */
@@ -32,13 +32,16 @@ export type StackRoutes = {
   /** `readingId` opens the air that was entered with that moisture reading. */
   AirReadingForm: { jobId: string; airReadingId?: string; readingId?: string };
   PointForm: { jobId: string; chamberId?: string; pointId?: string };
-  Visit: { jobId: string };
   Forms: { jobId: string };
   /** Leads through the signing to the customer's copy, and then back to the screen that opened it. */
   SignForm: { jobId: string; type: FormType };
   PaperForm: { jobId: string; type: FormType };
   SignedForm: { jobId: string; formId: string };
   FormWording: undefined;
+  /** `pastId` names a visit whose readings are entered afterwards. */
+  Visit: { jobId: string; pastId?: string };
+  /** With no `visitId` it adds a past visit, on `day` if that is given. */
+  VisitForm: { jobId: string; visitId?: string; day?: string; isUnderWay?: boolean };
   PhotoViewer: { jobId: string; photoId: string };
 };
 

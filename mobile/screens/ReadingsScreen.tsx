@@ -1,4 +1,5 @@
-// The Readings tab: the list by chamber and date, each point's chart, and the air log.
+// The Readings tab: the list by chamber and date, the grid by visit, each point's chart, and the air log.
+import CalendarDays from "lucide-react-native/icons/calendar-days";
 import ChartLine from "lucide-react-native/icons/chart-line";
 import Droplets from "lucide-react-native/icons/droplets";
 import Wind from "lucide-react-native/icons/wind";
@@ -10,6 +11,8 @@ import { GroupHeading } from "@/components/readings/GroupHeading";
 import { PointCard } from "@/components/readings/PointCard";
 import { ReadingRow } from "@/components/readings/ReadingRow";
 import { rowsOfView, type ReadingsRow } from "@/components/readings/readingRows";
+import { VisitCard } from "@/components/readings/VisitCard";
+import { VisitGrid } from "@/components/readings/VisitGrid";
 import { AddButton } from "@/components/shared/AddButton";
 import { Choice } from "@/components/shared/Choice";
 import { EmptyMessage } from "@/components/shared/EmptyMessage";
@@ -22,15 +25,29 @@ import type { JobTabProps } from "@/navigation/routes";
 
 const views = [
   { value: "list", label: "Moisture" },
+  { value: "visits", label: "Visits" },
   { value: "charts", label: "Charts" },
   { value: "air", label: "Air" },
 ] as const;
+
+const addReading = { label: "Add reading", screen: "ReadingForm" } as const;
+const additions = {
+  list: addReading,
+  visits: { label: "Add past visit", screen: "VisitForm" },
+  charts: addReading,
+  air: { label: "Add air reading", screen: "AirReadingForm" },
+} as const;
 
 const whenEmpty = {
   list: {
     icon: Droplets,
     title: "No readings yet",
     message: "Add the first reading. You can name its point as you go.",
+  },
+  visits: {
+    icon: CalendarDays,
+    title: "No visits yet",
+    message: "Start a visit on site, or add a past one from your notes.",
   },
   charts: {
     icon: ChartLine,
@@ -58,6 +75,10 @@ export function ReadingsScreen({ navigation, route }: JobTabProps<"Readings">) {
         return <GroupHeading {...row} />;
       case "reading":
         return <ReadingRow {...row} timeZone={job.timeZone} canEdit={canEdit} />;
+      case "grid":
+        return <VisitGrid key={key} {...row} job={job} canEdit={canEdit} />;
+      case "visit":
+        return <VisitCard {...row} job={job} canEdit={canEdit} />;
       case "point":
         return <PointCard {...row} job={job} canEdit={canEdit} />;
       case "air":
@@ -67,9 +88,9 @@ export function ReadingsScreen({ navigation, route }: JobTabProps<"Readings">) {
 
   const addButton = (
     <AddButton
-      label={view === "air" ? "Add air reading" : "Add reading"}
+      label={additions[view].label}
       disabled={!canEdit}
-      onPress={() => navigation.navigate(view === "air" ? "AirReadingForm" : "ReadingForm", { jobId: job.id })}
+      onPress={() => navigation.navigate(additions[view].screen, { jobId: job.id })}
     />
   );
   return (

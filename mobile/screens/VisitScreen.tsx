@@ -31,13 +31,13 @@ type Props = Pick<ScreenProps<"Visit">, "navigation"> & { log: JobLog };
 export function VisitScreen({ navigation, route }: ScreenProps<"Visit">) {
   return (
     <JobScreen jobId={route.params.jobId} title="Visit">
-      {(log) => <OpeningVisit {...{ log, navigation }} />}
+      {(log) => <OpeningVisit {...{ log, navigation }} pastId={route.params.pastId} />}
     </JobScreen>
   );
 }
 
-function OpeningVisit(props: Props) {
-  const visit = useVisit(props.log);
+function OpeningVisit({ pastId, ...props }: Props & { pastId: string | undefined }) {
+  const visit = useVisit(props.log, pastId);
   if (visit) return <RunningVisit {...props} visit={visit} />;
   return (
     <Page header={<Header title="Visit" onBack={props.navigation.goBack} />}>
@@ -73,6 +73,7 @@ function RunningVisit({ log, navigation, visit }: Props & { visit: VisitRun }) {
     <View style={styles.screen}>
       <VisitHeader
         {...{ state, canEdit }}
+        job={log.job}
         onBack={navigation.goBack}
         onSwitchUnit={visit.switchUnit}
         onListSteps={() => setListing(true)}
@@ -84,14 +85,16 @@ function RunningVisit({ log, navigation, visit }: Props & { visit: VisitRun }) {
         message={failure}
         action={{ label: "Try again", onPress: () => void visit.flush() }}
       />
+      <Notice strip tone="progress" message={state.restarted ? "This is a new visit. The last one was left for too long." : null} />
       <PreviousStep state={state} onPress={visit.back} />
       <Notice strip tone="attention" message={finish.error} />
       {step ? (
         <>
-          <StepView {...{ log, state, step }} onFocus={visit.focus} />
+          <StepView {...{ log, state, step }} onFocus={visit.focus} onYes={visit.answerYes} />
           <Keypad
             visit={visit}
             signed={step.kind === "air" && state.field === 0}
+            canSkip={!state.justSkipped}
             disabled={!canEdit || failure !== null}
           />
         </>

@@ -99,7 +99,7 @@ test("digits meant for a point that a colleague deletes reach no other point", a
   await page.keyboard.type("2");
   await restoreApi(page);
 
-  await expect(page.getByText("This was deleted or retired during the visit")).toBeVisible({ timeout: 60_000 });
+  await expect(page.getByText("This was deleted during the visit")).toBeVisible({ timeout: 60_000 });
   await enterOnKeypad(page, 5, 17, 18);
   await expectStep(page, "Stair tread");
   await enterOnKeypad(page, 11);

@@ -9,7 +9,7 @@ jest.mock("@react-navigation/native", () => ({
 function pressKeys(names, props) {
   const calls = [];
   const visit = { type: (key) => calls.push(key), next: () => calls.push("next"), skip: () => calls.push("skip") };
-  render(<Keypad visit={visit} signed={false} disabled={false} {...props} />);
+  render(<Keypad visit={visit} signed={false} canSkip disabled={false} {...props} />);
   for (const name of names) fireEvent.press(screen.getByRole("button", { name }));
   return calls;
 }

@@ -24,7 +24,7 @@ export function GapSheet({ log, gap, onRead, onClose }: Props) {
       <AppText variant="detail" color="textSecondary">
         {"days" in gap
           ? "Choose a day to enter the readings taken then. If nobody visited, say why in a note in Activity."
-          : "Choose a point to read it. If its material was torn out, retire it from its chart in Readings."}
+          : "Choose a point to read it. If its material was torn out, tap the pencil on its chart in Readings."}
       </AppText>
       {"days" in gap &&
         gap.days

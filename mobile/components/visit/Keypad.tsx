@@ -33,10 +33,11 @@ interface Props {
   visit: VisitRun;
   /** Only a temperature can be below zero. */
   signed: boolean;
+  canSkip: boolean;
   disabled: boolean;
 }
 
-export const Keypad = memo(function Keypad({ visit, signed, disabled }: Props) {
+export const Keypad = memo(function Keypad({ visit, signed, canSkip, disabled }: Props) {
   const listening = useIsFocused() && !disabled;
   // Before the paint, so that a key pressed the moment the keypad shows is heard.
   useLayoutEffect(
@@ -71,7 +72,7 @@ export const Keypad = memo(function Keypad({ visit, signed, disabled }: Props) {
             <Key label="Erase" disabled={disabled} onPress={() => visit.type("erase")}>
               <Delete color={colors.text} />
             </Key>
-            <Key label="Skip" disabled={disabled} onPress={visit.skip} style={styles.skip}>
+            <Key label="Skip" disabled={disabled || !canSkip} onPress={visit.skip} style={styles.skip}>
               <AppText variant="strong" maxFontSizeMultiplier={1.2}>
                 Skip
               </AppText>

@@ -9,7 +9,6 @@ import { FigureStrip } from "@/components/shared/FigureStrip";
 import { Notice } from "@/components/shared/Notice";
 import { Row } from "@/components/shared/Row";
 import { colors, space } from "@/constants/theme";
-import { useNow } from "@/hooks/useNow";
 import { haptics } from "@/platform/haptics";
 import { fieldsOf, followingStep, type VisitState } from "@/services/drying/visitState";
 import { inChamber } from "@/services/editContext";
@@ -25,17 +24,18 @@ interface Props {
   state: VisitState;
   step: VisitStep;
   onFocus: (field: number) => void;
+  onYes: () => void;
 }
 
-export function StepView({ log, state, step, onFocus }: Props) {
-  const now = useNow();
+export function StepView({ log, state, step, onFocus, onYes }: Props) {
+  const { question } = state;
   const roomy = useWindowDimensions().height >= roomyHeight;
   const following = followingStep(state);
   const walkTo = following?.chamber === step.chamber ? null : (following?.chamber?.id ?? null);
   useEffect(() => {
-    if (state.problem) haptics.failed();
-  }, [state.problem]);
-  const problem = state.withdrawn ? "This was deleted or retired during the visit. Tap Next to go on." : state.problem;
+    if (state.problem ?? question) haptics.failed();
+  }, [state.problem, question]);
+  const problem = state.leftPlan === "deleted" ? "This was deleted during the visit. Tap Next to go on." : state.problem;
 
   return (
     <ScrollView
@@ -45,7 +45,7 @@ export function StepView({ log, state, step, onFocus }: Props) {
     >
       <View aria-live="polite">
         <AppText variant="label" color="textSecondary" numberOfLines={1}>
-          {[stepPlace(step), step.kind === "point" && step.point.material].filter(Boolean).join(" · ")}
+          {[stepPlace(step), step.kind === "point" && step.point.material, state.leftPlan === "removed" && "Removed"].filter(Boolean).join(" · ")}
         </AppText>
         <AppText role="heading" variant={roomy && stepTitle(step).length <= 20 ? "display" : "title"} numberOfLines={2}>
           {stepTitle(step)}
@@ -66,8 +66,8 @@ export function StepView({ log, state, step, onFocus }: Props) {
           />
         ))}
       </Row>
-      <Notice tone="attention" message={problem} />
-      <FigureStrip figures={stepFigures(log, state, step, now)} />
+      <Notice tone="attention" message={question?.message ?? problem} action={question ? { label: question.yes, onPress: onYes } : undefined} />
+      <FigureStrip figures={stepFigures(log, state, step)} />
       {roomy && (
         <AppText variant="detail" color="textSecondary" numberOfLines={1} style={styles.following}>
           {following ? `Then: ${inChamber(log, stepTitle(following), walkTo)}` : "This is the last step"}

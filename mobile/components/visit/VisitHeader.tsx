@@ -1,3 +1,4 @@
+import { formatShortDateTime, type JobCalendar } from "@restoration/core/drying/calendar";
 import { tempSymbols } from "@restoration/core/drying/units";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import { StyleSheet, View } from "react-native";
@@ -11,13 +12,14 @@ import { currentStep, enteredValues, positionOf, type VisitState } from "@/servi
 
 interface Props {
   state: VisitState;
+  job: JobCalendar;
   canEdit: boolean;
   onBack: () => void;
   onSwitchUnit: () => void;
   onListSteps: () => void;
 }
 
-export function VisitHeader({ state, canEdit, onBack, onSwitchUnit, onListSteps }: Props) {
+export function VisitHeader({ state, job, canEdit, onBack, onSwitchUnit, onListSteps }: Props) {
   const { steps } = state;
   const step = currentStep(state);
   const unit = tempSymbols[state.tempUnit];
@@ -34,7 +36,7 @@ export function VisitHeader({ state, canEdit, onBack, onSwitchUnit, onListSteps 
     </>
   );
   return (
-    <Header title={step ? `${positionOf(state) + 1} of ${steps.length}` : "End of visit"} {...{ onBack, actions }}>
+    <Header title={step ? `${positionOf(state) + 1} of ${steps.length}` : "End of visit"} subtitle={state.past && `Visit of ${formatShortDateTime(state.past, job)}`} {...{ onBack, actions }}>
       <View style={styles.progress}>
         <ProgressBar
           onDark

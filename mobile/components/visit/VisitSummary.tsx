@@ -1,10 +1,12 @@
 // The end of a visit: what was read, what was passed over, and the gaps in the log.
+import { useNavigation } from "@react-navigation/native";
 import { countDry, pointStatuses } from "@restoration/core/drying/dryStatus";
 import type { JobLog } from "@restoration/core/records/jobLog";
 import { GapList } from "@/components/progress/GapList";
 import { Card } from "@/components/shared/Card";
 import { FigureStrip } from "@/components/shared/FigureStrip";
 import { ListRow } from "@/components/shared/ListRow";
+import { useJobAccess } from "@/hooks/useJobAccess";
 import { enteredValues, hasDraft, type VisitState } from "@/services/drying/visitState";
 import { inChamber } from "@/services/editContext";
 import { describeOutcome, stepTitle } from "./describeStep";
@@ -16,7 +18,11 @@ interface Props {
 }
 
 export function VisitSummary({ log, state, onGoTo }: Props) {
-  const { dry, total } = countDry(pointStatuses(log));
+  const navigation = useNavigation();
+  const { canEdit } = useJobAccess(log.job);
+  const { dry, removed, total } = countDry(pointStatuses(log));
+  const visitId = Object.values(state.taken).find((taken) => taken?.visitId)?.visitId;
+  const visit = log.visits.find(({ id }) => id === visitId);
   const countRead = (kind: string) => {
     const steps = state.steps.filter((step) => step.kind === kind);
     return `${steps.filter((step) => enteredValues(state, step)).length} of ${steps.length}`;
@@ -34,6 +40,7 @@ export function VisitSummary({ log, state, onGoTo }: Props) {
             { caption: "Points read", value: countRead("point") },
             { caption: "Air read", value: countRead("air") },
             { caption: "Points dry", value: `${dry} of ${total}`, tone: "progress" },
+            ...(removed > 0 ? [{ caption: "Removed", value: String(removed) }] : []),
           ]}
         />
         {open.map((step) => (
@@ -44,6 +51,13 @@ export function VisitSummary({ log, state, onGoTo }: Props) {
             onPress={() => onGoTo(step.key)}
           />
         ))}
+        {visit && canEdit && (
+          <ListRow
+            title={visit.note ? "Note" : "Add a note"}
+            detail={visit.note}
+            onPress={() => navigation.navigate("VisitForm", { jobId: log.job.id, visitId: visit.id, isUnderWay: true })}
+          />
+        )}
       </Card>
       <GapList log={log} onReadPoint={onGoTo} />
     </>

@@ -1,12 +1,12 @@
 // A step's words.
+import { airPlaceName } from "@restoration/core/drying/outlets";
 import { formatMoisture } from "@restoration/core/drying/units";
 import type { VisitStep } from "@restoration/core/drying/visitPlan";
-import { airPlaceLabels } from "@restoration/core/records/labels";
 import type { TempUnit } from "@restoration/core/records/measures";
 import { describeAir } from "@/components/readings/airFigures";
 import { enteredValues, hasDraft, type VisitState } from "@/services/drying/visitState";
 
-export const stepTitle = (step: VisitStep) => (step.kind === "point" ? step.point.name : airPlaceLabels[step.place]);
+export const stepTitle = (step: VisitStep) => (step.kind === "point" ? step.point.name : airPlaceName(step));
 
 export const stepPlace = ({ chamber }: VisitStep) => chamber?.name ?? "Around the site";
 

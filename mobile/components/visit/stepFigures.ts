@@ -1,15 +1,14 @@
 // What a step shows under its value: for a point, the last reading and the goal; for air, what the figures give.
-import { airLog, intakeGpp } from "@restoration/core/drying/airLog";
+import { intakeGpp } from "@restoration/core/drying/airLog";
 import { dayOf, formatShortDay } from "@restoration/core/drying/calendar";
 import { gppOf } from "@restoration/core/drying/psychrometrics";
-import type { VisitStep } from "@restoration/core/drying/visitPlan";
-import { toInstant } from "@restoration/core/records/fields";
+import { airStepKey, type VisitStep } from "@restoration/core/drying/visitPlan";
 import type { JobLog } from "@restoration/core/records/jobLog";
 import { depressionFigures, derivedFigures, formatGpp } from "@/components/readings/airFigures";
 import type { Figure } from "@/components/shared/FigureStrip";
-import { fieldsOf, type VisitState } from "@/services/drying/visitState";
+import { fieldsOf, lastReading, type VisitState } from "@/services/drying/visitState";
 
-export function stepFigures(log: JobLog, state: VisitState, step: VisitStep, now: number): Figure[] {
+export function stepFigures(log: JobLog, state: VisitState, step: VisitStep): Figure[] {
   const { timeZone } = log.job;
   const ownId = state.taken[step.key]?.id;
   const lastCaption = ({ takenAt }: { takenAt: string }) =>
@@ -17,7 +16,7 @@ export function stepFigures(log: JobLog, state: VisitState, step: VisitStep, now
 
   if (step.kind === "point") {
     const { id, dryGoal, dryStandard } = step.point;
-    const last = log.readings.findLast((reading) => reading.pointId === id && reading.id !== ownId);
+    const last = lastReading(state, log, id);
     return [
       last ? { caption: lastCaption(last), value: String(last.value) } : { caption: "Last", value: "–" },
       { caption: "Dry goal", value: String(dryGoal) },
@@ -28,14 +27,12 @@ export function stepFigures(log: JobLog, state: VisitState, step: VisitStep, now
   const [tempC = null, rhPct = null] = fieldsOf(state, step).map(({ value }) => value);
   const chamberId = step.chamber?.id ?? null;
   const last = log.airReadings.findLast(
-    (air) => air.place === step.place && air.chamberId === chamberId && air.id !== ownId,
+    (air) => airStepKey(air.place, air.chamberId, air.unitId) === step.key && air.id !== ownId && air.takenAt <= (state.past ?? air.takenAt),
   );
   const gpp = gppOf({ tempC, rhPct });
-  const today =
-    step.place === "outlet"
-      ? airLog({ ...log, readings: [] }).find(({ day }) => day === dayOf(now, timeZone))
-      : undefined;
-  const intake = today ? intakeGpp({ chamberId, takenAt: toInstant(now) }, today.entries) : null;
+  const ownAir = Object.values(state.taken).filter((taken) => taken?.entity === "airReading");
+  // A visit reads each chamber's air once, so no time is needed to choose among them.
+  const intake = step.place === "outlet" ? intakeGpp({ chamberId, takenAt: log.job.createdAt }, ownAir) : null;
   const depression = depressionFigures(intake === null || gpp === null ? null : intake - gpp);
   const lastFigure = last ? [{ caption: lastCaption(last), value: `${formatGpp(last.gpp)} GPP` }] : [];
   return [...derivedFigures({ tempC, rhPct }, state.tempUnit), ...(depression.length > 0 ? depression : lastFigure)];

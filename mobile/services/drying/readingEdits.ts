@@ -92,6 +92,13 @@ const airTitle = ({ log }: EditContext, { place, chamberId, unitId }: AirDetails
 const airFigures = ({ company }: EditContext, { tempC, rhPct }: AirDetails) =>
   `${formatTemperature(tempC, company.tempUnit)}, ${formatHumidity(rhPct)} RH`;
 
+/** "North wall in Basement: 41 % WME" */
+export function describeTaken(context: EditContext, taken: Reading | AirReading) {
+  if (taken.entity === "airReading") return `${airTitle(context, taken)}: ${airFigures(context, taken)}`;
+  const point = context.log.points.find(({ id }) => id === taken.pointId);
+  return point ? `${pointTitle(context.log, point)}: ${formatMoisture(taken.value, point.scale)}` : String(taken.value);
+}
+
 export const addAirReading = (context: EditContext, details: AirDetails): Edit[] => [
   { entity: "airReading", id: context.newId(), fields: { jobId: context.log.job.id, ...withVisit(context, details) } },
   eventEntry(context, "reading", `${airTitle(context, details)}: ${airFigures(context, details)}`, details.takenAt),

@@ -1,12 +1,17 @@
 // What a phone remembers of a visit under way, so that a killed app resumes where it was.
-import { dayOf, hourMs } from "@restoration/core/drying/calendar";
-import type { Job } from "@restoration/core/records/job";
+import { hourMs } from "@restoration/core/drying/calendar";
+import { fitsVisit } from "@restoration/core/drying/visits";
+import { toInstant } from "@restoration/core/records/fields";
+import type { JobLog } from "@restoration/core/records/jobLog";
 import { tempUnit } from "@restoration/core/records/measures";
+import type { Visit } from "@restoration/core/records/visit";
 import { z } from "zod";
 import { deviceValue } from "@/database/deviceValue";
 import type { Queries } from "@/database/LocalDatabase";
 
 const rememberedVisit = z.object({
+  /** Null until its first value is stored, and in a visit that 1.0.0 began. */
+  visitId: z.string().nullable().default(null),
   touchedAt: z.number(),
   /** Null at the summary. */
   stepKey: z.string().nullable(),
@@ -20,15 +25,17 @@ const rememberedVisit = z.object({
 
 export type RememberedVisit = z.infer<typeof rememberedVisit>;
 
-export const visitMemory = (jobId: string) => deviceValue(`visit ${jobId}`, rememberedVisit);
+/** Takes the job's id, or that of a visit which is being entered afterwards. */
+export const visitMemory = (id: string) => deviceValue(`visit ${id}`, rememberedVisit);
 
-const longestPauseOverMidnightMs = 2 * hourMs;
+const longestPauseMs = 2 * hourMs;
 
-/** Yesterday's unfinished visit is over: today's values must not overwrite its readings. */
-export const isSameVisit = (then: number, now: number, timeZone: string) =>
-  dayOf(then, timeZone) === dayOf(now, timeZone) || Math.abs(now - then) < longestPauseOverMidnightMs;
+/** After a long pause, values are new readings: they must not overwrite the earlier ones, or pair with them. */
+export const hasLapsed = (visit: Visit | undefined, touchedAt: number, now: number, timeZone: string) =>
+  Math.abs(now - touchedAt) >= longestPauseMs || (visit !== undefined && !fitsVisit(visit, toInstant(now), timeZone));
 
-export async function visitUnderWay(db: Queries, job: Pick<Job, "id" | "timeZone">, now: number) {
-  const visit = await visitMemory(job.id).read(db);
-  return visit && isSameVisit(visit.touchedAt, now, job.timeZone) ? visit : null;
+export async function visitUnderWay(db: Queries, { job, visits }: Pick<JobLog, "job" | "visits">, now: number) {
+  const remembered = await visitMemory(job.id).read(db);
+  const visit = visits.find(({ id }) => id === remembered?.visitId);
+  return remembered && !hasLapsed(visit, remembered.touchedAt, now, job.timeZone) ? remembered : undefined;
 }

@@ -1,81 +1,85 @@
 // One visit to one job. Keys act at once; what they enter is stored behind them, in order, with the visit's place.
 import { planVisit } from "@restoration/core/drying/visitPlan";
 import { AppError } from "@restoration/core/protocol/errors";
-import type { SyncedRecord } from "@restoration/core/records/entities";
 import { toInstant } from "@restoration/core/records/fields";
 import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
-import type { EditContext } from "../editContext";
+import { withPicked, type EditContext } from "../editContext";
 import type { ServiceBase } from "../ports";
 import type { RecordStore } from "../records/RecordStore";
-import { enterStep, visitFinished, visitStarted, type Taken, type VisitEntry } from "./visitEdits";
-import { isSameVisit, visitMemory, visitUnderWay } from "./visitMemory";
-import { followPlan, goToStep, leaveStep, pressNext, previousStep, typeKey, type VisitState } from "./visitState";
+import { enteredAfterwards, enterStep, finishVisit, isStanding, startVisit, type Visited } from "./visitEdits";
+import { hasLapsed, visitMemory, visitUnderWay } from "./visitMemory";
+import { openingState } from "./visitOpening";
+import { answerYes, followPlan, goToStep, pressNext, pressSkip, previousStep, typeKey, type VisitState } from "./visitState";
 
 type Dependencies = Pick<ServiceBase, "clock" | "database" | "newId" | "reportError"> & { records: RecordStore };
-type Visited = Pick<EditContext, "log" | "company">;
 
 const notSaved = "That was not saved. Check that the phone has free space, then try again.";
+const doubleTapMs = 400;
 
-const isTaken = (record: SyncedRecord): record is Taken =>
-  record.entity === "reading" || record.entity === "airReading";
+const readingsIn = ({ taken }: VisitState) => Object.values(taken).flatMap((reading) => reading ?? []);
 
-function takenBySteps(recordIds: Record<string, string>, records: readonly SyncedRecord[]) {
-  const stepKeys = new Map(Object.entries(recordIds).map(([stepKey, id]) => [id, stepKey]));
-  const taken: VisitState["taken"] = {};
-  for (const record of records) {
-    const stepKey = stepKeys.get(record.id);
-    if (stepKey !== undefined && isTaken(record)) taken[stepKey] = record.deletedAt ? undefined : record;
-  }
-  return taken;
-}
-
-export async function openVisit({ clock, database, records, newId, reportError }: Dependencies, opened: Visited) {
+/** `pastId` names a visit whose readings are entered afterwards, all at its start. */
+export async function openVisit(dependencies: Dependencies, opened: Visited, pastId?: string) {
+  const { clock, database, records, newId, reportError } = dependencies;
   let visited = opened;
-  const { job, readings, airReadings } = opened.log;
-  const memory = visitMemory(job.id);
-  const remembered = await database.read((db) => visitUnderWay(db, job, clock.now()));
+  const memory = visitMemory(pastId ?? opened.log.job.id);
+  const past = pastId ? await records.find("visit", pastId) : undefined;
+  const remembered = await database.read((db) => (past ? memory.read(db) : visitUnderWay(db, opened.log, clock.now())));
+  let visit = past ?? opened.log.visits.find(({ id }) => id === remembered?.visitId);
+  let visitId = visit?.id ?? null;
   let movedAt = clock.now();
-  let recordIds = remembered?.recordIds ?? {};
+  let isEntryOwed = past !== undefined;
 
-  const steps = planVisit(opened.log);
-  const taken = takenBySteps(recordIds, [...readings, ...airReadings]);
-  const resumes = remembered && (remembered.stepKey === null || steps.some(({ key }) => key === remembered.stepKey));
-  const state = createStore<VisitState>(() => ({
-    steps,
-    taken,
-    stepKey: resumes ? remembered.stepKey : (steps.find(({ key }) => !taken[key])?.key ?? null),
-    field: resumes ? remembered.field : 0,
-    drafts: remembered?.drafts ?? {},
-    tempUnit: remembered?.tempUnit ?? opened.company.tempUnit,
-    withdrawn: false,
-    unsaved: [],
-    problem: null,
-    failure: null,
-  }));
+  const state = createStore(() => openingState(opened, remembered, past));
+  let recordIds = Object.fromEntries(
+    Object.entries(state.getState().taken).flatMap(([key, reading]) => (reading ? [[key, reading.id]] : [])),
+  );
   const unsubscribe = records.subscribe((changed) => {
-    const ours = takenBySteps(recordIds, changed);
-    if (Object.keys(ours).length > 0) state.setState({ taken: { ...state.getState().taken, ...ours } });
+    const stepKeys = new Map(Object.entries(recordIds).map(([stepKey, id]) => [id, stepKey]));
+    const ours: VisitState["taken"] = {};
+    for (const record of changed) {
+      const stepKey = stepKeys.get(record.id);
+      if (record.entity === "visit" && record.id === visitId) visit = record.deletedAt ? undefined : record;
+      if (stepKey && (record.entity === "reading" || record.entity === "airReading")) {
+        ours[stepKey] = record.deletedAt ? undefined : record;
+      }
+    }
+    if (Object.keys(ours).length > 0) state.setState((now) => ({ taken: { ...now.taken, ...ours } }));
   });
   const editContext = (): EditContext => ({ ...visited, now: clock.now(), newId });
 
-  /** The place is stored with the values that led to it, so a kill never leaves one without the other. */
-  async function store() {
-    const { unsaved, taken, stepKey, field, tempUnit, drafts } = state.getState();
+  function editsFor(now: VisitState) {
     const context = editContext();
-    const before = recordIds;
-    const edits = unsaved.length > 0 && Object.keys(before).length === 0 ? [visitStarted(context)] : [];
-    for (const entry of latestOfEachStep(unsaved)) {
-      const made = enterStep(context, entry, taken[entry.step.key]);
+    // A point deleted while its value waited would refuse the whole save.
+    const standing = now.unsaved.filter(({ step }) => isStanding(context.log, step));
+    const entries = [...new Map(standing.map((entry) => [entry.step.key, entry])).values()];
+    if (entries.length === 0) return [];
+    const id = (visitId = visit?.id ?? newId());
+    const edits = visit ? [] : startVisit(context, id, entries, readingsIn(now));
+    for (const entry of entries) {
+      const made = enterStep(context, id, entry, now.taken[entry.step.key]);
       if (made[0]) recordIds = { ...recordIds, [entry.step.key]: made[0].id };
       edits.push(...made);
     }
+    if (!past) return edits;
+    return withPicked(isEntryOwed ? [...edits, enteredAfterwards(context, past)] : edits, [past.startedAt]);
+  }
+
+  /** The place is stored with the values that led to it, so a kill never leaves one without the other. */
+  async function store() {
+    const now = state.getState();
+    const { unsaved, stepKey, field, tempUnit, drafts } = now;
+    const before = recordIds;
+    const edits = editsFor(now);
+    const place = { visitId, touchedAt: movedAt, stepKey, field, tempUnit, drafts, recordIds };
     try {
       await database.write(async (tx) => {
         if (edits.length > 0) await records.saveWithin(tx, edits);
-        await memory.write(tx.db, { touchedAt: movedAt, stepKey, field, tempUnit, drafts, recordIds });
+        await memory.write(tx.db, place);
       });
-      state.setState((now) => ({ unsaved: now.unsaved.filter((entry) => !unsaved.includes(entry)), failure: null }));
+      isEntryOwed &&= edits.length === 0;
+      state.setState((then) => ({ unsaved: then.unsaved.filter((entry) => !unsaved.includes(entry)), failure: null }));
     } catch (error) {
       recordIds = before;
       if (!(error instanceof AppError)) reportError(error);
@@ -83,59 +87,66 @@ export async function openVisit({ clock, database, records, newId, reportError }
     }
   }
 
-  /** A point deleted while its value waited would refuse the whole save. */
-  function latestOfEachStep(entries: VisitEntry[]) {
-    const { chambers, points } = visited.log;
-    const exists = ({ step }: VisitEntry) =>
-      step.kind === "point"
-        ? points.some(({ id }) => id === step.point.id)
-        : !step.chamber || chambers.some(({ id }) => id === step.chamber?.id);
-    return new Map(entries.filter(exists).map((entry) => [entry.step.key, entry])).values();
-  }
-
   const inTurn = pLimit(1);
   let finished = false;
   const storeInTurn = () => inTurn(() => (finished ? undefined : store()));
-  function move(change: (now: VisitState) => Partial<VisitState>) {
-    if (state.getState().failure) return;
-    // The screen can be left open overnight.
-    if (!isSameVisit(movedAt, clock.now(), job.timeZone)) {
-      recordIds = {};
-      state.setState({ taken: {} });
-    }
-    movedAt = clock.now();
-    state.setState(change);
+  const isUntouched = () => Object.keys({ ...recordIds, ...state.getState().drafts }).length === 0;
+  const isOver = () => !past && hasLapsed(visit, movedAt, clock.now(), visited.log.job.timeZone);
+
+  /** The screen can be left open overnight. Says whether a new visit began. */
+  function restartIfOver() {
+    if (!isOver() || isUntouched() || state.getState().unsaved.length > 0) return false;
+    [visit, visitId, recordIds, movedAt] = [undefined, null, {}, clock.now()];
+    state.setState({ ...openingState(visited), restarted: true });
     void storeInTurn();
+    return true;
   }
+
+  /** A key that finds its visit over is dropped: it was meant for a step that is no longer on screen. */
+  function press(change: (now: VisitState) => Partial<VisitState>) {
+    if (state.getState().failure || restartIfOver()) return;
+    movedAt = clock.now();
+    state.setState((now) => ({ question: null, ...change(now) }));
+  }
+  function move(change: Parameters<typeof press>[0]) {
+    press(change);
+    if (!state.getState().failure) void storeInTurn();
+  }
+  const takenAt = () => past?.startedAt ?? toInstant(clock.now());
 
   return {
     state,
-    type: (key: string) => state.setState((now) => (now.failure ? now : typeKey(now, key))),
-    focus: (field: number) => state.setState({ field, problem: null }),
+    restartIfOver,
+    type: (key: string) => press((now) => typeKey(now, key)),
+    focus: (field: number) => press(() => ({ field, problem: null })),
     switchUnit: () => move(({ tempUnit }) => ({ tempUnit: tempUnit === "C" ? "F" : "C", problem: null })),
-    next: () => move((now) => pressNext(now, toInstant(clock.now()))),
-    skip: () => move(leaveStep),
+    next: () => move((now) => pressNext(now, takenAt(), visited.log)),
+    answerYes: () => move((now) => answerYes(now, takenAt())),
+    skip() {
+      if (state.getState().justSkipped) return;
+      move((now) => ({ ...pressSkip(now), justSkipped: true }));
+      clock.schedule(doubleTapMs, () => state.setState({ justSkipped: false }));
+    },
     back: () => move((now) => goToStep(now, previousStep(now)?.key ?? now.stepKey)),
     goTo: (stepKey: string | null) => move((now) => goToStep(now, stepKey)),
     /** Resolves once everything entered so far has been tried. */
     flush: storeInTurn,
 
     follow(next: Visited) {
-      const replanned = (["chambers", "points", "equipment"] as const).some(
-        (list) => next.log[list] !== visited.log[list],
-      );
+      const { log } = next;
+      const replanned = (["chambers", "points", "equipment"] as const).some((list) => log[list] !== visited.log[list]);
       visited = next;
-      if (replanned) state.setState((now) => followPlan(now, planVisit(next.log)));
+      if (replanned) state.setState((now) => followPlan(now, planVisit(log, past?.startedAt), log));
     },
 
-    /** A locked job takes no Activity entry, but its visit can still be ended. */
+    /** A locked job takes no edit, but its visit can still be left. */
     async finish(canEdit: boolean) {
       await storeInTurn();
-      const { failure, taken } = state.getState();
-      if (failure) throw new AppError("conflict", failure);
-      const made = Object.values(taken).flatMap((reading) => reading ?? []);
+      const now = state.getState();
+      if (now.failure) throw new AppError("conflict", now.failure);
+      const made = canEdit && !past && !isOver() ? readingsIn(now) : [];
       await database.write(async (tx) => {
-        if (canEdit && made.length > 0) await records.saveWithin(tx, [visitFinished(editContext(), made)]);
+        if (made.length > 0) await records.saveWithin(tx, finishVisit(editContext(), visit, made));
         await memory.clear(tx.db);
       });
       finished = true;
@@ -145,8 +156,7 @@ export async function openVisit({ clock, database, records, newId, reportError }
     async close() {
       await storeInTurn();
       unsubscribe();
-      const untouched = Object.keys({ ...recordIds, ...state.getState().drafts }).length === 0;
-      if (untouched) await database.write(({ db }) => memory.clear(db));
+      if (isUntouched()) await database.write(({ db }) => memory.clear(db));
     },
   };
 }

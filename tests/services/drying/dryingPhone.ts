@@ -31,7 +31,7 @@ export function dryingPhones() {
       clock,
       log,
       visited: async () => ({ log: await log(), company }),
-      openVisit: async () => openVisit(device.workspace, { log: await log(), company }),
+      openVisit: async (pastId) => openVisit(device.workspace, { log: await log(), company }, pastId),
       /** Saves what `build(context, log)` gives, and returns the log after it. */
       async save(build) {
         const context = { log: await log(), company, now: clock.now(), newId: device.workspace.newId };
