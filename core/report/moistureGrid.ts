@@ -36,7 +36,12 @@ function stateCell({ point, state, drySince }: PointStatus, job: JobCalendar) {
 }
 
 /** A long job's visits continue in further tables of about equal width. The last one ends with each point's state. */
-export function moistureGrids(chamberNumber: number, statuses: readonly PointStatus[], visits: readonly LoggedVisit[], job: JobCalendar) {
+export function moistureGrids(
+  chamberNumber: number,
+  statuses: readonly PointStatus[],
+  visits: readonly LoggedVisit[],
+  job: JobCalendar,
+) {
   const { timeZone } = job;
   const read = gridColumns(visits, statuses);
   const tableCount = Math.ceil(read.length / mostVisitsAcross);
@@ -53,7 +58,11 @@ export function moistureGrids(chamberNumber: number, statuses: readonly PointSta
     const rows = statuses.map((status) => {
       const { name, material, retiredReason, dryGoal, dryStandard, scale } = status.point;
       return [
-        [markup`<b>${typed(name)}</b>`, subline(typed(material)), subline(status.state === "removed" && retiredReason && ["Removed: ", typed(retiredReason)])],
+        [
+          markup`<b>${typed(name)}</b>`,
+          subline(typed(material)),
+          subline(status.state === "removed" && retiredReason && ["Removed: ", typed(retiredReason)]),
+        ],
         [formatMoisture(dryGoal, scale), subline(dryStandard !== null && `Dry standard ${dryStandard}`)],
         ...span.map(({ byPoint }) => visitCell(status, byPoint.get(status.point.id), timeZone)),
         ...(last ? [stateCell(status, job)] : []),

@@ -73,7 +73,7 @@ test("paper and units follow the company", () => {
   const records = [chamber, sampleRecord("airReading", { chamberId: chamber.id })];
   const imperial = { company: { tempUnit: "F", lengthUnit: "ft" } };
   expect(render(records, imperial).paper).toEqual({ width: 612, height: 792 });
-  expect(textOf(records, imperial)).toMatch(/215\.3 ft².* Basement 68\.0 50\.0 50\.8 48\.7 /);
+  expect(textOf(records, imperial)).toMatch(/215\.3 ft².* 4:00 PM 68\.0 50\.0 50\.8 48\.7 /);
   expect(textOf(records, imperial)).not.toContain("g/kg");
   expect(render(records).paper).toEqual({ width: 595, height: 842 });
   expect(textOf(records)).toMatch(/20 m².*g\/kg.* Basement 20\.0 50\.0 50\.8 7\.3 9\.3 /);
@@ -110,10 +110,27 @@ test("a chart places readings by their time, and gives each scale its own axis",
   expect([levels(wall), levels(concrete)].map(String)).toEqual(["0,20,40", "0,400,800"]);
 });
 
+test("two visits in a day have a column each, their own air, and their outlets by identifier", () => {
+  const unit = sampleRecord("equipment", { chamberId: chamber.id, label: "DH-7" });
+  const visits = [0, 7].flatMap((hours) => {
+    const visit = sampleRecord("visit", { startedAt: hoursOn(hours), note: hours ? "Back <again>" : "" });
+    const air = { chamberId: chamber.id, visitId: visit.id, takenAt: visit.startedAt };
+    const outlet = { ...air, place: "outlet", unitId: unit.id, tempC: 35, rhPct: 20 };
+    const readings = [sampleRecord("airReading", air), sampleRecord("airReading", outlet)];
+    return [visit, reading(41 - 3 * hours, hours, { visitId: visit.id }), ...readings];
+  });
+  const text = textOf([chamber, point, unit, ...visits]);
+  expect(text).toContain("Mon Jan 4 4:00 PM Mon Jan 4 11:00 PM Status");
+  expect(text).toContain("41 4:00 PM 20 11:00 PM Wet");
+  expect(text).toMatch(/Chamber 1 air .* 4:00 PM 20.0 50.0 .* 11:00 PM 20.0 50.0 /);
+  expect(text).toContain("11:00 PM owner@example.com Back &lt;again&gt; 1 2");
+  expect(text).toMatch(/Visit of 11:00 PM 11:00 PM Dehumidifier outlet DH-7 · Basement 35.0 20.0 48.9 7.0 8.7 2.0/);
+});
+
 test("the air log has the air of a point's reading, even half of it, and no dew point for dry air", () => {
   const text = textOf([chamber, point, reading(30, 0, { tempC: 21 }), reading(30, 24, { tempC: 20, rhPct: 0 })]);
-  expect(text).toContain("Basement 21.0 – – – – Tue");
-  expect(text).toContain("Basement 20.0 0.0 0.0 0.0 – ");
+  expect(text).toContain("4:00 PM 21.0 – – – – Tue");
+  expect(text).toContain("4:00 PM 20.0 0.0 0.0 0.0 – ");
 });
 
 describe("equipment", () => {

@@ -75,7 +75,11 @@ function VisitForm({ log, navigation, route: { params } }: ScreenProps<"VisitFor
           {...{ control, job }}
           name="startedAt"
           label="Started"
-          hint={visit ? `Moves with it: ${countTaken(takenIn(visit))}.` : "The report will say that it was entered afterwards."}
+          hint={
+            visit
+              ? `Moves with it: ${countTaken(takenIn(visit))}.`
+              : "The report will say that it was entered afterwards."
+          }
         />
         <TextField control={control} name="note" label="Note" hint="It is printed in the report." optional multiline />
       </Card>

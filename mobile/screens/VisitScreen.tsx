@@ -85,7 +85,11 @@ function RunningVisit({ log, navigation, visit }: Props & { visit: VisitRun }) {
         message={failure}
         action={{ label: "Try again", onPress: () => void visit.flush() }}
       />
-      <Notice strip tone="progress" message={state.restarted ? "This is a new visit. The last one was left for too long." : null} />
+      <Notice
+        strip
+        tone="progress"
+        message={state.restarted ? "This is a new visit. The last one was left for too long." : null}
+      />
       <PreviousStep state={state} onPress={visit.back} />
       <Notice strip tone="attention" message={finish.error} />
       {step ? (

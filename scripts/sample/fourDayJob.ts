@@ -39,15 +39,17 @@ const chambers = [
     name: "Basement",
     squareFeet: 420,
     points: [
-      ["North wall", "Drywall", 15, [58, 54], { retired: true }],
+      ["North wall", "Drywall", 15, [58, 54], { retiredReason: "Cut out to 2 ft" }],
       ["Sill plate", "Pine framing", 16, [33, 26, 16, 13]],
       ["Slab by the stairs", "Concrete", 180, [410, 305, 220, 165], { scale: "REF" }],
     ],
     air: ["64 82", "76 55", "80 39", "81 31"],
+    outlet: ["82 30", "92 20", "95 16", "95 14"],
   },
 ];
 const elsewhere = { outside: ["48 66", "52 61", "45 70", "50 58"], unaffected: ["70 44", "70 43", "71 41", "70 41"] };
 const arrivalHours = [15, 10, 10, 9];
+const visitNotes = { 1: "The client had switched off the basement's air mover overnight." };
 
 const photos = [
   [0, 0, "wetKitchen", "Standing water and the tide line on arrival", "arrival"],
@@ -60,11 +62,22 @@ const photos = [
 
 function addVisits({ jobId, add, at }, chamberIds) {
   const visitTime = (day, minute) => at(day, arrivalHours[day], minute);
+  const visitIds = arrivalHours.map((_, day) =>
+    add("visit", { jobId, startedAt: visitTime(day, 2), endedAt: visitTime(day, 58), note: visitNotes[day] ?? "" }),
+  );
   const addAir = (figures, place, chamberId, minute) =>
     figures.forEach((text, day) => {
       const [tempF, rhPct] = text.split(" ").map(Number);
       const takenAt = visitTime(day, minute);
-      add("airReading", { jobId, chamberId, place, tempC: toCelsius(tempF, "F"), rhPct, takenAt });
+      add("airReading", {
+        jobId,
+        visitId: visitIds[day],
+        chamberId,
+        place,
+        tempC: toCelsius(tempF, "F"),
+        rhPct,
+        takenAt,
+      });
     });
 
   addAir(elsewhere.outside, "outside", null, 2);
@@ -74,11 +87,11 @@ function addVisits({ jobId, add, at }, chamberIds) {
     const minute = 10 + 20 * index;
     addAir(air, "chamber", chamberId, minute);
     addAir(outlet, "outlet", chamberId, 55);
-    points.forEach(([name, material, dryGoal, values, { retired, ...rest } = {}], order) => {
-      const retiredAt = retired ? visitTime(values.length - 1, 75) : null;
+    points.forEach(([name, material, dryGoal, values, rest = {}], order) => {
+      const retiredAt = rest.retiredReason ? visitTime(values.length - 1, 75) : null;
       const pointId = add("readingPoint", { chamberId, name, material, dryGoal, scale: "WME", retiredAt, ...rest });
       values.forEach((value, day) =>
-        add("reading", { pointId, value, takenAt: visitTime(day, minute + 3 + 2 * order) }),
+        add("reading", { pointId, visitId: visitIds[day], value, takenAt: visitTime(day, minute + 3 + 2 * order) }),
       );
     });
   });

@@ -44,12 +44,15 @@ test("a visit walks the air and the points, takes a slip back, and ends with the
   await keypadKey(page, "Next").click();
   await expect(page.getByText("Type the value, or tap Skip")).toBeVisible();
   await enterOnKeypad(page, 41);
+  await expect(page.getByText("41 after 12?")).toBeVisible();
+  await reviewScreen(page, "visit-query");
+  await button(page, "Keep 41").click();
   await button(page, "Previous: North wall. Saved 41 % WME").click();
   await page.keyboard.type("14");
   await expect(button(page, "Moisture: 14")).toContainText("Dry");
   await reviewScreen(page, "visit-point");
   await page.keyboard.press("Enter");
-  await keypadKey(page, "Skip").click();
+  await keypadKey(page, "Skip").dblclick();
   await enterOnKeypad(page, 22.5, 21, 40);
   await button(page, "All steps").click();
   await reviewScreen(page, "visit-steps");
@@ -73,8 +76,8 @@ test("a visit walks the air and the points, takes a slip back, and ends with the
 test("a killed app resumes its visit where it was, with no network", async ({ server, owner, page }) => {
   const { pointIds } = await startVisit({ server, owner, page });
   await cutApi(page);
-  await enterOnKeypad(page, 20, 50, 35, 10, 31);
-  await expect(button(page, "Saved 31")).toBeVisible();
+  await enterOnKeypad(page, 20, 50, 35, 10, 21);
+  await expect(button(page, "Saved 21")).toBeVisible();
 
   await restartApp(page);
   await expect(page.getByText("2 of 3 dry · 1 unit running")).toBeVisible();
@@ -114,8 +117,8 @@ test("a lock that arrives during a visit stops the keypad and keeps what was ent
   await page.clock.install();
   const { jobId, pointIds } = await startVisit({ server, owner, page });
   await customerFor(server, owner).unlock(jobId);
-  await enterOnKeypad(page, 20, 50, 35, 10, 31);
-  await expect.poll(() => valuesOfVisit(server, owner, pointIds)).toEqual([[31], [], []]);
+  await enterOnKeypad(page, 20, 50, 35, 10, 21);
+  await expect.poll(() => valuesOfVisit(server, owner, pointIds)).toEqual([[21], [], []]);
 
   await page.clock.fastForward(20 * dayMs);
   await page.clock.fastForward(9 * dayMs);

@@ -1,14 +1,9 @@
 // A job ready for its daily visit, and a technician who makes that visit in the browser, counting every tap.
-import { sampleJobChanges } from "./sampleJob";
-import { seedChanges } from "./seedRecords";
+import { seedJob } from "./sampleJob";
 
-/** Points in three chambers, with a dehumidifier running in the first. */
-export async function seedVisitJob(server, account, shape = {}) {
-  const { changes, ...ids } = sampleJobChanges({ chambers: 3, points: 20, ...shape });
-  const kept = ({ entity, fields }) => entity !== "equipment" || fields.chamberId === ids.chamberIds[0];
-  await seedChanges(server, account, changes.filter(kept));
-  return ids;
-}
+/** Points in three chambers, with a dehumidifier running in each. */
+export const seedVisitJob = (server, account, shape = {}) =>
+  seedJob(server, account, { chambers: 3, points: 20, ...shape });
 
 export const keypadKey = (page, name) =>
   page.getByRole("group", { name: "Keypad" }).getByRole("button", { name, exact: true });

@@ -1,9 +1,12 @@
 // The signed-in app with the phone's components and native stack, on real SQLite and with no server.
 import { randomUUID } from "node:crypto";
+import { visitsOf } from "@restoration/core/drying/visits";
 import { AppError } from "@restoration/core/protocol/errors";
+import { assembleJobLog } from "@restoration/core/records/jobLog";
 import { sampleRecord, sampleUserId } from "@restoration/core/testing/sampleRecords";
 import { captureException } from "@sentry/react-native";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { AppState } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ConfirmProvider } from "@/components/shared/ConfirmDialog";
 import { WorkspaceContext } from "@/hooks/useWorkspace";
@@ -47,6 +50,7 @@ async function openApp(records = []) {
       </ConfirmProvider>
     </SafeAreaProvider>,
   );
+  return workspace;
 }
 
 // Caches and clocks leave timers behind that would keep jest waiting.
@@ -83,3 +87,32 @@ test("the list's day number moves on at midnight", async () => {
   while (Date.now() < Date.parse("2026-03-04T00:00:00Z")) await act(() => jest.advanceTimersByTimeAsync(5_000));
   expect(screen.getByText("Day 3 · 1 unit running")).toBeOnTheScreen();
 });
+
+test("an app suspended overnight in the middle of a visit wakes to a fresh one", async () => {
+  jest.setSystemTime(new Date("2026-03-03T21:00:00Z"));
+  const job = sampleRecord("job", { timeZone: "UTC", status: "open" });
+  const chamber = sampleRecord("chamber");
+  const { records } = await openApp([job, chamber, sampleRecord("readingPoint", { chamberId: chamber.id })]);
+  const enter = async (...figures) => {
+    for (const figure of figures) for (const key of [...String(figure), "Next"]) await press("button", key);
+  };
+  await press("button", /Sample Client/);
+  await press("button", "Start visit");
+  await enter(20, 50, 41, 19);
+  await expectText("Saved 41 % WME");
+
+  // No timer runs while it is suspended.
+  jest.setSystemTime(new Date("2026-03-04T08:00:00Z"));
+  await act(async () =>
+    AppState.addEventListener.mock.calls.forEach(([name, hear]) => name === "change" && hear("active")),
+  );
+  await expectText(/This is a new visit/);
+  expect(screen.getByRole("button", { name: /^Temperature: empty.*typing/ })).toBeOnTheScreen();
+  await enter(22, 45, 20);
+  await expectText("Saved 20 % WME");
+
+  expect(visitsOf(assembleJobLog(await records.ofJob(job.id)))).toMatchObject([
+    { day: "2026-03-03", readings: [{ value: 41 }], airReadings: [{ tempC: 20, rhPct: 50 }] },
+    { day: "2026-03-04", readings: [{ value: 20 }], airReadings: [{ tempC: 22, rhPct: 45 }] },
+  ]);
+}, 180_000);

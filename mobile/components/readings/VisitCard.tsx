@@ -3,21 +3,19 @@ import { useNavigation } from "@react-navigation/native";
 import { formatWeekday } from "@restoration/core/drying/calendar";
 import { formatVisitHours, type LoggedVisit } from "@restoration/core/drying/visits";
 import type { Job } from "@restoration/core/records/job";
-import { authorName } from "@restoration/core/records/labels";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { Card } from "@/components/shared/Card";
 import { ListRow } from "@/components/shared/ListRow";
 import { space } from "@/constants/theme";
-import { useMembers } from "@/hooks/useMembers";
+import { useMemberName } from "@/hooks/useMembers";
 import { takenIn } from "@/services/drying/visitCorrections";
 import { countTaken } from "@/services/drying/visitEdits";
 
 export const VisitCard = memo(function VisitCard(props: { visit: LoggedVisit; job: Job; canEdit: boolean }) {
   const { visit, job, canEdit } = props;
   const navigation = useNavigation();
-  const members = useMembers();
-  const who = visit.who.map((userId) => authorName(members, userId)).join(", ");
+  const who = visit.who.map(useMemberName()).join(", ");
   return (
     <Card style={styles.card}>
       <ListRow

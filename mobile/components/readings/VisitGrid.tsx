@@ -82,8 +82,19 @@ function VisitColumn({ visit, byPoint, statuses, job, canEdit }: GridColumn & Om
         const isDry = meetsGoal(values.at(-1) ?? Infinity, point);
         const spoken = values.length === 0 ? "not read" : `${values.join(", then ")}, ${isDry ? "dry" : "wet"}`;
         return (
-          <View key={point.id} accessible role="img" aria-label={`${point.name}, ${day}, ${time}: ${spoken}`} style={[styles.cell, styles.value]}>
-            <AppText variant={values.length > 1 ? "caption" : "strong"} color={isDry ? "progress" : "text"} {...fitted} numberOfLines={2}>
+          <View
+            key={point.id}
+            accessible
+            role="img"
+            aria-label={`${point.name}, ${day}, ${time}: ${spoken}`}
+            style={[styles.cell, styles.value]}
+          >
+            <AppText
+              variant={values.length > 1 ? "caption" : "strong"}
+              color={isDry ? "progress" : "text"}
+              {...fitted}
+              numberOfLines={2}
+            >
               {values.join(", ") || "–"}
             </AppText>
             {isDry && <Check size={space.lg} color={colors.progress} />}
@@ -94,7 +105,12 @@ function VisitColumn({ visit, byPoint, statuses, job, canEdit }: GridColumn & Om
   );
 }
 
-const row = { height: rowHeight, justifyContent: "center", borderBottomWidth: 1, borderColor: colors.neutralTint } as const;
+const row = {
+  height: rowHeight,
+  justifyContent: "center",
+  borderBottomWidth: 1,
+  borderColor: colors.neutralTint,
+} as const;
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row", gap: 0, marginBottom: space.md, paddingVertical: space.xs },

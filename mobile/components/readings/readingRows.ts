@@ -25,25 +25,27 @@ const visitHeading = ({ day, record, startedAt }: LoggedVisit, job: Job) =>
 function listRows(log: JobLog) {
   const { job, chambers, points } = log;
   const pointsByChamber = groupBy(points, ({ chamberId }) => chamberId);
-  return visitsOf(log).reverse().flatMap((visit) => {
-    const byPoint = groupBy(visit.readings, ({ pointId }) => pointId);
-    return chambers.flatMap(({ id, name }): ReadingsRow[] => {
-      const read = (pointsByChamber.get(id) ?? []).flatMap((point) =>
-        (byPoint.get(point.id) ?? []).map((reading) => ({ reading, point })),
-      );
-      if (read.length === 0) return [];
-      return [
-        { kind: "heading", key: visit.id + id, title: name, detail: visitHeading(visit, job) },
-        ...read.map((row, index): ReadingsRow => ({
-          kind: "reading",
-          key: row.reading.id,
-          ...row,
-          first: index === 0,
-          last: index === read.length - 1,
-        })),
-      ];
+  return visitsOf(log)
+    .reverse()
+    .flatMap((visit) => {
+      const byPoint = groupBy(visit.readings, ({ pointId }) => pointId);
+      return chambers.flatMap(({ id, name }): ReadingsRow[] => {
+        const read = (pointsByChamber.get(id) ?? []).flatMap((point) =>
+          (byPoint.get(point.id) ?? []).map((reading) => ({ reading, point })),
+        );
+        if (read.length === 0) return [];
+        return [
+          { kind: "heading", key: visit.id + id, title: name, detail: visitHeading(visit, job) },
+          ...read.map((row, index): ReadingsRow => ({
+            kind: "reading",
+            key: row.reading.id,
+            ...row,
+            first: index === 0,
+            last: index === read.length - 1,
+          })),
+        ];
+      });
     });
-  });
 }
 
 function chamberRows(log: JobLog, rowsOf: (statuses: PointStatus[], chamberId: string) => ReadingsRow[]) {

@@ -35,7 +35,8 @@ export function StepView({ log, state, step, onFocus, onYes }: Props) {
   useEffect(() => {
     if (state.problem ?? question) haptics.failed();
   }, [state.problem, question]);
-  const problem = state.leftPlan === "deleted" ? "This was deleted during the visit. Tap Next to go on." : state.problem;
+  const problem =
+    state.leftPlan === "deleted" ? "This was deleted during the visit. Tap Next to go on." : state.problem;
 
   return (
     <ScrollView
@@ -45,7 +46,9 @@ export function StepView({ log, state, step, onFocus, onYes }: Props) {
     >
       <View aria-live="polite">
         <AppText variant="label" color="textSecondary" numberOfLines={1}>
-          {[stepPlace(step), step.kind === "point" && step.point.material, state.leftPlan === "removed" && "Removed"].filter(Boolean).join(" · ")}
+          {[stepPlace(step), step.kind === "point" && step.point.material, state.leftPlan === "removed" && "Removed"]
+            .filter(Boolean)
+            .join(" · ")}
         </AppText>
         <AppText role="heading" variant={roomy && stepTitle(step).length <= 20 ? "display" : "title"} numberOfLines={2}>
           {stepTitle(step)}
@@ -66,7 +69,11 @@ export function StepView({ log, state, step, onFocus, onYes }: Props) {
           />
         ))}
       </Row>
-      <Notice tone="attention" message={question?.message ?? problem} action={question ? { label: question.yes, onPress: onYes } : undefined} />
+      <Notice
+        tone="attention"
+        message={question?.message ?? problem}
+        action={question ? { label: question.yes, onPress: onYes } : undefined}
+      />
       <FigureStrip figures={stepFigures(log, state, step)} />
       {roomy && (
         <AppText variant="detail" color="textSecondary" numberOfLines={1} style={styles.following}>

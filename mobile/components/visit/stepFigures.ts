@@ -27,7 +27,10 @@ export function stepFigures(log: JobLog, state: VisitState, step: VisitStep): Fi
   const [tempC = null, rhPct = null] = fieldsOf(state, step).map(({ value }) => value);
   const chamberId = step.chamber?.id ?? null;
   const last = log.airReadings.findLast(
-    (air) => airStepKey(air.place, air.chamberId, air.unitId) === step.key && air.id !== ownId && air.takenAt <= (state.past ?? air.takenAt),
+    (air) =>
+      airStepKey(air.place, air.chamberId, air.unitId) === step.key &&
+      air.id !== ownId &&
+      air.takenAt <= (state.past ?? air.takenAt),
   );
   const gpp = gppOf({ tempC, rhPct });
   const ownAir = Object.values(state.taken).filter((taken) => taken?.entity === "airReading");

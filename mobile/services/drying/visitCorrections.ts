@@ -48,6 +48,10 @@ export function deleteVisit(context: EditContext, visit: LoggedVisit): Edit[] {
   const figures = taken.map((each) => `${describeTaken(context, each)}.`);
   return [
     ...[...taken, ...(visit.record ? [visit.record] : [])].map(({ entity, id }): Edit => ({ entity, id, fields })),
-    correctionEntry(context, "visit", [`${visitTitle(context, visit)} deleted, with ${countTaken(taken)}.`, ...figures].join(" ")),
+    correctionEntry(
+      context,
+      "visit",
+      [`${visitTitle(context, visit)} deleted, with ${countTaken(taken)}.`, ...figures].join(" "),
+    ),
   ];
 }

@@ -10,7 +10,16 @@ import type { RecordStore } from "../records/RecordStore";
 import { enteredAfterwards, enterStep, finishVisit, isStanding, startVisit, type Visited } from "./visitEdits";
 import { hasLapsed, visitMemory, visitUnderWay } from "./visitMemory";
 import { openingState } from "./visitOpening";
-import { answerYes, followPlan, goToStep, pressNext, pressSkip, previousStep, typeKey, type VisitState } from "./visitState";
+import {
+  answerYes,
+  followPlan,
+  goToStep,
+  pressNext,
+  pressSkip,
+  previousStep,
+  typeKey,
+  type VisitState,
+} from "./visitState";
 
 type Dependencies = Pick<ServiceBase, "clock" | "database" | "newId" | "reportError"> & { records: RecordStore };
 

@@ -117,7 +117,8 @@ function leaveStep(state: VisitState): Partial<VisitState> {
 /** The point's reading before this visit's. */
 export const lastReading = ({ taken, past }: VisitState, { readings }: JobLog, pointId: string) =>
   readings.findLast(
-    (reading) => reading.pointId === pointId && reading.id !== taken[pointId]?.id && reading.takenAt <= (past ?? reading.takenAt),
+    (reading) =>
+      reading.pointId === pointId && reading.id !== taken[pointId]?.id && reading.takenAt <= (past ?? reading.takenAt),
   );
 
 function enterValues(state: VisitState, step: VisitStep, takenAt: string): Partial<VisitState> {

@@ -69,7 +69,11 @@ test("values typed faster than they are stored all reach the server, in °C", as
     chamberId: null,
   });
   expect(visitsOf(log)).toMatchObject([
-    { record: { endedAt: expect.any(String), visitedBy: log.job.createdBy }, readings: { length: 3 }, airReadings: { length: 4 } },
+    {
+      record: { endedAt: expect.any(String), visitedBy: log.job.createdBy },
+      readings: { length: 3 },
+      airReadings: { length: 4 },
+    },
   ]);
   expect(log.activities.map(({ text }) => text).sort()).toEqual([
     "Visit finished: 3 moisture readings, 4 air readings",
@@ -180,20 +184,26 @@ test("a visit that passes midnight is one visit", async () => {
   setClock(phone, "2026-03-05T00:05");
   enter(visit, 95, 20, 31, 32);
   await visit.finish(true);
-  expect(columnsIn(await phone.log())).toEqual([["2026-03-04", 31, 32]].map((column) => expect.arrayContaining(column)));
+  expect(columnsIn(await phone.log())).toEqual([expect.arrayContaining(["2026-03-04", 31, 32])]);
   expect(airLog(await phone.log())).toMatchObject([{ entries: [{}, { grainDepression: expect.closeTo(1.96, 1) }] }]);
 });
 
 test("41 at 09:30 with no Done, then 20 at 17:00, are two visits", async () => {
   const phone = await openPhone({ points: 1, days: 0 });
-  for (const [time, value] of [["09:30", 41], ["17:00", 20]]) {
+  for (const [time, value] of [
+    ["09:30", 41],
+    ["17:00", 20],
+  ]) {
     setClock(phone, `2026-03-04T${time}`);
     const visit = await phone.openVisit();
     visit.goTo((await phone.log()).points[0].id);
     enter(visit, value);
     await visit.close();
   }
-  expect(columnsIn(await phone.log())).toEqual([["2026-03-04", 41], ["2026-03-04", 20]]);
+  expect(columnsIn(await phone.log())).toEqual([
+    ["2026-03-04", 41],
+    ["2026-03-04", 20],
+  ]);
   expect(correctionsIn(await phone.log())).toEqual([]);
 });
 
@@ -211,14 +221,24 @@ test("a temperature left on screen overnight is not paired with the morning's hu
 
 test("a visit that 1.0.0 began at an outlet goes on there, and keeps its readings", async () => {
   const phone = await openPhone({ points: 1, days: 0 });
-  const { job, chambers: [{ id: chamberId }] } = await phone.log();
+  const {
+    job,
+    chambers: [{ id: chamberId }],
+  } = await phone.log();
   const takenAt = new Date(Date.now() - 60_000).toISOString();
   const { airReadings } = await phone.save(({ newId }) => [
     { entity: "airReading", id: newId(), fields: { jobId: job.id, chamberId, tempC: 20, rhPct: 50, takenAt } },
   ]);
   const stepKey = `outlet ${chamberId}`;
   const recordIds = { [`chamber ${chamberId}`]: airReadings[0].id };
-  const remembered = { touchedAt: Date.now(), stepKey, field: 1, tempUnit: "F", recordIds, drafts: { [stepKey]: ["95", null] } };
+  const remembered = {
+    touchedAt: Date.now(),
+    stepKey,
+    field: 1,
+    tempUnit: "F",
+    recordIds,
+    drafts: { [stepKey]: ["95", null] },
+  };
   await phone.device.workspace.database.write(({ db }) => visitMemory(job.id).write(db, remembered));
 
   const visit = await phone.openVisit();
@@ -229,24 +249,34 @@ test("a visit that 1.0.0 began at an outlet goes on there, and keeps its reading
   ]);
 });
 
-test.each(["removedAt", "deletedAt"])("an outlet is saved though its dehumidifier gets a %s meanwhile", async (field) => {
-  const phone = await openPhone({ points: 1, days: 1 });
-  const visit = await phone.openVisit();
-  enter(visit, 68, 50, 95);
-  await phone.save(({ now }, { equipment: [{ id }] }) => [
-    { entity: "equipment", id, fields: { [field]: new Date(now).toISOString() } },
-  ]);
-  visit.follow(await phone.visited());
-  enter(visit, 20);
-  await visit.flush();
-  expect((await phone.log()).airReadings.find(({ place }) => place === "outlet")).toMatchObject({ tempC: 35, rhPct: 20 });
-  expect(nameOf(stepOf(visit))).toBe("North wall");
-});
+test.each(["removedAt", "deletedAt"])(
+  "an outlet is saved though its dehumidifier gets a %s meanwhile",
+  async (field) => {
+    const phone = await openPhone({ points: 1, days: 1 });
+    const visit = await phone.openVisit();
+    enter(visit, 68, 50, 95);
+    await phone.save(({ now }, { equipment: [{ id }] }) => [
+      { entity: "equipment", id, fields: { [field]: new Date(now).toISOString() } },
+    ]);
+    visit.follow(await phone.visited());
+    enter(visit, 20);
+    await visit.flush();
+    expect((await phone.log()).airReadings.find(({ place }) => place === "outlet")).toMatchObject({
+      tempC: 35,
+      rhPct: 20,
+    });
+    expect(nameOf(stepOf(visit))).toBe("North wall");
+  },
+);
 
 test("two dehumidifiers in a chamber each get an outlet reading", async () => {
   const phone = await openPhone({ points: 1, days: 0 });
   await phone.save(({ newId, now }, { chambers: [{ id: chamberId }] }) => [
-    { entity: "equipment", id: newId(), fields: { chamberId, type: "dehumidifier", label: "DH-9", placedAt: new Date(now).toISOString() } },
+    {
+      entity: "equipment",
+      id: newId(),
+      fields: { chamberId, type: "dehumidifier", label: "DH-9", placedAt: new Date(now).toISOString() },
+    },
   ]);
   const visit = await phone.openVisit();
   enter(visit, 68, 50, 95, 20, 104, 10);
@@ -280,12 +310,19 @@ test("a value far from the last is queried: Next does not keep it, typing replac
   enter(visit, 18, 81);
   visit.answerYes();
   await visit.flush();
-  expect(valuesIn(await phone.log())).toEqual([[12, 18], [13, 81]]);
+  expect(valuesIn(await phone.log())).toEqual([
+    [12, 18],
+    [13, 81],
+  ]);
 });
 
 test("a past visit is entered, then re-dated, each with one correction, and its times stay as picked", async () => {
   const phone = await openPhone({ points: 2, days: 0 });
-  const [id, startedAt, moved] = [phone.device.workspace.newId(), "2026-03-04T15:30:00.000Z", "2026-03-02T14:00:00.000Z"];
+  const [id, startedAt, moved] = [
+    phone.device.workspace.newId(),
+    "2026-03-04T15:30:00.000Z",
+    "2026-03-02T14:00:00.000Z",
+  ];
   await phone.save((context) => addPastVisit(context, id, { startedAt, note: "From paper" }));
   phone.clock.aheadMs = -10 * 60_000;
   const visit = await phone.openVisit(id);
@@ -300,7 +337,9 @@ test("a past visit is entered, then re-dated, each with one correction, and its 
   await phone.device.workspace.sync.runToEnd();
   const log = await phone.log();
   const atMoved = { takenAt: moved };
-  expect(visitsOf(log)).toMatchObject([{ id, startedAt: moved, note: "From paper", readings: [atMoved, atMoved], airReadings: [atMoved] }]);
+  expect(visitsOf(log)).toMatchObject([
+    { id, startedAt: moved, note: "From paper", readings: [atMoved, atMoved], airReadings: [atMoved] },
+  ]);
   expect(correctionsIn(log).slice(1)).toEqual([
     "Visit of Mar 4, 2026, 9:30 AM re-dated to Mar 2, 2026, 8:00 AM, with 2 moisture readings, 1 air reading",
   ]);
@@ -327,12 +366,16 @@ test("deleting a visit notes each figure that goes with it, and spares a reading
   await phone.device.workspace.sync.runToEnd();
   const log = await phone.log();
   expect([log.visits, valuesIn(log)]).toEqual([[], [[], [32], []]]);
-  expect(correctionsIn(log)).toEqual([expect.stringMatching(/deleted, with 1 moisture reading.*North wall in Kitchen: 31 % WME/)]);
+  expect(correctionsIn(log)).toEqual([
+    expect.stringMatching(/deleted, with 1 moisture reading.*North wall in Kitchen: 31 % WME/),
+  ]);
 });
 
 test("deleting the air that came with moisture readings keeps their values", async () => {
   const phone = await openPhone({ points: 2, days: 1 });
-  const log = await phone.save((context, { readings }) => correctReadingAir(context, readings[0], { tempC: null, rhPct: null }));
+  const log = await phone.save((context, { readings }) =>
+    correctReadingAir(context, readings[0], { tempC: null, rhPct: null }),
+  );
   expect([airLog(log), valuesIn(log), correctionsIn(log).length]).toEqual([[], [[12], [13]], 1]);
 });
 
@@ -345,10 +388,10 @@ test("a failed save stops the keypad and keeps the values until they are stored"
   await visit.flush();
   enter(visit, 33);
   expect(visit.state.getState()).toMatchObject({
-    failure: expect.stringContaining("not saved"),
+    failure: expect.stringContaining("storage is full"),
     unsaved: { length: 2 },
   });
-  await expect(visit.finish(true)).rejects.toThrow("not saved");
+  await expect(visit.finish(true)).rejects.toThrow("storage is full");
 
   phone.device.beforeStatement = () => {};
   await visit.flush();
