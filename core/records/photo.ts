@@ -13,6 +13,7 @@ export const photoEntity = defineEntity({
   writable: {
     jobId: recordId,
     chamberId: recordId.nullable(),
+    roomId: recordId.nullable(),
     pointId: recordId.nullable(),
     stage: photoStage.nullable(),
     caption: captionText,
@@ -24,6 +25,7 @@ export const photoEntity = defineEntity({
   },
   defaults: {
     chamberId: null,
+    roomId: null,
     pointId: null,
     stage: null,
     takenBy: null,
@@ -38,7 +40,7 @@ export const photoEntity = defineEntity({
     takenBy: recordId.nullable(),
   },
   parents: { jobId: "job" },
-  links: { chamberId: "chamber", pointId: "readingPoint" },
+  links: { chamberId: "chamber", roomId: "room", pointId: "readingPoint" },
   list: { name: "photos", by: "takenAt" },
   times: { takenAt: "stamped" },
   freeText: ["caption"],
@@ -49,6 +51,7 @@ export const photoEntity = defineEntity({
   wording: {
     caption: "Caption",
     chamberId: "Chamber",
+    roomId: "Room",
     pointId: "Point",
     stage: ["Stage", (stage) => photoStageLabels[stage]],
     inReport: "In the report",

@@ -1,4 +1,5 @@
 // A photo's stage and place. A field on which several photos differ starts with nothing chosen.
+import { pointLabel, pointsInOrder, roomOf } from "@restoration/core/drying/points";
 import type { JobLog } from "@restoration/core/records/jobLog";
 import { photoStageLabels } from "@restoration/core/records/labels";
 import { photoEntity, photoStage } from "@restoration/core/records/photo";
@@ -9,17 +10,23 @@ import type { z } from "zod";
 import { Button } from "@/components/shared/Button";
 import { ChoiceField } from "@/components/shared/ChoiceField";
 
-export const filingSchema = photoEntity.fields.pick({ stage: true, chamberId: true, pointId: true }).partial();
+export const filingSchema = photoEntity.fields
+  .pick({ stage: true, chamberId: true, roomId: true, pointId: true })
+  .partial();
 
 const stages = photoStage.options.map((value) => ({ value, label: photoStageLabels[value] }));
-const optionsOf = (records: { id: string; name: string }[]) =>
-  records.map(({ id, name }) => ({ value: id, label: name }));
+const optionOf = ({ id, name }: { id: string; name: string }) => ({ value: id, label: name });
 
 export function FilingFields({ log }: { log: JobLog }) {
   const { control, setValue } = useFormContext<z.infer<typeof filingSchema>>();
-  const { chamberId, pointId } = useWatch({ control });
+  const { chamberId, roomId, pointId } = useWatch({ control });
   const [showsPoints, setShowsPoints] = useState(Boolean(pointId));
-  const points = log.points.filter((point) => point.chamberId === chamberId);
+  const rooms = log.rooms.filter((room) => room.chamberId === chamberId);
+  const points = pointsInOrder(log).filter(
+    (point) => point.chamberId === chamberId && (!roomId || (roomOf(log, point)?.id ?? roomId) === roomId),
+  );
+  const clear = (...names: ("roomId" | "pointId")[]) =>
+    names.forEach((name) => setValue(name, null, { shouldDirty: true }));
   const chips = { control, variant: "chips" } as const;
 
   return (
@@ -29,13 +36,29 @@ export function FilingFields({ log }: { log: JobLog }) {
           {...chips}
           name="chamberId"
           label="Chamber"
-          options={[{ value: null, label: "No chamber" }, ...optionsOf(log.chambers)]}
-          onChosen={(chosen) => chosen !== chamberId && setValue("pointId", null, { shouldDirty: true })}
+          options={[{ value: null, label: "No chamber" }, ...log.chambers.map(optionOf)]}
+          onChosen={(chosen) => chosen !== chamberId && clear("roomId", "pointId")}
+        />
+      )}
+      {rooms.length > 0 && (
+        <ChoiceField
+          {...chips}
+          optional
+          name="roomId"
+          label="Room"
+          options={rooms.map(optionOf)}
+          onChosen={() => clear("pointId")}
         />
       )}
       {points.length > 0 &&
         (showsPoints ? (
-          <ChoiceField {...chips} optional name="pointId" label="Point" options={optionsOf(points)} />
+          <ChoiceField
+            {...chips}
+            optional
+            name="pointId"
+            label="Point"
+            options={points.map((point) => ({ value: point.id, label: pointLabel(log, point) }))}
+          />
         ) : (
           <Button compact variant="link" icon={MapPin} label="Choose a point" onPress={() => setShowsPoints(true)} />
         ))}
