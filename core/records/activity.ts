@@ -10,6 +10,8 @@ const entryKind = z.enum(["created", "photo", "reading", "equipment", "note", "r
 export const entryTopics = {
   created: "created",
   job: "created",
+  status: "created",
+  zone: "created",
   clock: "created",
   form: "created",
   photo: "photo",
@@ -46,14 +48,20 @@ export const activityEntity = defineEntity({
     /** For a report's entry. */
     edition: editionSchema.nullable(),
   },
-  defaults: { topic: null, mark: null, heldChanges: [], edition: null },
-  owned: { userId: recordId },
+  defaults: { topic: null, mark: null, heldChanges: [], edition: null, estimatedTimes: [] },
+  owned: {
+    userId: recordId,
+    /** Times that the server could only guess. The entry is deleted once a person has confirmed them. */
+    estimatedTimes: z.array(z.object({ id: recordId, field: z.string(), at: instant })),
+  },
   parents: { jobId: "job" },
   list: { name: "activities", by: "at" },
   times: { at: "stamped" },
   author: "userId",
   staysInJob: ({ kind }) => kind === "created" || kind === "report" || kind === "unlock",
-  passesLock: ({ kind }) => kind === "report",
+  freeText: ["text"],
+  // A locked job can be archived.
+  passesLock: ({ kind, topic, mark }) => kind === "report" || (kind === "created" && topic === "status" && !mark),
   wording: { text: "Note" },
 });
 
@@ -62,10 +70,13 @@ export type Activity = z.infer<typeof activityEntity.record>;
 /** An entry that the app wrote about other work, as against a note. */
 export const isAutomatic = (entity: string, { kind = "note" }: Fields) => entity === "activity" && kind !== "note";
 
+/** One that a person wrote, and may change. */
+export const isNote = ({ kind, mark }: Activity) => kind === "note" && (mark === null || mark === "internal");
+
 export function topicOf({ kind, topic, text }: Pick<Activity, "kind" | "topic" | "text">): EntryTopic {
   if (topic !== null && Object.hasOwn(entryTopics, topic)) return topic as EntryTopic;
   // Version 1 stored no topic, and filed points and visits under readings.
   if (kind !== "reading") return kind;
   if (text.startsWith("Visit ")) return "visit";
-  return /^Point | changed: /.test(text) ? "point" : kind;
+  return /^Point (added|retired|back in use|deleted): | changed: /.test(text) ? "point" : kind;
 }

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { formatDay } from "../drying/calendar";
+import { formatDay, zoneName } from "../drying/calendar";
 import { defineEntity, touchesOnly } from "./defineEntity";
 import { dayRuleWording, equipmentDayRule } from "./equipmentRules";
 import { calendarDate, captionText, instant, nameText, notesText, recordId, timeZoneName } from "./fields";
@@ -87,6 +87,7 @@ export const jobEntity = defineEntity({
     jobNumber: "Job number",
     firstContactAt: "First contact",
     arrivedAt: "Arrival",
+    timeZone: ["Time zone", zoneName],
     insurer: "Insurer",
     claimNumber: "Claim number",
     policyNumber: "Policy number",

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { formatDateTime, formatShortDateTime, type JobCalendar } from "../drying/calendar";
 import { defineEntity, touchesOnly } from "./defineEntity";
 import { captionText, instant, recordId, sha256Hex } from "./fields";
 import { photoStageLabels } from "./labels";
@@ -18,12 +19,15 @@ export const photoEntity = defineEntity({
     stage: photoStage.nullable(),
     caption: captionText,
     takenAt: instant,
+    /** It came with no believable capture time, so `takenAt` is when it was added. */
+    undated: z.boolean(),
     width: z.int().positive(),
     height: z.int().positive(),
     sha256: sha256Hex.nullable(),
     inReport: z.boolean(),
   },
   defaults: {
+    undated: false,
     chamberId: null,
     roomId: null,
     pointId: null,
@@ -59,3 +63,8 @@ export const photoEntity = defineEntity({
 });
 
 export type Photo = z.infer<typeof photoEntity.record>;
+
+export function photoTime({ takenAt, undated }: Photo, job: JobCalendar, length: "full" | "short" = "full") {
+  const time = length === "full" ? formatDateTime(takenAt, job.timeZone) : formatShortDateTime(takenAt, job);
+  return undated ? `Added ${time}` : time;
+}

@@ -1,18 +1,31 @@
 // What people wrote and corrected, and how to read the report.
 import { dayOf, formatDay, formatTime } from "../drying/calendar";
+import { openEstimates } from "../drying/estimatedTimes";
+import type { Activity } from "../records/activity";
+import { correctionsIn } from "../records/claimChanges";
 import { authorName, disclaimer } from "../records/labels";
-import { markup, typed } from "./markup";
+import { markup, typed, type Content } from "./markup";
 import { facts, sectionHeading, subline, table } from "./parts";
 import type { ReportData } from "./reportData";
 
-export function activitySection({ log: { activities, job }, members }: ReportData) {
-  const rows = activities
-    .filter(({ kind, mark }) => mark === "correction" || (kind === "note" && mark === null))
-    .map(({ at, userId, mark, text }) => [
-      [formatDay(dayOf(at, job.timeZone)), subline(formatTime(at, job.timeZone))],
-      [mark ? markup`<b>Correction</b>` : "Note", subline(typed(authorName(members, userId)))],
-      markup`<p class="typed">${text}</p>`,
-    ]);
+export function activitySection({ log, members }: ReportData) {
+  const { activities, job } = log;
+  const corrections = correctionsIn(log);
+  const estimates = new Map(openEstimates(log).map((estimate) => [estimate.entry, estimate]));
+
+  function printed(entry: Activity): [what: Content, text: string] | undefined {
+    const estimate = estimates.get(entry);
+    if (estimate) return [markup`<b>Estimated times</b>`, `${entry.text}: ${estimate.work}, ${estimate.span}`];
+    if (corrections.has(entry)) return [markup`<b>Correction</b>`, entry.text];
+    return entry.kind === "note" && entry.mark === null ? ["Note", entry.text] : undefined;
+  }
+
+  const rows = activities.flatMap((entry) => {
+    const [what, text] = printed(entry) ?? [];
+    if (!what) return [];
+    const when = [formatDay(dayOf(entry.at, job.timeZone)), subline(formatTime(entry.at, job.timeZone))];
+    return [[when, [what, subline(typed(authorName(members, entry.userId)))], markup`<p class="typed">${text}</p>`]];
+  });
   if (rows.length === 0) return null;
   const columns = [{ head: "When", width: 14 }, { head: "What and who", width: 26 }, { head: "Entry" }];
   return markup`<section>${sectionHeading("Activity", "Notes and corrections")}${table(columns, [{ rows }])}</section>`;

@@ -1,7 +1,6 @@
 // The photos by place and stage, numbered, each whole and with its time and author.
-import { formatDateTime } from "../drying/calendar";
 import { authorName, countOf, photoStageLabels } from "../records/labels";
-import type { Photo } from "../records/photo";
+import { photoTime, type Photo } from "../records/photo";
 import { dotted, markup, typed } from "./markup";
 import { gallery, longSection, sectionHeading, subline } from "./parts";
 import { photoGroups, photoNumbers, placeName } from "./photoOrder";
@@ -21,7 +20,7 @@ export function photoSection({ log, members, pictures }: ReportData) {
     const author = takenBy && typed(authorName(members, takenBy));
     return markup`<figure><div class="frame ${wide && "wide"}">${picture ? markup`<img src="${picture}" alt="${caption}">` : gap}</div>
       <figcaption><p class="typed"><b>${title}</b>  ${typed(caption)}</p>
-        ${subline(dotted(formatDateTime(photo.takenAt, log.job.timeZone), typed(placeName(log, photo)), author))}</figcaption></figure>`;
+        ${subline(dotted(photoTime(photo, log.job), typed(placeName(log, photo)), author))}</figcaption></figure>`;
   };
 
   const groups = photoGroups(log)

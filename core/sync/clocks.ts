@@ -10,7 +10,7 @@ export interface ClockReading {
 }
 
 /** A request may take this long to arrive, so a phone that seems no further behind is taken to be right. */
-const slowestRequestMs = 30_000;
+export const slowestRequestMs = 30_000;
 /** Records saved together are stamped a millisecond apart, and so run a little ahead of the clock. */
 export const allowedLeadMs = 2_000;
 
@@ -29,27 +29,6 @@ export function likelyOffset(deviceNow: number, last: ClockReading | undefined) 
   const isAfterLastSync = (offsetMs: number) => deviceNow + offsetMs >= last.serverTime - slowestRequestMs;
   const wasSetRight = last.offsetMs > dayMs && isAfterLastSync(0);
   return isAfterLastSync(last.offsetMs) && !wasSetRight ? last.offsetMs : 0;
-}
-
-/**
- * An edit was made between the phone's last sync before it and now. The offset of that sync is believed if it puts the
- * edit there, and otherwise this request's. If the clock jumped twice neither does, and the nearer end is taken, but
- * always after the phone's previous edit.
- */
-export function trueEditTime(
-  stampedAt: number,
-  last: ClockReading | undefined,
-  request: ClockReading,
-  previousEditAt: number,
-) {
-  const earliest = last ? Math.min(last.serverTime, request.serverTime) : 0;
-  const latest = request.serverTime + allowedLeadMs;
-  for (const { offsetMs } of last ? [last, request] : [request]) {
-    const time = stampedAt + offsetMs;
-    if (time >= Math.max(0, earliest - slowestRequestMs) && time <= latest) return time;
-  }
-  const nearerEnd = stampedAt + request.offsetMs > latest ? request.serverTime : earliest;
-  return Math.min(latest, Math.max(0, nearerEnd, previousEditAt + 1));
 }
 
 const timesOf = new Map(

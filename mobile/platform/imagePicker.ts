@@ -81,7 +81,14 @@ export async function reloadIfPickerLost() {
 export const imageSources: ImageSources = {
   mayUseCamera: async () => (await requestCameraPermissionsAsync()).granted,
 
-  takePhoto: () => imagesFrom(launchCameraAsync(options), "The camera gave no photo. Try again, or use the library."),
+  async takePhoto() {
+    const taken = await imagesFrom(
+      launchCameraAsync(options),
+      "The camera gave no photo. Try again, or use the library.",
+    );
+    // Some cameras write no time, but this photo's is known.
+    return taken.map((image) => ({ ...image, exifTime: image.exifTime ?? new Date().toISOString() }));
+  },
 
   pickFromLibrary: ({ many }) =>
     imagesFrom(

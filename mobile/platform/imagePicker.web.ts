@@ -1,5 +1,5 @@
 // A plain file chooser. The picker library's web build decodes every image at once, and one bad file fails them all.
-import { load } from "exifreader";
+import { readStatedTime } from "@/services/photos/readStatedTime";
 import type { PickedImage } from "@/services/uploads/ports";
 import type * as phone from "./imagePicker";
 
@@ -9,14 +9,8 @@ const headerBytes = 256 * 1024;
 async function describe(file: File): Promise<PickedImage> {
   const header = file.type === "image/jpeg" ? file.slice(0, headerBytes) : file;
   // Whether the file is an image at all is for its decoder to say.
-  const [read] = await Promise.allSettled([header.arrayBuffer().then((bytes) => load(bytes))]);
-  const tags = read.status === "fulfilled" ? read.value : undefined;
-  return {
-    uri: URL.createObjectURL(file),
-    name: file.name,
-    exifTime: tags?.DateTimeOriginal?.description,
-    exifOffset: tags?.OffsetTimeOriginal?.description,
-  };
+  const [read] = await Promise.allSettled([header.arrayBuffer().then(readStatedTime)]);
+  return { uri: URL.createObjectURL(file), name: file.name, ...(read.status === "fulfilled" && read.value) };
 }
 
 async function choose(settings: Partial<Pick<HTMLInputElement, "multiple" | "capture">>) {

@@ -1,3 +1,4 @@
+import { correctionsIn } from "@restoration/core/records/claimChanges";
 import Clock from "lucide-react-native/icons/clock";
 import { useCallback, useMemo, useState } from "react";
 import { NoteSheet } from "@/components/activity/NoteSheet";
@@ -11,10 +12,12 @@ import { useJobAccess } from "@/hooks/useJobAccess";
 import { useOpenJob } from "@/hooks/useJobLog";
 
 export function ActivityScreen() {
-  const { job, activities } = useOpenJob();
-  const { canEdit, lockReason } = useJobAccess(job);
+  const { job, activities, reports } = useOpenJob();
+  const { canEdit } = useJobAccess(job);
   const padding = useListPadding();
-  const [writing, setWriting] = useState(false);
+  const [writing, setWriting] = useState<{ noteId?: string }>();
+  const editNote = useCallback((noteId: string) => setWriting({ noteId }), []);
+  const corrections = useMemo(() => correctionsIn({ activities, reports }), [activities, reports]);
   const [unfolded, setUnfolded] = useState<ReadonlySet<string>>(new Set());
   const rows = useMemo(() => timelineRows(activities, job.timeZone, unfolded), [activities, job.timeZone, unfolded]);
   const toggle = useCallback(
@@ -24,7 +27,7 @@ export function ActivityScreen() {
   );
 
   return (
-    <Page scroll={false} floating={<AddButton label="Add note" disabled={!canEdit} onPress={() => setWriting(true)} />}>
+    <Page scroll={false} floating={<AddButton label="Add note" disabled={!canEdit} onPress={() => setWriting({})} />}>
       <List
         data={rows}
         keyExtractor={(row) => row.key}
@@ -32,9 +35,11 @@ export function ActivityScreen() {
         renderItem={({ item, index }) => (
           <TimelineItem
             row={item}
-            timeZone={job.timeZone}
+            job={job}
+            isCorrection={item.type === "entry" && corrections.has(item.activity)}
             endsDay={(rows[index + 1]?.type ?? "day") === "day"}
             onToggle={toggle}
+            onEditNote={canEdit ? editNote : undefined}
           />
         )}
         maintainVisibleContentPosition={{ disabled: true }}
@@ -48,7 +53,7 @@ export function ActivityScreen() {
           />
         }
       />
-      {writing && <NoteSheet blockedReason={lockReason} onClose={() => setWriting(false)} />}
+      {writing && <NoteSheet {...writing} onClose={() => setWriting(undefined)} />}
     </Page>
   );
 }

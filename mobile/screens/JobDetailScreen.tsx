@@ -1,5 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
+import { EstimateBanner } from "@/components/activity/EstimateBanner";
 import { LockBanner } from "@/components/billing/LockBanner";
 import { DisclaimerBanner } from "@/components/jobs/DisclaimerBanner";
 import { Header } from "@/components/shared/Header";
@@ -36,6 +37,7 @@ export function JobDetailScreen({ navigation, route }: ScreenProps<"JobDetail">)
       }
     >
       {log && <LockBanner job={log.job} />}
+      {log && <EstimateBanner log={log} />}
       <DisclaimerBanner />
       {log ? (
         <OpenJobContext key={jobId} value={log}>

@@ -1,3 +1,4 @@
+import { phoneTimeZone } from "@restoration/core/drying/calendar";
 import type { JobLog } from "@restoration/core/records/jobLog";
 import { LockBanner } from "@/components/billing/LockBanner";
 import { JobForm } from "@/components/jobs/JobForm";
@@ -27,8 +28,7 @@ function NewJob({ navigation }: Pick<Props, "navigation">) {
       onBack={navigation.goBack}
       onSave={async (details) => {
         const jobId = newId();
-        const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-        await save((context) => addJob(context, { ...details, timeZone }, jobId));
+        await save((context) => addJob(context, details, jobId, details.timeZone !== phoneTimeZone()));
         // The list starts afresh underneath, so that no other tab or search hides the new job on the way back.
         navigation.reset({
           index: 1,

@@ -3,6 +3,7 @@ import Pencil from "lucide-react-native/icons/pencil";
 import { JobEnding } from "@/components/jobs/JobEnding";
 import { JobFacts } from "@/components/jobs/JobFacts";
 import { statusOptions } from "@/components/jobs/jobLooks";
+import { ZoneOffer } from "@/components/jobs/ZoneOffer";
 import { DryingSummary } from "@/components/progress/DryingSummary";
 import { Button } from "@/components/shared/Button";
 import { Card } from "@/components/shared/Card";
@@ -30,6 +31,7 @@ export function OverviewScreen({ navigation }: JobTabProps<"Overview">) {
 
   return (
     <Page>
+      {!locked && <ZoneOffer log={log} />}
       <DryingSummary log={log} />
       <Card title="Status">
         <Notice

@@ -1,6 +1,5 @@
-import { formatDateTime } from "@restoration/core/drying/calendar";
 import type { JobLog } from "@restoration/core/records/jobLog";
-import type { Photo } from "@restoration/core/records/photo";
+import { photoTime, type Photo } from "@restoration/core/records/photo";
 import { photoGroups, photoNumbers } from "@restoration/core/report/photoOrder";
 import ImageOff from "lucide-react-native/icons/image-off";
 import Trash from "lucide-react-native/icons/trash";
@@ -8,6 +7,7 @@ import { useMemo, useState } from "react";
 import { PhotoDetailsSheet } from "@/components/photos/PhotoDetailsSheet";
 import { PhotoFacts } from "@/components/photos/PhotoFacts";
 import { PhotoStage } from "@/components/photos/PhotoStage";
+import { PhotoTime } from "@/components/photos/PhotoTime";
 import { useConfirm } from "@/components/shared/ConfirmDialog";
 import { EmptyMessage } from "@/components/shared/EmptyMessage";
 import { Header } from "@/components/shared/Header";
@@ -67,7 +67,7 @@ function Viewer({ log, navigation, route }: ScreenProps<"PhotoViewer"> & { log: 
       header={
         <Header
           title={numbers.has(photoId) ? `Photo ${numbers.get(photoId)} of ${numbers.size}` : "Photo"}
-          subtitle={formatDateTime(photo.takenAt, job.timeZone)}
+          subtitle={photoTime(photo, job)}
           onBack={navigation.goBack}
           actions={<IconButton onDark icon={Trash} label="Delete photo" disabled={!canEdit} onPress={remove.run} />}
         />
@@ -75,6 +75,7 @@ function Viewer({ log, navigation, route }: ScreenProps<"PhotoViewer"> & { log: 
       footer={<PhotoFacts photo={photo} log={log} canEdit={canEdit} onEdit={() => setEdited(photo)} />}
     >
       <Notice strip tone={remove.error ? "attention" : "neutral"} message={remove.error ?? lockReason} />
+      <PhotoTime {...{ log, photo }} />
       <PhotoStage photo={photo} hasPrevious={index > 0} hasNext={index < ordered.length - 1} onStep={step} />
     </Page>
   );

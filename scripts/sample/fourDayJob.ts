@@ -132,6 +132,7 @@ export async function fourDayJob(now = Date.now()) {
   note(at(0, 15), "Job created", { kind: "created" });
   note(at(1, 11, 15), "The basement's north wall is not drying. The client agreed to cutting it out to 2 ft.");
   note(at(2, 10, 40), "Sill plate: reading changed from 61 to 16 % WME", { kind: "reading", mark: "correction" });
+  note(at(2, 14), "The client prefers texts to calls. Bring the long ladder.", { mark: "internal" });
   note(at(3, 10, 20), "Final walk-through with the client. All equipment removed.");
   return job;
 }

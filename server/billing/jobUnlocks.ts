@@ -35,6 +35,7 @@ function entry({ context, userId }: BillingContext, job: Job, text: string): Act
     topic: null,
     heldChanges: [],
     edition: null,
+    estimatedTimes: [],
     mark: null,
     text,
     userId,

@@ -1,25 +1,17 @@
 // When two people write one free-text field unaware of each other, the text that loses goes to the job's Activity.
-import { createHash } from "node:crypto";
-import type { Activity } from "@restoration/core/records/activity";
 import type { Fields } from "@restoration/core/records/defineEntity";
 import { jobIdOf, kindOf } from "@restoration/core/records/entities";
-import { toInstant } from "@restoration/core/records/fields";
 import { limits } from "@restoration/core/records/limits";
 import { hasSeen, isLater, versionOf, type Row } from "@restoration/core/sync/fieldVersions";
 import type { Judging } from "./judging";
 import type { ReadChange } from "./readChanges";
+import { entryId, serverEntry } from "./serverEntry";
 
 interface Loser {
   field: string;
   text: unknown;
   by: string;
   userId?: string;
-}
-
-/** Made from the collision, so that judging it again after a restore adds no second entry. */
-function entryId(recordId: string, collision: string) {
-  const hex = createHash("sha256").update(recordId).update(collision).digest("hex");
-  return hex.replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, "$1-$2-8$3-8$4-$5");
 }
 
 /** "Cause: ", "Caption (photo): ". The job's own notes need no introduction. */
@@ -31,29 +23,20 @@ function prefixFor(record: Row, field: string) {
   return field === "notes" ? "" : `${label}: `;
 }
 
-function keep({ unit, author, now }: Judging, winner: Row & Fields, loser: Loser, collision: string) {
+function keep(judging: Judging, winner: Row & Fields, loser: Loser, collision: string) {
+  const { unit, author, now } = judging;
   const { field, text, by, userId = author.userId } = loser;
   const jobId = jobIdOf(winner);
   if (!jobId || typeof text !== "string" || String(winner[field] ?? "").includes(text)) return;
   const prefix = prefixFor(winner, field);
-  const at = toInstant(now);
-  const entry: Activity = {
-    entity: "activity",
+  const entry = serverEntry(judging, {
     id: entryId(winner.id, prefix + collision),
-    companyId: winner.companyId,
-    createdAt: at,
-    updatedAt: at,
-    deletedAt: null,
     jobId,
     kind: "note",
-    topic: null,
-    heldChanges: [],
-    edition: null,
     mark: "replacedNotes",
-    at,
     text: prefix.length + text.length > limits.notesCharacters ? text : prefix + text,
     userId,
-  };
+  });
   unit.put(entry);
   unit.noteArrival(entry.id, by, now);
 }

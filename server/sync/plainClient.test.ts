@@ -31,7 +31,7 @@ test.each([
   const { outcomes } = await sync(server, owner, [
     edit(job, { status: "drying" }, at(leadMs + 100)),
     edit(job, { cause: "From a clock that is right" }, at(50)),
-    edit(job, { insurer: "From before" }, at(-1)),
+    edit(job, { insurer: "From before" }, at(-10)),
   ]);
   expect(outcomes).toEqual(["applied", "applied", "superseded"]);
 });

@@ -2,8 +2,10 @@
 import { randomUUID } from "node:crypto";
 import { changeSchema, parseVersionedEntity, type Change, type SyncRequest } from "@restoration/core/protocol/sync";
 import { parseEdit, Refusal, refusalOfIssues } from "@restoration/core/records/applyEdit";
+import { changedFields } from "@restoration/core/records/changedFields";
 import { entities, type Edit, type EntityName } from "@restoration/core/records/entities";
-import { correctTimes, significantOffset, trueEditTime } from "@restoration/core/sync/clocks";
+import { correctTimes, significantOffset } from "@restoration/core/sync/clocks";
+import { trueEditTimes } from "@restoration/core/sync/editTimes";
 import type { IncomingVersion } from "@restoration/core/sync/fieldVersions";
 import { schemaVersion } from "@restoration/core/sync/schemaVersions";
 import { z } from "zod";
@@ -14,6 +16,8 @@ export interface ReadChange extends Pick<Change, "seen" | "describes"> {
   madeAt: number;
   /** The server's time at the device's last sync before the edit. */
   lastSyncAt?: number;
+  /** The fields whose times are only a guess, and the first change that shares the guess. */
+  guess?: { fields: string[]; firstChangeId: string };
   version: IncomingVersion;
 }
 
@@ -43,12 +47,16 @@ export function readChanges({ changes, deviceNow, deviceId }: SyncRequest, userI
   const requestClock = { serverTime: now, offsetMs: deviceNow ? significantOffset(now - Date.parse(deviceNow)) : 0 };
   // One user can have two devices, so a client that names none is known only for the length of its request.
   const by = deviceId ?? randomUUID();
-  let madeAt = 0;
+  const parsedChanges = changes.map((given) => quickChangeSchema.safeParse(given));
+  const wellFormed = parsedChanges.flatMap(({ data }) => data ?? []);
+  const stamps = wellFormed.map(({ updatedAt, clock }) => ({ stampedAt: Date.parse(updatedAt), clock }));
+  const times = trueEditTimes(stamps, requestClock);
+  let timesTaken = 0;
   let previous: ReadChange | undefined;
 
-  return changes.map((given): ReadChange | MalformedChange => {
-    const parsed = quickChangeSchema.safeParse(given);
-    if (!parsed.success) return { changeId: changeIdOf(given), refusal: refusalOfIssues(parsed.error.issues) };
+  return parsedChanges.map((parsed, index): ReadChange | MalformedChange => {
+    if (!parsed.success) return { changeId: changeIdOf(changes[index]), refusal: refusalOfIssues(parsed.error.issues) };
+    const { madeAt = now, guessedWith } = times[timesTaken++] ?? {};
     const { changeId, updatedAt, clock, sequence, seenRevision, seen, describes, picked } = parsed.data;
     const { entity, needs } = parseVersionedEntity(parsed.data.entity);
     if (needs > schemaVersion) {
@@ -62,14 +70,18 @@ export function readChanges({ changes, deviceNow, deviceId }: SyncRequest, userI
       return { changeId, refusal: new Refusal("invalid", "fields: None of them is one that a device may write") };
     }
 
-    const stampedAt = Date.parse(updatedAt);
-    madeAt = trueEditTime(stampedAt, clock, requestClock, madeAt);
+    const corrected = correctTimes({ ...edit, picked }, Date.parse(updatedAt), madeAt, now);
+    const firstGuessed = guessedWith === undefined ? undefined : wellFormed[guessedWith];
     previous = {
       changeId,
       seen,
       describes: describes ?? editBefore(edit, sequence, previous),
       lastSyncAt: clock?.serverTime,
-      edit: correctTimes({ ...edit, picked }, stampedAt, madeAt, now),
+      edit: corrected,
+      guess: firstGuessed && {
+        fields: Object.keys(changedFields<object>(edit.fields, corrected.fields)),
+        firstChangeId: firstGuessed.changeId,
+      },
       madeAt,
       version: { at: Math.min(madeAt, now), by, userId, sequence, seenRevision },
     };

@@ -13,6 +13,7 @@ import { judgeChange } from "./judgeChange";
 import { mayRecover, strandedEditOf } from "./judgeDeletion";
 import type { Judging, Verdict } from "./judging";
 import { genuineAmong } from "./lostCompanies";
+import { markGuessedTimes } from "./markGuessedTimes";
 import type { MalformedChange, ReadChange } from "./readChanges";
 import { readPage } from "./readPage";
 import { recoverRow } from "./recoverRow";
@@ -82,6 +83,10 @@ export async function takeChanges(
     genuine.filter((row) => row.entity === "job"),
   );
   const verdicts = judgeAll(judging, changes);
+  await markGuessedTimes(
+    judging,
+    changes.filter((change) => "edit" in change),
+  );
   const written = await unit.save();
 
   // Every record that the request named comes back with its verdict, however far behind the caller's paging is.

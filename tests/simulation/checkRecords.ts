@@ -16,8 +16,12 @@ async function checkPhonesAgree(phones, visible) {
   }
 }
 
-const isServers = ({ entity, kind, mark }) =>
-  entity === "company" || kindOf(entity).writtenBy === "server" || kind === "unlock" || mark === "replacedNotes";
+const isServers = ({ entity, kind, mark, estimatedTimes }) =>
+  estimatedTimes?.length > 0 ||
+  entity === "company" ||
+  kindOf(entity).writtenBy === "server" ||
+  kind === "unlock" ||
+  mark === "replacedNotes";
 
 function checkNothingInvented(history, visible) {
   for (const record of visible.values()) {

@@ -7,7 +7,8 @@ import { moveEquipment, placeEquipment, removeAllEquipment, removeEquipment } fr
 import { addPoint, changePoint, deletePoint, restorePoint, retirePoint } from "@/services/drying/pointEdits";
 import { addAirReading, addReading, correctReading, deleteReading } from "@/services/drying/readingEdits";
 import { openVisit } from "@/services/drying/visitRun";
-import { addJob, addNote } from "@/services/jobs/jobEdits";
+import { addJob } from "@/services/jobs/jobEdits";
+import { addNote } from "@/services/jobs/noteEdits";
 import { checkRecords } from "./checkRecords";
 import { canMake } from "./olderAppPart";
 

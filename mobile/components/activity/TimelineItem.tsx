@@ -1,6 +1,11 @@
-import { formatTime, formatFullDay } from "@restoration/core/drying/calendar";
-import { topicOf, type EntryTopic } from "@restoration/core/records/activity";
-import { countOf } from "@restoration/core/records/labels";
+import {
+  formatTime,
+  formatFullDay,
+  formatShortDateTime,
+  minuteMs,
+  type JobCalendar,
+} from "@restoration/core/drying/calendar";
+import { isNote, topicOf, type Activity, type EntryTopic } from "@restoration/core/records/activity";
 import type { LucideIcon } from "lucide-react-native";
 import Camera from "lucide-react-native/icons/camera";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
@@ -9,16 +14,19 @@ import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import Clock from "lucide-react-native/icons/clock";
 import Crosshair from "lucide-react-native/icons/crosshair";
 import Droplets from "lucide-react-native/icons/droplets";
+import EyeOff from "lucide-react-native/icons/eye-off";
 import Fan from "lucide-react-native/icons/fan";
 import FileText from "lucide-react-native/icons/file-text";
 import Flag from "lucide-react-native/icons/flag";
 import LockOpen from "lucide-react-native/icons/lock-open";
 import MessageSquareText from "lucide-react-native/icons/message-square-text";
 import Signature from "lucide-react-native/icons/signature";
+import Pencil from "lucide-react-native/icons/pencil";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/shared/AppText";
 import { Badge } from "@/components/shared/Badge";
+import { IconButton } from "@/components/shared/IconButton";
 import { IconCircle } from "@/components/shared/IconCircle";
 import { Row } from "@/components/shared/Row";
 import { Touchable } from "@/components/shared/Touchable";
@@ -28,6 +36,8 @@ import type { TimelineRow } from "./timelineRows";
 
 const topicIcons: Record<EntryTopic, LucideIcon> = {
   job: Flag,
+  status: Flag,
+  zone: Clock,
   clock: Clock,
   point: Crosshair,
   visit: ClipboardList,
@@ -40,23 +50,44 @@ const topicIcons: Record<EntryTopic, LucideIcon> = {
   report: FileText,
   unlock: LockOpen,
 };
-const markLabels = {
-  correction: "Correction",
-  claimChange: "Claim detail",
-  internal: "Internal",
-  replacedNotes: "Text replaced by a later edit",
-};
+const badges = {
+  correction: { label: "Correction", tone: "attention" },
+  replacedNotes: { label: "Text replaced by a later edit", tone: "attention" },
+  internal: { label: "Internal", icon: EyeOff, tone: "neutral" },
+  forReport: { label: "For the report", icon: FileText, tone: "progress" },
+} as const;
+
+function badgeOf(entry: Activity, isCorrection: boolean) {
+  if (isCorrection) return badges.correction;
+  if (entry.mark === "replacedNotes" || entry.mark === "internal") return badges[entry.mark];
+  return isNote(entry) ? badges.forReport : undefined;
+}
+
+/** An entry made long after the event says so. */
+const whenEntered = ({ at, createdAt }: Activity, job: JobCalendar) =>
+  Date.parse(createdAt) - Date.parse(at) > 15 * minuteMs && `entered ${formatShortDateTime(createdAt, job)}`;
+
 const dotSize = 32;
 
 interface Props {
   row: TimelineRow;
-  timeZone: string;
+  job: JobCalendar;
+  isCorrection: boolean;
   /** The line between dots stops at the end of a day. */
   endsDay: boolean;
   onToggle: (key: string) => void;
+  /** Left out while the job is locked. */
+  onEditNote?: (id: string) => void;
 }
 
-export const TimelineItem = memo(function TimelineItem({ row, timeZone, endsDay, onToggle }: Props) {
+export const TimelineItem = memo(function TimelineItem({
+  row,
+  job,
+  isCorrection,
+  endsDay,
+  onToggle,
+  onEditNote,
+}: Props) {
   const nameOf = useMemberName();
   if (row.type === "day") {
     return (
@@ -67,13 +98,14 @@ export const TimelineItem = memo(function TimelineItem({ row, timeZone, endsDay,
   }
 
   const entry = row.type === "run" ? row.newest : row.activity;
-  const { mark, text, at, userId } = entry;
+  const { text, at, userId } = entry;
+  const badge = badgeOf(entry, isCorrection);
   const topic = topicOf(entry);
-  const dot = <IconCircle icon={topicIcons[topic]} tone={mark ? "attention" : "progress"} size={dotSize} />;
-  const times = new Set([row.type === "run" ? row.oldest.at : at, at].map((time) => formatTime(time, timeZone)));
+  const dot = <IconCircle icon={topicIcons[topic]} tone={badge?.tone ?? "progress"} size={dotSize} />;
+  const times = new Set([row.type === "run" ? row.oldest.at : at, at].map((time) => formatTime(time, job.timeZone)));
   const whenAndWho = (
     <AppText variant="detail" color="textSecondary">
-      {[...times].join(" – ")} · {nameOf(userId)}
+      {[[...times].join(" – "), nameOf(userId), whenEntered(entry, job)].filter(Boolean).join(" · ")}
     </AppText>
   );
 
@@ -83,7 +115,7 @@ export const TimelineItem = memo(function TimelineItem({ row, timeZone, endsDay,
       <Touchable aria-expanded={row.unfolded} onPress={() => onToggle(row.key)}>
         <OnLine dot={dot} endsDay={endsDay}>
           <Row>
-            <AppText variant="strong">{countOf(row.count, topic)}</AppText>
+            <AppText variant="strong">{row.title}</AppText>
             <Chevron size={sizes.icon} color={colors.textSecondary} />
           </Row>
           {whenAndWho}
@@ -93,13 +125,24 @@ export const TimelineItem = memo(function TimelineItem({ row, timeZone, endsDay,
   }
   return (
     <OnLine dot={row.inRun ? <View style={styles.smallDot} /> : dot} endsDay={endsDay}>
-      {mark && (
-        <Row>
-          <Badge tone="attention" label={markLabels[mark]} />
-        </Row>
-      )}
-      <AppText selectable>{text}</AppText>
-      {whenAndWho}
+      <Row style={styles.entry}>
+        <View style={styles.told}>
+          {badge && (
+            <Row>
+              <Badge {...badge} />
+            </Row>
+          )}
+          <AppText selectable>{text}</AppText>
+          {whenAndWho}
+        </View>
+        {onEditNote && isNote(entry) && (
+          <IconButton
+            icon={Pencil}
+            label={`Edit note of ${formatShortDateTime(at, job)}`}
+            onPress={() => onEditNote(entry.id)}
+          />
+        )}
+      </Row>
     </OnLine>
   );
 });
@@ -118,6 +161,8 @@ function OnLine({ dot, endsDay, children }: { dot: ReactNode; endsDay: boolean; 
 
 const styles = StyleSheet.create({
   day: { paddingBottom: space.md },
+  entry: { alignItems: "flex-start" },
+  told: { flex: 1, gap: space.xxs },
   item: { flexDirection: "row", gap: space.md },
   rail: { width: dotSize, alignItems: "center" },
   line: { flex: 1, width: 2, backgroundColor: colors.line },

@@ -4,11 +4,11 @@ import { AppText } from "@/components/shared/AppText";
 import { Button } from "@/components/shared/Button";
 import { Row } from "@/components/shared/Row";
 import { colors, space } from "@/constants/theme";
-import { useDisclaimer } from "@/hooks/useDisclaimer";
+import { useDismissal } from "@/hooks/useDismissal";
 
 /** It does not scroll, so it is smaller than a Notice and grows less: its words could otherwise fill a small phone. */
 export function DisclaimerBanner() {
-  const { due, dismiss } = useDisclaimer();
+  const { due, dismiss } = useDismissal("disclaimerRead");
   if (!due) return null;
   return (
     <Row gap="md" style={styles.banner}>

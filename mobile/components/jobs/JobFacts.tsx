@@ -1,4 +1,4 @@
-import { formatDateTime, formatDay } from "@restoration/core/drying/calendar";
+import { formatDateTime, formatDay, zoneName } from "@restoration/core/drying/calendar";
 import type { Job } from "@restoration/core/records/job";
 import { categoryLabels, waterClassLabels } from "@restoration/core/records/labels";
 import { StyleSheet, View } from "react-native";
@@ -17,6 +17,7 @@ const factsOf = (job: Job) => ({
   "Client contact": job.clientContact,
   "Site address": job.address,
   "GPS position": job.lat !== null && job.lng !== null && positionText(job.lat, job.lng),
+  "Time zone": zoneName(job.timeZone),
   "Loss date": job.lossDate ? formatDay(job.lossDate) : notSet,
   "Loss category": job.category ? `${job.category} · ${categoryLabels[job.category]}` : notSet,
   "Water class": job.waterClass ? `${job.waterClass} · ${waterClassLabels[job.waterClass]}` : notSet,

@@ -15,6 +15,7 @@ import { statusOptions } from "./jobLooks";
 import { LossFields } from "./LossFields";
 import { PositionField } from "./PositionField";
 import { ResponseFields } from "./ResponseFields";
+import { TimeZoneField } from "./TimeZoneField";
 
 interface Props {
   /** Left out for a new job. Fields that have not been touched follow it as it syncs. */
@@ -73,6 +74,7 @@ export function JobForm({ job, onSave, onBack, blockedReason, banner, atClaim }:
         />
         <TextField control={control} name="address" label="Site address" autoCapitalize="words" autoCorrect={false} />
         <PositionField form={form} />
+        <TimeZoneField form={form} />
       </Card>
       <LossFields form={form} />
       <Card title="Work">
@@ -86,7 +88,7 @@ export function JobForm({ job, onSave, onBack, blockedReason, banner, atClaim }:
           multiline
           hint={
             startedFrom.notes === values.notes
-              ? undefined
+              ? "Printed on the report's first page. Put anything internal in a note under Activity."
               : "A colleague has just changed the notes. If you save, theirs are kept in Activity."
           }
         />

@@ -1,4 +1,3 @@
-import { phoneTimeZone } from "@restoration/core/drying/calendar";
 import { toInstant } from "@restoration/core/records/fields";
 import type { Job } from "@restoration/core/records/job";
 import { useWatch } from "react-hook-form";
@@ -10,8 +9,7 @@ import type { JobFormState } from "./jobFormValues";
 /** The company's own number for the job, and how soon it responded. */
 export function ResponseFields({ form: { control }, job }: { form: JobFormState; job?: Job }) {
   const now = useNow();
-  const lossDate = useWatch({ control, name: "lossDate" });
-  const timeZone = job?.timeZone ?? phoneTimeZone();
+  const [lossDate, timeZone] = useWatch({ control, name: ["lossDate", "timeZone"] });
   const time = { control, optional: true, job: { lossDate, timeZone, createdAt: job?.createdAt ?? toInstant(now) } };
   return (
     <>

@@ -1,6 +1,8 @@
+import { phoneTimeZone } from "@restoration/core/drying/calendar";
 import { jobEntity, type Job } from "@restoration/core/records/job";
 import { format } from "date-fns/format";
 import type { UseFormReturn } from "react-hook-form";
+import { z } from "zod";
 import { jobDetails, type JobDetails } from "@/services/jobs/jobEdits";
 
 export type JobFormState = UseFormReturn<JobDetails, unknown, JobDetails>;
@@ -9,6 +11,8 @@ export type JobFormState = UseFormReturn<JobDetails, unknown, JobDetails>;
 export const jobFormSchema = (job: Job | undefined, now: () => number) =>
   jobDetails
     .extend({
+      // An older phone may not know the name of the zone that the job already has.
+      timeZone: jobDetails.shape.timeZone.or(z.literal(job?.timeZone ?? "UTC")),
       lossDate: jobDetails.shape.lossDate
         .refine(
           (day) => day === null || day === job?.lossDate || day <= format(now(), "yyyy-MM-dd"),
@@ -31,6 +35,6 @@ export const jobFormSchema = (job: Job | undefined, now: () => number) =>
 const blankJob = { ...jobEntity.defaults, clientName: "", address: "" };
 
 export function jobFormValues(job: Job | undefined) {
-  const source: Partial<JobDetails> = job ?? blankJob;
+  const source: Partial<JobDetails> = job ?? { ...blankJob, timeZone: phoneTimeZone() };
   return Object.fromEntries(jobDetails.keyof().options.map((name) => [name, source[name]])) as JobDetails;
 }

@@ -1,7 +1,6 @@
-import { formatShortDateTime } from "@restoration/core/drying/calendar";
 import type { JobLog } from "@restoration/core/records/jobLog";
 import { countOf } from "@restoration/core/records/labels";
-import type { Photo } from "@restoration/core/records/photo";
+import { photoTime, type Photo } from "@restoration/core/records/photo";
 import { photoGroups } from "@restoration/core/report/photoOrder";
 import { useMemo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
@@ -67,7 +66,7 @@ export function PhotoGrid({ log, header, selection: { selected, select }, onOpen
         item.entity === "photo" ? (
           <PhotoCell
             photo={item}
-            time={formatShortDateTime(item.takenAt, job)}
+            time={photoTime(item, job, "short")}
             isSelected={selected?.has(item.id)}
             onOpen={onOpen}
             onSelect={select}

@@ -1,8 +1,7 @@
 // How many photos the report holds, and the page on which any of them is left out.
-import { formatShortDateTime } from "@restoration/core/drying/calendar";
 import type { JobLog } from "@restoration/core/records/jobLog";
 import { limits } from "@restoration/core/records/limits";
-import type { Photo } from "@restoration/core/records/photo";
+import { photoTime, type Photo } from "@restoration/core/records/photo";
 import { reportPhotos } from "@restoration/core/report/photoOrder";
 import Images from "lucide-react-native/icons/images";
 import { useState } from "react";
@@ -65,7 +64,7 @@ export function ReportPhotos({ log }: { log: JobLog }) {
               <PhotoChoice
                 photo={item}
                 title={item.caption || "No caption"}
-                detail={formatShortDateTime(item.takenAt, log.job)}
+                detail={photoTime(item, log.job, "short")}
                 onChange={choose}
               />
             )}

@@ -9,7 +9,7 @@ interface Props<Typed extends FieldValues, Valid> extends BoundFieldProps<Typed,
   job: Pick<Job, "timeZone" | "createdAt" | "lossDate">;
 }
 
-export const farDateQuestion = (label: string, day: string) => ({
+const farDateQuestion = (label: string, day: string) => ({
   title: `Is ${formatDay(day)} right?`,
   message: `“${label}” is far from this job's other dates. Check the month and the year.`,
   confirmLabel: "Keep this date",

@@ -3,9 +3,9 @@ import { changedFields, isEmpty } from "@restoration/core/records/changedFields"
 import type { Edit, FieldsOf } from "@restoration/core/records/entities";
 import { toInstant } from "@restoration/core/records/fields";
 import type { JobLog } from "@restoration/core/records/jobLog";
-import type { Photo } from "@restoration/core/records/photo";
+import { photoTime, type Photo } from "@restoration/core/records/photo";
 import { filingOf, type Filing } from "@restoration/core/report/photoOrder";
-import type { EditContext } from "../editContext";
+import { correctionEntry, type EditContext } from "../editContext";
 
 type PhotoDetails = Pick<FieldsOf<"photo">, "caption" | "inReport" | keyof Filing>;
 
@@ -30,6 +30,17 @@ export const refilePhotos = (log: JobLog, photos: readonly Photo[], wanted: Part
     const place = !isEmpty(moved) && { ...filed, ...moved };
     return stage === undefined && !place ? [] : changePhoto(photo.id, { ...place, stage });
   });
+
+/** The insurer is told that the time is a person's word, and not the camera's. */
+export function setPhotoTime(context: EditContext, photo: Photo, takenAt: string): Edit[] {
+  if (takenAt === photo.takenAt && !photo.undated) return [];
+  const fields = { takenAt, undated: false };
+  const [before, after] = [photo, { ...photo, ...fields }].map((each) => photoTime(each, context.log.job));
+  return [
+    { entity: "photo", id: photo.id, fields, picked: ["takenAt"] },
+    correctionEntry(context, "photo", `Photo's time set by hand to ${after}. It read: ${before}`),
+  ];
+}
 
 export const deletePhoto = ({ now }: Pick<EditContext, "now">, id: string): Edit[] => [
   { entity: "photo", id, fields: { deletedAt: toInstant(now) } },

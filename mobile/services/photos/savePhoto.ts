@@ -31,11 +31,11 @@ export async function savePhoto(
   }));
   const { bytes, width, height } = photo;
   const sha256 = await media.sha256(bytes);
-  const takenAt = captureTime(picked, job.timeZone, clock.now());
+  const fields = { jobId: job.id, ...captureTime(picked, job.timeZone, clock.now()), width, height, sha256 };
 
   const files = { [photoPath({ id, sha256 })]: bytes, [thumbnailPath({ id, sha256 })]: thumbnail.bytes };
   await uploads.keep(files, async (tx) => {
-    await records.saveWithin(tx, [{ entity: "photo", id, fields: { jobId: job.id, takenAt, width, height, sha256 } }]);
+    await records.saveWithin(tx, [{ entity: "photo", id, fields, picked: [] }]);
     await uploads.enqueue(tx, { kind: "photo", id, jobId: job.id, sha256, madeAt: toInstant(clock.now()) });
     await alongside(tx);
   });

@@ -1,4 +1,5 @@
 // Prints a new version of a job's report, and keeps it on the phone and in the upload queue with what it was built from.
+import { claimChangeIds } from "@restoration/core/records/claimChanges";
 import { toInstant } from "@restoration/core/records/fields";
 import { renderReport } from "@restoration/core/report/renderReport";
 import { changesSince, versionCode } from "@restoration/core/report/versionChanges";
@@ -63,7 +64,7 @@ export async function makeReport(dependencies: ReportDependencies, making: Makin
   const report = { id: edition.reportId, jobId: log.job.id, generatedAt: toInstant(generatedAt) };
   const entry = activityEntry(
     { now: clock.now(), newId },
-    { jobId: log.job.id, topic: "report", text: "Report generated", edition },
+    { jobId: log.job.id, topic: "report", text: "Report generated", edition, heldChanges: claimChangeIds(log) },
   );
   const sha256 = await reportFiles.keep({ ...report, bytes }, (tx) => records.saveWithin(tx, [entry]));
   return { ...report, sha256 };

@@ -62,7 +62,7 @@ export interface Images {
 export interface PickedImage {
   uri: string;
   name: string;
-  /** Its EXIF DateTimeOriginal and OffsetTimeOriginal, as written. */
+  /** Its DateTimeOriginal and OffsetTimeOriginal, as EXIF or XMP writes them. */
   exifTime?: string;
   exifOffset?: string;
 }

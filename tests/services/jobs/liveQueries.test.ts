@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { assembleJobLog } from "@restoration/core/records/jobLog";
 import { expect, onTestFinished, test, vi } from "vitest";
-import { addNote, deleteJob, setJobStatus } from "@/services/jobs/jobEdits";
+import { deleteJob, setJobStatus } from "@/services/jobs/jobEdits";
+import { addNote } from "@/services/jobs/noteEdits";
 import { LiveQuery } from "@/services/live/LiveQuery";
 import { companyQuery, jobListQuery, jobLogQuery, progressQuery } from "@/services/live/queries";
 import { openLocalJobs } from "./testing/localJobs";

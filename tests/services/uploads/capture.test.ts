@@ -4,6 +4,8 @@ import { eventually, plainImage, samplePdf } from "@restoration/server/media/tes
 import sharp from "sharp";
 import { expect, it, vi } from "vitest";
 import { captureTime } from "@/services/photos/captureTime";
+import { readStatedTime } from "@/services/photos/readStatedTime";
+import { xmpPacket } from "../../support/xmp";
 import { withPhotoCompany } from "./photoCompany";
 
 const company = withPhotoCompany();
@@ -32,12 +34,39 @@ it("resizes to 2048 px, never enlarges, and leaves one Activity entry for the ba
 it.each([
   ["2026-07-04 in the job's zone", "2026:07:04 10:30:00", undefined, "2026-07-04T15:30:00.000Z"],
   ["a stated offset", "2026:01:04 10:30:00", "+02:00", "2026-01-04T08:30:00.000Z"],
-  ["no time", undefined, undefined, "2027-01-01T00:00:00.000Z"],
-  ["a blank time", "0000:00:00 00:00:00", "   :  ", "2027-01-01T00:00:00.000Z"],
-  ["a camera whose clock was never set", "1970:01:01 00:00:09", undefined, "2027-01-01T00:00:00.000Z"],
-  ["a time still to come", "2031:01:01 00:00:00", undefined, "2027-01-01T00:00:00.000Z"],
-])("reads the capture time from %s", (_, exifTime, exifOffset, expected) => {
-  expect(captureTime({ exifTime, exifOffset }, "America/Chicago", Date.UTC(2027, 0))).toBe(expected);
+  ["XMP's form", "2026-12-14T09:30:00.25-08:00", undefined, "2026-12-14T17:30:00.000Z"],
+  ["a camera a minute fast", "2027:01:01 00:01:00", "+00:00", "2027-01-01T00:00:00.000Z"],
+])("reads the capture time from %s", (_, exifTime, exifOffset, takenAt) => {
+  expect(captureTime({ exifTime, exifOffset }, "America/Chicago", Date.UTC(2027, 0))).toEqual({
+    takenAt,
+    undated: false,
+  });
+});
+
+it.each([
+  ["no time", undefined, undefined],
+  ["a blank time", "0000:00:00 00:00:00", "   :  "],
+  ["a clock that was never set", "1970:01:01 00:00:09", undefined],
+  ["a time still to come", "2031:01:01 00:00:00", undefined],
+])("a photo with %s is undated, and keeps when it was added", (_, exifTime, exifOffset) => {
+  expect(captureTime({ exifTime, exifOffset }, "America/Chicago", Date.UTC(2027, 0))).toEqual({
+    takenAt: "2027-01-01T00:00:00.000Z",
+    undated: true,
+  });
+});
+
+it.each([
+  ["EXIF alone", "2026:12:14 09:30:00", null, "2026-12-14T15:30:00.000Z"],
+  ["EXIF and XMP", "2026:12:14 09:30:00", "2026-12-14T09:30:00-06:00", "2026-12-14T15:30:00.000Z"],
+  ["EXIF, and the offset from XMP", "2026:12:14 09:30:00", "2026-12-14T09:30:00-08:00", "2026-12-14T17:30:00.000Z"],
+  ["EXIF, where XMP disagrees", "2026:12:14 09:30:00", "2026-12-20T11:00:00-08:00", "2026-12-14T15:30:00.000Z"],
+  ["XMP alone", null, "2026-12-14T09:30:00-06:00", "2026-12-14T15:30:00.000Z"],
+])("a browser reads the time of a file from %s", async (_, inExif, inXmp, takenAt) => {
+  const image = plainImage(8, 8);
+  if (inExif) image.withExif({ IFD2: { DateTimeOriginal: inExif } });
+  if (inXmp) image.withXmp(xmpPacket(inXmp));
+  const stated = readStatedTime(new Uint8Array(await image.jpeg().toBuffer()).buffer);
+  expect(captureTime(stated, "America/Chicago", Date.UTC(2027, 0))).toEqual({ takenAt, undated: false });
 });
 
 it("names each file that cannot be read and why, and goes on with the rest", async () => {

@@ -3,22 +3,21 @@ import { z } from "zod";
 import { deviceValue } from "@/database/deviceValue";
 import { useWorkspace } from "./useWorkspace";
 
-const disclaimerRead = deviceValue("disclaimerRead", z.boolean());
-const queryKey = ["disclaimerRead"];
-
-/** The disclaimer shows from the first job opened on this phone until it is dismissed. */
-export function useDisclaimer() {
+/** For something that shows on this phone until it is dismissed. The name is stored. */
+export function useDismissal(name: string) {
   const { database, reportError } = useWorkspace();
   const client = useQueryClient();
-  const { data: read } = useQuery({
+  const dismissed = deviceValue(name, z.boolean());
+  const queryKey = [name];
+  const { data: isDismissed } = useQuery({
     queryKey,
-    queryFn: async () => (await database.read(disclaimerRead.read)) ?? false,
+    queryFn: async () => (await database.read(dismissed.read)) ?? false,
     staleTime: Infinity,
   });
   const { mutate: dismiss } = useMutation({
-    mutationFn: () => database.write(({ db }) => disclaimerRead.write(db, true)),
+    mutationFn: () => database.write(({ db }) => dismissed.write(db, true)),
     onMutate: () => client.setQueryData(queryKey, true),
     onError: (error) => reportError(error),
   });
-  return { due: read === false, dismiss };
+  return { due: isDismissed === false, dismiss };
 }
