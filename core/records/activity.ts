@@ -19,6 +19,7 @@ export const entryTopics = {
   point: "reading",
   visit: "reading",
   equipment: "equipment",
+  work: "equipment",
   note: "note",
   report: "report",
   unlock: "unlock",

@@ -15,10 +15,13 @@ import { reportEntity } from "./report";
 import { signedFormEntity } from "./signedForm";
 import { roomEntity } from "./room";
 import { visitEntity } from "./visit";
+import { workEntity } from "./work";
+import { workItemEntity } from "./workItem";
 
 export const entities = {
   company: companyEntity,
   member: memberEntity,
+  workItem: workItemEntity,
   job: jobEntity,
   chamber: chamberEntity,
   room: roomEntity,
@@ -28,6 +31,7 @@ export const entities = {
   visit: visitEntity,
   reading: readingEntity,
   airReading: airReadingEntity,
+  work: workEntity,
   signedForm: signedFormEntity,
   activity: activityEntity,
   report: reportEntity,

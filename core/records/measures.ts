@@ -20,6 +20,7 @@ export const ranges = {
   capacity: { min: 1, max: 100_000 },
   lengthM: { min: 0, max: 1_000 },
   offsets: { min: 0, max: 99 },
+  workQuantity: { min: 0, max: 1_000_000 },
   WME: { min: 0, max: 100 },
   REF: { min: 0, max: 999 },
 } satisfies Record<string, Range>;

@@ -39,6 +39,8 @@ const required = {
     customerStrokes: "M10 10l80 40",
     takenBy: sampleUserId,
   },
+  work: { jobId, name: "Extract water", unit: "area", quantity: 10, performedAt: sampleTime, loggedBy: sampleUserId },
+  workItem: { name: "Sample item", unit: "each" },
   activity: { jobId, kind: "note", text: "Sample note", at: sampleTime, userId: sampleUserId },
   report: { jobId, storageKey: "sample", sha256: "0".repeat(64), generatedAt: sampleTime, version: 1 },
 };

@@ -1,0 +1,59 @@
+// What the form for work accepts, and the quantities that it offers.
+import { z } from "zod";
+import { pastTime } from "../drying/forms";
+import { roomSize } from "../drying/roomSize";
+import { formatFigure } from "../drying/units";
+import { readTypedLength } from "../input/typedLength";
+import { readTypedNumber, toPlainCharacters, typedField, type Quantity } from "../input/typedNumber";
+import { ranges, type LengthUnit } from "../records/measures";
+import type { Room } from "../records/room";
+import { workEntity } from "../records/work";
+import type { WorkUnit } from "../records/workItem";
+import { shownUnit } from "./workUnits";
+
+export function workQuantity(unit: WorkUnit, lengthUnit: LengthUnit): Quantity {
+  const { symbol, stored } = shownUnit(unit, lengthUnit);
+  return { unit: symbol, range: ranges.workQuantity, toStored: (shown) => shown * stored };
+}
+
+const tooSmall = "Enter more than 0";
+
+function readQuantity(typed: string, unit: WorkUnit, lengthUnit: LengthUnit) {
+  if (toPlainCharacters(typed).startsWith("-")) return { problem: "A quantity cannot be negative" };
+  if (unit === "length") return readTypedLength(typed, lengthUnit);
+  const plain = typed.replace(/h(?:ou)?rs?/i, "h").replace(/sq\.? ?(ft|m)\.?|(ft|m)2$/i, "$1$2²");
+  return readTypedNumber(plain, workQuantity(unit, lengthUnit));
+}
+
+/** `unit` is the chosen item's. */
+export const workForm = (unit: WorkUnit, lengthUnit: LengthUnit, now: number, heldTime?: string) =>
+  workEntity.fields
+    .pick({ chamberId: true, roomId: true, pointId: true, afterHours: true, photoIds: true, note: true })
+    .extend({
+      itemId: z.string().min(1, "Choose what was done"),
+      quantity: typedField((typed) => readQuantity(typed, unit, lengthUnit)).pipe(
+        z.number("Enter the quantity").positive(tooSmall),
+      ),
+      performedAt: pastTime(now, heldTime),
+    });
+
+/** Each figure is in the company's unit, rounded as the room shows it. Of two that are equal, the first is kept. */
+export function offeredQuantities(room: Room, unit: WorkUnit, lengthUnit: LengthUnit) {
+  const size = roomSize(room);
+  const offers: Partial<Record<WorkUnit, Record<string, number | null>>> = {
+    area: {
+      Floor: size.floorSqm,
+      "Wet floor": size.wetFloorSqm,
+      "Wet walls": size.wetWallsSqm,
+      "Wet ceiling": size.wetCeilingSqm,
+      "All wet parts": size.wetSqm,
+      Walls: size.wallsSqm,
+    },
+    length: { Perimeter: size.perimeterM, Length: room.lengthM, Width: room.widthM },
+  };
+  const { symbol, stored } = shownUnit(unit, lengthUnit);
+  return Object.entries(offers[unit] ?? {})
+    .flatMap(([name, metric]) => (metric ? { name, figure: formatFigure(metric / stored, unit === "area" ? 1 : 2) } : []))
+    .filter(({ figure }, index, all) => all.findIndex((other) => other.figure === figure) === index)
+    .map(({ name, figure }) => ({ value: figure, label: `${name} ${figure} ${symbol}` }));
+}
