@@ -14,6 +14,7 @@ import { reportTitle, type ReportData } from "./reportData";
 import { reportStyles } from "./styles";
 import { summaryPage } from "./summaryPage";
 import { visitSection } from "./visitSection";
+import { quantitiesSection, workSection } from "./workSections";
 
 /** Printed, its first sheet holds only the footer, which is then drawn on the other pages. */
 export function renderReport(data: ReportData) {
@@ -40,6 +41,8 @@ export function renderReport(data: ReportData) {
     visitSection(data),
     airSection(data),
     equipmentSection(data, units),
+    workSection(data),
+    quantitiesSection(data),
     photoSection(data),
     activitySection(data),
     aboutSection(data),

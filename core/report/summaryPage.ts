@@ -12,6 +12,7 @@ import { asOfPrinting, dotted, markup, summaryPart, typed, type Content } from "
 import { facts, noFigure, notRecorded, subline, table } from "./parts";
 import { reportPhotos } from "./photoOrder";
 import { reportTitle, type ReportData } from "./reportData";
+import { workInBrief } from "./workSections";
 
 const masthead = ({ company, logo }: ReportData) => markup`<header>
   ${logo && markup`<img src="${logo}" alt="">`}
@@ -144,5 +145,6 @@ export function summaryPage(data: ReportData, statuses: PointStatus[], units: Eq
     ${sideBySide(panel("Loss", lossFacts(job)), panel("Claim", claimFacts(job)))}
     ${sideBySide(visits && panel("Visits", visits), units.length > 0 && markup`<div>${equipmentTotals(data, units)}</div>`)}
     ${chambers.length > 0 && chamberTotals(data, statuses)}
+    ${workInBrief(data)}
     ${summaryPart("Job notes", job.notes && markup`<h3>Notes</h3><p class="notes typed">${job.notes}</p>`)}`;
 }

@@ -32,7 +32,7 @@ export interface QuantityRow extends Evidence {
 
 interface Placed {
   chamberId: string | null;
-  roomId: string | null;
+  roomId?: string | null;
 }
 
 const distinct = <Item>(items: Item[]) => [...new Set(items)];
@@ -99,8 +99,9 @@ function equipmentQuantities(log: JobLog, { lengthUnit }: Pick<Company, "lengthU
   const dryingPhotos = log.photos.filter(({ stage }) => stage === "drying");
   return equipmentDaysBySize(equipmentUnits(log, now), lengthUnit).map(({ label, units, days }) => {
     const placements = units.flatMap((unit) => unit.placements);
+    const stood: Placed[] = placements;
     const isServed = ({ roomId, chamberId }: Placed) =>
-      placements.some((each) => (each.roomId && roomId ? each.roomId === roomId : each.chamberId === chamberId));
+      stood.some((each) => (each.roomId && roomId ? each.roomId === roomId : each.chamberId === chamberId));
     const idsServed = (records: (Placed & { id: string })[]) =>
       records.filter((record) => isServed(placeOf(log, record))).map(({ id }) => id);
     const labels = units.flatMap((unit) => unit.label || []).join(", ");

@@ -1,5 +1,5 @@
 // Quantities of work are stored metric, and read and typed in the company's units.
-import { areaSymbols, formatFigure, toSquareMetres } from "../drying/units";
+import { areaSymbols, formatFigure, toMetres, toSquareMetres } from "../drying/units";
 import type { LengthUnit } from "../records/measures";
 import type { WorkUnit } from "../records/workItem";
 
@@ -13,7 +13,7 @@ export const workUnitLabels: Record<WorkUnit, string> = {
 /** `stored` is one of the shown unit, in the unit that records hold. */
 export function shownUnit(unit: WorkUnit, lengthUnit: LengthUnit) {
   if (unit === "area") return { symbol: areaSymbols[lengthUnit], stored: toSquareMetres(1, lengthUnit) };
-  if (unit === "length") return { symbol: lengthUnit, stored: lengthUnit === "m" ? 1 : 0.3048 };
+  if (unit === "length") return { symbol: lengthUnit, stored: toMetres(1, lengthUnit) };
   return { symbol: unit === "hours" ? "h" : "each", stored: 1 };
 }
 

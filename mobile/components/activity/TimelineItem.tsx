@@ -18,6 +18,7 @@ import EyeOff from "lucide-react-native/icons/eye-off";
 import Fan from "lucide-react-native/icons/fan";
 import FileText from "lucide-react-native/icons/file-text";
 import Flag from "lucide-react-native/icons/flag";
+import Hammer from "lucide-react-native/icons/hammer";
 import LockOpen from "lucide-react-native/icons/lock-open";
 import MessageSquareText from "lucide-react-native/icons/message-square-text";
 import Signature from "lucide-react-native/icons/signature";
@@ -46,6 +47,7 @@ const topicIcons: Record<EntryTopic, LucideIcon> = {
   photo: Camera,
   reading: Droplets,
   equipment: Fan,
+  work: Hammer,
   note: MessageSquareText,
   report: FileText,
   unlock: LockOpen,
