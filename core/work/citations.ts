@@ -3,7 +3,11 @@ import { daysBetween, formatShortDay, type JobCalendar } from "../drying/calenda
 import type { Evidence, QuantityRow } from "./quantities";
 
 /** Three or more in a row are given by their ends. */
-function inRuns<Item>(items: readonly Item[], follows: (one: Item, next: Item) => boolean, show: (item: Item) => string) {
+function inRuns<Item>(
+  items: readonly Item[],
+  follows: (one: Item, next: Item) => boolean,
+  show: (item: Item) => string,
+) {
   const runs: Item[][] = [];
   for (const item of items) {
     const run = runs.at(-1) ?? [];

@@ -26,7 +26,7 @@ function readQuantity(typed: string, unit: WorkUnit, lengthUnit: LengthUnit) {
 }
 
 /** `unit` is the chosen item's. */
-export const workForm = (unit: WorkUnit, lengthUnit: LengthUnit, now: number, heldTime?: string) =>
+export const workForm = (unit: WorkUnit, lengthUnit: LengthUnit, now: number, heldTime?: string | null) =>
   workEntity.fields
     .pick({ chamberId: true, roomId: true, pointId: true, afterHours: true, photoIds: true, note: true })
     .extend({
@@ -53,7 +53,9 @@ export function offeredQuantities(room: Room, unit: WorkUnit, lengthUnit: Length
   };
   const { symbol, stored } = shownUnit(unit, lengthUnit);
   return Object.entries(offers[unit] ?? {})
-    .flatMap(([name, metric]) => (metric ? { name, figure: formatFigure(metric / stored, unit === "area" ? 1 : 2) } : []))
+    .flatMap(([name, metric]) =>
+      metric ? { name, figure: formatFigure(metric / stored, unit === "area" ? 1 : 2) } : [],
+    )
     .filter(({ figure }, index, all) => all.findIndex((other) => other.figure === figure) === index)
     .map(({ name, figure }) => ({ value: figure, label: `${name} ${figure} ${symbol}` }));
 }

@@ -33,7 +33,12 @@ export function listedItems(stored: readonly WorkItem[]): ListedItem[] {
   return [...new Map(items.map((item) => [item.id, item])).values()].sort(byCategory);
 }
 
-export const copyOfItem = ({ name, category, unit, code }: ItemDetails): ItemDetails => ({ name, category, unit, code });
+export const copyOfItem = ({ name, category, unit, code }: ItemDetails): ItemDetails => ({
+  name,
+  category,
+  unit,
+  code,
+});
 
 /** The tear-out whose name holds the point's material, if one does. The shortest name is the closest. */
 export function tearOutFor(items: readonly ListedItem[], material: string) {

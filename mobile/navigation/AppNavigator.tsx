@@ -10,6 +10,7 @@ import { JobsScreen } from "@/screens/JobsScreen";
 import { MembersScreen } from "@/screens/MembersScreen";
 import { PhotoViewerScreen } from "@/screens/PhotoViewerScreen";
 import { PointFormScreen } from "@/screens/PointFormScreen";
+import { QuantitiesScreen } from "@/screens/QuantitiesScreen";
 import { ReadingFormScreen } from "@/screens/ReadingFormScreen";
 import { SettingsScreen } from "@/screens/SettingsScreen";
 import { SyncScreen } from "@/screens/SyncScreen";
@@ -17,6 +18,9 @@ import { TestStoreScreen } from "@/screens/TestStoreScreen";
 import { UnlockScreen } from "@/screens/UnlockScreen";
 import { VisitFormScreen } from "@/screens/VisitFormScreen";
 import { VisitScreen } from "@/screens/VisitScreen";
+import { WorkFormScreen } from "@/screens/WorkFormScreen";
+import { WorkItemsScreen } from "@/screens/WorkItemsScreen";
+import { WorkScreen } from "@/screens/WorkScreen";
 import type { StackRoutes } from "./routes";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -33,6 +37,10 @@ export function AppNavigator() {
         <Stack.Screen name="JobDetail" component={JobDetailScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Members" component={MembersScreen} />
+        <Stack.Screen name="Work" component={WorkScreen} />
+        <Stack.Screen name="WorkForm" component={WorkFormScreen} />
+        <Stack.Screen name="WorkItems" component={WorkItemsScreen} />
+        <Stack.Screen name="Quantities" component={QuantitiesScreen} />
         <Stack.Screen name="Sync" component={SyncScreen} />
         <Stack.Screen name="Unlock" component={UnlockScreen} />
         <Stack.Screen name="TestStore" component={TestStoreScreen} />

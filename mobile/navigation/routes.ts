@@ -39,6 +39,11 @@ export type StackRoutes = {
   SignedForm: { jobId: string; formId: string };
   FormWording: undefined;
   /** `pastId` names a visit whose readings are entered afterwards. */
+  Work: { jobId: string };
+  /** `pointId` starts the tear-out of that point's material. */
+  WorkForm: { jobId: string; workId?: string; pointId?: string };
+  Quantities: { jobId: string };
+  WorkItems: undefined;
   Visit: { jobId: string; pastId?: string };
   /** With no `visitId` it adds a past visit, on `day` if that is given. */
   VisitForm: { jobId: string; visitId?: string; day?: string; isUnderWay?: boolean };

@@ -10,6 +10,7 @@ import { Card } from "@/components/shared/Card";
 import { Choice } from "@/components/shared/Choice";
 import { Notice } from "@/components/shared/Notice";
 import { Page } from "@/components/shared/Page";
+import { WorkCard } from "@/components/work/WorkCard";
 import { useAction } from "@/hooks/useAction";
 import { useJobAccess } from "@/hooks/useJobAccess";
 import { useOpenJob } from "@/hooks/useJobLog";
@@ -33,6 +34,7 @@ export function OverviewScreen({ navigation }: JobTabProps<"Overview">) {
     <Page>
       {!locked && <ZoneOffer log={log} />}
       <DryingSummary log={log} />
+      <WorkCard log={log} />
       <Card title="Status">
         <Notice
           message={

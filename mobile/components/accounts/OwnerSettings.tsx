@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import CreditCard from "lucide-react-native/icons/credit-card";
+import Hammer from "lucide-react-native/icons/hammer";
 import Users from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
 import { Card } from "@/components/shared/Card";
@@ -35,6 +36,13 @@ export function OwnerSettings({ offers, account }: { offers: ReactNode; account:
           title="Members"
           detail="Invite and remove technicians"
           onPress={() => navigation.navigate("Members")}
+        />
+        <ListRow
+          icon={Hammer}
+          tone="progress"
+          title="Work items"
+          detail="What crews log, and your estimating codes"
+          onPress={() => navigation.navigate("WorkItems")}
         />
         <ListRow
           icon={CreditCard}

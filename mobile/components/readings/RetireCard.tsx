@@ -12,6 +12,7 @@ import { Notice } from "@/components/shared/Notice";
 import { TextField } from "@/components/shared/TextField";
 import { TimeField } from "@/components/shared/TimeField";
 import { useFormFooter } from "@/components/shared/useFormFooter";
+import { TearOutOffer } from "@/components/work/TearOutOffer";
 import { useAction } from "@/hooks/useAction";
 import { useNow } from "@/hooks/useNow";
 import { useSaveEdits } from "@/hooks/useSaveEdits";
@@ -69,6 +70,7 @@ function RemovedCard({ log, point, retiredAt, blockedReason }: Props & { retired
       <AppText variant="detail" color="textSecondary">
         {[formatDateTime(retiredAt, log.job.timeZone), point.retiredReason].filter(Boolean).join(" · ")}
       </AppText>
+      <TearOutOffer log={log} pointId={point.id} disabled={blockedReason !== null} />
       <Notice tone="attention" message={error} />
       <Button label="Put back in use" variant="secondary" busy={busy} disabled={blockedReason !== null} onPress={run} />
     </Card>

@@ -15,24 +15,24 @@ interface Props {
   photo: Photo;
   title: string;
   detail: string;
-  onChange: (photos: Photo[], inReport: boolean) => void;
+  isChosen: boolean;
+  onChange: (photos: Photo[], isChosen: boolean) => void;
 }
 
-export const PhotoChoice = memo(function PhotoChoice({ photo, title, detail, onChange }: Props) {
-  const { inReport } = photo;
-  const Box = inReport ? SquareCheck : Square;
+export const PhotoChoice = memo(function PhotoChoice({ photo, title, detail, isChosen, onChange }: Props) {
+  const Box = isChosen ? SquareCheck : Square;
   return (
-    <Touchable role="checkbox" aria-checked={inReport} onPress={() => onChange([photo], !inReport)} style={styles.row}>
+    <Touchable role="checkbox" aria-checked={isChosen} onPress={() => onChange([photo], !isChosen)} style={styles.row}>
       <PhotoThumbnail photo={photo} size={thumbnailSize} />
       <View style={styles.words}>
         <AppText variant="strong" numberOfLines={2}>
           {title}
         </AppText>
         <AppText variant="detail" color="textSecondary">
-          {inReport ? detail : `Left out · ${detail}`}
+          {photo.inReport ? detail : `Left out · ${detail}`}
         </AppText>
       </View>
-      <Box size={boxSize} color={inReport ? colors.progress : colors.textSecondary} />
+      <Box size={boxSize} color={isChosen ? colors.progress : colors.textSecondary} />
     </Touchable>
   );
 });

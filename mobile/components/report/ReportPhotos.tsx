@@ -65,6 +65,7 @@ export function ReportPhotos({ log }: { log: JobLog }) {
                 photo={item}
                 title={item.caption || "No caption"}
                 detail={photoTime(item, log.job, "short")}
+                isChosen={item.inReport}
                 onChange={choose}
               />
             )}

@@ -32,7 +32,11 @@ export function changeWork(context: EditContext, work: Work, wanted: WorkDetails
     quantity: fields.quantity ?? work.quantity,
     unit: fields.unit ?? work.unit,
   };
-  const item = measured && { name: fields.name ?? work.name, code: fields.code ?? work.code, category: fields.category ?? work.category };
+  const item = measured && {
+    name: fields.name ?? work.name,
+    code: fields.code ?? work.code,
+    category: fields.category ?? work.category,
+  };
   return [
     { entity: "work", id: work.id, fields: { ...fields, ...item, ...measured }, startedFrom: { note: seenNote } },
     entry(context, "work", `${work.name} changed: ${differences(context, work, fields)}`),
