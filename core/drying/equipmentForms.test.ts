@@ -7,7 +7,7 @@ import { unitHistories } from "./unitHistory";
 const now = Date.parse(january(9));
 const problemsOf = ({ error }) =>
   Object.fromEntries(error?.issues.map(({ path, message }) => [path.join("."), message]) ?? []);
-const unit = { type: "heater", model: "", kind: null, capacity: "" };
+const unit = { roomId: null, type: "heater", model: "", kind: null, capacity: "" };
 
 function place(changes, lengthUnit = "ft") {
   const typed = { ...unit, picked: [], labels: [""], placedAt: january(5), removedAt: null, ...changes };
@@ -19,7 +19,9 @@ test("a removal cannot be before its placement's minute, or in the future", () =
   expect(problemsOf(place({ placedAt: "2027-01-05T12:00:35Z", removedAt: january(5) }))).toEqual({});
   expect(problemsOf(place({ removedAt: january(4) }))).toEqual({ removedAt: tooEarly });
   expect(problemsOf(place({ removedAt: january(10) }))).toEqual({ removedAt: "That time is in the future" });
-  expect(problemsOf(departureForm(now, january(5)).safeParse({ chamberId: null, at: january(4) }))).toEqual({
+  expect(
+    problemsOf(departureForm(now, january(5)).safeParse({ chamberId: null, roomId: null, at: january(4) })),
+  ).toEqual({
     at: tooEarly,
   });
 });

@@ -24,6 +24,7 @@ export function capacityQuantity(kind: UnitDetails["kind"], lengthUnit: LengthUn
 }
 
 const unitFields = ({ type, kind }: TypedUnit, lengthUnit: LengthUnit) => ({
+  roomId: z.string().nullable(),
   type: equipmentType,
   model: nameText,
   kind: dehumidifierKind.nullable().transform((chosen) => (type === "dehumidifier" ? chosen : null)),
@@ -112,5 +113,5 @@ export const correctionForm = (
 /** When units leave their chamber, for another or for good. `placedAt` is the latest of their placements. */
 export const departureForm = (now: number, placedAt: string) =>
   z
-    .object({ chamberId: z.string().nullable(), at: pastTime(now, placedAt) })
+    .object({ chamberId: z.string().nullable(), roomId: z.string().nullable(), at: pastTime(now, placedAt) })
     .refine(({ at }) => !isBefore(at, placedAt), { path: ["at"], message: removalTooEarly });

@@ -3,6 +3,7 @@ import { defineEntity } from "./defineEntity";
 import { captionText, emailAddress, nameText, notesText } from "./fields";
 import { dayRuleWording, equipmentDayRule } from "./equipmentRules";
 import { lengthUnit, moistureScale, tempUnit } from "./measures";
+import { sizingFactors } from "./sizingFactors";
 
 export const companyEntity = defineEntity({
   name: "company",
@@ -22,6 +23,8 @@ export const companyEntity = defineEntity({
     certificateWording: notesText,
     earlyRemovalWording: notesText,
     equipmentDayRule,
+    /** Null for the defaults. */
+    sizingFactors: sizingFactors.nullable(),
   },
   defaults: {
     phone: "",
@@ -34,6 +37,7 @@ export const companyEntity = defineEntity({
     certificateWording: "",
     earlyRemovalWording: "",
     equipmentDayRule: "periods",
+    sizingFactors: null,
     logoUrl: null,
     logoLost: false,
     freeUnlockUsed: false,
@@ -59,6 +63,7 @@ export const companyEntity = defineEntity({
     certificateWording: "Certificate of completion",
     earlyRemovalWording: "Early removal",
     equipmentDayRule: dayRuleWording,
+    sizingFactors: ["Sizing factors", () => "the company's own"],
   },
 });
 

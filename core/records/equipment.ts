@@ -5,6 +5,7 @@ import { defineEntity } from "./defineEntity";
 import { instant, nameText, recordId } from "./fields";
 import { dehumidifierLabels, equipmentLabels } from "./labels";
 import { numberWithin, ranges } from "./measures";
+import { pin } from "./pin";
 
 export const equipmentType = z.enum(["dehumidifier", "air_mover", "air_scrubber", "heater", "other"]);
 export type EquipmentType = z.infer<typeof equipmentType>;
@@ -24,6 +25,8 @@ export const equipmentEntity = defineEntity({
   countedAs: () => "equipment placement",
   writable: {
     chamberId: recordId,
+    roomId: recordId.nullable(),
+    pin: pin.nullable(),
     type: equipmentType,
     label: nameText,
     model: nameText,
@@ -41,6 +44,8 @@ export const equipmentEntity = defineEntity({
     inRemoveAll: z.boolean().nullable(),
   },
   defaults: {
+    roomId: null,
+    pin: null,
     label: "",
     model: "",
     kind: null,
@@ -52,6 +57,7 @@ export const equipmentEntity = defineEntity({
   },
   owned: { jobId: recordId },
   parents: { chamberId: "chamber" },
+  links: { roomId: "room" },
   list: { name: "equipment", by: "placedAt" },
   times: { placedAt: "either", removedAt: "either" },
   problem: ({ placedAt, removedAt }) =>
@@ -63,6 +69,7 @@ export const equipmentEntity = defineEntity({
     model: "Model",
     kind: ["Kind", (kind) => dehumidifierLabels[kind]],
     capacity: ["Capacity", (capacity, { lengthUnit }, { kind }) => formatCapacity(capacity, kind, lengthUnit)],
+    roomId: "Room",
     placedAt: "Placed",
     removedAt: "Removed",
   },

@@ -10,6 +10,7 @@ import { dotted, markup, typed } from "./markup";
 import { gridKey, moistureGrids } from "./moistureGrid";
 import { gallery, sectionHeading } from "./parts";
 import type { ReportData } from "./reportData";
+import { sizingTable } from "./sizingTable";
 
 const chartsHeading = (
   chamberNumber: number,
@@ -23,7 +24,8 @@ export function chamberSections(data: ReportData, allStatuses: readonly PointSta
   return log.chambers.map(({ id, name, areaSqm }, index) => {
     const statuses = allStatuses.filter(({ point }) => point.chamberId === id);
     const air = chamberAir(data, airByVisit, id, `Chamber ${index + 1} air`);
-    if (statuses.length === 0 && !air) return null;
+    const sizing = sizingTable(data, id);
+    if (statuses.length === 0 && !sizing && !air) return null;
     const { dry, removed, total } = countDry(statuses);
     const heading = sectionHeading(
       [markup`<span class="quiet">Chamber ${index + 1}</span> `, typed(name)],
@@ -34,6 +36,6 @@ export function chamberSections(data: ReportData, allStatuses: readonly PointSta
       ),
     );
     return markup`<section>${heading}${total > 0 && [moistureGrids(index + 1, statuses, visits, log.job), gridKey]}
-      ${gallery(dryingCharts(statuses, log.job.timeZone), 3, chartsHeading(index + 1))}${air}</section>`;
+      ${gallery(dryingCharts(statuses, log.job.timeZone), 3, chartsHeading(index + 1))}${air}${sizing}</section>`;
   });
 }

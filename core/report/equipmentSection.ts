@@ -9,6 +9,7 @@ import {
   type EquipmentUnit,
 } from "../drying/equipmentTime";
 import { groupBy } from "../drying/groupBy";
+import { roomOf } from "../drying/points";
 import { isRunning } from "../drying/unitHistory";
 import { describeSize } from "../drying/unitSize";
 import { byIdentifier } from "../input/identifier";
@@ -43,7 +44,7 @@ function unitRows(unit: EquipmentUnit, { log, company, generatedAt }: ReportData
     return [
       index === 0 && [equipmentLabels[type], subline(describeSize(unit, company.lengthUnit))],
       index === 0 && [typed(label) || noFigure, subline(typed(model))],
-      typed(chamberName(log, placement.chamberId)),
+      [typed(chamberName(log, placement.chamberId)), subline(typed(roomOf(log, placement)?.name ?? ""))],
       formatDateTime(from, log.job.timeZone),
       isRunning(placement) ? markup`<b>Still running</b>` : formatDateTime(until, log.job.timeZone),
       ...(moved ? [markup`<span class="quiet">${hours}</span>`, null] : totals),

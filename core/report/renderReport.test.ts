@@ -134,6 +134,23 @@ test("the air log has the air of a point's reading, even half of it, and no dew 
 });
 
 describe("equipment", () => {
+  test("prints each unit's model and size, what ran on each day, the job's rule and the sizing", () => {
+    const room = sampleRecord("room", { chamberId: chamber.id, lengthM: 4, widthM: 5, heightM: 3, wetFloorSqm: 20 });
+    const unit = placement({ label: "DH-1", model: "Sample 7000", kind: "lgr", capacity: 40, removedAt: hoursOn(66) });
+    const mover = placement({ type: "air_mover", placedAt: hoursOn(24), removedAt: hoursOn(30) });
+    const text = textOf([chamber, room, unit, mover], { job: { equipmentDayRule: "exact", waterClass: 2 } });
+    expect(text).toMatch(/LGR, 40 L\/day DH-1 Sample 7000 .* 66\.0 2\.75 Dehumidifier, 33 to 51 L 1 unit 2\.75/);
+    expect(text).toContain("Mon, Jan 4 1 – Tue, Jan 5 1 1 Wed, Jan 6 1 – Thu, Jan 7 1 –");
+    expect(text).toContain("Equipment days are the exact time run");
+    expect(text).toContain("Dehumidifiers (LGR) 21 L/day 1 unit, 40 L/day 60 m³ ÷ 2.99 (class 2) = 21 L/day");
+  });
+
+  test("a year of the same units running is one row", () => {
+    expect(textOf([chamber, placement({ placedAt: hoursOn(-365 * 24) })])).toContain(
+      "Sun, Jan 4, 2026 to Fri, Jan 8 1",
+    );
+  });
+
   test("a moved unit is added up before it is rounded", () => {
     const first = placement({ label: "DH-1", removedAt: hoursOn(25) });
     const hallway = sampleRecord("chamber");

@@ -4,6 +4,8 @@ import { TestStoreSheet } from "@/components/billing/TestStoreSheet";
 import { colors } from "@/constants/theme";
 import { screenHistory } from "@/platform/links";
 import { AirReadingFormScreen } from "@/screens/AirReadingFormScreen";
+import { EquipmentRulesScreen } from "@/screens/EquipmentRulesScreen";
+import { EquipmentScreen } from "@/screens/EquipmentScreen";
 import { JobDetailScreen } from "@/screens/JobDetailScreen";
 import { JobFormScreen } from "@/screens/JobFormScreen";
 import { JobsScreen } from "@/screens/JobsScreen";
@@ -41,6 +43,8 @@ export function AppNavigator() {
         <Stack.Screen name="WorkForm" component={WorkFormScreen} />
         <Stack.Screen name="WorkItems" component={WorkItemsScreen} />
         <Stack.Screen name="Quantities" component={QuantitiesScreen} />
+        <Stack.Screen name="Equipment" component={EquipmentScreen} />
+        <Stack.Screen name="EquipmentRules" component={EquipmentRulesScreen} />
         <Stack.Screen name="Sync" component={SyncScreen} />
         <Stack.Screen name="Unlock" component={UnlockScreen} />
         <Stack.Screen name="TestStore" component={TestStoreScreen} />

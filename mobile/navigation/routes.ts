@@ -24,6 +24,8 @@ export type StackRoutes = {
   JobDetail: { jobId: string } & Partial<NavigatorScreenParams<JobTabRoutes>>;
   Settings: undefined;
   Members: undefined;
+  Equipment: undefined;
+  EquipmentRules: undefined;
   Sync: undefined;
   Unlock: { jobId?: string } | undefined;
   TestStore: undefined;

@@ -4,6 +4,7 @@ import Fan from "lucide-react-native/icons/fan";
 import { useMemo, useState } from "react";
 import { ChamberCard, type ChamberTask } from "@/components/chambers/ChamberCard";
 import { ChamberSheet } from "@/components/chambers/ChamberSheet";
+import { DayRuleSheet } from "@/components/chambers/DayRuleSheet";
 import { DepartureSheet } from "@/components/chambers/DepartureSheet";
 import { EquipmentTotals } from "@/components/chambers/EquipmentTotals";
 import { PlacementSheet } from "@/components/chambers/PlacementSheet";
@@ -36,7 +37,11 @@ export function ChambersScreen() {
         />
       )}
       {units.length > 0 && (
-        <EquipmentTotals {...{ log, units, canEdit }} onRemoveAll={() => setTask({ sheet: "departure" })} />
+        <EquipmentTotals
+          {...{ log, units, canEdit }}
+          onChangeRule={() => setTask({ sheet: "dayRule" })}
+          onRemoveAll={() => setTask({ sheet: "departure" })}
+        />
       )}
       {log.chambers.map((chamber) => (
         <ChamberCard key={chamber.id} {...{ log, chamber, units, canEdit }} onOpen={setTask} />
@@ -44,6 +49,7 @@ export function ChambersScreen() {
       {task?.sheet === "chamber" && <ChamberSheet {...sheet} {...task} />}
       {task?.sheet === "place" && <PlaceSheet {...sheet} {...task} />}
       {task?.sheet === "placement" && <PlacementSheet {...sheet} {...task} />}
+      {task?.sheet === "dayRule" && <DayRuleSheet {...sheet} />}
       {task?.sheet === "departure" && <DepartureSheet {...sheet} {...task} />}
     </Page>
   );

@@ -1,6 +1,7 @@
 import type { Job } from "@restoration/core/records/job";
 import { countOf, statusLabels } from "@restoration/core/records/labels";
 import type { FlashListRef } from "@shopify/flash-list";
+import Fan from "lucide-react-native/icons/fan";
 import Settings from "lucide-react-native/icons/settings";
 import { useCallback, useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -51,13 +52,14 @@ export function JobsScreen({ navigation, route }: ScreenProps<"Jobs">) {
       actions={
         <>
           <SyncIcon onDark />
+          <IconButton onDark icon={Fan} label="Equipment" onPress={() => navigation.navigate("Equipment")} />
           <IconButton onDark icon={Settings} label="Settings" onPress={() => navigation.navigate("Settings")} />
         </>
       }
     >
       <SearchBox
         label="Search jobs"
-        placeholder="Client, address or claim no."
+        placeholder="Client, address, claim or unit"
         value={search}
         onChangeText={setSearch}
       />

@@ -1,4 +1,5 @@
 // The sample job: a burst supply line, dried in four days. Everything in it is made up.
+import { litresPerPint } from "@restoration/core/drying/unitSize";
 import { toCelsius, toSquareMetres } from "@restoration/core/drying/units";
 import { startJob } from "./jobBuilder";
 import { drawScene, pictureSize, scenes } from "./pictures";
@@ -98,14 +99,16 @@ function addVisits({ jobId, add, at }, chamberIds) {
 }
 
 function addEquipment({ add, at }, [kitchen, basement]) {
+  const models = { air_mover: "Sample Axial", air_scrubber: "Sample HEPA 500", dehumidifier: "Sample LGR" };
+  const times = { arrival: "placed", placedAt: at(0, 15, 45), removedAt: at(3, 10, 15) };
   const place = (chamberId, type, label, more) =>
-    add("equipment", { chamberId, type, label, placedAt: at(0, 15, 45), removedAt: at(3, 10, 15), ...more });
-  place(kitchen, "dehumidifier", "DH-04");
-  place(basement, "dehumidifier", "DH-07");
-  place(kitchen, "air_mover", "AM-11");
-  place(basement, "air_mover", "AM-12");
-  const unitId = place(kitchen, "air_mover", "AM-15", { removedAt: at(1, 11, 30) });
-  place(basement, "air_mover", "AM-15", { unitId, placedAt: at(1, 11, 30) });
+    add("equipment", { chamberId, type, label, model: models[type], ...times, ...more });
+  place(kitchen, "dehumidifier", "DH-04", { kind: "lgr", capacity: 65 * litresPerPint });
+  place(basement, "dehumidifier", "DH-07", { kind: "lgr", capacity: 85 * litresPerPint });
+  for (const label of ["AM-08", "AM-09", "AM-11"]) place(kitchen, "air_mover", label);
+  for (const label of ["AM-12", "AM-13", "AM-14"]) place(basement, "air_mover", label);
+  const unitId = place(kitchen, "air_mover", "AM-15");
+  place(basement, "air_mover", "AM-15", { unitId, arrival: "moved", placedAt: at(1, 11, 30) });
   place(basement, "air_scrubber", "AS-02", { placedAt: at(1, 11), removedAt: at(2, 10, 45) });
 }
 

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import CreditCard from "lucide-react-native/icons/credit-card";
 import Hammer from "lucide-react-native/icons/hammer";
+import Fan from "lucide-react-native/icons/fan";
 import Users from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
 import { Card } from "@/components/shared/Card";
@@ -50,6 +51,13 @@ export function OwnerSettings({ offers, account }: { offers: ReactNode; account:
           title="Plans and purchases"
           detail="Unlocks and the subscription"
           onPress={() => navigation.navigate("Unlock")}
+        />
+        <ListRow
+          icon={Fan}
+          tone="progress"
+          title="Equipment rules"
+          detail="Counting days, and sizing factors"
+          onPress={() => navigation.navigate("EquipmentRules")}
         />
       </Card>
       <CompanyFields company={company} savedLogoUri={savedLogoUri} />

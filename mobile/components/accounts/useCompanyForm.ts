@@ -8,7 +8,7 @@ import { z } from "zod";
 import type { Bytes } from "@/services/uploads/ports";
 
 // The logo's bytes stay out of the form, which copies and compares its values; the flag makes them count as unsaved.
-const schema = companyEntity.fields.extend({ logoChanged: z.boolean() });
+const schema = companyEntity.fields.omit({ sizingFactors: true }).extend({ logoChanged: z.boolean() });
 
 export type CompanyValues = z.infer<typeof schema>;
 type Details = Omit<CompanyValues, "logoChanged">;

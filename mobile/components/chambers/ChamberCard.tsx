@@ -18,6 +18,7 @@ import { Row } from "@/components/shared/Row";
 import { space } from "@/constants/theme";
 import { useCompany } from "@/hooks/useCompany";
 import { ChamberEquipment, type EquipmentTask } from "./ChamberEquipment";
+import { ChamberSizing } from "./ChamberSizing";
 
 export type ChamberTask = { sheet: "chamber"; chamberId?: string } | EquipmentTask;
 
@@ -69,6 +70,7 @@ export function ChamberCard({ log, chamber, units, canEdit, onOpen }: Props) {
           }
         />
       )}
+      <ChamberSizing {...{ log, chamberId }} />
       <ChamberEquipment {...{ log, chamberId, units, canEdit, onOpen }} />
       <Row wrap>
         <Button

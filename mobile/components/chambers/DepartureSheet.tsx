@@ -9,6 +9,7 @@ import { useWatch } from "react-hook-form";
 import type { z } from "zod";
 import { optionsOf } from "@/components/readings/ChamberFields";
 import { TimeField } from "@/components/shared/TimeField";
+import { RoomField } from "@/components/rooms/RoomField";
 import { ChoiceField } from "@/components/shared/ChoiceField";
 import { FormSheet } from "@/components/shared/FormSheet";
 import { useJobAccess } from "@/hooks/useJobAccess";
@@ -42,11 +43,13 @@ export function DepartureSheet({ log, unitId, onClose }: Props) {
     (_typed, now) => departureForm(now, lastPlaced),
     {
       chamberId: null,
+      roomId: null,
       at: shownNow < lastPlaced ? lastPlaced : shownNow,
     },
   );
   const { control } = form;
-  const moving = useWatch({ control, name: "chamberId" }) !== null;
+  const toChamberId = useWatch({ control, name: "chamberId" });
+  const moving = toChamberId !== null;
   const otherChambers = one ? log.chambers.filter(({ id }) => id !== one.chamberId) : [];
 
   return (
@@ -55,12 +58,12 @@ export function DepartureSheet({ log, unitId, onClose }: Props) {
       title={one ? equipmentName(one) : "Remove all equipment"}
       submitLabel={moving ? "Move" : `Remove ${countOf(leaving.length, "unit")}`}
       blockedReason={lockReason ?? (leaving.length === 0 ? "This equipment has been removed." : null)}
-      onSubmit={({ chamberId, at }) =>
+      onSubmit={({ chamberId, roomId, at }) =>
         save((context) => {
           if (!unitId) return markPicked(removeAllEquipment(context, at));
           const unit = { id: unitId };
           return markPicked(
-            chamberId ? moveEquipment(context, unit, { chamberId }, at) : removeEquipment(context, [unit], at),
+            chamberId ? moveEquipment(context, unit, { chamberId, roomId }, at) : removeEquipment(context, [unit], at),
           );
         })
       }
@@ -71,9 +74,11 @@ export function DepartureSheet({ log, unitId, onClose }: Props) {
           name="chamberId"
           label="Where to"
           variant="chips"
+          onChosen={() => form.setValue("roomId", null)}
           options={[{ value: null, label: "Off site" }, ...optionsOf(otherChambers)]}
         />
       )}
+      {moving && <RoomField {...{ control, log }} name="roomId" chamberId={toChamberId} />}
       <TimeField control={control} name="at" label={moving ? "Moved" : "Removed"} job={log.job} />
     </FormSheet>
   );

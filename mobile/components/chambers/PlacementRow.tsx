@@ -18,18 +18,25 @@ import { Touchable } from "@/components/shared/Touchable";
 import { colors, sizes, space } from "@/constants/theme";
 import { useCompany } from "@/hooks/useCompany";
 
-const icons = { dehumidifier: DropletOff, air_mover: Fan, air_scrubber: AirVent, heater: Heater, other: Plug };
+export const equipmentIcons = {
+  dehumidifier: DropletOff,
+  air_mover: Fan,
+  air_scrubber: AirVent,
+  heater: Heater,
+  other: Plug,
+};
 
 interface Props {
   placement: Placement;
   unit: EquipmentUnit;
   job: JobCalendar;
+  roomName: string | undefined;
   canEdit: boolean;
   onEdit: () => void;
   onTakeOut: () => void;
 }
 
-export function PlacementRow({ placement, unit, job, canEdit, onEdit, onTakeOut }: Props) {
+export function PlacementRow({ placement, unit, job, roomName, canEdit, onEdit, onTakeOut }: Props) {
   const { placedAt, removedAt, type } = placement;
   const name = equipmentName(placement);
   const time = (instant: string) => formatShortDateTime(instant, job);
@@ -40,7 +47,7 @@ export function PlacementRow({ placement, unit, job, canEdit, onEdit, onTakeOut 
     : placement === unit.latest
       ? total
       : "Placed again later";
-  const details = describeUnit(unit, useCompany().lengthUnit);
+  const details = [roomName, describeUnit(unit, useCompany().lengthUnit)].filter(Boolean).join(" · ");
   const running = isRunning(placement);
   const takeOut = (
     <Touchable
@@ -58,7 +65,7 @@ export function PlacementRow({ placement, unit, job, canEdit, onEdit, onTakeOut 
   );
   return (
     <ListRow
-      icon={icons[type]}
+      icon={equipmentIcons[type]}
       tone={running ? "progress" : "neutral"}
       title={name}
       detail={[details, stay, outcome].filter(Boolean).join("\n")}

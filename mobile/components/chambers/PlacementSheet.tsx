@@ -9,6 +9,7 @@ import type { z } from "zod";
 import { shownNumber } from "@/components/readings/AirFields";
 import { DeleteButton } from "@/components/readings/DeleteButton";
 import { useEditedRecord } from "@/components/readings/useEditedRecord";
+import { RoomField } from "@/components/rooms/RoomField";
 import { ChoiceField } from "@/components/shared/ChoiceField";
 import { FormSheet } from "@/components/shared/FormSheet";
 import { TextField } from "@/components/shared/TextField";
@@ -36,11 +37,11 @@ export function PlacementSheet({ log, placement: opened, onClose }: Props) {
   const own = findUnit(unitHistories(log), opened.id)?.placements ?? [];
   const others = allPlacements(log).filter(({ id }) => !own.some((each) => each.id === id));
   const { record: placement = opened, blockedReason } = useEditedRecord(log, own, opened.id);
-  const { type, label, model, kind, capacity, placedAt, removedAt, movedIn, movedOut } = placement;
+  const { type, label, model, kind, capacity, roomId, placedAt, removedAt, movedIn, movedOut } = placement;
   const { form, touched, markPicked } = useTypedForm<z.input<Schema>, z.output<Schema>>(
     (typed, now) => correctionForm(typed, lengthUnit, now, { placement, own, others, job }),
     {
-      ...{ type, label, model, kind, placedAt, removedAt, alone: false },
+      ...{ type, label, model, kind, roomId, placedAt, removedAt, alone: false },
       capacity: shownNumber(capacity && capacity / capacityUnit(kind, lengthUnit).stored),
     },
   );
@@ -88,6 +89,7 @@ export function PlacementSheet({ log, placement: opened, onClose }: Props) {
           ]}
         />
       )}
+      <RoomField {...{ control, log }} name="roomId" chamberId={placement.chamberId} />
       <ChoiceField control={control} name="type" label="Type" variant="chips" options={typeOptions} />
       <TextField
         control={control}

@@ -7,14 +7,20 @@ import { IconButton } from "@/components/shared/IconButton";
 import { Row } from "@/components/shared/Row";
 import { colors, radius, space } from "@/constants/theme";
 
-export function UnitCounter({ count, onChange }: { count: number; onChange: (count: number) => void }) {
+interface Props {
+  count: number;
+  least: number;
+  onChange: (count: number) => void;
+}
+
+export function UnitCounter({ count, least, onChange }: Props) {
   return (
     <Row>
       <AppText variant="label" style={styles.label}>
         How many
       </AppText>
       <Row style={styles.counter}>
-        <IconButton icon={Minus} label="One fewer" disabled={count <= 1} onPress={() => onChange(count - 1)} />
+        <IconButton icon={Minus} label="One fewer" disabled={count <= least} onPress={() => onChange(count - 1)} />
         <AppText aria-live="polite" variant="figure" style={styles.count}>
           {count}
         </AppText>

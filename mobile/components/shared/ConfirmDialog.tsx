@@ -11,6 +11,8 @@ export interface Question {
   message?: string;
   confirmLabel: string;
   cancelLabel?: string;
+  /** Another way to go ahead. It is told before the question answers yes. */
+  alternative?: { label: string; onChosen: () => void };
   danger?: boolean;
 }
 type Confirm = (question: Question) => Promise<boolean>;
@@ -43,7 +45,12 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
   );
 }
 
-function ConfirmDialog({ title, message, confirmLabel, cancelLabel = "Cancel", danger, answer }: OpenQuestion) {
+function ConfirmDialog({ answer, ...question }: OpenQuestion) {
+  const { title, message, confirmLabel, cancelLabel = "Cancel", alternative, danger } = question;
+  function chooseAlternative() {
+    alternative?.onChosen();
+    answer(true);
+  }
   const dialog = (
     <View accessibilityViewIsModal onAccessibilityEscape={() => answer(false)} style={styles.scrim}>
       <View style={styles.dialog}>
@@ -54,6 +61,7 @@ function ConfirmDialog({ title, message, confirmLabel, cancelLabel = "Cancel", d
           {message ? <AppText color="textSecondary">{message}</AppText> : null}
         </ScrollView>
         <Button label={confirmLabel} variant={danger ? "danger" : "primary"} onPress={() => answer(true)} />
+        {alternative && <Button label={alternative.label} variant="secondary" onPress={chooseAlternative} />}
         <Button label={cancelLabel} variant="secondary" onPress={() => answer(false)} />
       </View>
     </View>

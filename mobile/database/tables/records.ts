@@ -18,12 +18,17 @@ export const localRecords = sqliteTable(
     listStatus: text("list_status"),
     listOrder: text("list_order"),
     listText: text("list_text"),
+    unitKey: text("unit_key"),
+    unitOrder: text("unit_order"),
   },
   (table) => [
     index("records_by_job").on(table.jobId, table.entity),
     index("jobs_list")
       .on(table.listStatus, table.listOrder, table.listText)
       .where(sql`list_status is not null`),
+    index("records_by_unit")
+      .on(table.unitKey, table.unitOrder)
+      .where(sql`unit_key is not null`),
   ],
 );
 

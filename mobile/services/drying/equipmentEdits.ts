@@ -9,7 +9,7 @@ import { chamberNameIn, eventEntry, inChamber, type EditContext } from "../editC
 import { setJobStatus } from "../jobs/jobEdits";
 import { notBefore, sparedSince, writeStay, type Wanted } from "./stayEdits";
 
-type Place = Pick<Equipment, "chamberId">;
+type Place = Pick<Equipment, "chamberId"> & Partial<Pick<Equipment, "roomId">>;
 type NewUnit = Pick<UnitDetails, "type" | "label"> & Partial<UnitDetails>;
 export type Arrivals = Place & Pick<Equipment, "placedAt" | "removedAt"> & { units: readonly NewUnit[] };
 

@@ -6,13 +6,14 @@ import { AppError } from "@restoration/core/protocol/errors";
 import { changedFields, isEmpty } from "@restoration/core/records/changedFields";
 import type { Edit } from "@restoration/core/records/entities";
 import { equipmentName, type Equipment, type UnitDetails } from "@restoration/core/records/equipment";
+import type { EquipmentDayRule } from "@restoration/core/records/equipmentRules";
 import { toInstant } from "@restoration/core/records/fields";
 import { correctionEntry, differences, eventEntry, type EditContext } from "../editContext";
 import { placementTitle } from "./equipmentEdits";
 import { editRecord, sparedSince, writeStay, type Wanted } from "./stayEdits";
 
-type Times = Pick<Equipment, "placedAt" | "removedAt">;
-export type Correction = Partial<UnitDetails & Times> & {
+type Correctable = UnitDetails & Pick<Equipment, "placedAt" | "removedAt" | "roomId" | "pin">;
+export type Correction = Partial<Correctable> & {
   /** A new removal time is this unit's alone, and not that of all that left with it. */
   alone?: boolean;
 };
@@ -34,9 +35,11 @@ function locate({ log }: EditContext, id: string) {
 /** The time of a move is corrected from either side of it, and that of a Remove all from any of its units. */
 export function correctPlacement(context: EditContext, { id }: { id: string }, { alone, ...wanted }: Correction) {
   const { placement, next, companions, stays } = locate(context, id);
-  const fields = changedFields<UnitDetails & Times>(placement, wanted);
+  const fields = changedFields<Correctable>(placement, wanted);
   if (isEmpty(fields)) return [];
-  const { placedAt, removedAt, ...details } = fields;
+  const { placedAt, removedAt, roomId, pin, ...details } = fields;
+  // A pin means nothing on another room's map.
+  const spot = { roomId, pin: roomId === undefined ? pin : (wanted.pin ?? null) };
   const isRemoval = removedAt !== undefined && !next;
   const others = isRemoval && !alone ? companions : [];
 
@@ -55,6 +58,7 @@ export function correctPlacement(context: EditContext, { id }: { id: string }, {
         ? writeStay(stay, (record) => ({ ...details, ...marks, placedAt: startOf(record) }))
         : each.records.flatMap((record) => editRecord(record, details)),
     ),
+    ...editRecord(placement.records[0], spot),
     ...others.flatMap((other) =>
       writeStay({ ...other.stay, removedAt: stay.removedAt }, () => (partsFromOthers ? { inRemoveAll: false } : {})),
     ),
@@ -67,6 +71,7 @@ export function correctPlacement(context: EditContext, { id }: { id: string }, {
   const changes = differences(context, placement, fields)
     .replace(/(^|; )placed from/, placement.movedIn ? "$1moved in from" : "$&")
     .replace(/(^|; )removed from/, next ? "$1moved out from" : "$&");
+  if (!changes) return edits;
   const also = others.length > 0 ? `. The same removal holds for ${others.map(equipmentName).join(", ")}` : "";
   const text = `${placementTitle(context, placement)} changed: ${changes}${also}`;
   return [...edits, (altersBill ? correctionEntry : eventEntry)(context, "equipment", text)];
@@ -88,5 +93,14 @@ export function deletePlacement(context: EditContext, { id }: { id: string }): E
       "equipment",
       movedIn ? `Move deleted: ${title}, moved ${time}` : `Placement deleted: ${title}, placed ${time}`,
     ),
+  ];
+}
+
+export function setDayRule(context: EditContext, equipmentDayRule: EquipmentDayRule): Edit[] {
+  const { job } = context.log;
+  if (equipmentDayRule === job.equipmentDayRule) return [];
+  return [
+    { entity: "job", id: job.id, fields: { equipmentDayRule } },
+    correctionEntry(context, "equipment", `Counting changed: ${differences(context, job, { equipmentDayRule })}`),
   ];
 }

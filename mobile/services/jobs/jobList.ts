@@ -4,21 +4,30 @@ import type { Job, JobStatus } from "@restoration/core/records/job";
 import { and, count, desc, eq, isNotNull, or, sql } from "drizzle-orm";
 import type { Queries } from "@/database/LocalDatabase";
 import { localRecords } from "@/database/tables/records";
-import { parseRow } from "../records/localRows";
+import { jobsOfUnit } from "../drying/readCompanyUnits";
+import { isAmong, parseRow } from "../records/localRows";
 
 export type JobCounts = Record<JobStatus, number>;
 
 const { listStatus, listOrder, listText } = localRecords;
 
-/** Every word must be found, in any field and any order. Unlike LIKE, instr gives no character a meaning. */
-const matching = (search: string) =>
-  searchWords(search).map((spellings) => or(...spellings.map((word) => sql`instr(${listText}, ${word}) > 0`)));
+/**
+ * Every word must be found, in any field and any order, or the whole search be the identifier of a unit on the job.
+ * Unlike LIKE, instr gives no character a meaning.
+ */
+async function matching(db: Queries, search: string) {
+  const words = searchWords(search).map((spellings) =>
+    or(...spellings.map((word) => sql`instr(${listText}, ${word}) > 0`)),
+  );
+  const withUnit = await jobsOfUnit(db, search);
+  return withUnit.length > 0 ? or(and(...words), isAmong(localRecords.id, withUnit)) : and(...words);
+}
 
 export async function countJobs(db: Queries, search: string): Promise<JobCounts> {
   const rows = await db
     .select({ status: listStatus, jobs: count() })
     .from(localRecords)
-    .where(and(isNotNull(listStatus), ...matching(search)))
+    .where(and(isNotNull(listStatus), await matching(db, search)))
     .groupBy(listStatus);
   const under = (status: JobStatus) => rows.find((row) => row.status === status)?.jobs ?? 0;
   return { open: under("open"), drying: under("drying"), completed: under("completed"), archived: under("archived") };
@@ -28,7 +37,7 @@ export async function newestJobs(db: Queries, status: JobStatus, search: string,
   const rows = await db
     .select({ data: localRecords.data })
     .from(localRecords)
-    .where(and(eq(listStatus, status), ...matching(search)))
+    .where(and(eq(listStatus, status), await matching(db, search)))
     .orderBy(desc(listOrder))
     .limit(limit);
   return rows.map(({ data }) => parseRow(data) as Job);

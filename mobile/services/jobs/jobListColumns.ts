@@ -3,7 +3,7 @@ import { foldForSearch, withoutPunctuation } from "@restoration/core/input/searc
 import type { SyncedRecord } from "@restoration/core/records/entities";
 
 /** Raise it with any change below, so that the jobs already on a phone follow. */
-export const jobListVersion = 3;
+export const jobListVersion = 4;
 
 export function jobListColumns(record: SyncedRecord) {
   if (record.entity !== "job" || record.deletedAt) return { listStatus: null, listOrder: null, listText: null };

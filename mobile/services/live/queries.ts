@@ -3,6 +3,7 @@ import { jobIdOf, type SyncedRecord } from "@restoration/core/records/entities";
 import type { Job, JobStatus } from "@restoration/core/records/job";
 import { assembleJobLog, type JobLog } from "@restoration/core/records/jobLog";
 import { readProgressSources } from "../drying/progressSources";
+import { readCompanyUnits } from "../drying/readCompanyUnits";
 import { countJobs, newestJobs } from "../jobs/jobList";
 import type { Units } from "../sync/describeChange";
 import { readUnsentWork, type UnsentWork } from "../sync/unsentWork";
@@ -84,7 +85,7 @@ export const jobQuery = (jobId: string | null) =>
 export const jobListQuery = (status: JobStatus, search: string, limit: number) =>
   rereadQuery(
     `jobs ${status} ${limit} ${search}`,
-    ({ entity }) => entity === "job",
+    ({ entity }) => entity === "job" || (entity === "equipment" && search !== ""),
     ({ database }) =>
       database.read(async (db) => ({
         status,
@@ -93,6 +94,12 @@ export const jobListQuery = (status: JobStatus, search: string, limit: number) =
         counts: await countJobs(db, search),
       })),
   );
+
+export const companyUnitsQuery = rereadQuery(
+  "units",
+  ({ entity }) => entity === "equipment" || entity === "chamber" || entity === "job",
+  ({ database }) => database.read((db) => readCompanyUnits(db)),
+);
 
 export const progressQuery = (job: Job) =>
   rereadQuery(`progress ${job.id}`, isOf(job.id), ({ database }) =>

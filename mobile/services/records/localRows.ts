@@ -5,6 +5,7 @@ import type { Row } from "@restoration/core/sync/fieldVersions";
 import { sql, type SQLWrapper } from "drizzle-orm";
 import type { Queries } from "@/database/LocalDatabase";
 import { localRecords } from "@/database/tables/records";
+import { unitColumns } from "../drying/unitColumns";
 import { jobListColumns } from "../jobs/jobListColumns";
 
 export const isAmong = (column: SQLWrapper, values: readonly (string | number)[]) =>
@@ -32,6 +33,16 @@ export async function updateJobsList(db: Queries, rows: readonly SyncedRecord[])
     from json_each(${JSON.stringify(jobs)}) where records.id = value ->> 'id'`);
 }
 
+export async function updateUnitIndex(db: Queries, rows: readonly SyncedRecord[]) {
+  const placed = rows.flatMap((row) =>
+    row.entity === "equipment" ? { id: row.id, ...unitColumns(asKnown(row)) } : [],
+  );
+  if (placed.length === 0) return;
+  await db.run(sql`
+    update ${localRecords} set unit_key = value ->> 'unitKey', unit_order = value ->> 'unitOrder'
+    from json_each(${JSON.stringify(placed)}) where records.id = value ->> 'id'`);
+}
+
 /** Larger statements are no quicker, and their text lingers in memory. */
 const rowsPerStatement = 200;
 
@@ -47,6 +58,7 @@ async function upsert(db: Queries, rows: readonly SyncedRecord[], copyOfNew: str
     on conflict (id) do update set deleted = excluded.deleted, data = excluded.data, server_copy = ${copyOfHeld}`);
   }
   await updateJobsList(db, rows);
+  await updateUnitIndex(db, rows);
 }
 
 export const writeServerRows = (db: Queries, rows: readonly SyncedRecord[]) => upsert(db, rows, null, sql`null`);

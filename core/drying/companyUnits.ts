@@ -1,0 +1,66 @@
+// The company's units, as learnt from the identifiers on its jobs, and where each is.
+import { byIdentifier, unitKeyOf } from "../input/identifier";
+import { detailsOf, equipmentType, type Equipment, type UnitDetails } from "../records/equipment";
+import type { JobLog } from "../records/jobLog";
+import { groupBy } from "./groupBy";
+import { toMinute } from "./stays";
+import { allPlacements, isRunning, type Placement } from "./unitHistory";
+
+export interface Whereabouts {
+  /** It holds the job's chambers and equipment, and nothing else. */
+  log: JobLog;
+  placement: Placement;
+}
+
+export interface CompanyUnit extends UnitDetails {
+  key: string;
+  /** Newest first. Empty for a free unit; two means that somebody did not take it out. */
+  running: Whereabouts[];
+  /** Its latest placement's job, and when it left. */
+  last: { job: JobLog["job"]; removedAt: string | null };
+}
+
+export const byTypeAndIdentifier = (left: UnitDetails, right: UnitDetails) =>
+  equipmentType.options.indexOf(left.type) - equipmentType.options.indexOf(right.type) || byIdentifier(left, right);
+
+/** Takes each unit's latest record, and a log of that record's job and of every job on which a unit may be running. */
+export function companyUnits(latest: readonly Equipment[], logs: readonly JobLog[]): CompanyUnit[] {
+  const jobs = new Map(logs.map(({ job }) => [job.id, job]));
+  const placed = logs.flatMap((log) => allPlacements(log).map((placement) => ({ log, placement })));
+  placed.sort((left, right) => toMinute(right.placement.placedAt) - toMinute(left.placement.placedAt));
+  const byKey = groupBy(placed, ({ placement }) => unitKeyOf(placement));
+  return latest
+    .flatMap((record) => {
+      const [key, job] = [unitKeyOf(record), jobs.get(record.jobId)];
+      if (!key || !job) return [];
+      const places = byKey.get(key) ?? [];
+      const last = places.find(({ placement }) => placement.stay.records.some(({ id }) => id === record.id));
+      const removedAt = last ? last.placement.stay.removedAt : record.removedAt;
+      const running = places.filter(({ placement }) => isRunning(placement));
+      return { ...detailsOf(last?.placement ?? record), key, running, last: { job, removedAt } };
+    })
+    .sort(byTypeAndIdentifier);
+}
+
+/** A known unit keeps its spelling, and whatever of its model and size was not typed again. */
+export function asRemembered(typed: UnitDetails, known: readonly CompanyUnit[]): UnitDetails {
+  const key = unitKeyOf(typed);
+  const unit = known.find((each) => each.key === key);
+  if (!unit) return typed;
+  const kind = typed.kind ?? unit.kind;
+  const isSameMeasure = (kind === "desiccant") === (unit.kind === "desiccant");
+  const capacity = typed.capacity ?? (isSameMeasure ? unit.capacity : null);
+  return { type: unit.type, label: unit.label, model: typed.model || unit.model, kind, capacity };
+}
+
+/** Where these units are logged as running during a stay that ends at `removedAt`, or has not ended. */
+export function runningElsewhere(
+  units: readonly UnitDetails[],
+  known: readonly CompanyUnit[],
+  removedAt: string | null,
+) {
+  const keys = new Set(units.map(unitKeyOf));
+  return known
+    .flatMap(({ key, running }) => (keys.has(key) ? running : []))
+    .filter(({ placement }) => removedAt === null || toMinute(removedAt) > toMinute(placement.placedAt));
+}

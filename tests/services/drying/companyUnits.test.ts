@@ -1,0 +1,129 @@
+import { randomUUID } from "node:crypto";
+import { asRemembered, runningElsewhere } from "@restoration/core/drying/companyUnits";
+import { assembleJobLog } from "@restoration/core/records/jobLog";
+import { expect, test } from "vitest";
+import { clashOf, describeClash, placeKnownUnits } from "@/services/drying/placeKnownUnits";
+import { readCompanyUnits } from "@/services/drying/readCompanyUnits";
+import { newestJobs } from "@/services/jobs/jobList";
+import { upgradeJobList } from "@/services/jobs/upgradeJobList";
+import { edited, made, site, withCrews } from "../sync/crew";
+
+const newCrew = withCrews();
+const day = (number) => new Date(Date.UTC(2026, 0, number, 12)).toISOString();
+const blank = { type: "dehumidifier", model: "", kind: null, capacity: null };
+
+async function twoJobs() {
+  const crew = await newCrew();
+  const { van } = crew;
+  const other = site("Other Client");
+  await van.save(...other.all);
+  const read = (work) => van.device.workspace.database.read(work);
+  return {
+    ...{ ...crew, other, read },
+    record: ({ chamber }, label, placed, fields) =>
+      made("equipment", { chamberId: chamber.id, type: "dehumidifier", label, placedAt: day(placed), ...fields }),
+    whereabouts: async () =>
+      (await read(readCompanyUnits)).map(({ label, running, last }) =>
+        running.length > 0
+          ? `${label} on ${running.map(({ log }) => log.job.clientName).join(" and ")}`
+          : `${label} free since ${last.removedAt.slice(8, 10)}`,
+      ),
+    /** Places a typed identifier on the first job, and gives what was asked. */
+    async place(label, placed, { canEdit = true, chamberId = crew.chamber.id } = {}) {
+      const known = await read(readCompanyUnits);
+      const units = [asRemembered({ ...blank, label }, known)];
+      const arrivals = { chamberId, placedAt: day(placed), removedAt: null, units };
+      const clashes = runningElsewhere(units, known, null).map((at) =>
+        clashOf(at, arrivals, crew.job.id, () => canEdit),
+      );
+      const log = assembleJobLog(await van.device.workspace.records.ofJob(crew.job.id));
+      await van.save(...placeKnownUnits({ log, now: Date.now(), newId: randomUUID }, arrivals, clashes));
+      return clashes.map((clash) => describeClash(clash, crew.job.id)).join();
+    },
+  };
+}
+
+test("units are learnt from identifiers however they were typed, and keep their model and size", async () => {
+  const crew = await twoJobs();
+  const { van, office, other, record, whereabouts, place, read } = crew;
+  const size = { model: "Sample 7000", kind: "lgr", capacity: 33 };
+  await van.save(
+    record(other, "DH 1", 1, { removedAt: day(2) }),
+    record(other, "dh-1", 3, { removedAt: day(4), ...size }),
+    record(other, "DH-10", 3),
+    record(other, "DH-2", 3, { removedAt: day(5) }),
+    record(other, "", 3),
+  );
+  expect(await whereabouts()).toEqual(["dh-1 free since 04", "DH-2 free since 05", "DH-10 on Other Client"]);
+  expect(await place(" DH1 ", 6)).toBe("");
+  expect((await read(readCompanyUnits))[0]).toMatchObject({ label: "dh-1", ...size, running: { length: 1 } });
+
+  await crew.settle(van, office);
+  expect(await office.device.workspace.database.read(readCompanyUnits)).toHaveLength(3);
+});
+
+test("placements that an earlier release stored are indexed on opening", async () => {
+  const { van, other, record, whereabouts } = await twoJobs();
+  await van.save(record(other, "DH-1", 1));
+  van.device.sqliteFile.run("update records set unit_key = null, unit_order = null");
+  van.device.sqliteFile.run("delete from device_values where name = 'jobListVersion'");
+  await upgradeJobList(van.device.workspace.database);
+  expect(await whereabouts()).toEqual(["DH-1 on Other Client"]);
+});
+
+test("a unit that is running on another job is ended there, even if that job was completed", async () => {
+  const { van, other, record, whereabouts, place, settle } = await twoJobs();
+  const there = record(other, "DH-1", 1);
+  await van.save(there, edited(other.job, { status: "completed" }));
+  expect(await place("dh1", 3)).toMatch(
+    /^Dehumidifier DH-1 has been running on the job for Other Client \(Basement\) since Jan 1/,
+  );
+  expect(await whereabouts()).toEqual(["DH-1 on Sample Client"]);
+  expect((await settle(van))[there.id].removedAt).toBe(day(3));
+});
+
+test.each([
+  ["is locked", 1, false, "That job is locked"],
+  ["took it later", 5, true, "That is after this placement"],
+])("it is not ended on a job that %s", async (_name, since, canEdit, words) => {
+  const { van, other, record, whereabouts, place } = await twoJobs();
+  await van.save(record(other, "DH-1", since));
+  expect(await place("DH-1", 3, { canEdit })).toContain(words);
+  expect((await whereabouts())[0]).toMatch(/on \w+ Client and \w+ Client/);
+});
+
+test("a unit that is running on this job is moved, and never listed twice", async () => {
+  const { van, job, place, read } = await twoJobs();
+  const hallway = made("chamber", { jobId: job.id, name: "Hallway" });
+  await van.save(hallway);
+  await place("DH-1", 1);
+  await place("DH-1", 2);
+  await place("DH-1", 3, { chamberId: hallway.id });
+  const [{ running }] = await read(readCompanyUnits);
+  expect(running).toMatchObject([
+    { placement: { chamberId: hallway.id, movedIn: true }, log: { equipment: { length: 2 } } },
+  ]);
+});
+
+test("a deleted job or chamber holds no unit", async () => {
+  const crew = await twoJobs();
+  const { van, other, record, whereabouts } = crew;
+  await van.save(record(crew, "DH-1", 1, { removedAt: day(2) }), record(other, "DH-1", 3), van.deletion(other.job));
+  expect(await whereabouts()).toEqual(["DH-1 free since 02"]);
+  await van.save(van.deletion(crew.chamber));
+  expect(await whereabouts()).toEqual([]);
+});
+
+test("the jobs search finds the job that a unit is on, or last left", async () => {
+  const crew = await twoJobs();
+  const { van, other, record, read } = crew;
+  await van.save(record(crew, "DH-1", 1, { removedAt: day(2) }), record(other, "DH-1", 3));
+  await van.save(record(crew, "DH-12", 1, { removedAt: day(2) }));
+  const found = async (search) => (await read((db) => newestJobs(db, "open", search, 9))).map((job) => job.clientName);
+  expect(await Promise.all(["dh 1", "DH12", "DH-3", "client"].map(found))).toEqual([
+    ["Other Client"],
+    ["Sample Client"],
+    [],
+    ["Other Client", "Sample Client"],
+  ]);
+});
