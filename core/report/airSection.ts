@@ -39,7 +39,7 @@ function airColumns({ company: { tempUnit } }: ReportData, hasOutlet: boolean) {
 
 const isChamberAir = ({ place, chamberId }: AirEntry) => place === "chamber" && chamberId !== null;
 
-export function chamberAir(data: ReportData, visits: ReturnType<typeof airLog>, chamberId: string, heading: string) {
+export function chamberAir(data: ReportData, visits: ReturnType<typeof airLog>, chamberId: string, number: number) {
   const { job } = data.log;
   const { columns, cellsOf } = airColumns(data, false);
   const rows = visits.flatMap(({ day, entries }) =>
@@ -48,7 +48,7 @@ export function chamberAir(data: ReportData, visits: ReturnType<typeof airLog>, 
       .map((entry) => [formatWeekday(day, job), formatTime(entry.takenAt, job.timeZone), ...cellsOf(entry)]),
   );
   if (rows.length === 0) return null;
-  return markup`<h3>${heading}</h3>${table([{ head: "Visit", width: 23 }, { head: "Time" }, ...columns], [{ rows }])}`;
+  return markup`<h3>Chamber ${number} air</h3>${table([{ head: [subline(`Chamber ${number}`), "Visit"], width: 23 }, { head: "Time" }, ...columns], [{ rows }])}`;
 }
 
 export function airSection(data: ReportData) {

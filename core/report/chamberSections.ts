@@ -23,7 +23,7 @@ export function chamberSections(data: ReportData, allStatuses: readonly PointSta
   const airByVisit = airLog(log, visits);
   return log.chambers.map(({ id, name, areaSqm }, index) => {
     const statuses = allStatuses.filter(({ point }) => point.chamberId === id);
-    const air = chamberAir(data, airByVisit, id, `Chamber ${index + 1} air`);
+    const air = chamberAir(data, airByVisit, id, index + 1);
     const sizing = sizingTable(data, id);
     if (statuses.length === 0 && !sizing && !air) return null;
     const { dry, removed, total } = countDry(statuses);

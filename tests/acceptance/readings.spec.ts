@@ -116,6 +116,27 @@ test("outlet air shows its grain depression", async ({ server, page }) => {
   await reviewScreen(page, "readings-air");
 });
 
+test("a saved temperature is only shown in the other unit, and its air is deleted alone", async ({ server, page }) => {
+  const { stored } = await openReadings(server, page, { points: 1, days: 1 });
+  await button(page, "North wall").click();
+  await choose(page, "°C");
+  await expect(field(page, "Temperature")).toHaveValue("22");
+  await choose(page, "°F");
+  await expect(field(page, "Temperature")).toHaveValue("71.6");
+  await choose(page, "°C");
+  await fill(page, { "Moisture value": "13" });
+  await button(page, "Save reading").click();
+  await expect.poll(() => stored("reading")).toMatchObject([{ value: 13, tempC: 22 }]);
+
+  await choose(page, "Air");
+  await button(page, "Chamber air").click();
+  await reviewScreen(page, "air-of-reading");
+  await button(page, "Delete air reading").click();
+  await page.getByRole("button", { name: "Delete", exact: true }).click();
+  await expect(page.getByText("No air readings yet")).toBeVisible();
+  await expect.poll(() => stored("reading")).toMatchObject([{ value: 13, tempC: null, rhPct: null }]);
+});
+
 test("a deleted air reading leaves its figures in Activity", async ({ server, page }) => {
   const { stored } = await openReadings(server, page, { points: 0 }, ({ jobId }) => [
     changeOf("airReading", { jobId, place: "outside", tempC: 20, rhPct: 50, takenAt: "2026-01-05T15:00:00.000Z" }),
@@ -137,10 +158,8 @@ test("points are added one after another, and a retired one no longer counts", a
   await button(page, "Add reading points").click();
   await fill(page, { "Point name": "Sill plate", Material: "Pine", "Dry goal": "16", "Dry standard": "12" });
   await button(page, "Save and add another").click();
-  await expect(page.getByText("Sill plate is saved")).toBeVisible();
-  await page.keyboard.type("Joist\n");
-  await expect(page.getByText("Joist is saved")).toBeVisible();
-  await page.keyboard.type("Stud");
+  await page.keyboard.type("Joist\nStud\n");
+  await expect(page.getByText("Stud is saved")).toBeVisible();
   await reviewScreen(page, "point-form");
   await button(page, "Save point").click();
   await expect(page.getByText("0 of 3", { exact: true })).toBeVisible();
@@ -148,10 +167,14 @@ test("points are added one after another, and a retired one no longer counts", a
   await page.getByRole("tab", { name: "Chambers" }).click();
   await button(page, "3 points Sill plate, Joist, Stud").click();
   await button(page, "Edit Stud").click();
+  await fill(page, { Reason: "Cut out" });
+  await button(page, "Retire point").scrollIntoViewIfNeeded();
+  await reviewScreen(page, "point-removal");
   await button(page, "Retire point").click();
   await expect(button(page, "Put back in use")).toBeVisible();
   await reviewScreen(page, "point-retired");
   await button(page, /^Back$/).click();
   await expect(page.getByText("0 of 3 dry · 1 removed", { exact: true })).toBeVisible();
+  await expect(page.getByText(/since .* · Cut out/)).toBeVisible();
   await expect.poll(() => stored("chamber")).toMatchObject([{ name: "Affected area" }]);
 });

@@ -125,7 +125,7 @@ test("a lock that arrives during a visit stops the keypad and keeps what was ent
   await expect(keypadKey(page, "Next")).toBeDisabled();
   await expect(page.getByRole("alert").filter({ hasText: "This job is locked" })).toBeVisible();
   await page.keyboard.type("12");
-  await expect(button(page, "Moisture: empty")).toBeVisible();
+  await expect(button(page, "Temperature: empty")).toBeVisible();
   await reviewScreen(page, "visit-locked");
   await button(page, /^Back$/).click();
   await expect(button(page, /(Start|Resume) visit/)).toBeDisabled();

@@ -12,7 +12,7 @@ test.beforeEach(async ({ server, owner, page }) => {
   await openJob(page, "Sample Client");
   await tap(page, "Start visit");
   await enterOnKeypad(page, 20, 50, 35, 10);
-  await expect(page.getByRole("button", { name: "Previous: Dehumidifier outlet. Saved" })).toBeVisible();
+  await expect(page.getByRole("button", { name: "Previous: Dehumidifier outlet DH-1. Saved" })).toBeVisible();
   await expectScreen(page, "North wall");
 });
 

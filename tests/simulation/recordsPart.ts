@@ -49,6 +49,7 @@ async function visit({ dice }, { workspace }, log) {
   for (let values = dice.below(6); values > 0 && run.state.getState().stepKey; values--) {
     for (const key of String(30 + dice.below(60))) run.type(key);
     run.next();
+    run.answerYes();
     await run.flush();
   }
   await run.close();

@@ -8,6 +8,7 @@ import type { z } from "zod";
 import { AppText } from "@/components/shared/AppText";
 import { Button } from "@/components/shared/Button";
 import { Card } from "@/components/shared/Card";
+import { LeaveGuard } from "@/components/shared/LeaveGuard";
 import { Notice } from "@/components/shared/Notice";
 import { TextField } from "@/components/shared/TextField";
 import { TimeField } from "@/components/shared/TimeField";
@@ -38,7 +39,7 @@ function RemovalForm({ log, point, blockedReason }: Props) {
     (_typed, now) => removalForm(now),
     { retiredReason: "Material torn out", retiredAt: toInstant(useNow()) },
   );
-  const { footer } = useFormFooter({
+  const { footer, unsaved, confirmDiscard } = useFormFooter({
     form,
     blockedReason,
     submitLabel: "Retire point",
@@ -58,6 +59,7 @@ function RemovalForm({ log, point, blockedReason }: Props) {
       <TextField control={form.control} name="retiredReason" label="Reason" selectTextOnFocus />
       <TimeField control={form.control} name="retiredAt" label="Removed" job={log.job} />
       {footer}
+      <LeaveGuard {...{ unsaved, confirmDiscard }} />
     </Card>
   );
 }

@@ -38,7 +38,7 @@ export function VisitHeader({ state, job, canEdit, onBack, onSwitchUnit, onListS
   return (
     <Header
       title={step ? `${positionOf(state) + 1} of ${steps.length}` : "End of visit"}
-      subtitle={state.past && `Visit of ${formatShortDateTime(state.past, job)}`}
+      subtitle={state.past && formatShortDateTime(state.past, job)}
       {...{ onBack, actions }}
     >
       <View style={styles.progress}>

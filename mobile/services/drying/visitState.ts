@@ -151,8 +151,7 @@ export function pressNext(state: VisitState, takenAt: string, log: JobLog): Part
 export function pressSkip(state: VisitState): Partial<VisitState> {
   const step = currentStep(state);
   if (!step || state.leftPlan === "deleted" || !hasDraft(state, step)) return leaveStep(state);
-  const message = `Lose what you typed?${step.kind === "air" ? " Air needs both figures." : ""}`;
-  return { question: { about: "skipping", message, yes: "Skip anyway" }, problem: null };
+  return { question: { about: "skipping", message: "Lose what you typed?", yes: "Skip anyway" }, problem: null };
 }
 
 export function answerYes(state: VisitState, takenAt: string): Partial<VisitState> {
