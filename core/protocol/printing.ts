@@ -1,6 +1,8 @@
 // A browser cannot turn HTML into a PDF file, so the server does it for the browser app.
 import { z } from "zod";
-import { recordId } from "../records/fields";
+import { recordId, timeZoneName } from "../records/fields";
+import { lengthUnit } from "../records/measures";
+import { printedForm } from "../records/signedForm";
 import { defineEndpoint } from "./endpoint";
 
 export const printLimits = {
@@ -19,3 +21,15 @@ export const printEndpoint = defineEndpoint({
   accepts: ["text/html"],
   returns: "application/pdf",
 });
+
+/** It needs no unlock, so it takes no HTML and no picture: the server lays the form out itself. */
+export const printFormEndpoint = defineEndpoint({
+  method: "POST",
+  path: "/forms/print",
+  summary: "Prints the customer's copy of a signed form, and stores nothing. Absent unless browser printing is on",
+  caller: "member",
+  body: z.object({ form: printedForm, timeZone: timeZoneName, lengthUnit }),
+  returns: "application/pdf",
+});
+
+export type FormToPrint = z.infer<typeof printFormEndpoint.body>;

@@ -91,3 +91,15 @@ export const signedFormEntity = defineEntity({
 });
 
 export type SignedForm = z.infer<typeof signedFormEntity.record>;
+
+/** All that is printed of one that was signed on the screen. */
+export const printedForm = signedFormEntity.fields.pick({
+  type: true,
+  content: true,
+  signedAt: true,
+  customerName: true,
+  customerStrokes: true,
+  technicianName: true,
+  technicianStrokes: true,
+});
+export type PrintedForm = z.infer<typeof printedForm>;

@@ -6,12 +6,13 @@ import { airSection } from "./airSection";
 import { chamberSections } from "./chamberSections";
 import { aboutSection, activitySection } from "./closingSections";
 import { cutIntoParts } from "./cutIntoParts";
+import { documentFor } from "./document";
 import { equipmentSection } from "./equipmentSection";
+import { formSections } from "./formSections";
 import { asOfPrinting, dotted, markup, sourceOf, typed } from "./markup";
 import { paperFor } from "./paper";
 import { photoSection } from "./photoSection";
 import { reportTitle, type ReportData } from "./reportData";
-import { reportStyles } from "./styles";
 import { summaryPage } from "./summaryPage";
 import { visitSection } from "./visitSection";
 import { quantitiesSection, workSection } from "./workSections";
@@ -27,10 +28,7 @@ export function renderReport(data: ReportData) {
   const generated = [`Generated ${formatDateTime(generatedAt, timeZone)}`, version?.name].filter(Boolean).join(" · ");
   const reference = claimNumber ? ["Claim ", typed(claimNumber)] : typed(address);
 
-  const head = sourceOf(markup`<!doctype html><html lang="en"><head><meta charset="utf-8">
-    <meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'">
-    <meta name="viewport" content="width=device-width"><meta name="format-detection" content="telephone=no">
-    <title>${title}</title><style>${reportStyles(paper, `${clientName} · ${generated}`)}</style></head>`);
+  const documentOf = documentFor(title, paper, `${clientName} · ${generated}`);
   const footerSheet = markup`<div class="footer-sheet">
     <p>${dotted(markup`<bdi class="job">${clientName}</bdi>`, jobNumber && ["Job ", typed(jobNumber)], reference)}</p>
     <p>${dotted(typed(company.name), generated)}</p></div>`;
@@ -46,9 +44,9 @@ export function renderReport(data: ReportData) {
     photoSection(data),
     activitySection(data),
     aboutSection(data),
+    ...formSections(data),
   ];
 
-  const documentOf = (body: string) => `${head}<body>${body}</body></html>`;
   return {
     paper,
     title,

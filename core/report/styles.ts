@@ -1,4 +1,5 @@
 // The report's look. Sizes are in points, and nothing is told by colour alone.
+import { pad } from "../signing/strokes";
 import { cssString, markup } from "./markup";
 import { footerStrip, pageMargins, printDialogClass, type Paper } from "./paper";
 
@@ -105,6 +106,20 @@ const pictures = markup`
   .frame img { max-width: 100%; max-height: 100%; }
   .frame p { padding: 24pt; text-align: center; color: var(--quiet); }`;
 
+const forms = ({ height }: Paper) => markup`
+  .form { break-before: page; }
+  .form > .gallery, .form > small { margin-top: 9pt; }
+  .form .findings { margin: 12pt 0 4pt; padding: 8pt 10pt; font-size: 10pt; font-weight: 700; background: var(--tint); }
+  .form table + table { margin-top: 4pt; }
+  .form .wording { margin-top: 14pt; font-size: 10pt; line-height: 1.45; unicode-bidi: plaintext; }
+  .form .overtaken { margin-top: 6pt; padding: 3pt 6pt; font-weight: 700; border: 1pt solid var(--rust); }
+  .form .frame { height: ${height - top - bottom - 110}pt; margin-top: 6pt; background: none; }
+  .form .frame img { width: 100%; height: 100%; object-fit: contain; }
+  .signatures { break-before: avoid; }
+  .signatures svg { width: 150pt; height: 90pt; overflow: hidden; }
+  .signatures path { stroke: #000; stroke-width: ${pad.lineWidth}; stroke-linecap: round; stroke-linejoin: round; }
+  .signatures p { padding-top: 3pt; border-top: 0.75pt solid var(--navy); }`;
+
 /** iOS is given its margins by the printer, and shrinks a body of a set width to fit, so it prints at this scale too. */
 const sheet = ({ width, height }: Paper, footer: string) => markup`
   @page { size: ${width}pt ${height}pt; }
@@ -122,4 +137,4 @@ const sheet = ({ width, height }: Paper, footer: string) => markup`
     @bottom-left { content: ${cssString(footer)}; width: 85%; font: 7.5pt sans-serif; }
     @bottom-right { content: "Page " counter(page) " of " counter(pages); font: 7.5pt sans-serif; } }`;
 
-export const reportStyles = (paper: Paper, footer: string) => [type, summary, tables, pictures, sheet(paper, footer)];
+export const reportStyles = (paper: Paper, footer: string) => [type, summary, tables, pictures, forms(paper), sheet(paper, footer)];

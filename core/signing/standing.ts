@@ -2,7 +2,7 @@
 import { pointStatuses } from "../drying/dryStatus";
 import { equipmentUnits } from "../drying/equipmentTime";
 import type { JobLog } from "../records/jobLog";
-import type { FormType, SignedForm } from "../records/signedForm";
+import type { FormType, PrintedForm, SignedForm } from "../records/signedForm";
 
 /** The latest that has not been voided. */
 export const standingForm = ({ signedForms }: Pick<JobLog, "signedForms">, type: FormType) =>
@@ -34,3 +34,15 @@ export function isCertificateOvertaken(log: JobLog) {
   const certificate = standingForm(log, "certificate");
   return certificate !== undefined && isOvertaken(certificate, log);
 }
+
+export const overtakenNote = "The log has changed since this was signed. It states how the job stood at that time.";
+
+export const signersOf = (form: PrintedForm) =>
+  [
+    { role: "Customer", name: form.customerName, strokes: form.customerStrokes },
+    { role: "Technician", name: form.technicianName, strokes: form.technicianStrokes },
+  ].filter(({ strokes }) => strokes);
+
+/** Such a photo is part of the form, and cannot be deleted while the form stands. */
+export const isPageOfForm = ({ signedForms }: Pick<JobLog, "signedForms">, photoId: string) =>
+  signedForms.some(({ photoIds, voidedAt }) => voidedAt === null && photoIds.includes(photoId));

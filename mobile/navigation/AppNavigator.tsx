@@ -6,15 +6,20 @@ import { screenHistory } from "@/platform/links";
 import { AirReadingFormScreen } from "@/screens/AirReadingFormScreen";
 import { EquipmentRulesScreen } from "@/screens/EquipmentRulesScreen";
 import { EquipmentScreen } from "@/screens/EquipmentScreen";
+import { FormsScreen } from "@/screens/FormsScreen";
+import { FormWordingScreen } from "@/screens/FormWordingScreen";
 import { JobDetailScreen } from "@/screens/JobDetailScreen";
 import { JobFormScreen } from "@/screens/JobFormScreen";
 import { JobsScreen } from "@/screens/JobsScreen";
 import { MembersScreen } from "@/screens/MembersScreen";
+import { PaperFormScreen } from "@/screens/PaperFormScreen";
 import { PhotoViewerScreen } from "@/screens/PhotoViewerScreen";
 import { PointFormScreen } from "@/screens/PointFormScreen";
 import { QuantitiesScreen } from "@/screens/QuantitiesScreen";
 import { ReadingFormScreen } from "@/screens/ReadingFormScreen";
 import { SettingsScreen } from "@/screens/SettingsScreen";
+import { SignedFormScreen } from "@/screens/SignedFormScreen";
+import { SignFormScreen } from "@/screens/SignFormScreen";
 import { SyncScreen } from "@/screens/SyncScreen";
 import { TestStoreScreen } from "@/screens/TestStoreScreen";
 import { UnlockScreen } from "@/screens/UnlockScreen";
@@ -38,6 +43,11 @@ export function AppNavigator() {
         <Stack.Screen name="JobForm" component={JobFormScreen} />
         <Stack.Screen name="JobDetail" component={JobDetailScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="FormWording" component={FormWordingScreen} />
+        <Stack.Screen name="Forms" component={FormsScreen} />
+        <Stack.Screen name="SignForm" component={SignFormScreen} options={edgeSwipeOnly} />
+        <Stack.Screen name="PaperForm" component={PaperFormScreen} />
+        <Stack.Screen name="SignedForm" component={SignedFormScreen} />
         <Stack.Screen name="Members" component={MembersScreen} />
         <Stack.Screen name="Work" component={WorkScreen} />
         <Stack.Screen name="WorkForm" component={WorkFormScreen} />

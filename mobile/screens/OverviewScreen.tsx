@@ -11,6 +11,7 @@ import { Choice } from "@/components/shared/Choice";
 import { Notice } from "@/components/shared/Notice";
 import { Page } from "@/components/shared/Page";
 import { WorkCard } from "@/components/work/WorkCard";
+import { FormsCard } from "@/components/signing/FormsCard";
 import { useAction } from "@/hooks/useAction";
 import { useJobAccess } from "@/hooks/useJobAccess";
 import { useOpenJob } from "@/hooks/useJobLog";
@@ -35,6 +36,7 @@ export function OverviewScreen({ navigation }: JobTabProps<"Overview">) {
       {!locked && <ZoneOffer log={log} />}
       <DryingSummary log={log} />
       <WorkCard log={log} />
+      <FormsCard log={log} />
       <Card title="Status">
         <Notice
           message={

@@ -1,7 +1,9 @@
-// The route that prints for the browser app. It exists only where it is switched on and a Chromium is installed.
+// The routes that print for the browser app. They exist only where that is switched on and a Chromium is installed.
 import { jobAccess } from "@restoration/core/access/jobAccess";
 import { AppError } from "@restoration/core/protocol/errors";
-import { printEndpoint, printLimits } from "@restoration/core/protocol/printing";
+import { printEndpoint, printFormEndpoint, printLimits } from "@restoration/core/protocol/printing";
+import { limits } from "@restoration/core/records/limits";
+import { renderCustomerCopy } from "@restoration/core/report/customerCopy";
 import type { FastifyInstance } from "fastify";
 import { readEntitlement } from "../billing/entitlement";
 import { addRoute } from "../http/addRoute";
@@ -22,6 +24,26 @@ export async function printingRoutes(app: FastifyInstance) {
     await turns.run("", async () => undefined);
   });
 
+  const print = (companyId: string, html: Buffer) => {
+    const signal = AbortSignal.any([closing.signal, AbortSignal.timeout(printLimits.deadlineMs)]);
+    return turns.run(companyId, () => printHtml({ html, chromiumPath, signal }));
+  };
+
+  addRoute(
+    app,
+    printFormEndpoint,
+    async ({ caller, body, reply }) => {
+      const pdf = await print(caller.companyId, Buffer.from(renderCustomerCopy(body).html));
+      return reply.type(printFormEndpoint.returns).send(pdf);
+    },
+    { bodyLimit: limits.syncBytes },
+  );
+  await app.register(reportRoute, { print });
+}
+
+/** A plugin of its own, since it takes only HTML. */
+async function reportRoute(app: FastifyInstance, { print }: { print: (companyId: string, html: Buffer) => Promise<Buffer> }) {
+  const { context } = app;
   app.removeAllContentTypeParsers();
   app.addContentTypeParser("text/html", { parseAs: "buffer" }, async (_: unknown, body: Buffer) => body);
 
@@ -38,8 +60,7 @@ export async function printingRoutes(app: FastifyInstance) {
       const html = request.body;
       if (!Buffer.isBuffer(html)) throw new AppError("invalid", "Send the report's HTML");
 
-      const signal = AbortSignal.any([closing.signal, AbortSignal.timeout(printLimits.deadlineMs)]);
-      const pdf = await turns.run(caller.companyId, () => printHtml({ html, chromiumPath, signal }));
+      const pdf = await print(caller.companyId, html);
       return reply.type(printEndpoint.returns).send(pdf);
     },
     { bodyLimit: printLimits.htmlBytes },

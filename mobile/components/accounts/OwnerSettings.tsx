@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import CreditCard from "lucide-react-native/icons/credit-card";
 import Hammer from "lucide-react-native/icons/hammer";
 import Fan from "lucide-react-native/icons/fan";
+import Signature from "lucide-react-native/icons/signature";
 import Users from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
 import { Card } from "@/components/shared/Card";
@@ -44,6 +45,13 @@ export function OwnerSettings({ offers, account }: { offers: ReactNode; account:
           title="Work items"
           detail="What crews log, and your estimating codes"
           onPress={() => navigation.navigate("WorkItems")}
+        />
+        <ListRow
+          icon={Signature}
+          tone="progress"
+          title="Form wording"
+          detail="What your customers sign"
+          onPress={() => navigation.navigate("FormWording")}
         />
         <ListRow
           icon={CreditCard}

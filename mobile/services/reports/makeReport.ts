@@ -42,7 +42,7 @@ async function print({ newId, photos, printing }: ReportDependencies, making: Ma
     since: previous && { name: printedName(previous), changes: changesSince(previous.edition, edition) },
   };
   const rendered = renderReport({ ...data, ...images, version });
-  const job = { jobId: data.log.job.id, paper: rendered.paper, wholeReport: () => rendered.html };
+  const job = { onServer: { jobId: data.log.job.id }, paper: rendered.paper, wholeReport: () => rendered.html };
   const parts: Uint8Array[] = [];
   for (const html of rendered.parts()) {
     const part = await printing.printer.print({ ...job, html });

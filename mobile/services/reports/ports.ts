@@ -1,10 +1,12 @@
 // What making and handing over a PDF needs from the device.
+import type { FormToPrint } from "@restoration/core/protocol/printing";
 import type { Paper } from "@restoration/core/report/paper";
 import type { ServiceBase } from "../ports";
 import type { joinParts } from "./joinParts";
 
 export interface PrintJob {
-  jobId: string;
+  /** How a server may print it for a browser: as a job's report, which needs its unlock; as a form; or not at all. */
+  onServer: { jobId: string } | FormToPrint | null;
   /** One part of the report. */
   html: string;
   paper: Paper;
