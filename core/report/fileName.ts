@@ -7,7 +7,11 @@ const mostCharacters = 48;
 // Control and direction characters, and what paths or file addresses give a meaning to.
 const unsafe = /[\0-\x1f\x7f-\x9f\u200e\u200f\u202a-\u202e\u2066-\u2069/\\:*?"<>|%#[\]{}^`]/g;
 
-export function reportFileName({ clientName, timeZone }: Pick<Job, "clientName" | "timeZone">, generatedAt: string, title = "Drying report") {
+export function reportFileName(
+  { clientName, timeZone }: Pick<Job, "clientName" | "timeZone">,
+  generatedAt: string,
+  title = "Drying report",
+) {
   const words = clientName
     .replace(unsafe, " ")
     .replace(/\s+/g, " ")

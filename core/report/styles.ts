@@ -137,4 +137,11 @@ const sheet = ({ width, height }: Paper, footer: string) => markup`
     @bottom-left { content: ${cssString(footer)}; width: 85%; font: 7.5pt sans-serif; }
     @bottom-right { content: "Page " counter(page) " of " counter(pages); font: 7.5pt sans-serif; } }`;
 
-export const reportStyles = (paper: Paper, footer: string) => [type, summary, tables, pictures, forms(paper), sheet(paper, footer)];
+export const reportStyles = (paper: Paper, footer: string) => [
+  type,
+  summary,
+  tables,
+  pictures,
+  forms(paper),
+  sheet(paper, footer),
+];

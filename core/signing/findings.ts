@@ -3,6 +3,7 @@ import { airLog } from "../drying/airLog";
 import { dayOf, formatDateTime, formatDay } from "../drying/calendar";
 import { countDry, dryingOutcome, isDryingDone, pointStatuses, type PointStatus } from "../drying/dryStatus";
 import { airPlaceName } from "../drying/outlets";
+import { pointLabel, roomOf } from "../drying/points";
 import { formatFigure, formatHumidity, formatMoisture, formatTemperature } from "../drying/units";
 import type { JobLog } from "../records/jobLog";
 import { countOf } from "../records/labels";
@@ -28,7 +29,11 @@ export function looseEnds(log: JobLog) {
 
 function pointRow(log: JobLog, { point, state, latest }: PointStatus): FormRow {
   const on = (time: string) => `on ${formatDay(dayOf(time, log.job.timeZone))}`;
-  const place = listed(point.name, point.material !== point.name && point.material, chamberName(log, point.chamberId));
+  const place = listed(
+    pointLabel(log, point),
+    point.material !== point.name && point.material,
+    roomOf(log, point)?.name ?? chamberName(log, point.chamberId),
+  );
   if (state === "removed") return [place, listed(`Removed ${on(point.retiredAt ?? "")}`, point.retiredReason)];
   const reading = latest ? `${formatMoisture(latest.value, point.scale)} ${on(latest.takenAt)}` : "Not read";
   return [place, `${reading}, goal ${formatMoisture(point.dryGoal, point.scale)}`];
@@ -52,10 +57,12 @@ function lastAir(log: JobLog, tempUnit: TempUnit) {
 
 function sentences(log: JobLog, { earlyRemoval, reason }: Ending) {
   const { count, isDone, notDry, running } = looseEnds(log);
+  const unread = pointStatuses(log).filter(({ state }) => state === "unread").length;
   return [
     earlyRemoval && "The customer asked for the equipment to be taken out before drying was finished.",
     count.total > 0 ? `${dryingOutcome(count)}.` : "No moisture readings were taken.",
-    notDry > 0 && `${countOf(notDry, "point has", "points have")} no reading that shows the goal was met.`,
+    notDry > unread && `${countOf(notDry - unread, "point is", "points are")} not dry.`,
+    unread > 0 && `${countOf(unread, "point was", "points were")} not read.`,
     !isDone && "This form does not certify that the property is dry.",
     !isDone && reason && `Reason: ${reason}`,
     running > 0

@@ -39,5 +39,7 @@ export function drawTo(ink: Ink, point: Point): Ink {
 
 export function isSignature(path: string) {
   const steps = path.replace(/M\d+ \d+/g, "").matchAll(/(-?\d+) (-?\d+)/g);
-  return [...steps].reduce((length, [, across, down]) => length + Math.hypot(Number(across), Number(down)), 0) >= leastLength;
+  return (
+    [...steps].reduce((length, [, across, down]) => length + Math.hypot(Number(across), Number(down)), 0) >= leastLength
+  );
 }

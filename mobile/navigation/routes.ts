@@ -34,7 +34,6 @@ export type StackRoutes = {
   /** `readingId` opens the air that was entered with that moisture reading. */
   AirReadingForm: { jobId: string; airReadingId?: string; readingId?: string };
   PointForm: { jobId: string; chamberId?: string; pointId?: string };
-  Visit: { jobId: string };
   Forms: { jobId: string; type: FormType };
   /** Leads through the signing to the customer's copy, and then back to the screen that opened it. */
   SignForm: { jobId: string; type: FormType };

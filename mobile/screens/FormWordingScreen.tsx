@@ -36,7 +36,9 @@ const fields: { name: WordingName; label: string; hint: string }[] = [
 export function FormWordingScreen({ navigation }: ScreenProps<"FormWording">) {
   const company = useCompany();
   const saveEdits = useSaveEdits();
-  const [defaultValues] = useState(() => Object.fromEntries(fields.map(({ name }) => [name, wordingOf(company, name)])));
+  const [defaultValues] = useState(
+    () => Object.fromEntries(fields.map(({ name }) => [name, wordingOf(company, name)])) as Record<WordingName, string>,
+  );
   const form = useForm({ resolver: zodResolver(wordingForm), defaultValues });
   async function save(wording: Record<WordingName, string>) {
     await saveEdits((context) => changeCompany(context, changedFields<typeof wording>(defaultValues, wording)));

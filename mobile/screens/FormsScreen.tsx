@@ -59,7 +59,10 @@ function Forms({ log, navigation, route: { params } }: ScreenProps<"Forms"> & { 
     </>
   );
   return (
-    <Page header={<Header title={formTitles[type]} subtitle={log.job.clientName} onBack={navigation.goBack} />} footer={footer}>
+    <Page
+      header={<Header title={formTitles[type]} subtitle={log.job.clientName} onBack={navigation.goBack} />}
+      footer={footer}
+    >
       {isOwner && isStarterText && (
         <Notice message={starterAdvice} action={{ label: "Edit", onPress: () => navigation.navigate("FormWording") }} />
       )}

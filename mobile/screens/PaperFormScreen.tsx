@@ -4,6 +4,7 @@ import { formTitles } from "@restoration/core/records/signedForm";
 import { paperDraft } from "@restoration/core/signing/drafts";
 import { paperForm } from "@restoration/core/signing/forms";
 import { useState } from "react";
+import type { z } from "zod";
 import { JobScreen } from "@/components/readings/JobScreen";
 import { Card } from "@/components/shared/Card";
 import { FormPage } from "@/components/shared/FormPage";
@@ -16,6 +17,8 @@ import { useJobAccess } from "@/hooks/useJobAccess";
 import { useTypedForm } from "@/hooks/useTypedForm";
 import { useWorkspace } from "@/hooks/useWorkspace";
 import type { ScreenProps } from "@/navigation/routes";
+
+type Paper = ReturnType<typeof paperForm>;
 
 export function PaperFormScreen(props: ScreenProps<"PaperForm">) {
   return (
@@ -33,7 +36,7 @@ function PaperForm({ log, navigation, route }: ScreenProps<"PaperForm"> & { log:
   const { lockReason } = useJobAccess(job);
   const sign = useSigning(log);
   const [shown] = useState(() => ({ photoIds: [], customerName: job.clientName, signedAt: toInstant(clock.now()) }));
-  const { form, markPicked } = useTypedForm((_typed, now) => paperForm(now), shown);
+  const { form, markPicked } = useTypedForm<z.input<Paper>, z.output<Paper>>((_typed, now) => paperForm(now), shown);
   const { control } = form;
 
   return (

@@ -1,6 +1,8 @@
+import { AppError } from "@restoration/core/protocol/errors";
 import type { JobLog } from "@restoration/core/records/jobLog";
 import { photoTime, type Photo } from "@restoration/core/records/photo";
 import { photoGroups, photoNumbers } from "@restoration/core/report/photoOrder";
+import { isPageOfForm } from "@restoration/core/signing/standing";
 import ImageOff from "lucide-react-native/icons/image-off";
 import Trash from "lucide-react-native/icons/trash";
 import { useMemo, useState } from "react";
@@ -50,6 +52,8 @@ function Viewer({ log, navigation, route }: ScreenProps<"PhotoViewer"> & { log: 
   }
 
   const remove = useAction(async () => {
+    if (isPageOfForm(log, photoId))
+      throw new AppError("invalid", "This is a page of a signed form. Void the form first");
     const message = "It is removed from the job on every phone. Reports that were already made keep it.";
     if (!(await confirm({ title: "Delete this photo?", message, confirmLabel: "Delete photo", danger: true })))
       return false;

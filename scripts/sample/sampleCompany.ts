@@ -3,6 +3,7 @@ import { callOrThrow } from "../../tests/support/seedRecords";
 import { fourDayJob } from "./fourDayJob";
 import { sendJob } from "./jobBuilder";
 import { drawLogo } from "./pictures";
+import { addSignedForms } from "./signedForms";
 
 const company = {
   name: "Sample Restoration Co.",
@@ -20,6 +21,6 @@ export async function addSampleCompany(server, login) {
   await callOrThrow(server, "PUT /company/logo", { as: tokens, body: await drawLogo(), type: "image/png" });
   const profile = { name: "Sam Sample", certification: "Water restoration technician no. 000000" };
   await callOrThrow(server, "PUT /account/profile", { as: tokens, body: profile });
-  const jobId = await sendJob(server, tokens, await fourDayJob());
+  const jobId = await sendJob(server, tokens, addSignedForms(await fourDayJob(), company));
   return { owner: { ...login, ...tokens, companyId }, jobId };
 }

@@ -42,7 +42,10 @@ export async function printingRoutes(app: FastifyInstance) {
 }
 
 /** A plugin of its own, since it takes only HTML. */
-async function reportRoute(app: FastifyInstance, { print }: { print: (companyId: string, html: Buffer) => Promise<Buffer> }) {
+async function reportRoute(
+  app: FastifyInstance,
+  { print }: { print: (companyId: string, html: Buffer) => Promise<Buffer> },
+) {
   const { context } = app;
   app.removeAllContentTypeParsers();
   app.addContentTypeParser("text/html", { parseAs: "buffer" }, async (_: unknown, body: Buffer) => body);

@@ -1,5 +1,6 @@
 // For every route: a request aimed at one company's things, and what each kind of caller must get.
 import { randomUUID } from "node:crypto";
+import { sampleRecord } from "@restoration/core/testing/sampleRecords";
 import { sampleEmail, samplePassword } from "@restoration/server/testing/accounts";
 import { changeOf } from "../support/seedRecords";
 
@@ -68,6 +69,10 @@ export const expectations = {
   "POST /jobs/{id}/print": [
     members("not_found", "unlock_required"),
     ({ lockedJobId }) => ({ id: lockedJobId, body: Buffer.from("<p>Report</p>"), type: "text/html" }),
+  ],
+  "POST /forms/print": [
+    members("ok"),
+    () => ({ body: { form: sampleRecord("signedForm"), timeZone: "UTC", lengthUnit: "m" } }),
   ],
 
   "POST /jobs/{id}/unlock": [owners("not_found"), ({ lockedJobId }) => ({ id: lockedJobId, body: { source: "free" } })],

@@ -17,7 +17,7 @@ const { saveDocument, writeDocuments } = jest.requireMock(
 /** Android asks for the place and then writes; iOS does both in one call. */
 const nativeDialog = Platform.OS === "android" ? saveDocument : writeDocuments;
 
-const job = { jobId: "job", html: "<p>Report</p>", paper: { width: 595, height: 842 } };
+const job = { onServer: { jobId: "job" }, html: "<p>Report</p>", paper: { width: 595, height: 842 } };
 const bytes = Uint8Array.from(Buffer.from("%PDF-1.7\n%%EOF\n"));
 const pdf = { fileName: "Müller - Drying report 2027-01-04.pdf", bytes };
 const contentsOf = async (file) => [...(await file.bytes())];

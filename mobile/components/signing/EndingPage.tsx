@@ -51,7 +51,13 @@ export function EndingPage({ log, onDone }: { log: JobLog; onDone: (ending: Endi
       {!isDone && (
         <Card title={count.total > 0 ? formatDryCount(count) : "No points were read"}>
           <AppText>The certificate will not say that the property is dry.</AppText>
-          <ChoiceField control={control} name="earlyRemoval" label="Why it ends here" variant="list" options={endings} />
+          <ChoiceField
+            control={control}
+            name="earlyRemoval"
+            label="Why it ends here"
+            variant="list"
+            options={endings}
+          />
           <TextField
             control={control}
             name="reason"

@@ -69,7 +69,9 @@ export function PagesField<Typed extends FieldValues, Valid>(props: BoundFieldPr
           <Button {...button} icon={Images} label="Library" onPress={() => add.run("library")} />
         </Row>
       </View>
-      {cameraDenied && <CameraDeniedSheet onLibrary={() => add.run("library")} onClose={() => setCameraDenied(false)} />}
+      {cameraDenied && (
+        <CameraDeniedSheet onLibrary={() => add.run("library")} onClose={() => setCameraDenied(false)} />
+      )}
     </FieldFrame>
   );
 }

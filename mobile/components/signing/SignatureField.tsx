@@ -46,7 +46,11 @@ export function SignatureField<Typed extends FieldValues, Valid>(props: BoundFie
         error={error?.message}
       >
         <GestureDetector gesture={signing}>
-          <View collapsable={false} style={styles.pad} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+          <View
+            collapsable={false}
+            style={styles.pad}
+            onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+          >
             <SignatureDrawing path={ink.path} label={label} />
           </View>
         </GestureDetector>

@@ -32,7 +32,9 @@ export async function printOnServer({ api, clock }: PrinterNeeds, { onServer, ht
     }
   }
 
-  const { status, pdf, text } = isReport ? await api.transfer(printEndpoint, { params: { id: onServer.jobId } }, post) : await api.transfer(printFormEndpoint, {}, post);
+  const { status, pdf, text } = isReport
+    ? await api.transfer(printEndpoint, { params: { id: onServer.jobId } }, post)
+    : await api.transfer(printFormEndpoint, {}, post);
   if (pdf) return pdf;
   throw errorOfReply(status, text);
 }
