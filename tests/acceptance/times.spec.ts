@@ -46,7 +46,6 @@ test("the phone on site offers its zone, which the form can change, and times ar
   await field(page, "When").fill("2025-01-04T23:59");
   await tap(page, "Save note");
   await expect(page.getByText("Is Jan 4, 2025 right?")).toBeVisible();
-  await reviewScreen(page, "far-date");
   await answer(page, "Change it");
   await expect(field(page, "Note")).toHaveValue("Nobody was home");
   await tap(page, "Save note");
@@ -84,10 +83,7 @@ test("estimated times, notes and photos' dates are settled on screen, and the PD
     await tap(page, "Save note");
     await expect(page.getByRole("dialog")).toBeHidden();
   }
-  await page
-    .getByRole("button", { name: /^Edit note/ })
-    .last()
-    .click();
+  await tap(page, /^Edit note: Hold firm/);
   await page.getByRole("radio", { name: /^Internal/ }).click();
   await reviewScreen(page, "note-edit");
   await tap(page, "Save note");

@@ -140,7 +140,7 @@ export const TimelineItem = memo(function TimelineItem({
         {onEditNote && isNote(entry) && (
           <IconButton
             icon={Pencil}
-            label={`Edit note of ${formatShortDateTime(at, job)}`}
+            label={`Edit note: ${text.slice(0, 60)}`}
             onPress={() => onEditNote(entry.id)}
           />
         )}

@@ -63,7 +63,7 @@ export const PhotoCell = memo(function PhotoCell({ photo, time, isSelected, onOp
           </View>
         )}
       </View>
-      <AppText variant="caption" color={photo.caption ? "text" : "textSecondary"} numberOfLines={1}>
+      <AppText variant="caption" color={photo.caption ? "text" : "textSecondary"} numberOfLines={2}>
         {photo.caption || time}
       </AppText>
       {stage && (

@@ -9,16 +9,16 @@ interface Props<Typed extends FieldValues, Valid> extends BoundFieldProps<Typed,
   job: Pick<Job, "timeZone" | "createdAt" | "lossDate">;
 }
 
-const farDateQuestion = (label: string, day: string) => ({
+const farDateQuestion = (day: string) => ({
   title: `Is ${formatDay(day)} right?`,
-  message: `“${label}” is far from this job's other dates. Check the month and the year.`,
+  message: "It is far from this job's other dates. Check the month and the year.",
   confirmLabel: "Keep this date",
   cancelLabel: "Change it",
 });
 
 /** A time on the site's clock, wherever the phone is. Saving asks about one that was set far from the job. */
 export function TimeField<Typed extends FieldValues, Valid>({ job, hint, ...field }: Props<Typed, Valid>) {
-  const { control, name, label } = field;
+  const { control, name } = field;
   const { timeZone, createdAt } = job;
   const { field: held, fieldState } = useController({ control, name });
   const time: string | null = held.value;
@@ -26,7 +26,7 @@ export function TimeField<Typed extends FieldValues, Valid>({ job, hint, ...fiel
   useQuestionOnSave(
     control,
     name,
-    pickedDay && isFarFromJob(pickedDay, job) ? farDateQuestion(label, pickedDay) : null,
+    pickedDay && isFarFromJob(pickedDay, job) ? farDateQuestion(pickedDay) : null,
   );
 
   const isAway = offsetMs(time || createdAt, timeZone) !== offsetMs(time || createdAt, phoneTimeZone());
