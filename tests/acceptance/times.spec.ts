@@ -103,6 +103,7 @@ test("estimated times, notes and photos' dates are settled on screen, and the PD
   await chooser.setFiles(files);
   await expect(field(page, "Caption 2")).toBeVisible();
   await tap(page, "Done");
+  await expect(page.getByRole("dialog")).toBeHidden();
   await expect(page.getByRole("button", { name: /Dec 14, 2025, 9:30/ })).toBeVisible();
   await reviewScreen(page, "photo-dates");
 

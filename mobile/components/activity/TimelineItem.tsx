@@ -138,11 +138,7 @@ export const TimelineItem = memo(function TimelineItem({
           {whenAndWho}
         </View>
         {onEditNote && isNote(entry) && (
-          <IconButton
-            icon={Pencil}
-            label={`Edit note: ${text.slice(0, 60)}`}
-            onPress={() => onEditNote(entry.id)}
-          />
+          <IconButton icon={Pencil} label={`Edit note: ${text.slice(0, 60)}`} onPress={() => onEditNote(entry.id)} />
         )}
       </Row>
     </OnLine>

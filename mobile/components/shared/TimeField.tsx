@@ -23,11 +23,7 @@ export function TimeField<Typed extends FieldValues, Valid>({ job, hint, ...fiel
   const { field: held, fieldState } = useController({ control, name });
   const time: string | null = held.value;
   const pickedDay = time && fieldState.isDirty ? dayOf(time, timeZone) : null;
-  useQuestionOnSave(
-    control,
-    name,
-    pickedDay && isFarFromJob(pickedDay, job) ? farDateQuestion(pickedDay) : null,
-  );
+  useQuestionOnSave(control, name, pickedDay && isFarFromJob(pickedDay, job) ? farDateQuestion(pickedDay) : null);
 
   const isAway = offsetMs(time || createdAt, timeZone) !== offsetMs(time || createdAt, phoneTimeZone());
   return (

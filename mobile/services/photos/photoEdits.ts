@@ -38,7 +38,11 @@ export function setPhotoTime(context: EditContext, photo: Photo, takenAt: string
   const [before, after] = [photo, { ...photo, ...fields }].map((each) => photoTime(each, context.log.job));
   return [
     { entity: "photo", id: photo.id, fields, picked: ["takenAt"] },
-    correctionEntry(context, "photo", `Photo's time set by hand to ${after}. It read: ${before}`),
+    correctionEntry(
+      context,
+      "photo",
+      `Photo${photo.caption && ` “${photo.caption}”`}: time set by hand to ${after}. It read: ${before}`,
+    ),
   ];
 }
 
