@@ -1,6 +1,6 @@
 // Every test runs twice: with the iOS modules and with the Android ones.
 const transformed =
-  "(jest-)?react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@sentry/react-native|@shopify|uuid|p-limit|yocto-queue|gifted-charts";
+  "(jest-)?react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@sentry/react-native|@shopify|uuid|p-limit|csv-stringify|yocto-queue|gifted-charts";
 
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,

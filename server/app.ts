@@ -6,6 +6,7 @@ import { jsonSchemaTransform, validatorCompiler } from "fastify-type-provider-zo
 import { accountRoutes } from "./accounts/accountRoutes";
 import { billingRoutes } from "./billing/billingRoutes";
 import type { ServerContext } from "./context";
+import { exportRoutes } from "./export/exportRoutes";
 import { warnOfUndeclaredProxy } from "./http/callerAddress";
 import { describeForLog, replyWithError } from "./http/errorReplies";
 import { createFairShares } from "./http/fairShares";
@@ -26,6 +27,7 @@ const subjects = [
   mediaRoutes,
   reportFileRoutes,
   printingRoutes,
+  exportRoutes,
   billingRoutes,
   testStoreRoutes,
 ];

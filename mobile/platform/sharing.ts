@@ -19,19 +19,20 @@ function namedCopy({ fileName, bytes }: NamedPdf) {
   return copy.uri;
 }
 
+/** Resolves to false if the user calls it off. */
+export async function saveThroughDialog(uri: string, fileName: string, mimeType: string) {
+  try {
+    const [{ error }] = await saveDocuments({ sourceUris: [uri], fileName, mimeType, copy: true });
+    if (error) throw new AppError("unavailable", "It could not be saved there. Choose another place", { cause: error });
+    return true;
+  } catch (error) {
+    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return false;
+    throw explainFullDisk(error);
+  }
+}
+
 export const sharing: Sharing = {
-  async download(pdf) {
-    try {
-      const sourceUris = [namedCopy(pdf)];
-      const [{ error }] = await saveDocuments({ sourceUris, fileName: pdf.fileName, mimeType, copy: true });
-      if (error)
-        throw new AppError("unavailable", "It could not be saved there. Choose another place", { cause: error });
-      return true;
-    } catch (error) {
-      if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return false;
-      throw explainFullDisk(error);
-    }
-  },
+  download: async (pdf) => saveThroughDialog(namedCopy(pdf), pdf.fileName, mimeType),
 
   async share(pdf) {
     await shareAsync(namedCopy(pdf), { mimeType, UTI: "com.adobe.pdf", dialogTitle: "Share the report" });

@@ -8,13 +8,15 @@ const doubleTapMs = 600;
 
 const asFile = ({ fileName, bytes }: NamedPdf) => new File([bytes.slice()], fileName, { type: "application/pdf" });
 
-async function download(pdf: NamedPdf) {
-  const href = URL.createObjectURL(asFile(pdf));
-  Object.assign(document.createElement("a"), { href, download: pdf.fileName }).click();
+export async function downloadBlob(blob: Blob, fileName: string) {
+  const href = URL.createObjectURL(blob);
+  Object.assign(document.createElement("a"), { href, download: fileName }).click();
   setTimeout(() => URL.revokeObjectURL(href), addressLifeMs);
   await new Promise((resolve) => setTimeout(resolve, doubleTapMs));
   return true;
 }
+
+const download = (pdf: NamedPdf) => downloadBlob(asFile(pdf), pdf.fileName);
 
 async function share(pdf: NamedPdf) {
   const files = [asFile(pdf)];

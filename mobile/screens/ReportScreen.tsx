@@ -3,6 +3,7 @@ import FileText from "lucide-react-native/icons/file-text";
 import LockOpen from "lucide-react-native/icons/lock-open";
 import { useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet } from "react-native";
+import { JobExportCard } from "@/components/export/JobExportCard";
 import { GapList } from "@/components/progress/GapList";
 import { EarlierVersions } from "@/components/report/EarlierVersions";
 import { LatestReport } from "@/components/report/LatestReport";
@@ -93,6 +94,7 @@ export function ReportScreen({ navigation, route }: JobTabProps<"Report">) {
       )}
       <GapList log={log} />
       <ReportPhotos log={log} />
+      <JobExportCard log={log} canDownload={canDownload} />
       <EarlierVersions versions={earlier} timeZone={job.timeZone} onOpen={({ id }) => setViewing({ id })} />
       {viewed && (
         <ReportViewer

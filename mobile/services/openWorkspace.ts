@@ -2,6 +2,7 @@
 import { LocalDatabase, type SqliteConnection } from "@/database/LocalDatabase";
 import { createAccessService } from "./access/createAccessService";
 import { createPurchaseService } from "./billing/createPurchaseService";
+import { createCompanyExport } from "./export/createCompanyExport";
 import { upgradeJobList } from "./jobs/upgradeJobList";
 import { createPhotoLibrary } from "./photos/createPhotoLibrary";
 import type { ServiceBase } from "./ports";
@@ -31,6 +32,7 @@ export async function openWorkspace({ sqlite, ...ports }: WorkspacePorts) {
   const photos = createPhotoLibrary({ ...base, records, uploads });
   const reportFiles = createReportFiles({ ...base, uploads });
   const reports = createReportService({ ...base, records, sync, access, uploads, photos, reportFiles });
+  const companyExport = createCompanyExport({ ...base, sync });
   const loops = [sync, uploads, purchases];
 
   return {
@@ -43,12 +45,14 @@ export async function openWorkspace({ sqlite, ...ports }: WorkspacePorts) {
     photos,
     reportFiles,
     reports,
+    companyExport,
     async start() {
       for (const loop of loops) await loop.start();
     },
     /** For when the app comes to the front, or the signal returns. */
     wake: () => loops.forEach((loop) => loop.wake()),
     async close() {
+      companyExport.stop();
       await Promise.all(loops.map((loop) => loop.stop()));
       await base.database.close();
     },

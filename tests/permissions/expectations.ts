@@ -58,6 +58,7 @@ export const expectations = {
   "PUT /photos/{id}": [members("not_found"), ({ photoId, jpeg }) => ({ id: photoId, body: jpeg, type: "image/jpeg" })],
   "GET /photos/{id}": [members("not_found"), ({ photoId }) => ({ id: photoId })],
   "GET /photos/{id}/thumbnail": [members("not_found"), ({ photoId }) => ({ id: photoId })],
+  "GET /company/export": [owners("ok"), noRequest],
   "PUT /company/logo": [owners("ok"), ({ png }) => ({ body: png, type: "image/png" })],
   "GET /company/logo": [members("file_missing"), noRequest],
   "DELETE /company/logo": [owners("ok"), noRequest],

@@ -11,11 +11,11 @@ import { useAccount } from "@/hooks/useAccount";
 import { useAction } from "@/hooks/useAction";
 import { requestCode, type CodeRequest } from "./codeRequest";
 import { CodeSheet } from "./CodeSheet";
-import { DeleteAccountSheet } from "./DeleteAccountSheet";
+import { DeleteAccountSheet, type ExportProps } from "./DeleteAccountSheet";
 import { PrivacyLink } from "./PrivacyLink";
 import { useSignOut } from "./useSignOut";
 
-export function AccountCard({ unsentCount = 0 }: { unsentCount?: number }) {
+export function AccountCard({ unsentCount = 0, ...exporting }: { unsentCount?: number } & ExportProps) {
   const { email, emailProven, hasPassword } = useAccount();
   const [request, setRequest] = useState<CodeRequest | null>(null);
   const [done, setDone] = useState<string | null>(null);
@@ -53,7 +53,7 @@ export function AccountCard({ unsentCount = 0 }: { unsentCount?: number }) {
           onClose={() => setRequest(null)}
         />
       )}
-      {deleting && <DeleteAccountSheet unsentCount={unsentCount} onClose={() => setDeleting(false)} />}
+      {deleting && <DeleteAccountSheet {...exporting} unsentCount={unsentCount} onClose={() => setDeleting(false)} />}
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { typedPassword } from "@restoration/core/protocol/accounts";
 import { countOf } from "@restoration/core/records/labels";
+import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
 import { useStore } from "zustand";
@@ -23,7 +24,18 @@ const subscriptionWarning =
 
 const confirmation = z.string().regex(/^\s*delete\s*$/i, "Type DELETE to confirm");
 
-export function DeleteAccountSheet({ unsentCount, onClose }: { unsentCount: number; onClose: () => void }) {
+export interface ExportProps {
+  /** For an owner. */
+  exportOffer?: ReactNode;
+  isExporting?: boolean;
+}
+
+interface Props extends ExportProps {
+  unsentCount: number;
+  onClose: () => void;
+}
+
+export function DeleteAccountSheet({ unsentCount, exportOffer, isExporting, onClose }: Props) {
   const { membership, hasPassword } = useAccount();
   const lostCount = unsentCount + useStore(appSession().workspaces.state, ({ keptUnsent }) => keptUnsent);
   const schema = z.object({ confirmation, password: hasPassword ? typedPassword : z.string() });
@@ -36,10 +48,12 @@ export function DeleteAccountSheet({ unsentCount, onClose }: { unsentCount: numb
       title="Delete account"
       submitLabel="Delete for good"
       form={form}
+      blockedReason={isExporting ? "Wait for the export to finish." : null}
       onClose={onClose}
       onSubmit={({ password }) => appSession().session.deleteAccount(password)}
     >
       <AppText>{consequences[membership?.role ?? "none"]} It cannot be undone.</AppText>
+      {exportOffer}
       {membership?.role === "owner" && <Notice tone="attention" message={subscriptionWarning} />}
       {lostCount > 0 && (
         <Notice

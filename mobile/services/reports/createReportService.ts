@@ -9,10 +9,8 @@ import { readStanding, type Freshness, type Standing } from "./freshness";
 import type { ReportProgress } from "./gatherPictures";
 import { makeReport, type AcceptMissing, type ReportDependencies } from "./makeReport";
 import type { Sharing } from "./ports";
+import { syncBriefly } from "../sync/syncBriefly";
 import type { ReportFile } from "./versions";
-
-/** On a poor signal, a report waits no longer than this for colleagues' work. */
-export const briefSyncMs = 5_000;
 
 const curedBySync: (ErrorCode | undefined)[] = ["offline", "entitlement_stale", "sync_incomplete", "unlock_required"];
 
@@ -29,7 +27,7 @@ export interface Questions {
 }
 
 export function createReportService(dependencies: ReportDependencies) {
-  const { clock, sync, reportFiles, printing } = dependencies;
+  const { sync, reportFiles, printing } = dependencies;
   const state = createStore<ReportState>(() => ({ making: null, failed: null }));
   const dismissFailure = () => state.setState({ failed: null });
   sync.onReply(async (tx) => {
@@ -48,13 +46,8 @@ export function createReportService(dependencies: ReportDependencies) {
     }
   }
 
-  /** A failed sync is shown by the sync icon. Here it only means going on with what the phone has. */
   async function syncAndRead(jobId: string, hasFallback: boolean) {
-    const run = Promise.allSettled([sync.runToEnd()]).then(([{ status }]) => status === "fulfilled");
-    const isSynced = await new Promise<boolean>((resolve) => {
-      const cancel = clock.schedule(briefSyncMs, () => resolve(false));
-      void run.then(resolve).then(cancel);
-    });
+    const { isSynced, run } = await syncBriefly(dependencies);
     const standing = await readStanding(dependencies, jobId);
     const mustWait = !isSynced && curedBySync.includes(standing.obstacle?.code);
     if (!mustWait || (hasFallback && standing.versions.length > 0)) return { ...standing, isSynced };

@@ -9,7 +9,7 @@ import { addTechnician } from "@restoration/server/testing/accounts";
 import { customerFor } from "@restoration/server/testing/customer";
 import { beforeEach, expect, test, vi } from "vitest";
 import { changePhoto, deletePhoto } from "@/services/photos/photoEdits";
-import { briefSyncMs } from "@/services/reports/createReportService";
+import { briefSyncMs } from "@/services/sync/syncBriefly";
 import { drawLogo } from "../../../scripts/sample/pictures";
 import { callOrThrow, changeOf, seedChanges } from "../../support/seedRecords";
 import { withPhotoCompany } from "../uploads/photoCompany";
