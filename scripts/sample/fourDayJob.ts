@@ -3,6 +3,7 @@ import { litresPerPint } from "@restoration/core/drying/unitSize";
 import { toCelsius, toSquareMetres } from "@restoration/core/drying/units";
 import { startJob } from "./jobBuilder";
 import { drawScene, pictureSize, scenes } from "./pictures";
+import { addWork } from "./work";
 
 const jobFields = {
   clientName: "Sample Client",
@@ -131,6 +132,7 @@ export async function fourDayJob(now = Date.now()) {
       ...pictureSize,
     });
   }
+  addWork(job);
   const note = (time, text, more) => add("activity", { jobId, kind: "note", text, at: time, ...more });
   note(at(0, 15), "Job created", { kind: "created" });
   note(at(1, 11, 15), "The basement's north wall is not drying. The client agreed to cutting it out to 2 ft.");
