@@ -45,3 +45,11 @@ test("with requests queued behind a download that it never reads", async () => {
   expect((await server.call(`GET ${route}`, { as: owner })).status).toBe(200);
   expect((await server.call("POST /sync", { as: owner, body: largeSync })).status).toBe(200);
 });
+
+test("in the middle of a download, more often than a company has turns for files", async () => {
+  const jpeg = Buffer.concat([await plainImage().jpeg().toBuffer(), Buffer.alloc(14 * 1024 * 1024)]);
+  const { put, route } = await announcePhoto(server, owner, jpeg);
+  await put();
+  for (let round = 0; round < 17; round++) await sendAndHangUp(head(`GET ${route}`), (socket) => once(socket, "readable"));
+  expect((await server.call(`GET ${route}`, { as: owner })).status).toBe(200);
+});
