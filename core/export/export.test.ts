@@ -23,7 +23,8 @@ const byHead = ([heads, ...rows]) => rows.map((row) => Object.fromEntries(row.ma
 
 test("text in any script stays whole, and only text that could start a formula is marked", () => {
   expect(csvFile([['a "b",\nc', "水 💧", -5, null]])).toBe('\uFEFF"a ""b"",\nc","水 💧",-5,\r\n');
-  for (const text of ["=1+1", "+1", "-1+1", "@SUM(A1)", "\t=1", "＝1"]) expect(csvLines([[text]])).toBe(`"'${text}"\r\n`);
+  for (const text of ["=1+1", "+1", "-1+1", "@SUM(A1)", "\t=1", "＝1"])
+    expect(csvLines([[text]])).toBe(`"'${text}"\r\n`);
   expect(csvLines([["a;=1+1"]])).toBe('"a;=1+1"\r\n');
 });
 
@@ -36,12 +37,21 @@ test("readings and quantities are numbers in the company's units, on the site's 
 });
 
 test("a record's row follows from its description", () => {
-  const context = { ...wordingContext((id) => records.find((each) => each.id === id), { ...company, timeZone }), members };
+  const context = {
+    ...wordingContext((id) => records.find((each) => each.id === id), { ...company, timeZone }),
+    members,
+  };
   const rowOf = (record) => {
     const table = recordTable(kindOf(record.entity));
     return byHead([table.heads, table.rowOf(record, context)])[0];
   };
-  expect(rowOf(room)).toMatchObject({ Length: 12.5, Width: 0.5, "Width unit": "ft", Height: null, Chamber: "Basement" });
+  expect(rowOf(room)).toMatchObject({
+    Length: 12.5,
+    Width: 0.5,
+    "Width unit": "ft",
+    Height: null,
+    Chamber: "Basement",
+  });
   expect(rowOf(air)).toMatchObject({ Temperature: -4, "Temperature unit": "°F", Time: "2027-01-06 06:00" });
   expect(rowOf(reading)).toMatchObject({ Moisture: 14, "Point id": point.id, "Taken by": "Sam Sample" });
   expect(rowOf(work)).toMatchObject({ Quantity: 100, "After hours": "no", "Time zone": timeZone });
@@ -54,7 +64,10 @@ test.each(allKinds)("no two columns of $name share a head", (kind) => {
 
 test("a name is never a path, and photos carry the report's numbers", () => {
   const photos = [{ caption: "../../a\\b:c" }, { inReport: false }, { inReport: false }];
-  const log = logOf(photos.map((fields) => sampleRecord("photo", fields)), { clientName: "../C:\\Müller/" });
+  const log = logOf(
+    photos.map((fields) => sampleRecord("photo", fields)),
+    { clientName: "../C:\\Müller/" },
+  );
   expect(jobFolderName(log.job)).toBe(`2027-01-04 C Müller ${log.job.id.slice(-12)}`);
   expect([...photoFileNames(log).values()]).toEqual([
     "001 General - .. .. a b c.jpg",

@@ -74,7 +74,11 @@ export function recordTable(kind: Kind) {
   const columns = fields.map((field) => ({ field, ...columnsOf(kind, field, shape[field]) }));
   const hasZone = "timeZone" in shape;
   return {
-    heads: [...columns.flatMap(({ heads }) => heads), ...(hasZone ? [] : ["Time zone"]), ...(kind.file ? ["File"] : [])],
+    heads: [
+      ...columns.flatMap(({ heads }) => heads),
+      ...(hasZone ? [] : ["Time zone"]),
+      ...(kind.file ? ["File"] : []),
+    ],
     rowOf: (record: Fields & { id: string }, context: TableContext): Cell[] => [
       ...columns.flatMap(({ field, heads, cells }) => {
         const value = record[field] ?? null;

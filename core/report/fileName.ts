@@ -16,5 +16,8 @@ export function safeWords(text: string) {
   return Array.from(words).slice(0, mostCharacters).join("").trim();
 }
 
-export const reportFileName = ({ clientName, timeZone }: Pick<Job, "clientName" | "timeZone">, generatedAt: string, title = "Drying report") =>
-  `${safeWords(clientName) || "Job"} - ${title} ${dayOf(generatedAt, timeZone)}.pdf`;
+export const reportFileName = (
+  { clientName, timeZone }: Pick<Job, "clientName" | "timeZone">,
+  generatedAt: string,
+  title = "Drying report",
+) => `${safeWords(clientName) || "Job"} - ${title} ${dayOf(generatedAt, timeZone)}.pdf`;

@@ -3,6 +3,7 @@ import { AppError } from "@restoration/core/protocol/errors";
 import { exportCompanyEndpoint } from "@restoration/core/protocol/export";
 import type { FastifyInstance, FastifyReply } from "fastify";
 import { addRoute } from "../http/addRoute";
+import { sendStream } from "../media/sendFile";
 import { findRecord } from "../sync/readRecords";
 import { createZip } from "./createZip";
 import { writeExport } from "./writeExport";
@@ -22,13 +23,7 @@ export async function exportRoutes(app: FastifyInstance) {
     const zip = createZip(new Date(context.now()), signal);
     // A failure cuts the connection, so that a part is never taken for the whole.
     const writing = writeExport(context, company, zip).catch((error: Error) => zip.output.destroy(error));
-    await reply
-      .headers({
-        "content-type": exportCompanyEndpoint.returns,
-        "content-disposition": 'attachment; filename="export.zip"',
-        "cache-control": "private, no-store",
-      })
-      .send(zip.output);
+    await sendStream(reply, zip.output, exportCompanyEndpoint.returns);
     await writing;
   }
 
@@ -37,7 +32,8 @@ export async function exportRoutes(app: FastifyInstance) {
     exportCompanyEndpoint,
     async ({ caller: { companyId }, request, reply }) => {
       if (running.has(companyId)) throw new AppError("conflict", "An export is already running. Try again after it");
-      if (running.size >= mostAtOnce) throw new AppError("unavailable", "The server is busy exporting. Try again shortly");
+      if (running.size >= mostAtOnce)
+        throw new AppError("unavailable", "The server is busy exporting. Try again shortly");
       if (reply.raw.destroyed) return;
       const hangUp = new AbortController();
       reply.raw.once("close", () => hangUp.abort());

@@ -50,7 +50,8 @@ async function addFiles(context: ServerContext, zip: Zip, folder: string, log: J
     if (await addStored(context, zip, `${folder}/${name}`, fileKey(record))) added.set(record.id, name);
     else missing.push([name, record.id]);
   }
-  if (missing.length > 0) await zip.add(`${folder}/missing-files.csv`, [csvFile([["Not on the server", "Id"], ...missing])]);
+  if (missing.length > 0)
+    await zip.add(`${folder}/missing-files.csv`, [csvFile([["Not on the server", "Id"], ...missing])]);
   return added;
 }
 

@@ -50,6 +50,7 @@ test("in the middle of a download, more often than a company has turns for files
   const jpeg = Buffer.concat([await plainImage().jpeg().toBuffer(), Buffer.alloc(14 * 1024 * 1024)]);
   const { put, route } = await announcePhoto(server, owner, jpeg);
   await put();
-  for (let round = 0; round < 17; round++) await sendAndHangUp(head(`GET ${route}`), (socket) => once(socket, "readable"));
+  for (let round = 0; round < 17; round++)
+    await sendAndHangUp(head(`GET ${route}`), (socket) => once(socket, "readable"));
   expect((await server.call(`GET ${route}`, { as: owner })).status).toBe(200);
 });

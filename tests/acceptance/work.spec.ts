@@ -39,7 +39,7 @@ test("a tear-out is logged offline from its point, added up and exported", async
   await openJob(page, "Sample Client", "Readings");
   await page.evaluate(() => navigator.serviceWorker.ready);
   await goOffline(page);
-  await choose(page, "Charts");
+  await page.getByText("Charts", { exact: true }).click();
   await press(page, /^Edit .*North wall/);
   await tap(page, "Retire point");
   await tap(page, "Log the tear-out");

@@ -67,7 +67,8 @@ export async function exportJob(
   }
   const missing = new Set(await sources.photos.fetchMissing(log.photos));
   const photos = log.photos.filter((photo) => !missing.has(photo));
-  if (photos.length === 0) throw new AppError("file_missing", "None of the photos is on this phone. Connect and try again");
+  if (photos.length === 0)
+    throw new AppError("file_missing", "None of the photos is on this phone. Connect and try again");
   if (missing.size > 0 && !(await acceptMissing(missing.size))) return null;
   return { fileName: named("zip"), mimeType: "application/zip", write: zipOf(sources, log, photos) };
 }
