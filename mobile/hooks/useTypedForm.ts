@@ -22,7 +22,7 @@ export function useTypedForm<Typed extends FieldValues, Valid extends object>(
   const markPicked = (edits: Edit[], ...chosen: unknown[]) =>
     withPicked(edits, [
       ...chosen,
-      ...Object.values(changedFields<object>(form.formState.defaultValues ?? {}, form.getValues())),
+      ...Object.values(changedFields<Record<string, unknown>>(form.formState.defaultValues ?? {}, form.getValues())),
     ]);
   return { form, touched, markPicked };
 }
