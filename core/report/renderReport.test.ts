@@ -76,7 +76,7 @@ test("paper and units follow the company", () => {
   expect(textOf(records, imperial)).toMatch(/215\.3 ft².* 4:00 PM 68\.0 50\.0 50\.8 48\.7 /);
   expect(textOf(records, imperial)).not.toContain("g/kg");
   expect(render(records).paper).toEqual({ width: 595, height: 842 });
-  expect(textOf(records)).toMatch(/20 m².*g\/kg.* Basement 20\.0 50\.0 50\.8 7\.3 9\.3 /);
+  expect(textOf(records)).toMatch(/20 m².*g\/kg.* 4:00 PM 20\.0 50\.0 50\.8 7\.3 9\.3 /);
 });
 
 describe("the moisture grid", () => {

@@ -18,7 +18,7 @@ export function visitSection({ log, members }: ReportData) {
     visit.airReadings.length,
   ]);
   if (rows.length === 0) return null;
-  const count = { width: 10, align: "right" } as const;
+  const count = { width: 12, align: "right" } as const;
   const columns = [{ head: "Day", width: 19 }, { head: "Time", width: 21 }, { head: "By, and note" }];
   return markup`<section>${sectionHeading("Visits", "Each counts on the day it began")}
     ${table([...columns, { head: "Moisture readings", ...count }, { head: "Air readings", ...count }], [{ rows }])}</section>`;

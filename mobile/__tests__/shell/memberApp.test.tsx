@@ -94,7 +94,9 @@ test("an app suspended overnight in the middle of a visit wakes to a fresh one",
   const chamber = sampleRecord("chamber");
   const { records } = await openApp([job, chamber, sampleRecord("readingPoint", { chamberId: chamber.id })]);
   const enter = async (...figures) => {
-    for (const figure of figures) for (const key of [...String(figure), "Next"]) await press("button", key);
+    const keys = figures.flatMap((figure) => [...String(figure), "Next"]);
+    await screen.findByLabelText("Keypad", undefined, patiently);
+    for (const key of keys) await act(async () => fireEvent.press(screen.getByLabelText(key)));
   };
   await press("button", /Sample Client/);
   await press("button", "Start visit");
