@@ -5,7 +5,7 @@ import { ranges, type MoistureScale } from "../records/measures";
 import type { Reading } from "../records/reading";
 import type { ReadingPoint } from "../records/readingPoint";
 import { groupBy } from "./groupBy";
-import { pointsInOrder } from "./points";
+import { pointLabel, pointNumbers, pointsInOrder } from "./points";
 
 export type DryState = "unread" | "wet" | "dry" | "removed";
 
@@ -18,6 +18,9 @@ export const dryStateLabels: Record<DryState, string> = {
 
 export interface PointStatus {
   point: ReadingPoint;
+  number: number;
+  /** "#3 North wall" */
+  label: string;
   state: DryState;
   /** Oldest first. */
   readings: Reading[];
@@ -45,8 +48,14 @@ export function pointStatuses(log: Pick<JobLog, "points" | "readings">): PointSt
     const readings = readingsByPoint.get(point.id) ?? [];
     const latest = readings.at(-1);
     const lastWet = readings.findLastIndex(({ value }) => !meetsGoal(value, point));
-    return { point, state: stateOf(point, latest), readings, latest, drySince: readings[lastWet + 1] };
+    const named = { number: pointNumbers(log).get(point.id) ?? 0, label: pointLabel(log, point) };
+    return { point, ...named, state: stateOf(point, latest), readings, latest, drySince: readings[lastWet + 1] };
   });
+}
+
+export function stateAt({ point, readings }: PointStatus, time: string) {
+  const retiredAt = point.retiredAt !== null && point.retiredAt <= time ? point.retiredAt : null;
+  return stateOf({ ...point, retiredAt }, readings.findLast(({ takenAt }) => takenAt <= time));
 }
 
 export interface DryCount {

@@ -9,6 +9,7 @@ const typed = {
   pointId: "p",
   name: "",
   material: "",
+  meter: "",
   scale: "WME",
   dryGoal: "15",
   value: "14,5",
@@ -34,7 +35,7 @@ test.each([
   [{ pointId: "" }, { pointId: "Choose a point" }],
   [
     { pointId: newRecord, chamberId: newRecord },
-    { name: "Enter the point's name", chamberName: "Enter the chamber's name" },
+    { chamberName: "Enter the chamber's name" },
   ],
   [{ takenAt: january(6, 12, 1) }, { takenAt: "That time is in the future" }],
   [{ takenAt: null }, { takenAt: "Enter a date and time" }],

@@ -13,14 +13,12 @@ import { chamberEntity } from "../records/chamber";
 import { changedFields } from "../records/changedFields";
 import { instant, nameText } from "../records/fields";
 import { moistureScale, tempUnit, type LengthUnit, type MoistureScale, type TempUnit } from "../records/measures";
-import { readingPointEntity } from "../records/readingPoint";
 import { visitEntity } from "../records/visit";
 
 /** Chosen in place of a chamber's or a point's id. */
 export const newRecord = "new";
 
 const chamberName = chamberEntity.fields.shape.name;
-const pointName = readingPointEntity.fields.shape.name;
 
 /** A time that the record already holds passes, even if the phone that stamped it ran fast. */
 export const pastTime = (now: number, held?: string | null) =>
@@ -37,13 +35,15 @@ export const chamberForm = (unit: LengthUnit) =>
 const pointFields = (typed: { chamberId: string; scale: MoistureScale }) => ({
   chamberId: z.string(),
   chamberName: typed.chamberId === newRecord ? chamberName : z.string(),
+  name: nameText,
   material: nameText,
+  meter: nameText,
   scale: moistureScale,
   dryGoal: requiredTypedNumber(moistureQuantity(typed.scale), "Enter the dry goal"),
 });
 
 export const pointForm = (typed: { chamberId: string; scale: MoistureScale }) =>
-  z.object({ ...pointFields(typed), name: pointName, dryStandard: optionalTypedNumber(moistureQuantity(typed.scale)) });
+  z.object({ ...pointFields(typed), roomId: z.string().nullable(), dryStandard: optionalTypedNumber(moistureQuantity(typed.scale)) });
 
 export const removalForm = (now: number) =>
   z.object({ retiredReason: nameText.min(1, "Say why it was removed"), retiredAt: pastTime(now) });
@@ -74,7 +74,6 @@ export const readingForm = (
   z.object({
     ...pointFields(typed),
     pointId: z.string().min(1, "Choose a point"),
-    name: typed.pointId === newRecord ? pointName : z.string(),
     value: requiredTypedNumber(moistureQuantity(typed.scale), "Enter the moisture value"),
     ...optionalAir(typed),
     takenAt: pastTime(now, heldTime),

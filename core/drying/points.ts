@@ -39,6 +39,13 @@ export const typedName = ({ name, material }: Pick<ReadingPoint, "name" | "mater
 export const pointLabel = (log: Points, { id, name }: Pick<ReadingPoint, "id" | "name">) =>
   `#${pointNumbers(log).get(id) ?? nextPointNumber(log)} ${name}`;
 
+/** For a sentence or a control. A name that was not typed tells no two points apart, so it has the number too. */
+export const pointName = (log: Points, point: Pick<ReadingPoint, "id" | "name" | "material">) =>
+  typedName(point) || pointLabel(log, point);
+
+/** Its material, unless that is its name. */
+export const materialBeside = ({ name, material }: ReadingPoint) => (name === material ? "" : material);
+
 /** The room of a point or a placement. Two phones' edits can leave it naming one in another chamber, which is none. */
 export const roomOf = ({ rooms }: Pick<JobLog, "rooms">, placed: { chamberId: string; roomId: string | null }) =>
   rooms.find(({ id, chamberId }) => id === placed.roomId && chamberId === placed.chamberId);
@@ -53,6 +60,10 @@ export function pointsInOrder({ points, rooms = [] }: Points & Partial<Pick<JobL
   });
   return keyed.sort((left, right) => left.room - right.room || left.order - right.order).map(({ point }) => point);
 }
+
+/** The points of the same room, or of the same chamber and no room, in order. */
+export const pointsBeside = (log: Pick<JobLog, "points" | "rooms">, point: ReadingPoint) =>
+  pointsInOrder(log).filter((other) => other.chamberId === point.chamberId && roomOf(log, other) === roomOf(log, point));
 
 /** Finds the chamber in which a reading's point was when it was taken. Null if that chamber has been deleted. */
 export function chamberOfReading({ points, chambers }: Pick<JobLog, "points" | "chambers">) {

@@ -4,10 +4,10 @@ import type { Chamber } from "../records/chamber";
 import type { JobLog } from "../records/jobLog";
 import type { ReadingPoint } from "../records/readingPoint";
 import { dehumidifiersIn, dehumidifiersOf, type Dehumidifier } from "./outlets";
-import { pointsInOrder } from "./points";
+import { pointName, pointsInOrder } from "./points";
 
 export type VisitStep =
-  | { kind: "point"; key: string; chamber: Chamber; point: ReadingPoint }
+  | { kind: "point"; key: string; chamber: Chamber; point: ReadingPoint; name: string }
   | { kind: "air"; key: string; chamber: Chamber | undefined; place: AirPlace; unit: Dehumidifier | undefined };
 
 export const airStepKey = (place: AirPlace, chamberId?: string | null, unitId?: string | null) =>
@@ -34,7 +34,7 @@ export function planVisit(log: JobLog, past?: string): VisitStep[] {
     ...dehumidifiersIn(dehumidifiers, chamber.id, past).map((unit) => airStep("outlet", chamber, unit)),
     ...points
       .filter((point) => point.chamberId === chamber.id && isInUse(point))
-      .map((point): VisitStep => ({ kind: "point", key: point.id, chamber, point })),
+      .map((point): VisitStep => ({ kind: "point", key: point.id, chamber, point, name: pointName(log, point) })),
   ]);
   // Equipment is often logged after the first readings, so a job with no dehumidifier yet is still asked for one outlet.
   return [

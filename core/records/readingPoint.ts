@@ -5,8 +5,6 @@ import { instant, nameText, recordId } from "./fields";
 import { isWithin, moistureScale, moistureValue, rangeMessage, ranges, type MoistureScale } from "./measures";
 import { pin } from "./pin";
 
-export const mostChamberMoves = 50;
-
 export function scaleProblem(field: string, value: number | null, scale: MoistureScale) {
   if (value === null || isWithin(value, ranges[scale])) return null;
   return { field, message: rangeMessage(ranges[scale], moistureSymbols[scale]) };
@@ -22,7 +20,7 @@ export const readingPointEntity = defineEntity({
   writable: {
     chamberId: recordId,
     /** The chambers that it has left, oldest first. Air that was read with it stays where it was read. */
-    formerChambers: z.array(z.object({ chamberId: recordId, untilMs: z.int() })).max(mostChamberMoves),
+    formerChambers: z.array(z.object({ chamberId: recordId, untilMs: z.int() })).max(100, "This point has changed chamber 100 times. Add a new one"),
     roomId: recordId.nullable(),
     pin: pin.nullable(),
     /** As its phone gave it. Read it through `pointNumbers`. */

@@ -1,4 +1,4 @@
-// Each chamber in which anything is read: its moisture grid, its charts and its air.
+// Each chamber that holds anything: its rooms and maps, its moisture grid, its charts and its air.
 import { airLog } from "../drying/airLog";
 import { countDry, type PointStatus } from "../drying/dryStatus";
 import { formatArea } from "../drying/units";
@@ -8,8 +8,9 @@ import { chamberAir } from "./airSection";
 import { dryingCharts } from "./dryingCharts";
 import { dotted, markup, typed } from "./markup";
 import { gridKey, moistureGrids } from "./moistureGrid";
-import { gallery, sectionHeading } from "./parts";
+import { gallery, longSection, sectionHeading } from "./parts";
 import type { ReportData } from "./reportData";
+import { roomMap, roomTable } from "./roomSections";
 import { sizingTable } from "./sizingTable";
 
 const chartsHeading = (
@@ -25,7 +26,8 @@ export function chamberSections(data: ReportData, allStatuses: readonly PointSta
     const statuses = allStatuses.filter(({ point }) => point.chamberId === id);
     const air = chamberAir(data, airByVisit, id, index + 1);
     const sizing = sizingTable(data, id);
-    if (statuses.length === 0 && !sizing && !air) return null;
+    const rooms = log.rooms.filter(({ chamberId }) => chamberId === id);
+    if (statuses.length + rooms.length === 0 && !sizing && !air) return null;
     const { dry, removed, total } = countDry(statuses);
     const heading = sectionHeading(
       [markup`<span class="quiet">Chamber ${index + 1}</span> `, typed(name)],
@@ -35,7 +37,13 @@ export function chamberSections(data: ReportData, allStatuses: readonly PointSta
         removed > 0 && `${removed} removed`,
       ),
     );
-    return markup`<section>${heading}${total > 0 && [moistureGrids(index + 1, statuses, visits, log.job), gridKey]}
-      ${gallery(dryingCharts(statuses, log.job.timeZone), 3, chartsHeading(index + 1))}${air}${sizing}</section>`;
+    const readings = markup`${total > 0 && [moistureGrids(index + 1, statuses, visits, log.job), gridKey]}
+      ${gallery(dryingCharts(statuses, log.job.timeZone), 3, chartsHeading(index + 1))}${air}${sizing}`;
+    if (rooms.length === 0) return markup`<section>${heading}${readings}</section>`;
+    return longSection("rooms", [
+      markup`${heading}${roomTable(data, rooms, statuses)}`,
+      rooms.map((room) => roomMap(data, room, statuses, visits)),
+      readings,
+    ]);
   });
 }

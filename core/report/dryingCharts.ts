@@ -33,7 +33,7 @@ function timeAxis(statuses: readonly PointStatus[], timeZone: string) {
   return { x, labels };
 }
 
-function chart({ point, readings }: PointStatus, time: ReturnType<typeof timeAxis>, top: number) {
+function chart({ point, number, readings }: PointStatus, time: ReturnType<typeof timeAxis>, top: number) {
   const y = (value: number) => formatFigure(plot.bottom - (value / top) * (plot.bottom - plot.top));
   const across = (kind: string, value: number) =>
     markup`<path class="${kind}" d="M${plot.left} ${y(value)}H${plot.right}"/>`;
@@ -49,7 +49,7 @@ function chart({ point, readings }: PointStatus, time: ReturnType<typeof timeAxi
   const radius = readings.length > 14 ? 1.3 : 2;
   const values = [readings[0], ...readings.slice(1).slice(-1)].map((reading) => reading?.value).join(" to ");
 
-  return markup`<figure><figcaption><b>${typed(point.name)}</b>
+  return markup`<figure><figcaption>#${number} <b>${typed(point.name)}</b>
       ${subline(`${values} ${moistureSymbols[point.scale]}, goal ${point.dryGoal}`)}</figcaption>
     <svg viewBox="0 0 162 76" role="img">
       <path class="dry-zone" d="M${plot.left} ${y(point.dryGoal)}H${plot.right}V${plot.bottom}H${plot.left}z"/>

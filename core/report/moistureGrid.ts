@@ -1,6 +1,7 @@
 // A chamber's every moisture reading: points down, visits across.
 import { dayOf, formatShortDay, formatTime, weekdayOf, type JobCalendar } from "../drying/calendar";
 import { dryStateLabels, meetsGoal, type PointStatus } from "../drying/dryStatus";
+import { materialBeside } from "../drying/points";
 import { formatMoisture } from "../drying/units";
 import { gridColumns, type LoggedVisit } from "../drying/visits";
 import type { Reading } from "../records/reading";
@@ -56,11 +57,12 @@ export function moistureGrids(
       ...(last ? [{ head: "Status", width: 10, align: "right" as const }] : []),
     ];
     const rows = statuses.map((status) => {
-      const { name, material, retiredReason, dryGoal, dryStandard, scale } = status.point;
+      const { name, meter, retiredReason, dryGoal, dryStandard, scale } = status.point;
       return [
         [
-          markup`<b>${typed(name)}</b>`,
-          subline(typed(material)),
+          markup`#${status.number} <b>${typed(name)}</b>`,
+          subline(typed(materialBeside(status.point))),
+          subline(meter && ["Meter: ", typed(meter)]),
           subline(status.state === "removed" && retiredReason && ["Removed: ", typed(retiredReason)]),
         ],
         [formatMoisture(dryGoal, scale), subline(dryStandard !== null && `Dry standard ${dryStandard}`)],

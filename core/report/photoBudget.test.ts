@@ -1,12 +1,14 @@
 import { expect, test } from "vitest";
-import { createPhotoBudget } from "./photoBudget";
+import { createPhotoBudget, largePrintOf } from "./photoBudget";
 
 /** Runs the budget over photos whose bytes grow with their pixels, their quality and their `detail`. */
-async function spend(details) {
+async function spend(details, maps = new Map()) {
+  const rooms = [...maps.keys()].map((mapPhotoId) => ({ mapPhotoId }));
   const fit = createPhotoBudget(
-    { job: { notes: "" }, readings: [], airReadings: [], photos: details },
+    { job: { notes: "" }, readings: [], airReadings: [], points: [], rooms, photos: details },
     details.length,
     null,
+    maps,
   );
   const copies = [];
   let encodings = 0;
@@ -44,4 +46,14 @@ test.each([
 
 test("photos that cannot fit stop at the smallest size", async () => {
   expect(await spend(times(200, 50))).toMatchObject({ smallestSide: 600 });
+});
+
+test("twelve maps on photos, each drawn twice, still fit beside 200 photos", async () => {
+  const rooms = times(12, 0).map((_, index) => ({ mapPhotoId: `map ${index}` }));
+  const { longSide, quality } = largePrintOf({ rooms }, "map 0");
+  const bytes = 0.2 * longSide ** 2 * quality;
+  const maps = new Map(rooms.map(({ mapPhotoId }) => [mapPhotoId, { length: (bytes * 4) / 3 }]));
+  const { megabytes } = await spend(times(200, 1), maps);
+  expect(longSide).toBeGreaterThan(900);
+  expect(megabytes + (24 * bytes) / 1e6).toBeLessThan(9.4);
 });

@@ -83,7 +83,7 @@ describe("the moisture grid", () => {
   test("holds several readings of one day, unrounded, in the job's time zone", () => {
     const records = [chamber, point, reading(30, 0), reading(15.04, 13), reading(12, 15)];
     expect(textOf(records, { job: { timeZone: "America/Chicago" } })).toContain(
-      "Mon Jan 4 Tue Jan 5 Status North wall Drywall 15 % WME 30 10:00 AM 15.04 11:00 PM 12 1:00 AM Dry Jan 5",
+      "Mon Jan 4 Tue Jan 5 Status #1 North wall Drywall 15 % WME 30 10:00 AM 15.04 11:00 PM 12 1:00 AM Dry Jan 5",
     );
   });
 
@@ -95,7 +95,7 @@ describe("the moisture grid", () => {
   test("keeps a removed point's history, and lists a point that was never read", () => {
     const unread = sampleRecord("readingPoint", { chamberId: chamber.id, name: "Ceiling" });
     const text = textOf([chamber, { ...point, retiredAt: hoursOn(24) }, unread, reading(58, 0)]);
-    expect(text).toContain("58 4:00 PM Removed Jan 5 Ceiling 15 % WME – Not read");
+    expect(text).toContain("58 4:00 PM Removed Jan 5 #2 Ceiling 15 % WME – Not read");
     expect(text).toContain("0 of 2 points dried to goal; 1 was removed.");
   });
 });

@@ -120,6 +120,27 @@ const forms = ({ height }: Paper) => markup`
   .signatures path { stroke: #000; stroke-width: ${pad.lineWidth}; stroke-linecap: round; stroke-linejoin: round; }
   .signatures p { padding-top: 3pt; border-top: 0.75pt solid var(--navy); }`;
 
+const maps = markup`
+  .rooms + .rooms > table:first-child { margin-top: 12pt; }
+  .maps figcaption { font-size: 8.5pt; font-weight: 700; }
+  .map { position: relative; }
+  .map img, .map p { display: block; width: 100%; height: 100%; }
+  .map p { padding: 12pt; font-size: 7.5pt; color: var(--quiet); background: var(--tint); }
+  .map svg { position: absolute; top: 0; left: 0; height: 100%; margin: 0; }
+  .map rect { fill: var(--tint); stroke: var(--navy); stroke-width: 1.5; }
+  .map text { font-weight: 700; text-anchor: middle; fill: #000; }
+  .map .spot { fill: #000; stroke: #fff; stroke-width: 0.5; }
+  .lead { stroke: #000; stroke-width: 0.6; }
+  .lead-edge { stroke: #fff; stroke-width: 1.6; }
+  [class^="pin-"] path { fill: #fff; stroke: #000; stroke-width: 0.12; }
+  .pin-wet path { fill: var(--rust); stroke: #fff; }
+  .pin-dry path { stroke: var(--teal); stroke-width: 0.18; }
+  .pin-removed path { fill: var(--rule); }
+  .pin-equipment path { fill: var(--navy); stroke: #fff; }
+  .pin-wet text, .pin-equipment text { fill: #fff; }
+  .map-key { margin-right: 10pt; }
+  .map-key svg { display: inline; width: 11pt; height: 11pt; margin: 0 2pt 0 0; vertical-align: -2.5pt; }`;
+
 /** iOS is given its margins by the printer, and shrinks a body of a set width to fit, so it prints at this scale too. */
 const sheet = ({ width, height }: Paper, footer: string) => markup`
   @page { size: ${width}pt ${height}pt; }
@@ -142,6 +163,7 @@ export const reportStyles = (paper: Paper, footer: string) => [
   summary,
   tables,
   pictures,
+  maps,
   forms(paper),
   sheet(paper, footer),
 ];

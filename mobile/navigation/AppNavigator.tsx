@@ -17,6 +17,7 @@ import { PhotoViewerScreen } from "@/screens/PhotoViewerScreen";
 import { PointFormScreen } from "@/screens/PointFormScreen";
 import { QuantitiesScreen } from "@/screens/QuantitiesScreen";
 import { ReadingFormScreen } from "@/screens/ReadingFormScreen";
+import { RoomScreen } from "@/screens/RoomScreen";
 import { SettingsScreen } from "@/screens/SettingsScreen";
 import { SignedFormScreen } from "@/screens/SignedFormScreen";
 import { SignFormScreen } from "@/screens/SignFormScreen";
@@ -61,6 +62,7 @@ export function AppNavigator() {
         <Stack.Screen name="ReadingForm" component={ReadingFormScreen} />
         <Stack.Screen name="AirReadingForm" component={AirReadingFormScreen} />
         <Stack.Screen name="PointForm" component={PointFormScreen} />
+        <Stack.Screen name="Room" component={RoomScreen} options={edgeSwipeOnly} />
         <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={edgeSwipeOnly} />
         <Stack.Screen name="VisitForm" component={VisitFormScreen} />
         <Stack.Screen name="Visit" component={VisitScreen} options={edgeSwipeOnly} />

@@ -3,6 +3,7 @@ import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { JobStatus } from "@restoration/core/records/job";
+import type { Pin } from "@restoration/core/records/pin";
 import type { FormType } from "@restoration/core/records/signedForm";
 
 export type JobTabRoutes = {
@@ -33,8 +34,10 @@ export type StackRoutes = {
   ReadingForm: { jobId: string; readingId?: string; pointId?: string; day?: string };
   /** `readingId` opens the air that was entered with that moisture reading. */
   AirReadingForm: { jobId: string; airReadingId?: string; readingId?: string };
-  PointForm: { jobId: string; chamberId?: string; pointId?: string };
   Forms: { jobId: string; type: FormType };
+  /** `pin` is where a new point goes on the map of `roomId`. */
+  PointForm: { jobId: string; chamberId?: string; pointId?: string; roomId?: string; pin?: Pin };
+  Room: { jobId: string; roomId: string };
   /** Leads through the signing to the customer's copy, and then back to the screen that opened it. */
   SignForm: { jobId: string; type: FormType };
   PaperForm: { jobId: string; type: FormType };

@@ -9,6 +9,7 @@ import { DepartureSheet } from "@/components/chambers/DepartureSheet";
 import { EquipmentTotals } from "@/components/chambers/EquipmentTotals";
 import { PlacementSheet } from "@/components/chambers/PlacementSheet";
 import { PlaceSheet } from "@/components/chambers/PlaceSheet";
+import { RoomSheet } from "@/components/rooms/RoomSheet";
 import { AddButton } from "@/components/shared/AddButton";
 import { EmptyMessage } from "@/components/shared/EmptyMessage";
 import { Page } from "@/components/shared/Page";
@@ -47,6 +48,7 @@ export function ChambersScreen() {
         <ChamberCard key={chamber.id} {...{ log, chamber, units, canEdit }} onOpen={setTask} />
       ))}
       {task?.sheet === "chamber" && <ChamberSheet {...sheet} {...task} />}
+      {task?.sheet === "room" && <RoomSheet {...sheet} {...task} />}
       {task?.sheet === "place" && <PlaceSheet {...sheet} {...task} />}
       {task?.sheet === "placement" && <PlacementSheet {...sheet} {...task} />}
       {task?.sheet === "dayRule" && <DayRuleSheet {...sheet} />}

@@ -1,10 +1,10 @@
 // Adds reading points, one after another, or changes, retires or deletes one.
 import { newRecord, pointForm } from "@restoration/core/drying/forms";
+import { pointLabel, roomOf, typedName } from "@restoration/core/drying/points";
 import { moistureQuantity } from "@restoration/core/input/typedNumber";
-import { nameText } from "@restoration/core/records/fields";
 import type { JobLog } from "@restoration/core/records/jobLog";
 import { useState } from "react";
-import { FormProvider, useWatch } from "react-hook-form";
+import { FormProvider, useFormState, useWatch } from "react-hook-form";
 import type { z } from "zod";
 import { ChamberFields, shownChamber } from "@/components/readings/ChamberFields";
 import { DeleteButton } from "@/components/readings/DeleteButton";
@@ -13,20 +13,24 @@ import { MaterialFields, shownMaterial } from "@/components/readings/MaterialFie
 import { RetireCard } from "@/components/readings/RetireCard";
 import { useAddedPoints } from "@/components/readings/useAddedPoints";
 import { useEditedRecord } from "@/components/readings/useEditedRecord";
+import { RoomField } from "@/components/rooms/RoomField";
+import { WalkOrderCard } from "@/components/rooms/WalkOrderCard";
 import { Button } from "@/components/shared/Button";
 import { Card } from "@/components/shared/Card";
+import { useConfirm } from "@/components/shared/ConfirmDialog";
 import { FormPage } from "@/components/shared/FormPage";
 import { Notice } from "@/components/shared/Notice";
 import { NumberField } from "@/components/shared/NumberField";
+import { questionsOnSave } from "@/components/shared/questionsOnSave";
 import { TextField } from "@/components/shared/TextField";
 import { useCompany } from "@/hooks/useCompany";
 import { useSaveEdits } from "@/hooks/useSaveEdits";
 import { useTypedForm } from "@/hooks/useTypedForm";
 import type { ScreenProps } from "@/navigation/routes";
 import { changePoint, deletePoint } from "@/services/drying/pointEdits";
-import { chamberNameIn } from "@/services/editContext";
 
 type Schema = ReturnType<typeof pointForm>;
+type Valid = z.output<Schema>;
 
 export function PointFormScreen(props: ScreenProps<"PointForm">) {
   return (
@@ -40,70 +44,80 @@ function PointForm({ log, navigation, route: { params } }: ScreenProps<"PointFor
   const { record: point, blockedReason } = useEditedRecord(log, log.points, params.pointId);
   const save = useSaveEdits(log);
   const added = useAddedPoints(log);
-  const [isAdding, setIsAdding] = useState(false);
-  // After the first of several points, no name means that there are no more.
-  const schemaFor = (typed: z.input<Schema>) =>
-    isAdding ? pointForm(typed).extend({ name: nameText }) : pointForm(typed);
-  const { form, touched } = useTypedForm<z.input<Schema>, z.output<Schema>>(schemaFor, {
+  const confirm = useConfirm();
+  /** The point before this one, in a run of them. */
+  const [previous, setPrevious] = useState<Valid>();
+  const { form, touched } = useTypedForm<z.input<Schema>, Valid>(pointForm, {
     ...shownChamber(log, point?.chamberId ?? params.chamberId),
     ...shownMaterial(point, useCompany().moistureScale),
-    name: point?.name ?? "",
-    dryStandard: String(point?.dryStandard ?? ""),
+    roomId: point ? (roomOf(log, point)?.id ?? null) : (params.roomId ?? null),
+    name: point ? typedName(point) : "",
   });
   const { control } = form;
-  const scale = useWatch({ control, name: "scale" });
+  const [scale, chosenChamberId] = useWatch({ control, name: ["scale", "chamberId"] });
+  const { isDirty } = useFormState({ control });
+  const isRunOver = previous !== undefined && !isDirty;
   const disabled = blockedReason !== null;
 
-  async function submit(valid: z.output<Schema>) {
-    const { name, material, dryGoal, dryStandard } = touched(valid);
-    if (point) await save((context) => changePoint(context, point, { name, material, dryGoal, dryStandard }));
-    else if (valid.name) await added.addLast(valid);
-    else await added.settled();
-    // A point that could not be saved has put its name back.
-    if (form.getValues("name").trim() && !valid.name) return false;
+  /** The spot that was tapped is for one point, in that room. */
+  const pinned = (valid: Valid) => ({ ...valid, pin: (!previous && valid.roomId === params.roomId && params.pin) || null });
+
+  async function submit(valid: Valid) {
+    const { chamberName: _chamberName, scale: _scale, ...wanted } = touched(valid);
+    if (point) await save((context) => changePoint(context, point, wanted));
+    else if (!isRunOver) await added.addLast(pinned(valid));
+    else if (!(await added.settled())) return false;
     return navigation.goBack();
   }
 
-  // The next point is usually the same material in the same chamber, so only its name is cleared.
-  const addAnother = form.handleSubmit(async (valid) => {
-    form.setFocus("name");
-    if (!valid.name) return;
-    setIsAdding(true);
+  // The next point is usually the same material in the same room, so only its name is cleared.
+  async function addAnother(valid: Valid) {
+    // The chamber that the point before is making is no second one.
+    const questions = previous?.chamberName === valid.chamberName ? [] : questionsOnSave(control);
+    for (const question of questions) if (!(await confirm(question))) return;
+    if (valid.name) form.setFocus("name");
+    // After a named point, one with nothing typed is a second tap.
+    if (!valid.name && previous?.name && isRunOver) return;
+    setPrevious(valid);
     form.reset({ ...form.getValues(), name: "" }, { keepFieldsRef: true });
-    const chamberId = await added.addAnother(valid);
+    const chamberId = await added.addAnother(pinned(valid));
     const typed = form.getValues();
-    if (!chamberId && !typed.name) form.setValue("name", valid.name, { shouldDirty: true });
+    if (!chamberId && !typed.name) {
+      form.setValue("name", valid.name, { shouldDirty: true });
+      setPrevious(previous);
+    }
     if (chamberId && typed.chamberId === newRecord && typed.chamberName.trim() === valid.chamberName) {
       form.reset({ ...typed, chamberId, chamberName: "", name: "" }, { keepFieldsRef: true });
       form.setValue("name", typed.name, { shouldDirty: true });
     }
-  });
+  }
+  const onAddAnother = () => void form.handleSubmit(addAnother)();
 
   return (
     <FormProvider {...form}>
       <FormPage
         {...{ form, blockedReason }}
         title={point ? "Edit point" : "Add point"}
-        subtitle={point ? chamberNameIn(log, point.chamberId) : log.job.clientName}
+        subtitle={point ? pointLabel(log, point) : log.job.clientName}
         onBack={navigation.goBack}
         onSubmit={submit}
-        submitLabel="Save point"
+        submitLabel={isRunOver ? "Done" : "Save point"}
       >
         <Card>
-          {!point && <ChamberFields log={log} />}
+          {(!point || log.chambers.length > 1) && (
+            <ChamberFields log={log} canAdd={!point} onChosen={(id) => id !== chosenChamberId && form.setValue("roomId", null)} />
+          )}
+          <RoomField {...{ control, log }} name="roomId" chamberId={chosenChamberId} />
           <TextField
             control={control}
             name="name"
             label="Point name"
             placeholder="North wall, under the window"
-            hint={added.lastSaved && `${added.lastSaved} is saved. Name the next one, or go back.`}
-            {...(isAdding && {
-              enterKeyHint: "next",
-              submitBehavior: "submit",
-              onSubmitEditing: () => void addAnother(),
-            })}
+            hint={added.lastSaved && `${added.lastSaved.title} is saved. Add the next one, or tap Done.`}
+            optional
+            {...(previous && { enterKeyHint: "next", submitBehavior: "submit", onSubmitEditing: onAddAnother })}
           />
-          <MaterialFields isNewPoint={!point} />
+          <MaterialFields log={log} isNewPoint={!point} />
           <NumberField
             control={control}
             name="dryStandard"
@@ -112,10 +126,12 @@ function PointForm({ log, navigation, route: { params } }: ScreenProps<"PointFor
             quantity={moistureQuantity(scale)}
             optional
           />
+          <TextField control={control} name="meter" label="Meter" placeholder="Make, model or serial number" optional />
         </Card>
         <Notice tone="attention" message={added.problem} />
         {point ? (
           <>
+            <WalkOrderCard {...{ log, point, disabled }} />
             <RetireCard {...{ log, point, blockedReason }} />
             <DeleteButton
               form={form}
@@ -131,7 +147,7 @@ function PointForm({ log, navigation, route: { params } }: ScreenProps<"PointFor
             label="Save and add another"
             variant="secondary"
             disabled={disabled}
-            onPress={() => void addAnother()}
+            onPress={onAddAnother}
           />
         )}
       </FormPage>

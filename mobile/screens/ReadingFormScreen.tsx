@@ -1,11 +1,12 @@
 // Adds one moisture reading, at a new point if need be, or corrects one.
 import { formatShortDateTime } from "@restoration/core/drying/calendar";
 import { newRecord } from "@restoration/core/drying/forms";
+import { pointName, pointsInOrder } from "@restoration/core/drying/points";
 import { formatMoisture } from "@restoration/core/drying/units";
 import type { JobLog } from "@restoration/core/records/jobLog";
 import { FormProvider, useWatch } from "react-hook-form";
 import { AirFields } from "@/components/readings/AirFields";
-import { ChamberFields, optionsOf } from "@/components/readings/ChamberFields";
+import { ChamberFields } from "@/components/readings/ChamberFields";
 import { DeleteButton } from "@/components/readings/DeleteButton";
 import { JobScreen } from "@/components/readings/JobScreen";
 import { MaterialFields } from "@/components/readings/MaterialFields";
@@ -34,7 +35,7 @@ function ReadingForm({ log, navigation, route: { params } }: ScreenProps<"Readin
   const { form, submit, shownPoint, onChamberChosen, onPointChosen } = useReadingForm(log, reading, params);
   const { control } = form;
   const [chamberId, pointId] = useWatch({ control, name: ["chamberId", "pointId"] });
-  const points = log.points.filter(
+  const points = pointsInOrder(log).filter(
     (point) => point.chamberId === chamberId && (point.retiredAt === null || point.id === pointId),
   );
   const last = reading ? undefined : log.readings.findLast((earlier) => earlier.pointId === pointId);
@@ -62,19 +63,19 @@ function ReadingForm({ log, navigation, route: { params } }: ScreenProps<"Readin
                 name="pointId"
                 label="Point"
                 variant="chips"
-                options={[...optionsOf(points), { value: newRecord, label: "New point" }]}
+                options={[...points.map((point) => ({ value: point.id, label: pointName(log, point) })), { value: newRecord, label: "New point" }]}
                 onChosen={onPointChosen}
               />
             )}
             {pointId === newRecord && (
-              <TextField control={control} name="name" label="Point name" placeholder="North wall, under the window" />
+              <TextField control={control} name="name" label="Point name" placeholder="North wall, under the window" optional />
             )}
           </Card>
         )}
         <Card>
           <MoistureField hint={hint} />
           {/* Choosing a point fills these in, over whatever was typed. */}
-          {pointId !== "" && <MaterialFields isNewPoint={pointId === newRecord} />}
+          {pointId !== "" && <MaterialFields log={log} isNewPoint={pointId === newRecord} />}
         </Card>
         <Card>
           <AirFields optional saved={reading} />

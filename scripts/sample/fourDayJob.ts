@@ -4,6 +4,7 @@ import { toCelsius, toSquareMetres } from "@restoration/core/drying/units";
 import { startJob } from "./jobBuilder";
 import { drawScene, pictureSize, scenes } from "./pictures";
 import { addWork } from "./work";
+import { addRooms } from "./rooms";
 
 const jobFields = {
   clientName: "Sample Client",
@@ -122,6 +123,7 @@ export async function fourDayJob(now = Date.now()) {
   );
   addVisits(job, chamberIds);
   addEquipment(job, chamberIds);
+  await addRooms(job, chamberIds);
   for (const [index, [chamber, day, scene, caption, stage]] of photos.entries()) {
     const takenAt = at(day, arrivalHours[day], day === 1 ? 80 + index : 12 + index);
     job.addPhoto(await drawScene(scenes[scene]), {

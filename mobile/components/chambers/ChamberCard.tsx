@@ -1,6 +1,7 @@
-// A chamber with its points and its equipment.
+// A chamber with its rooms, its points and its equipment.
 import { useNavigation } from "@react-navigation/native";
 import type { EquipmentUnit } from "@restoration/core/drying/equipmentTime";
+import { pointName, pointsInOrder } from "@restoration/core/drying/points";
 import { formatArea } from "@restoration/core/drying/units";
 import type { Chamber } from "@restoration/core/records/chamber";
 import type { JobLog } from "@restoration/core/records/jobLog";
@@ -9,6 +10,7 @@ import Droplets from "lucide-react-native/icons/droplets";
 import Pencil from "lucide-react-native/icons/pencil";
 import { StyleSheet } from "react-native";
 import { firstFew } from "@/components/progress/firstFew";
+import { RoomRows } from "@/components/rooms/RoomRows";
 import { AppText } from "@/components/shared/AppText";
 import { Button } from "@/components/shared/Button";
 import { Card } from "@/components/shared/Card";
@@ -20,7 +22,7 @@ import { useCompany } from "@/hooks/useCompany";
 import { ChamberEquipment, type EquipmentTask } from "./ChamberEquipment";
 import { ChamberSizing } from "./ChamberSizing";
 
-export type ChamberTask = { sheet: "chamber"; chamberId?: string } | EquipmentTask;
+export type ChamberTask = { sheet: "chamber"; chamberId?: string } | { sheet: "room"; chamberId: string } | EquipmentTask;
 
 interface Props {
   log: JobLog;
@@ -34,7 +36,7 @@ export function ChamberCard({ log, chamber, units, canEdit, onOpen }: Props) {
   const navigation = useNavigation();
   const { lengthUnit } = useCompany();
   const { id: chamberId, name, areaSqm } = chamber;
-  const points = log.points.filter((point) => point.chamberId === chamberId);
+  const points = pointsInOrder(log).filter((point) => point.chamberId === chamberId);
   const hasEquipment = units.some(({ placements }) => placements.some((each) => each.chamberId === chamberId));
   const facts = [
     areaSqm !== null && formatArea(areaSqm, lengthUnit),
@@ -60,11 +62,12 @@ export function ChamberCard({ log, chamber, units, canEdit, onOpen }: Props) {
           {facts.join(" · ")}
         </AppText>
       )}
+      <RoomRows {...{ log, chamberId }} />
       {points.length > 0 && (
         <ListRow
           icon={Droplets}
           title={countOf(points.length, "point")}
-          detail={firstFew(points.map((point) => point.name))}
+          detail={firstFew(points.map((point) => pointName(log, point)))}
           onPress={() =>
             navigation.navigate("JobDetail", { jobId: log.job.id, screen: "Readings", params: { view: "charts" } })
           }
@@ -85,6 +88,7 @@ export function ChamberCard({ log, chamber, units, canEdit, onOpen }: Props) {
           aria-label={`Add point in ${name}`}
           onPress={() => navigation.navigate("PointForm", { jobId: log.job.id, chamberId })}
         />
+        <Button {...button} label="Add room" aria-label={`Add room in ${name}`} onPress={() => onOpen({ sheet: "room", chamberId })} />
       </Row>
     </Card>
   );

@@ -3,16 +3,19 @@ import { chamberForm } from "@restoration/core/drying/forms";
 import { fromSquareMetres } from "@restoration/core/drying/units";
 import { areaQuantity } from "@restoration/core/input/typedNumber";
 import type { JobLog } from "@restoration/core/records/jobLog";
+import { useWatch } from "react-hook-form";
 import { shownNumber } from "@/components/readings/AirFields";
 import { DeleteButton } from "@/components/readings/DeleteButton";
 import { useEditedRecord } from "@/components/readings/useEditedRecord";
 import { FormSheet } from "@/components/shared/FormSheet";
 import { NumberField } from "@/components/shared/NumberField";
+import { useQuestionOnSave } from "@/components/shared/questionsOnSave";
 import { TextField } from "@/components/shared/TextField";
 import { useCompany } from "@/hooks/useCompany";
 import { useSaveEdits } from "@/hooks/useSaveEdits";
 import { useTypedForm } from "@/hooks/useTypedForm";
 import { addChamber, changeChamber, deleteChamber } from "@/services/drying/chamberEdits";
+import { sameNameQuestion } from "./sameNameQuestion";
 
 export function ChamberSheet({ log, chamberId, onClose }: { log: JobLog; chamberId?: string; onClose: () => void }) {
   const { record: chamber, blockedReason } = useEditedRecord(log, log.chambers, chamberId);
@@ -22,6 +25,7 @@ export function ChamberSheet({ log, chamberId, onClose }: { log: JobLog; chamber
     name: chamber?.name ?? "",
     areaSqm: shownNumber(chamber?.areaSqm && fromSquareMetres(chamber.areaSqm, lengthUnit)),
   });
+  useQuestionOnSave(form.control, "name", sameNameQuestion(log, useWatch({ control: form.control, name: "name" }), chamberId));
 
   return (
     <FormSheet

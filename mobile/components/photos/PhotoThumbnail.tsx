@@ -22,19 +22,27 @@ interface Props {
 
 export function PhotoThumbnail({ photo, size }: Props) {
   const { uri, absence } = usePhotoUri(photo, "thumbnail");
-  const missing = absence && absences[absence];
   return (
     <View style={[styles.frame, { width: size ?? "100%" }]}>
       {uri ? (
         <Image source={uri} accessibilityLabel="" recyclingKey={photo.id} cachePolicy="memory" style={styles.image} />
       ) : null}
-      {missing && <missing.Icon size={sizes.icon} color={colors.textSecondary} />}
-      {missing && !size && (
+      {absence && <PhotoAbsence absence={absence} withWords={!size} />}
+    </View>
+  );
+}
+
+export function PhotoAbsence({ absence, withWords }: { absence: keyof typeof absences; withWords: boolean }) {
+  const { Icon, words } = absences[absence];
+  return (
+    <>
+      <Icon size={sizes.icon} color={colors.textSecondary} />
+      {withWords && (
         <AppText variant="caption" color="textSecondary" style={styles.words}>
-          {missing.words}
+          {words}
         </AppText>
       )}
-    </View>
+    </>
   );
 }
 

@@ -2,6 +2,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { dayOf, formatShortDay, type JobCalendar } from "@restoration/core/drying/calendar";
 import type { PointStatus } from "@restoration/core/drying/dryStatus";
+import { materialBeside, typedName } from "@restoration/core/drying/points";
 import { formatMoisture } from "@restoration/core/drying/units";
 import Pencil from "lucide-react-native/icons/pencil";
 import { memo } from "react";
@@ -23,7 +24,7 @@ interface Props {
 
 export const PointCard = memo(function PointCard({ status, job, canEdit }: Props) {
   const navigation = useNavigation();
-  const { point, state, latest, drySince } = status;
+  const { point, label, state, latest, drySince } = status;
   const since = point.retiredAt ?? drySince?.takenAt;
   const figure = (caption: string, value: number | null | undefined) =>
     typeof value === "number" ? [{ caption, value: formatMoisture(value, point.scale) }] : [];
@@ -31,14 +32,14 @@ export const PointCard = memo(function PointCard({ status, job, canEdit }: Props
 
   return (
     <Card
-      title={point.name}
-      action={<IconButton icon={Pencil} label={`Edit ${point.name}`} disabled={!canEdit} onPress={edit} />}
+      title={label}
+      action={<IconButton icon={Pencil} label={`Edit ${typedName(point) || label}`} disabled={!canEdit} onPress={edit} />}
       style={styles.card}
     >
       <Row wrap>
         <DryBadge state={state} />
         <AppText variant="detail" color="textSecondary" style={styles.detail}>
-          {[since && `since ${formatShortDay(dayOf(since, job.timeZone), job)}`, point.retiredReason, point.material]
+          {[since && `since ${formatShortDay(dayOf(since, job.timeZone), job)}`, point.retiredReason, materialBeside(point), point.meter]
             .filter(Boolean)
             .join(" · ")}
         </AppText>

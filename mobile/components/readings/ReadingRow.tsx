@@ -1,6 +1,7 @@
 // One moisture reading, as a slice of its chamber's card.
 import { useNavigation } from "@react-navigation/native";
 import { formatTime } from "@restoration/core/drying/calendar";
+import { materialBeside } from "@restoration/core/drying/points";
 import { moistureSymbols } from "@restoration/core/drying/units";
 import type { Reading } from "@restoration/core/records/reading";
 import type { ReadingPoint } from "@restoration/core/records/readingPoint";
@@ -17,13 +18,14 @@ import { DryBadge, dryStateOf } from "./DryBadge";
 interface Props {
   reading: Reading;
   point: ReadingPoint;
+  name: string;
   first: boolean;
   last: boolean;
   timeZone: string;
   canEdit: boolean;
 }
 
-export const ReadingRow = memo(function ReadingRow({ reading, point, first, last, timeZone, canEdit }: Props) {
+export const ReadingRow = memo(function ReadingRow({ reading, point, name, first, last, timeZone, canEdit }: Props) {
   const navigation = useNavigation();
   const air = describeAir(reading, useCompany().tempUnit);
   const edit = () => navigation.navigate("ReadingForm", { jobId: reading.jobId, readingId: reading.id });
@@ -32,9 +34,9 @@ export const ReadingRow = memo(function ReadingRow({ reading, point, first, last
     <>
       <Row>
         <View style={styles.words}>
-          <AppText variant="strong">{point.name}</AppText>
+          <AppText variant="strong">{name}</AppText>
           <AppText variant="detail" color="textSecondary">
-            {[formatTime(reading.takenAt, timeZone), point.material].filter(Boolean).join(" · ")}
+            {[formatTime(reading.takenAt, timeZone), materialBeside(point)].filter(Boolean).join(" · ")}
           </AppText>
         </View>
         <View style={styles.value}>

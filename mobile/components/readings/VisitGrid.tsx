@@ -30,10 +30,10 @@ export const VisitGrid = memo(function VisitGrid({ columns, ...props }: Props) {
     <Card style={styles.card}>
       <View style={styles.points}>
         <View style={styles.point} />
-        {props.statuses.map(({ point, state }) => (
+        {props.statuses.map(({ point, label, state }) => (
           <View key={point.id} style={styles.point}>
             <AppText variant="label" {...fitted}>
-              {point.name}
+              {label}
             </AppText>
             <AppText variant="caption" color="textSecondary" {...fitted}>
               {state === "removed" ? dryStateLabels.removed : `Goal ${formatMoisture(point.dryGoal, point.scale)}`}
@@ -77,7 +77,7 @@ function VisitColumn({ visit, byPoint, statuses, job, canEdit }: GridColumn & Om
       ) : (
         <View style={styles.cell}>{heading}</View>
       )}
-      {statuses.map(({ point }) => {
+      {statuses.map(({ point, label }) => {
         const values = byPoint.get(point.id)?.map(({ value }) => value) ?? [];
         const isDry = meetsGoal(values.at(-1) ?? Infinity, point);
         const spoken = values.length === 0 ? "not read" : `${values.join(", then ")}, ${isDry ? "dry" : "wet"}`;
@@ -86,7 +86,7 @@ function VisitColumn({ visit, byPoint, statuses, job, canEdit }: GridColumn & Om
             key={point.id}
             accessible
             role="img"
-            aria-label={`${point.name}, ${day}, ${time}: ${spoken}`}
+            aria-label={`${label}, ${day}, ${time}: ${spoken}`}
             style={[styles.cell, styles.value]}
           >
             <AppText

@@ -3,6 +3,7 @@ import { airLog, type AirEntry } from "@restoration/core/drying/airLog";
 import { formatTime, formatWeekday } from "@restoration/core/drying/calendar";
 import { countDry, formatDryCount, pointStatuses, type PointStatus } from "@restoration/core/drying/dryStatus";
 import { groupBy } from "@restoration/core/drying/groupBy";
+import { pointName, pointsInOrder } from "@restoration/core/drying/points";
 import { gridColumns, visitsOf, type GridColumn, type LoggedVisit } from "@restoration/core/drying/visits";
 import type { Job } from "@restoration/core/records/job";
 import type { JobLog } from "@restoration/core/records/jobLog";
@@ -12,7 +13,7 @@ import { chamberNameIn } from "@/services/editContext";
 
 export type ReadingsRow = { key: string } & (
   | { kind: "heading"; title: string; detail?: string }
-  | { kind: "reading"; reading: Reading; point: ReadingPoint; first: boolean; last: boolean }
+  | { kind: "reading"; reading: Reading; point: ReadingPoint; name: string; first: boolean; last: boolean }
   | { kind: "grid"; statuses: PointStatus[]; columns: GridColumn[] }
   | { kind: "visit"; visit: LoggedVisit }
   | { kind: "point"; status: PointStatus }
@@ -23,15 +24,15 @@ const visitHeading = ({ day, record, startedAt }: LoggedVisit, job: Job) =>
   formatWeekday(day, job) + (record ? `, ${formatTime(startedAt, job.timeZone)}` : "");
 
 function listRows(log: JobLog) {
-  const { job, chambers, points } = log;
-  const pointsByChamber = groupBy(points, ({ chamberId }) => chamberId);
+  const { job, chambers } = log;
+  const pointsByChamber = groupBy(pointsInOrder(log), ({ chamberId }) => chamberId);
   return visitsOf(log)
     .reverse()
     .flatMap((visit) => {
       const byPoint = groupBy(visit.readings, ({ pointId }) => pointId);
       return chambers.flatMap(({ id, name }): ReadingsRow[] => {
         const read = (pointsByChamber.get(id) ?? []).flatMap((point) =>
-          (byPoint.get(point.id) ?? []).map((reading) => ({ reading, point })),
+          (byPoint.get(point.id) ?? []).map((reading) => ({ reading, point, name: pointName(log, point) })),
         );
         if (read.length === 0) return [];
         return [

@@ -49,9 +49,10 @@ export function useReadingForm(log: JobLog, reading: Reading | undefined, opened
 
   function showPoint(point: ReadingPoint | undefined) {
     if (!point && !shownPoint) return;
-    const { material, scale, dryGoal } = shownMaterial(point, company.moistureScale);
+    const { material, scale, dryGoal, meter } = shownMaterial(point, company.moistureScale);
     setShownPoint(point);
     form.setValue("material", material);
+    form.setValue("meter", meter);
     form.setValue("scale", scale);
     form.setValue("dryGoal", dryGoal, { shouldValidate: form.formState.isSubmitted });
   }
@@ -77,6 +78,7 @@ export function useReadingForm(log: JobLog, reading: Reading | undefined, opened
       name,
       scale,
       material: valid.material,
+      meter: valid.meter,
       dryGoal: valid.dryGoal,
       dryStandard: null,
     };

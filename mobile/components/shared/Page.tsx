@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { ScrollView, StyleSheet, View, type ViewStyle } from "react-native";
 import { colors, sizes, space } from "@/constants/theme";
 import { useBottomInset } from "@/hooks/useBottomInset";
@@ -13,9 +13,10 @@ interface Props {
   floating?: ReactNode;
   /** Off for a child that scrolls by itself, such as a `List` with `useListPadding()`. */
   scroll?: boolean;
+  scroller?: Ref<ScrollView>;
 }
 
-export function Page({ header, children, footer, floating, scroll = true }: Props) {
+export function Page({ header, children, footer, floating, scroll = true, scroller }: Props) {
   const paddingBottom = useBottomInset() + (floating ? sizes.addButtonClearance : space.gutter);
   return (
     <View style={styles.page}>
@@ -23,6 +24,7 @@ export function Page({ header, children, footer, floating, scroll = true }: Prop
       <View style={styles.body}>
         {scroll ? (
           <ScrollView
+            ref={scroller}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[pageContent, { paddingBottom }]}

@@ -1,7 +1,7 @@
 // The point or air being read.
 import type { VisitStep } from "@restoration/core/drying/visitPlan";
 import type { JobLog } from "@restoration/core/records/jobLog";
-import { useEffect } from "react";
+import { useEffect, useMemo } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { DryBadge, dryStateOf } from "@/components/readings/DryBadge";
 import { AppText } from "@/components/shared/AppText";
@@ -12,8 +12,9 @@ import { colors, space } from "@/constants/theme";
 import { haptics } from "@/platform/haptics";
 import { fieldsOf, followingStep, type VisitState } from "@/services/drying/visitState";
 import { inChamber } from "@/services/editContext";
-import { stepPlace, stepTitle } from "./describeStep";
+import { stepPosition, stepTitle } from "./describeStep";
 import { stepFigures } from "./stepFigures";
+import { StepMap } from "./StepMap";
 import { ValueBox } from "./ValueBox";
 
 /** On a shorter screen the step is set small, so that it fits above the keypad. */
@@ -29,7 +30,9 @@ interface Props {
 
 export function StepView({ log, state, step, onFocus, onYes }: Props) {
   const { question } = state;
-  const roomy = useWindowDimensions().height >= roomyHeight;
+  const { width, height } = useWindowDimensions();
+  const roomy = height >= roomyHeight;
+  const { place, spot } = useMemo(() => stepPosition(log, step), [log, step]);
   const following = followingStep(state);
   const walkTo = following?.chamber === step.chamber ? null : (following?.chamber?.id ?? null);
   useEffect(() => {
@@ -44,13 +47,13 @@ export function StepView({ log, state, step, onFocus, onYes }: Props) {
       style={styles.page}
       contentContainerStyle={[styles.step, roomy && styles.roomy]}
     >
+      <Row gap="xs">
+<View style={[styles.entry, roomy && styles.roomyEntry]}>
       <View aria-live="polite">
         <AppText variant="label" color="textSecondary" numberOfLines={1}>
-          {[stepPlace(step), step.kind === "point" && step.point.material, state.leftPlan === "removed" && "Removed"]
-            .filter(Boolean)
-            .join(" · ")}
+          {[place, state.leftPlan === "removed" && "Removed"].filter(Boolean).join(" · ")}
         </AppText>
-        <AppText role="heading" variant={roomy && stepTitle(step).length <= 20 ? "display" : "title"} numberOfLines={2}>
+        <AppText role="heading" variant={roomy && stepTitle(step).length <= (spot ? 12 : 20) ? "display" : "title"} numberOfLines={2}>
           {stepTitle(step)}
         </AppText>
       </View>
@@ -59,7 +62,7 @@ export function StepView({ log, state, step, onFocus, onYes }: Props) {
           <ValueBox
             key={field.label}
             {...{ field, roomy }}
-            narrow={step.kind === "air"}
+            narrow={step.kind === "air" || spot !== undefined}
             active={index === state.field}
             invalid={state.problem !== null}
             onPress={() => onFocus(index)}
@@ -69,6 +72,9 @@ export function StepView({ log, state, step, onFocus, onYes }: Props) {
           />
         ))}
       </Row>
+</View>
+{spot && <StepMap {...spot} width={Math.min(width * 0.36, 190)} height={roomy ? 180 : 120} />}
+</Row>
       <Notice
         tone="attention"
         message={question?.message ?? problem}
@@ -88,5 +94,7 @@ const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.card },
   step: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.sm },
   roomy: { gap: space.md, paddingTop: space.gutter, paddingBottom: space.md },
+  entry: { flex: 1, gap: space.sm },
+  roomyEntry: { gap: space.md },
   following: { marginTop: "auto" },
 });

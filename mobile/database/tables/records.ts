@@ -4,6 +4,13 @@ import type { EntityName } from "@restoration/core/records/entities";
 import { sql } from "drizzle-orm";
 import { index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
+/** A query must spell these exactly as their index does. */
+export const pointsByMaterial = {
+  material: sql`lower(data ->> '$.material')`,
+  madeAt: sql`(data ->> '$.createdAt')`,
+  where: sql`entity = 'readingPoint' and not deleted`,
+};
+
 export const localRecords = sqliteTable(
   "records",
   {
@@ -23,6 +30,7 @@ export const localRecords = sqliteTable(
   },
   (table) => [
     index("records_by_job").on(table.jobId, table.entity),
+    index("points_by_material").on(pointsByMaterial.material, pointsByMaterial.madeAt).where(pointsByMaterial.where),
     index("jobs_list")
       .on(table.listStatus, table.listOrder, table.listText)
       .where(sql`list_status is not null`),

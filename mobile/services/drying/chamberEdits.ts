@@ -5,6 +5,7 @@ import { changedFields, isEmpty } from "@restoration/core/records/changedFields"
 import type { Edit } from "@restoration/core/records/entities";
 import { toInstant } from "@restoration/core/records/fields";
 import { correctionEntry, differences, eventEntry, type EditContext } from "../editContext";
+import { keepNumbers } from "./pointEdits";
 
 type ChamberDetails = Pick<Chamber, "name" | "areaSqm">;
 
@@ -29,5 +30,6 @@ export function deleteChamber(context: EditContext, chamber: Chamber): Edit[] {
     contents
       ? correctionEntry(context, "equipment", `Chamber deleted: ${chamber.name}, with ${contents}`)
       : eventEntry(context, "equipment", `Chamber deleted: ${chamber.name}`),
+    ...keepNumbers(context.log, ({ chamberId }) => chamberId === chamber.id),
   ];
 }

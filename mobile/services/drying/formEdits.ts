@@ -1,5 +1,6 @@
 // The edits behind the two forms that can make a chamber or a point on the way.
 import { newRecord } from "@restoration/core/drying/forms";
+import { standInName } from "@restoration/core/drying/points";
 import { AppError } from "@restoration/core/protocol/errors";
 import type { Edit } from "@restoration/core/records/entities";
 import type { JobLog } from "@restoration/core/records/jobLog";
@@ -28,7 +29,7 @@ export function addPlacedPoint(context: EditContext, { chamberName, ...point }: 
     ...(isNewChamber ? addChamber(context, { name: chamberName, areaSqm: null }, chamberId) : []),
     ...addPoint(context, { ...point, chamberId }, id),
   ];
-  return { edits, point: { ...point, id, chamberId } };
+  return { edits, point: { ...point, id, chamberId, name: point.name || standInName(point.material) } };
 }
 
 export function addReadingAtNewPoint(context: EditContext, newPoint: PlacedPoint, details: ReadingDetails): Edit[] {

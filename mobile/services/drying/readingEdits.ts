@@ -19,7 +19,7 @@ type AirFigures = Pick<Reading, "tempC" | "rhPct" | "takenAt">;
 export type ReadingDetails = AirFigures & Pick<Reading, "value">;
 type AirDetails = Pick<AirReading, "place" | "chamberId" | "tempC" | "rhPct" | "takenAt"> &
   Partial<Pick<AirReading, "unitId">>;
-type ReadPoint = Pick<ReadingPoint, "id" | "name" | "chamberId" | "scale">;
+type ReadPoint = Pick<ReadingPoint, "id" | "name" | "material" | "chamberId" | "scale">;
 
 const timeAt = ({ log }: EditContext, time: string) => formatDateTime(time, log.job.timeZone);
 

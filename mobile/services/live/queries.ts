@@ -4,6 +4,7 @@ import type { Job, JobStatus } from "@restoration/core/records/job";
 import { assembleJobLog, type JobLog } from "@restoration/core/records/jobLog";
 import { readProgressSources } from "../drying/progressSources";
 import { readCompanyUnits } from "../drying/readCompanyUnits";
+import { readUsedMaterials } from "../drying/usedMaterials";
 import { countJobs, newestJobs } from "../jobs/jobList";
 import type { Units } from "../sync/describeChange";
 import { readUnsentWork, type UnsentWork } from "../sync/unsentWork";
@@ -105,6 +106,12 @@ export const progressQuery = (job: Job) =>
   rereadQuery(`progress ${job.id}`, isOf(job.id), ({ database }) =>
     database.read((db) => readProgressSources(db, job)),
   );
+
+export const usedMaterialsQuery = rereadQuery(
+  "materials",
+  ({ entity }) => entity === "readingPoint",
+  ({ database }) => database.read(readUsedMaterials),
+);
 
 /** The queue in words, read again whenever it is counted again. */
 export const unsentWorkQuery = (units: Units): Query<UnsentWork> => ({

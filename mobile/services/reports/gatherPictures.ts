@@ -1,7 +1,7 @@
 // The logo and the photos' printed copies, fetched first where this phone lacks them.
 import { AppError, hasCode } from "@restoration/core/protocol/errors";
 import type { JobLog } from "@restoration/core/records/jobLog";
-import { createPhotoBudget, largePrint } from "@restoration/core/report/photoBudget";
+import { createPhotoBudget, largePrintOf } from "@restoration/core/report/photoBudget";
 import { largePhotos, reportPhotos } from "@restoration/core/report/photoOrder";
 import type { PhotoLibrary } from "../photos/createPhotoLibrary";
 
@@ -26,10 +26,11 @@ export async function gatherPictures(library: PhotoLibrary, log: JobLog, tell: (
 
   const pictures = new Map<string, string>();
   for (const photo of large) {
-    const copy = await library.printCopy(photo, largePrint.longSide, largePrint.quality);
+    const { longSide, quality } = largePrintOf(log, photo.id);
+    const copy = await library.printCopy(photo, longSide, quality);
     if (copy) pictures.set(photo.id, copy);
   }
-  const fitToBudget = createPhotoBudget(log, present.length, logo ?? null, [...pictures.values()]);
+  const fitToBudget = createPhotoBudget(log, present.length, logo ?? null, pictures);
   for (const [index, photo] of present.entries()) {
     tell({ step: "sizing", done: index + 1, total: present.length });
     const copy = await fitToBudget(({ longSide, quality }) => library.printCopy(photo, longSide, quality));

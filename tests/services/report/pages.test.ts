@@ -10,6 +10,7 @@ import { sendJob } from "../../../scripts/sample/jobBuilder";
 import { addSampleCompany } from "../../../scripts/sample/sampleCompany";
 import { openDevice } from "../../support/device";
 import { longJob } from "../../support/longJob";
+import { mappedJob } from "../../support/mappedJob";
 import { photosIn, readPdf } from "../../support/pdf";
 import { seedJob } from "../../support/sampleJob";
 import { callOrThrow } from "../../support/seedRecords";
@@ -97,6 +98,16 @@ test("the sample job's report has its figures, on Letter paper", async () => {
   expect(report.text).toContain("Dehumidifier outlet DH-04 · Kitchen 88.0 27.0 53.1 49.8 30.9");
   expect(report.text).toContain("Correction Sam Sample Sill plate: reading changed from 61 to 16");
   expect((await photosIn(report.bytes)).map(({ width }) => width)).toEqual(Array(6).fill(1600));
+});
+
+test("twelve rooms print their maps twice, and 60 points their numbers", async () => {
+  const owner = await signUpOwner(server, { lengthUnit: "m" });
+  const { text, pages } = await reportOf("twelve-rooms", owner, await sendJob(server, owner, await mappedJob()));
+
+  expect(text).toContain("Room 1 4 m × 3.5 m, 2.4 m high, 14 m² floor 2 m², walls to 0.3 m #1, #2,");
+  for (const words of [/Moisture map: Room/g, /First visit,/g, /Last visit,/g]) expect(text.match(words)).toHaveLength(12);
+  for (let number = 1; number <= 60; number++) expect(text).toContain(`#${number} Drywall Meter: Sample Pin 1`);
+  expectWholePages({ pages }, /Sample Client/);
 });
 
 test("30 days, 60 points and 200 photos are all there, within 10 MB", { timeout: 300_000 }, async () => {

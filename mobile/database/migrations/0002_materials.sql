@@ -1,0 +1,1 @@
+CREATE INDEX `points_by_material` ON `records` (lower(data ->> '$.material'),(data ->> '$.createdAt')) WHERE entity = 'readingPoint' and not deleted;
