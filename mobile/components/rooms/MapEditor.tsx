@@ -5,6 +5,7 @@ import type { Pin } from "@restoration/core/records/pin";
 import { useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { useSharedValue } from "react-native-reanimated";
 import { Touchable } from "@/components/shared/Touchable";
 import { sizes } from "@/constants/theme";
 import { MapPicture } from "./MapPicture";
@@ -12,7 +13,7 @@ import { MapPicture } from "./MapPicture";
 const radius = 14;
 const margin = radius * markerReach;
 /** Less than a scroll view waits for, so that a pin takes the drag first. */
-const dragAfter = 4;
+const dragAfter = 7;
 
 interface Props {
   map: RoomMap;
@@ -27,6 +28,7 @@ interface Props {
 export function MapEditor({ map, markers, chosenId, canEdit, onTap, onChoose, onMove }: Props) {
   const [width, setWidth] = useState(0);
   const [dragged, setDragged] = useState<{ id: string; pin: Pin }>();
+  const grip = useSharedValue({ x: 0, y: 0 });
   const frame = fitFrame(map.aspect, { width: width - 2 * margin, height: useWindowDimensions().height * 0.45 });
   const resting = layOutMarkers(markers, frame, radius);
   const moved = markers.map((marker) => (marker.id === dragged?.id ? { ...marker, ...dragged } : marker));
@@ -40,12 +42,14 @@ export function MapEditor({ map, markers, chosenId, canEdit, onTap, onChoose, on
     });
 
   function dragOf({ id, pin }: Marker) {
-    const pinAfter = ({ translationX, translationY }: { translationX: number; translationY: number }) =>
-      pinAt(map, { x: pin.x + translationX / frame.width, y: pin.y + translationY / frame.height });
+    // A pan's own translation leaves out the distance that it took to start, so the pin would trail the finger.
+    const pinAfter = ({ x, y }: Pin) =>
+      pinAt(map, { x: pin.x + (x - grip.get().x) / frame.width, y: pin.y + (y - grip.get().y) / frame.height });
     return Gesture.Pan()
       .runOnJS(true)
       .enabled(canEdit)
       .minDistance(dragAfter)
+      .onBegin(({ x, y }) => grip.set({ x, y }))
       .onUpdate((drag) => setDragged({ id, pin: pinAfter(drag) }))
       .onEnd((drag, isDropped) => {
         // It stays where it was dropped until the save has put it there.
