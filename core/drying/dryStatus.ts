@@ -55,7 +55,10 @@ export function pointStatuses(log: Pick<JobLog, "points" | "readings">): PointSt
 
 export function stateAt({ point, readings }: PointStatus, time: string) {
   const retiredAt = point.retiredAt !== null && point.retiredAt <= time ? point.retiredAt : null;
-  return stateOf({ ...point, retiredAt }, readings.findLast(({ takenAt }) => takenAt <= time));
+  return stateOf(
+    { ...point, retiredAt },
+    readings.findLast(({ takenAt }) => takenAt <= time),
+  );
 }
 
 export interface DryCount {

@@ -33,10 +33,7 @@ test.each([
   [{ value: "101", scale: "REF" }, {}],
   [{ tempC: "68", tempUnit: "C" }, { tempC: "Enter -20 to 60 °C" }],
   [{ pointId: "" }, { pointId: "Choose a point" }],
-  [
-    { pointId: newRecord, chamberId: newRecord },
-    { chamberName: "Enter the chamber's name" },
-  ],
+  [{ pointId: newRecord, chamberId: newRecord }, { chamberName: "Enter the chamber's name" }],
   [{ takenAt: january(6, 12, 1) }, { takenAt: "That time is in the future" }],
   [{ takenAt: null }, { takenAt: "Enter a date and time" }],
 ])("a reading with %j gets %j", (changes, problems) => {

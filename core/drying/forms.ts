@@ -43,7 +43,11 @@ const pointFields = (typed: { chamberId: string; scale: MoistureScale }) => ({
 });
 
 export const pointForm = (typed: { chamberId: string; scale: MoistureScale }) =>
-  z.object({ ...pointFields(typed), roomId: z.string().nullable(), dryStandard: optionalTypedNumber(moistureQuantity(typed.scale)) });
+  z.object({
+    ...pointFields(typed),
+    roomId: z.string().nullable(),
+    dryStandard: optionalTypedNumber(moistureQuantity(typed.scale)),
+  });
 
 export const removalForm = (now: number) =>
   z.object({ retiredReason: nameText.min(1, "Say why it was removed"), retiredAt: pastTime(now) });

@@ -88,7 +88,8 @@ export function layOutMarkers(markers: readonly Marker[], { width, height }: Siz
         (other) => distanceToLine(other.at, spot, at) > radius && distanceToLine(at, other.spot, other.at) > radius,
       );
     // Leaning away from its neighbours keeps the lines from crossing.
-    const lean = (axis: keyof Spot) => neighboursOf(marker).reduce((sum, other) => sum + spot[axis] - other.spot[axis], 0);
+    const lean = (axis: keyof Spot) =>
+      neighboursOf(marker).reduce((sum, other) => sum + spot[axis] - other.spot[axis], 0);
 
     let chosen: Spot | undefined;
     for (const at of around(spot, Math.atan2(lean("y"), lean("x")), radius)) {

@@ -63,7 +63,9 @@ export function pointsInOrder({ points, rooms = [] }: Points & Partial<Pick<JobL
 
 /** The points of the same room, or of the same chamber and no room, in order. */
 export const pointsBeside = (log: Pick<JobLog, "points" | "rooms">, point: ReadingPoint) =>
-  pointsInOrder(log).filter((other) => other.chamberId === point.chamberId && roomOf(log, other) === roomOf(log, point));
+  pointsInOrder(log).filter(
+    (other) => other.chamberId === point.chamberId && roomOf(log, other) === roomOf(log, point),
+  );
 
 /** Finds the chamber in which a reading's point was when it was taken. Null if that chamber has been deleted. */
 export function chamberOfReading({ points, chambers }: Pick<JobLog, "points" | "chambers">) {

@@ -20,7 +20,9 @@ export const readingPointEntity = defineEntity({
   writable: {
     chamberId: recordId,
     /** The chambers that it has left, oldest first. Air that was read with it stays where it was read. */
-    formerChambers: z.array(z.object({ chamberId: recordId, untilMs: z.int() })).max(100, "This point has changed chamber 100 times. Add a new one"),
+    formerChambers: z
+      .array(z.object({ chamberId: recordId, untilMs: z.int() }))
+      .max(100, "This point has changed chamber 100 times. Add a new one"),
     roomId: recordId.nullable(),
     pin: pin.nullable(),
     /** As its phone gave it. Read it through `pointNumbers`. */

@@ -56,7 +56,12 @@ function bytesBesidePhotos(log: JobLog, logo: string | null, large: ReadonlyMap<
  * Gives a function that makes one photo's copy. What a plain photo leaves unspent goes to those after it, and each
  * copy's size is guessed from the ones before, so that most photos are encoded only once.
  */
-export function createPhotoBudget(log: JobLog, photoCount: number, logo: string | null, large = new Map<string, string>()) {
+export function createPhotoBudget(
+  log: JobLog,
+  photoCount: number,
+  logo: string | null,
+  large = new Map<string, string>(),
+) {
   let bytesLeft = budgetBytes * Math.max(1, photoCount / photosPerBudget) - bytesBesidePhotos(log, logo, large);
   let photosLeft = photoCount;
   /** How these photos' bytes compare with the table's. */

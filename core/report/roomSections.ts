@@ -17,7 +17,8 @@ const pairGap = 18;
 /** With more pins than this, or a longer shape, each map takes the page's width. */
 const halfWidth = { mostPins: 24, mostAspect: 3 };
 
-const pointsIn = (room: Room, statuses: readonly PointStatus[]) => statuses.filter(({ point }) => point.roomId === room.id);
+const pointsIn = (room: Room, statuses: readonly PointStatus[]) =>
+  statuses.filter(({ point }) => point.roomId === room.id);
 
 export const roomTable = ({ company }: ReportData, rooms: readonly Room[], statuses: readonly PointStatus[]) =>
   table(
@@ -44,7 +45,9 @@ function viewsOf({ log }: ReportData, statuses: readonly PointStatus[], visits: 
   const dated = (words: string, { day }: LoggedVisit) => `${words}, ${formatShortDay(day, log.job)}`;
   if (!first || !last) return [{ title: statuses.length > 0 && "Not yet read", visit: undefined, until: undefined }];
   const atLast = { title: dated(first === last ? "Only visit" : "Last visit", last), visit: last, until: undefined };
-  return first === last ? [atLast] : [{ title: dated("First visit", first), visit: first, until: first.endedAt }, atLast];
+  return first === last
+    ? [atLast]
+    : [{ title: dated("First visit", first), visit: first, until: first.endedAt }, atLast];
 }
 
 /** Equipment goes in after the first readings and out before the last, so the day counts, and not the hour. */
@@ -52,7 +55,12 @@ const stoodOn = ({ placedAt, removedAt }: Placement, day: string, timeZone: stri
   dayOf(placedAt, timeZone) <= day && (removedAt === null || day <= dayOf(removedAt, timeZone));
 
 /** Nothing for an outline with nothing on it. */
-export function roomMap(data: ReportData, room: Room, inChamber: readonly PointStatus[], visits: readonly LoggedVisit[]) {
+export function roomMap(
+  data: ReportData,
+  room: Room,
+  inChamber: readonly PointStatus[],
+  visits: readonly LoggedVisit[],
+) {
   const { log, company, pictures } = data;
   const map = mapOf(log, room);
   const statuses = pointsIn(room, inChamber);
@@ -79,7 +87,9 @@ export function roomMap(data: ReportData, room: Room, inChamber: readonly PointS
         text: String(status.number),
         pin,
       })),
-      ...units.filter(({ placement }) => !visit || stoodOn(placement, visit.day, log.job.timeZone)).map(({ marker }) => marker),
+      ...units
+        .filter(({ placement }) => !visit || stoodOn(placement, visit.day, log.job.timeZone))
+        .map(({ marker }) => marker),
     ];
     drawn.push(...markers);
     return markup`<figure><figcaption>${title}</figcaption>${mapDrawing(markers, frame, picture)}</figure>`;
@@ -91,7 +101,9 @@ export function roomMap(data: ReportData, room: Room, inChamber: readonly PointS
     <p class="key">${mapKey(drawn)}</p>
     ${subline(
       dotted(
-        ...units.filter(({ marker }) => drawn.includes(marker)).map(({ marker, name }) => markup`<b>${marker.text}</b> ${typed(name)}`),
+        ...units
+          .filter(({ marker }) => drawn.includes(marker))
+          .map(({ marker, name }) => markup`<b>${marker.text}</b> ${typed(name)}`),
         unpinned.length > 0 && `Not on the map: ${unpinned.join(", ")}`,
       ),
     )}</div>`;

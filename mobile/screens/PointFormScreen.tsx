@@ -60,7 +60,10 @@ function PointForm({ log, navigation, route: { params } }: ScreenProps<"PointFor
   const disabled = blockedReason !== null;
 
   /** The spot that was tapped is for one point, in that room. */
-  const pinned = (valid: Valid) => ({ ...valid, pin: (!previous && valid.roomId === params.roomId && params.pin) || null });
+  const pinned = (valid: Valid) => ({
+    ...valid,
+    pin: (!previous && valid.roomId === params.roomId && params.pin) || null,
+  });
 
   async function submit(valid: Valid) {
     const { chamberName: _chamberName, scale: _scale, ...wanted } = touched(valid);
@@ -105,7 +108,11 @@ function PointForm({ log, navigation, route: { params } }: ScreenProps<"PointFor
       >
         <Card>
           {(!point || log.chambers.length > 1) && (
-            <ChamberFields log={log} canAdd={!point} onChosen={(id) => id !== chosenChamberId && form.setValue("roomId", null)} />
+            <ChamberFields
+              log={log}
+              canAdd={!point}
+              onChosen={(id) => id !== chosenChamberId && form.setValue("roomId", null)}
+            />
           )}
           <RoomField {...{ control, log }} name="roomId" chamberId={chosenChamberId} />
           <TextField
@@ -143,12 +150,7 @@ function PointForm({ log, navigation, route: { params } }: ScreenProps<"PointFor
             />
           </>
         ) : (
-          <Button
-            label="Save and add another"
-            variant="secondary"
-            disabled={disabled}
-            onPress={onAddAnother}
-          />
+          <Button label="Save and add another" variant="secondary" disabled={disabled} onPress={onAddAnother} />
         )}
       </FormPage>
     </FormProvider>

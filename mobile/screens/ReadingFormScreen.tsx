@@ -63,12 +63,21 @@ function ReadingForm({ log, navigation, route: { params } }: ScreenProps<"Readin
                 name="pointId"
                 label="Point"
                 variant="chips"
-                options={[...points.map((point) => ({ value: point.id, label: pointName(log, point) })), { value: newRecord, label: "New point" }]}
+                options={[
+                  ...points.map((point) => ({ value: point.id, label: pointName(log, point) })),
+                  { value: newRecord, label: "New point" },
+                ]}
                 onChosen={onPointChosen}
               />
             )}
             {pointId === newRecord && (
-              <TextField control={control} name="name" label="Point name" placeholder="North wall, under the window" optional />
+              <TextField
+                control={control}
+                name="name"
+                label="Point name"
+                placeholder="North wall, under the window"
+                optional
+              />
             )}
           </Card>
         )}

@@ -66,9 +66,15 @@ function OpenRoom({ log, room, blockedReason, navigation }: Props & { room: Room
   const wetParts = describeWetParts(room, lengthUnit);
 
   // Unlike an action, one of these is not dropped while another is being saved.
-  const attempt = (build: BuildEdits) => save(build).then(() => "", messageOfFailure).then(setFailure);
+  const attempt = (build: BuildEdits) =>
+    save(build)
+      .then(() => "", messageOfFailure)
+      .then(setFailure);
   const pin = (itemId: string, spot: Pin | null) =>
-    attempt((context) => items.find(({ id }) => id === itemId)?.pinEdits(context, spot && pinAt(mapOf(log, room), spot)) ?? []);
+    attempt(
+      (context) =>
+        items.find(({ id }) => id === itemId)?.pinEdits(context, spot && pinAt(mapOf(log, room), spot)) ?? [],
+    );
 
   function onTap(spot: Pin, material: Material | undefined) {
     setChosenId(undefined);
@@ -82,7 +88,9 @@ function OpenRoom({ log, room, blockedReason, navigation }: Props & { room: Room
   const footer = (problem || chosen || justAdded) && (
     <>
       <Notice tone="attention" message={problem} />
-      {chosen && <PinPanel item={chosen} onPin={(spot) => void pin(chosen.id, spot)} onClose={() => setChosenId(undefined)} />}
+      {chosen && (
+        <PinPanel item={chosen} onPin={(spot) => void pin(chosen.id, spot)} onClose={() => setChosenId(undefined)} />
+      )}
       {justAdded && !chosen && (
         <Notice
           tone="progress"
@@ -101,7 +109,9 @@ function OpenRoom({ log, room, blockedReason, navigation }: Props & { room: Room
           title={room.name}
           subtitle={chamberNameIn(log, chamberId)}
           onBack={navigation.goBack}
-          actions={<IconButton onDark icon={Pencil} label="Edit room" disabled={!canEdit} onPress={() => setIsEditing(true)} />}
+          actions={
+            <IconButton onDark icon={Pencil} label="Edit room" disabled={!canEdit} onPress={() => setIsEditing(true)} />
+          }
         />
       }
     >

@@ -23,7 +23,12 @@ const rooms = [
     fields: { name: "Laundry and stairs", lengthM: feet(21), widthM: feet(20), wetWallM: feet(2), offsets: 1 },
     wetSquareFeet: 120,
     isSketched: true,
-    pins: { "North wall": [0.4, 0.14], "Sill plate": [0.58, 0.14], "Slab by the stairs": [0.6, 0.62], "DH-07": [0.3, 0.6] },
+    pins: {
+      "North wall": [0.4, 0.14],
+      "Sill plate": [0.58, 0.14],
+      "Slab by the stairs": [0.6, 0.62],
+      "DH-07": [0.3, 0.6],
+    },
   },
 ];
 

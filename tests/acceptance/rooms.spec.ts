@@ -96,11 +96,16 @@ test("a room is measured and mapped offline, and each visit step shows its pin",
   }
 
   await goOnline(page);
-  await expect.poll(() => stored("room")).toMatchObject([{ lengthM: expect.closeTo(3.81), wetFloorSqm: expect.closeTo(11.613) }]);
+  await expect
+    .poll(() => stored("room"))
+    .toMatchObject([{ lengthM: expect.closeTo(3.81), wetFloorSqm: expect.closeTo(11.613) }]);
   await expect.poll(() => stored("equipment")).toMatchObject([{ pin: { x: expect.closeTo(0.1, 1) } }]);
 });
 
-test("a tall photo takes pins where it is touched, and a second chamber of one name is questioned", async ({ server, page }) => {
+test("a tall photo takes pins where it is touched, and a second chamber of one name is questioned", async ({
+  server,
+  page,
+}) => {
   await openChambers(server, page, { points: 1, days: 0 });
   await button(page, "Add chamber").click();
   await fill(page, { "Chamber name": " kitchen" });
@@ -116,7 +121,11 @@ test("a tall photo takes pins where it is touched, and a second chamber of one n
   await button(page, /^Den /).click();
   await button(page, "Change map").click();
   const [chooser] = await Promise.all([page.waitForEvent("filechooser"), button(page, "Library").click()]);
-  await chooser.setFiles({ name: "plan.jpg", mimeType: "image/jpeg", buffer: await sampleJpeg(1, { width: 600, height: 1200 }) });
+  await chooser.setFiles({
+    name: "plan.jpg",
+    mimeType: "image/jpeg",
+    buffer: await sampleJpeg(1, { width: 600, height: 1200 }),
+  });
   await expect(page.getByRole("img", { name: "Map of Den" }).locator("img")).toBeVisible();
   await expect(page.getByRole("dialog")).toHaveCount(0);
   await choose(page, "Drywall");
@@ -134,6 +143,8 @@ test("a tall photo takes pins where it is touched, and a second chamber of one n
   await button(page, "Save point").click();
   await button(page, "Edit room").click();
   await button(page, "Delete room").click();
-  await button(page, /^Delete/).last().click();
+  await button(page, /^Delete/)
+    .last()
+    .click();
   await expect(button(page, "2 points North wall, #2 Drywall")).toBeVisible();
 });

@@ -22,7 +22,8 @@ import { useCompany } from "@/hooks/useCompany";
 import { ChamberEquipment, type EquipmentTask } from "./ChamberEquipment";
 import { ChamberSizing } from "./ChamberSizing";
 
-export type ChamberTask = { sheet: "chamber"; chamberId?: string } | { sheet: "room"; chamberId: string } | EquipmentTask;
+export type ChamberTask =
+  { sheet: "chamber"; chamberId?: string } | { sheet: "room"; chamberId: string } | EquipmentTask;
 
 interface Props {
   log: JobLog;
@@ -88,7 +89,12 @@ export function ChamberCard({ log, chamber, units, canEdit, onOpen }: Props) {
           aria-label={`Add point in ${name}`}
           onPress={() => navigation.navigate("PointForm", { jobId: log.job.id, chamberId })}
         />
-        <Button {...button} label="Add room" aria-label={`Add room in ${name}`} onPress={() => onOpen({ sheet: "room", chamberId })} />
+        <Button
+          {...button}
+          label="Add room"
+          aria-label={`Add room in ${name}`}
+          onPress={() => onOpen({ sheet: "room", chamberId })}
+        />
       </Row>
     </Card>
   );

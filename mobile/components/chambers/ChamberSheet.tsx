@@ -25,7 +25,11 @@ export function ChamberSheet({ log, chamberId, onClose }: { log: JobLog; chamber
     name: chamber?.name ?? "",
     areaSqm: shownNumber(chamber?.areaSqm && fromSquareMetres(chamber.areaSqm, lengthUnit)),
   });
-  useQuestionOnSave(form.control, "name", sameNameQuestion(log, useWatch({ control: form.control, name: "name" }), chamberId));
+  useQuestionOnSave(
+    form.control,
+    "name",
+    sameNameQuestion(log, useWatch({ control: form.control, name: "name" }), chamberId),
+  );
 
   return (
     <FormSheet

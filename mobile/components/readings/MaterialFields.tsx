@@ -49,5 +49,7 @@ function UsedMaterials({ log }: { log: JobLog }) {
     }
   }
   const options = materials.map(({ material }) => ({ value: material, label: material }));
-  return options.length > 0 && <Choice label="Used before" variant="chips" options={options} value={typed} onChange={pick} />;
+  return (
+    options.length > 0 && <Choice label="Used before" variant="chips" options={options} value={typed} onChange={pick} />
+  );
 }

@@ -33,13 +33,20 @@ export const PointCard = memo(function PointCard({ status, job, canEdit }: Props
   return (
     <Card
       title={label}
-      action={<IconButton icon={Pencil} label={`Edit ${typedName(point) || label}`} disabled={!canEdit} onPress={edit} />}
+      action={
+        <IconButton icon={Pencil} label={`Edit ${typedName(point) || label}`} disabled={!canEdit} onPress={edit} />
+      }
       style={styles.card}
     >
       <Row wrap>
         <DryBadge state={state} />
         <AppText variant="detail" color="textSecondary" style={styles.detail}>
-          {[since && `since ${formatShortDay(dayOf(since, job.timeZone), job)}`, point.retiredReason, materialBeside(point), point.meter]
+          {[
+            since && `since ${formatShortDay(dayOf(since, job.timeZone), job)}`,
+            point.retiredReason,
+            materialBeside(point),
+            point.meter,
+          ]
             .filter(Boolean)
             .join(" · ")}
         </AppText>

@@ -13,11 +13,16 @@ import { addPlacedPoint, type PlacedPoint } from "@/services/drying/formEdits";
 export function useAddedPoints(log: JobLog) {
   const { records } = useWorkspace();
   const save = useSaveEdits(log);
-  const [{ inTurn, madeChambers, saving }] = useState(() => ({ inTurn: pLimit(1), madeChambers: new Map<string, string>(), saving: new Set<Promise<unknown>>() }));
+  const [{ inTurn, madeChambers, saving }] = useState(() => ({
+    inTurn: pLimit(1),
+    madeChambers: new Map<string, string>(),
+    saving: new Set<Promise<unknown>>(),
+  }));
   const [lastSaved, setLastSaved] = useState<{ id: string; chamberId: string; title: string }>();
   const [failed, setFailed] = useState<{ name: string; message: string }[]>([]);
   const nameOf = ({ name, material }: PlacedPoint) => name || standInName(material);
-  const failedBut = (earlier: typeof failed, point: PlacedPoint) => earlier.filter(({ name }) => name !== nameOf(point));
+  const failedBut = (earlier: typeof failed, point: PlacedPoint) =>
+    earlier.filter(({ name }) => name !== nameOf(point));
 
   async function store(point: PlacedPoint) {
     // The screen's log may not yet hold the point before this one, or the chamber that it made.

@@ -1,6 +1,7 @@
 // A room's map, on which a tap makes a point of the material that is picked.
+import type { Material } from "@restoration/core/drying/materials";
+import { describeMap, mapOf } from "@restoration/core/drying/moistureMap";
 import { formatMoisture } from "@restoration/core/drying/units";
-import { mapOf, describeMap } from "@restoration/core/drying/moistureMap";
 import type { JobLog } from "@restoration/core/records/jobLog";
 import type { Pin } from "@restoration/core/records/pin";
 import type { Room } from "@restoration/core/records/room";
@@ -13,7 +14,6 @@ import { Choice } from "@/components/shared/Choice";
 import { Row } from "@/components/shared/Row";
 import { space } from "@/constants/theme";
 import { useMaterials } from "@/hooks/useMaterials";
-import type { Material } from "@restoration/core/drying/materials";
 import { MapEditor } from "./MapEditor";
 import { MapKey } from "./MapKey";
 import { MapSheet } from "./MapSheet";
@@ -37,7 +37,10 @@ export function MapCard({ log, room, items, onTap, ...editor }: Props) {
   const picked = materials.find(({ material }) => material === pickedName);
   const map = mapOf(log, room);
   const markers = items.flatMap(({ pin, ...item }) => (pin ? { ...item, pin } : []));
-  const options = [...materials.map(({ material }) => ({ value: material, label: material })), { value: "", label: "Other…" }];
+  const options = [
+    ...materials.map(({ material }) => ({ value: material, label: material })),
+    { value: "", label: "Other…" },
+  ];
   const setUp = picked && [picked.material, `goal ${formatMoisture(picked.dryGoal, picked.scale)}`, picked.meter];
 
   return (
@@ -47,12 +50,12 @@ export function MapCard({ log, room, items, onTap, ...editor }: Props) {
       </View>
       {editor.canEdit && (
         <>
-          <AppText variant="label">
-            {setUp ? `Each tap adds a point: ${setUp.filter(Boolean).join(", ")}` : "Tap the map to add a point there."}
-          </AppText>
           {materials.length > 0 && (
             <Choice label="Material" variant="chips" options={options} value={pickedName} onChange={setPickedName} />
           )}
+          <AppText variant="label">
+            {setUp ? `Each tap adds a point: ${setUp.filter(Boolean).join(", ")}` : "Tap the map to add a point there."}
+          </AppText>
         </>
       )}
       {markers.length > 0 && <MapKey markers={markers} />}
@@ -60,7 +63,13 @@ export function MapCard({ log, room, items, onTap, ...editor }: Props) {
         <AppText variant="detail" color="textSecondary" style={styles.words}>
           {describeMap(map)}
         </AppText>
-        <Button compact variant="secondary" label="Change map" disabled={!editor.canEdit} onPress={() => setIsChoosingMap(true)} />
+        <Button
+          compact
+          variant="secondary"
+          label="Change map"
+          disabled={!editor.canEdit}
+          onPress={() => setIsChoosingMap(true)}
+        />
       </Row>
       {isChoosingMap && <MapSheet {...{ log, room }} onClose={() => setIsChoosingMap(false)} />}
     </Card>

@@ -13,7 +13,12 @@ export function MapKey({ markers }: { markers: readonly Marker[] }) {
       {shapesAmong(markers).map((shape) => (
         <Row key={shape} gap="xs">
           <Svg width={sizes.icon} height={sizes.icon} viewBox="-1.5 -1.6 3 3">
-            <Path d={markerPaths[shape]} fill={markerLooks[shape].fill} stroke={markerLooks[shape].edge} strokeWidth={0.2} />
+            <Path
+              d={markerPaths[shape]}
+              fill={markerLooks[shape].fill}
+              stroke={markerLooks[shape].edge}
+              strokeWidth={0.2}
+            />
           </Svg>
           <AppText variant="detail" color="textSecondary">
             {shapeLabels[shape]}

@@ -56,7 +56,13 @@ export function MapPicture({ map, frame, markers, radius, chosenId, photoSize = 
           return (
             <G key={marker.id} transform={`translate(${marker.at.x} ${marker.at.y})`}>
               {marker.id === chosenId && <Circle r={margin} fill={colors.onPrimaryAccent} />}
-              <Path d={markerPaths[marker.shape]} transform={`scale(${radius})`} fill={fill} stroke={edge} strokeWidth={0.13} />
+              <Path
+                d={markerPaths[marker.shape]}
+                transform={`scale(${radius})`}
+                fill={fill}
+                stroke={edge}
+                strokeWidth={0.13}
+              />
               <Text {...{ fontSize, fontFamily }} y={fontSize * 0.36} fill={ink} fontWeight="700" textAnchor="middle">
                 {marker.text}
               </Text>
@@ -73,7 +79,9 @@ function MapPhoto({ photo, size }: { photo: Photo; size: PhotoSize }) {
   const { uri, absence } = usePhotoUri(photo, size);
   return (
     <View style={styles.photo}>
-      {uri ? <Image source={uri} contentFit="fill" accessibilityLabel="" draggable={false} style={StyleSheet.absoluteFill} /> : null}
+      {uri ? (
+        <Image source={uri} contentFit="fill" accessibilityLabel="" draggable={false} style={StyleSheet.absoluteFill} />
+      ) : null}
       {absence && <PhotoAbsence absence={absence} withWords={size === "full"} />}
     </View>
   );

@@ -53,7 +53,9 @@ export function MapSheet({ log, room, onClose }: { log: JobLog; room: Room; onCl
         <Button {...source} icon={Camera} label="Camera" onPress={() => add.run("camera")} />
         <Button {...source} icon={Images} label="Library" onPress={() => add.run("library")} />
       </Row>
-      {room.mapPhotoId && <Button compact variant="secondary" label="Use the outline" onPress={() => choose.run(null)} />}
+      {room.mapPhotoId && (
+        <Button compact variant="secondary" label="Use the outline" onPress={() => choose.run(null)} />
+      )}
       <Row wrap>
         {log.photos
           .slice(-shown)
@@ -71,7 +73,9 @@ export function MapSheet({ log, room, onClose }: { log: JobLog; room: Room; onCl
       {log.photos.length > shown && (
         <Button variant="link" label="Show earlier photos" onPress={() => setShown(shown + 2 * photosAtOnce)} />
       )}
-      {cameraDenied && <CameraDeniedSheet onLibrary={() => add.run("library")} onClose={() => setCameraDenied(false)} />}
+      {cameraDenied && (
+        <CameraDeniedSheet onLibrary={() => add.run("library")} onClose={() => setCameraDenied(false)} />
+      )}
     </Sheet>
   );
 }

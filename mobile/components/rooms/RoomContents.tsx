@@ -38,7 +38,14 @@ export function RoomContents({ items, canEdit, onChoose, onEditPoint }: Props) {
     <>
       <Card title="In this room">
         {items.filter(({ isInRoom }) => isInRoom).map(rowOf)}
-        <Button compact icon={Plus} variant="secondary" label="Add point" disabled={!canEdit} onPress={() => onEditPoint()} />
+        <Button
+          compact
+          icon={Plus}
+          variant="secondary"
+          label="Add point"
+          disabled={!canEdit}
+          onPress={() => onEditPoint()}
+        />
       </Card>
       {elsewhere.length > 0 && <Card title="In no room yet">{elsewhere.map(rowOf)}</Card>}
     </>

@@ -55,7 +55,8 @@ export function roomItems(log: JobLog, room: Room): RoomItem[] {
         detail: isRunning(placement) ? "Running" : "Taken out",
         pin,
         isInRoom: placement.roomId === room.id,
-        pinEdits: (context: EditContext, to: Pin | null) => correctPlacement(context, placement, { roomId: room.id, pin: to }),
+        pinEdits: (context: EditContext, to: Pin | null) =>
+          correctPlacement(context, placement, { roomId: room.id, pin: to }),
       };
     });
   return [...points, ...units];

@@ -47,7 +47,11 @@ export const StepMap = memo(function StepMap(props: Props) {
       {isEnlarged && (
         <Sheet title={map.room.name} onClose={() => setIsEnlarged(false)}>
           <View style={styles.centred}>
-            <Fitted {...props} width={Math.min(screen.width, sizes.column) - 2 * space.gutter} height={screen.height * 0.65} />
+            <Fitted
+              {...props}
+              width={Math.min(screen.width, sizes.column) - 2 * space.gutter}
+              height={screen.height * 0.65}
+            />
           </View>
         </Sheet>
       )}

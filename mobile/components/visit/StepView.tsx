@@ -48,33 +48,38 @@ export function StepView({ log, state, step, onFocus, onYes }: Props) {
       contentContainerStyle={[styles.step, roomy && styles.roomy]}
     >
       <Row gap="xs">
-<View style={[styles.entry, roomy && styles.roomyEntry]}>
-      <View aria-live="polite">
-        <AppText variant="label" color="textSecondary" numberOfLines={1}>
-          {[place, state.leftPlan === "removed" && "Removed"].filter(Boolean).join(" · ")}
-        </AppText>
-        <AppText role="heading" variant={roomy && stepTitle(step).length <= (spot ? 12 : 20) ? "display" : "title"} numberOfLines={2}>
-          {stepTitle(step)}
-        </AppText>
-      </View>
-      <Row>
-        {fieldsOf(state, step).map((field, index) => (
-          <ValueBox
-            key={field.label}
-            {...{ field, roomy }}
-            narrow={step.kind === "air" || spot !== undefined}
-            active={index === state.field}
-            invalid={state.problem !== null}
-            onPress={() => onFocus(index)}
-            mark={
-              step.kind === "point" && field.value !== null && <DryBadge state={dryStateOf(field.value, step.point)} />
-            }
-          />
-        ))}
+        <View style={[styles.entry, roomy && styles.roomyEntry]}>
+          <View aria-live="polite">
+            <AppText variant="label" color="textSecondary" numberOfLines={1}>
+              {[place, state.leftPlan === "removed" && "Removed"].filter(Boolean).join(" · ")}
+            </AppText>
+            <AppText
+              role="heading"
+              variant={roomy && stepTitle(step).length <= (spot ? 12 : 20) ? "display" : "title"}
+              numberOfLines={2}
+            >
+              {stepTitle(step)}
+            </AppText>
+          </View>
+          <Row>
+            {fieldsOf(state, step).map((field, index) => (
+              <ValueBox
+                key={field.label}
+                {...{ field, roomy }}
+                narrow={step.kind === "air" || spot !== undefined}
+                active={index === state.field}
+                invalid={state.problem !== null}
+                onPress={() => onFocus(index)}
+                mark={
+                  step.kind === "point" &&
+                  field.value !== null && <DryBadge state={dryStateOf(field.value, step.point)} />
+                }
+              />
+            ))}
+          </Row>
+        </View>
+        {spot && <StepMap {...spot} width={Math.min(width * 0.36, 190)} height={roomy ? 180 : 120} />}
       </Row>
-</View>
-{spot && <StepMap {...spot} width={Math.min(width * 0.36, 190)} height={roomy ? 180 : 120} />}
-</Row>
       <Notice
         tone="attention"
         message={question?.message ?? problem}

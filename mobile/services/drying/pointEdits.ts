@@ -1,6 +1,14 @@
 // Adding, changing, moving, retiring and deleting a reading point.
 import { describeContents } from "@restoration/core/drying/deletionLoss";
-import { nextPointNumber, orderOf, pointName, pointNumbers, pointsBeside, standInName, typedName } from "@restoration/core/drying/points";
+import {
+  nextPointNumber,
+  orderOf,
+  pointName,
+  pointNumbers,
+  pointsBeside,
+  standInName,
+  typedName,
+} from "@restoration/core/drying/points";
 import { formatMoisture } from "@restoration/core/drying/units";
 import { changedFields, isEmpty } from "@restoration/core/records/changedFields";
 import type { Edit } from "@restoration/core/records/entities";

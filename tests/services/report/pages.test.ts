@@ -105,7 +105,8 @@ test("twelve rooms print their maps twice, and 60 points their numbers", async (
   const { text, pages } = await reportOf("twelve-rooms", owner, await sendJob(server, owner, await mappedJob()));
 
   expect(text).toContain("Room 1 4 m × 3.5 m, 2.4 m high, 14 m² floor 2 m², walls to 0.3 m #1, #2,");
-  for (const words of [/Moisture map: Room/g, /First visit,/g, /Last visit,/g]) expect(text.match(words)).toHaveLength(12);
+  for (const words of [/Moisture map: Room/g, /First visit,/g, /Last visit,/g])
+    expect(text.match(words)).toHaveLength(12);
   for (let number = 1; number <= 60; number++) expect(text).toContain(`#${number} Drywall Meter: Sample Pin 1`);
   expectWholePages({ pages }, /Sample Client/);
 });
