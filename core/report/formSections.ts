@@ -18,7 +18,7 @@ export function signedPage(form: PrintedForm, timeZone: string, note?: Content) 
   const twoCells = (rows: string) => splitRows(rows).map(([label, value]): [string, Content] => [label, typed(value)]);
   const signatures = signersOf(form).map(
     ({ role, name, strokes }) => markup`<div><svg viewBox="${padViewBox}"><path d="${strokes}"/></svg>
-      <p><b>${typed(name)}</b>, ${role.toLowerCase()}${subline(`Signed ${signedTime(form, timeZone)}`)}</p></div>`,
+      <p><b>${typed(name)}</b>, ${role.toLowerCase()}${subline(`${formTitles[form.type]} signed ${signedTime(form, timeZone)}`)}</p></div>`,
   );
   return markup`<div class="form">${sectionHeading(formTitles[form.type], formatDay(dayOf(form.signedAt, timeZone)))}
     ${note}<div class="gallery of-2">
@@ -47,7 +47,7 @@ export const formSections = ({ log, pictures }: ReportData) =>
     const forms = log.signedForms.filter((form) => form.type === type);
     const voided = forms.flatMap(({ customerName, signedAt, voidedAt, voidReason }) =>
       voidedAt
-        ? markup`<p class="key">One signed by ${typed(customerName)} on ${formatDateTime(signedAt, timeZone)} was voided
+        ? markup`<p class="key">The form signed by ${typed(customerName)} on ${formatDateTime(signedAt, timeZone)} was voided
             on ${formatDateTime(voidedAt, timeZone)}: ${typed(voidReason ?? "")}</p>`
         : [],
     );

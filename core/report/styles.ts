@@ -110,13 +110,14 @@ const forms = ({ height }: Paper) => markup`
   .form { break-before: page; }
   .form > .gallery, .form > small { margin-top: 9pt; }
   .form .findings { margin: 12pt 0 4pt; padding: 8pt 10pt; font-size: 10pt; font-weight: 700; background: var(--tint); }
+  .form td, .form dl > div { padding-top: 2pt; padding-bottom: 2pt; }
   .form table + table { margin-top: 4pt; }
   .form .wording { margin-top: 14pt; font-size: 10pt; line-height: 1.45; unicode-bidi: plaintext; }
   .form .overtaken { margin-top: 6pt; padding: 3pt 6pt; font-weight: 700; border: 1pt solid var(--rust); }
   .form .frame { height: ${height - top - bottom - 110}pt; margin-top: 6pt; background: none; }
   .form .frame img { width: 100%; height: 100%; object-fit: contain; }
   .signatures { break-before: avoid; }
-  .signatures svg { width: 150pt; height: 90pt; overflow: hidden; }
+  .signatures svg { width: 130pt; height: 78pt; overflow: hidden; }
   .signatures path { stroke: #000; stroke-width: ${pad.lineWidth}; stroke-linecap: round; stroke-linejoin: round; }
   .signatures p { padding-top: 3pt; border-top: 0.75pt solid var(--navy); }`;
 

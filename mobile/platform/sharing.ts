@@ -35,7 +35,7 @@ export const sharing: Sharing = {
   download: async (pdf) => saveThroughDialog(namedCopy(pdf), pdf.fileName, mimeType),
 
   async share(pdf) {
-    await shareAsync(namedCopy(pdf), { mimeType, UTI: "com.adobe.pdf", dialogTitle: "Share the report" });
+    await shareAsync(namedCopy(pdf), { mimeType, UTI: "com.adobe.pdf", dialogTitle: "Share the PDF" });
     return true;
   },
 };

@@ -15,15 +15,22 @@ async function sign(page, label) {
   const box = page.getByRole("img", { name: label });
   await box.evaluate((element) => element.scrollIntoView({ block: "center" }));
   const { x, y, width, height } = await box.boundingBox();
-  const moveTo = (across, down) => page.mouse.move(x + across * width, y + down * height, { steps: 4 });
+  const session = await page.context().newCDPSession(page);
+  const touch = (type, ...points) =>
+    session.send("Input.dispatchTouchEvent", {
+      type,
+      touchPoints: points.map(([across, down]) => ({ x: x + across * width, y: y + down * height })),
+    });
   for (const left of [0.1, 0.5]) {
-    await moveTo(left, 0.7);
-    await page.mouse.down();
-    await moveTo(left + 0.15, 0.2);
-    await moveTo(left + 0.3, 0.7);
-    await page.mouse.up();
+    await touch("touchStart", [left, 0.7]);
+    for (let step = 1; step <= 6; step++) await touch("touchMove", [left + step / 20, 0.1 + Math.abs(step - 3) / 5]);
+    await touch("touchEnd");
+    // Neither the finger nor a message that goes may move the page.
+    expect((await box.boundingBox()).y).toBe(y);
   }
 }
+
+test.use({ hasTouch: true });
 
 test("an authorization is signed offline in the owner's words, copied with no unlock, and voided", async ({
   server,
@@ -47,6 +54,7 @@ test("an authorization is signed offline in the owner's words, copied with no un
   await button(page, "Agree and sign").click();
   await expect(page.getByText("Sign in the box", { exact: true })).toBeVisible();
   await sign(page, "Customer's signature");
+  await expect(page.getByText("Check the marked fields")).toBeHidden();
   await reviewScreen(page, "authorization-sign");
   await button(page, "Agree and sign").click();
   await expect(page.getByText(/^Signed by Sample Client on/)).toBeVisible();
@@ -105,10 +113,14 @@ test("a colleague's reading that arrives while the customer reads does not alter
   await reviewScreen(page, "certificate-read");
 
   const reading = { pointId: pointIds[0], value: 40, takenAt: new Date().toISOString() };
-  await seedChanges(server, owner, [changeOf("reading", reading)]);
+  const late = changeOf("reading", reading);
+  const arrival = page.waitForResponse(
+    async (reply) => reply.url().endsWith("/sync") && (await reply.text()).includes(late.id),
+  );
   await goOffline(page);
+  await seedChanges(server, owner, [late]);
   await goOnline(page);
-  await expect(page.getByText("3 of 5").first()).toBeAttached();
+  await arrival;
 
   await sign(page, "Customer's signature");
   await field(page, "Technician's name").fill("Sam Sample");

@@ -57,6 +57,7 @@ export function EndingPage({ log, onDone }: { log: JobLog; onDone: (ending: Endi
             label="Why it ends here"
             variant="list"
             options={endings}
+            onChosen={() => form.clearErrors()}
           />
           <TextField
             control={control}

@@ -8,12 +8,16 @@ import { FieldFrame, type BoundFieldProps } from "@/components/shared/FieldFrame
 import { SignatureDrawing } from "./SignatureDrawing";
 
 const whenFull = "The box takes no more. Keep this signature, or clear it and sign again.";
+const restMs = 2_000;
 
-/** A box to sign in with a finger. The form gets the path each time the finger lifts. */
+/**
+ * A box to sign in with a finger. The form gets the path each time the finger lifts, and a blur once it has rested.
+ * Revalidate on that: a message that went between two strokes would move the box under the finger.
+ */
 export function SignatureField<Typed extends FieldValues, Valid>(props: BoundFieldProps<Typed, Valid>) {
   const { control, name, label } = props;
   const {
-    field: { ref, value, onChange },
+    field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
   const [ink, setInk] = useState(noInk);
@@ -22,6 +26,11 @@ export function SignatureField<Typed extends FieldValues, Valid>(props: BoundFie
   useEffect(() => {
     if (!ink.at && ink.path !== value) onChange(ink.path);
   }, [ink, value, onChange]);
+
+  useEffect(() => {
+    const rest = ink.at || !ink.path ? undefined : setTimeout(onBlur, restMs);
+    return () => clearTimeout(rest);
+  }, [ink, onBlur]);
 
   const signing = useMemo(() => {
     const scale = pad.width / width;

@@ -32,6 +32,7 @@ export function SigningPage({ log, draft }: { log: JobLog; draft: Draft }) {
   const ownName = memberOf(useMembers(), identity.userId)?.name ?? "";
   const form = useForm({
     resolver: zodResolver(signingForm(draft.type)),
+    reValidateMode: "onBlur",
     defaultValues: {
       customerName: log.job.clientName,
       customerStrokes: "",

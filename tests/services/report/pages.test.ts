@@ -1,18 +1,19 @@
-// Three whole reports, made by the app's services and read back as PDFs. REPORTS names a folder to keep them in.
+// Whole reports, made by the app's services and read back as PDFs. REPORTS names a folder to keep them in.
 import { mkdir, writeFile } from "node:fs/promises";
 import { dayOf, formatMonthDay, formatTime } from "@restoration/core/drying/calendar";
 import { assembleJobLog } from "@restoration/core/records/jobLog";
 import { pageMargins } from "@restoration/core/report/paper";
+import { sampleRecord } from "@restoration/core/testing/sampleRecords";
 import { signUpOwner } from "@restoration/server/testing/accounts";
 import { startTestServer } from "@restoration/server/testing/testServer";
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from "vitest";
-import { sendJob } from "../../../scripts/sample/jobBuilder";
+import { sendJob, startJob } from "../../../scripts/sample/jobBuilder";
 import { addSampleCompany } from "../../../scripts/sample/sampleCompany";
 import { openDevice } from "../../support/device";
 import { longJob } from "../../support/longJob";
 import { mappedJob } from "../../support/mappedJob";
 import { photosIn, readPdf } from "../../support/pdf";
-import { seedJob } from "../../support/sampleJob";
+import { sampleJpeg, seedJob } from "../../support/sampleJob";
 import { callOrThrow } from "../../support/seedRecords";
 
 let server;
@@ -91,6 +92,9 @@ test("the sample job's report has its figures, on Letter paper", async () => {
   expectWholePages(report, /Claim SAMPLE-20417 Sample Restoration Co\. · Generated/);
   expectEveryReading(report);
   expect(report.log.readings).toHaveLength(22);
+  expect(report.pages.at(-2).text).toContain("Work authorization");
+  expect(report.pages.at(-1).text).toMatch(/Certificate of completion.*dried to goal.*Sam Sample, technician/s);
+  expect(report.text).not.toContain("The log has changed");
   expect(report.pages[0].text).toMatch(
     /5 of 6 points dried to goal; 1 was removed.* 69 pints 1 3 .* 109 pints 1 3 Air mover 7 21 Air scrubber 1 1/,
   );
@@ -135,4 +139,20 @@ test("30 days, 60 points and 200 photos are all there, within 10 MB", { timeout:
   const airPages = pages.filter((page) => page.text.includes("Dehumidifier outlet"));
   expect(airPages.length).toBeGreaterThan(1);
   for (const page of airPages) expect(page.text).toContain("Time Place");
+});
+
+test("a paper form fills a page, and is not repeated among the photos", async () => {
+  const owner = await signUpOwner(server);
+  const job = startJob({ clientName: "Sample Client", address: "1 Example Street" }, { days: 1 });
+  const size = { width: 1200, height: 1600 };
+  job.addPhoto(await sampleJpeg(1, size), { takenAt: job.at(0, 9), ...size });
+  const { type, content, customerName, customerStrokes } = sampleRecord("signedForm");
+  const form = { jobId: job.jobId, type, content, customerName, signedAt: job.at(0, 9) };
+  job.add("signedForm", { ...form, customerStrokes, voidedAt: job.at(0, 10), voidReason: "The tenant signed" });
+  job.add("signedForm", { ...form, photoIds: [...job.files.keys()] });
+
+  const { bytes, pages } = await reportOf("paper-form", owner, await sendJob(server, owner, job));
+  expect(await photosIn(bytes)).toHaveLength(1);
+  expect(pages).toHaveLength(2);
+  expect(pages[1].text).toMatch(/Work authorization.*Signed on paper.*The tenant signed/s);
 });
