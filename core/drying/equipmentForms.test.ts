@@ -9,9 +9,9 @@ const problemsOf = ({ error }) =>
   Object.fromEntries(error?.issues.map(({ path, message }) => [path.join("."), message]) ?? []);
 const unit = { roomId: null, type: "heater", model: "", kind: null, capacity: "" };
 
-function place(changes, lengthUnit = "ft") {
+function place(changes, lengthUnit = "ft", records = []) {
   const typed = { ...unit, picked: [], labels: [""], placedAt: january(5), removedAt: null, ...changes };
-  return placingForm(typed, lengthUnit, now).safeParse(typed);
+  return placingForm(typed, lengthUnit, now, logOf(records)).safeParse(typed);
 }
 
 test("a removal cannot be before its placement's minute, or in the future", () => {
@@ -30,6 +30,20 @@ test("one identifier cannot be given to two units, however it is spelt", () => {
   expect(problemsOf(place({ labels: ["dh-1", "", "", "1-11", "11-1", " DH 01 "] }))).toEqual({
     "labels.5": "Give each unit its own identifier, or none",
   });
+});
+
+test("a unit cannot be placed over a stay of its own that has ended", () => {
+  const chamber = sampleRecord("chamber");
+  const stay = sampleRecord("equipment", {
+    chamberId: chamber.id,
+    type: "heater",
+    label: "H-1",
+    removedAt: january(6),
+  });
+  const problems = (times) => problemsOf(place({ labels: ["h1"], ...times }, "ft", [chamber, stay]));
+  expect(problems({}).placedAt).toMatch(/^Heater H-1 is logged here until Jan 6, 12:00 PM/);
+  expect(problems({ placedAt: january(6) })).toEqual({});
+  expect(problems({ placedAt: january(2), removedAt: january(3) })).toEqual({});
 });
 
 test("a capacity is stored in metric, and only for a dehumidifier", () => {

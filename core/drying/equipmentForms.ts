@@ -2,13 +2,20 @@
 import { z } from "zod";
 import { unitKeyOf } from "../input/identifier";
 import { optionalTypedNumber, type Quantity } from "../input/typedNumber";
-import { dehumidifierKind, equipmentType, removalTooEarly, type UnitDetails } from "../records/equipment";
+import {
+  dehumidifierKind,
+  equipmentName,
+  equipmentType,
+  removalTooEarly,
+  type UnitDetails,
+} from "../records/equipment";
 import { nameText } from "../records/fields";
+import type { JobLog } from "../records/jobLog";
 import { ranges, type LengthUnit } from "../records/measures";
 import { formatShortDateTime, type JobCalendar } from "./calendar";
 import { pastTime } from "./forms";
 import { toMinute } from "./stays";
-import { removedWith, type Placement } from "./unitHistory";
+import { allPlacements, removedWith, type Placement } from "./unitHistory";
 import { capacityUnit } from "./unitSize";
 
 export const mostUnitsAtOnce = 50;
@@ -41,7 +48,12 @@ const refuser = (context: z.RefinementCtx) => (path: (string | number)[], messag
   context.addIssue({ code: "custom", path, message });
 
 /** `picked` holds the keys of known units, and `labels` one identifier for each unit that is typed in. */
-export const placingForm = (typed: TypedUnit, lengthUnit: LengthUnit, now: number) =>
+export const placingForm = (
+  typed: TypedUnit,
+  lengthUnit: LengthUnit,
+  now: number,
+  log: Pick<JobLog, "job" | "equipment">,
+) =>
   z
     .object({
       ...unitFields(typed, lengthUnit),
@@ -59,6 +71,17 @@ export const placingForm = (typed: TypedUnit, lengthUnit: LengthUnit, now: numbe
         if (key && taken.has(key)) refuse(["labels", index], "Give each unit its own identifier, or none");
         taken.add(key);
       }
+      taken.delete(null);
+      // It would join that stay and end with it. A unit that is still running is asked about instead.
+      const ended = allPlacements(log).find(
+        (other) =>
+          taken.has(unitKeyOf(other)) &&
+          isBefore(placedAt, other.stay.removedAt) &&
+          (removedAt === null || isBefore(other.stay.records[0].placedAt, removedAt)),
+      );
+      const until = ended?.stay.removedAt && formatShortDateTime(ended.stay.removedAt, log.job);
+      if (ended)
+        refuse(["placedAt"], `${equipmentName(ended)} is logged here until ${until}. Correct that placement instead`);
     });
 
 interface Corrected {

@@ -50,7 +50,7 @@ function PlaceForm({ log, chamberId, known, onClose }: Props & { known: CompanyU
   const rooms = log.rooms.filter((room) => room.chamberId === chamberId);
   const askAboutClashes = useClashQuestion(job.id);
   const { form, markPicked } = useTypedForm<z.input<Schema>, z.output<Schema>>(
-    (typed, now) => placingForm(typed, lengthUnit, now),
+    (typed, now) => placingForm(typed, lengthUnit, now, log),
     {
       ...{ picked: [], type: "air_mover", labels: [""], model: "", kind: null, capacity: "" },
       ...{ roomId: rooms.length === 1 ? rooms[0]?.id : null, placedAt: toInstant(useNow()), removedAt: null },

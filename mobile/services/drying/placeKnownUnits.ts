@@ -9,6 +9,7 @@ import { equipmentName } from "@restoration/core/records/equipment";
 import type { Job } from "@restoration/core/records/job";
 import { chamberNameIn, type EditContext } from "../editContext";
 import { moveEquipment, placeEquipment, removeEquipment, type Arrivals } from "./equipmentEdits";
+import { correctPlacement } from "./placementCorrections";
 
 /** `later`: it began there after this placement, so ending it at this time would wipe out its hours. */
 export type Clash = Whereabouts & { remedy: "move" | "end" | "here" | "locked" | "later" };
@@ -24,7 +25,7 @@ export function clashOf(at: Whereabouts, to: Arrivals, jobId: string, canEdit: (
 
 const consequences = {
   move: "",
-  end: "",
+  end: " If you end it there, its hours stop at the time of this placement.",
   here: " It will not be listed twice.",
   locked: " That job is locked, so it cannot be ended there.",
   later: " That is after this placement, so it will not be ended there.",
@@ -56,6 +57,7 @@ export function placeKnownUnits(context: EditContext, arrivals: Arrivals, clashe
       ),
     ),
     ...moved.flatMap(({ placement }) => moveEquipment(context, placement, place, placedAt)),
+    ...present.flatMap(({ placement }) => correctPlacement(context, placement, { roomId: place.roomId ?? undefined })),
     ...placeEquipment(context, { ...arrivals, units: units.filter((unit) => !settled.has(unitKeyOf(unit))) }),
   ];
 }

@@ -1,7 +1,7 @@
 // Correcting and deleting what was logged of a unit.
 import { formatDateTime } from "@restoration/core/drying/calendar";
 import type { Stay } from "@restoration/core/drying/stays";
-import { findUnit, removedWith, unitHistories, type Placement } from "@restoration/core/drying/unitHistory";
+import { findUnit, removedWith, unitHistories } from "@restoration/core/drying/unitHistory";
 import { AppError } from "@restoration/core/protocol/errors";
 import { changedFields, isEmpty } from "@restoration/core/records/changedFields";
 import type { Edit } from "@restoration/core/records/entities";

@@ -194,6 +194,18 @@ describe("two phones offline", () => {
   });
 });
 
+test("a pin leaves no entry, and is dropped when the unit changes room", async () => {
+  const { van, basement, place, correct, unitsOn, story } = await openSite();
+  const [den, store] = ["Den", "Store"].map((name) => made("room", { chamberId: basement.id, name }));
+  await van.save(den, store);
+  await place(van, ["A"]);
+  await correct(van, 0, { roomId: den.id, pin: { x: 0.1, y: 0.2 } });
+  expect(await correct(van, 0, { pin: { x: 0.5, y: 0.5 } })).toMatchObject([{ fields: { pin: { x: 0.5, y: 0.5 } } }]);
+  await correct(van, 0, { roomId: store.id });
+  await story();
+  expect((await unitsOn(van))[0].latest).toMatchObject({ roomId: store.id, pin: null });
+});
+
 test("a job's first equipment turns it from Open to Drying, and nothing else does", async () => {
   const { job, van, place } = await openSite();
   await place(van, ["A"]);
