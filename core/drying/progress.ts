@@ -1,4 +1,5 @@
 // Where a job's drying stands.
+import { isFinished } from "../records/job";
 import type { JobLog } from "../records/jobLog";
 import { dayOf, daysBetween } from "./calendar";
 import { countDry, isDryingDone, pointStatuses, type DryCount } from "./dryStatus";
@@ -34,7 +35,7 @@ export function dryingProgress(log: ProgressSources, now: number): DryingProgres
     .flatMap((time) => (time ? [dayOf(time, job.timeZone)] : []))
     .concat(visitDays(log));
   // The count stops once the work is over, so that an old job does not read "Day 400".
-  const over = job.status === "completed" || job.status === "archived" || (running === 0 && isDryingDone(count));
+  const over = isFinished(job) || (running === 0 && isDryingDone(count));
   if (days.length > 0 && !over) days.push(dayOf(now, job.timeZone));
 
   const [first] = days.sort();

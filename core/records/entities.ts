@@ -11,6 +11,7 @@ import { memberEntity } from "./member";
 import { photoEntity } from "./photo";
 import { readingEntity } from "./reading";
 import { readingPointEntity } from "./readingPoint";
+import { reasonEntity } from "./reason";
 import { reportEntity } from "./report";
 import { signedFormEntity } from "./signedForm";
 import { roomEntity } from "./room";
@@ -33,6 +34,7 @@ export const entities = {
   airReading: airReadingEntity,
   work: workEntity,
   signedForm: signedFormEntity,
+  reason: reasonEntity,
   activity: activityEntity,
   report: reportEntity,
 };

@@ -9,6 +9,10 @@ import { numberWithin } from "./measures";
 export const jobStatus = z.enum(["open", "drying", "completed", "archived"]);
 export type JobStatus = z.infer<typeof jobStatus>;
 
+export const isFinished = ({ status }: { status: JobStatus }) => status === "completed" || status === "archived";
+
+export const formatInterval = (days: number) => (days === 1 ? "Every day" : `Every ${days} days`);
+
 export const jobEntity = defineEntity({
   name: "job",
   noun: "job",
@@ -34,6 +38,7 @@ export const jobEntity = defineEntity({
     adjuster: nameText,
     cause: captionText,
     equipmentDayRule,
+    visitIntervalDays: numberWithin({ min: 1, max: 30 }).int("Enter a whole number"),
   },
   defaults: {
     clientContact: "",
@@ -55,6 +60,7 @@ export const jobEntity = defineEntity({
     adjuster: "",
     cause: "",
     equipmentDayRule: "periods",
+    visitIntervalDays: 1,
     unlockType: "none",
     unlockedAt: null,
     editUntil: null,
@@ -94,6 +100,7 @@ export const jobEntity = defineEntity({
     adjuster: "Adjuster",
     cause: "Cause",
     equipmentDayRule: dayRuleWording,
+    visitIntervalDays: ["Visits", formatInterval],
   },
 });
 

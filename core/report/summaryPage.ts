@@ -7,6 +7,7 @@ import { formatArea } from "../drying/units";
 import type { Fields } from "../records/defineEntity";
 import { allKinds } from "../records/entities";
 import type { Job } from "../records/job";
+import { formatInterval } from "../records/job";
 import { authorName, categoryLabels, memberOf, waterClassLabels } from "../records/labels";
 import { asOfPrinting, dotted, markup, summaryPart, typed, type Content } from "./markup";
 import { facts, noFigure, notRecorded, subline, table } from "./parts";
@@ -94,6 +95,7 @@ function visitFacts(data: ReportData) {
   const entries: [string, Content][] = [
     ["First contact", firstContactAt && formatDateTime(firstContactAt, timeZone)],
     ["Arrival", arrivedAt && formatDateTime(arrivedAt, timeZone)],
+    ["Visits planned", data.log.job.visitIntervalDays > 1 && formatInterval(data.log.job.visitIntervalDays)],
     ["First visit", first && formatDay(first)],
     ["Last visit", last && formatDay(last)],
     ["Technicians", people.length > 0 && people],

@@ -23,6 +23,7 @@ import { SignedFormScreen } from "@/screens/SignedFormScreen";
 import { SignFormScreen } from "@/screens/SignFormScreen";
 import { SyncScreen } from "@/screens/SyncScreen";
 import { TestStoreScreen } from "@/screens/TestStoreScreen";
+import { TodayScreen } from "@/screens/TodayScreen";
 import { UnlockScreen } from "@/screens/UnlockScreen";
 import { VisitFormScreen } from "@/screens/VisitFormScreen";
 import { VisitScreen } from "@/screens/VisitScreen";
@@ -41,6 +42,7 @@ export function AppNavigator() {
     <NavigationContainer theme={theme} linking={screenHistory} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Jobs" component={JobsScreen} />
+        <Stack.Screen name="Today" component={TodayScreen} />
         <Stack.Screen name="JobForm" component={JobFormScreen} />
         <Stack.Screen name="JobDetail" component={JobDetailScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -23,6 +23,7 @@ export type StackRoutes = {
   JobForm: { jobId?: string; atClaim?: boolean } | undefined;
   /** To open a tab: `{ jobId, screen: "Report", params: { generate: true } }`. */
   JobDetail: { jobId: string } & Partial<NavigatorScreenParams<JobTabRoutes>>;
+  Today: undefined;
   Settings: undefined;
   Members: undefined;
   Equipment: undefined;

@@ -2,6 +2,8 @@ import { phoneTimeZone } from "@restoration/core/drying/calendar";
 import type { JobLog } from "@restoration/core/records/jobLog";
 import { LockBanner } from "@/components/billing/LockBanner";
 import { JobForm } from "@/components/jobs/JobForm";
+import { useSameJobQuestion } from "@/components/jobs/useSameJobQuestion";
+import { useSaveWithStatus } from "@/components/jobs/useSetStatus";
 import { Header } from "@/components/shared/Header";
 import { Loading } from "@/components/shared/Loading";
 import { Page } from "@/components/shared/Page";
@@ -23,14 +25,18 @@ export function JobFormScreen({ navigation, route }: Props) {
 function NewJob({ navigation }: Pick<Props, "navigation">) {
   const { newId } = useWorkspace();
   const save = useSaveEdits();
+  const askIfRepeated = useSameJobQuestion();
   return (
     <JobForm
       onBack={navigation.goBack}
       onSave={async (details) => {
+        const answer = await askIfRepeated(details);
+        if (typeof answer === "string") return navigation.replace("JobDetail", { jobId: answer });
+        if (!answer) return false;
         const jobId = newId();
         await save((context) => addJob(context, details, jobId, details.timeZone !== phoneTimeZone()));
         // The list starts afresh underneath, so that no other tab or search hides the new job on the way back.
-        navigation.reset({
+        return navigation.reset({
           index: 1,
           routes: [
             { name: "Jobs", params: { status: details.status } },
@@ -54,7 +60,7 @@ function StoredJob({ jobId, atClaim, onDone }: Editing & { jobId: string }) {
 
 function EditJob({ log, atClaim, onDone }: Editing & { log: JobLog }) {
   const { job } = log;
-  const save = useSaveEdits(log);
+  const save = useSaveWithStatus(log);
   const { lockReason } = useJobAccess(job);
   return (
     <JobForm
@@ -65,8 +71,8 @@ function EditJob({ log, atClaim, onDone }: Editing & { log: JobLog }) {
       blockedReason={lockReason && "Unlock the job to save. What you typed stays here."}
       onBack={onDone}
       onSave={async (details, startedFrom) => {
-        await save((context) => changeJob(context, details, startedFrom));
-        onDone();
+        const outcome = await save(details.status, (context) => changeJob(context, details, startedFrom));
+        return outcome !== false && onDone();
       }}
     />
   );

@@ -21,6 +21,7 @@ import { SearchBox } from "@/components/shared/SearchBox";
 import { EarlierWorkNotice } from "@/components/sync/EarlierWorkNotice";
 import { PullProgress } from "@/components/sync/PullProgress";
 import { SyncIcon } from "@/components/sync/SyncIcon";
+import { TodayLink } from "@/components/today/TodayLink";
 import { space } from "@/constants/theme";
 import { useCompany } from "@/hooks/useCompany";
 import { useJobList } from "@/hooks/useJobList";
@@ -102,12 +103,15 @@ export function JobsScreen({ navigation, route }: ScreenProps<"Jobs">) {
           keyboardDismissMode="on-drag"
           contentContainerStyle={padding}
           ListHeaderComponent={
-            list.jobs.length > 0 ? (
-              <AppText variant="detail" color="textSecondary" style={styles.count}>
-                {countOf(list.counts[list.status], `${statusLabels[list.status].toLowerCase()} job`)}
-                {list.search ? " found" : ", newest first"}
-              </AppText>
-            ) : null
+            <>
+              {!list.search && <TodayLink counts={list.counts} />}
+              {list.jobs.length > 0 && (
+                <AppText variant="detail" color="textSecondary" style={styles.count}>
+                  {countOf(list.counts[list.status], `${statusLabels[list.status].toLowerCase()} job`)}
+                  {list.search ? " found" : ", newest first"}
+                </AppText>
+              )}
+            </>
           }
           ListEmptyComponent={
             <NoJobs status={list.status} search={list.search} counts={list.counts} onShow={setStatus} />

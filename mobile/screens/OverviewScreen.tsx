@@ -1,8 +1,9 @@
-import type { JobStatus } from "@restoration/core/records/job";
 import Pencil from "lucide-react-native/icons/pencil";
 import { JobEnding } from "@/components/jobs/JobEnding";
 import { JobFacts } from "@/components/jobs/JobFacts";
 import { statusOptions } from "@/components/jobs/jobLooks";
+import { SiteLinks } from "@/components/jobs/SiteLinks";
+import { useSetStatus } from "@/components/jobs/useSetStatus";
 import { ZoneOffer } from "@/components/jobs/ZoneOffer";
 import { DryingSummary } from "@/components/progress/DryingSummary";
 import { Button } from "@/components/shared/Button";
@@ -12,12 +13,9 @@ import { Notice } from "@/components/shared/Notice";
 import { Page } from "@/components/shared/Page";
 import { WorkCard } from "@/components/work/WorkCard";
 import { FormsCard } from "@/components/signing/FormsCard";
-import { useAction } from "@/hooks/useAction";
 import { useJobAccess } from "@/hooks/useJobAccess";
 import { useOpenJob } from "@/hooks/useJobLog";
-import { useSaveEdits } from "@/hooks/useSaveEdits";
 import type { JobTabProps } from "@/navigation/routes";
-import { setJobStatus } from "@/services/jobs/jobEdits";
 
 const workingStatuses = statusOptions.filter(({ value }) => value !== "archived");
 
@@ -25,10 +23,7 @@ export function OverviewScreen({ navigation }: JobTabProps<"Overview">) {
   const log = useOpenJob();
   const { job } = log;
   const locked = !useJobAccess(job).canEdit;
-  const save = useSaveEdits(log);
-  const setStatus = useAction(
-    async (status: JobStatus) => status !== job.status && save((context) => setJobStatus(context, status)),
-  );
+  const setStatus = useSetStatus(log);
   const edit = () => navigation.navigate("JobForm", { jobId: job.id });
 
   return (
@@ -68,6 +63,7 @@ export function OverviewScreen({ navigation }: JobTabProps<"Overview">) {
           />
         }
       >
+        <SiteLinks job={job} />
         <JobFacts job={job} />
       </Card>
       <JobEnding log={log} locked={locked} />

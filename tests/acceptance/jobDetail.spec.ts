@@ -31,6 +31,8 @@ test("a job is archived, and deleted after a question that gives its counts", as
   await signIn(page, owner);
   await openJob(page, "Sample Client");
   await button(page, "Archive job").click();
+  await expect(page.getByRole("dialog")).toContainText("2 units are still running");
+  await button(page, "Archive anyway").click();
   await expect(page.getByText("This job is archived")).toBeVisible();
 
   await button(page, "Delete job").click();

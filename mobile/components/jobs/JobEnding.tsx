@@ -10,6 +10,7 @@ import { useConfirmDeletion } from "@/components/shared/useConfirmDeletion";
 import { useAction } from "@/hooks/useAction";
 import { useSaveEdits } from "@/hooks/useSaveEdits";
 import { deleteJob, setJobStatus } from "@/services/jobs/jobEdits";
+import { useSaveWithStatus } from "./useSetStatus";
 
 function deletionWarning(log: JobLog, now: number) {
   const { job } = log;
@@ -25,12 +26,13 @@ function deletionWarning(log: JobLog, now: number) {
 export function JobEnding({ log, locked }: { log: JobLog; locked: boolean }) {
   const { job } = log;
   const save = useSaveEdits(log);
+  const saveWithStatus = useSaveWithStatus(log);
   const confirm = useConfirm();
 
   const archive = useAction(async () => {
     const message = "This job is locked, so it cannot leave the archive until it can be edited again.";
     if (locked && !(await confirm({ title: "Archive this job?", message, confirmLabel: "Archive" }))) return false;
-    return save((context) => setJobStatus(context, "archived"));
+    return saveWithStatus("archived", (context) => setJobStatus(context, "archived"));
   });
   const confirmDeletion = useConfirmDeletion("job", (now) => deletionWarning(log, now));
   const remove = useAction(async () => (await confirmDeletion()) && save(deleteJob));

@@ -1,5 +1,5 @@
 import { formatDateTime, formatDay, zoneName } from "@restoration/core/drying/calendar";
-import type { Job } from "@restoration/core/records/job";
+import { formatInterval, type Job } from "@restoration/core/records/job";
 import { categoryLabels, waterClassLabels } from "@restoration/core/records/labels";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/shared/AppText";
@@ -22,6 +22,7 @@ const factsOf = (job: Job) => ({
   "Loss category": job.category ? `${job.category} · ${categoryLabels[job.category]}` : notSet,
   "Water class": job.waterClass ? `${job.waterClass} · ${waterClassLabels[job.waterClass]}` : notSet,
   "Cause of loss": job.cause,
+  Visits: job.visitIntervalDays > 1 && formatInterval(job.visitIntervalDays),
   "Job number": job.jobNumber,
   "First contact": job.firstContactAt && formatDateTime(job.firstContactAt, job.timeZone),
   Arrival: job.arrivedAt && formatDateTime(job.arrivedAt, job.timeZone),

@@ -11,7 +11,7 @@ import { useWorkspace } from "@/hooks/useWorkspace";
 import type { JobDetails } from "@/services/jobs/jobEdits";
 import { ClaimFields } from "./ClaimFields";
 import { jobFormSchema, jobFormValues } from "./jobFormValues";
-import { statusOptions } from "./jobLooks";
+import { intervalOptions, statusOptions } from "./jobLooks";
 import { LossFields } from "./LossFields";
 import { PositionField } from "./PositionField";
 import { ResponseFields } from "./ResponseFields";
@@ -20,7 +20,7 @@ import { TimeZoneField } from "./TimeZoneField";
 interface Props {
   /** Left out for a new job. Fields that have not been touched follow it as it syncs. */
   job?: Job;
-  onSave: (details: JobDetails, startedFrom: Partial<JobDetails>) => Promise<void>;
+  onSave: (details: JobDetails, startedFrom: Partial<JobDetails>) => Promise<unknown>;
   onBack: () => void;
   blockedReason?: string | null;
   banner?: ReactNode;
@@ -79,6 +79,13 @@ export function JobForm({ job, onSave, onBack, blockedReason, banner, atClaim }:
       <LossFields form={form} />
       <Card title="Work">
         <ChoiceField control={control} name="status" label="Status" options={statusOptions} />
+        <ChoiceField
+          control={control}
+          name="visitIntervalDays"
+          label="Visits"
+          variant="chips"
+          options={intervalOptions(values.visitIntervalDays)}
+        />
         <ResponseFields form={form} job={job} />
         <TextField
           control={control}

@@ -1,5 +1,5 @@
 // How a job's status and position appear.
-import { jobStatus, type JobStatus } from "@restoration/core/records/job";
+import { formatInterval, jobStatus, type JobStatus } from "@restoration/core/records/job";
 import { statusLabels } from "@restoration/core/records/labels";
 import type { LucideIcon } from "lucide-react-native";
 import Archive from "lucide-react-native/icons/archive";
@@ -16,5 +16,9 @@ export const statusLooks: Record<JobStatus, { icon: LucideIcon; tone: Tone }> = 
 };
 
 export const statusOptions = jobStatus.options.map((value) => ({ value, label: statusLabels[value] }));
+
+/** A job's own is offered too, whatever it is. */
+export const intervalOptions = (own: number) =>
+  [...new Set([1, 2, 3, 4, 7, own])].map((value) => ({ value, label: formatInterval(value) }));
 
 export const positionText = (lat: number, lng: number) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;

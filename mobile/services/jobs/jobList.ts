@@ -1,11 +1,12 @@
 // The jobs list's two queries. Both are answered from one index, and only the jobs shown are parsed.
 import { searchWords } from "@restoration/core/input/searchText";
 import type { Job, JobStatus } from "@restoration/core/records/job";
+import { byTime } from "@restoration/core/records/jobLog";
 import { and, count, desc, eq, isNotNull, or, sql } from "drizzle-orm";
 import type { Queries } from "@/database/LocalDatabase";
 import { localRecords } from "@/database/tables/records";
 import { jobsOfUnit } from "../drying/readCompanyUnits";
-import { isAmong, parseRow } from "../records/localRows";
+import { isAmong, parseRow, selectRows } from "../records/localRows";
 
 export type JobCounts = Record<JobStatus, number>;
 
@@ -31,6 +32,12 @@ export async function countJobs(db: Queries, search: string): Promise<JobCounts>
     .groupBy(listStatus);
   const under = (status: JobStatus) => rows.find((row) => row.status === status)?.jobs ?? 0;
   return { open: under("open"), drying: under("drying"), completed: under("completed"), archived: under("archived") };
+}
+
+/** Newest first. It grows with the company, so it is for a question on saving, and for no screen. */
+export async function everyJob(db: Queries) {
+  const jobs = (await selectRows(db, isNotNull(listStatus))) as Job[];
+  return jobs.sort(byTime("createdAt")).reverse();
 }
 
 export async function newestJobs(db: Queries, status: JobStatus, search: string, limit: number): Promise<Job[]> {
