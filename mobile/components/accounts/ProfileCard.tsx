@@ -41,7 +41,7 @@ function ProfileSheet({ member: { name, certification }, onClose }: { member: Me
   return (
     <FormSheet title={title} form={form} onSubmit={setProfile} onClose={onClose}>
       <TextField {...field} name="name" label="Full name" autoCapitalize="words" autoComplete="name" autoFocus />
-      <TextField {...field} name="certification" label="Certification" hint="Printed under your name, as you type it" />
+      <TextField {...field} name="certification" label="Certification" hint="Printed under your name in reports" />
     </FormSheet>
   );
 }

@@ -7,6 +7,7 @@ import MapPin from "lucide-react-native/icons/map-pin";
 import { useState } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import type { z } from "zod";
+import { RoomField } from "@/components/rooms/RoomField";
 import { Button } from "@/components/shared/Button";
 import { ChoiceField } from "@/components/shared/ChoiceField";
 
@@ -15,13 +16,11 @@ export const filingSchema = photoEntity.fields
   .partial();
 
 const stages = photoStage.options.map((value) => ({ value, label: photoStageLabels[value] }));
-const optionOf = ({ id, name }: { id: string; name: string }) => ({ value: id, label: name });
 
 export function FilingFields({ log }: { log: JobLog }) {
   const { control, setValue } = useFormContext<z.infer<typeof filingSchema>>();
   const { chamberId, roomId, pointId } = useWatch({ control });
   const [showsPoints, setShowsPoints] = useState(Boolean(pointId));
-  const rooms = log.rooms.filter((room) => room.chamberId === chamberId);
   const points = pointsInOrder(log).filter(
     (point) => point.chamberId === chamberId && (!roomId || (roomOf(log, point)?.id ?? roomId) === roomId),
   );
@@ -36,20 +35,11 @@ export function FilingFields({ log }: { log: JobLog }) {
           {...chips}
           name="chamberId"
           label="Chamber"
-          options={[{ value: null, label: "No chamber" }, ...log.chambers.map(optionOf)]}
+          options={[{ value: null, label: "No chamber" }, ...log.chambers.map(({ id, name }) => ({ value: id, label: name }))]}
           onChosen={(chosen) => chosen !== chamberId && clear("roomId", "pointId")}
         />
       )}
-      {rooms.length > 0 && (
-        <ChoiceField
-          {...chips}
-          optional
-          name="roomId"
-          label="Room"
-          options={rooms.map(optionOf)}
-          onChosen={() => clear("pointId")}
-        />
-      )}
+      {chamberId ? <RoomField {...{ control, log, chamberId }} name="roomId" onChosen={() => clear("pointId")} /> : null}
       {points.length > 0 &&
         (showsPoints ? (
           <ChoiceField

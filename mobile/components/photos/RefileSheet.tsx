@@ -28,7 +28,7 @@ export function RefileSheet({ log, photos, onSaved, ...sheet }: Props) {
       onSubmit={(filing) => save(() => refilePhotos(log, photos, filing)).then(onSaved)}
     >
       <AppText variant="detail" color="textSecondary">
-        Where you choose nothing, each photo keeps what it has.
+        Each photo keeps whatever you leave alone.
       </AppText>
       <FormProvider {...form}>
         <FilingFields log={log} />

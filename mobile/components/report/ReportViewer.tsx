@@ -5,7 +5,7 @@ import Share from "lucide-react-native/icons/share-2";
 import ZoomIn from "lucide-react-native/icons/zoom-in";
 import ZoomOut from "lucide-react-native/icons/zoom-out";
 import { useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/shared/Button";
 import { IconButton } from "@/components/shared/IconButton";
 import { Loading } from "@/components/shared/Loading";
@@ -68,11 +68,11 @@ function Pages({ version, zoom }: { version: ReportVersion; zoom: number }) {
   const { view, pageCount, failure, retry } = useReportPages(version);
   if (failure) return <Notice strip tone="attention" message={failure} action={retry} />;
   return (
-    <>
+    <View style={styles.pages}>
       <PdfView zoom={zoom} {...view} />
       {pageCount === undefined && <Loading />}
-    </>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({ button: { flex: 1 }, pages: { flex: 1 } });

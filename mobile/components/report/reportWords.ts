@@ -2,7 +2,7 @@
 import { formatDateTime } from "@restoration/core/drying/calendar";
 import { countOf } from "@restoration/core/records/labels";
 import { versionCode } from "@restoration/core/report/versionChanges";
-import type { Freshness } from "@/services/reports/freshness";
+import type { Freshness, Staleness } from "@/services/reports/freshness";
 import type { MissingPictures } from "@/services/reports/gatherPictures";
 import type { ReportVersion } from "@/services/reports/versions";
 
@@ -15,15 +15,18 @@ const causes = {
   unknown: "The job may have changed since this report.",
 };
 
+const verdictOn = (freshness: Freshness) =>
+  freshness === "unknown" ? "This report may be out of date" : "This report is out of date";
+
 export function describeFreshness(freshness: Freshness | undefined, canRebuild: boolean) {
   if (!freshness || freshness === "current") return null;
-  const next = canRebuild ? "Download and Share make a new version." : "Unlock the job to bring it up to date.";
-  return `${causes[freshness]} ${next}`;
+  if (canRebuild) return `${causes[freshness]} Download and Share make a new version.`;
+  return `${verdictOn(freshness)}. Unlock the job to make a new version.`;
 }
 
-export const outdatedQuestion = (freshness: Freshness, obstacle: string, verb: string) => ({
-  title: freshness === "unknown" ? "This report may be out of date" : "This report is out of date",
-  message: `${freshness === "current" ? "" : causes[freshness]} A new version cannot be made now.\n\n${obstacle}`,
+export const outdatedQuestion = (freshness: Staleness, obstacle: string, verb: string) => ({
+  title: verdictOn(freshness),
+  message: `${causes[freshness]} A new version cannot be made now.\n\n${obstacle}`,
   confirmLabel: `${verb} anyway`,
 });
 

@@ -5,7 +5,7 @@ import { reportFileName } from "@restoration/core/report/fileName";
 import { createStore } from "zustand/vanilla";
 import { explainFullDisk } from "@/database/storageFailure";
 import { toBase64 } from "../photos/dataUri";
-import { readStanding, type Freshness, type Standing } from "./freshness";
+import { readStanding, type Staleness, type Standing } from "./freshness";
 import type { ReportProgress } from "./gatherPictures";
 import { makeReport, type AcceptMissing, type ReportDependencies } from "./makeReport";
 import type { Sharing } from "./ports";
@@ -23,7 +23,7 @@ interface ReportState {
 export interface Questions {
   acceptMissing: AcceptMissing;
   /** The newest report is out of date, or may be, and `obstacle` forbids another. False calls it off. */
-  acceptOutdated(freshness: Freshness, obstacle: AppError): Promise<boolean>;
+  acceptOutdated(staleness: Staleness, obstacle: AppError): Promise<boolean>;
 }
 
 export function createReportService(dependencies: ReportDependencies) {

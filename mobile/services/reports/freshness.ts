@@ -13,7 +13,8 @@ export interface FreshnessSources extends ReportSources {
 }
 
 /** "gapsFilled": nothing has changed, but a picture that it lacks can be had. "unknown": it cannot be told. */
-export type Freshness = "current" | "changed" | "gapsFilled" | "unknown";
+export type Staleness = "changed" | "gapsFilled" | "unknown";
+export type Freshness = "current" | Staleness;
 
 export async function readStanding(sources: FreshnessSources, jobId: string) {
   const { media, photos, uploads } = sources;
