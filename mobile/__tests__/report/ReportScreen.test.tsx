@@ -18,7 +18,10 @@ jest.mock("expo-sharing/build/SharingNativeModule", () => ({ shareAsync: jest.fn
 jest.mock("@/components/progress/GapList", () => ({ GapList: () => null }));
 jest.mock("@/hooks/useCompany");
 jest.mock("@/components/report/useFreshness");
-jest.mock("@react-navigation/native", () => ({ useFocusEffect: jest.fn() }));
+jest.mock("@react-navigation/native", () => ({
+  ...jest.requireActual("@react-navigation/native"),
+  useFocusEffect: jest.fn(),
+}));
 jest.mock("@/platform/PdfPages", () => ({ __esModule: true, default: "PdfPages" }));
 const { printToFileAsync } = jest.requireMock("expo-print/build/ExponentPrint");
 const { shareAsync } = jest.requireMock("expo-sharing/build/SharingNativeModule");
@@ -40,11 +43,12 @@ function openTab({ canDownload }) {
     clock: systemClock,
     newId: () => "report",
     uploads,
+    database: { read: async () => true },
     records: { find: async () => sampleRecord("company"), ofCompany: async () => [], ofJob: async () => [job] },
     sync: {
       state: createStore(() => ({ pullComplete: true, serverOffsetMs: 0 })),
       onReply: jest.fn(),
-      runToEnd: jest.fn(),
+      runToEnd: async () => undefined,
     },
     media: { sha256: async () => "hash" },
     access: { watch: () => jest.fn(), forJob: () => ({ canDownload }), reportBlocker: () => null },

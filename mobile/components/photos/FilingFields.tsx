@@ -35,11 +35,16 @@ export function FilingFields({ log }: { log: JobLog }) {
           {...chips}
           name="chamberId"
           label="Chamber"
-          options={[{ value: null, label: "No chamber" }, ...log.chambers.map(({ id, name }) => ({ value: id, label: name }))]}
+          options={[
+            { value: null, label: "No chamber" },
+            ...log.chambers.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
           onChosen={(chosen) => chosen !== chamberId && clear("roomId", "pointId")}
         />
       )}
-      {chamberId ? <RoomField {...{ control, log, chamberId }} name="roomId" onChosen={() => clear("pointId")} /> : null}
+      {chamberId ? (
+        <RoomField {...{ control, log, chamberId }} name="roomId" onChosen={() => clear("pointId")} />
+      ) : null}
       {points.length > 0 &&
         (showsPoints ? (
           <ChoiceField

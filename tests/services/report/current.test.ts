@@ -10,6 +10,8 @@ import { customerFor } from "@restoration/server/testing/customer";
 import { beforeEach, expect, test, vi } from "vitest";
 import { changePhoto, deletePhoto } from "@/services/photos/photoEdits";
 import { briefSyncMs } from "@/services/sync/syncBriefly";
+import { fourDayJob } from "../../../scripts/sample/fourDayJob";
+import { sendJob } from "../../../scripts/sample/jobBuilder";
 import { drawLogo } from "../../../scripts/sample/pictures";
 import { callOrThrow, changeOf, seedChanges } from "../../support/seedRecords";
 import { withPhotoCompany } from "../uploads/photoCompany";
@@ -126,6 +128,17 @@ test("time alone makes a new version only when a running unit's days move", asyn
   expect(await phone.share()).toEqual(first);
   passes(hourMs);
   expect(changesIn(await phone.share())).toMatch(/^Equipment days 2, was 1 /);
+});
+
+test("a finished job that uses every section stays current, and each part of it has a title", async () => {
+  company.jobId = await sendJob(company.server, company.owner, await fourDayJob());
+  await customerFor(company.server, company.owner).buy(company.jobId);
+  const phone = await openPhone();
+  await phone.share();
+  phone.clock.now = () => Date.now() + 400 * dayMs;
+  expect(await phone.freshness()).toBe("current");
+  const [{ parts }] = (await phone.log()).activities.flatMap(({ edition }) => edition ?? []);
+  expect(parts.map(({ title }) => title)).not.toContain("Other details");
 });
 
 test("two phones that are offline print different codes, and the next version counts both", async () => {
