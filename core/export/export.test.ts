@@ -6,7 +6,7 @@ import { sampleRecord } from "../testing/sampleRecords";
 import { csvFile, csvLines } from "./csv";
 import { jobFolderName, photoFileNames } from "./fileNames";
 import { quantitiesTable, readingsTable } from "./jobTables";
-import { recordTable } from "./recordTable";
+import { recordTable, shownRecords } from "./recordTable";
 
 const company = sampleRecord("company", { tempUnit: "F", lengthUnit: "ft" });
 const members = [sampleRecord("member", { name: "Sam Sample" })];
@@ -55,6 +55,15 @@ test("a record's row follows from its description", () => {
   expect(rowOf(air)).toMatchObject({ Temperature: -4, "Temperature unit": "°F", Time: "2027-01-06 06:00" });
   expect(rowOf(reading)).toMatchObject({ Moisture: 14, "Point id": point.id, "Taken by": "Sam Sample" });
   expect(rowOf(work)).toMatchObject({ Quantity: 100, "After hours": "no", "Time zone": timeZone });
+});
+
+test("a unit that was moved has left its first chamber, and every point has a number", () => {
+  const attic = sampleRecord("chamber");
+  const placed = sampleRecord("equipment", { chamberId: chamber.id });
+  const move = { chamberId: attic.id, unitId: placed.id, arrival: "moved", placedAt: january(6) };
+  const shown = shownRecords(logOf([chamber, attic, point, placed, sampleRecord("equipment", move)]));
+  expect(shown.find(({ id }) => id === placed.id).removedAt).toBe(january(6));
+  expect(shown.find(({ id }) => id === point.id).number).toBe(1);
 });
 
 test.each(allKinds)("no two columns of $name share a head", (kind) => {

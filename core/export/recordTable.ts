@@ -1,8 +1,13 @@
 // Records of any kind as rows for a spreadsheet, from the kind's description.
 import { z } from "zod";
+import { pointNumbers } from "../drying/points";
+import { allPlacements } from "../drying/unitHistory";
 import { shownLength } from "../input/typedLength";
+import { choicesOf } from "../records/choices";
 import type { Fields, Kind, WordingContext } from "../records/defineEntity";
-import { calendarDate, instant } from "../records/fields";
+import type { SyncedRecord } from "../records/entities";
+import { instant, recordId } from "../records/fields";
+import type { JobLog } from "../records/jobLog";
 import { authorName } from "../records/labels";
 import type { Member } from "../records/member";
 import { flagCell, timeCell, type Cell } from "./csv";
@@ -27,6 +32,12 @@ const mostCellCharacters = 32_767;
 export const describedFields = (kind: Kind, record: Fields): Fields =>
   Object.fromEntries(Object.keys(kind.record.shape).map((field) => [field, record[field]]));
 
+/** As the app shows them. As stored, a unit that was moved never left, and a point may lack its number or share it. */
+export function shownRecords(log: JobLog): SyncedRecord[] {
+  const points = log.points.map((point) => ({ ...point, number: pointNumbers(log).get(point.id) ?? null }));
+  return Object.values({ ...log, points, equipment: allPlacements(log) }).flat();
+}
+
 /** "createdAt" gives "Created at". */
 const spelt = (field: string) =>
   field.replace(/[A-Z]/g, (capital) => ` ${capital.toLowerCase()}`).replace(/^./, (first) => first.toUpperCase());
@@ -35,7 +46,7 @@ const spelt = (field: string) =>
 function figureAndUnit(text: string, stored: number): Cell[] {
   if (/\d (ft|in)$/.test(text)) return [Number(shownLength(stored, "ft")), "ft"];
   const [, figure, unit] = /^(-?\d+(?:\.\d+)?) ?(\D*)$/.exec(text) ?? [];
-  return figure === undefined ? [text, null] : [Number(figure), unit];
+  return figure === undefined ? [stored, null] : [Number(figure), unit];
 }
 
 function plainCell(value: string | number | boolean | object) {
@@ -58,8 +69,9 @@ function columnsOf({ wording, parents, links, author }: Kind, field: string, des
     return { heads: [head, `${head} id`], cells: (id: string, { titleOf }) => [titleOf(id), id] };
   }
   if (schema === instant) return one((time: string, { timeZone }) => timeCell(time, timeZone));
-  if (!show || schema === calendarDate) return one(plainCell);
-  if (!(schema instanceof z.ZodNumber)) return one(show);
+  if (show && (choicesOf(schema) ?? schema === recordId)) return one(show);
+  // The wording of other fields may only say that they changed.
+  if (!show || !(schema instanceof z.ZodNumber)) return one(plainCell);
   return {
     heads: [head, `${head} unit`],
     cells: (value, context, record) => figureAndUnit(show(value, context, record), value),

@@ -1,5 +1,5 @@
 // The work performed, entry by entry, and the quantities that it and the equipment add up to.
-import { dayOf, formatShortDay, formatTime } from "../drying/calendar";
+import { formatShortDateTime } from "../drying/calendar";
 import { dayRuleSentences } from "../drying/equipmentTime";
 import { groupBy } from "../drying/groupBy";
 import { authorName } from "../records/labels";
@@ -17,6 +17,8 @@ const evidenceColumns: Column[] = [
 ];
 const quantityColumn: Column = { head: "Quantity", width: 12 };
 
+const codeOf = ({ code }: { code: string }) => code && markup`<span class="quiet"> · ${typed(code)}</span>`;
+
 const evidenceCells = ({ rooms, points, photos }: Evidence): Content[] => [
   rooms.length > 0 ? rooms.map((name, index) => [index > 0 && ", ", typed(name)]) : noFigure,
   citeNumbers(points) || noFigure,
@@ -28,13 +30,11 @@ export function workSection({ log, company, members }: ReportData) {
   const { job } = log;
   const evidenceOf = workEvidence(log);
   const rows = log.work.map((entry) => [
-    [
-      `${formatShortDay(dayOf(entry.performedAt, job.timeZone), job)}, ${formatTime(entry.performedAt, job.timeZone)}`,
-      subline(entry.afterHours && "After hours"),
-    ],
+    [formatShortDateTime(entry.performedAt, job), subline(entry.afterHours && "After hours")],
     [
       typed(entry.name),
-      subline(dotted(typed(entry.code), typed(authorName(members, entry.loggedBy)))),
+      codeOf(entry),
+      subline(typed(authorName(members, entry.loggedBy))),
       entry.note && markup`<p class="typed">${entry.note}</p>`,
     ],
     formatQuantity(entry, company.lengthUnit),
@@ -50,7 +50,7 @@ export function quantitiesSection({ log, company, generatedAt }: ReportData) {
   const groups = [...byGroup].map(([title, rows]) => ({
     title,
     rows: rows.map((row) => [
-      [typed(row.name), subline(dotted(typed(row.code), typed(row.detail)))],
+      [typed(row.name), codeOf(row), subline(typed(row.detail))],
       markup`<b>${formatTotal(row)}</b>`,
       citeDates(row.dates, log.job),
       ...evidenceCells(row),

@@ -2,7 +2,7 @@
 import { dayOf } from "../drying/calendar";
 import { datesRunning, equipmentDaysBySize, equipmentUnits } from "../drying/equipmentTime";
 import { groupBy } from "../drying/groupBy";
-import { pointNumbers } from "../drying/points";
+import { pointNumbers, roomOf } from "../drying/points";
 import type { Company } from "../records/company";
 import type { JobLog } from "../records/jobLog";
 import { countOf } from "../records/labels";
@@ -32,17 +32,25 @@ export interface QuantityRow extends Evidence {
 
 interface Placed {
   chamberId: string | null;
-  roomId?: string | null;
+  roomId: string | null;
 }
 
 const distinct = <Item>(items: Item[]) => [...new Set(items)];
 const numbersOf = (ids: (string | null)[], numbers: ReadonlyMap<string, number>) =>
   distinct(ids.flatMap((id) => numbers.get(id ?? "") ?? [])).sort((left, right) => left - right);
 
+const standingOf = (log: JobLog, record: Placed & { chamberId: string }): Placed => ({
+  chamberId: record.chamberId,
+  roomId: roomOf(log, record)?.id ?? null,
+});
+
 /** What names no place of its own is where its point is. */
-function placeOf({ points }: JobLog, record: Placed & { pointId?: string | null }): Placed {
-  const point = points.find(({ id }) => id === record.pointId);
-  return { chamberId: record.chamberId ?? point?.chamberId ?? null, roomId: record.roomId ?? point?.roomId ?? null };
+function placeOf(log: JobLog, record: Placed & { pointId: string | null }): Placed {
+  const point = log.points.find(({ id }) => id === record.pointId);
+  const ofPoint = point && standingOf(log, point);
+  const roomId = record.roomId ?? ofPoint?.roomId ?? null;
+  const room = log.rooms.find(({ id }) => id === roomId);
+  return { chamberId: room?.chamberId ?? record.chamberId ?? ofPoint?.chamberId ?? null, roomId };
 }
 
 const placeNames = ({ rooms, chambers }: JobLog, places: Placed[]) =>
@@ -99,11 +107,11 @@ function equipmentQuantities(log: JobLog, { lengthUnit }: Pick<Company, "lengthU
   const dryingPhotos = log.photos.filter(({ stage }) => stage === "drying");
   return equipmentDaysBySize(equipmentUnits(log, now), lengthUnit).map(({ label, units, days }) => {
     const placements = units.flatMap((unit) => unit.placements);
-    const stood: Placed[] = placements;
+    const stood = placements.map((placement) => standingOf(log, placement));
     const isServed = ({ roomId, chamberId }: Placed) =>
       stood.some((each) => (each.roomId && roomId ? each.roomId === roomId : each.chamberId === chamberId));
-    const idsServed = (records: (Placed & { id: string })[]) =>
-      records.filter((record) => isServed(placeOf(log, record))).map(({ id }) => id);
+    const servedPoints = log.points.filter((point) => isServed(standingOf(log, point))).map(({ id }) => id);
+    const servedPhotos = dryingPhotos.filter((photo) => isServed(placeOf(log, photo))).map(({ id }) => id);
     const labels = units.flatMap((unit) => unit.label || []).join(", ");
     return {
       group: "Equipment",
@@ -113,9 +121,9 @@ function equipmentQuantities(log: JobLog, { lengthUnit }: Pick<Company, "lengthU
       quantity: days,
       unit: days === 1 ? "day" : "days",
       dates: datesRunning(placements, log.job.timeZone, now),
-      rooms: placeNames(log, placements),
-      points: numbersOf(idsServed(log.points), pointNumbers(log)),
-      photos: numbersOf(idsServed(dryingPhotos), photos),
+      rooms: placeNames(log, stood),
+      points: numbersOf(servedPoints, pointNumbers(log)),
+      photos: numbersOf(servedPhotos, photos),
     };
   });
 }

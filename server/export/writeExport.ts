@@ -1,11 +1,12 @@
 // What a company's export holds. One job is in memory at a time, and files are streamed from the disk.
+import { groupBy } from "@restoration/core/drying/groupBy";
 import { byteOrderMark, csvFile, csvLines } from "@restoration/core/export/csv";
 import { jobFolderName, photoFileNames } from "@restoration/core/export/fileNames";
-import { describedFields, recordTable, type TableContext } from "@restoration/core/export/recordTable";
+import { describedFields, recordTable, shownRecords, type TableContext } from "@restoration/core/export/recordTable";
 import { AppError } from "@restoration/core/protocol/errors";
 import type { Company } from "@restoration/core/records/company";
 import { wordingContext } from "@restoration/core/records/describeRecord";
-import { allKinds, kindOf, type SyncedRecord } from "@restoration/core/records/entities";
+import { kindOf, type SyncedRecord } from "@restoration/core/records/entities";
 import { assembleJobLog, type JobLog } from "@restoration/core/records/jobLog";
 import { reportFileName } from "@restoration/core/report/fileName";
 import type { ServerContext } from "../context";
@@ -15,15 +16,23 @@ import { findRecord } from "../sync/readRecords";
 import type { Zip } from "./createZip";
 import { liveJobs, recordsOf } from "./readJobs";
 
-async function addRecords(zip: Zip, folder: string, records: SyncedRecord[], context: TableContext) {
-  const groups = allKinds
-    .map((kind) => ({ kind, own: records.filter(({ entity }) => entity === kind.name) }))
-    .filter(({ own }) => own.length > 0);
-  const lists = groups.map(({ kind, own }) => [kind.name, own.map((record) => describedFields(kind, record))]);
+const byKind = (records: SyncedRecord[]) => [...groupBy(records, ({ entity }) => entity)];
+
+async function addRecords(
+  zip: Zip,
+  folder: string,
+  stored: SyncedRecord[],
+  shown: SyncedRecord[],
+  context: TableContext,
+) {
+  const lists = byKind(stored).map(([entity, own]) => [
+    entity,
+    own.map((record) => describedFields(kindOf(entity), record)),
+  ]);
   await zip.add(`${folder}/records.json`, [JSON.stringify(Object.fromEntries(lists), null, 1)]);
-  for (const { kind, own } of groups) {
-    const { heads, rowOf } = recordTable(kind);
-    await zip.add(`${folder}/${kind.name}.csv`, [csvFile([heads, ...own.map((record) => rowOf(record, context))])]);
+  for (const [entity, own] of byKind(shown)) {
+    const { heads, rowOf } = recordTable(kindOf(entity));
+    await zip.add(`${folder}/${entity}.csv`, [csvFile([heads, ...own.map((record) => rowOf(record, context))])]);
   }
 }
 
@@ -65,7 +74,7 @@ export async function writeExport(context: ServerContext, company: Company, zip:
   }
 
   const live = ofCompany.filter(({ deletedAt }) => !deletedAt);
-  await addRecords(zip, "company", live, tableContext([], "UTC"));
+  await addRecords(zip, "company", live, live, tableContext([], "UTC"));
   if (company.logoUrl) await addStored(context, zip, "company/logo.png", logoKey(company.id));
 
   async function* jobLines() {
@@ -83,7 +92,10 @@ export async function writeExport(context: ServerContext, company: Company, zip:
     const folder = `jobs/${jobFolderName(log.job)}`;
     const records: SyncedRecord[] = Object.values(log).flat();
     const fileNames = await addFiles(context, zip, folder, log);
-    await addRecords(zip, folder, records, { ...tableContext(records, log.job.timeZone), fileNames });
+    await addRecords(zip, folder, records, shownRecords(log), {
+      ...tableContext(records, log.job.timeZone),
+      fileNames,
+    });
   }
   // A company deleted meanwhile merely runs out of jobs, and its export would pass for whole.
   if (!(await findRecord(db, company.id, "company", company.id))) throw new AppError("deleted");

@@ -33,8 +33,8 @@ test("a tear-out is logged offline from its point, added up and exported", async
   await reviewScreen(page, "work-item");
   await tap(page, "Save item");
   await expect(page.getByText("ft² · =DW")).toBeVisible();
-  await press(page, "Back");
-  await press(page, "Back");
+  await tap(page, "Back");
+  await tap(page, "Back");
 
   await openJob(page, "Sample Client", "Readings");
   await page.evaluate(() => navigator.serviceWorker.ready);
@@ -54,7 +54,7 @@ test("a tear-out is logged offline from its point, added up and exported", async
   await reviewScreen(page, "work-form-photos");
   await tap(page, "Save work");
   await expect(page.getByRole("button", { name: "See the tear-out" })).toBeVisible();
-  await press(page, "Back");
+  await tap(page, "Back");
 
   await page.getByRole("tab", { name: "Overview" }).click();
   await press(page, "Work performed");
@@ -72,8 +72,8 @@ test("a tear-out is logged offline from its point, added up and exported", async
   await press(page, /^Quantities/);
   await expect(page.getByText(/Pantry · Point 1 · Photo \d/).last()).toBeVisible();
   await reviewScreen(page, "quantities");
-  await press(page, "Back");
-  await press(page, "Back");
+  await tap(page, "Back");
+  await tap(page, "Back");
 
   await page.getByRole("tab", { name: "Report" }).click();
   const csv = (await downloaded(page, "Export quantities")).toString();
