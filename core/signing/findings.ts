@@ -3,7 +3,7 @@ import { airLog } from "../drying/airLog";
 import { dayOf, formatDateTime, formatDay } from "../drying/calendar";
 import { countDry, dryingOutcome, isDryingDone, pointStatuses, type PointStatus } from "../drying/dryStatus";
 import { airPlaceName } from "../drying/outlets";
-import { pointLabel, roomOf } from "../drying/points";
+import { materialBeside, pointLabel, roomOf } from "../drying/points";
 import { formatFigure, formatHumidity, formatMoisture, formatTemperature } from "../drying/units";
 import type { JobLog } from "../records/jobLog";
 import { countOf } from "../records/labels";
@@ -31,7 +31,7 @@ function pointRow(log: JobLog, { point, state, latest }: PointStatus): FormRow {
   const on = (time: string) => `on ${formatDay(dayOf(time, log.job.timeZone))}`;
   const place = listed(
     pointLabel(log, point),
-    point.material !== point.name && point.material,
+    materialBeside(point),
     roomOf(log, point)?.name ?? chamberName(log, point.chamberId),
   );
   if (state === "removed") return [place, listed(`Removed ${on(point.retiredAt ?? "")}`, point.retiredReason)];

@@ -54,7 +54,9 @@ function Viewer({ log, navigation, route }: ScreenProps<"PhotoViewer"> & { log: 
   const remove = useAction(async () => {
     if (isPageOfForm(log, photoId))
       throw new AppError("invalid", "This is a page of a signed form. Void the form first");
-    const message = "It is removed from the job on every phone. Reports that were already made keep it.";
+    const mapped = log.rooms.find(({ mapPhotoId }) => mapPhotoId === photoId);
+    const asMap = mapped ? `It is the map of ${mapped.name}, whose points stay but must be pinned again. ` : "";
+    const message = `${asMap}It is removed from the job on every phone. Reports that were already made keep it.`;
     if (!(await confirm({ title: "Delete this photo?", message, confirmLabel: "Delete photo", danger: true })))
       return false;
     await save((context) => deletePhoto(context, photoId));

@@ -68,7 +68,7 @@ function PointForm({ log, navigation, route: { params } }: ScreenProps<"PointFor
   async function submit(valid: Valid) {
     const { chamberName: _chamberName, scale: _scale, ...wanted } = touched(valid);
     if (point) await save((context) => changePoint(context, point, wanted));
-    else if (!isRunOver) await added.addLast(pinned(valid));
+    else if (valid.name || !isRunOver) await added.addLast(pinned(valid));
     else if (!(await added.settled())) return false;
     return navigation.goBack();
   }
@@ -122,7 +122,11 @@ function PointForm({ log, navigation, route: { params } }: ScreenProps<"PointFor
             placeholder="North wall, under the window"
             hint={added.lastSaved && `${added.lastSaved.title} is saved. Add the next one, or tap Done.`}
             optional
-            {...(previous && { enterKeyHint: "next", submitBehavior: "submit", onSubmitEditing: onAddAnother })}
+            {...(previous && {
+              enterKeyHint: "next",
+              submitBehavior: "submit",
+              onSubmitEditing: () => form.getValues("name").trim() && onAddAnother(),
+            })}
           />
           <MaterialFields log={log} isNewPoint={!point} />
           <NumberField

@@ -161,7 +161,7 @@ test("points are added one after another, and a retired one no longer counts", a
   await page.keyboard.type("Joist\nStud\n");
   await expect(page.getByText("Stud is saved")).toBeVisible();
   await reviewScreen(page, "point-form");
-  await button(page, "Save point").click();
+  await button(page, "Done").click();
   await expect(page.getByText("0 of 3", { exact: true })).toBeVisible();
 
   await page.getByRole("tab", { name: "Chambers" }).click();

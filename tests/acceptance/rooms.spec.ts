@@ -87,7 +87,7 @@ test("a room is measured and mapped offline, and each visit step shows its pin",
   await button(page, /Start visit/).click();
   await enterOnKeypad(page, 22, 50, 30, 20);
   await expect(button(page, "Map of Den: 50% from the left, 45% from the top")).toBeVisible();
-  await enterOnKeypad(page, 30);
+  await enterOnKeypad(page, 14);
   for (const key of ["1", "8", "Decimal point", "5"]) await keypadKey(page, key).click();
   await reviewScreen(page, "visit-pin");
   await page.setViewportSize({ width: 320, height: 568 });

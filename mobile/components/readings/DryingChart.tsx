@@ -1,5 +1,6 @@
 // One point's moisture over real time, with its goal line. One point to a chart, so scales never share an axis.
 import { dryStateLabels, meetsGoal, type PointStatus } from "@restoration/core/drying/dryStatus";
+import { typedName } from "@restoration/core/drying/points";
 import { formatMoisture } from "@restoration/core/drying/units";
 import { countOf } from "@restoration/core/records/labels";
 import { useState } from "react";
@@ -30,7 +31,7 @@ export function DryingChart({ status, timeZone }: Props) {
     <View
       accessible
       role="img"
-      aria-label={`Drying chart of ${point.name}: ${summary}. ${dryStateLabels[state]}`}
+      aria-label={`Drying chart of ${typedName(point) || status.label}: ${summary}. ${dryStateLabels[state]}`}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={styles.frame}
     >

@@ -12,7 +12,7 @@ interface Props {
   active: boolean;
   invalid: boolean;
   roomy: boolean;
-  /** One of two in a row, where a long number is set smaller to fit. */
+  /** Beside another or a map, where a long number is set smaller to fit. */
   narrow: boolean;
   onPress: () => void;
   /** At the right. */
@@ -48,7 +48,7 @@ export function ValueBox({ field: { label, text, quantity }, active, invalid, ro
           </AppText>
         </Row>
       </View>
-      {mark}
+      <View style={narrow && styles.corner}>{mark}</View>
     </Touchable>
   );
 }
@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
   },
   active: { borderColor: colors.progress },
   invalid: { borderColor: colors.attention },
+  corner: { position: "absolute", top: space.xs, right: space.xs },
   tall: { minHeight: 104 },
   words: { flexGrow: 1, flexShrink: 1, alignSelf: "stretch" },
   large: { fontSize: 52, lineHeight: 60 },

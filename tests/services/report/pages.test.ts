@@ -101,7 +101,8 @@ test("the sample job's report has its figures, on Letter paper", async () => {
   expect(report.text).toMatch(/Chamber 1 air .* 3:10 PM 71.0 74.0 84.0 62.3/);
   expect(report.text).toContain("Dehumidifier outlet DH-04 · Kitchen 88.0 27.0 53.1 49.8 30.9");
   expect(report.text).toContain("Correction Sam Sample Sill plate: reading changed from 61 to 16");
-  expect((await photosIn(report.bytes)).map(({ width }) => width)).toEqual(Array(6).fill(1600));
+  expect(report.text).toMatch(/Moisture map: Kitchen .* First visit.* Last visit.* A Dehumidifier DH-04/);
+  expect((await photosIn(report.bytes)).map(({ width }) => width)).toEqual(Array(7).fill(1600));
 });
 
 test("twelve rooms print their maps twice, and 60 points their numbers", async () => {

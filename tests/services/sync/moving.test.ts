@@ -133,7 +133,7 @@ describe("what a restored server will not take back", () => {
     const { van, office, job, readings, groups, settle } = await restoredWithoutItsKey();
     expect(groups.flatMap(({ changes }) => changes.map(({ content }) => content)).sort()).toEqual([
       "Cause: Roof leak",
-      "Dry goal: 12 % WME",
+      "Chamber: Basement · Dry goal: 12 % WME",
       "Moisture: 21 % WME",
       "Moisture: 22 % WME",
       "Moisture: 23 % WME",

@@ -165,6 +165,6 @@ describe("a phone older than its server", () => {
 
     const { workspace } = van.device;
     await expect(workspace.reports.generate(job.id)).rejects.toMatchObject({ code: "app_outdated" });
-    expect((await readReportable(workspace, other.job.id)).log.points).toHaveLength(1);
+    expect((await readReportable(workspace, other.job.id)).data.log.points).toHaveLength(1);
   });
 });
