@@ -1,14 +1,12 @@
 // What every route is handed.
-import { openDatabase, type Database } from "./database/openDatabase";
+import { openDatabase, type OpenDatabase } from "./database/openDatabase";
 import type { Settings } from "./settings";
 
-export interface ServerContext {
+export interface ServerContext extends OpenDatabase {
   settings: Settings;
-  db: Database;
   now(): number;
   /** Where the log, and trial mode's mail, are written. */
   output: { write(text: string): void };
-  close(): Promise<void>;
 }
 
 export async function openContext(

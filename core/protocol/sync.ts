@@ -97,6 +97,18 @@ export const rowList = z
 
 const cursor = z.string().max(200);
 
+export const mostWholeJobs = 500;
+
+export const backlogSchema = z
+  .object({
+    upTo: z.int().min(0),
+    wholeJobIds: z.array(recordId).max(mostWholeJobs),
+    partJob: z.object({ id: recordId, after: z.int().min(0) }).optional(),
+  })
+  .describe("Older rows are still to come, but the device has every newer one, the company's own, and these jobs");
+
+export type Backlog = z.infer<typeof backlogSchema>;
+
 export const syncEndpoint = defineEndpoint({
   method: "POST",
   path: "/sync",
@@ -111,6 +123,12 @@ export const syncEndpoint = defineEndpoint({
     deviceId: recordId.optional(),
     pageSize: z.int().min(1).max(largestPage).default(1_000),
     recovered: rowList.optional().describe("Rows, exactly as received, that a restored server has lost"),
+    firstJobIds: z
+      .array(recordId)
+      .max(mostWholeJobs)
+      .optional()
+      .describe("If the device is over a page behind, these jobs and then the active ones come whole before the rest"),
+    backlog: backlogSchema.optional().describe("That of the reply which gave the cursor"),
   }),
   reply: z.object({
     schemaVersion,
@@ -119,11 +137,24 @@ export const syncEndpoint = defineEndpoint({
     strandedEdits: z.array(strandedEdit).optional(),
     cursor,
     hasMore: z.boolean(),
+    backlog: backlogSchema.optional(),
     progress: z.number().describe("How far the cursor has come, from 0 to 1"),
     restored: z.boolean().describe("The cursor is from history that the server no longer has, so rows start again"),
     serverTime: z.iso.datetime(),
     entitlement: entitlementSchema,
   }),
+});
+
+/** Under the minute after which proxies and iOS give up on a silent request. */
+export const longestWaitSeconds = 50;
+
+export const waitEndpoint = defineEndpoint({
+  method: "POST",
+  path: "/sync/wait",
+  summary: "Answers as soon as a sync from the cursor would bring something new, or when the time is up",
+  caller: "member",
+  body: z.object({ cursor, seconds: z.int().min(0).max(longestWaitSeconds).default(longestWaitSeconds) }),
+  reply: z.object({ changed: z.boolean() }),
 });
 
 export type SyncRequest = z.output<typeof syncEndpoint.body>;

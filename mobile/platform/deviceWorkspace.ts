@@ -14,7 +14,7 @@ import { newId } from "./ids";
 import { createMediaPorts } from "./mediaPorts";
 import { createPrintingPorts } from "./printingPorts";
 import { openSqlite } from "./sqlite";
-import { onWakeSignal } from "./wakeSignals";
+import { isInFront, onWakeSignal } from "./wakeSignals";
 
 /** The ids are shortened because SQLite in the browser takes paths of at most 64 characters. */
 const databaseName = ({ userId, companyId }: Membership) => `${userId.slice(-12)}${companyId.slice(-12)}.db`;
@@ -33,7 +33,12 @@ export async function openDeviceWorkspace(identity: Identity, api: Api): Promise
     reportError,
   });
   await workspace.start();
-  const stopWaking = onWakeSignal(workspace.wake);
+  const tellSync = () => workspace.sync.setInFront(isInFront());
+  tellSync();
+  const stopWaking = onWakeSignal(() => {
+    tellSync();
+    workspace.wake();
+  }, tellSync);
   return {
     ...workspace,
     close() {

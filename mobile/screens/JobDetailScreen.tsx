@@ -6,6 +6,7 @@ import { DisclaimerBanner } from "@/components/jobs/DisclaimerBanner";
 import { Header } from "@/components/shared/Header";
 import { Loading } from "@/components/shared/Loading";
 import { Page } from "@/components/shared/Page";
+import { ArrivingBanner } from "@/components/sync/ArrivingBanner";
 import { SyncIcon } from "@/components/sync/SyncIcon";
 import { useMustClose } from "@/hooks/useJobDeletion";
 import { OpenJobContext, useHeldJobLog } from "@/hooks/useJobLog";
@@ -36,6 +37,7 @@ export function JobDetailScreen({ navigation, route }: ScreenProps<"JobDetail">)
         />
       }
     >
+      <ArrivingBanner jobId={jobId} />
       {log && <LockBanner job={log.job} />}
       {log && <EstimateBanner log={log} />}
       <DisclaimerBanner />

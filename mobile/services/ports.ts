@@ -27,7 +27,7 @@ export interface Api {
   call<Described extends Endpoint>(
     endpoint: Described,
     request: RequestOf<Described>,
-    options?: { signal?: AbortSignal },
+    options?: { signal?: AbortSignal; deadlineMs?: number },
   ): Promise<ReplyOf<Described>>;
   /** Signs a transfer that the caller makes itself, and repeats it once, refreshed, if it answers 401. */
   transfer<Outcome extends { status: number }>(

@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import type { ServerContext } from "../context";
 import { inCompanyCommit, type CompanyCommit } from "../sync/companyCommit";
 import { companyTime } from "../test-store/companyClock";
+import { notifyDevices } from "../sync/notices";
 import { readEntitlement } from "./entitlement";
 import { listUnpaidUnlocks, reinstateUnlock } from "./recoverUnlocks";
 import { operatorStore } from "./stores";
@@ -41,6 +42,7 @@ export function grant(context: ServerContext, companyId: string, { months = 0, c
       const jobId = owed && (await reinstateUnlock(commit, owed));
       await tx.insert(ledger).values({ ...newPayment(commit, now), product: "jobUnlock", jobId });
     }
+    await notifyDevices(tx, companyId);
     return readEntitlement(context, tx, companyId);
   });
 }

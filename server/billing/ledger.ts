@@ -5,6 +5,7 @@ import type { Charge } from "@restoration/core/protocol/testStore";
 import { and, eq } from "drizzle-orm";
 import { findRecord } from "../sync/readRecords";
 import { companyTime } from "../test-store/companyClock";
+import { notifyDevices } from "../sync/notices";
 import { takeBackUnlock, unlockJob, type BillingContext } from "./jobUnlocks";
 import { listUnpaidUnlocks, reinstateUnlock } from "./recoverUnlocks";
 import type { StorePurchase } from "./storeVerifier";
@@ -93,4 +94,5 @@ export async function recordPurchase(billing: BillingContext, report: Report) {
 
   for (const charge of purchase.charges) await recordCharge(billing, report, charge);
   await tx.update(purchaseIntents).set({ reservedUntil: null }).where(eq(purchaseIntents.accountToken, accountToken));
+  await notifyDevices(tx, companyId);
 }

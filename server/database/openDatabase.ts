@@ -6,6 +6,7 @@ import { migrate } from "drizzle-orm/node-postgres/migrator";
 import type { PgDatabase, PgQueryResultHKT } from "drizzle-orm/pg-core";
 import pg from "pg";
 import type { Settings } from "../settings";
+import { listenerOn } from "./listenerOn";
 import { openPool } from "./openPool";
 
 /**
@@ -14,8 +15,10 @@ import { openPool } from "./openPool";
  */
 export type Database = PgDatabase<PgQueryResultHKT>;
 
-interface OpenDatabase {
+export interface OpenDatabase {
   db: Database;
+  /** Hears the channel's notices until `onLost`. Resolves with the function that stops it. */
+  listen(channel: string, onNotice: (payload: string) => void, onLost: () => void): Promise<() => Promise<void>>;
   close(): Promise<void>;
 }
 
@@ -32,7 +35,7 @@ async function openPostgres(connectionString: string, onConnectionLost: () => vo
   } finally {
     await client.end();
   }
-  return openPool(connectionString, onConnectionLost);
+  return { ...openPool(connectionString, onConnectionLost), listen: listenerOn(connectionString) };
 }
 
 // Loaded on demand, so that a production server does not carry a second database in memory.

@@ -50,5 +50,6 @@ export async function openEmbedded(folder: string, migrationsFolder: string) {
     [folder, dirname(folder)].forEach(flushPath);
   }
   await migrate(db, { migrationsFolder });
-  return { db, close: () => db.$client.close() };
+  const listen = (channel: string, onNotice: (payload: string) => void) => db.$client.listen(channel, onNotice);
+  return { db, listen, close: () => db.$client.close() };
 }

@@ -8,6 +8,7 @@ import type { ServerContext } from "../context";
 import type { Database } from "../database/openDatabase";
 import { liftStatementTimeout } from "../database/openPool";
 import { createTurns } from "../http/turns";
+import { notifyDevices } from "./notices";
 import { sealedText, sealKeyFor } from "./seals";
 import { commits, companyCounters, records, sealKeys, type RecordHistory } from "./tables";
 
@@ -58,12 +59,13 @@ function inTransaction<Result>(db: Database, companyId: string, work: (tx: Datab
 }
 
 /** `db` may itself be a transaction. */
-export function inCompanyCommit<Result>(
+export async function inCompanyCommit<Result>(
   db: Database,
   companyId: string,
   work: (commit: SyncCommit) => Promise<Result>,
 ): Promise<Result> {
-  return inTransaction(db, companyId, async (tx) => {
+  let head: number | undefined;
+  const result = await inTransaction(db, companyId, async (tx) => {
     const [counter] = await tx
       .select({ startNumber: companyCounters.lastNumber, sealKey: sealKeys.key })
       .from(companyCounters)
@@ -92,6 +94,7 @@ export function inCompanyCommit<Result>(
           ${column(entries.map(({ history }) => history && JSON.stringify(history)))}
         ) with ordinality as given (id, entity, job_id, data, history, place)
         ${entries.every(({ number }) => number === null) ? undefined : replacingHeld}`);
+      head = (head ?? counter.startNumber) + entries.length;
       return texts;
     };
     const write = async (changed: readonly SyncedRecord[]) => {
@@ -99,4 +102,10 @@ export function inCompanyCommit<Result>(
     };
     return work({ tx, companyId, write, store, ...counter });
   });
+  if (head === undefined) return result;
+  // After the commit: inside it, a notice holds one lock for all companies while the log is flushed.
+  const notifying = notifyDevices(db, companyId, head);
+  if (db instanceof PgTransaction) await notifying;
+  else void Promise.allSettled([notifying]);
+  return result;
 }

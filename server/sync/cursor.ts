@@ -2,7 +2,7 @@
 import { AppError } from "@restoration/core/protocol/errors";
 import { and, eq } from "drizzle-orm";
 import type { Database } from "../database/openDatabase";
-import { commits } from "./tables";
+import { commits, companyCounters } from "./tables";
 
 export interface Cursor {
   position: number;
@@ -19,6 +19,18 @@ export function parseCursor(text: string | null): Cursor {
     throw new AppError("invalid", "cursor: Send null, or the cursor of an earlier reply");
   }
   return { position: Number(position), head: Number(head), tag };
+}
+
+/** The cursor of a device that has everything. */
+export async function readHead(db: Database, companyId: string): Promise<Cursor> {
+  const { lastNumber } = companyCounters;
+  const [newest] = await db
+    .select({ head: lastNumber, tag: commits.tag })
+    .from(companyCounters)
+    .leftJoin(commits, and(eq(commits.companyId, companyCounters.companyId), eq(commits.number, lastNumber)))
+    .where(eq(companyCounters.companyId, companyId));
+  if (!newest) throw new AppError("no_company");
+  return { position: newest.head, head: newest.head, tag: newest.tag ?? "" };
 }
 
 /** False once the database has been restored to before the cursor's commit. */

@@ -10,6 +10,7 @@ import type { ServerContext } from "../context";
 import type { CompanyMember } from "../http/caller";
 import { inCompanyCommit } from "./companyCommit";
 import { formatCursor, isKnownCursor, parseCursor } from "./cursor";
+import { readBacklog, standingAfter } from "./readBacklog";
 import { readChanges } from "./readChanges";
 import { readPage, readCompanyRows } from "./readPage";
 import { takeChanges } from "./takeChanges";
@@ -23,8 +24,8 @@ const version1Codes = new Set([undefined, "invalid", "not_found", "deleted", "jo
 const withVersion1Code = (result: ChangeResult): ChangeResult =>
   version1Codes.has(result.code) ? result : { ...result, code: "invalid" };
 
-async function pull(context: ServerContext, { companyId }: CompanyMember, request: SyncRequest, position: number) {
-  const page = await readPage(context.db, companyId, { after: position, size: request.pageSize });
+async function pull(context: ServerContext, { companyId }: CompanyMember, request: SyncRequest, after: number) {
+  const page = await readPage(context.db, companyId, { after, size: request.pageSize });
   return { ...page, results: [], entitlement: await readEntitlement(context, context.db, companyId) };
 }
 
@@ -32,15 +33,14 @@ function pushAndPull(
   context: ServerContext,
   author: CompanyMember,
   request: SyncRequest,
-  position: number,
-  now: number,
+  terms: { position: number; after: number; now: number },
 ) {
-  const changes = readChanges(request, author.userId, now);
+  const changes = readChanges(request, author.userId, terms.now);
   return inCompanyCommit(context.db, author.companyId, async (commit) => {
     const entitlement = await readEntitlement(context, commit.tx, author.companyId);
     return {
       entitlement,
-      ...(await takeChanges(context, commit, request, changes, { author, entitlement, now, position })),
+      ...(await takeChanges(context, commit, request, changes, { author, entitlement, ...terms })),
     };
   });
 }
@@ -58,11 +58,15 @@ export async function exchange(context: ServerContext, caller: CompanyMember, re
   const isApp = request.deviceId !== undefined;
   // The app first hands back what was lost, so that its changes are judged against the records they were made on.
   const isPutOff = restored && isApp;
-  const companyRows = position === 0 && isApp ? await readCompanyRows(context.db, companyId) : [];
-  const { text, cursor, ...outcome } =
+  const older = restored ? undefined : await readBacklog(context.db, companyId, request, given);
+  const isStarting = older ? older.backlog?.upTo !== request.backlog?.upTo : position === 0 && isApp;
+  const companyRows = isStarting ? await readCompanyRows(context.db, companyId) : [];
+  const after = older?.newerThan ?? position;
+  const { text, cursor: reached, ...outcome } =
     sentCount === 0 || isPutOff
-      ? await pull(context, caller, request, position)
-      : await pushAndPull(context, caller, request, position, now);
+      ? await pull(context, caller, request, after)
+      : await pushAndPull(context, caller, request, { position, after, now });
+  const { cursor, backlog } = older ? standingAfter(older, reached) : { cursor: reached, backlog: undefined };
 
   const reply: Omit<SyncReply, "rows"> = {
     ...outcome,
@@ -70,10 +74,11 @@ export async function exchange(context: ServerContext, caller: CompanyMember, re
     results: request.schemaVersion > 1 ? outcome.results : outcome.results.map(withVersion1Code),
     cursor: formatCursor(cursor),
     hasMore: cursor.position < cursor.head,
+    backlog,
     progress: cursor.head === 0 ? 1 : cursor.position / cursor.head,
     restored,
     serverTime: toInstant(now),
   };
-  const rows = [...(reply.hasMore ? companyRows : []), text].filter(Boolean);
+  const rows = [...(reply.hasMore ? companyRows : []), older?.text, text].filter(Boolean);
   return `${JSON.stringify(reply).slice(0, -1)},"rows":[${rows.join()}]}`;
 }

@@ -3,28 +3,18 @@ import { AppError } from "@restoration/core/protocol/errors";
 import { tombstoneOf } from "@restoration/core/records/deletion";
 import { limits } from "@restoration/core/records/limits";
 import type { Row } from "@restoration/core/sync/fieldVersions";
-import { and, eq, isNull, sql } from "drizzle-orm";
+import { and, eq, isNull, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../database/openDatabase";
 import type { Cursor } from "./cursor";
 import { sealedText } from "./seals";
 import { commits, companyCounters, records, sealKeys } from "./tables";
 
-interface Page {
-  /** JSON objects with commas between them. */
-  text: string;
-  cursor: Cursor;
-}
-
 /**
- * One statement, and so one snapshot. Rows after `upTo` are left out: the caller sends those itself.
+ * One statement, and so one snapshot. `ordered` gives rows with a `place` and a `number`, in the order of those.
  * The limit is hidden in a subquery so that the planner always walks the index. Shown it, a planner that does not yet
  * know how large the company is sorts all of its remaining rows for each page.
  */
-export async function readPage(
-  db: Database,
-  companyId: string,
-  { after, size, upTo = Number.MAX_SAFE_INTEGER }: { after: number; size: number; upTo?: number },
-): Promise<Page> {
+async function readFirst(db: Database, companyId: string, size: number, ordered: SQL) {
   const { lastNumber } = companyCounters;
   const [page] = await db
     .select({
@@ -33,8 +23,7 @@ export async function readPage(
       text: sql<string | null>`page.text`,
       deleted: sql<Row[] | null>`page.deleted`,
       sealKey: sealKeys.key,
-      last: sql`page.last`.mapWith(Number),
-      isFull: sql<boolean | null>`page.is_full`,
+      fullAt: sql<[place: number, number: number] | null>`page.full_at`,
     })
     .from(companyCounters)
     .innerJoin(sealKeys, eq(sealKeys.companyId, companyCounters.companyId))
@@ -42,12 +31,12 @@ export async function readPage(
     .crossJoin(
       sql`(
         select string_agg(text, ',') filter (where gone is null) as text,
-          json_agg(text::json) filter (where gone = 'deleted') as deleted, max(number) as last,
-          count(*) = ${size} or max(bytes) >= ${limits.syncBytes} as is_full
+          json_agg(text::json) filter (where gone = 'deleted') as deleted,
+          case when count(*) = ${size} or max(bytes) >= ${limits.syncBytes}
+            then to_json(max(array[place, number])) end as full_at
         from (
-          select number, gone, data::text as text, sum(octet_length(data::text)) over (order by number rows unbounded preceding) as bytes
-          from ${records} where company_id = ${companyId} and number > ${after} and number <= ${upTo}
-          order by number limit (select ${size}::int)
+          select *, sum(octet_length(text)) over (rows unbounded preceding) as bytes
+          from (${ordered} limit (select ${size}::int)) as ordered
         ) as next_rows
         where bytes - octet_length(text) < ${limits.syncBytes}
       ) as page`,
@@ -55,11 +44,62 @@ export async function readPage(
     .where(eq(companyCounters.companyId, companyId));
   if (!page) throw new AppError("no_company");
 
-  const { head, tag, deleted, sealKey, last, isFull } = page;
+  const { head, tag, deleted, sealKey, fullAt } = page;
   const tombstones = (deleted ?? []).map((row) => sealedText(tombstoneOf(row), sealKey));
-  const text = [page.text, ...tombstones].filter(Boolean).join();
-  return { text, cursor: { position: isFull && last < upTo ? last : head, head, tag: tag ?? "" } };
+  return { text: [page.text, ...tombstones].filter(Boolean).join(), head, tag: tag ?? "", fullAt };
 }
+
+interface Span {
+  after: number;
+  size: number;
+  /** Later rows are left out: the caller sends those itself. */
+  upTo?: number;
+}
+
+const arrayOf = (values: readonly (string | number)[]) => `{${values.join()}}`;
+
+/** Its text is JSON objects with commas between them. */
+export async function readPage(
+  db: Database,
+  companyId: string,
+  { after, size, upTo = Number.MAX_SAFE_INTEGER }: Span,
+  skippedJobIds: readonly string[] = [],
+): Promise<{ text: string; cursor: Cursor }> {
+  const { text, head, tag, fullAt } = await readFirst(
+    db,
+    companyId,
+    size,
+    sql`select 0 as place, number, gone, data::text as text from ${records}
+      where company_id = ${companyId} and number > ${after} and number <= ${upTo}
+        and (job_id = any(${arrayOf(skippedJobIds)}::uuid[])) is not true
+      order by number`,
+  );
+  return { text, cursor: { position: fullAt && fullAt[1] < upTo ? fullAt[1] : head, head, tag } };
+}
+
+/**
+ * One job after another, each from its own position. A lateral join keeps that order, and reads no job past the page.
+ * `offset 0` keeps the planner to the job's index. `fullAt` counts the jobs from 0.
+ */
+export const readJobsPage = (
+  db: Database,
+  companyId: string,
+  jobs: readonly { id: string; after: number }[],
+  { size, upTo }: Required<Omit<Span, "after">>,
+) =>
+  readFirst(
+    db,
+    companyId,
+    size,
+    sql`select place - 1 as place, number, gone, data::text as text
+      from unnest(${arrayOf(jobs.map(({ id }) => id))}::uuid[], ${arrayOf(jobs.map(({ after }) => after))}::bigint[])
+        with ordinality as wanted (job, after, place),
+      lateral (
+        select * from (
+          select number, gone, data from ${records} where company_id = ${companyId} and job_id = job offset 0
+        ) as of_job where number > after and number <= ${upTo} order by number
+      ) as in_order`,
+  );
 
 /** The company and its members. The app cannot start without them, so its first page has them wherever they stand. */
 export async function readCompanyRows(db: Database, companyId: string) {

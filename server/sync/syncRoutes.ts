@@ -9,6 +9,7 @@ import { holdsTooManyValues } from "../http/holdsTooManyValues";
 import { reconcileRecovered } from "../media/reconcile";
 import { exchange, tooManyChanges } from "./exchange";
 import { belongsHere } from "./lostCompanies";
+import { addWaitRoute } from "./waitRoute";
 
 /** More than the largest record has, with the version of each of its fields. */
 const valuesPerChange = 150;
@@ -38,6 +39,7 @@ export async function syncRoutes(app: FastifyInstance) {
     },
     { bodyLimit: limits.syncBytes },
   );
+  addWaitRoute(app);
   addRoute(app, earlierWorkEndpoint, async ({ caller, body }) => ({
     belongsHere: await belongsHere(context, caller, body),
   }));

@@ -1,5 +1,6 @@
 // Every synced record, and the counter that orders one company's changes.
 import type { EntityName, SyncedRecord } from "@restoration/core/records/entities";
+import { sql } from "drizzle-orm";
 import { bigint, index, json, pgTable, primaryKey, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 
 /** One row a company. Deleting it deletes everything that refers to it. */
@@ -53,6 +54,8 @@ export interface RecordHistory {
   notesRecovered?: number;
 }
 
+export const isActiveJob = sql`entity = 'job' and gone is null and data ->> 'status' in ('open', 'drying')`;
+
 export const records = pgTable(
   "records",
   {
@@ -72,5 +75,6 @@ export const records = pgTable(
     primaryKey({ columns: [table.companyId, table.id] }),
     uniqueIndex("records_in_order").on(table.companyId, table.number),
     index("records_by_job").on(table.companyId, table.jobId, table.entity),
+    index("active_jobs").on(table.companyId, table.number).where(isActiveJob),
   ],
 );

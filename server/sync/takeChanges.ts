@@ -51,7 +51,7 @@ export async function takeChanges(
   commit: SyncCommit,
   { recovered = [], pageSize }: SyncRequest,
   changes: Changes,
-  terms: Omit<Judging, "unit" | "openJobs" | "verdicts">,
+  { after, ...terms }: Omit<Judging, "unit" | "openJobs" | "verdicts"> & { after: number },
 ) {
   const { tx, companyId, startNumber } = commit;
   const genuine = await genuineAmong(context, commit, recovered);
@@ -90,11 +90,11 @@ export async function takeChanges(
   const written = await unit.save();
 
   // Every record that the request named comes back with its verdict, however far behind the caller's paging is.
-  const { text, cursor } = await readPage(tx, companyId, { after: terms.position, size: pageSize, upTo: startNumber });
+  const { text, cursor } = await readPage(tx, companyId, { after, size: pageSize, upTo: startNumber });
   const unchanged = [...touched].filter((id) => {
     const number = unit.numberOf(id);
     if (number === null || unit.isChanged(id)) return false;
-    return number <= terms.position || number > cursor.position || unit.isHidden(id);
+    return number <= after || number > cursor.position || unit.isHidden(id);
   });
   const rows = [...(text ? [text] : []), ...unchanged.map(unit.storedText), ...written];
   const results = verdicts.map((verdict, index) => resultOf(changes[index]?.changeId ?? null, verdict));

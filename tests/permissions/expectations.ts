@@ -50,6 +50,8 @@ export const expectations = {
     ({ jobId }) => ({ body: { cursor: null, changes: [changeOf("job", { notes: "Mine now" }, jobId)] } }),
   ],
 
+  "POST /sync/wait": [members("ok"), () => ({ body: { cursor: "0.0.", seconds: 0 } })],
+
   "POST /sync/earlier-work": [
     members("ok"),
     () => ({ body: { email: sampleEmail(), companyId: randomUUID(), owners: [] } }),

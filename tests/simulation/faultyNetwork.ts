@@ -87,12 +87,22 @@ export function createFaultyFetch({ time, tally, isHealed, transcript }, dice) {
     },
   };
 
-  return (url, init) => {
+  /** The real server cannot hold a request in virtual time, so it is asked late and answers at once. */
+  async function waitForChanges(url, init) {
+    const { cursor } = JSON.parse(init.body);
+    await time.sleep(dice.below(50_000));
+    init.signal.throwIfAborted();
+    return withFault(url, { ...init, body: JSON.stringify({ cursor, seconds: 0 }) });
+  }
+
+  return (url, init) => (url.endsWith("/sync/wait") ? waitForChanges(url, init) : withFault(url, init));
+
+  function withFault(url, init) {
     const fault = isHealed() ? "none" : dice.weighted(faults);
     if (fault !== "none") tally(fault);
     const aborted = new Promise((_, reject) =>
       init.signal?.addEventListener("abort", () => reject(init.signal.reason)),
     );
     return Promise.race([faults[fault].run(url, init), aborted]);
-  };
+  }
 }

@@ -117,6 +117,8 @@ export async function openPhone(world, name, account, { isBehind = false } = {})
   death = newDeath();
   phone.device = await openDevice(world.server, account, {
     onOpened,
+    // The older app polls.
+    inFront: !isBehind,
     clock: { now: () => time.now() + phone.skewMs, schedule: time.schedule },
     fetch: whileBehind(phone, createFaultyFetch({ ...world, isHealed }, ownDice("network"))),
     random: ownDice("jitter").random,

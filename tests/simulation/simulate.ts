@@ -40,6 +40,8 @@ const firstActions = ["creates a job", "adds a chamber", "adds a point", "takes 
 const steps = 200;
 /** Several times the longest backoff. */
 const healingMinutes = 30;
+/** Longer than the poll of a phone that waits for notices. */
+const quietHalfMinutes = 12;
 
 async function createWorld(server, seed) {
   const time = new VirtualTime(server.now());
@@ -133,7 +135,7 @@ async function heal(world) {
     world.unfinished.size === 0 &&
     world.phones.every(({ isAlive, workspace }) => isAlive && !workspace.sync.state.getState().failure) &&
     parts.every((part) => part.isAtRest?.(world) ?? true);
-  for (let halfMinutes = 0, quiet = 0; quiet < 5; halfMinutes++) {
+  for (let halfMinutes = 0, quiet = 0; quiet < quietHalfMinutes; halfMinutes++) {
     assert(halfMinutes < 2 * healingMinutes, "The queues did not drain");
     // A reply that was held back can still tell a phone of a removal, which closes it.
     for (const phone of world.phones) if (!phone.isAlive) await phone.launch();

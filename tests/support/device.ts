@@ -24,9 +24,9 @@ const whileAlive = (life, port) =>
 /**
  * Signs `account` in and opens its workspace. With `idle`, the loops are not started, and a test runs them itself.
  * `stored` is what an earlier install left: `{ sqlite, keychain, documents }`. `onOpened` sees each launch's workspace
- * before it starts. `ports` replaces the clock, `fetch`, `random` or `newId`.
+ * before it starts. `inFront` has it wait for changes. `ports` replaces the clock, `fetch`, `random` or `newId`.
  */
-export async function openDevice(server, account, { idle = false, stored, onOpened = () => {}, ...ports } = {}) {
+export async function openDevice(server, account, { idle = false, inFront = false, stored, onOpened = () => {}, ...ports } = {}) {
   const { clock = systemClock, fetch = globalThis.fetch, random = Math.random, newId = randomUUID } = ports;
   const sqliteFile = await createSqliteFile(stored?.sqlite);
   let keychain = stored?.keychain ?? null;
@@ -85,6 +85,7 @@ export async function openDevice(server, account, { idle = false, stored, onOpen
       Object.assign(device, { session, workspace });
       onOpened(workspace, session);
       if (!idle) await workspace.start();
+      if (inFront) workspace.sync.setInFront(true);
       return workspace;
     },
 

@@ -48,7 +48,7 @@ function openTab({ canDownload }) {
     sync: {
       state: createStore(() => ({ pullComplete: true, serverOffsetMs: 0 })),
       onReply: jest.fn(),
-      runToEnd: async () => undefined,
+      catchUp: async () => undefined,
     },
     media: { sha256: async () => "hash" },
     access: { watch: () => jest.fn(), forJob: () => ({ canDownload }), reportBlocker: () => null },

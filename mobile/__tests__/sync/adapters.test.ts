@@ -34,10 +34,10 @@ test("the database flushes every commit, and frees each statement, also one that
 });
 
 test("the foreground and a network wake the app, even one said not to reach the internet", () => {
-  const [remove, unsubscribe, wake] = [jest.fn(), jest.fn(), jest.fn()];
+  const [remove, unsubscribe, wake, leaveFront] = [jest.fn(), jest.fn(), jest.fn(), jest.fn()];
   const listen = jest.spyOn(AppState, "addEventListener").mockReturnValue({ remove });
   NetInfo.addEventListener.mockReturnValue(unsubscribe);
-  const stop = onWakeSignal(wake);
+  const stop = onWakeSignal(wake, leaveFront);
   const [, onStatus] = listen.mock.lastCall;
   const [onNetwork] = NetInfo.addEventListener.mock.lastCall;
 
@@ -47,6 +47,7 @@ test("the foreground and a network wake the app, even one said not to reach the 
   onStatus("active");
   onNetwork({ isConnected: true, isInternetReachable: false });
   expect(wake).toHaveBeenCalledTimes(2);
+  expect(leaveFront).toHaveBeenCalledTimes(1);
 
   stop();
   expect([remove.mock.calls.length, unsubscribe.mock.calls.length]).toEqual([1, 1]);

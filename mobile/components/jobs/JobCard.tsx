@@ -10,6 +10,7 @@ import { IconCircle } from "@/components/shared/IconCircle";
 import { Row } from "@/components/shared/Row";
 import { SyncIcon } from "@/components/sync/SyncIcon";
 import { colors, sizes, space } from "@/constants/theme";
+import { useIsArriving } from "@/hooks/useSyncState";
 import { statusLooks } from "./jobLooks";
 
 interface Props {
@@ -18,6 +19,7 @@ interface Props {
 }
 
 export const JobCard = memo(function JobCard({ job, onOpen }: Props) {
+  const isArriving = useIsArriving(job.id);
   return (
     <View style={styles.row}>
       <Card onPress={() => onOpen(job.id)} style={styles.card}>
@@ -38,7 +40,13 @@ export const JobCard = memo(function JobCard({ job, onOpen }: Props) {
           </AppText>
           <LockBadge job={job} />
         </Row>
-        <JobProgressLine job={job} />
+        {isArriving ? (
+          <AppText variant="label" color="textSecondary">
+            Still arriving
+          </AppText>
+        ) : (
+          <JobProgressLine job={job} />
+        )}
       </Card>
       {/* Laid over the card, because a button may not hold another. */}
       <View style={styles.sync}>

@@ -4,6 +4,7 @@ import type { JobLog } from "@restoration/core/records/jobLog";
 import { use, useEffect, useState } from "react";
 import { CompanyContext } from "@/hooks/useCompany";
 import { useNow } from "@/hooks/useNow";
+import { useIsArriving } from "@/hooks/useSyncState";
 import { useWorkspace } from "@/hooks/useWorkspace";
 import { reportError } from "@/platform/crashReports";
 import type { Freshness } from "@/services/reports/freshness";
@@ -13,6 +14,7 @@ export function useFreshness(log: JobLog, latestId: string | undefined) {
   const { reports } = useWorkspace();
   const company = use(CompanyContext);
   const isFocused = useIsFocused();
+  const isArriving = useIsArriving(log.job.id);
   const now = useNow();
   const [known, setKnown] = useState<{ latestId: string; freshness: Freshness }>();
 
@@ -25,7 +27,7 @@ export function useFreshness(log: JobLog, latestId: string | undefined) {
       (error: unknown) => error instanceof AppError || reportError(error),
     );
     return () => void (isWanted = false);
-  }, [reports, log, company, now, isFocused, latestId]);
+  }, [reports, log, company, now, isFocused, isArriving, latestId]);
 
   return known?.latestId === latestId ? known?.freshness : undefined;
 }

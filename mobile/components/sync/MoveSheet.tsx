@@ -14,6 +14,7 @@ import { useJobLogState } from "@/hooks/useJobLog";
 import { useWorkspace } from "@/hooks/useWorkspace";
 import type { RejectedGroup } from "@/services/sync/unsentWork";
 import { JobChooser } from "./JobChooser";
+import { ArrivingBanner } from "./ArrivingBanner";
 
 interface Props {
   group: RejectedGroup;
@@ -68,6 +69,7 @@ export function MoveSheet({ group, onClose }: Props) {
           staying > 0 ? `${countOf(staying, "other change")} cannot move, and will stay on the Sync screen.` : null
         }
       />
+      {log && <ArrivingBanner jobId={jobId} />}
       {log && <ChamberStep group={group} log={log} onChangeJob={() => setJobId("")} onClose={onClose} />}
       {gone && <JobChooser onChoose={setJobId} />}
     </Sheet>

@@ -15,7 +15,7 @@ import { valueOf } from "./billingResults";
 interface Dependencies extends Pick<ServiceBase, "api" | "database"> {
   billing: Billing;
   access: Pick<AccessService, "keep">;
-  sync: Pick<SyncService, "runToEnd">;
+  sync: Pick<SyncService, "catchUp">;
 }
 
 interface Payments {
@@ -65,7 +65,7 @@ export function createConfirmer({ api, database, billing, access, sync }: Depend
       db.select().from(keptReceipts).where(eq(keptReceipts.presentAgain, true)),
     );
     // The jobs go first, or their unlocks would come back as credits.
-    if (waiting.length > 0) await sync.runToEnd();
+    if (waiting.length > 0) await sync.catchUp();
     for (const kept of waiting) {
       if (await verify(kept, kept.jobId)) continue;
       await database.write(({ db }) =>

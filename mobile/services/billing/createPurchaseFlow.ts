@@ -15,7 +15,7 @@ import { createConfirmer } from "./createConfirmer";
 export interface PurchaseDependencies extends ServiceBase {
   records: Pick<RecordStore, "find">;
   access: AccessService;
-  sync: Pick<SyncService, "wake" | "runToEnd" | "onServerRestored">;
+  sync: Pick<SyncService, "wake" | "catchUp" | "onServerRestored">;
 }
 
 interface Dependencies extends PurchaseDependencies {
@@ -74,7 +74,7 @@ export function createPurchaseFlow(dependencies: Dependencies) {
   }
 
   /** The grant stands even if this fails: the job then arrives with a later sync. */
-  const pullGrant = () => asResult(sync.runToEnd());
+  const pullGrant = () => asResult(sync.catchUp());
 
   async function isDelivered(order: Order) {
     if (order.product === "monthly") return false;
@@ -95,7 +95,7 @@ export function createPurchaseFlow(dependencies: Dependencies) {
   async function buy(order: Order): Promise<PurchaseOutcome> {
     // An earlier try may have been charged after all, and must not be paid for again.
     const earlier = await confirmLeftovers();
-    await sync.runToEnd();
+    await sync.catchUp(order.product === "monthly" ? undefined : order.jobId);
     if (order.product === "monthly" && earlier.includes("subscription")) return "subscription";
     if (await isDelivered(order)) return "unlock";
 
@@ -116,7 +116,7 @@ export function createPurchaseFlow(dependencies: Dependencies) {
   }
 
   async function unlock(jobId: string, source: "free" | "credit") {
-    await sync.runToEnd();
+    await sync.catchUp(jobId);
     // The reply to an earlier try may have been lost.
     if (await isDelivered({ product: "jobUnlock", jobId })) return;
     const { entitlement } = await api.call(unlockEndpoint, { params: { id: jobId }, body: { source } });
@@ -129,7 +129,7 @@ export function createPurchaseFlow(dependencies: Dependencies) {
     await confirmLeftovers();
     let foreign = 0;
     for (const receipt of receipts) if (!(await confirmer.verify(receipt))) foreign++;
-    await sync.runToEnd();
+    await sync.catchUp();
     return { ...(await readOverview()), belongsElsewhere: foreign > 0 };
   }
 

@@ -47,7 +47,7 @@ export function createReportService(dependencies: ReportDependencies) {
   }
 
   async function syncAndRead(jobId: string, hasFallback: boolean) {
-    const { isSynced, run } = await syncBriefly(dependencies);
+    const { isSynced, run } = await syncBriefly(dependencies, jobId);
     const standing = await readStanding(dependencies, jobId);
     const mustWait = !isSynced && curedBySync.includes(standing.obstacle?.code);
     if (!mustWait || (hasFallback && standing.versions.length > 0)) return { ...standing, isSynced };

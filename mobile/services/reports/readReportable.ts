@@ -8,6 +8,7 @@ import type { ServiceBase } from "../ports";
 import type { RecordStore } from "../records/RecordStore";
 import type { SyncService } from "../sync/createSyncService";
 import { isJobUnderstood } from "../sync/isJobUnderstood";
+import { isJobWhole } from "../sync/syncState";
 
 export interface ReportSources extends Pick<ServiceBase, "identity" | "clock" | "database"> {
   records: RecordStore;
@@ -28,15 +29,17 @@ async function obstacleTo({ identity, database, access }: ReportSources, log: Jo
 
 export async function readReportable(sources: ReportSources, jobId: string) {
   const { identity, clock, records, sync } = sources;
+  // Before the records: a job that becomes whole after they are read would be printed in part.
+  const syncState = sync.state.getState();
+  const isWhole = isJobWhole(syncState, jobId);
   const company = await records.find("company", identity.companyId);
   const members = (await records.ofCompany()).filter((record) => record.entity === "member");
   const log = assembleJobLog(await records.ofJob(jobId));
-  const { pullComplete, serverOffsetMs } = sync.state.getState();
-  if (!company || (!log && !pullComplete)) throw new AppError("sync_incomplete");
+  if (!company || (!log && !isWhole)) throw new AppError("sync_incomplete");
   if (!log) throw new AppError("deleted", "This job has been deleted");
   return {
-    data: { log, company, members, generatedAt: clock.now() + serverOffsetMs },
-    obstacle: pullComplete ? await obstacleTo(sources, log) : new AppError("sync_incomplete"),
+    data: { log, company, members, generatedAt: clock.now() + syncState.serverOffsetMs },
+    obstacle: isWhole ? await obstacleTo(sources, log) : new AppError("sync_incomplete"),
   };
 }
 

@@ -4,7 +4,7 @@ import { AppError } from "@restoration/core/protocol/errors";
 import { parseReply } from "@restoration/core/protocol/replies";
 import type { Clock } from "../ports";
 
-const deadlineMs = 30_000;
+const usualDeadlineMs = 30_000;
 
 export interface TransportPorts {
   baseUrl: string;
@@ -15,12 +15,13 @@ export interface TransportPorts {
 interface SendOptions {
   headers?: Record<string, string>;
   signal?: AbortSignal;
+  deadlineMs?: number;
 }
 
 export function createTransport({ baseUrl, fetch, clock }: TransportPorts) {
   const urlOf = (endpoint: Endpoint, address: AddressParts) => baseUrl + addressOf(endpoint, address);
 
-  async function exchange(url: string, request: RequestInit, signal?: AbortSignal) {
+  async function exchange(url: string, request: RequestInit, { signal, deadlineMs = usualDeadlineMs }: SendOptions) {
     if (signal?.aborted) throw new AppError("offline");
     const controller = new AbortController();
     const abort = () => controller.abort();
@@ -45,14 +46,14 @@ export function createTransport({ baseUrl, fetch, clock }: TransportPorts) {
   async function send<Described extends Endpoint>(
     endpoint: Described,
     request: RequestOf<Described>,
-    { headers = {}, signal }: SendOptions = {},
+    { headers = {}, ...options }: SendOptions = {},
   ) {
     const { body, ...address } = request as AddressParts & { body?: unknown };
     const content =
       body === undefined
         ? { headers }
         : { headers: { ...headers, "content-type": "application/json" }, body: JSON.stringify(body) };
-    const { status, text } = await exchange(urlOf(endpoint, address), { method: endpoint.method, ...content }, signal);
+    const { status, text } = await exchange(urlOf(endpoint, address), { method: endpoint.method, ...content }, options);
     return parseReply(endpoint, status, text);
   }
 

@@ -2,7 +2,7 @@
 import { limits } from "@restoration/core/records/limits";
 
 /** Few enough that a phone takes a page in without a pause that can be felt. */
-const fullPage = 2_000;
+export const fullPage = 2_000;
 /** Failures go no lower, or a day without signal would leave the phone sending one change at a time. */
 const slowestLinkShare = 1 / 64;
 

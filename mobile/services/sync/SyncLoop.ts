@@ -1,10 +1,11 @@
-// When sync runs: one run at a time, at once on a wake, on a timer, and after a failure for ever with backoff.
+// When sync runs: one run at a time, at once on a wake or the server's word, on a timer, and after a failure for ever with backoff.
 import { AppError } from "@restoration/core/protocol/errors";
 import pLimit from "p-limit";
 import { backoffDelay } from "../backoff";
 import type { ServiceBase } from "../ports";
+import { ChangeWatch } from "./ChangeWatch";
 
-const pollIntervalMs = 30_000;
+const pollIntervalMs = { deaf: 30_000, hearing: 5 * 60_000 };
 
 export class SyncLoop {
   private isStarted = false;
@@ -13,11 +14,21 @@ export class SyncLoop {
   private readonly inTurn = pLimit(1);
   private waiting: Promise<void> | undefined;
   private cancelTimer: (() => void) | undefined;
+  private cursor: string | undefined;
+  private readonly watch: ChangeWatch;
 
   constructor(
-    private readonly base: Pick<ServiceBase, "clock" | "random" | "reportError">,
-    private readonly run: (signal: AbortSignal) => Promise<void>,
-  ) {}
+    private readonly base: Pick<ServiceBase, "api" | "clock" | "random" | "reportError">,
+    /** Gives the cursor to wait from, unless the server cannot be waited on. */
+    private readonly run: (signal: AbortSignal) => Promise<string | undefined>,
+  ) {
+    this.watch = new ChangeWatch({
+      ...base,
+      cursorAtRest: () => this.inTurn(() => this.cursor),
+      onChanged: () => this.wake(),
+      onDeaf: () => this.failures === 0 && this.wakeAfter(pollIntervalMs.deaf),
+    });
+  }
 
   start() {
     this.isStarted = true;
@@ -26,10 +37,17 @@ export class SyncLoop {
 
   async stop() {
     this.isStarted = false;
+    this.watch.turn(false);
     this.cancelTimer?.();
     this.stopping.abort();
     await this.inTurn(() => undefined);
     this.stopping = new AbortController();
+  }
+
+  /** Say it again when the network changes: the request that was waiting may be dead. */
+  setInFront(isInFront: boolean) {
+    this.watch.turn(isInFront && this.isStarted);
+    if (isInFront) this.wake();
   }
 
   wake() {
@@ -48,23 +66,29 @@ export class SyncLoop {
     return this.inTurn(work);
   }
 
+  private wakeAfter(delayMs: number) {
+    this.cancelTimer?.();
+    if (this.isStarted) this.cancelTimer = this.base.clock.schedule(delayMs, () => this.wake());
+  }
+
   private async attempt(signal: AbortSignal) {
-    const { clock, random, reportError } = this.base;
-    this.waiting = undefined;
+    const { random, reportError } = this.base;
+    this.waiting = this.cursor = undefined;
     this.cancelTimer?.();
     let askedWaitMs = 0;
     try {
       if (signal.aborted) throw new AppError("offline");
-      await this.run(signal);
+      this.cursor = await this.run(signal);
       this.failures = 0;
+      this.watch.resume();
     } catch (error) {
       this.failures++;
       if (error instanceof AppError) askedWaitMs = (error.retryAfterSeconds ?? 0) * 1000;
       else reportError(error);
       throw error;
     } finally {
-      const delayMs = this.failures === 0 ? pollIntervalMs : askedWaitMs + backoffDelay(this.failures - 1, random);
-      if (this.isStarted) this.cancelTimer = clock.schedule(delayMs, () => this.wake());
+      const pollMs = pollIntervalMs[this.cursor && this.watch.isHearing ? "hearing" : "deaf"];
+      this.wakeAfter(this.failures === 0 ? pollMs : askedWaitMs + backoffDelay(this.failures - 1, random));
     }
   }
 }

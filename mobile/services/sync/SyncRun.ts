@@ -16,11 +16,13 @@ import { asSent, emptyBatch, nextChanges, nextRecovered, type Batch } from "./ne
 import { rowsToOffer, settleUnrecovered } from "./recovery";
 import { markRejected, requeueRejected } from "./rejectedChanges";
 import type { RequestSize } from "./RequestSize";
+import type { WantedJobs } from "./WantedJobs";
 
 interface RunDependencies extends Pick<ServiceBase, "identity" | "api" | "clock" | "database" | "newId"> {
   records: SyncedRecordStore;
   size: RequestSize;
   signal: AbortSignal;
+  wanted: WantedJobs;
   /** Each is called inside the reply's transaction. */
   onReply(tx: Transaction, reply: SyncReply, progress: SyncProgress): Promise<void>;
   onRecovered(tx: Transaction): Promise<void>;
@@ -30,7 +32,19 @@ interface Answered {
   sent: Batch;
   reply: SyncReply;
   clock: ClockReading;
+  onWritten: () => void;
 }
+
+type Standing = Pick<SyncProgress, "cursor" | "backlog" | "pullComplete" | "recovering">;
+
+const neverSynced: Standing = { cursor: null, pullComplete: false, recovering: false };
+
+const standingAfter = ({ cursor, backlog, hasMore, restored }: SyncReply, before = neverSynced): Standing => ({
+  cursor,
+  backlog,
+  pullComplete: !hasMore,
+  recovering: restored || before.recovering,
+});
 
 /** Unlike Promise.all, it waits for both even when one fails, so that nothing outlives its run. */
 async function allOf<First, Second>(first: First, second: Second) {
@@ -52,7 +66,7 @@ export class SyncRun {
     for (;;) {
       const batch = await this.deps.database.read((db) => this.batchAtRest(db));
       const isEmpty = batch.changes.length + batch.recovered.length === 0;
-      if (isEmpty && this.isAnswered && this.progress?.pullComplete) return;
+      if (isEmpty && this.isAnswered && this.progress?.pullComplete) return this.progress;
       await this.stream(batch);
     }
   }
@@ -73,20 +87,24 @@ export class SyncRun {
   }
 
   /** Gives nothing when the batch was too large and must be made again. */
-  private async send(sent: Batch, cursor: string | null): Promise<Answered | undefined> {
-    const { api, clock, size, signal } = this.deps;
+  private async send(sent: Batch, from: Standing): Promise<Answered | undefined> {
+    const { api, clock, size, signal, wanted } = this.deps;
+    const { cursor, backlog, pullComplete, recovering } = from;
+    const { firstJobIds, onWritten } = wanted.forRequest();
+    // Recovery compares every row with the server's, so it gains nothing from their order.
+    const order = pullComplete || recovering ? {} : { firstJobIds, backlog };
     const sentAt = clock.now();
     const pageSize = size.pageSize;
     const sender = { schemaVersion, deviceId: this.deviceId, deviceNow: toInstant(sentAt) };
     try {
       const reply = await api.call(
         syncEndpoint,
-        { body: { cursor, pageSize, ...sender, ...asSent(sent) } },
+        { body: { cursor, pageSize, ...sender, ...order, ...asSent(sent) } },
         { signal },
       );
       assertAnswers(reply, sent);
       this.isAnswered = true;
-      return { sent, reply, clock: readClock(Date.parse(reply.serverTime), sentAt, clock.now()) };
+      return { sent, reply, onWritten, clock: readClock(Date.parse(reply.serverTime), sentAt, clock.now()) };
     } catch (error) {
       if (!hasCode(error, "too_large")) throw error;
       await this.makeSmaller(error, sent);
@@ -104,13 +122,14 @@ export class SyncRun {
       return database.read((db) => nextChanges(db, size.share, sentUpTo));
     };
 
-    let [answered, following] = await allOf(this.send(first, this.progress?.cursor ?? null), readFollowing(first));
+    let [answered, following] = await allOf(this.send(first, this.progress ?? neverSynced), readFollowing(first));
     while (answered) {
       const current: Answered = answered;
       const { reply } = current;
       size.grow();
-      const batch = reply.restored || this.progress?.recovering ? emptyBatch : following;
-      const next = reply.hasMore || batch.changes.length > 0 ? this.send(batch, reply.cursor) : undefined;
+      const standing = standingAfter(reply, this.progress);
+      const batch = standing.recovering ? emptyBatch : following;
+      const next = reply.hasMore || batch.changes.length > 0 ? this.send(batch, standing) : undefined;
       const written = database.write((tx) => this.takeIn(tx, current));
       [following, answered] = await allOf(
         written.then(() => readFollowing(batch)),
@@ -119,10 +138,11 @@ export class SyncRun {
     }
   }
 
-  private async takeIn(tx: Transaction, { sent, reply, clock }: Answered) {
+  private async takeIn(tx: Transaction, { sent, reply, clock, onWritten }: Answered) {
     const { identity, records, onReply, onRecovered } = this.deps;
     const { db } = tx;
-    let recovering = reply.restored || (this.progress?.recovering ?? false);
+    const standing = standingAfter(reply, this.progress);
+    let { recovering } = standing;
     const serverVersion = reply.schemaVersion;
     if (serverVersion > (this.progress?.serverVersion ?? 0)) await releaseHeld(db);
     const results = await withHolds(db, sent, reply);
@@ -137,9 +157,7 @@ export class SyncRun {
     if (isCaughtUp) await this.requeueCleared(tx, reply);
 
     const lastSuccessAt = isCaughtUp ? this.deps.clock.now() : (this.progress?.lastSuccessAt ?? null);
-    const progress = {
-      cursor: reply.cursor,
-      pullComplete: !reply.hasMore,
+    const progress = { ...standing,
       recovering,
       serverVersion,
       clock,
@@ -148,6 +166,7 @@ export class SyncRun {
     await savedProgress.write(db, progress);
     await onReply(tx, reply, progress);
     tx.afterCommit(() => (this.progress = progress));
+    tx.afterCommit(onWritten);
   }
 
   private async requeueCleared(tx: Transaction, reply: SyncReply) {

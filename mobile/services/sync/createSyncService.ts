@@ -17,7 +17,8 @@ import { addRejected, discardRejected, requeueRejected } from "./rejectedChanges
 import { RequestSize } from "./RequestSize";
 import { SyncLoop } from "./SyncLoop";
 import { SyncRun } from "./SyncRun";
-import { initialSyncState, stateOfProgress, type SyncState } from "./syncState";
+import { initialSyncState, isJobWhole, stateOfProgress, type SyncState } from "./syncState";
+import { WantedJobs } from "./WantedJobs";
 
 type Hook<Args extends unknown[] = []> = (tx: Transaction, ...args: Args) => Promise<unknown>;
 
@@ -27,6 +28,7 @@ export function createSyncService(deps: ServiceBase & { records: SyncedRecordSto
   const { identity, clock, database, newId, records } = deps;
   const state = createStore<SyncState>(() => initialSyncState);
   const size = new RequestSize();
+  const wanted = new WantedJobs();
   const replyHooks: Hook<[SyncReply]>[] = [];
   const restoreHooks: Hook[] = [];
   const discardHooks: Hook[] = [];
@@ -48,10 +50,11 @@ export function createSyncService(deps: ServiceBase & { records: SyncedRecordSto
   async function run(signal: AbortSignal) {
     state.setState({ isRunning: true });
     try {
-      await new SyncRun({
+      const { cursor, serverVersion } = await new SyncRun({
         ...deps,
         size,
         signal,
+        wanted,
         onRecovered: (tx) => callHooks(restoreHooks, tx),
         async onReply(tx, reply, progress) {
           await callHooks(replyHooks, tx, reply);
@@ -59,6 +62,8 @@ export function createSyncService(deps: ServiceBase & { records: SyncedRecordSto
           await publish(tx, { ...stateOfProgress(progress), pullProgress: reply.progress, failure: null });
         },
       }).toEnd();
+      // Version 1 has no call to wait on.
+      return cursor && serverVersion > 1 ? cursor : undefined;
     } catch (error) {
       size.shrink();
       state.setState({
@@ -81,6 +86,20 @@ export function createSyncService(deps: ServiceBase & { records: SyncedRecordSto
     loop.wake();
   }
 
+  /** A complete pull is left to the run's end, which comes once what it has freed to be sent again is answered. */
+  function isOnlyHistoryLeft(jobId?: string) {
+    const now = state.getState();
+    return now.wholeJobIds !== null && now.pendingCount === now.heldCount && (!jobId || isJobWhole(now, jobId));
+  }
+
+  function catchUp(jobId?: string) {
+    let endWish: () => void;
+    return new Promise<void>((resolve, reject) => {
+      endWish = wanted.add({ jobId, onReply: () => isOnlyHistoryLeft(jobId) && resolve() });
+      loop.runToEnd().then(resolve, reject);
+    }).finally(() => endWish());
+  }
+
   records.onSaved(() => {
     load().catch(deps.reportError);
     loop.wake();
@@ -97,6 +116,16 @@ export function createSyncService(deps: ServiceBase & { records: SyncedRecordSto
     wake: () => loop.wake(),
     /** Resolves once everything sendable is sent and everything new is received. Throws when that cannot be done. */
     runToEnd: () => loop.runToEnd(),
+    /** As `runToEnd`, but of the company's history it waits only for this job. */
+    catchUp,
+    /** Puts a job that is still arriving before all others, until the function returned is called. */
+    fetchFirst(jobId: string) {
+      const endWish = wanted.add({ jobId });
+      loop.wake();
+      return endWish;
+    },
+    /** In front, the phone hears of a colleague's change at once. */
+    setInFront: (isInFront: boolean) => loop.setInFront(isInFront),
 
     /** For work that changes what a run goes by. */
     async betweenRuns(work: () => Promise<void>) {

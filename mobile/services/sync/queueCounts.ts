@@ -9,11 +9,13 @@ export interface QueueCounts {
   rejectedCount: number;
   /** The new photos among the pending, which the upload queue counts as well. */
   pendingPhotos: number;
+  /** The new jobs among the pending. */
+  pendingJobs: number;
   /** Those of the pending that wait for the server to be upgraded. */
   heldCount: number;
 }
 
-export const noneQueued: QueueCounts = { pendingCount: 0, rejectedCount: 0, pendingPhotos: 0, heldCount: 0 };
+export const noneQueued: QueueCounts = { pendingCount: 0, rejectedCount: 0, pendingPhotos: 0, pendingJobs: 0, heldCount: 0 };
 
 /** Three readings are three things, not six; but an automatic Activity entry left by itself is still unsent. */
 const countOfWork = (which: SQL) => sql`max(sum(${which} and not automatic), max(${which}))`.mapWith(Number);
@@ -26,6 +28,7 @@ export async function countQueue(db: Queries) {
       rejectedCount: countOfWork(isRejected),
       heldCount: countOfWork(isHeld),
       pendingPhotos: sql`sum(${isPending} and creates and entity = 'photo')`.mapWith(Number),
+      pendingJobs: sql`sum(${isPending} and creates and entity = 'job')`.mapWith(Number),
     })
     .from(queuedChanges)
     .groupBy(queuedChanges.jobId);
@@ -35,6 +38,7 @@ export async function countQueue(db: Queries) {
     pendingCount: totalOf("pendingCount"),
     rejectedCount: totalOf("rejectedCount"),
     pendingPhotos: totalOf("pendingPhotos"),
+    pendingJobs: totalOf("pendingJobs"),
     heldCount: totalOf("heldCount"),
     byJob: Object.fromEntries(jobs.map(({ jobId, ...counts }) => [jobId ?? "", counts])),
   };

@@ -8,6 +8,8 @@ export interface SyncState extends QueueCounts {
   byJob: Record<string, QueueCounts | undefined>;
   /** Whether the phone holds all of the company's records, as of its last sync. */
   pullComplete: boolean;
+  /** While the pull is incomplete: the jobs that have come whole. Null unless it also has the company's latest changes. */
+  wholeJobIds: readonly string[] | null;
   /** From 0 to 1, while the pull is incomplete. */
   pullProgress: number;
   recovering: boolean;
@@ -24,11 +26,16 @@ export interface SyncState extends QueueCounts {
 
 export const stateOfProgress = (progress: SyncProgress | undefined) => ({
   pullComplete: progress !== undefined && progress.pullComplete && !progress.recovering,
+  wholeJobIds: progress?.backlog?.wholeJobIds ?? null,
   recovering: progress?.recovering ?? false,
   isOutdated: (progress?.serverVersion ?? 0) > schemaVersion,
   lastSuccessAt: progress?.lastSuccessAt ?? null,
   serverOffsetMs: progress?.clock.offsetMs ?? 0,
 });
+
+/** Whether the phone holds all of the job, as of its last sync. */
+export const isJobWhole = ({ pullComplete, wholeJobIds, byJob }: SyncState, jobId: string) =>
+  pullComplete || Boolean(wholeJobIds?.includes(jobId) || byJob[jobId]?.pendingJobs);
 
 export const initialSyncState: SyncState = {
   ...noneQueued,

@@ -1,0 +1,97 @@
+// While the app is in front, keeps one request waiting at the server, which answers when the company has changed.
+import { AppError } from "@restoration/core/protocol/errors";
+import { longestWaitSeconds, waitEndpoint } from "@restoration/core/protocol/sync";
+import { backoffDelay } from "../backoff";
+import type { ServiceBase } from "../ports";
+
+const deadlineMs = (longestWaitSeconds + 15) * 1000;
+/** A wait that broke after this long met a proxy's timeout, and did its work until then. */
+const longEnoughMs = 25_000;
+/** However busy the company is, at most this many waits begin in this time. */
+const pace = { waits: 8, withinMs: 2_000 };
+
+interface Dependencies extends Pick<ServiceBase, "api" | "clock" | "random" | "reportError"> {
+  /** Waits for any run under way. Gives nothing unless the last one left the phone up to date. */
+  cursorAtRest(): Promise<string | undefined>;
+  onChanged(): void;
+  /** The phone will hear nothing for a while. */
+  onDeaf(): void;
+}
+
+export class ChangeWatch {
+  private isOn = false;
+  private watching: AbortController | undefined;
+  private failures = 0;
+  private readonly startTimes: number[] = [];
+
+  constructor(private readonly deps: Dependencies) {}
+
+  get isHearing() {
+    return this.isOn && this.failures === 0;
+  }
+
+  /** Either way it ends the wait under way. `resume` begins another. */
+  turn(isOn: boolean) {
+    this.isOn = isOn;
+    this.watching?.abort();
+    this.watching = undefined;
+  }
+
+  resume() {
+    if (!this.isOn || this.watching) return;
+    this.watching = new AbortController();
+    this.watch(this.watching.signal).catch(this.deps.reportError);
+  }
+
+  private async watch(signal: AbortSignal) {
+    const { deps } = this;
+    let behind: string | undefined;
+    for (;;) {
+      const cursor = await deps.cursorAtRest();
+      if (signal.aborted) return;
+      // If the cursor has moved, the news may have been this phone's own save. The next wait tells.
+      if (cursor === undefined || cursor === behind) {
+        this.watching = undefined;
+        return cursor === undefined ? undefined : deps.onChanged();
+      }
+      await this.keepPace(signal);
+      behind = (await this.hasChanged(cursor, signal)) ? cursor : undefined;
+    }
+  }
+
+  private async keepPace(signal: AbortSignal) {
+    const { clock } = this.deps;
+    const oldest = this.startTimes.length < pace.waits ? undefined : this.startTimes.shift();
+    if (oldest !== undefined) await this.rest(Math.min(pace.withinMs, oldest + pace.withinMs - clock.now()), signal);
+    this.startTimes.push(clock.now());
+  }
+
+  private async hasChanged(cursor: string, signal: AbortSignal) {
+    const { api, clock, random } = this.deps;
+    const start = clock.now();
+    try {
+      const { changed } = await api.call(waitEndpoint, { body: { cursor } }, { signal, deadlineMs });
+      this.failures = 0;
+      return changed;
+    } catch (error) {
+      if (!(error instanceof AppError)) throw error;
+      if (signal.aborted || clock.now() - start >= longEnoughMs) return false;
+      if (this.failures++ === 0) this.deps.onDeaf();
+      await this.rest(backoffDelay(this.failures, random), signal);
+      return false;
+    }
+  }
+
+  private async rest(delayMs: number, signal: AbortSignal) {
+    if (delayMs <= 0 || signal.aborted) return;
+    await new Promise<void>((resolve) => {
+      const cancel = this.deps.clock.schedule(delayMs, end);
+      function end() {
+        cancel();
+        signal.removeEventListener("abort", end);
+        resolve();
+      }
+      signal.addEventListener("abort", end);
+    });
+  }
+}

@@ -1,0 +1,1 @@
+CREATE INDEX "active_jobs" ON "records" USING btree ("company_id","number") WHERE entity = 'job' and gone is null and data ->> 'status' in ('open', 'drying');
