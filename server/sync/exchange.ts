@@ -62,10 +62,13 @@ export async function exchange(context: ServerContext, caller: CompanyMember, re
   const isStarting = older ? older.backlog?.upTo !== request.backlog?.upTo : position === 0 && isApp;
   const companyRows = isStarting ? await readCompanyRows(context.db, companyId) : [];
   const after = older?.newerThan ?? position;
-  const { text, cursor: reached, ...outcome } =
-    sentCount === 0 || isPutOff
-      ? await pull(context, caller, request, after)
-      : await pushAndPull(context, caller, request, { position, after, now });
+  const {
+    text,
+    cursor: reached,
+    ...outcome
+  } = sentCount === 0 || isPutOff
+    ? await pull(context, caller, request, after)
+    : await pushAndPull(context, caller, request, { position, after, now });
   const { cursor, backlog } = older ? standingAfter(older, reached) : { cursor: reached, backlog: undefined };
 
   const reply: Omit<SyncReply, "rows"> = {

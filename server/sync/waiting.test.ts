@@ -59,18 +59,21 @@ test("a company's waits are limited, and shutting down ends them", async () => {
   await server.start();
 });
 
-test.runIf(realPostgresUrl)("another process's commit is heard, also after the listener's connection was cut", async () => {
-  const { databaseUrl, secret } = server.settings;
-  const other = await startTestServer({ databaseUrl, secret });
-  onTestFinished(() => other.close());
-  const owner = await signUpOwner(server);
+test.runIf(realPostgresUrl)(
+  "another process's commit is heard, also after the listener's connection was cut",
+  async () => {
+    const { databaseUrl, secret } = server.settings;
+    const other = await startTestServer({ databaseUrl, secret });
+    onTestFinished(() => other.close());
+    const owner = await signUpOwner(server);
 
-  const cut = await startWaiting(owner);
-  await server.context.db.execute(sql`
+    const cut = await startWaiting(owner);
+    await server.context.db.execute(sql`
     select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and query like 'listen %'`);
-  expect(await cut.answer).toEqual({ changed: false });
+    expect(await cut.answer).toEqual({ changed: false });
 
-  const { answer } = await startWaiting(owner);
-  await sync(other, owner, siteChanges().all);
-  expect(await answer).toEqual({ changed: true });
-});
+    const { answer } = await startWaiting(owner);
+    await sync(other, owner, siteChanges().all);
+    expect(await answer).toEqual({ changed: true });
+  },
+);

@@ -26,7 +26,11 @@ const whileAlive = (life, port) =>
  * `stored` is what an earlier install left: `{ sqlite, keychain, documents }`. `onOpened` sees each launch's workspace
  * before it starts. `inFront` has it wait for changes. `ports` replaces the clock, `fetch`, `random` or `newId`.
  */
-export async function openDevice(server, account, { idle = false, inFront = false, stored, onOpened = () => {}, ...ports } = {}) {
+export async function openDevice(
+  server,
+  account,
+  { idle = false, inFront = false, stored, onOpened = () => {}, ...ports } = {},
+) {
   const { clock = systemClock, fetch = globalThis.fetch, random = Math.random, newId = randomUUID } = ports;
   const sqliteFile = await createSqliteFile(stored?.sqlite);
   let keychain = stored?.keychain ?? null;

@@ -53,7 +53,7 @@ export async function exportJob(
   what: JobExport,
   acceptMissing: (count: number) => Promise<boolean>,
 ): Promise<ExportedFile | null> {
-  await syncBriefly(sources);
+  await syncBriefly(sources, jobId);
   const { data, obstacle } = await readReportable(sources, jobId);
   // Only the PDF limits the number of photos.
   if (obstacle && obstacle.code !== "too_large") throw obstacle;

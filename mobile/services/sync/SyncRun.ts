@@ -157,12 +157,7 @@ export class SyncRun {
     if (isCaughtUp) await this.requeueCleared(tx, reply);
 
     const lastSuccessAt = isCaughtUp ? this.deps.clock.now() : (this.progress?.lastSuccessAt ?? null);
-    const progress = { ...standing,
-      recovering,
-      serverVersion,
-      clock,
-      lastSuccessAt,
-    };
+    const progress = { ...standing, recovering, serverVersion, clock, lastSuccessAt };
     await savedProgress.write(db, progress);
     await onReply(tx, reply, progress);
     tx.afterCommit(() => (this.progress = progress));

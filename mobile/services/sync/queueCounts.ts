@@ -15,7 +15,13 @@ export interface QueueCounts {
   heldCount: number;
 }
 
-export const noneQueued: QueueCounts = { pendingCount: 0, rejectedCount: 0, pendingPhotos: 0, pendingJobs: 0, heldCount: 0 };
+export const noneQueued: QueueCounts = {
+  pendingCount: 0,
+  rejectedCount: 0,
+  pendingPhotos: 0,
+  pendingJobs: 0,
+  heldCount: 0,
+};
 
 /** Three readings are three things, not six; but an automatic Activity entry left by itself is still unsent. */
 const countOfWork = (which: SQL) => sql`max(sum(${which} and not automatic), max(${which}))`.mapWith(Number);

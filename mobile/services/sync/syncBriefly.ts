@@ -5,8 +5,8 @@ import type { SyncService } from "./createSyncService";
 export const briefSyncMs = 5_000;
 
 /** `run` is the same sync, to its end. A failure is shown by the sync icon, and here only means false. */
-export async function syncBriefly({ sync, clock }: { sync: SyncService; clock: Clock }) {
-  const run = Promise.allSettled([sync.runToEnd()]).then(([{ status }]) => status === "fulfilled");
+export async function syncBriefly({ sync, clock }: { sync: SyncService; clock: Clock }, jobId?: string) {
+  const run = Promise.allSettled([sync.catchUp(jobId)]).then(([{ status }]) => status === "fulfilled");
   const isSynced = await new Promise<boolean>((resolve) => {
     const cancel = clock.schedule(briefSyncMs, () => resolve(false));
     void run.then(resolve).then(cancel);

@@ -74,7 +74,13 @@ export function takeOverWork(workspace: Workspace, earlier: Membership, stored: 
     await copyQueues(workspace, tx, from, earlier);
     const progress = await savedProgress.read(tx.db);
     if (!progress) throw new Error("Work is taken over only after a first sync");
-    await savedProgress.write(tx.db, { ...progress, cursor: null, backlog: undefined, pullComplete: false, recovering: true });
+    await savedProgress.write(tx.db, {
+      ...progress,
+      cursor: null,
+      backlog: undefined,
+      pullComplete: false,
+      recovering: true,
+    });
     await savedTakenOver.write(tx.db, [...takenOver, name]);
   }
 

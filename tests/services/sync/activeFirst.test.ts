@@ -26,7 +26,8 @@ async function withHistory() {
     return response;
   };
   const rowsOf = (rows, { job }) => Object.values(rows).filter(({ id, jobId }) => [id, jobId].includes(job.id));
-  const stopAt = (page) => (pages.before = async (count) => count >= page && Promise.reject(new TypeError("No signal")));
+  const stopAt = (page) =>
+    (pages.before = async (count) => count >= page && Promise.reject(new TypeError("No signal")));
   return { ...crew, finished, active, fresh, pages, rowsOf, stopAt };
 }
 
