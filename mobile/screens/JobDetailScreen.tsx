@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { EstimateBanner } from "@/components/activity/EstimateBanner";
 import { LockBanner } from "@/components/billing/LockBanner";
 import { DisclaimerBanner } from "@/components/jobs/DisclaimerBanner";
+import { MapPrefetch } from "@/components/rooms/MapPrefetch";
 import { Header } from "@/components/shared/Header";
 import { Loading } from "@/components/shared/Loading";
 import { Page } from "@/components/shared/Page";
@@ -40,6 +41,7 @@ export function JobDetailScreen({ navigation, route }: ScreenProps<"JobDetail">)
       <ArrivingBanner jobId={jobId} />
       {log && <LockBanner job={log.job} />}
       {log && <EstimateBanner log={log} />}
+      {log && <MapPrefetch log={log} />}
       <DisclaimerBanner />
       {log ? (
         <OpenJobContext key={jobId} value={log}>

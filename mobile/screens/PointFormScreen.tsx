@@ -90,8 +90,11 @@ function PointForm({ log, navigation, route: { params } }: ScreenProps<"PointFor
       setPrevious(previous);
     }
     if (chamberId && typed.chamberId === newRecord && typed.chamberName.trim() === valid.chamberName) {
-      form.reset({ ...typed, chamberId, chamberName: "", name: "" }, { keepFieldsRef: true });
-      form.setValue("name", typed.name, { shouldDirty: true });
+      // The next name is being typed, and writing it back could drop a key.
+      const defaults = { ...form.formState.defaultValues, chamberId, chamberName: "" };
+      form.reset(defaults, { keepValues: true, keepDirty: true });
+      form.setValue("chamberId", chamberId);
+      form.setValue("chamberName", "");
     }
   }
   const onAddAnother = () => void form.handleSubmit(addAnother)();

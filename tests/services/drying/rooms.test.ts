@@ -37,7 +37,7 @@ test("air read with a point stays in the chamber where it was read, when the poi
 test("numbers from 1.0.0 stay when points are added, reordered and deleted", async () => {
   const phone = await openPhone({ points: 3, days: 0 });
   await phone.save((context, { chambers }) => addPoint(context, { ...pine, chamberId: chambers[0].id }));
-  for (const _ of [1, 2]) await phone.save((context, { points }) => reorderPoint(context, points[3], -1));
+  for (const step of [-1, -1]) await phone.save((context, { points }) => reorderPoint(context, points[3], step));
   const log = await phone.save((context, { points }) => deletePoint(context, points[0]));
   expect(labelsIn(log)).toEqual(["#4 Pine", "#2 Subfloor", "#3 East wall"]);
   expect(planVisit(log).flatMap(({ name }) => name ?? [])).toEqual(["#4 Pine", "Subfloor", "East wall"]);
