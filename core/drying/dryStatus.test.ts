@@ -2,7 +2,6 @@ import { describe, expect, test } from "vitest";
 import { dailyReadings, january, logOf } from "../testing/sampleLog";
 import { sampleRecord } from "../testing/sampleRecords";
 import { countDry, dryingOutcome, isFarFromLast, pointStatuses } from "./dryStatus";
-import { findGaps } from "./gaps";
 import { dryingProgress } from "./progress";
 
 const chamber = sampleRecord("chamber");
@@ -81,62 +80,5 @@ describe("progress", () => {
     expect(dryingProgress(logOf(work([30, 20])), at(20)).day).toBe(17);
     expect(dryingProgress(logOf(work([30, 20]), { status: "completed" }), at(20)).day).toBe(4);
     expect(dryingProgress(logOf(work([30, 12])), at(20)).day).toBe(4);
-  });
-});
-
-describe("gaps", () => {
-  const gapsIn = (records, now) =>
-    findGaps(logOf([chamber, sampleRecord("photo"), ...records], { claimNumber: "C-1" }), now);
-
-  test("a whole log has none", () => {
-    expect(gapsIn([point, ...dailyReadings(point, [30, 20, 14]), unit({ removedAt: january(6) })], at(20))).toEqual([]);
-  });
-
-  test("an empty job lacks photos and a claim number; a photo left out of the report does not count", () => {
-    const log = logOf([sampleRecord("photo", { inReport: false })]);
-    expect(findGaps(log, at(4))).toEqual([{ kind: "noPhotos" }, { kind: "noClaimNumber" }]);
-  });
-
-  test("running equipment needs a reading each day up to today", () => {
-    const running = unit();
-    const air = sampleRecord("airReading", { takenAt: january(6) });
-    expect(gapsIn([running, air], at(7))).toEqual([
-      { kind: "unreadDays", days: ["2027-01-04", "2027-01-05", "2027-01-07"] },
-      { kind: "runningEquipment", equipment: [expect.objectContaining(running)] },
-    ]);
-  });
-
-  test("days between placements, and a removal at midnight, need no reading", () => {
-    const placements = [unit({ removedAt: january(5, 0) }), unit({ placedAt: january(8), removedAt: january(8, 15) })];
-    expect(gapsIn(placements, at(20))).toEqual([{ kind: "unreadDays", days: ["2027-01-04", "2027-01-08"] }]);
-  });
-
-  test("days still to come need no reading, however far ahead a placement lies", () => {
-    const [soon, never] = ["9000-01-01T00:00:00.000Z", "9999-01-01T00:00:00.000Z"];
-    const placements = [unit({ removedAt: soon }), unit({ placedAt: soon, removedAt: never })];
-    expect(gapsIn(placements, at(5))).toEqual([{ kind: "unreadDays", days: ["2027-01-04", "2027-01-05"] }]);
-  });
-
-  test("overlapping placements list each day once", () => {
-    const spans = [
-      [4, 7],
-      [5, 6],
-      [7, 8],
-    ];
-    const placements = spans.map(([from, until]) => unit({ placedAt: january(from), removedAt: january(until) }));
-    expect(gapsIn(placements, at(20))[0].days.map((day) => day.slice(8))).toEqual(["04", "05", "06", "07", "08"]);
-  });
-
-  test("names the points missed on the last visit and those still wet, but no retired one", () => {
-    const [missed, neverRead, retired] = [pointWith(), pointWith(), pointWith({ retiredAt: january(5) })];
-    const readings = [
-      ...dailyReadings(point, [30, 20]),
-      ...dailyReadings(missed, [12]),
-      ...dailyReadings(retired, [50]),
-    ];
-    expect(gapsIn([point, missed, neverRead, retired, ...readings], at(5))).toEqual([
-      { kind: "missedPoints", day: "2027-01-05", points: [missed, neverRead] },
-      { kind: "wetPoints", points: [point] },
-    ]);
   });
 });

@@ -1,46 +1,64 @@
-// What an insurer would query in a job's log. None of it blocks a report.
-import type { Equipment } from "../records/equipment";
+// What an insurer would query in a job's log, and has not been given a reason for. None of it blocks anything.
+import type { Company } from "../records/company";
+import { isFinished } from "../records/job";
 import type { JobLog } from "../records/jobLog";
-import type { ReadingPoint } from "../records/readingPoint";
+import { limits } from "../records/limits";
+import { standingForm } from "../signing/standing";
 import { dayOf } from "./calendar";
+import type { Check, Checked, Fact } from "./checks/check";
+import { equipmentChecks } from "./checks/equipmentChecks";
+import { paperChecks } from "./checks/paperChecks";
+import { pointChecks } from "./checks/pointChecks";
+import { visitChecks } from "./checks/visitChecks";
 import { pointStatuses } from "./dryStatus";
 import { datesRunning } from "./equipmentTime";
 import { allPlacements, isRunning } from "./unitHistory";
 import { hasReadings, visitsOf } from "./visits";
 
-export type Gap =
-  | { kind: "unreadDays"; days: string[] }
-  | { kind: "missedPoints"; day: string | undefined; points: ReadingPoint[] }
-  | { kind: "wetPoints"; points: ReadingPoint[] }
-  | { kind: "runningEquipment"; equipment: Equipment[] }
-  | { kind: "noPhotos" }
-  | { kind: "noClaimNumber" };
+const { unauthorized, ...laterPaperChecks } = paperChecks;
+/** The names are stored in reasons, and so never change. */
+const checks = { unauthorized, ...visitChecks, ...equipmentChecks, ...pointChecks, ...laterPaperChecks };
 
-export function findGaps(log: JobLog, now: number): Gap[] {
-  const visits = visitsOf(log).filter(hasReadings);
-  const { day: lastVisit, endedAt } = visits.at(-1) ?? {};
-  const visited = visits.map(({ day }) => day);
-  // A visit that ran past midnight counts on the day it began, but today is not yet a missed one.
-  const today = dayOf(now, log.job.timeZone);
-  if (endedAt && dayOf(endedAt, log.job.timeZone) === today) visited.push(today);
-  const lastRead = new Set(
-    visits.filter(({ day }) => day === lastVisit).flatMap(({ readings }) => readings.map(({ pointId }) => pointId)),
-  );
-  const statuses = pointStatuses(log).filter(({ state }) => state !== "removed");
+export type GapKind = keyof typeof checks;
 
-  const placements = allPlacements(log);
-  const days = datesRunning(placements, log.job.timeZone, now).filter((day) => !visited.includes(day));
-  const missed = statuses.filter(({ point }) => !lastRead.has(point.id));
-  const wet = statuses.filter(({ state }) => state === "wet");
-  const running = placements.filter(isRunning);
-
-  const gaps: (Gap | false)[] = [
-    days.length > 0 && { kind: "unreadDays", days },
-    missed.length > 0 && { kind: "missedPoints", day: lastVisit, points: missed.map(({ point }) => point) },
-    wet.length > 0 && { kind: "wetPoints", points: wet.map(({ point }) => point) },
-    running.length > 0 && { kind: "runningEquipment", equipment: running },
-    !log.photos.some(({ inReport }) => inReport) && { kind: "noPhotos" },
-    log.job.claimNumber === "" && { kind: "noClaimNumber" },
-  ];
-  return gaps.filter((gap) => gap !== false);
+export interface Gap extends Pick<Check, "subject" | "advice"> {
+  kind: GapKind;
+  title: string;
+  facts: Fact[];
 }
+
+/** Wet points and running units are the normal state of a job until then. */
+const isEnding = ({ log, placements }: Checked) =>
+  isFinished(log.job) ||
+  standingForm(log, "certificate") !== undefined ||
+  (placements.length > 0 && !placements.some(isRunning));
+
+const storedKeys = (kind: GapKind, { keys }: Fact) => keys.map((key) => `${kind} ${key}`.trim());
+
+export function findGaps(log: JobLog, company: Pick<Company, "sizingFactors">, now: number): Gap[] {
+  const { timeZone } = log.job;
+  const statuses = pointStatuses(log);
+  const placements = allPlacements(log);
+  const checked: Checked = {
+    ...{ log, company, now, statuses, placements },
+    today: dayOf(now, timeZone),
+    inPlace: statuses.filter(({ state }) => state !== "removed"),
+    visits: visitsOf(log).filter(hasReadings),
+    runningDays: datesRunning(placements, timeZone, now),
+  };
+  const stageNow = isEnding(checked) ? "ending" : "drying";
+  const explained = new Set(log.reasons.flatMap(({ facts }) => facts));
+
+  return (Object.entries(checks) as [GapKind, Check][]).flatMap(([kind, check]) => {
+    const { stage = stageNow, subject, advice } = check;
+    const found = stage === stageNow ? check.find(checked) : [];
+    const facts = found.filter((fact) => !storedKeys(kind, fact).every((key) => explained.has(key)));
+    return facts.length > 0 ? { kind, title: check.title(facts.length), subject, advice, facts } : [];
+  });
+}
+
+/** What a reason stores of the facts that it explains. */
+export const explaining = ({ kind, subject, facts }: Gap) => ({
+  facts: facts.flatMap((fact) => storedKeys(kind, fact)),
+  about: `${subject}: ${facts.map(({ label }) => label).join("; ")}`.slice(0, limits.notesCharacters),
+});

@@ -53,9 +53,8 @@ export function sizeChamber(
   const kinds = dehumidifierKind.options.filter((kind) => placed.some((unit) => unit.kind === kind));
 
   /** How many could go with the suggestion still met, the smallest first. A unit of unknown size is not counted. */
-  function spareDehumidifiers() {
-    const shares = dehumidifiers
-      .filter(isRunning)
+  function spareDehumidifiers(units: readonly Placement[]) {
+    const shares = units
       .map(({ kind, capacity }) => (capacity ?? 0) / (needOf(kind ?? "lgr").capacity ?? Infinity))
       .filter(Boolean)
       .sort((left, right) => right - left);
@@ -65,21 +64,23 @@ export function sizeChamber(
   const measured = rooms.filter(({ wetSqm, surfaceSqm }) => wetSqm !== null && surfaceSqm);
   const wetSqm = total(measured.map((room) => room.wetSqm));
   const surfaceSqm = total(measured.map((room) => room.surfaceSqm));
-  const spareMovers = movers.filter(isRunning).length - (suggested?.most ?? Infinity);
+  /** The units beyond the suggestion. There are none while a room is left out of it. */
+  const excessOf = (airMovers: readonly Placement[], dehumidifiers: readonly Placement[]) => ({
+    airMovers: rooms.every(({ parts }) => parts) ? Math.max(0, airMovers.length - (suggested?.most ?? Infinity)) : 0,
+    dehumidifiers: rooms.every((room) => room.volumeCum) ? spareDehumidifiers(dehumidifiers) : 0,
+  });
+  const moversPlaced = mostAtOnce(movers);
   return {
     factors,
     waterClass,
     rooms,
     volumeCum,
-    airMovers: { suggested, placed: mostAtOnce(movers).length },
+    airMovers: { suggested, placed: moversPlaced.length },
     /** Each kind that was placed is sized as if it did the whole job. With none, an LGR is assumed. */
     dehumidifiers: { needs: (kinds.length > 0 ? kinds : (["lgr"] as const)).map(needOf), placed },
     wet: surfaceSqm > 0 ? { wetSqm, surfaceSqm, share: wetSqm / surfaceSqm, rooms: measured.length } : null,
-    /** Running units beyond the suggestion. There are none while a room is left out of it. */
-    excess: {
-      airMovers: rooms.every(({ parts }) => parts) ? Math.max(0, spareMovers) : 0,
-      dehumidifiers: rooms.every((room) => room.volumeCum) ? spareDehumidifiers() : 0,
-    },
+    excess: excessOf(movers.filter(isRunning), dehumidifiers.filter(isRunning)),
+    excessAtMost: excessOf(moversPlaced, placed),
   };
 }
 

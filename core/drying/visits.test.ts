@@ -30,10 +30,13 @@ test("a visit from 23:52 to 00:05 is one visit on the day it began, with no gap 
     air("5 00:01", { visitId: visit.id, place: "outlet", tempC: 35, rhPct: 20 }),
     read(floor, 13, "5 00:05", visit),
   );
-  const gapsAt = (time) => findGaps(log, Date.parse(at(time))).filter(({ days, points }) => days ?? points);
+  const gapsAt = (time) =>
+    findGaps(log, {}, Date.parse(at(time)))
+      .filter(({ kind }) => /unreadDays|missedPoints/.test(kind))
+      .flatMap(({ facts }) => facts.map(({ label }) => label));
   expect(visitsOf(log)).toMatchObject([{ day: "2027-01-04", startedAt: at("4 23:52"), endedAt: at("5 00:05") }]);
   expect(gapsAt("5 00:06")).toEqual([]);
-  expect(gapsAt("6 09:00")).toMatchObject([{ days: ["2027-01-05", "2027-01-06"] }]);
+  expect(gapsAt("6 09:00")).toEqual(["Tue, Jan 5", "Wed, Jan 6"]);
   expect(airLog(log)).toMatchObject([{ entries: [{}, { grainDepression: expect.closeTo(1.96, 1) }] }]);
   expect(dryingProgress({ ...log, job: { ...log.job, status: "completed" } }, Date.parse(at("9 09:00"))).day).toBe(1);
 });

@@ -3,6 +3,7 @@ import { dayOf, formatDay, formatTime } from "../drying/calendar";
 import { openEstimates } from "../drying/estimatedTimes";
 import type { Activity } from "../records/activity";
 import { correctionsIn } from "../records/claimChanges";
+import { byTime } from "../records/jobLog";
 import { authorName, disclaimer } from "../records/labels";
 import { markup, typed, type Content } from "./markup";
 import { facts, sectionHeading, subline, table } from "./parts";
@@ -20,15 +21,26 @@ export function activitySection({ log, members }: ReportData) {
     return entry.kind === "note" && entry.mark === null ? ["Note", entry.text] : undefined;
   }
 
-  const rows = activities.flatMap((entry) => {
-    const [what, text] = printed(entry) ?? [];
-    if (!what) return [];
-    const when = [formatDay(dayOf(entry.at, job.timeZone)), subline(formatTime(entry.at, job.timeZone))];
-    return [[when, [what, subline(typed(authorName(members, entry.userId)))], markup`<p class="typed">${text}</p>`]];
-  });
+  const paragraph = (text: string | undefined) => markup`<p class="typed">${text}</p>`;
+  const entries = [
+    ...activities.flatMap((entry) => {
+      const [what, text] = printed(entry) ?? [];
+      return what ? { id: entry.id, at: entry.at, userId: entry.userId, what, words: paragraph(text) } : [];
+    }),
+    ...log.reasons.map(({ id, givenAt: at, givenBy: userId, about, text }) => {
+      return { id, at, userId, what: "Reason", words: [paragraph(text), subline(typed(about))] };
+    }),
+  ];
+  const rows = entries
+    .sort(byTime("at"))
+    .map(({ at, userId, what, words }) => [
+      [formatDay(dayOf(at, job.timeZone)), subline(formatTime(at, job.timeZone))],
+      [what, subline(typed(authorName(members, userId)))],
+      words,
+    ]);
   if (rows.length === 0) return null;
   const columns = [{ head: "When", width: 14 }, { head: "What and who", width: 26 }, { head: "Entry" }];
-  return markup`<section>${sectionHeading("Activity", "Notes and corrections")}${table(columns, [{ rows }])}</section>`;
+  return markup`<section>${sectionHeading("Activity", "Notes, reasons and corrections")}${table(columns, [{ rows }])}</section>`;
 }
 
 export const aboutSection = ({ log: { job, points } }: ReportData) => markup`<div class="about whole">

@@ -45,7 +45,8 @@ test("what users type adds no element or attribute anywhere", () => {
       ].map((field) => [field, text]),
     );
     const records = [{ ...chamber, name }, { ...point, name, material: text }, reading(20, 0, { tempC: 20 }), photo];
-    const { html } = render([...records, placement({ label: text }), sampleRecord("activity", { text })], {
+    const notes = [sampleRecord("activity", { text }), sampleRecord("reason", { text, about: text })];
+    const { html } = render([...records, placement({ label: text }), ...notes], {
       job,
       company: { name, phone: text, address: text },
       members: [sampleRecord("member", { email: text })],

@@ -4,8 +4,10 @@ import { TestStoreSheet } from "@/components/billing/TestStoreSheet";
 import { colors } from "@/constants/theme";
 import { screenHistory } from "@/platform/links";
 import { AirReadingFormScreen } from "@/screens/AirReadingFormScreen";
+import { CheckScreen } from "@/screens/CheckScreen";
 import { EquipmentRulesScreen } from "@/screens/EquipmentRulesScreen";
 import { EquipmentScreen } from "@/screens/EquipmentScreen";
+import { FinishJobScreen } from "@/screens/FinishJobScreen";
 import { FormsScreen } from "@/screens/FormsScreen";
 import { FormWordingScreen } from "@/screens/FormWordingScreen";
 import { JobDetailScreen } from "@/screens/JobDetailScreen";
@@ -45,6 +47,8 @@ export function AppNavigator() {
         <Stack.Screen name="Today" component={TodayScreen} />
         <Stack.Screen name="JobForm" component={JobFormScreen} />
         <Stack.Screen name="JobDetail" component={JobDetailScreen} />
+        <Stack.Screen name="Check" component={CheckScreen} />
+        <Stack.Screen name="FinishJob" component={FinishJobScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="FormWording" component={FormWordingScreen} />
         <Stack.Screen name="Forms" component={FormsScreen} />

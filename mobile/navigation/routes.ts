@@ -24,6 +24,8 @@ export type StackRoutes = {
   /** To open a tab: `{ jobId, screen: "Report", params: { generate: true } }`. */
   JobDetail: { jobId: string } & Partial<NavigatorScreenParams<JobTabRoutes>>;
   Today: undefined;
+  Check: { jobId: string };
+  FinishJob: { jobId: string };
   Settings: undefined;
   Members: undefined;
   Equipment: undefined;

@@ -6,6 +6,7 @@ import { SiteLinks } from "@/components/jobs/SiteLinks";
 import { useSetStatus } from "@/components/jobs/useSetStatus";
 import { ZoneOffer } from "@/components/jobs/ZoneOffer";
 import { DryingSummary } from "@/components/progress/DryingSummary";
+import { LeavingCard } from "@/components/progress/LeavingCard";
 import { Button } from "@/components/shared/Button";
 import { Card } from "@/components/shared/Card";
 import { Choice } from "@/components/shared/Choice";
@@ -30,6 +31,7 @@ export function OverviewScreen({ navigation }: JobTabProps<"Overview">) {
     <Page>
       {!locked && <ZoneOffer log={log} />}
       <DryingSummary log={log} />
+      <LeavingCard log={log} />
       <WorkCard log={log} />
       <FormsCard log={log} />
       <Card title="Status">

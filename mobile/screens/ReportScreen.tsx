@@ -92,7 +92,7 @@ export function ReportScreen({ navigation, route }: JobTabProps<"Report">) {
       {latest && (
         <LatestReport key={latest.id} version={latest} timeZone={job.timeZone} onOpen={() => setViewing({})} />
       )}
-      <GapList log={log} />
+      <GapList log={log} title="Check before sending" />
       <ReportPhotos log={log} />
       <JobExportCard log={log} canDownload={canDownload} />
       <EarlierVersions versions={earlier} timeZone={job.timeZone} onOpen={({ id }) => setViewing({ id })} />

@@ -3,6 +3,7 @@ import { litresPerPint } from "@restoration/core/drying/unitSize";
 import { toCelsius, toSquareMetres } from "@restoration/core/drying/units";
 import { startJob } from "./jobBuilder";
 import { drawScene, pictureSize, scenes } from "./pictures";
+import { addReasons } from "./reasons";
 import { addWork } from "./work";
 import { addRooms } from "./rooms";
 
@@ -135,6 +136,7 @@ export async function fourDayJob(now = Date.now()) {
     });
   }
   addWork(job);
+  addReasons(job);
   const note = (time, text, more) => add("activity", { jobId, kind: "note", text, at: time, ...more });
   note(at(0, 15), "Job created", { kind: "created" });
   note(at(1, 11, 15), "The basement's north wall is not drying. The client agreed to cutting it out to 2 ft.");

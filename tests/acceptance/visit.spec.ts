@@ -151,20 +151,23 @@ test("each gap on the Report tab leads to its fix", async ({ server, owner, page
     .getByRole("button", { name: /^\w{3}, / })
     .first()
     .click();
-  await page.getByRole("radio", { name: "North wall" }).click();
-  await page.getByLabel("Moisture value").fill("22");
-  await button(page, "Save reading").click();
+  await button(page, "Enter readings").click();
+  await enterOnKeypad(page, 20, 50, 35, 10, 22, 21, 40, 5, 80);
+  await button(page, /^Done$/).click();
   await expect(button(page, "1 day with equipment running and no reading")).toBeVisible();
 
   for (let twice = 0; twice < 2; twice++) {
-    await button(page, "1 unit never removed").click();
+    await button(page, "1 dry chamber with equipment running").click();
+    await button(page, "Open Chambers").click();
     await expect(button(page, "Remove all")).toBeVisible();
     await backToReport();
   }
   await button(page, "No photos").click();
+  await button(page, "Open Photos").click();
   await expect(button(page, "Camera")).toBeVisible();
   await backToReport();
   await button(page, "No claim number").click();
+  await button(page, "Enter it").click();
   await expect(page.getByLabel("Claim number", { exact: true })).toBeInViewport();
   await page.getByLabel("Claim number").fill("CL-1");
   await button(page, /^Save/).click();

@@ -1,70 +1,85 @@
-// "Check before sending": what an insurer would query, each row leading to its fix.
-import { StackActions, useNavigation } from "@react-navigation/native";
-import { findGaps, type Gap } from "@restoration/core/drying/gaps";
+// What an insurer would query, each row leading to its fix or a reason, and the reasons given so far.
+import type { GapKind } from "@restoration/core/drying/gaps";
 import type { JobLog } from "@restoration/core/records/jobLog";
 import Check from "lucide-react-native/icons/check";
-import { useMemo, useState } from "react";
+import MessageSquareText from "lucide-react-native/icons/message-square-text";
+import { useState } from "react";
 import { AppText } from "@/components/shared/AppText";
 import { Card } from "@/components/shared/Card";
 import { ListRow } from "@/components/shared/ListRow";
 import { useJobAccess } from "@/hooks/useJobAccess";
-import { useNow } from "@/hooks/useNow";
-import type { JobTabRoutes } from "@/navigation/routes";
-import { describeGap } from "./describeGap";
+import { firstFew } from "./firstFew";
+import { gapIcons } from "./gapIcons";
 import { GapSheet } from "./GapSheet";
+import { ReasonSheet, type Explained } from "./ReasonSheet";
+import { useFix, type VisitUnderWay } from "./useFix";
+import { useGaps } from "./useGaps";
 
 interface Props {
   log: JobLog;
-  /** A visit reads a missed point itself, in place of the add form. */
-  onReadPoint?: (pointId: string) => void;
+  title?: string;
+  visit?: VisitUnderWay;
 }
 
-export function GapList({ log, onReadPoint }: Props) {
-  const navigation = useNavigation();
+export function GapList({ log, title, visit }: Props) {
   const { canEdit } = useJobAccess(log.job);
-  const now = useNow();
-  const gaps = useMemo(() => findGaps(log, now), [log, now]);
-  const [opened, setOpened] = useState<Gap>();
-  const jobId = log.job.id;
-  const openTab = (screen: keyof JobTabRoutes) =>
-    navigation.dispatch(StackActions.popTo("JobDetail", { jobId, screen }));
-
-  function fix(gap: Gap) {
-    if (gap.kind === "runningEquipment") openTab("Chambers");
-    else if (gap.kind === "noPhotos") openTab("Photos");
-    else if (gap.kind === "noClaimNumber") navigation.navigate("JobForm", { jobId, atClaim: true });
-    else setOpened(gap);
-  }
-
-  function read({ pointId, day }: { pointId?: string; day?: string }) {
-    setOpened(undefined);
-    if (pointId && onReadPoint) onReadPoint(pointId);
-    else navigation.navigate("ReadingForm", { jobId, pointId, day });
-  }
+  const gaps = useGaps(log);
+  const fix = useFix(log, visit);
+  const [openKind, setOpenKind] = useState<GapKind>();
+  const [explained, setExplained] = useState<Explained>();
+  const opened = gaps.find(({ kind }) => kind === openKind);
+  // A colleague may settle it meanwhile, and it must not open by itself if it comes back.
+  if (openKind && !opened) setOpenKind(undefined);
 
   return (
-    <Card title="Check before sending">
-      {gaps.length === 0 ? (
-        <ListRow
-          icon={Check}
-          tone="progress"
-          title="No gaps found"
-          detail="Every point is read and dry, and the equipment is out"
-        />
-      ) : (
-        <AppText variant="detail" color="textSecondary">
-          An insurer may ask about these. None of them stops the report.
-        </AppText>
+    <>
+      <Card title={title}>
+        {gaps.length === 0 ? (
+          <ListRow icon={Check} tone="progress" title="No gaps found" detail="Nothing is missing at this stage" />
+        ) : (
+          <AppText variant="detail" color="textSecondary">
+            An insurer may ask about these. Put each right, or give a reason. None of them stops the report.
+          </AppText>
+        )}
+        {gaps.map(({ kind, title, facts }) => (
+          <ListRow
+            key={kind}
+            tone="attention"
+            icon={gapIcons[kind]}
+            title={title}
+            detail={firstFew(facts.map(({ label }) => label))}
+            onPress={canEdit ? () => setOpenKind(kind) : undefined}
+          />
+        ))}
+      </Card>
+      {log.reasons.length > 0 && (
+        <Card title="Reasons given">
+          {[...log.reasons].reverse().map((reason) => (
+            <ListRow
+              key={reason.id}
+              icon={MessageSquareText}
+              title={reason.text}
+              detail={firstFew(reason.about.split("; "))}
+              onPress={canEdit ? () => setExplained({ reason }) : undefined}
+            />
+          ))}
+        </Card>
       )}
-      {gaps.map((gap) => (
-        <ListRow
-          key={gap.kind}
-          tone="attention"
-          {...describeGap(gap, log.job)}
-          onPress={canEdit ? () => fix(gap) : undefined}
-        />
-      ))}
-      {opened && <GapSheet log={log} gap={opened} onRead={read} onClose={() => setOpened(undefined)} />}
-    </Card>
+      {explained ? (
+        <ReasonSheet log={log} {...explained} onClose={() => setExplained(undefined)} />
+      ) : (
+        opened && (
+          <GapSheet
+            gap={opened}
+            onFix={(fact) => {
+              setOpenKind(undefined);
+              fix(fact.fix);
+            }}
+            onExplain={(facts) => setExplained({ gap: { ...opened, facts } })}
+            onClose={() => setOpenKind(undefined)}
+          />
+        )
+      )}
+    </>
   );
 }

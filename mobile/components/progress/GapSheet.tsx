@@ -1,44 +1,62 @@
-// The days or points behind a gap. Each leads to a reading.
-import { formatWeekday } from "@restoration/core/drying/calendar";
+// The facts behind a gap. Each leads to its fix, or takes a reason.
+import type { Fact, Fix } from "@restoration/core/drying/checks/check";
 import type { Gap } from "@restoration/core/drying/gaps";
-import type { JobLog } from "@restoration/core/records/jobLog";
 import { AppText } from "@/components/shared/AppText";
+import { Button } from "@/components/shared/Button";
 import { ListRow } from "@/components/shared/ListRow";
 import { Sheet } from "@/components/shared/Sheet";
-import { chamberNameIn } from "@/services/editContext";
-import { describeGap } from "./describeGap";
 
-/** A placement with a mistyped year leaves thousands. */
-const mostDaysListed = 60;
+const fixLabels: Record<Fix["to"], string> = {
+  reading: "Read it",
+  pastVisit: "Enter the readings",
+  air: "Enter the air",
+  point: "Edit the point",
+  map: "Open the map",
+  tearOut: "Log the tear-out",
+  work: "Add a photo",
+  form: "Have it signed",
+  chambers: "Open Chambers",
+  photos: "Open Photos",
+  claim: "Enter it",
+};
 
 interface Props {
-  log: JobLog;
   gap: Gap;
-  onRead: (what: { pointId?: string; day?: string }) => void;
+  onFix: (fact: Fact) => void;
+  onExplain: (facts: Fact[]) => void;
   onClose: () => void;
 }
 
-export function GapSheet({ log, gap, onRead, onClose }: Props) {
+export function GapSheet({ gap: { title, advice, facts }, onFix, onExplain, onClose }: Props) {
+  const isSeveral = facts.length > 1;
+  const label = isSeveral ? "Give one reason for all" : "Give a reason";
   return (
-    <Sheet title={describeGap(gap, log.job).title} onClose={onClose}>
+    <Sheet
+      {...{ title, onClose }}
+      footer={<Button variant="secondary" label={label} onPress={() => onExplain(facts)} />}
+    >
       <AppText variant="detail" color="textSecondary">
-        {"days" in gap
-          ? "Choose a day to enter the readings taken then. If nobody visited, say why in a note in Activity."
-          : "Choose a point to read it. If its material was torn out, tap the pencil on its chart in Readings."}
+        {advice}
       </AppText>
-      {"days" in gap &&
-        gap.days
-          .slice(-mostDaysListed)
-          .map((day) => <ListRow key={day} title={formatWeekday(day, log.job)} onPress={() => onRead({ day })} />)}
-      {"points" in gap &&
-        gap.points.map(({ id, name, chamberId }) => (
-          <ListRow
-            key={id}
-            title={name}
-            detail={chamberNameIn(log, chamberId)}
-            onPress={() => onRead({ pointId: id })}
-          />
-        ))}
+      {facts.map((fact) => (
+        <ListRow
+          key={fact.keys[0]}
+          title={fact.label}
+          detail={fixLabels[fact.fix.to]}
+          onPress={() => onFix(fact)}
+          trailing={
+            isSeveral && (
+              <Button
+                compact
+                variant="link"
+                label="Reason"
+                aria-label={`Reason for ${fact.label}`}
+                onPress={() => onExplain([fact])}
+              />
+            )
+          }
+        />
+      ))}
     </Sheet>
   );
 }

@@ -59,7 +59,11 @@ export function VisitSummary({ log, state, onGoTo }: Props) {
           />
         )}
       </Card>
-      <GapList log={log} onReadPoint={onGoTo} />
+      <GapList
+        log={log}
+        title="Check before leaving"
+        visit={{ id: visitId, isPast: state.past !== undefined, goTo: onGoTo }}
+      />
     </>
   );
 }

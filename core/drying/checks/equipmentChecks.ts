@@ -1,0 +1,85 @@
+import { equipmentName } from "../../records/equipment";
+import { countOf } from "../../records/labels";
+import { dayOf, formatShortDay } from "../calendar";
+import { countDry, isDryingDone } from "../dryStatus";
+import { datesRunning } from "../equipmentTime";
+import { sizeChamber } from "../sizing";
+import { isRunning } from "../unitHistory";
+import { dryButRunning } from "../warningSigns";
+import { oneFact, type Check } from "./check";
+
+const fix = { to: "chambers" } as const;
+const usualDryingDays = 5;
+
+/** From 1 up, so that a reason still covers a count that has fallen, and not one that has risen. */
+const upTo = (count: number, prefix: string) => Array.from({ length: count }, (_, index) => `${prefix} ${index + 1}`);
+
+export const equipmentChecks = {
+  dryButRunning: {
+    stage: "drying",
+    title: (count) => `${countOf(count, "dry chamber")} with equipment running`,
+    subject: "Equipment running with every point at its goal",
+    advice: "Days after the goal are seldom paid for. Take the equipment out, or say why it stays.",
+    find: ({ log, statuses, placements, today }) =>
+      dryButRunning(log, statuses, placements).map(({ chamber, running }) => ({
+        keys: running.map(({ id }) => `${id} ${today}`),
+        label: `${chamber.name} (${countOf(running.length, "unit")})`,
+        fix,
+      })),
+  },
+  runningEquipment: {
+    stage: "ending",
+    title: (count) => `${countOf(count, "unit")} never removed`,
+    subject: "Still on site",
+    advice: "Equipment days are counted until a unit is taken out.",
+    find: ({ placements }) =>
+      placements.filter(isRunning).map((placement) => ({ keys: [placement.id], label: equipmentName(placement), fix })),
+  },
+  ranPastGoal: {
+    stage: "ending",
+    title: (count) => `${countOf(count, "chamber")} with equipment days after the goal`,
+    subject: "Equipment days after the goal",
+    advice: "Correct the time if the equipment left sooner, or say why it stayed.",
+    find: ({ log: { job, chambers }, statuses, placements, now }) =>
+      chambers.flatMap(({ id, name }) => {
+        const own = statuses.filter(({ point }) => point.chamberId === id);
+        const count = countDry(own);
+        const [doneAt] = own
+          .flatMap(({ point, drySince }) => point.retiredAt ?? drySince?.takenAt ?? [])
+          .sort()
+          .reverse();
+        if (!doneAt || count.dry === 0 || !isDryingDone(count)) return [];
+        const dryDay = dayOf(doneAt, job.timeZone);
+        const here = placements.filter((placement) => placement.chamberId === id && !isRunning(placement));
+        const { length } = datesRunning(here, job.timeZone, now).filter((day) => day > dryDay);
+        const label = `${name} (${countOf(length, "day")} after ${formatShortDay(dryDay, job)})`;
+        return oneFact(length > 0, label, fix, upTo(Math.min(length, 60), id));
+      }),
+  },
+  excessEquipment: {
+    title: () => "More equipment than suggested",
+    subject: "More than the starting estimate",
+    advice:
+      "The report prints the estimate beside what was placed. Check the rooms' sizes, or say why more was needed.",
+    find: ({ log, company, placements }) =>
+      log.chambers.flatMap((chamber) => {
+        const sizing = sizeChamber(log, chamber, company);
+        if (!sizing) return [];
+        // While it runs, taking units out puts it right. Afterwards the report still shows the most that stood there.
+        const isLive = placements.some((placement) => placement.chamberId === chamber.id && isRunning(placement));
+        const { airMovers, dehumidifiers } = isLive ? sizing.excess : sizing.excessAtMost;
+        return Object.entries({ "air mover": airMovers, dehumidifier: dehumidifiers }).flatMap(([type, count]) =>
+          oneFact(count > 0, `${chamber.name} (by ${countOf(count, type)})`, fix, upTo(count, `${chamber.id} ${type}`)),
+        );
+      }),
+  },
+  longDrying: {
+    title: () => `Drying for more than ${usualDryingDays} days`,
+    subject: "Length of drying",
+    advice: "Say what makes this one slow. You are asked again after each further week.",
+    find({ runningDays: { length } }) {
+      const weeks = Math.min(Math.max(0, Math.ceil((length - usualDryingDays) / 7)), 60);
+      return oneFact(weeks > 0, `Equipment on site on ${length} days`, fix, upTo(weeks, "week"));
+    },
+  },
+} satisfies Record<string, Check>;

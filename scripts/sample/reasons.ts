@@ -1,0 +1,11 @@
+// The reason that the sample job's crew gave on site.
+export function addReasons({ jobId, changes, add, at }) {
+  const slab = changes.find(({ entity, fields }) => entity === "readingPoint" && fields.material === "Concrete");
+  add("reason", {
+    jobId,
+    facts: [`noDryStandard ${slab.id}`],
+    about: `No dry standard: ${slab.fields.name}`,
+    text: "The whole slab was wet, so there was no dry concrete to compare with.",
+    givenAt: at(0, 16, 20),
+  });
+}
