@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
 import { signUpOwner } from "@restoration/server/testing/accounts";
 import { unzipSync } from "fflate";
-import { seedJob } from "../support/sampleJob";
+import { sampleJpeg, seedJob } from "../support/sampleJob";
 import { callOrThrow, changeOf, seedChanges } from "../support/seedRecords";
 import { tap } from "./support/accountSteps";
 import { goOffline, openJob, signIn } from "./support/device";
@@ -23,6 +23,7 @@ test("a tear-out is logged offline from its point, added up and exported", async
   const room = changeOf("room", { chamberId: chamberIds[0], name: "Pantry", ...size });
   await seedChanges(server, owner, [room, changeOf("readingPoint", { roomId: room.id }, pointIds[0])]);
   await callOrThrow(server, `POST /jobs/${jobId}/unlock`, { as: owner, body: { source: "free" } });
+  await page.context().grantPermissions(["camera"]);
   await signIn(page, owner);
 
   await tap(page, "Settings");
@@ -63,6 +64,9 @@ test("a tear-out is logged offline from its point, added up and exported", async
   await choose(page, "Move contents");
   await page.getByRole("textbox", { name: "Quantity" }).fill("2");
   await choose(page, "After hours");
+  const [chooser] = await Promise.all([page.waitForEvent("filechooser"), tap(page, "Camera")]);
+  await chooser.setFiles({ name: "sample.jpg", mimeType: "image/jpeg", buffer: await sampleJpeg(9) });
+  await expect(page.getByRole("img", { name: "1 photo chosen" })).toBeVisible();
   await tap(page, "Save work");
   await press(page, /^Move contents/);
   await page.getByRole("textbox", { name: "Quantity" }).fill("1,5");
