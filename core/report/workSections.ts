@@ -11,9 +11,9 @@ import { noFigure, sectionHeading, subline, table, type Column } from "./parts";
 import type { ReportData } from "./reportData";
 
 const evidenceColumns: Column[] = [
-  { head: "Rooms", width: 17 },
-  { head: "Points", width: 9 },
-  { head: "Photos", width: 9 },
+  { head: "Rooms", width: 22 },
+  { head: "Points", width: 8 },
+  { head: "Photos", width: 8 },
 ];
 const quantityColumn: Column = { head: "Quantity", width: 12 };
 
@@ -56,7 +56,7 @@ export function quantitiesSection({ log, company, generatedAt }: ReportData) {
       ...evidenceCells(row),
     ]),
   }));
-  const columns = [{ head: "Item" }, quantityColumn, { head: "Dates", width: 16 }, ...evidenceColumns];
+  const columns = [{ head: "Item" }, quantityColumn, { head: "Dates", width: 14 }, ...evidenceColumns];
   const key =
     byGroup.has("Equipment") &&
     markup`<p class="key">${dayRuleSentences[log.job.equipmentDayRule]}
