@@ -153,7 +153,7 @@ export const waitEndpoint = defineEndpoint({
   path: "/sync/wait",
   summary: "Answers as soon as a sync from the cursor would bring something new, or when the time is up",
   caller: "member",
-  body: z.object({ cursor, seconds: z.int().min(0).max(longestWaitSeconds).default(longestWaitSeconds) }),
+  body: z.object({ cursor, deviceId: recordId.optional().describe("Its own syncs are no news to it"), seconds: z.int().min(0).max(longestWaitSeconds).default(longestWaitSeconds) }),
   reply: z.object({ changed: z.boolean() }),
 });
 

@@ -4,4 +4,6 @@ export const diskPragmas = [
   "pragma synchronous = full",
   "pragma busy_timeout = 10000",
   "pragma cache_size = -4000",
+  // Or each statement of a page writes a journal of its own to a temporary file.
+  "pragma temp_store = memory",
 ];

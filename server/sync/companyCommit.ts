@@ -58,11 +58,12 @@ function inTransaction<Result>(db: Database, companyId: string, work: (tx: Datab
   return db instanceof PgTransaction ? transact() : writers.run(companyId, transact);
 }
 
-/** `db` may itself be a transaction. */
+/** `db` may itself be a transaction. Every waiting device but `deviceId` hears of what is written. */
 export async function inCompanyCommit<Result>(
   db: Database,
   companyId: string,
   work: (commit: SyncCommit) => Promise<Result>,
+  deviceId?: string,
 ): Promise<Result> {
   let head: number | undefined;
   const result = await inTransaction(db, companyId, async (tx) => {
@@ -104,7 +105,7 @@ export async function inCompanyCommit<Result>(
   });
   if (head === undefined) return result;
   // After the commit: inside it, a notice holds one lock for all companies while the log is flushed.
-  const notifying = notifyDevices(db, companyId, head);
+  const notifying = notifyDevices(db, companyId, { head, deviceId });
   if (db instanceof PgTransaction) await notifying;
   else void Promise.allSettled([notifying]);
   return result;

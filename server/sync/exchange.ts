@@ -42,7 +42,7 @@ function pushAndPull(
       entitlement,
       ...(await takeChanges(context, commit, request, changes, { author, entitlement, ...terms })),
     };
-  });
+  }, request.deviceId);
 }
 
 export async function exchange(context: ServerContext, caller: CompanyMember, request: SyncRequest) {
@@ -52,8 +52,8 @@ export async function exchange(context: ServerContext, caller: CompanyMember, re
   if (sentCount > limits.syncChanges) throw tooManyChanges();
 
   const given = parseCursor(request.cursor);
-  await recheckCompany(context, companyId);
-  const restored = !(await isKnownCursor(context.db, companyId, given));
+  const [isKnown] = await Promise.all([isKnownCursor(context.db, companyId, given), recheckCompany(context, companyId)]);
+  const restored = !isKnown;
   const position = restored ? 0 : given.position;
   const isApp = request.deviceId !== undefined;
   // The app first hands back what was lost, so that its changes are judged against the records they were made on.

@@ -5,20 +5,17 @@ import type { Database } from "../database/openDatabase";
 
 const channel = "company_changed";
 
-/** Inside a transaction, it is sent on commit. With no `head`, the news is not in the records: it is for every device. */
-export const notifyDevices = (db: Database, companyId: string, head?: number) =>
-  db.execute(sql`select pg_notify(${channel}, ${`${companyId} ${head ?? Infinity}`})`);
+export interface Notice {
+  companyId: string;
+  /** Without one, the news is not in the records, and is for every device. */
+  head?: number;
+  /** The device whose sync it was. */
+  deviceId?: string;
+}
 
-export const listenForNotices = (
-  context: ServerContext,
-  onNotice: (companyId: string, head: number) => void,
-  onLost: () => void,
-) =>
-  context.listen(
-    channel,
-    (payload) => {
-      const [companyId = "", head] = payload.split(" ");
-      onNotice(companyId, Number(head));
-    },
-    onLost,
-  );
+/** Inside a transaction, it is sent on commit. */
+export const notifyDevices = (db: Database, companyId: string, about?: Omit<Notice, "companyId">) =>
+  db.execute(sql`select pg_notify(${channel}, ${JSON.stringify({ companyId, ...about })})`);
+
+export const listenForNotices = (context: ServerContext, onNotice: (notice: Notice) => void, onLost: () => void) =>
+  context.listen(channel, (payload) => onNotice(JSON.parse(payload) as Notice), onLost);

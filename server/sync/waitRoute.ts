@@ -1,34 +1,49 @@
 // Holds a device's request until its company changes: a plain reply, late, which any proxy and any `fetch` can carry.
 import { AppError } from "@restoration/core/protocol/errors";
-import { waitEndpoint } from "@restoration/core/protocol/sync";
+import { longestWaitSeconds, waitEndpoint } from "@restoration/core/protocol/sync";
 import type { FastifyInstance } from "fastify";
 import { identify } from "../accounts/identify";
 import { addRoute } from "../http/addRoute";
+import { createTurns } from "../http/turns";
 import { formatCursor, parseCursor, readHead } from "./cursor";
-import { listenForNotices } from "./notices";
+import { listenForNotices, type Notice } from "./notices";
 
 /** In one process. A device that is turned away polls. */
 export const mostWaiting = { ofCompany: 500, inAll: 10_000 };
 
+/** One save brings a sync from each colleague. Past this many a second, news waits its turn, and saves do not. */
+const toldPerSecond = { each: 25, all: 50 };
+
 interface Waiter {
   head: number;
-  end: (changed: boolean) => void;
+  deviceId?: string;
+  hear: () => void;
+  end: () => void;
+}
+
+function awaitable<Value>(value: Value) {
+  let settle!: () => void;
+  const promise = new Promise<Value>((resolve) => (settle = () => resolve(value)));
+  return [promise, settle] as const;
 }
 
 export function addWaitRoute(app: FastifyInstance) {
   const { context } = app;
   const waiting = new Map<string, Set<Waiter>>();
+  const telling = createTurns({ ...toldPerSecond, longestWaitMs: longestWaitSeconds * 1000 });
   let count = 0;
   let isClosing = false;
   let listening: ReturnType<typeof listenForNotices> | undefined;
 
-  function onNotice(companyId: string, head: number) {
-    for (const waiter of waiting.get(companyId) ?? []) if (head > waiter.head) waiter.end(true);
+  function onNotice({ companyId, head = Infinity, deviceId }: Notice) {
+    for (const waiter of waiting.get(companyId) ?? []) {
+      if (head > waiter.head && !(deviceId && deviceId === waiter.deviceId)) waiter.hear();
+    }
   }
 
   /** Each device asks again, which finds whatever it missed. */
   function endAll() {
-    for (const waiters of waiting.values()) for (const { end } of waiters) end(false);
+    for (const waiters of waiting.values()) for (const { end } of waiters) end();
   }
 
   function onLost() {
@@ -67,19 +82,19 @@ export function addWaitRoute(app: FastifyInstance) {
   addRoute(
     app,
     waitEndpoint,
-    async ({ caller: { companyId }, body: { cursor, seconds }, request, reply }) => {
-      let end!: Waiter["end"];
-      const news = new Promise<boolean>((resolve) => (end = resolve));
-      const leave = enter(companyId, { head: parseCursor(cursor).head, end });
-      const timer = setTimeout(end, seconds * 1000, false);
-      reply.raw.once("close", () => end(false));
+    async ({ caller: { companyId }, body: { cursor, deviceId, seconds }, request, reply }) => {
+      const [[news, hear], [over, end]] = [awaitable(true), awaitable(false)];
+      const leave = enter(companyId, { head: parseCursor(cursor).head, deviceId, hear, end });
+      const timer = setTimeout(end, seconds * 1000);
+      reply.raw.once("close", end);
       // A commit ends the waits of a whole company at once, and they must not take every connection.
       const inTurn = <Result>(read: () => Promise<Result>) => app.shares.lookups.run(companyId, read);
       try {
         // Listening first, so that no commit falls between the look and the wait.
         await listen();
-        if (formatCursor(await inTurn(() => readHead(context.db, companyId))) !== cursor) return { changed: true };
-        if (!(await news)) return { changed: false };
+        if (formatCursor(await inTurn(() => readHead(context.db, companyId))) !== cursor) hear();
+        if (!(await Promise.race([news, over]))) return { changed: false };
+        await Promise.race([telling.begin(companyId).then((endTurn) => setTimeout(endTurn, 1000).unref()), over]);
         const { membership } = await inTurn(() => identify(context, request.headers.authorization, companyId));
         if (!membership) throw new AppError("no_company");
         return { changed: true };

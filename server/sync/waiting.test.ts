@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { sql } from "drizzle-orm";
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from "vitest";
 import { grant } from "../billing/grants";
@@ -12,10 +13,10 @@ beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
 
 /** Resolves once the server has looked at the cursor, so that only a notice can end the wait. */
-async function startWaiting(as) {
+async function startWaiting(as, more = {}) {
   const { cursor, rows } = await sync(server, as);
   const run = vi.spyOn(server.app.shares.lookups, "run");
-  const answer = server.call("POST /sync/wait", { as, body: { cursor } });
+  const answer = server.call("POST /sync/wait", { as, body: { cursor, ...more } });
   await vi.waitUntil(() => run.mock.settledResults[1]?.type === "fulfilled", 30_000);
   run.mockRestore();
   return { cursor, rows, answer: answer.then(({ body }) => body) };
@@ -30,6 +31,13 @@ test("a wait ends when its own company changes, and at once if it already has", 
 
   await sync(server, owner, siteChanges().all);
   expect([await answer, await wait(0)]).toEqual([{ changed: true }, { changed: true }]);
+});
+
+test("a device's own sync is no news to it", async () => {
+  const [owner, deviceId] = [await signUpOwner(server), randomUUID()];
+  const { answer } = await startWaiting(owner, { deviceId, seconds: 2 });
+  await sync(server, owner, siteChanges().all, { deviceId });
+  expect(await answer).toEqual({ changed: false });
 });
 
 test("a grant is news, although it changes no record", async () => {

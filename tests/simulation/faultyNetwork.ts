@@ -89,10 +89,9 @@ export function createFaultyFetch({ time, tally, isHealed, transcript }, dice) {
 
   /** The real server cannot hold a request in virtual time, so it is asked late and answers at once. */
   async function waitForChanges(url, init) {
-    const { cursor } = JSON.parse(init.body);
     await time.sleep(dice.below(50_000));
     init.signal.throwIfAborted();
-    return withFault(url, { ...init, body: JSON.stringify({ cursor, seconds: 0 }) });
+    return withFault(url, { ...init, body: JSON.stringify({ ...JSON.parse(init.body), seconds: 0 }) });
   }
 
   return (url, init) => (url.endsWith("/sync/wait") ? waitForChanges(url, init) : withFault(url, init));

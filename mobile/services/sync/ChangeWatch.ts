@@ -10,9 +10,14 @@ const longEnoughMs = 25_000;
 /** However busy the company is, at most this many waits begin in this time. */
 const pace = { waits: 8, withinMs: 2_000 };
 
+export interface WaitFrom {
+  cursor: string;
+  deviceId: string;
+}
+
 interface Dependencies extends Pick<ServiceBase, "api" | "clock" | "random" | "reportError"> {
   /** Waits for any run under way. Gives nothing unless the last one left the phone up to date. */
-  cursorAtRest(): Promise<string | undefined>;
+  atRest(): Promise<WaitFrom | undefined>;
   onChanged(): void;
   /** The phone will hear nothing for a while. */
   onDeaf(): void;
@@ -47,15 +52,15 @@ export class ChangeWatch {
     const { deps } = this;
     let behind: string | undefined;
     for (;;) {
-      const cursor = await deps.cursorAtRest();
+      const from = await deps.atRest();
       if (signal.aborted) return;
-      // If the cursor has moved, the news may have been this phone's own save. The next wait tells.
-      if (cursor === undefined || cursor === behind) {
+      // If the cursor has moved, a sync may have brought the news already. The next wait tells.
+      if (!from || from.cursor === behind) {
         this.watching = undefined;
-        return cursor === undefined ? undefined : deps.onChanged();
+        return from && deps.onChanged();
       }
       await this.keepPace(signal);
-      behind = (await this.hasChanged(cursor, signal)) ? cursor : undefined;
+      behind = (await this.hasChanged(from, signal)) ? from.cursor : undefined;
     }
   }
 
@@ -66,11 +71,11 @@ export class ChangeWatch {
     this.startTimes.push(clock.now());
   }
 
-  private async hasChanged(cursor: string, signal: AbortSignal) {
+  private async hasChanged(body: WaitFrom, signal: AbortSignal) {
     const { api, clock, random } = this.deps;
     const start = clock.now();
     try {
-      const { changed } = await api.call(waitEndpoint, { body: { cursor } }, { signal, deadlineMs });
+      const { changed } = await api.call(waitEndpoint, { body }, { signal, deadlineMs });
       this.failures = 0;
       return changed;
     } catch (error) {

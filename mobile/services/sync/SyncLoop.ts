@@ -3,7 +3,7 @@ import { AppError } from "@restoration/core/protocol/errors";
 import pLimit from "p-limit";
 import { backoffDelay } from "../backoff";
 import type { ServiceBase } from "../ports";
-import { ChangeWatch } from "./ChangeWatch";
+import { ChangeWatch, type WaitFrom } from "./ChangeWatch";
 
 const pollIntervalMs = { deaf: 30_000, hearing: 5 * 60_000 };
 
@@ -14,17 +14,17 @@ export class SyncLoop {
   private readonly inTurn = pLimit(1);
   private waiting: Promise<void> | undefined;
   private cancelTimer: (() => void) | undefined;
-  private cursor: string | undefined;
+  private waitFrom: WaitFrom | undefined;
   private readonly watch: ChangeWatch;
 
   constructor(
     private readonly base: Pick<ServiceBase, "api" | "clock" | "random" | "reportError">,
-    /** Gives the cursor to wait from, unless the server cannot be waited on. */
-    private readonly run: (signal: AbortSignal) => Promise<string | undefined>,
+    /** Gives nothing if the server cannot be waited on. */
+    private readonly run: (signal: AbortSignal) => Promise<WaitFrom | undefined>,
   ) {
     this.watch = new ChangeWatch({
       ...base,
-      cursorAtRest: () => this.inTurn(() => this.cursor),
+      atRest: () => this.inTurn(() => this.waitFrom),
       onChanged: () => this.wake(),
       onDeaf: () => this.failures === 0 && this.wakeAfter(pollIntervalMs.deaf),
     });
@@ -73,12 +73,12 @@ export class SyncLoop {
 
   private async attempt(signal: AbortSignal) {
     const { random, reportError } = this.base;
-    this.waiting = this.cursor = undefined;
+    this.waiting = this.waitFrom = undefined;
     this.cancelTimer?.();
     let askedWaitMs = 0;
     try {
       if (signal.aborted) throw new AppError("offline");
-      this.cursor = await this.run(signal);
+      this.waitFrom = await this.run(signal);
       this.failures = 0;
       this.watch.resume();
     } catch (error) {
@@ -87,7 +87,7 @@ export class SyncLoop {
       else reportError(error);
       throw error;
     } finally {
-      const pollMs = pollIntervalMs[this.cursor && this.watch.isHearing ? "hearing" : "deaf"];
+      const pollMs = pollIntervalMs[this.waitFrom && this.watch.isHearing ? "hearing" : "deaf"];
       this.wakeAfter(this.failures === 0 ? pollMs : askedWaitMs + backoffDelay(this.failures - 1, random));
     }
   }

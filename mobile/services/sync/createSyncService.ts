@@ -50,7 +50,7 @@ export function createSyncService(deps: ServiceBase & { records: SyncedRecordSto
   async function run(signal: AbortSignal) {
     state.setState({ isRunning: true });
     try {
-      const { cursor, serverVersion } = await new SyncRun({
+      const { cursor, deviceId, serverVersion } = await new SyncRun({
         ...deps,
         size,
         signal,
@@ -63,7 +63,7 @@ export function createSyncService(deps: ServiceBase & { records: SyncedRecordSto
         },
       }).toEnd();
       // Version 1 has no call to wait on.
-      return cursor && serverVersion > 1 ? cursor : undefined;
+      return cursor && serverVersion > 1 ? { cursor, deviceId } : undefined;
     } catch (error) {
       size.shrink();
       state.setState({

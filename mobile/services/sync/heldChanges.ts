@@ -20,6 +20,7 @@ export async function withVersionsNeeded(
   changes: (QueuedChange & { sequence: number })[],
   sentUpTo: number,
 ): Promise<Batch["changes"]> {
+  if (changes.length === 0) return [];
   const { recordId, sequence } = queuedChanges;
   const ids = changes.flatMap(recordsNamed);
   const ahead = await readQueue(db, and(isPending, or(isHeld, lte(sequence, sentUpTo)), isAmong(recordId, ids)));

@@ -21,12 +21,12 @@ test("in front, a colleague's readings arrive with no timer", async () => {
 });
 
 /** How often a phone in front syncs and waits, when each wait goes as `answer` says. */
-async function requestsIn(seconds, answer, cursorOf = (_syncs) => "1.1.tag") {
+async function requestsIn(seconds, answer, waitFrom = (_syncs) => ({ cursor: "1.1.tag" })) {
   const time = new VirtualTime(0);
   const made = { syncs: 0, waits: 0 };
   const api = { call: () => (made.waits++, answer(time)) };
   const loop = new SyncLoop({ api, clock: time, random: () => 1, reportError: expect.fail }, async () =>
-    cursorOf(made.syncs++),
+    waitFrom(made.syncs++),
   );
   loop.start();
   loop.setInFront(true);
@@ -53,7 +53,7 @@ test("a phone that cannot wait polls every 30 s, and tries ever more rarely", as
 });
 
 test("endless news is fetched four times a second at most", async () => {
-  const { syncs } = await requestsIn(9, () => nextTurn({ changed: true }), String);
+  const { syncs } = await requestsIn(9, () => nextTurn({ changed: true }), (cursor) => ({ cursor }));
   expect(syncs).toBeGreaterThan(8);
   expect(syncs).toBeLessThanOrEqual(41);
 });
