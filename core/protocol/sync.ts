@@ -102,6 +102,8 @@ export const mostWholeJobs = 500;
 export const backlogSchema = z
   .object({
     upTo: z.int().min(0),
+    /** About how many rows have come ahead of the cursor. */
+    sentAhead: z.int().min(0),
     wholeJobIds: z.array(recordId).max(mostWholeJobs),
     partJob: z.object({ id: recordId, after: z.int().min(0) }).optional(),
   })

@@ -78,7 +78,7 @@ export async function exchange(context: ServerContext, caller: CompanyMember, re
     cursor: formatCursor(cursor),
     hasMore: cursor.position < cursor.head,
     backlog,
-    progress: cursor.head === 0 ? 1 : cursor.position / cursor.head,
+    progress: cursor.head === 0 ? 1 : Math.min(1, Math.max(cursor.position, backlog?.sentAhead ?? 0) / cursor.head),
     restored,
     serverTime: toInstant(now),
   };

@@ -42,7 +42,7 @@ export async function readBacklog(
 ): Promise<BacklogPage | undefined> {
   if (!firstJobIds) return undefined;
   const held = given && position < given.upTo && given.upTo <= head ? given : undefined;
-  const backlog = held ?? { upTo: (await readHead(db, companyId)).head, wholeJobIds: [] };
+  const backlog = held ?? { upTo: (await readHead(db, companyId)).head, sentAhead: 0, wholeJobIds: [] };
   const { upTo, wholeJobIds, partJob } = backlog;
   if (!held && upTo - position <= size) return undefined;
   const newerThan = held ? head : upTo;
@@ -57,7 +57,8 @@ export async function readBacklog(
   const { text, fullAt } = await readJobsPage(db, companyId, jobs, { size, upTo });
   const [place, after] = fullAt ?? [ids.length, 0];
   const id = ids[place];
-  const left = { upTo, wholeJobIds: [...wholeJobIds, ...ids.slice(0, place)], ...(id && { partJob: { id, after } }) };
+  const sentAhead = backlog.sentAhead + (fullAt ? size : 0);
+  const left = { upTo, sentAhead, wholeJobIds: [...wholeJobIds, ...ids.slice(0, place)], ...(id && { partJob: { id, after } }) };
   return { text, newerThan, position, backlog: left };
 }
 

@@ -154,11 +154,23 @@ test("a first sync shows its progress, and the app works meanwhile", async ({ se
   await signIn(page, owner);
 
   await expect(page.getByText(/Receiving your company's records: [1-9]\d? %/)).toBeVisible();
+  await expect(page.getByText("Still arriving", { exact: true })).toBeVisible();
   await reviewScreen(page, "sync-first");
   await openJob(page, "Sample Client");
+  const banner = page.getByText("This job is still arriving");
+  await expect(banner).toBeVisible();
+  await reviewScreen(page, "sync-first-job");
   await expect(syncIcons(page, "receiving")).toBeVisible();
   release();
   await expect(syncIcons(page, "up to date")).toBeVisible();
+  await expect(banner).toBeHidden();
+});
+
+test("a colleague's change shows with no tap and no poll", async ({ server, owner, page }) => {
+  const { jobId } = await seedJob(server, owner, oneEmptyPoint);
+  await Promise.all([page.waitForRequest("**/sync/wait"), signIn(page, owner)]);
+  await seedChanges(server, owner, [changeOf("job", { clientName: "Renamed Client" }, jobId)]);
+  await expect(page.getByText("Renamed Client")).toBeVisible();
 });
 
 test("a second tab is told to close the first, and then works", async ({ owner, page }) => {
