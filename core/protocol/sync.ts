@@ -54,6 +54,7 @@ export type Change = z.infer<typeof changeSchema>;
 export const versionedEntity = (entity: string, needs: number) => (needs > 1 ? `${entity}@${needs}` : entity);
 
 export function parseVersionedEntity(text: string) {
+  if (!text.includes("@")) return { entity: text, needs: 1 };
   const [, entity = text, needs = 1] = /^(\w+)@(\d{1,6})$/.exec(text) ?? [];
   return { entity, needs: Number(needs) };
 }
@@ -155,7 +156,11 @@ export const waitEndpoint = defineEndpoint({
   path: "/sync/wait",
   summary: "Answers as soon as a sync from the cursor would bring something new, or when the time is up",
   caller: "member",
-  body: z.object({ cursor, deviceId: recordId.optional().describe("Its own syncs are no news to it"), seconds: z.int().min(0).max(longestWaitSeconds).default(longestWaitSeconds) }),
+  body: z.object({
+    cursor,
+    deviceId: recordId.optional().describe("Its own syncs are no news to it"),
+    seconds: z.int().min(0).max(longestWaitSeconds).default(longestWaitSeconds),
+  }),
   reply: z.object({ changed: z.boolean() }),
 });
 

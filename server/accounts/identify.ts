@@ -2,9 +2,34 @@
 import { AppError } from "@restoration/core/protocol/errors";
 import { and, eq, lte, sql } from "drizzle-orm";
 import type { ServerContext } from "../context";
+import type { Database } from "../database/openDatabase";
 import type { SignedInUser } from "../http/caller";
 import { memberships, signIns, users } from "./tables";
 import { readToken } from "./tokens";
+
+/** With no name, so that it also passes through a connection pooler. */
+const userQuery = (db: Database) =>
+  db
+    .select({
+      userId: users.id,
+      email: users.email,
+      emailProven: users.emailProven,
+      membership: { companyId: memberships.companyId, role: memberships.role },
+    })
+    .from(users)
+    .leftJoin(memberships, eq(memberships.userId, users.id))
+    .leftJoin(signIns, eq(signIns.id, sql.placeholder("signInId")))
+    .where(
+      and(
+        eq(users.id, sql.placeholder("userId")),
+        lte(users.epoch, sql.placeholder("epoch")),
+        sql`${signIns.ended} is not true`,
+      ),
+    )
+    .prepare("");
+
+// Every request makes this query, and building it costs more than running it.
+const userQueries = new WeakMap<Database, ReturnType<typeof userQuery>>();
 
 /** A call meant for one company counts as a non-member's in any other. */
 export async function identify(
@@ -16,17 +41,9 @@ export async function identify(
   const claims = token && (await readToken(context, "access", token));
   if (!claims) throw new AppError("unauthorized");
 
-  const [user] = await context.db
-    .select({
-      userId: users.id,
-      email: users.email,
-      emailProven: users.emailProven,
-      membership: { companyId: memberships.companyId, role: memberships.role },
-    })
-    .from(users)
-    .leftJoin(memberships, eq(memberships.userId, users.id))
-    .leftJoin(signIns, eq(signIns.id, claims.signInId))
-    .where(and(eq(users.id, claims.userId), lte(users.epoch, claims.epoch), sql`${signIns.ended} is not true`));
+  const query = userQueries.get(context.db) ?? userQuery(context.db);
+  userQueries.set(context.db, query);
+  const [user] = await query.execute({ ...claims });
   if (!user) throw new AppError("unauthorized");
   return meantForCompany && meantForCompany !== user.membership?.companyId ? { ...user, membership: null } : user;
 }

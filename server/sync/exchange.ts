@@ -36,13 +36,18 @@ function pushAndPull(
   terms: { position: number; after: number; now: number },
 ) {
   const changes = readChanges(request, author.userId, terms.now);
-  return inCompanyCommit(context.db, author.companyId, async (commit) => {
-    const entitlement = await readEntitlement(context, commit.tx, author.companyId);
-    return {
-      entitlement,
-      ...(await takeChanges(context, commit, request, changes, { author, entitlement, ...terms })),
-    };
-  }, request.deviceId);
+  return inCompanyCommit(
+    context.db,
+    author.companyId,
+    async (commit) => {
+      const entitlement = await readEntitlement(context, commit.tx, author.companyId);
+      return {
+        entitlement,
+        ...(await takeChanges(context, commit, request, changes, { author, entitlement, ...terms })),
+      };
+    },
+    request.deviceId,
+  );
 }
 
 export async function exchange(context: ServerContext, caller: CompanyMember, request: SyncRequest) {
@@ -52,7 +57,10 @@ export async function exchange(context: ServerContext, caller: CompanyMember, re
   if (sentCount > limits.syncChanges) throw tooManyChanges();
 
   const given = parseCursor(request.cursor);
-  const [isKnown] = await Promise.all([isKnownCursor(context.db, companyId, given), recheckCompany(context, companyId)]);
+  const [isKnown] = await Promise.all([
+    isKnownCursor(context.db, companyId, given),
+    recheckCompany(context, companyId),
+  ]);
   const restored = !isKnown;
   const position = restored ? 0 : given.position;
   const isApp = request.deviceId !== undefined;

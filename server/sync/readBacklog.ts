@@ -58,7 +58,12 @@ export async function readBacklog(
   const [place, after] = fullAt ?? [ids.length, 0];
   const id = ids[place];
   const sentAhead = backlog.sentAhead + (fullAt ? size : 0);
-  const left = { upTo, sentAhead, wholeJobIds: [...wholeJobIds, ...ids.slice(0, place)], ...(id && { partJob: { id, after } }) };
+  const left = {
+    upTo,
+    sentAhead,
+    wholeJobIds: [...wholeJobIds, ...ids.slice(0, place)],
+    ...(id && { partJob: { id, after } }),
+  };
   return { text, newerThan, position, backlog: left };
 }
 

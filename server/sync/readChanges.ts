@@ -62,7 +62,7 @@ export function readChanges({ changes, deviceNow, deviceId }: SyncRequest, userI
     if (needs > schemaVersion) {
       return { changeId, refusal: new Refusal("server_outdated", `It needs a server of schema version ${needs}`) };
     }
-    const edit = parseEdit({ ...parsed.data, entity }, quickEditSchemaOf);
+    const edit = parseEdit({ entity, id: parsed.data.id, fields: parsed.data.fields }, quickEditSchemaOf);
     if (edit instanceof Refusal) return { changeId, refusal: edit };
     // A client may queue its upload state like any edit. There is nothing to store, and nothing to put right either.
     const isUploadState = edit.entity === "photo" && "uploadState" in parsed.data.fields;

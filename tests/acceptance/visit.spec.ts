@@ -93,11 +93,11 @@ test("a killed app resumes its visit where it was, with no network", async ({ se
 test("digits meant for a point that a colleague deletes reach no other point", async ({ server, owner, page }) => {
   const { pointIds, chamberIds } = await startVisit({ server, owner, page });
   const added = changeOf("readingPoint", { chamberId: chamberIds[0], name: "Stair tread", dryGoal: 12 });
+  await cutApi(page);
   await seedChanges(server, owner, [
     changeOf("readingPoint", { deletedAt: new Date().toISOString() }, pointIds[0]),
     added,
   ]);
-  await cutApi(page);
   await enterOnKeypad(page, 20, 50, 35, 10);
   await page.keyboard.type("2");
   await restoreApi(page);

@@ -51,7 +51,10 @@ function brokeRule({ transcript }, save) {
   );
 }
 
-/** The server had a colleague's work on the record or under it, newer than the deleting phone's last sync. */
+/**
+ * The server had a colleague's work on the record or under it: newer than the deleting phone's last sync, yet to reach
+ * it, or of a kind that its app cannot show.
+ */
 const metUnseenWork = (history, deletion, { at }) =>
   history.saves.some(
     (save) =>
@@ -59,6 +62,8 @@ const metUnseenWork = (history, deletion, { at }) =>
       history.transcript.verdictsOn(save).some((it) => it.outcome === "applied" && it.at <= at) &&
       history.lineageOf(save.id).includes(deletion.id) &&
       (history.restoredAt.length > 0 ||
+        !deletion.held.has(save.id) ||
+        deletion.unreadableIds.includes(save.id) ||
         history.transcript.verdictsOn(save)[0].at >= (deletion.clock?.serverTime ?? 0) - clockSlackMs),
   );
 

@@ -1,7 +1,7 @@
 // Writes down each change that a phone commits to its queue, with the true time and what its user had seen.
 import assert from "node:assert/strict";
 import { changedFields } from "@restoration/core/records/changedFields";
-import { withTrueNames } from "./olderAppPart";
+import { unknownIn, withTrueNames } from "./olderAppPart";
 import { byId } from "./visibleRecords";
 
 /** Sync treats a clock within half a minute as right. */
@@ -31,7 +31,10 @@ export function createJournal({ saves, time }, phone) {
       save.isSetAside = change.code !== null;
       save.tellsOf = change.automatic ? untold.splice(0) : [];
       if (!change.automatic && !save.isSetAside) untold.push(save);
-      if (change.fields.deletedAt) save.held = byId(withTrueNames(phone.held()));
+      if (change.fields.deletedAt) {
+        save.held = byId(withTrueNames(phone.held()));
+        save.unreadableIds = unknownIn(phone, change.jobId);
+      }
       saves.push(save);
     }
   }

@@ -48,13 +48,14 @@ const rowsPerStatement = 200;
 
 async function upsert(db: Queries, rows: readonly SyncedRecord[], copyOfNew: string | null, copyOfHeld: SQLWrapper) {
   for (let from = 0; from < rows.length; from += rowsPerStatement) {
-    const columns = rows
+    // The other columns are the key, because SQLite would parse the whole row again to take them from beside it.
+    const entries = rows
       .slice(from, from + rowsPerStatement)
-      .map((row) => [row.id, row.entity, jobIdOf(row), Number(Boolean(row.deletedAt)), row]);
+      .map((row) => [JSON.stringify([row.id, row.entity, jobIdOf(row), Number(Boolean(row.deletedAt))]), row]);
     await db.run(sql`
     insert into ${localRecords} (id, entity, job_id, deleted, data, server_copy)
-    select value ->> 0, value ->> 1, value ->> 2, value ->> 3, value -> 4, ${copyOfNew}
-    from json_each(${JSON.stringify(columns)}) where true
+    select key ->> 0, key ->> 1, key ->> 2, key ->> 3, value, ${copyOfNew}
+    from json_each(${JSON.stringify(Object.fromEntries(entries))}) where true
     on conflict (id) do update set deleted = excluded.deleted, data = excluded.data, server_copy = ${copyOfHeld}`);
   }
   await updateJobsList(db, rows);

@@ -66,7 +66,8 @@ export class SyncRun {
     for (;;) {
       const batch = await this.deps.database.read((db) => this.batchAtRest(db));
       const isEmpty = batch.changes.length + batch.recovered.length === 0;
-      if (isEmpty && this.isAnswered && this.progress?.pullComplete) return { ...this.progress, deviceId: this.deviceId };
+      if (isEmpty && this.isAnswered && this.progress?.pullComplete)
+        return { ...this.progress, deviceId: this.deviceId };
       await this.stream(batch);
     }
   }

@@ -53,7 +53,11 @@ test("a phone that cannot wait polls every 30 s, and tries ever more rarely", as
 });
 
 test("endless news is fetched four times a second at most", async () => {
-  const { syncs } = await requestsIn(9, () => nextTurn({ changed: true }), (cursor) => ({ cursor }));
+  const { syncs } = await requestsIn(
+    9,
+    () => nextTurn({ changed: true }),
+    (cursor) => ({ cursor }),
+  );
   expect(syncs).toBeGreaterThan(8);
   expect(syncs).toBeLessThanOrEqual(41);
 });
