@@ -128,6 +128,8 @@ function PointForm({ log, navigation, route: { params } }: ScreenProps<"PointFor
             {...(previous && {
               enterKeyHint: "next",
               submitBehavior: "submit",
+              // A browser knows only this one, and without it drops the keys typed just after Return.
+              blurOnSubmit: false,
               onSubmitEditing: () => form.getValues("name").trim() && onAddAnother(),
             })}
           />
