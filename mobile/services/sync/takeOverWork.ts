@@ -1,6 +1,6 @@
 // Moves what this phone holds under a lost account or company into the open workspace: rows, queue and files.
 // The rows arrive unverified, so sync hands them back as it does after any restore.
-import { getTableColumns, gt, ne } from "drizzle-orm";
+import { getTableColumns, gt } from "drizzle-orm";
 import { z } from "zod";
 import { deviceValue } from "@/database/deviceValue";
 import type { LocalDatabase, Queries, Transaction } from "@/database/LocalDatabase";
@@ -58,7 +58,8 @@ async function copyQueues({ identity, records }: Workspace, tx: Transaction, fro
   const edited = new Set((await readQueue(tx.db, isPending)).map(({ recordId }) => recordId));
   records.announce(tx, await rebaseUnsentEdits(tx.db, identity, [...edited]));
 
-  for (const row of await from.select().from(uploadRows).where(ne(uploadRows.state, "done"))) {
+  // Those that are done too: only its row keeps a report's PDF on the phone, for a server that has lost it.
+  for (const row of await from.select().from(uploadRows)) {
     await tx.db.insert(uploadRows).values(row).onConflictDoNothing();
   }
 }
