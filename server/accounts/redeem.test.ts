@@ -137,6 +137,14 @@ describe("what a proof does to the password and to other sign-ins", () => {
     expect("passwordToken" in body).toBe(expected === cancelled);
   });
 
+  test("a mistyped password with a confirmation changes nothing, and the link still works", async () => {
+    const user = await signUpUser(shared.server);
+    const mail = lastMailTo(shared.server, user.email);
+    expect(outcomeOf(await redeemLink(mail, { password: "sample-pasword" }))).toBe("wrong_password");
+    expect(await standing(user)).toEqual(kept);
+    expect((await redeemLink(mail, { password: samplePassword })).body.account.emailProven).toBe(true);
+  });
+
   test("a cancelled password can be set again with the reply's token, once", async () => {
     const user = await signUpUser(shared.server);
     const { passwordToken: token } = (await redeemCode(await askForMail(user.email))).body;

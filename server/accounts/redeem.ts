@@ -7,9 +7,9 @@ import { eq } from "drizzle-orm";
 import type { ServerContext } from "../context";
 import type { Database } from "../database/openDatabase";
 import { leadsToAccount } from "./admission";
-import { forgetWrongPasswords } from "./attempts";
+import { forgetWrongPasswords, type Attempt } from "./attempts";
 import { findInvitation, findMembershipOf, joinCompany } from "./memberships";
-import { hashPassword, matchesPassword } from "./passwords";
+import { hashPassword, matchesPassword, tryPassword } from "./passwords";
 import { findProof, issueProof, spendProofs } from "./proofs";
 import { acceptRefreshToken, beginSignIn } from "./signIns";
 import { users, type StoredProof, type User } from "./tables";
@@ -55,9 +55,17 @@ async function claimUser(context: ServerContext, tx: Database, { reason, email, 
   return user;
 }
 
-export async function redeemProof(context: ServerContext, redemption: Redemption) {
+/** A confirmation asks for the password that there is, so another is a slip, and must not become the new one. */
+async function refuseMistyped(context: ServerContext, attempt: Attempt, password: string) {
+  const [user] = await context.db.select().from(users).where(eq(users.email, attempt.email));
+  if (!user?.passwordHash || (await tryPassword(context, attempt, user.passwordHash, password))) return;
+  throw new AppError("wrong_password", "That is not the password you signed up with. Try again, or leave it empty");
+}
+
+export async function redeemProof(context: ServerContext, redemption: Redemption, from: string) {
   const { email, password } = redemption;
   const proof = await findProof(context, email, redemption.proof);
+  if (password && proof.reason === "confirm") await refuseMistyped(context, { email, from }, password);
 
   const { user, lostPassword, invitationId } = await context.db.transaction(async (tx) => {
     const invitation = await invitationOf(tx, proof);

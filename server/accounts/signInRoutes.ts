@@ -60,7 +60,7 @@ export async function signInRoutes(app: FastifyInstance) {
     return sendMail(context, isOfUse ? requestedMail(settings, proof, reason) : noAccountMail(settings, email));
   });
 
-  addRoute(app, redeemEndpoint, ({ body }) => redeemProof(context, body));
+  addRoute(app, redeemEndpoint, ({ body, from }) => redeemProof(context, body, from));
   addRoute(app, refreshEndpoint, ({ body }) => refreshSignIn(context, body.refreshToken));
   addRoute(app, accountFateEndpoint, async ({ body }) => ({ deleted: await wasDeleted(context, body.refreshToken) }));
   addRoute(app, signOutEndpoint, ({ body }) => endSignIn(context, body.refreshToken));
