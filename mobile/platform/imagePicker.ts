@@ -10,7 +10,7 @@ import {
   type ImagePickerOptions,
   type ImagePickerResult,
 } from "expo-image-picker";
-import { Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 import { z } from "zod";
 import { explainFullDisk } from "@/database/storageFailure";
 import type { ImageSources, PickedImage } from "@/services/uploads/ports";
@@ -65,6 +65,16 @@ function interruptedPhoto(openedAt: number): PickedImage[] {
   return [{ uri: found.file.uri, name: cameraPhoto, exifTime, exifOffset: "+00:00" }];
 }
 
+const untilActive = () =>
+  new Promise<void>((resolve) => {
+    if (AppState.currentState === "active") return resolve();
+    const watching = AppState.addEventListener("change", (status) => {
+      if (status !== "active") return;
+      watching.remove();
+      resolve();
+    });
+  });
+
 /**
  * Call it as the app's root mounts. If a picker is open then, Android has destroyed the activity behind it: it will
  * never answer, and its native module refuses every later pick. Only a reload frees that, and then the photo is
@@ -72,8 +82,11 @@ function interruptedPhoto(openedAt: number): PickedImage[] {
  */
 export async function reloadIfPickerLost() {
   if (openSince === undefined) return;
+  const openedAt = openSince;
+  // The root can mount before its activity has resumed, and until then the reload is refused.
+  await untilActive();
   // The reload ends the abandoned call, which deletes the camera's file by its name.
-  const file = cameraFile(openSince)?.file;
+  const file = cameraFile(openedAt)?.file;
   file?.rename(`kept-${file.name}`);
   await reloadAppAsync("The image picker lost its activity");
 }

@@ -3,6 +3,7 @@ import { render } from "@testing-library/react-native";
 import { reloadAppAsync } from "expo";
 import { Directory, File, Paths } from "expo-file-system";
 import * as picker from "expo-image-picker";
+import { AppState } from "react-native";
 import { App } from "@/App";
 import { imageSources } from "@/platform/imagePicker";
 
@@ -38,6 +39,7 @@ function deafPicker() {
     });
   });
   reloadAppAsync.mockReset().mockImplementation(async () => {
+    if (AppState.currentState !== "active") throw new Error("The current activity is no longer available");
     abandon();
     abandon = undefined;
   });
@@ -82,7 +84,7 @@ test("if no photo was taken, neither the empty file nor an older one is taken fo
   expect(await recovered(openedAt)).toEqual([]);
 });
 
-test("a new activity under an open camera reloads the app, which keeps the photo and frees the picker", async () => {
+test("a new activity under an open camera reloads the app once it has resumed, which keeps the photo and frees the picker", async () => {
   const first = render(<App />);
   void imageSources.takePhoto();
   first.unmount();
@@ -90,9 +92,19 @@ test("a new activity under an open camera reloads the app, which keeps the photo
   write("target.jpg", "the photo");
   expect(await picker.launchCameraAsync()).toEqual(cancelled);
 
+  const listeners = [];
+  jest.spyOn(AppState, "addEventListener").mockImplementation((_, listener) => {
+    listeners.push(listener);
+    return { remove: jest.fn() };
+  });
+  AppState.currentState = "background";
   render(<App />);
   await jest.advanceTimersByTimeAsync(1_000);
+  AppState.currentState = "active";
+  for (const listener of listeners) listener("active");
+  await jest.advanceTimersByTimeAsync(1_000);
   expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+  expect(await picker.launchCameraAsync.mock.results[0].value).toEqual(cancelled);
   expect(await recovered(openedAt)).toEqual(["the photo"]);
 });
 
