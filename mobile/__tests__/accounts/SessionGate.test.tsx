@@ -79,3 +79,9 @@ test("a deep link is redeemed on the tap, and its user's workspace takes over", 
   expect((await appSession().workspaces.current()).identity.userId).toBe(lee.account.userId);
   expect(tokenVault.write).toHaveBeenLastCalledWith(expect.stringContaining(lee.refreshToken));
 });
+
+test("signing out of jobs that cannot be opened warns that work may not be sent", async () => {
+  await act(async () => appSession().workspaces.state.setState({ workspace: null, failure: new Error("Unreadable") }));
+  fireEvent.press(screen.getByText("Sign out"));
+  expect(await screen.findByText("Sign out with work that may not be sent?")).toBeVisible();
+});

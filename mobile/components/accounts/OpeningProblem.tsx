@@ -10,7 +10,7 @@ const unknownCause = "Nothing has been lost. Check that the phone has free space
 
 export function OpeningProblem({ failure }: { failure: unknown }) {
   const retry = useAction(async () => (await appSession().workspaces.current()) !== null);
-  const signOut = useSignOut(0);
+  const signOut = useSignOut(null);
   const footer = { question: "Need another account?", label: "Sign out", onPress: signOut.run };
   return (
     <EntryPage

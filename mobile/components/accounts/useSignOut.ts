@@ -3,8 +3,8 @@ import { useConfirm } from "@/components/shared/ConfirmDialog";
 import { useAction } from "@/hooks/useAction";
 import { appSession } from "@/stores/appSession";
 
-const warningFor = (unsentCount: number) => ({
-  title: `Sign out with ${countOf(unsentCount, "item")} not sent?`,
+const warningFor = (unsentCount: number | null) => ({
+  title: `Sign out with ${unsentCount === null ? "work that may not be" : `${countOf(unsentCount, "item")} not`} sent?`,
   message: "Unsent work stays on this phone. Nobody else can see it until you sign in here again and it is sent.",
   confirmLabel: "Sign out anyway",
   danger: true,
@@ -16,11 +16,12 @@ const question = {
   confirmLabel: "Sign out",
 };
 
-export function useSignOut(unsentInCompany: number) {
+/** The count is null where the database that holds the work cannot be read. */
+export function useSignOut(unsentInCompany: number | null) {
   const confirm = useConfirm();
   return useAction(async () => {
-    const unsentCount = unsentInCompany + (await appSession().workspaces.countKept());
-    if (!(await confirm(unsentCount > 0 ? warningFor(unsentCount) : question))) return false;
+    const unsentCount = unsentInCompany === null ? null : unsentInCompany + (await appSession().workspaces.countKept());
+    if (!(await confirm(unsentCount === 0 ? question : warningFor(unsentCount)))) return false;
     await appSession().session.signOut();
   });
 }
