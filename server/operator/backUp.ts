@@ -5,8 +5,8 @@ import { join, resolve, sep } from "node:path";
 import { claimDataFolder, requireEmbeddedDatabase } from "../launch/dataFolder";
 import type { Variables } from "../launch/environment";
 import { codeOf, LaunchError } from "../launch/LaunchError";
+import { lacksMostFiles } from "./lacksMostFiles";
 import { runOnDatabase, runProgram } from "./runProgram";
-import { holdsRows, withPostgres } from "./withPostgres";
 
 export const backupFiles = (folder: string) => ({
   dump: join(folder, "database.dump"),
@@ -25,15 +25,6 @@ async function makeEmptyFolder(folder: string) {
   if (held.length > 0) throw new LaunchError(`${folder} is not empty. Name a new folder for each backup.`);
 }
 
-/** With the wrong DATA_DIR, or its disk unmounted, the backup would look whole and hold no photo. */
-async function requireMedia(databaseUrl: string, dataDir: string) {
-  if (existsSync(dataDir) && existsSync(join(dataDir, "media"))) return;
-  const namesFiles = "coalesce(data->>'remoteKey', data->>'storageKey') is not null and data->>'deletedAt' is null";
-  if (!existsSync(dataDir) || (await withPostgres(databaseUrl, (client) => holdsRows(client, "records", namesFiles)))) {
-    throw new LaunchError(`The server's photos and PDFs are not in ${dataDir}. Set DATA_DIR as the server has it.`);
-  }
-}
-
 async function flush(path: string) {
   const file = await open(path, "r");
   await file.sync().finally(() => file.close());
@@ -42,8 +33,9 @@ async function flush(path: string) {
 export async function backUp({ DATABASE_URL, DATA_DIR }: Variables, given: string) {
   const [folder, dataDir] = [resolve(given), resolve(DATA_DIR)];
   if ((folder + sep).startsWith(dataDir + sep)) throw new LaunchError(`Choose a folder outside ${dataDir}.`);
+  const notThere = `The server's photos and PDFs are not in ${dataDir}. Mount its disk, or set DATA_DIR as the server has it.`;
   if (DATABASE_URL) {
-    await requireMedia(DATABASE_URL, dataDir);
+    if (!existsSync(dataDir)) throw new LaunchError(notThere);
   } else {
     requireEmbeddedDatabase(dataDir);
     await claimDataFolder(dataDir);
@@ -56,13 +48,18 @@ export async function backUp({ DATABASE_URL, DATA_DIR }: Variables, given: strin
   try {
     // The database goes first, so that the files include every one that it names.
     if (DATABASE_URL) await runOnDatabase("pg_dump", ["--format=custom", `--file=${dump}`], DATABASE_URL);
-    await runProgram("tar", ["-cf", partial, "-C", dataDir, "--exclude=incoming", "."], { alsoAccepted: filesChanged });
+    // Without -h, a media folder that is a link to another disk would be saved as only the link.
+    await runProgram("tar", ["-chf", partial, "-C", dataDir, "--exclude=incoming", "."], { alsoAccepted: filesChanged });
     for (const name of await readdir(folder)) await flush(join(folder, name));
     await rename(partial, files);
     await flush(folder);
   } catch (error) {
     for (const path of [dump, partial]) await rm(path, { force: true });
     throw error;
+  }
+  // The backup is kept, because if the files are lost for good its records are all the more needed.
+  if (DATABASE_URL && (await lacksMostFiles(DATABASE_URL, dataDir))) {
+    throw new LaunchError(`${notThere} The backup in ${folder} has the database, but lacks most files.`);
   }
   return `Backed up to ${folder}.${existsSync(join(dataDir, "secret")) ? "" : " Keep SECRET somewhere safe too."}`;
 }

@@ -14,6 +14,9 @@ import { holdsRows, withPostgres } from "./withPostgres";
 
 type Backup = ReturnType<typeof backupFiles>;
 
+/** GNU tar would put a folder in place of a link to the media disk, and so hide the files that are still there. */
+const keepLinks = process.platform === "linux" ? ["--keep-directory-symlink"] : [];
+
 const inUse = (advice: string) => new LaunchError(`The database has accounts in it, and was left alone. ${advice}`);
 
 /** By name, so that nothing else in the database is touched. */
@@ -28,7 +31,7 @@ async function restorePostgres({ dump, files }: Backup, databaseUrl: string, dat
   await withPostgres(databaseUrl, async (client) => {
     if (await holdsRows(client, "users")) throw inUse("Set DATABASE_URL to an empty one.");
     // The files go first, so that a restore cut short can simply be run again.
-    await runProgram("tar", ["-xf", files, "-C", dataDir]);
+    await runProgram("tar", ["-xf", files, "-C", dataDir, ...keepLinks]);
     await client.query(`drop table if exists ${ownTables().join()}; drop schema if exists drizzle cascade`);
   });
   await runOnDatabase("pg_restore", ["--no-owner", "--single-transaction", dump], databaseUrl);
@@ -47,7 +50,7 @@ async function restoreEmbedded({ dump, files }: Backup, dataDir: string) {
   const unpacked = await mkdtemp(join(dataDir, "restoring-"));
   try {
     await runProgram("tar", ["-xf", files, "-C", unpacked, "./database"]);
-    await runProgram("tar", ["-xf", files, "-C", dataDir, "--exclude=./database"]);
+    await runProgram("tar", ["-xf", files, "-C", dataDir, "--exclude=./database", ...keepLinks]);
     await rm(join(dataDir, "database"), { recursive: true, force: true });
     await rename(join(unpacked, "database"), join(dataDir, "database"));
   } finally {

@@ -11,7 +11,7 @@ export async function withPostgres<Result>(databaseUrl: string, work: (client: p
 }
 
 /** False too when there is no such table. */
-export async function holdsRows(client: pg.Client, table: string, condition = "true") {
+export async function holdsRows(client: pg.Client, table: string) {
   const found = await client.query("select where to_regclass($1) is not null", [table]);
-  return found.rowCount === 1 && (await client.query(`select from ${table} where ${condition} limit 1`)).rowCount === 1;
+  return found.rowCount === 1 && (await client.query(`select from ${table} limit 1`)).rowCount === 1;
 }

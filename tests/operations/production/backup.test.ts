@@ -1,6 +1,6 @@
 // Backs up and restores under working phones: by the command, and by the shell steps of docs/server.md as written.
 import { execFile } from "node:child_process";
-import { readdir, readFile, rm, stat } from "node:fs/promises";
+import { mkdir, readdir, readFile, rm, stat, symlink } from "node:fs/promises";
 import { delimiter, join } from "node:path";
 import { promisify } from "node:util";
 import { signUpOwner } from "@restoration/server/testing/accounts";
@@ -127,5 +127,33 @@ describe.skipIf(!realPostgresUrl)("the commands", () => {
     expect(await refused("backup")).toMatch("is not empty");
     expect(await refused("restore")).toMatch("has accounts in it");
     expect((await server.call("GET /purchases", { as: owner })).status).toBe(200);
+  });
+
+  test("follow a media folder that is a link, and say so when its disk is not mounted", async () => {
+    const deployment = await prepareDeployment();
+    const scratch = await scratchFolder();
+    onTestFinished(() => rm(scratch, { recursive: true }).then(deployment.remove));
+    const settings = { ...deployment.env, BACKUP: join(scratch, "monday") };
+    const [media, disk] = [join(settings.DATA_DIR, "media"), join(scratch, "disk")];
+    await mkdir(disk);
+    await symlink(disk, media);
+    const server = await deployment.serve();
+    const owner = await signUpOwner(server);
+    const { jobId, photoIds } = await seedJob(server, owner, { photos: 1 });
+    await server.stop();
+    await runCommand("backup", settings);
+
+    await rm(disk, { recursive: true });
+    await mkdir(disk);
+    expect(await tryCommand("backup", { ...settings, BACKUP: join(scratch, "tuesday") })).toEqual({
+      status: 1,
+      output: expect.stringContaining("lacks most files"),
+    });
+
+    await loseEverything(settings);
+    await mkdir(settings.DATA_DIR);
+    await symlink(disk, media);
+    await runCommand("restore", settings);
+    expect(await readdir(join(disk, owner.companyId, jobId))).toEqual([`${photoIds[0]}.jpg`]);
   });
 });
