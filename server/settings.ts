@@ -27,6 +27,8 @@ export interface Settings {
   mailsPerCaller: number;
   /** Bytes of files that one company may store, before and after it has paid for or been granted anything. */
   storageQuota: { free: number; paid: number };
+  /** The same for its records. */
+  recordQuota: { free: number; paid: number };
   /** Bytes of the disk that uploads leave free. Without it, 1 GB, or a tenth of a small disk. */
   diskReserve?: number;
   logLevel: "silent" | "warn" | "info";

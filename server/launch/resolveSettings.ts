@@ -6,6 +6,9 @@ import { keptSecret } from "./dataFolder";
 import type { Variables } from "./environment";
 
 /** Where a browser on this machine finds the server. */
+/** However little room its files get, a company's readings still sync. */
+const leastRecordQuota = 1024 ** 3;
+
 export function localAddress(host: string, port: number) {
   const reachable = host === "0.0.0.0" || host === "::" ? "127.0.0.1" : host;
   return `http://${isIPv6(reachable) ? `[${reachable}]` : reachable}:${port}`;
@@ -32,6 +35,10 @@ export function resolveSettings(mode: Settings["mode"], variables: Variables): S
     trustProxy: variables.TRUST_PROXY ?? false,
     mailsPerCaller: variables.MAILS_PER_CALLER,
     storageQuota: { free: variables.FREE_STORAGE_GB, paid: variables.PAID_STORAGE_GB },
+    recordQuota: {
+      free: Math.max(variables.FREE_STORAGE_GB, leastRecordQuota),
+      paid: Math.max(variables.PAID_STORAGE_GB, leastRecordQuota),
+    },
     diskReserve: variables.DISK_RESERVE_GB,
     logLevel: variables.LOG_LEVEL,
   };

@@ -1,4 +1,5 @@
-import { afterAll, afterEach, beforeAll, expect, test } from "vitest";
+import { randomBytes } from "node:crypto";
+import { afterAll, afterEach, beforeAll, expect, onTestFinished, test } from "vitest";
 import { change, iso, sync } from "../sync/testing/syncCalls";
 import { signUpOwner } from "../testing/accounts";
 import { codeOf, customerFor } from "../testing/customer";
@@ -72,4 +73,22 @@ test("uploads leave the disk's reserve to the database, which goes on", async ()
   expect(await photo.put()).toMatchObject({ status: 507, body: { message: expect.stringContaining("disk is full") } });
   await syncsReading(owner, photo);
   expect((await server.call("GET /health")).status).toBe(200);
+});
+
+test("records have a quota of their own, past which only that company's changes wait", async () => {
+  const usual = server.settings.recordQuota;
+  onTestFinished(() => void (server.settings.recordQuota = usual));
+  server.settings.recordQuota = { free: 100_000, paid: megabyte };
+  const [company, other] = [customerFor(server, await signUpOwner(server)), await signUpOwner(server)];
+  const jobId = await company.addJob();
+  const longJob = () => change("job", { clientName: "Long", address: "1 Example Street", notes: randomBytes(9_000).toString("hex") });
+  const push = async () => codeOf(await company.call("POST /sync", { changes: [longJob()] }));
+  const codes = [];
+  while (codes.length < 7) codes.push(await push());
+  expect(codes).toEqual(["ok", "ok", "ok", "ok", "ok", "ok", "storage_full"]);
+  expect(await company.job(jobId)).toBeDefined();
+  await customerFor(server, other).addJob();
+
+  await company.buy(jobId);
+  expect(await push()).toBe("ok");
 });

@@ -1,4 +1,4 @@
-// How much a company may store, and how much of the disk uploads leave free. Records count towards neither.
+// How much room a company's files may take, and how much of the disk uploads leave free.
 import { statfs } from "node:fs/promises";
 import { AppError } from "@restoration/core/protocol/errors";
 import { formatBytes } from "@restoration/core/records/limits";

@@ -9,6 +9,7 @@ import { holdsTooManyValues } from "../http/holdsTooManyValues";
 import { reconcileRecovered } from "../media/reconcile";
 import { exchange, tooManyChanges } from "./exchange";
 import { belongsHere } from "./lostCompanies";
+import { createRecordQuota } from "./recordQuota";
 import { addWaitRoute } from "./waitRoute";
 
 /** More than the largest record has, with the version of each of its fields. */
@@ -16,6 +17,7 @@ const valuesPerChange = 150;
 
 export async function syncRoutes(app: FastifyInstance) {
   const { context } = app;
+  const withRoom = createRecordQuota(context);
   // By default one key named __proto__ would fail the whole request.
   const parse = app.getDefaultJsonParser("remove", "remove");
   app.addContentTypeParser("application/json", { parseAs: "buffer" }, (request, body: Buffer, done) =>
@@ -33,7 +35,8 @@ export async function syncRoutes(app: FastifyInstance) {
     app,
     syncEndpoint,
     async ({ caller, body, reply }) => {
-      const answer = await exchange(context, caller, body);
+      const run = () => exchange(context, caller, body);
+      const answer = await (body.changes.length > 0 ? withRoom(caller.companyId, run) : run());
       if (body.recovered) await reconcileRecovered(app, caller.companyId, body.recovered);
       return reply.type("application/json").send(answer);
     },

@@ -24,6 +24,7 @@ export async function startTestServer(overrides = {}) {
     trustProxy: false,
     // Every test user comes from one address.
     mailsPerCaller: 1_000_000,
+    recordQuota: { free: 2 * 1024 ** 3, paid: 200 * 1024 ** 3 },
     storageQuota: { free: 2 * 1024 ** 3, paid: 200 * 1024 ** 3 },
     logLevel: "warn",
     ...overrides,
