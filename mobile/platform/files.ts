@@ -4,6 +4,9 @@ import type { Identity } from "@/services/ports";
 import type { FileStore } from "@/services/uploads/ports";
 import { writeWhole } from "./wholeFiles";
 
+/** Copies of PDFs, under the names that the share sheet and the save dialog show. */
+export const sharedReports = () => new Directory(Paths.cache, "shared-reports");
+
 export function openFileStore({ userId, companyId }: Pick<Identity, "userId" | "companyId">): FileStore {
   const root = () => new Directory(Paths.document, "media", `${userId}-${companyId}`);
   const existing = (path: string) => {
@@ -27,7 +30,7 @@ export function openFileStore({ userId, companyId }: Pick<Identity, "userId" | "
     bytesUsed: async () => root().size ?? 0,
     remove: async (path) => existing(path)?.delete(),
     async eraseAll() {
-      if (root().exists) root().delete();
+      for (const folder of [root(), sharedReports()]) if (folder.exists) folder.delete();
     },
   };
 }

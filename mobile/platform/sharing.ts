@@ -1,20 +1,21 @@
 // Hands a PDF to the system's save-file dialog, or to its share sheet.
 import { errorCodes, isErrorWithCode, saveDocuments } from "@react-native-documents/picker";
 import { AppError } from "@restoration/core/protocol/errors";
-import { File, Paths } from "expo-file-system";
+import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { explainFullDisk } from "@/database/storageFailure";
 import type { NamedPdf, Sharing } from "@/services/reports/ports";
+import { sharedReports } from "./files";
 import { writeWhole } from "./wholeFiles";
 
 const mimeType = "application/pdf";
 
 /**
  * The share sheet and iOS's dialog use the file's own name. Another app may read it after the sheet has closed, so it
- * is left for the system to clear with the cache.
+ * is left for the system to clear with the cache, or to be erased with the account.
  */
 function namedCopy({ fileName, bytes }: NamedPdf) {
-  const copy = new File(Paths.cache, "shared-reports", fileName);
+  const copy = new File(sharedReports(), fileName);
   writeWhole(copy, bytes);
   return copy.uri;
 }

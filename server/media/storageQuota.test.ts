@@ -81,7 +81,8 @@ test("records have a quota of their own, past which only that company's changes 
   server.settings.recordQuota = { free: 100_000, paid: megabyte };
   const [company, other] = [customerFor(server, await signUpOwner(server)), await signUpOwner(server)];
   const jobId = await company.addJob();
-  const longJob = () => change("job", { clientName: "Long", address: "1 Example Street", notes: randomBytes(9_000).toString("hex") });
+  const longJob = () =>
+    change("job", { clientName: "Long", address: "1 Example Street", notes: randomBytes(9_000).toString("hex") });
   const push = async () => codeOf(await company.call("POST /sync", { changes: [longJob()] }));
   const codes = [];
   while (codes.length < 7) codes.push(await push());

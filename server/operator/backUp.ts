@@ -49,7 +49,9 @@ export async function backUp({ DATABASE_URL, DATA_DIR }: Variables, given: strin
     // The database goes first, so that the files include every one that it names.
     if (DATABASE_URL) await runOnDatabase("pg_dump", ["--format=custom", `--file=${dump}`], DATABASE_URL);
     // Without -h, a media folder that is a link to another disk would be saved as only the link.
-    await runProgram("tar", ["-chf", partial, "-C", dataDir, "--exclude=incoming", "."], { alsoAccepted: filesChanged });
+    await runProgram("tar", ["-chf", partial, "-C", dataDir, "--exclude=incoming", "."], {
+      alsoAccepted: filesChanged,
+    });
     for (const name of await readdir(folder)) await flush(join(folder, name));
     await rename(partial, files);
     await flush(folder);

@@ -54,6 +54,12 @@ describe("files", () => {
     expect([await files.list("photos"), await other.list("photos")]).toEqual([[], ["photos/theirs.jpg"]]);
   });
 
+  it("erases the copies of reports that were shared or saved too", async () => {
+    const copy = cached("shared-reports/Sample Client - Drying report.pdf", bytes);
+    await files.eraseAll();
+    expect(copy.exists).toBe(false);
+  });
+
   it("uploads from disk, with progress, and gives back a refusal as a reply", async () => {
     await files.write("photos/a.jpg", bytes);
     const upload = jest.spyOn(File.prototype, "upload").mockImplementation(async (_url, { onProgress }) => {

@@ -54,7 +54,9 @@ export async function openPhone(server) {
     async open(identity, api) {
       const { sqlite, media } = await storeOf(identity);
       const ports = { identity, api, media, clock: systemClock, newId: randomUUID, random: Math.random, reportError };
-      return earlierWork.follow(await openWorkspace({ ...ports, printing: createNodePrinting(ports), sqlite: sqlite.open() }));
+      return earlierWork.follow(
+        await openWorkspace({ ...ports, printing: createNodePrinting(ports), sqlite: sqlite.open() }),
+      );
     },
   });
   onTestFinished(async () => {
