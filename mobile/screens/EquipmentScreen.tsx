@@ -11,6 +11,7 @@ import { Header } from "@/components/shared/Header";
 import { List } from "@/components/shared/List";
 import { Page, useListPadding } from "@/components/shared/Page";
 import { SearchBox } from "@/components/shared/SearchBox";
+import { JobsArrivingBanner } from "@/components/sync/ArrivingBanner";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
 import type { ScreenProps } from "@/navigation/routes";
 import { companyUnitsQuery } from "@/services/live/queries";
@@ -49,6 +50,7 @@ export function EquipmentScreen({ navigation }: ScreenProps<"Equipment">) {
 
   return (
     <Page scroll={false} header={header}>
+      <JobsArrivingBanner />
       {units && (
         <List
           data={lists.find(({ value }) => value === tab)?.units}

@@ -5,6 +5,7 @@ import { countOf } from "@restoration/core/records/labels";
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import { useCallback, useMemo } from "react";
 import { StyleSheet } from "react-native";
+import { useShallow } from "zustand/react/shallow";
 import { Card } from "@/components/shared/Card";
 import { EmptyMessage } from "@/components/shared/EmptyMessage";
 import { FigureStrip } from "@/components/shared/FigureStrip";
@@ -12,23 +13,25 @@ import { Header } from "@/components/shared/Header";
 import { List } from "@/components/shared/List";
 import { Loading } from "@/components/shared/Loading";
 import { Page, useListPadding } from "@/components/shared/Page";
+import { JobsArrivingBanner } from "@/components/sync/ArrivingBanner";
 import { SyncIcon } from "@/components/sync/SyncIcon";
 import { isPressing, NeedCard } from "@/components/today/NeedCard";
 import { space } from "@/constants/theme";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { useMemberName } from "@/hooks/useMembers";
 import { useNow } from "@/hooks/useNow";
+import { useSyncState } from "@/hooks/useSyncState";
 import type { ScreenProps } from "@/navigation/routes";
 import { todayQuery } from "@/services/jobs/today";
+import { isJobWhole } from "@/services/sync/syncState";
 
 export function TodayScreen({ navigation }: ScreenProps<"Today">) {
   const standings = useLiveQuery(todayQuery(), { inView: useIsFocused() });
   const now = useNow();
   const nameOf = useMemberName();
-  const jobs = useMemo(
-    () => standings?.map((each) => needOf(each, now, nameOf)).sort(byNeed),
-    [standings, now, nameOf],
-  );
+  // Part of a job would look overdue.
+  const whole = useSyncState(useShallow((state) => standings?.filter(({ job }) => isJobWhole(state, job.id))));
+  const jobs = useMemo(() => whole?.map((each) => needOf(each, now, nameOf)).sort(byNeed), [whole, now, nameOf]);
   const open = useCallback((jobId: string) => navigation.navigate("JobDetail", { jobId }), [navigation]);
   const padding = useListPadding();
   const subtitle = jobs && countOf(jobs.length, "active job");
@@ -38,6 +41,7 @@ export function TodayScreen({ navigation }: ScreenProps<"Today">) {
       scroll={false}
       header={<Header title="Today" subtitle={subtitle} onBack={navigation.goBack} actions={<SyncIcon onDark />} />}
     >
+      <JobsArrivingBanner />
       {jobs ? (
         <List
           data={jobs}

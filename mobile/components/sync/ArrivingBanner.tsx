@@ -1,7 +1,7 @@
 import CloudDownload from "lucide-react-native/icons/cloud-download";
 import { useEffect } from "react";
 import { Notice } from "@/components/shared/Notice";
-import { useIsArriving } from "@/hooks/useSyncState";
+import { useIsArriving, useSyncState } from "@/hooks/useSyncState";
 import { useWorkspace } from "@/hooks/useWorkspace";
 
 /** Over a job that the phone may hold only in part. While it shows, that job is fetched first. */
@@ -10,5 +10,12 @@ export function ArrivingBanner({ jobId }: { jobId: string }) {
   const isArriving = useIsArriving(jobId);
   useEffect(() => (isArriving ? sync.fetchFirst(jobId) : undefined), [sync, jobId, isArriving]);
   const message = "This job is still arriving, so some of it may be missing here.";
+  return <Notice strip tone="progress" icon={CloudDownload} message={isArriving ? message : null} />;
+}
+
+/** Over a screen that draws on many jobs. */
+export function JobsArrivingBanner() {
+  const isArriving = useSyncState((state) => !state.pullComplete);
+  const message = "Jobs are still arriving, active ones first, so some may be missing here.";
   return <Notice strip tone="progress" icon={CloudDownload} message={isArriving ? message : null} />;
 }

@@ -12,6 +12,7 @@ import { Touchable } from "@/components/shared/Touchable";
 import { colors, radius, sizes, space } from "@/constants/theme";
 import { useSyncState } from "@/hooks/useSyncState";
 import { useUnsent } from "@/hooks/useUnsentCount";
+import { isJobWhole } from "@/services/sync/syncState";
 
 interface Props {
   /** Counts only this job's work. */
@@ -21,9 +22,9 @@ interface Props {
 
 function useAppearance({ jobId, onDark }: Props) {
   const { waiting, rejected } = useUnsent(jobId);
-  // A list would say these on every row, so only a header does.
+  // A list would say this on every row, so only a header does.
   const isFailing = useSyncState((state) => Boolean(onDark && state.failure));
-  const isReceiving = useSyncState((state) => Boolean(onDark && !state.pullComplete));
+  const isReceiving = useSyncState((state) => (jobId ? !isJobWhole(state, jobId) : !state.pullComplete));
   const count = waiting + rejected;
 
   if (rejected > 0) {
