@@ -93,7 +93,7 @@ describe("the reviewer's list", () => {
     ["excessEquipment", movers(5), ["Basement (by 2 air movers)"]],
     ["excessEquipment", movers(5, { removedAt: january(5) }), ["Basement (by 2 air movers)"]],
     ["longDrying", [unit({ placedAt: january(2) })], []],
-    ["longDrying", [unit({ placedAt: january(1) })], ["Equipment on site on 6 days"]],
+    ["longDrying", [unit({ placedAt: january(1) })], ["Equipment ran on 6 days"]],
     ["noDryStandard", [pointWith({ dryStandard: null })], [wall]],
     ["noPin", [pointWith({ pin: null })], [wall]],
     ["noMeter", [pointWith({ meter: "" }), unit({ removedAt: january(5) })], [wall]],

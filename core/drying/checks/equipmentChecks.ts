@@ -79,7 +79,7 @@ export const equipmentChecks = {
     advice: "Say what makes this one slow. You are asked again after each further week.",
     find({ runningDays: { length } }) {
       const weeks = Math.min(Math.max(0, Math.ceil((length - usualDryingDays) / 7)), 60);
-      return oneFact(weeks > 0, `Equipment on site on ${length} days`, fix, upTo(weeks, "week"));
+      return oneFact(weeks > 0, `Equipment ran on ${length} days`, fix, upTo(weeks, "week"));
     },
   },
 } satisfies Record<string, Check>;

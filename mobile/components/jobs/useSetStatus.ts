@@ -24,9 +24,9 @@ export function useSaveWithStatus(log: JobLog) {
       title: `${countOf(running, "unit is", "units are")} still running`,
       message: canEdit
         ? "Equipment days are counted until a unit is taken out. If that was earlier, give the time under Chambers."
-        : "Their equipment days go on being counted. They cannot be taken out while the job is locked.",
+        : "Equipment days go on being counted, and no unit can be taken out while the job is locked.",
       confirmLabel: status === "completed" ? "Complete anyway" : "Archive anyway",
-      alternative: canEdit ? { label: "Take them out now", onChosen: () => void (takesOut = true) } : undefined,
+      alternative: canEdit ? { label: "Take all out now", onChosen: () => void (takesOut = true) } : undefined,
     };
     if (running > 0 && !(await confirm(question))) return false;
     return save((context) => [

@@ -1,6 +1,6 @@
 // The jobs list's two queries. Both are answered from one index, and only the jobs shown are parsed.
 import { searchWords } from "@restoration/core/input/searchText";
-import type { Job, JobStatus } from "@restoration/core/records/job";
+import { isFinished, type Job, type JobStatus } from "@restoration/core/records/job";
 import { byTime } from "@restoration/core/records/jobLog";
 import { and, count, desc, eq, isNotNull, or, sql } from "drizzle-orm";
 import type { Queries } from "@/database/LocalDatabase";
@@ -34,10 +34,12 @@ export async function countJobs(db: Queries, search: string): Promise<JobCounts>
   return { open: under("open"), drying: under("drying"), completed: under("completed"), archived: under("archived") };
 }
 
-/** Newest first. It grows with the company, so it is for a question on saving, and for no screen. */
+/** Active ones first, then the newest. It grows with the company, so it is for a question on saving and no screen. */
 export async function everyJob(db: Queries) {
   const jobs = (await selectRows(db, isNotNull(listStatus))) as Job[];
-  return jobs.sort(byTime("createdAt")).reverse();
+  return jobs.sort(
+    (left, right) => Number(isFinished(left)) - Number(isFinished(right)) || byTime("createdAt")(right, left),
+  );
 }
 
 export async function newestJobs(db: Queries, status: JobStatus, search: string, limit: number): Promise<Job[]> {
