@@ -1,7 +1,8 @@
 const namesShown = 3;
 
-/** "Mon, Jan 4; Tue, Jan 5; Wed, Jan 6 and 2 more". */
+/** "North wall, Subfloor, Toe kick and 2 more". Names with commas of their own are parted by semicolons. */
 export function firstFew(names: string[]) {
   const more = names.length - namesShown;
-  return names.slice(0, namesShown).join("; ") + (more > 0 ? ` and ${more} more` : "");
+  const shown = names.slice(0, namesShown);
+  return shown.join(shown.some((name) => name.includes(",")) ? "; " : ", ") + (more > 0 ? ` and ${more} more` : "");
 }

@@ -1,5 +1,4 @@
 // What a person does to the browser that stands in for their phone.
-import { expect } from "@playwright/test";
 
 const isApiCall = (request) =>
   ["fetch", "xhr"].includes(request.resourceType()) && !/\/(_expo|assets)\//.test(request.url());
@@ -9,7 +8,7 @@ export async function signIn(page, { email, password }) {
   await page.getByLabel(/^e-?mail/i).fill(email);
   await page.getByLabel(/^password/i).fill(password);
   await page.getByRole("button", { name: "Sign in", exact: true }).click();
-  await expect(page.getByRole("heading", { name: "Jobs", exact: true })).toBeVisible();
+  await page.getByRole("heading", { name: "Jobs", exact: true }).waitFor();
 }
 
 /** Airplane mode. */
