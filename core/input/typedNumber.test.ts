@@ -41,6 +41,11 @@ test.each([
   expect(readTypedNumber(typed, moisture)).toEqual({ problem });
 });
 
+test.each(["120 sq ft", "120 sq. ft.", "120sqft", "120 FT2", "120 ft²"])("%j is an area in feet", (typed) => {
+  expect(readTypedNumber(typed, areaQuantity("ft")).value).toBeCloseTo(11.148);
+  expect(readTypedNumber(typed, areaQuantity("m"))).toEqual({ problem: "Enter a number in m²" });
+});
+
 test("a typographic minus is a minus", () => {
   expect(readTypedNumber("−5", temperatureQuantity("C"))).toEqual({ value: -5 });
 });

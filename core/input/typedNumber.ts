@@ -69,7 +69,7 @@ export const toPlainCharacters = (typed: string) =>
 
 /** An empty field gives null, never 0. */
 export function readTypedNumber(typed: string, { unit, range, toStored }: Quantity): TypedNumber {
-  const text = toPlainCharacters(typed);
+  const text = toPlainCharacters(typed).replace(/sq\.? ?(ft|m)\.?|(ft|m)2$/i, "$1$2²");
   if (text === "") return { value: null };
 
   const [, digits, typedUnit = ""] = numberThenUnit.exec(text) ?? [];

@@ -21,8 +21,7 @@ const tooSmall = "Enter more than 0";
 function readQuantity(typed: string, unit: WorkUnit, lengthUnit: LengthUnit) {
   if (toPlainCharacters(typed).startsWith("-")) return { problem: "A quantity cannot be negative" };
   if (unit === "length") return readTypedLength(typed, lengthUnit);
-  const plain = typed.replace(/h(?:ou)?rs?/i, "h").replace(/sq\.? ?(ft|m)\.?|(ft|m)2$/i, "$1$2²");
-  return readTypedNumber(plain, workQuantity(unit, lengthUnit));
+  return readTypedNumber(typed.replace(/h(?:ou)?rs?/i, "h"), workQuantity(unit, lengthUnit));
 }
 
 /** `unit` is the chosen item's. */
