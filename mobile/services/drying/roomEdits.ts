@@ -1,5 +1,5 @@
 // Adding, changing and deleting a room, and choosing its map.
-import { describeSize } from "@restoration/core/drying/roomSize";
+import { describeSize, floorOf } from "@restoration/core/drying/roomSize";
 import { changedFields, isEmpty } from "@restoration/core/records/changedFields";
 import type { Edit, FieldsOf } from "@restoration/core/records/entities";
 import { toInstant } from "@restoration/core/records/fields";
@@ -8,12 +8,14 @@ import { correctionEntry, differences, eventEntry, inChamber, type EditContext }
 
 type RoomDetails = Omit<FieldsOf<"room">, "chamberId" | "deletedAt" | "mapPhotoId">;
 
+const describe = ({ log, company }: EditContext, room: Room) =>
+  [inChamber(log, room.name, room.chamberId), describeSize(room, company.lengthUnit)].filter(Boolean).join(", ");
+
 export function addRoom(context: EditContext, chamberId: string, details: RoomDetails, id = context.newId()): Edit[] {
-  const room = { ...roomEntity.defaults, ...details } as Room;
-  const text = [inChamber(context.log, room.name, chamberId), describeSize(room, context.company.lengthUnit)];
+  const room = { ...roomEntity.defaults, ...details, chamberId } as Room;
   return [
     { entity: "room", id, fields: { chamberId, ...details } },
-    eventEntry(context, "equipment", `Room added: ${text.filter(Boolean).join(", ")}`),
+    eventEntry(context, "equipment", `Room added: ${describe(context, room)}`),
   ];
 }
 
@@ -32,7 +34,11 @@ export function changeRoom(context: EditContext, room: Room, wanted: RoomDetails
 export const setRoomMap = ({ id, mapPhotoId: current }: Room, mapPhotoId: string | null): Edit[] =>
   mapPhotoId === current ? [] : [{ entity: "room", id, fields: { mapPhotoId } }];
 
-export const deleteRoom = (context: EditContext, room: Room): Edit[] => [
-  { entity: "room", id: room.id, fields: { deletedAt: toInstant(context.now) } },
-  eventEntry(context, "equipment", `Room deleted: ${inChamber(context.log, room.name, room.chamberId)}`),
-];
+/** Deleting a measured room takes its figures out of the sizing, so that is a correction too. */
+export function deleteRoom(context: EditContext, room: Room): Edit[] {
+  const entry = floorOf(room) ? correctionEntry : eventEntry;
+  return [
+    { entity: "room", id: room.id, fields: { deletedAt: toInstant(context.now) } },
+    entry(context, "equipment", `Room deleted: ${describe(context, room)}`),
+  ];
+}

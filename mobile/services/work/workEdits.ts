@@ -4,8 +4,10 @@ import type { Edit, FieldsOf } from "@restoration/core/records/entities";
 import { toInstant } from "@restoration/core/records/fields";
 import type { Work } from "@restoration/core/records/work";
 import type { ItemDetails, WorkItem } from "@restoration/core/records/workItem";
+import { filingOf } from "@restoration/core/report/photoOrder";
 import { formatQuantity } from "@restoration/core/work/workUnits";
 import { correctionEntry, differences, eventEntry, type EditContext } from "../editContext";
+import { refilePhotos } from "../photos/photoEdits";
 
 type WorkDetails = Omit<FieldsOf<"work">, "jobId" | "deletedAt">;
 type NewWork = WorkDetails & ItemDetails & Pick<Work, "quantity" | "performedAt">;
@@ -15,9 +17,17 @@ function describe({ log, company }: EditContext, work: NewWork) {
   return `${work.name}, ${formatQuantity(work, company.lengthUnit)}${room ? ` in ${room.name}` : ""}`;
 }
 
+/** A photo that is filed nowhere, as one taken on the spot is, goes where its work is. */
+function fileWorkPhotos({ log }: EditContext, work: NewWork) {
+  const { chamberId = null, roomId = null, pointId = null } = work;
+  const unfiled = log.photos.filter((photo) => work.photoIds?.includes(photo.id) && !filingOf(log, photo).chamberId);
+  return refilePhotos(log, unfiled, { chamberId, roomId, pointId });
+}
+
 export const addWork = (context: EditContext, work: NewWork): Edit[] => [
   { entity: "work", id: context.newId(), fields: { jobId: context.log.job.id, ...work } },
   eventEntry(context, "work", `Work logged: ${describe(context, work)}`, work.performedAt),
+  ...fileWorkPhotos(context, work),
 ];
 
 const billedFields = ["name", "unit", "quantity", "performedAt", "afterHours"];
@@ -40,6 +50,7 @@ export function changeWork(context: EditContext, work: Work, wanted: WorkDetails
   return [
     { entity: "work", id: work.id, fields: { ...fields, ...item, ...measured }, startedFrom: { note: seenNote } },
     entry(context, "work", `${work.name} changed: ${differences(context, work, fields)}`),
+    ...(fields.photoIds ? fileWorkPhotos(context, { ...work, ...fields }) : []),
   ];
 }
 
