@@ -1,4 +1,6 @@
 // A room's surfaces and volume, in metres. Whatever its measurements do not give is null.
+import type { Chamber } from "../records/chamber";
+import type { JobLog } from "../records/jobLog";
 import type { LengthUnit } from "../records/measures";
 import { formatArea, formatLength } from "./units";
 
@@ -41,6 +43,10 @@ export function roomSize(room: RoomMeasures) {
     wetSqm: isWetKnown ? sum(Object.values(wet).map((part) => part ?? 0)) : null,
   };
 }
+
+/** As it was typed, or else its rooms' floors if all of them are measured. */
+export const chamberArea = ({ rooms }: Pick<JobLog, "rooms">, { id, areaSqm }: Pick<Chamber, "id" | "areaSqm">) =>
+  areaSqm ?? (sum(rooms.filter(({ chamberId }) => chamberId === id).map(floorOf)) || null);
 
 export type RoomSize = ReturnType<typeof roomSize>;
 

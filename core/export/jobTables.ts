@@ -8,6 +8,7 @@ import { byTime } from "../records/jobLog";
 import { airPlaceLabels, authorName } from "../records/labels";
 import type { Reading } from "../records/reading";
 import { chamberName, type ReportData } from "../report/reportData";
+import { citeMap } from "../work/citations";
 import { quantities } from "../work/quantities";
 import { flagCell, timeCell, type Cell } from "./csv";
 
@@ -20,7 +21,8 @@ export const quantitiesTable = ({ log, company, generatedAt }: JobData): Cell[][
   ["Group", "Code", "Item", "Detail", "Quantity", "Unit", "Dates", "Rooms", "Points", "Photos"],
   ...quantities(log, company, generatedAt).map((row) => [
     ...[row.group, row.code, row.name, row.detail, row.quantity, row.unit],
-    ...[row.dates.join(", "), row.rooms.join(", "), numberList(row.points), numberList(row.photos)],
+    ...[row.dates.join(", "), row.rooms.join(", "), numberList(row.points)],
+    [numberList(row.photos), ...row.maps.map(citeMap)].filter(Boolean).join(", "),
   ]),
 ];
 

@@ -71,6 +71,6 @@ export function airSection(data: ReportData) {
   }));
   return markup`<section>${sectionHeading("Air log", "By visit")}
     ${table([{ head: "Time", width: 11 }, { head: "Place" }, ...columns], groups)}
-    ${hasOutlet && markup`<p class="key">Grain depression is the chamber's GPP at that visit less the dehumidifier outlet's.</p>`}
+    ${hasOutlet && markup`<p class="key">Grain depression is the chamber's GPP at that visit less the dehumidifier outlet's, before either is rounded.</p>`}
   </section>`;
 }

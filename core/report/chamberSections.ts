@@ -1,6 +1,7 @@
 // Each chamber that holds anything: its rooms and maps, its moisture grid, its charts and its air.
 import { airLog } from "../drying/airLog";
 import { countDry, type PointStatus } from "../drying/dryStatus";
+import { chamberArea } from "../drying/roomSize";
 import { formatArea } from "../drying/units";
 import { visitsOf } from "../drying/visits";
 import { countOf } from "../records/labels";
@@ -22,10 +23,12 @@ export function chamberSections(data: ReportData, allStatuses: readonly PointSta
   const { log, company } = data;
   const visits = visitsOf(log);
   const airByVisit = airLog(log, visits);
-  return log.chambers.map(({ id, name, areaSqm }, index) => {
+  return log.chambers.map((chamber, index) => {
+    const { id, name } = chamber;
+    const areaSqm = chamberArea(log, chamber);
     const statuses = allStatuses.filter(({ point }) => point.chamberId === id);
     const air = chamberAir(data, airByVisit, id, index + 1);
-    const sizing = sizingTable(data, id);
+    const sizing = sizingTable(data, id, index + 1);
     const rooms = log.rooms.filter(({ chamberId }) => chamberId === id);
     if (statuses.length + rooms.length === 0 && !sizing && !air) return null;
     const { dry, removed, total } = countDry(statuses);
@@ -37,7 +40,8 @@ export function chamberSections(data: ReportData, allStatuses: readonly PointSta
         removed > 0 && `${removed} removed`,
       ),
     );
-    const readings = markup`${total > 0 && [moistureGrids(index + 1, statuses, visits, log.job), gridKey]}
+    const gridHeading = rooms.length > 0 && markup`<h3>Chamber ${index + 1} readings</h3>`;
+    const readings = markup`${total > 0 && [gridHeading, moistureGrids(index + 1, statuses, visits, log), gridKey]}
       ${gallery(dryingCharts(statuses, log.job.timeZone), 3, chartsHeading(index + 1))}${air}${sizing}`;
     if (rooms.length === 0) return markup`<section>${heading}${readings}</section>`;
     return longSection("rooms", [

@@ -9,6 +9,9 @@ import { markup, typed, type Content } from "./markup";
 import { facts, sectionHeading, subline, table } from "./parts";
 import type { ReportData } from "./reportData";
 
+export const notesSection = ({ log: { job } }: ReportData) =>
+  job.notes && markup`<section>${sectionHeading("Job notes")}<p class="notes typed">${job.notes}</p></section>`;
+
 export function activitySection({ log, members }: ReportData) {
   const { activities, job } = log;
   const corrections = correctionsIn(log);

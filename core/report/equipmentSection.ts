@@ -1,5 +1,5 @@
 // Every placement of every unit, the hours and days that they add up to, and what ran on each day.
-import { addDays, formatDateTime, formatWeekday, hourMs } from "../drying/calendar";
+import { addDays, formatShortDateTime, formatWeekday, hourMs } from "../drying/calendar";
 import {
   datesRunning,
   dayRuleSentences,
@@ -21,10 +21,10 @@ import { chamberName, type ReportData } from "./reportData";
 
 const columns: Column[] = [
   { head: "Type and size", width: 18 },
-  { head: "Identifier" },
-  { head: "Chamber" },
-  { head: "In", width: 19 },
-  { head: "Out", width: 19 },
+  { head: "Identifier", width: 16 },
+  { head: "Chamber and room" },
+  { head: "In", width: 15 },
+  { head: "Out", width: 15 },
   { head: "Hours", width: 7, align: "right" },
   { head: "Days", width: 6, align: "right" },
 ];
@@ -45,8 +45,8 @@ function unitRows(unit: EquipmentUnit, { log, company, generatedAt }: ReportData
       index === 0 && [equipmentLabels[type], subline(describeSize(unit, company.lengthUnit))],
       index === 0 && [typed(label) || noFigure, subline(typed(model))],
       [typed(chamberName(log, placement.chamberId)), subline(typed(roomOf(log, placement)?.name ?? ""))],
-      formatDateTime(from, log.job.timeZone),
-      isRunning(placement) ? markup`<b>Still running</b>` : formatDateTime(until, log.job.timeZone),
+      formatShortDateTime(from, log.job),
+      isRunning(placement) ? markup`<b>Still running</b>` : formatShortDateTime(until, log.job),
       ...(moved ? [markup`<span class="quiet">${hours}</span>`, null] : totals),
     ];
   });
@@ -74,16 +74,16 @@ function runningEachDay({ log: { job }, generatedAt }: ReportData, units: readon
     first === last ? formatWeekday(first, job) : `${formatWeekday(first, job)} to ${formatWeekday(last, job)}`,
     ...counts.map((count) => count || noFigure),
   ]);
-  const heads = types.map((type): Column => ({ head: equipmentLabels[type], width: 14, align: "right" }));
+  const heads = types.map((type): Column => ({ head: equipmentLabels[type], align: "center" }));
   return markup`<div class="whole"><h3>Units running on each day <span class="quiet">For any part of it.</span></h3>
-    ${table([{ head: "Date" }, ...heads], [{ rows }])}</div>`;
+    ${table([{ head: "Date", width: 34 }, ...heads], [{ rows }])}</div>`;
 }
 
 export function equipmentSection(data: ReportData, units: readonly EquipmentUnit[]) {
   if (units.length === 0) return null;
   const groups = equipmentDaysBySize(units, data.company.lengthUnit).flatMap((size) => [
     ...[...size.units].sort(byIdentifier).map((unit) => ({ rows: unitRows(unit, data) })),
-    { total: true, rows: [[size.label, countOf(size.units.length, "unit"), null, null, null, null, size.days]] },
+    { total: true, rows: [[size.label, countOf(size.units.length, "unit"), null, null, null, size.days]] },
   ]);
   const running = units.some((unit) => unit.running);
   return markup`<section>${sectionHeading("Equipment", countOf(units.length, "unit"))}${table(columns, groups)}

@@ -1,9 +1,11 @@
-// A chamber's every moisture reading: points down, visits across.
+// A chamber's every moisture reading: points down, room by room, and visits across.
 import { dayOf, formatShortDay, formatTime, weekdayOf, type JobCalendar } from "../drying/calendar";
 import { dryStateLabels, meetsGoal, type PointStatus } from "../drying/dryStatus";
-import { materialBeside } from "../drying/points";
+import { groupBy } from "../drying/groupBy";
+import { materialBeside, roomOf } from "../drying/points";
 import { formatMoisture } from "../drying/units";
 import { gridColumns, type LoggedVisit } from "../drying/visits";
+import type { JobLog } from "../records/jobLog";
 import type { Reading } from "../records/reading";
 import { markup, typed } from "./markup";
 import { chunks, noFigure, subline, table, type Column } from "./parts";
@@ -41,9 +43,12 @@ export function moistureGrids(
   chamberNumber: number,
   statuses: readonly PointStatus[],
   visits: readonly LoggedVisit[],
-  job: JobCalendar,
+  log: JobLog,
 ) {
+  const { job } = log;
   const { timeZone } = job;
+  const byRoom = groupBy(statuses, ({ point }) => roomOf(log, point));
+  const hasRooms = [...byRoom.keys()].some(Boolean);
   const read = gridColumns(visits, statuses);
   const tableCount = Math.ceil(read.length / mostVisitsAcross);
   const spans = tableCount === 0 ? [[]] : chunks(read, Math.ceil(read.length / tableCount));
@@ -56,7 +61,7 @@ export function moistureGrids(
       ...span.map(({ visit }) => ({ head: visitHead(visit, job), align: "center" as const })),
       ...(last ? [{ head: "Status", width: 10, align: "right" as const }] : []),
     ];
-    const rows = statuses.map((status) => {
+    const rowOf = (status: PointStatus) => {
       const { name, meter, retiredReason, dryGoal, dryStandard, scale } = status.point;
       return [
         [
@@ -69,7 +74,11 @@ export function moistureGrids(
         ...span.map(({ byPoint }) => visitCell(status, byPoint.get(status.point.id), timeZone)),
         ...(last ? [stateCell(status, job)] : []),
       ];
-    });
-    return table(columns, [{ rows }]);
+    };
+    const groups = [...byRoom].map(([room, inRoom]) => ({
+      title: hasRooms && (room ? typed(room.name) : "In no room"),
+      rows: inRoom.map(rowOf),
+    }));
+    return table(columns, groups);
   });
 }

@@ -17,6 +17,10 @@ export const longSection = (className: string, blocks: Content) =>
 /** A second, smaller line in a cell or a caption. */
 export const subline = (content: Content) => content && markup`<small>${content}</small>`;
 
+/** Items that a line never ends inside, unless one is longer than the line. */
+export const unbroken = (items: readonly Content[]) =>
+  items.map((item) => markup`<span class="unbroken">${item}</span> `);
+
 /** Labelled facts. Those with no value are left out. */
 export const facts = (entries: [label: string, value: Content][]) =>
   markup`<dl>${entries.map(([label, value]) => value && markup`<div><dt>${label}</dt><dd>${value}</dd></div>`)}</dl>`;
@@ -45,12 +49,19 @@ interface RowGroup {
 /** WebKit does not repeat a table's head on a new page, so there it is printed again after this many rows. */
 const rowsPerWebkitHead = 18;
 /** A longer group may be split by a page break; its title is not left behind alone. */
-const mostRowsKeptWhole = 12;
+const mostRowsKeptWhole = 4;
 
 export function table(columns: readonly Column[], groups: readonly RowGroup[]) {
   const heads = columns.map(({ head, align }) => markup`<th class="${align}">${head}</th>`);
-  const row = (cells: Content[]) =>
-    markup`<tr>${cells.map((cell, index) => markup`<td class="${columns[index]?.align}">${cell}</td>`)}</tr>`;
+  // A short row's first cell runs across the columns that it lacks.
+  function row(cells: Content[]) {
+    const lacking = columns.length - cells.length;
+    const cellOf = (cell: Content, index: number) =>
+      index === 0 && lacking > 0
+        ? markup`<td colspan="${lacking + 1}">${cell}</td>`
+        : markup`<td class="${columns[index + lacking]?.align}">${cell}</td>`;
+    return markup`<tr>${cells.map(cellOf)}</tr>`;
+  }
 
   let rowCount = 0;
   const bodies = groups.map(({ title, rows, total }) => {

@@ -88,6 +88,14 @@ describe("the moisture grid", () => {
     );
   });
 
+  test("gives each point's room, and a chamber with no area of its own has its rooms'", () => {
+    const rooms = ["Den", "Hall"].map((name) => sampleRecord("room", { chamberId: chamber.id, name, areaSqm: 6 }));
+    const joist = sampleRecord("readingPoint", { chamberId: chamber.id, roomId: rooms[1].id, name: "Joist" });
+    const text = textOf([{ ...chamber, areaSqm: null }, ...rooms, point, joist]);
+    expect(text).toMatch(/Status Hall #2 Joist .* In no room #1 North wall/);
+    expect(text.match(/Basement 12 m²/g)).toHaveLength(2);
+  });
+
   test("marks the reading from which a point stayed dry", () => {
     const { html } = render([chamber, point, reading(14, 0), reading(22, 24), reading(15, 48), reading(11, 72)]);
     expect(html.match(/(?<=class="dry first">)\d+/g)).toEqual(["15"]);
@@ -132,6 +140,7 @@ test("the air log has the air of a point's reading, even half of it, and no dew 
   const text = textOf([chamber, point, reading(30, 0, { tempC: 21 }), reading(30, 24, { tempC: 20, rhPct: 0 })]);
   expect(text).toContain("4:00 PM 21.0 – – – – Tue");
   expect(text).toContain("4:00 PM 20.0 0.0 0.0 0.0 – ");
+  expect(text).toMatch(/Air readings .* 1 1 Tue.* 1 1 /);
 });
 
 describe("equipment", () => {

@@ -4,7 +4,7 @@ import { pointStatuses } from "../drying/dryStatus";
 import { equipmentUnits } from "../drying/equipmentTime";
 import { airSection } from "./airSection";
 import { chamberSections } from "./chamberSections";
-import { aboutSection, activitySection } from "./closingSections";
+import { aboutSection, activitySection, notesSection } from "./closingSections";
 import { cutIntoParts } from "./cutIntoParts";
 import { documentFor } from "./document";
 import { equipmentSection } from "./equipmentSection";
@@ -42,6 +42,7 @@ export function renderReport(data: ReportData) {
     workSection(data),
     quantitiesSection(data),
     photoSection(data),
+    notesSection(data),
     activitySection(data),
     aboutSection(data),
     ...formSections(data),

@@ -7,6 +7,7 @@ import { describeSize, describeWetParts } from "../drying/roomSize";
 import type { Placement } from "../drying/unitHistory";
 import type { LoggedVisit } from "../drying/visits";
 import type { Room } from "../records/room";
+import { citeNumbers } from "../work/citations";
 import { mapDrawing, mapKey, mapMargin } from "./mapDrawing";
 import { dotted, markup, typed } from "./markup";
 import { pageMargins, paperFor } from "./paper";
@@ -22,16 +23,18 @@ const pointsIn = (room: Room, statuses: readonly PointStatus[]) =>
 
 export const roomTable = ({ company }: ReportData, rooms: readonly Room[], statuses: readonly PointStatus[]) =>
   table(
-    [{ head: "Room", width: 21 }, { head: "Size", width: 30 }, { head: "Wet" }, { head: "Points", width: 23 }],
+    [{ head: "Room", width: 21 }, { head: "Size", width: 35 }, { head: "Wet" }, { head: "Points", width: 13 }],
     [
       {
         rows: rooms.map((room) => [
           markup`<b>${typed(room.name)}</b>`,
           describeSize(room, company.lengthUnit) || noFigure,
           describeWetParts(room, company.lengthUnit) || noFigure,
-          pointsIn(room, statuses)
-            .map(({ number }) => `#${number}`)
-            .join(", ") || noFigure,
+          citeNumbers(
+            pointsIn(room, statuses)
+              .map(({ number }) => number)
+              .sort((left, right) => left - right),
+          ) || noFigure,
         ]),
       },
     ],
@@ -75,7 +78,7 @@ export function roomMap(
   const isWide = pinned.length + units.length > halfWidth.mostPins || map.aspect > halfWidth.mostAspect;
   const page = paperFor(company.lengthUnit).width - pageMargins.left - pageMargins.right;
   const width = (isWide ? page : (page - pairGap) / 2) - 2 * mapMargin;
-  const frame = fitFrame(map.aspect, { width, height: isWide || map.photo ? 260 : 180 });
+  const frame = fitFrame(map.aspect, { width, height: isWide ? 260 : map.photo ? 220 : 150 });
   const picture = map.photo && (pictures.get(map.photo.id) ?? null);
 
   const drawn: Marker[] = [];

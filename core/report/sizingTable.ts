@@ -6,14 +6,14 @@ import { noFigure, table, type Column } from "./parts";
 import type { ReportData } from "./reportData";
 
 const columns: Column[] = [
-  { head: "Equipment", width: 19 },
-  { head: "Suggested", width: 13 },
-  { head: "Placed", width: 19 },
+  { head: "Equipment", width: 18 },
+  { head: "Suggested", width: 12 },
+  { head: "Placed", width: 17 },
   { head: "Working" },
 ];
 
 /** Null where the rooms' measurements suggest nothing. */
-export function sizingTable({ log, company }: ReportData, chamberId: string) {
+export function sizingTable({ log, company }: ReportData, chamberId: string, chamberNumber: number) {
   const sizing = sizeChamber(log, { id: chamberId }, company);
   const lines = sizing ? sizingLines(sizing, company.lengthUnit) : [];
   if (!sizing || !lines.some(({ suggested }) => suggested)) return null;
@@ -24,6 +24,6 @@ export function sizingTable({ log, company }: ReportData, chamberId: string) {
     working.map(({ room, text }) => markup`<p>${room && [typed(room), ": "]}${text}</p>`),
   ]);
   const share = describeWetShare(sizing, company.lengthUnit);
-  return markup`<div class="whole"><h3>Equipment, suggested and placed</h3>${table(columns, [{ rows }])}
+  return markup`<div class="whole"><h3>Chamber ${chamberNumber} equipment, suggested and placed</h3>${table(columns, [{ rows }])}
     <p class="key">${share && `${share}. `}${sizingCaveat}</p></div>`;
 }

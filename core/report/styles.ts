@@ -17,20 +17,20 @@ const type = markup`
   html { -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
   body { font: 9pt/1.35 "Helvetica Neue", Roboto, "Noto Sans", Arial, sans-serif; color: #1a1d21;
     font-variant-numeric: tabular-nums; font-variant-ligatures: no-common-ligatures; overflow-wrap: anywhere; }
-  h1 { font-size: 26pt; line-height: 1.15; color: var(--navy); }
+  h1 { font-size: 22pt; line-height: 1.15; color: var(--navy); }
   h1.long { font-size: 15pt; }
   h2 { font-size: 14pt; line-height: 1.2; color: var(--navy); }
   h3 { margin: 14pt 0 5pt; font-size: 9.5pt; color: var(--navy); break-after: avoid; }
   h3 .quiet { margin-left: 6pt; font-size: 7.5pt; }
   small { display: block; font-size: 7.5pt; font-weight: 400; color: var(--quiet); }
   .quiet { font-weight: 400; color: var(--quiet); }
+  .unbroken { display: inline-block; }
   .typed { white-space: pre-wrap; }
   .notes, td > .typed { unicode-bidi: plaintext; }
   .dry { font-weight: 700; color: var(--teal); }
   .wet { color: var(--rust); }
   .whole, tr { break-inside: avoid; }
   section, .opening { margin-top: 24pt; }
-  section { break-inside: avoid; }
   .heading { display: flex; align-items: baseline; justify-content: space-between; padding-bottom: 5pt;
     border-bottom: 1.5pt solid var(--navy); break-inside: avoid; break-after: avoid; }
   .heading p { flex: none; margin-left: 16pt; color: var(--quiet); }
@@ -42,24 +42,26 @@ const type = markup`
   .of-3 > * { width: calc((100% - 36pt) / 3); }`;
 
 const summary = markup`
-  header { display: flex; align-items: center; padding-bottom: 12pt; border-bottom: 3pt solid var(--navy); }
+  header { display: flex; align-items: center; padding-bottom: 8pt; border-bottom: 3pt solid var(--navy); }
   header img { flex: none; max-width: 130pt; max-height: 44pt; margin-right: 12pt; }
   .company { flex: 1; font-size: 14pt; font-weight: 700; line-height: 1.2; color: var(--navy); }
   .contact { max-width: 42%; margin-left: 16pt; font-size: 8pt; text-align: right; color: var(--quiet); }
-  .kind { margin: 24pt 0 3pt; font-size: 10.5pt; font-weight: 700; color: var(--teal); }
+  .kind { margin: 14pt 0 3pt; font-size: 10.5pt; font-weight: 700; color: var(--teal); }
   .site { margin-top: 3pt; font-size: 11.5pt; }
-  .figures { display: flex; margin: 18pt 0 4pt; padding: 11pt 0; background: var(--tint); break-inside: avoid; }
+  .figures { display: flex; margin: 12pt 0 4pt; padding: 8pt 0; background: var(--tint); break-inside: avoid; }
   .figures p { flex: auto; padding: 0 12pt; font-size: 8pt; color: var(--quiet); }
   .figures p + p { border-left: 0.75pt solid var(--rule); }
   .figures b { display: block; font-size: 19pt; line-height: 1.2; color: var(--navy); }
   .outcome { margin-top: 8pt; font-size: 10.5pt; font-weight: 700; color: var(--navy); }
   .summary h3, .about h3 { margin-bottom: 0; padding-bottom: 4pt; border-bottom: 0.75pt solid var(--navy); }
-  .summary table { margin-top: 14pt; font-size: 9pt; }
+  .summary h3, .summary table { margin-top: 11pt; }
+  .summary table { font-size: 9pt; }
+  .summary td { padding-top: 2.5pt; padding-bottom: 2.5pt; }
   .summary thead th { padding-top: 0; line-height: 12.8pt; }
   .summary thead th:first-child, .summary thead th:nth-last-child(4) { font-size: 9.5pt; }
-  dl > div { display: flex; padding: 3.5pt 0; border-bottom: 0.5pt solid var(--rule); }
+  dl > div { display: flex; padding: 2.5pt 0; border-bottom: 0.5pt solid var(--rule); }
   dt { flex: none; width: 72pt; color: var(--quiet); }
-  .changes dt { width: 96pt; }
+  .changes .unbroken { margin-right: 12pt; }
   dd { flex: 1; }
   dd > bdi { white-space: pre-wrap; }
   .notes { padding-top: 6pt; line-height: 1.45; }
@@ -68,6 +70,7 @@ const summary = markup`
 
 const tables = markup`
   table { width: 100%; table-layout: fixed; border-spacing: 0; font-size: 8.5pt; }
+  h3 + table thead th { padding-top: 0; }
   table + table { margin-top: 12pt; }
   th, td { padding: 3.5pt 6pt 3.5pt 0; text-align: left; vertical-align: top; border-bottom: 0.5pt solid var(--rule); }
   thead th, .head-again th { padding: 6pt 6pt 4pt 0; font-size: 8pt; vertical-align: bottom; color: var(--navy);
@@ -122,7 +125,6 @@ const forms = ({ height }: Paper) => markup`
   .signatures p { padding-top: 3pt; border-top: 0.75pt solid var(--navy); }`;
 
 const maps = markup`
-  .rooms + .rooms > table:first-child { margin-top: 12pt; }
   .maps figcaption { font-size: 8.5pt; font-weight: 700; }
   .map { position: relative; }
   .map img, .map p { display: block; width: 100%; height: 100%; }

@@ -3,6 +3,7 @@ import { dayOf, formatDateTime, formatDay } from "../drying/calendar";
 import { countDry, dryingOutcome, isDryingDone, pointStatuses, type PointStatus } from "../drying/dryStatus";
 import { equipmentDaysBySize, equipmentUnits, totalDays, type EquipmentUnit } from "../drying/equipmentTime";
 import { visitDays } from "../drying/progress";
+import { chamberArea } from "../drying/roomSize";
 import { formatArea } from "../drying/units";
 import type { Fields } from "../records/defineEntity";
 import { allKinds } from "../records/entities";
@@ -10,7 +11,7 @@ import type { Job } from "../records/job";
 import { formatInterval } from "../records/job";
 import { authorName, categoryLabels, memberOf, waterClassLabels } from "../records/labels";
 import { asOfPrinting, dotted, markup, summaryPart, typed, type Content } from "./markup";
-import { facts, noFigure, notRecorded, subline, table } from "./parts";
+import { facts, noFigure, notRecorded, subline, table, unbroken } from "./parts";
 import { reportPhotos } from "./photoOrder";
 import { reportTitle, type ReportData } from "./reportData";
 import { workInBrief } from "./workSections";
@@ -50,7 +51,7 @@ function figureStrip(data: ReportData) {
 const changeList = ({ version }: ReportData) =>
   version?.since &&
   markup`<div class="changes"><h3>Changed since ${version.since.name}</h3>
-    ${facts(version.since.changes.map(([label, text]) => [label, typed(text)]))}</div>`;
+    <p class="notes">${unbroken(version.since.changes.map(([label, text]) => markup`<b>${label}</b> ${typed(text)}`))}</p></div>`;
 
 const panel = (title: string, content: Content) => markup`<div><h3>${title}</h3>${content}</div>`;
 const sideBySide = (...panels: Content[]) => markup`<div class="gallery of-2 whole">${panels}</div>`;
@@ -110,7 +111,9 @@ function equipmentTotals({ company }: ReportData, units: EquipmentUnit[]) {
 }
 
 function chamberTotals({ log, company }: ReportData, statuses: PointStatus[]) {
-  const rows = log.chambers.map(({ id, name, areaSqm }, index) => {
+  const rows = log.chambers.map((chamber, index) => {
+    const { id, name } = chamber;
+    const areaSqm = chamberArea(log, chamber);
     const counted = statuses.filter(({ point }) => point.chamberId === id);
     const count = countDry(counted);
     const { dry, removed, total } = count;
@@ -120,7 +123,9 @@ function chamberTotals({ log, company }: ReportData, statuses: PointStatus[]) {
       index + 1,
       typed(name),
       areaSqm === null ? noFigure : formatArea(areaSqm, company.lengthUnit),
-      total > 0 ? [`${dry} of ${total}`, subline(removed > 0 && `${removed} removed`)] : noFigure,
+      total > 0
+        ? [`${dry} of ${total}`, removed > 0 && markup`<span class="quiet">, ${removed} removed</span>`]
+        : noFigure,
       lastToDry
         ? markup`<b class="dry">${formatDay(dayOf(lastToDry, log.job.timeZone))}</b>`
         : total > removed
@@ -128,7 +133,7 @@ function chamberTotals({ log, company }: ReportData, statuses: PointStatus[]) {
           : noFigure,
     ];
   });
-  const figure = { width: 17, align: "right" } as const;
+  const figure = { width: 20, align: "right" } as const;
   const heads = ["Area", "Points at goal", "All dry since"].map((head) => ({ head, ...figure }));
   return table([{ head: "No.", width: 6 }, { head: "Chamber" }, ...heads], [{ rows }]);
 }
@@ -147,6 +152,5 @@ export function summaryPage(data: ReportData, statuses: PointStatus[], units: Eq
     ${sideBySide(panel("Loss", lossFacts(job)), panel("Claim", claimFacts(job)))}
     ${sideBySide(visits && panel("Visits", visits), units.length > 0 && markup`<div>${equipmentTotals(data, units)}</div>`)}
     ${chambers.length > 0 && chamberTotals(data, statuses)}
-    ${workInBrief(data)}
-    ${summaryPart("Job notes", job.notes && markup`<h3>Notes</h3><p class="notes typed">${job.notes}</p>`)}`;
+    ${workInBrief(data)}`;
 }

@@ -1,4 +1,5 @@
 // Each visit: when, by whom, how much it read, and its note.
+import { airLog } from "../drying/airLog";
 import { formatFullDay } from "../drying/calendar";
 import { formatVisitHours, visitsOf } from "../drying/visits";
 import { authorName } from "../records/labels";
@@ -7,7 +8,10 @@ import { sectionHeading, table } from "./parts";
 import type { ReportData } from "./reportData";
 
 export function visitSection({ log, members }: ReportData) {
-  const rows = visitsOf(log).map((visit) => [
+  const visits = visitsOf(log);
+  // As the air tables list them, with the air that was entered beside a moisture reading.
+  const airCounts = new Map(airLog(log, visits).map(({ id, entries }) => [id, entries.length]));
+  const rows = visits.map((visit) => [
     formatFullDay(visit.day),
     formatVisitHours(visit, log.job.timeZone),
     [
@@ -15,7 +19,7 @@ export function visitSection({ log, members }: ReportData) {
       visit.note && markup`<p class="typed">${visit.note}</p>`,
     ],
     visit.readings.length,
-    visit.airReadings.length,
+    airCounts.get(visit.id) ?? 0,
   ]);
   if (rows.length === 0) return null;
   const count = { width: 12, align: "right" } as const;

@@ -3,11 +3,11 @@ import { formatShortDateTime } from "../drying/calendar";
 import { dayRuleSentences } from "../drying/equipmentTime";
 import { groupBy } from "../drying/groupBy";
 import { authorName } from "../records/labels";
-import { citeDates, citeNumbers, formatTotal } from "../work/citations";
+import { citeDates, citeMap, citeNumbers, formatTotal } from "../work/citations";
 import { quantities, workEvidence, workQuantities, type Evidence } from "../work/quantities";
 import { formatQuantity } from "../work/workUnits";
 import { dotted, markup, summaryPart, typed, type Content } from "./markup";
-import { noFigure, sectionHeading, subline, table, type Column } from "./parts";
+import { noFigure, sectionHeading, subline, table, unbroken, type Column } from "./parts";
 import type { ReportData } from "./reportData";
 
 const evidenceColumns: Column[] = [
@@ -19,10 +19,10 @@ const quantityColumn: Column = { head: "Quantity", width: 12 };
 
 const codeOf = ({ code }: { code: string }) => code && markup`<span class="quiet"> · ${typed(code)}</span>`;
 
-const evidenceCells = ({ rooms, points, photos }: Evidence): Content[] => [
+const evidenceCells = ({ rooms, points, photos, maps }: Evidence): Content[] => [
   rooms.length > 0 ? rooms.map((name, index) => [index > 0 && ", ", typed(name)]) : noFigure,
   citeNumbers(points) || noFigure,
-  citeNumbers(photos) || noFigure,
+  photos.length + maps.length > 0 ? [citeNumbers(photos), maps.map((room) => subline(typed(citeMap(room))))] : noFigure,
 ];
 
 export function workSection({ log, company, members }: ReportData) {
@@ -50,7 +50,7 @@ export function quantitiesSection({ log, company, generatedAt }: ReportData) {
   const groups = [...byGroup].map(([title, rows]) => ({
     title,
     rows: rows.map((row) => [
-      [typed(row.name), codeOf(row), subline(typed(row.detail))],
+      [typed(row.name), codeOf(row), subline(row.detail && unbroken(row.detail.split(/(?<=[,:]) /).map(typed)))],
       markup`<b>${formatTotal(row)}</b>`,
       citeDates(row.dates, log.job),
       ...evidenceCells(row),

@@ -34,8 +34,10 @@ export const citeDates = (days: readonly string[], job: JobCalendar) =>
 const named = (noun: string, numbers: number[]) =>
   numbers.length > 0 && `${noun}${numbers.length > 1 ? "s" : ""} ${citeNumbers(numbers)}`;
 
+export const citeMap = (room: string) => `Map of ${room}`;
+
 /** "Kitchen · Point 3 · Photos 4–6" */
-export const citePlaces = ({ rooms, points, photos }: Evidence) =>
-  [rooms.join(", "), named("Point", points), named("Photo", photos)].filter(Boolean).join(" · ");
+export const citePlaces = ({ rooms, points, photos, maps }: Evidence) =>
+  [rooms.join(", "), named("Point", points), named("Photo", photos), ...maps.map(citeMap)].filter(Boolean).join(" · ");
 
 export const formatTotal = ({ quantity, unit }: QuantityRow) => `${quantity} ${unit}`;

@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 import { renderReport } from "../report/renderReport";
 import { january, logOf } from "../testing/sampleLog";
 import { sampleRecord } from "../testing/sampleRecords";
-import { citeDates, citeNumbers } from "./citations";
+import { citeDates, citeNumbers, citePlaces } from "./citations";
 import { quantities } from "./quantities";
 import { offeredQuantities, workForm } from "./workForm";
 import { listedItems, tearOutFor } from "./workItems";
@@ -31,6 +31,11 @@ test("like work is added up in the company's unit, and cites its evidence", () =
   expect(rowsOf(work)).toMatchObject([{ name: "Remove drywall", quantity: 124.5, unit: "ft²", ...evidence }]);
   // 9.66 and 1.9 as printed; the exact sum would round to 11.57.
   expect(rowsOf(work, "m")).toMatchObject([{ quantity: 11.56, unit: "m²" }]);
+});
+
+test("a photo that is a room's map has no number, and is cited as that map", () => {
+  const records = [chamber, { ...den, mapPhotoId: photo.id }, photo, drywall(10, { photoIds: [photo.id] })];
+  expect(quantities(logOf(records), { lengthUnit: "ft" }, now).map(citePlaces)).toEqual(["Map of Den"]);
 });
 
 test("another code, and work after hours, have rows of their own", () => {

@@ -17,6 +17,8 @@ export interface Evidence {
   rooms: string[];
   points: number[];
   photos: number[];
+  /** The rooms whose map is one of the photos, which then has no number. */
+  maps: string[];
 }
 
 export interface QuantityRow extends Evidence {
@@ -78,6 +80,9 @@ export function workEvidence(log: JobLog) {
       entries.flatMap(({ photoIds }) => photoIds),
       photos,
     ),
+    maps: log.rooms
+      .filter(({ mapPhotoId }) => entries.some(({ photoIds }) => mapPhotoId && photoIds.includes(mapPhotoId)))
+      .map(({ name }) => name),
   });
 }
 
@@ -124,6 +129,7 @@ function equipmentQuantities(log: JobLog, { lengthUnit }: Pick<Company, "lengthU
       rooms: placeNames(log, stood),
       points: numbersOf(servedPoints, pointNumbers(log)),
       photos: numbersOf(servedPhotos, photos),
+      maps: [],
     };
   });
 }

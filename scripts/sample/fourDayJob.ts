@@ -57,11 +57,11 @@ const visitNotes = { 1: "The client had switched off the basement's air mover ov
 
 const photos = [
   [0, 0, "wetKitchen", "Standing water and the tide line on arrival", "arrival"],
-  [0, 0, "wetMeter", "Wall behind the dishwasher on the first visit", "damage"],
+  [0, 0, "wetMeter", "Wall behind the dishwasher on the first visit", "damage", "Wall behind dishwasher"],
   [0, 1, "dryingKitchen", "Dehumidifier and air mover in place", "drying"],
-  [0, 3, "dryMeter", "The same wall at its goal", "finished"],
-  [1, 0, "wetBasement", "North wall, below the kitchen", "damage"],
-  [1, 1, "openedBasement", "Drywall cut out to 2 ft, framing exposed", "tear_out"],
+  [0, 3, "dryMeter", "The same wall at its goal", "finished", "Wall behind dishwasher"],
+  [1, 0, "wetBasement", "North wall, below the kitchen", "damage", "North wall"],
+  [1, 1, "openedBasement", "Drywall cut out to 2 ft, framing exposed", "tear_out", "North wall"],
 ];
 
 function addVisits({ jobId, add, at }, chamberIds) {
@@ -125,10 +125,13 @@ export async function fourDayJob(now = Date.now()) {
   addVisits(job, chamberIds);
   addEquipment(job, chamberIds);
   await addRooms(job, chamberIds);
-  for (const [index, [chamber, day, scene, caption, stage]] of photos.entries()) {
+  const idOf = (kind, fits) => job.changes.find(({ entity, fields }) => entity === kind && fits(fields))?.id ?? null;
+  for (const [index, [chamber, day, scene, caption, stage, point]] of photos.entries()) {
     const takenAt = at(day, arrivalHours[day], day === 1 ? 80 + index : 12 + index);
     job.addPhoto(await drawScene(scenes[scene]), {
       chamberId: chamberIds[chamber],
+      roomId: idOf("room", ({ chamberId }) => chamberId === chamberIds[chamber]),
+      pointId: idOf("readingPoint", ({ name }) => name === point),
       caption,
       stage,
       takenAt,

@@ -5,7 +5,7 @@ export function addReasons({ jobId, changes, add, at }) {
     jobId,
     facts: [`noDryStandard ${slab.id}`],
     about: `No dry standard: ${slab.fields.name}`,
-    text: "The whole slab was wet, so there was no dry concrete to compare with.",
+    text: "The rest of the slab is painted, so there was no bare, dry concrete to compare with.",
     givenAt: at(0, 16, 20),
   });
 }

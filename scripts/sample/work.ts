@@ -4,8 +4,8 @@ import { shownUnit } from "@restoration/core/work/workUnits";
 
 /** An item, its code, the quantity in feet or hours, the day and hour, the chamber, and the stages of its photos. */
 const entries = [
-  ["Extract water", "EXT-1", 180, [0, 15, 25], "Kitchen", ["arrival", "cause", "damage"]],
-  ["Extract water", "EXT-1", 260, [0, 16, 10], "Basement", ["arrival", "damage"]],
+  ["Extract water", "EXT-1", 150, [0, 15, 25], "Kitchen", ["arrival", "cause", "damage"]],
+  ["Extract water", "EXT-1", 120, [0, 16, 10], "Basement", ["arrival", "damage"]],
   ["Set up and monitor equipment", "LAB-1", 1.5, [0, 18, 15], null, [], { afterHours: true }],
   ["Remove baseboard", "TRM-1", 20, [1, 11], "Basement", ["damage", "tear_out"]],
   ["Remove drywall", "DRY-2", 40, [1, 11, 15], "Basement", ["damage", "tear_out"], { note: "Cut at 2 ft." }],

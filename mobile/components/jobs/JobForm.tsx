@@ -95,7 +95,7 @@ export function JobForm({ job, onSave, onBack, blockedReason, banner, atClaim }:
           multiline
           hint={
             startedFrom.notes === values.notes
-              ? "Printed on the report's first page. Put anything internal in a note under Activity."
+              ? "Printed in the report. Put anything internal in a note under Activity."
               : "A colleague has just changed the notes. If you save, theirs are kept in Activity."
           }
         />

@@ -49,7 +49,9 @@ test("numbers from 1.0.0 stay when points are added, reordered and deleted", asy
 
 test("a pin shows only on the map where it was put, and its point outlives the photo and the room", async () => {
   const phone = await openPhone({ points: 1, days: 1, photos: 1 });
-  await phone.save((context, { chambers }) => addRoom(context, chambers[0].id, { name: "Den", lengthM: 3.048, widthM: 3 }));
+  await phone.save((context, { chambers }) =>
+    addRoom(context, chambers[0].id, { name: "Den", lengthM: 3.048, widthM: 3 }),
+  );
   await phone.save((context, { rooms }) => changeRoom(context, rooms[0], { lengthM: 3.81 }));
   await phone.save((_, { rooms, photos }) => setRoomMap(rooms[0], photos[0].id));
   let log = await phone.save((_, { points, rooms, photos }) =>

@@ -90,7 +90,7 @@ test("a deleted photo, and the company's name, logo and units, each make a new v
   await changeCompany({ tempUnit: tempUnit === "C" ? "F" : "C" });
   expect(changesIn(await phone.share())).toMatch(/^Revised /);
   await seed(changeOf("job", { jobNumber: "J-7", notes: "Attic too" }, company.jobId));
-  expect(changesIn(await phone.share())).toBe("Added Job notes; Job number");
+  expect(changesIn(await phone.share())).toBe("Added Job number; Job notes");
 });
 
 test("a missing photo makes a new version once it arrives, and not before", async () => {
