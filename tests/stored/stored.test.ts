@@ -3,6 +3,8 @@ import { readdirSync, readFileSync } from "node:fs";
 import { cp } from "node:fs/promises";
 import { join } from "node:path";
 import { gunzipSync } from "node:zlib";
+import { earlierSchemas } from "@restoration/core/sync/earlierSchemas";
+import { currentSchema } from "@restoration/core/sync/schemaVersions";
 import { startTestServer } from "@restoration/server/testing/testServer";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { openDevice } from "../support/device";
@@ -13,7 +15,9 @@ const versions = readdirSync(import.meta.dirname).filter((name) => /^\d/.test(na
 describe.each(versions)("what version %s stored", (version) => {
   const folder = join(import.meta.dirname, version);
   const unzip = (name) => gunzipSync(readFileSync(join(folder, `${name}.gz`)));
-  const { capturedAt, secret, login, keychain, onServer, onPhone } = JSON.parse(unzip("facts.json"));
+  const { capturedAt, secret, login, keychain, onServer, onPhone, schema, schemaVersion } = JSON.parse(
+    unzip("facts.json"),
+  );
   const clock = { now: () => capturedAt + 60_000, schedule: () => () => {} };
   let server;
   let owner;
@@ -39,6 +43,11 @@ describe.each(versions)("what version %s stored", (version) => {
     }
     return files.length;
   }
+
+  // Version 1.0.0 kept no schema.
+  test.runIf(schema)("its schema is still on record, so a newer phone knows what its server can take", () => {
+    expect(earlierSchemas[schemaVersion - 1] ?? currentSchema()).toEqual(schema);
+  });
 
   test("the server has every record, unlock and file", async () => {
     const records = await pullRecords(server, owner);
