@@ -13,6 +13,7 @@ import { WorkspaceContext } from "@/hooks/useWorkspace";
 import { MemberApp } from "@/navigation/MemberApp";
 import { openWorkspace } from "@/services/openWorkspace";
 import { writeServerRows } from "@/services/records/localRows";
+import { savedProgress } from "@/services/records/syncProgress";
 import { systemClock } from "@/services/systemClock";
 import { openMemorySqlite } from "../../../tests/support/nodeSqlite";
 
@@ -41,6 +42,11 @@ async function openApp(records = []) {
     reportError: captureException,
   });
   await workspace.database.write(({ db }) => writeServerRows(db, [company, sampleRecord("member"), ...records]));
+  const synced = { cursor: "0.0.", pullComplete: true, recovering: false, lastSuccessAt: null };
+  const clock = { serverTime: Date.now(), offsetMs: 0 };
+  await workspace.sync.betweenRuns(() =>
+    workspace.database.write(({ db }) => savedProgress.write(db, { ...synced, clock })),
+  );
   render(
     <SafeAreaProvider>
       <ConfirmProvider>
