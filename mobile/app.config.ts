@@ -38,7 +38,7 @@ const config: ExpoConfig = {
   name: "Restoration Jobs",
   slug: "restoration-jobs",
   scheme: "restorationjobs",
-  version: "1.0.0",
+  version: "1.1.0",
   orientation: "portrait",
   userInterfaceStyle: "light",
   backgroundColor: colors.page,
