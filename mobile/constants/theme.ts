@@ -1,4 +1,4 @@
-// Every colour, size and text style of the app, named by role. LOOK.md says how they are used.
+// Every colour, size and text style of the app, named by role. docs/architecture.md says how they are used.
 import type { TextStyle } from "react-native";
 
 export const colors = {
