@@ -4,7 +4,7 @@ import { january, logOf } from "../testing/sampleLog";
 import { sampleRecord } from "../testing/sampleRecords";
 import { citeDates, citeNumbers, citePlaces } from "./citations";
 import { quantities } from "./quantities";
-import { offeredQuantities, workForm } from "./workForm";
+import { beyondRoom, offeredQuantities, workForm } from "./workForm";
 import { listedItems, tearOutFor } from "./workItems";
 
 const foot = 0.3048;
@@ -60,6 +60,16 @@ test("work outlives its room and its point", () => {
   const gone = [chamber, { ...den, deletedAt: january(9) }, { ...point, deletedAt: january(9) }];
   const log = logOf([...gone, drywall(10, { roomId: den.id, pointId: point.id })]);
   expect(quantities(log, { lengthUnit: "ft" }, now)).toMatchObject([{ quantity: 10, rooms: [], points: [] }]);
+});
+
+test.each([
+  ["extraction", "168", null],
+  ["extraction", "1680", "Den has 168 ft² of floor."],
+  ["tear_out", "752", null],
+  ["tear_out", "760 sq ft", "Den has 752 ft² of floor, walls and ceiling."],
+  ["tear_out", "wet", null],
+])("%s of %j in a 12 by 14 ft room is questioned with %j", (category, typed, words) => {
+  expect(beyondRoom(den, { category, unit: "area" }, typed, "ft")).toBe(words);
 });
 
 test("runs are cited by their ends", () => {

@@ -1,14 +1,14 @@
 // What the form for work accepts, and the quantities that it offers.
 import { z } from "zod";
 import { pastTime } from "../drying/forms";
-import { roomSize } from "../drying/roomSize";
-import { formatFigure } from "../drying/units";
+import { roomSize, roundingSlack } from "../drying/roomSize";
+import { formatArea, formatFigure } from "../drying/units";
 import { readTypedLength } from "../input/typedLength";
-import { readTypedNumber, toPlainCharacters, typedField, type Quantity } from "../input/typedNumber";
+import { readTypedNumber, toPlainCharacters, typedField, type Quantity, type TypedNumber } from "../input/typedNumber";
 import { ranges, type LengthUnit } from "../records/measures";
 import type { Room } from "../records/room";
 import { workEntity } from "../records/work";
-import type { WorkUnit } from "../records/workItem";
+import type { ItemDetails, WorkUnit } from "../records/workItem";
 import { shownUnit } from "./workUnits";
 
 export function workQuantity(unit: WorkUnit, lengthUnit: LengthUnit): Quantity {
@@ -18,7 +18,7 @@ export function workQuantity(unit: WorkUnit, lengthUnit: LengthUnit): Quantity {
 
 const tooSmall = "Enter more than 0";
 
-function readQuantity(typed: string, unit: WorkUnit, lengthUnit: LengthUnit) {
+function readQuantity(typed: string, unit: WorkUnit, lengthUnit: LengthUnit): TypedNumber {
   if (toPlainCharacters(typed).startsWith("-")) return { problem: "A quantity cannot be negative" };
   if (unit === "length") return readTypedLength(typed, lengthUnit);
   return readTypedNumber(typed.replace(/h(?:ou)?rs?/i, "h"), workQuantity(unit, lengthUnit));
@@ -35,6 +35,17 @@ export const workForm = (unit: WorkUnit, lengthUnit: LengthUnit, now: number, he
       ),
       performedAt: pastTime(now, heldTime),
     });
+
+/** Says what a typed area exceeds: the room's floor for extraction, and else all its surfaces. Null if it fits. */
+export function beyondRoom(room: Room, { unit, category }: ItemDetails, typed: string, lengthUnit: LengthUnit) {
+  if (unit !== "area") return null;
+  const { floorSqm, surfaceSqm } = roomSize(room);
+  const [parts, most] = category === "extraction" ? ["floor", floorSqm] : ["floor, walls and ceiling", surfaceSqm];
+  const { value } = readQuantity(typed, unit, lengthUnit);
+  return value && most && value > most + roundingSlack
+    ? `${room.name} has ${formatArea(most, lengthUnit)} of ${parts}.`
+    : null;
+}
 
 /** Each figure is in the company's unit, rounded as the room shows it. Of two that are equal, the first is kept. */
 export function offeredQuantities(room: Room, unit: WorkUnit, lengthUnit: LengthUnit) {

@@ -1,7 +1,7 @@
 // What was done, where, and how much.
 import { pointLabel, pointsInOrder } from "@restoration/core/drying/points";
 import type { JobLog } from "@restoration/core/records/jobLog";
-import { offeredQuantities, workQuantity } from "@restoration/core/work/workForm";
+import { beyondRoom, offeredQuantities, workQuantity } from "@restoration/core/work/workForm";
 import type { ListedItem } from "@restoration/core/work/workItems";
 import { useState } from "react";
 import { useWatch, type UseFormReturn } from "react-hook-form";
@@ -12,6 +12,7 @@ import { Choice } from "@/components/shared/Choice";
 import { ChoiceField } from "@/components/shared/ChoiceField";
 import { LengthField } from "@/components/shared/LengthField";
 import { NumberField } from "@/components/shared/NumberField";
+import { useQuestionOnSave } from "@/components/shared/questionsOnSave";
 import { useCompany } from "@/hooks/useCompany";
 import type { TypedWork, ValidWork } from "./useWorkForm";
 
@@ -21,7 +22,7 @@ interface Props {
   items: ListedItem[];
 }
 
-export function WorkFields({ form: { control, setValue }, log, items }: Props) {
+export function WorkFields({ form: { control, setValue, formState }, log, items }: Props) {
   const { lengthUnit } = useCompany();
   const [itemId, chamberId, roomId, pointId, quantity] = useWatch({
     control,
@@ -32,6 +33,13 @@ export function WorkFields({ form: { control, setValue }, log, items }: Props) {
   const [isListOpen, setListOpen] = useState(!item);
   const room = log.rooms.find(({ id }) => id === roomId);
   const offers = room && item ? offeredQuantities(room, item.unit, lengthUnit) : [];
+  const isNewFigure = quantity !== formState.defaultValues?.quantity;
+  const beyond = room && item && isNewFigure && beyondRoom(room, item, quantity, lengthUnit);
+  useQuestionOnSave(
+    control,
+    "quantity",
+    beyond ? { title: "More than the room?", message: beyond, confirmLabel: "Keep it", cancelLabel: "Change it" } : null,
+  );
   const points = pointsInOrder(log).filter(
     (point) =>
       point.id === pointId ||
