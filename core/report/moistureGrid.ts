@@ -9,6 +9,7 @@ import type { JobLog } from "../records/jobLog";
 import type { Reading } from "../records/reading";
 import { markup, typed } from "./markup";
 import { chunks, noFigure, subline, table, type Column } from "./parts";
+import { chamberName } from "./reportData";
 
 const mostVisitsAcross = 8;
 
@@ -37,6 +38,13 @@ function stateCell({ point, state, drySince }: PointStatus, job: JobCalendar) {
     subline(since && formatShortDay(dayOf(since, job.timeZone), job)),
   ];
 }
+
+/** Its earlier readings are printed in this chamber's grid, but were taken in another. */
+const formerPlaces = ({ point, readings: [first] }: PointStatus, log: JobLog) =>
+  point.formerChambers.map(({ chamberId, untilMs }) => {
+    const name = first && Date.parse(first.takenAt) <= untilMs && chamberName(log, chamberId);
+    return subline(name && ["In ", typed(name), ` until ${formatShortDay(dayOf(untilMs, log.job.timeZone), log.job)}`]);
+  });
 
 /** A long job's visits continue in further tables of about equal width. The last one ends with each point's state. */
 export function moistureGrids(
@@ -68,6 +76,7 @@ export function moistureGrids(
           markup`#${status.number} <b>${typed(name)}</b>`,
           subline(typed(materialBeside(status.point))),
           subline(meter && ["Meter: ", typed(meter)]),
+          formerPlaces(status, log),
           subline(status.state === "removed" && retiredReason && ["Removed: ", typed(retiredReason)]),
         ],
         [formatMoisture(dryGoal, scale), subline(dryStandard !== null && `Dry standard ${dryStandard}`)],

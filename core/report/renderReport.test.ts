@@ -96,6 +96,13 @@ describe("the moisture grid", () => {
     expect(text.match(/Basement 12 m²/g)).toHaveLength(2);
   });
 
+  test("says where a moved point was when it was read", () => {
+    const attic = sampleRecord("chamber", { name: "Attic" });
+    const moved = { ...point, formerChambers: [{ chamberId: attic.id, untilMs: Date.parse(hoursOn(24)) }] };
+    expect(textOf([chamber, attic, moved, reading(30, 0)])).toContain("Drywall In Attic until Jan 5");
+    expect(textOf([chamber, attic, moved, reading(30, 25)])).not.toContain("In Attic");
+  });
+
   test("marks the reading from which a point stayed dry", () => {
     const { html } = render([chamber, point, reading(14, 0), reading(22, 24), reading(15, 48), reading(11, 72)]);
     expect(html.match(/(?<=class="dry first">)\d+/g)).toEqual(["15"]);

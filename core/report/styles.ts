@@ -51,17 +51,18 @@ const summary = markup`
   .figures { display: flex; margin: 12pt 0 4pt; padding: 8pt 0; background: var(--tint); break-inside: avoid; }
   .figures p { flex: auto; padding: 0 12pt; font-size: 8pt; color: var(--quiet); }
   .figures p + p { border-left: 0.75pt solid var(--rule); }
-  .figures b { display: block; font-size: 19pt; line-height: 1.2; color: var(--navy); }
+  .figures b { display: block; font-size: 17pt; line-height: 1.2; color: var(--navy); }
   .outcome { margin-top: 8pt; font-size: 10.5pt; font-weight: 700; color: var(--navy); }
   .summary h3, .about h3 { margin-bottom: 0; padding-bottom: 4pt; border-bottom: 0.75pt solid var(--navy); }
   .summary h3, .summary table { margin-top: 11pt; }
-  .summary table { font-size: 9pt; }
+  .summary { font-size: 8.5pt; }
   .summary td { padding-top: 2.5pt; padding-bottom: 2.5pt; }
   .summary thead th { padding-top: 0; line-height: 12.8pt; }
   .summary thead th:first-child, .summary thead th:nth-last-child(4) { font-size: 9.5pt; }
   dl > div { display: flex; padding: 2.5pt 0; border-bottom: 0.5pt solid var(--rule); }
   dt { flex: none; width: 72pt; color: var(--quiet); }
-  .changes .unbroken { margin-right: 12pt; }
+  .summary > dl { margin-top: 6pt; }
+  .summary .unbroken { margin-right: 12pt; }
   dd { flex: 1; }
   dd > bdi { white-space: pre-wrap; }
   .notes { padding-top: 6pt; line-height: 1.45; }
@@ -72,7 +73,7 @@ const tables = markup`
   table { width: 100%; table-layout: fixed; border-spacing: 0; font-size: 8.5pt; }
   h3 + table thead th { padding-top: 0; }
   table + table { margin-top: 12pt; }
-  th, td { padding: 3.5pt 6pt 3.5pt 0; text-align: left; vertical-align: top; border-bottom: 0.5pt solid var(--rule); }
+  th, td { padding: 3pt 6pt 3pt 0; text-align: left; vertical-align: top; border-bottom: 0.5pt solid var(--rule); }
   thead th, .head-again th { padding: 6pt 6pt 4pt 0; font-size: 8pt; vertical-align: bottom; color: var(--navy);
     border-bottom: 0.75pt solid var(--navy); }
   tr > .right { padding-right: 0; text-align: right; }

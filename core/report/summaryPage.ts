@@ -85,21 +85,19 @@ function technicians({ log, members }: ReportData) {
     .map((userId) => [authorName(members, userId), memberOf(members, userId)?.certification ?? ""] as const);
   return [...new Map(people)]
     .sort(([left], [right]) => (left < right ? -1 : 1))
-    .map(([name, certification]) => markup`<p>${typed(name)}${subline(typed(certification))}</p>`);
+    .map(([name, certification]) => markup`${typed(name)} <span class="quiet">${typed(certification)}</span>`);
 }
 
 function visitFacts(data: ReportData) {
   const { firstContactAt, arrivedAt, timeZone } = data.log.job;
   const days = visitDays(data.log);
   const [first, last] = [days[0], days.at(-1)];
-  const people = technicians(data);
   const entries: [string, Content][] = [
     ["First contact", firstContactAt && formatDateTime(firstContactAt, timeZone)],
     ["Arrival", arrivedAt && formatDateTime(arrivedAt, timeZone)],
     ["Visits planned", data.log.job.visitIntervalDays > 1 && formatInterval(data.log.job.visitIntervalDays)],
     ["First visit", first && formatDay(first)],
     ["Last visit", last && formatDay(last)],
-    ["Technicians", people.length > 0 && people],
   ];
   return entries.some(([, value]) => value) && facts(entries);
 }
@@ -142,6 +140,7 @@ export function summaryPage(data: ReportData, statuses: PointStatus[], units: Eq
   const { job, chambers } = data.log;
   const position = job.lat !== null && job.lng !== null && `GPS ${job.lat.toFixed(5)}, ${job.lng.toFixed(5)}`;
   const visits = visitFacts(data);
+  const people = technicians(data);
   return markup`${summaryPart("Company details", masthead(data))}
     <p class="kind">${asOfPrinting(dotted(reportTitle, formatDay(dayOf(data.generatedAt, job.timeZone)), data.version?.name))}</p>
     ${summaryPart("Client", markup`<h1 class="${job.clientName.length > 60 && "long"}">${typed(job.clientName)}</h1>`)}
@@ -151,6 +150,7 @@ export function summaryPage(data: ReportData, statuses: PointStatus[], units: Eq
     ${changeList(data)}
     ${sideBySide(panel("Loss", lossFacts(job)), panel("Claim", claimFacts(job)))}
     ${sideBySide(visits && panel("Visits", visits), units.length > 0 && markup`<div>${equipmentTotals(data, units)}</div>`)}
+    ${facts([["Technicians", people.length > 0 && unbroken(people)]])}
     ${chambers.length > 0 && chamberTotals(data, statuses)}
     ${workInBrief(data)}`;
 }

@@ -89,7 +89,10 @@ test("a job with one photo is one page", async () => {
 test("the sample job's report has its figures, on Letter paper", async () => {
   const { owner, jobId } = await addSampleCompany(server, { email: "sample@example.com", password: "sample password" });
   const report = await reportOf("four-days", owner, jobId, () =>
-    seedChanges(server, owner, [changeOf("job", { adjuster: "Alex Other" }, jobId)]),
+    seedChanges(server, owner, [
+      changeOf("job", { adjuster: "Alex Other", lat: 41.9, lng: -87.6 }, jobId),
+      changeOf("chamber", { jobId, name: "Attic" }),
+    ]),
   );
 
   expect(report.pages[0]).toMatchObject({ width: 612, height: 792 });
