@@ -38,7 +38,9 @@ export function WorkFields({ form: { control, setValue, formState }, log, items 
   useQuestionOnSave(
     control,
     "quantity",
-    beyond ? { title: "More than the room?", message: beyond, confirmLabel: "Keep it", cancelLabel: "Change it" } : null,
+    beyond
+      ? { title: "More than the room?", message: beyond, confirmLabel: "Keep it", cancelLabel: "Change it" }
+      : null,
   );
   const points = pointsInOrder(log).filter(
     (point) =>
