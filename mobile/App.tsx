@@ -2,7 +2,7 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardProvider } from "react-native-keyboard-controller";
+import { KeyboardProvider } from "@/platform/keyboard";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ConfirmProvider } from "@/components/shared/ConfirmDialog";
 import { ErrorBoundary } from "@/components/shared/ErrorBoundary";

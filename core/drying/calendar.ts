@@ -54,7 +54,16 @@ export function offsetMs(time: Time, timeZone: string) {
 /** A date whose UTC fields are the site's wall clock. */
 const wallClock = (time: Time, timeZone: string) => new Date(toMs(time) + offsetMs(time, timeZone));
 
-export const dayOf = (time: Time, timeZone: string) => wallClock(time, timeZone).toISOString().slice(0, 10);
+/** Writing a date out is slow, and a job's thousands of times fall on a few days. */
+const writtenDays = new Map<number, string>();
+
+export function dayOf(time: Time, timeZone: string) {
+  const ms = toMs(time);
+  const dayNumber = Math.floor((ms + offsetMs(ms, timeZone)) / dayMs);
+  const day = writtenDays.get(dayNumber) ?? new Date(dayNumber * dayMs).toISOString().slice(0, 10);
+  writtenDays.set(dayNumber, day);
+  return day;
+}
 
 export const addDays = (day: string, count: number) => new Date(toMs(day) + count * dayMs).toISOString().slice(0, 10);
 

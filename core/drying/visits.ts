@@ -35,8 +35,17 @@ export function fitsVisit({ startedAt }: Pick<Visit, "startedAt">, time: string,
   );
 }
 
+/** A log is never changed in place, and each of a job's screens asks for its visits several times. */
+const visitsByLog = new WeakMap<VisitSources, LoggedVisit[]>();
+
 /** Oldest first. A visit with neither a reading nor a note is left out. */
-export function visitsOf({ job: { timeZone }, visits, readings, airReadings }: VisitSources): LoggedVisit[] {
+export function visitsOf(log: VisitSources): LoggedVisit[] {
+  const visits = visitsByLog.get(log) ?? gatherVisits(log);
+  visitsByLog.set(log, visits);
+  return [...visits];
+}
+
+function gatherVisits({ job: { timeZone }, visits, readings, airReadings }: VisitSources): LoggedVisit[] {
   const records = new Map(visits.map((visit) => [visit.id, visit]));
   function idOf({ visitId, takenAt }: Reading | AirReading) {
     const visit = records.get(visitId ?? "");

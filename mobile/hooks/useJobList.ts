@@ -1,5 +1,5 @@
 import type { JobStatus } from "@restoration/core/records/job";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { jobListQuery } from "@/services/live/queries";
 import { useLastKnown, useLiveQuery } from "./useLiveQuery";
 
@@ -9,9 +9,11 @@ const jobsPerPage = 30;
 export function useJobList(status: JobStatus, search: string) {
   const [wanted, setWanted] = useState({ status, search, limit: jobsPerPage });
   if (wanted.status !== status || wanted.search !== search) setWanted({ status, search, limit: jobsPerPage });
-  const list = useLiveQuery(jobListQuery(wanted.status, wanted.search, wanted.limit));
-  const loadMore = () => {
-    if (list && wanted.limit < list.counts[status]) setWanted({ ...wanted, limit: wanted.limit + jobsPerPage });
-  };
-  return { list: useLastKnown(list), loadMore };
+  const list = useLastKnown(useLiveQuery(jobListQuery(wanted.status, wanted.search, wanted.limit)));
+  const loadMore = useCallback(() => {
+    if (!list || list.jobs.length >= list.counts[list.status]) return;
+    const limit = list.jobs.length + jobsPerPage;
+    setWanted((now) => (now.status === list.status && now.search === list.search ? { ...now, limit } : now));
+  }, [list]);
+  return { list, loadMore };
 }

@@ -43,35 +43,35 @@ export function AppNavigator() {
   return (
     <NavigationContainer theme={theme} linking={screenHistory} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Jobs" component={JobsScreen} />
-        <Stack.Screen name="Today" component={TodayScreen} />
-        <Stack.Screen name="JobForm" component={JobFormScreen} />
-        <Stack.Screen name="JobDetail" component={JobDetailScreen} />
-        <Stack.Screen name="Check" component={CheckScreen} />
-        <Stack.Screen name="FinishJob" component={FinishJobScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="FormWording" component={FormWordingScreen} />
-        <Stack.Screen name="Forms" component={FormsScreen} />
-        <Stack.Screen name="SignForm" component={SignFormScreen} options={edgeSwipeOnly} />
-        <Stack.Screen name="PaperForm" component={PaperFormScreen} />
-        <Stack.Screen name="SignedForm" component={SignedFormScreen} />
-        <Stack.Screen name="Members" component={MembersScreen} />
-        <Stack.Screen name="Work" component={WorkScreen} />
-        <Stack.Screen name="WorkForm" component={WorkFormScreen} />
-        <Stack.Screen name="WorkItems" component={WorkItemsScreen} />
-        <Stack.Screen name="Quantities" component={QuantitiesScreen} />
-        <Stack.Screen name="Equipment" component={EquipmentScreen} />
-        <Stack.Screen name="EquipmentRules" component={EquipmentRulesScreen} />
-        <Stack.Screen name="Sync" component={SyncScreen} />
-        <Stack.Screen name="Unlock" component={UnlockScreen} />
-        <Stack.Screen name="TestStore" component={TestStoreScreen} />
-        <Stack.Screen name="ReadingForm" component={ReadingFormScreen} />
-        <Stack.Screen name="AirReadingForm" component={AirReadingFormScreen} />
-        <Stack.Screen name="PointForm" component={PointFormScreen} />
-        <Stack.Screen name="Room" component={RoomScreen} options={edgeSwipeOnly} />
-        <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={edgeSwipeOnly} />
-        <Stack.Screen name="VisitForm" component={VisitFormScreen} />
-        <Stack.Screen name="Visit" component={VisitScreen} options={edgeSwipeOnly} />
+        <Stack.Screen name="Jobs" getComponent={() => JobsScreen} />
+        <Stack.Screen name="Today" getComponent={() => TodayScreen} />
+        <Stack.Screen name="JobForm" getComponent={() => JobFormScreen} />
+        <Stack.Screen name="JobDetail" getComponent={() => JobDetailScreen} />
+        <Stack.Screen name="Check" getComponent={() => CheckScreen} />
+        <Stack.Screen name="FinishJob" getComponent={() => FinishJobScreen} />
+        <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+        <Stack.Screen name="FormWording" getComponent={() => FormWordingScreen} />
+        <Stack.Screen name="Forms" getComponent={() => FormsScreen} />
+        <Stack.Screen name="SignForm" getComponent={() => SignFormScreen} options={edgeSwipeOnly} />
+        <Stack.Screen name="PaperForm" getComponent={() => PaperFormScreen} />
+        <Stack.Screen name="SignedForm" getComponent={() => SignedFormScreen} />
+        <Stack.Screen name="Members" getComponent={() => MembersScreen} />
+        <Stack.Screen name="Work" getComponent={() => WorkScreen} />
+        <Stack.Screen name="WorkForm" getComponent={() => WorkFormScreen} />
+        <Stack.Screen name="WorkItems" getComponent={() => WorkItemsScreen} />
+        <Stack.Screen name="Quantities" getComponent={() => QuantitiesScreen} />
+        <Stack.Screen name="Equipment" getComponent={() => EquipmentScreen} />
+        <Stack.Screen name="EquipmentRules" getComponent={() => EquipmentRulesScreen} />
+        <Stack.Screen name="Sync" getComponent={() => SyncScreen} />
+        <Stack.Screen name="Unlock" getComponent={() => UnlockScreen} />
+        <Stack.Screen name="TestStore" getComponent={() => TestStoreScreen} />
+        <Stack.Screen name="ReadingForm" getComponent={() => ReadingFormScreen} />
+        <Stack.Screen name="AirReadingForm" getComponent={() => AirReadingFormScreen} />
+        <Stack.Screen name="PointForm" getComponent={() => PointFormScreen} />
+        <Stack.Screen name="Room" getComponent={() => RoomScreen} options={edgeSwipeOnly} />
+        <Stack.Screen name="PhotoViewer" getComponent={() => PhotoViewerScreen} options={edgeSwipeOnly} />
+        <Stack.Screen name="VisitForm" getComponent={() => VisitFormScreen} />
+        <Stack.Screen name="Visit" getComponent={() => VisitScreen} options={edgeSwipeOnly} />
       </Stack.Navigator>
       <TestStoreSheet />
     </NavigationContainer>

@@ -8,6 +8,7 @@ import Fan from "lucide-react-native/icons/fan";
 import FileText from "lucide-react-native/icons/file-text";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/shared/AppText";
+import { Icon } from "@/components/shared/Icon";
 import { Touchable } from "@/components/shared/Touchable";
 import { colors, radius, shadows, sizes, space } from "@/constants/theme";
 import type { JobTabRoutes } from "./routes";
@@ -26,7 +27,7 @@ export function JobTabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, space.xs) }]}>
       {state.routes.map(({ key, name }, index) => {
-        const Icon = icons[name as keyof JobTabRoutes];
+        const icon = icons[name as keyof JobTabRoutes];
         const active = index === state.index;
         const ink = active ? "progress" : "textSecondary";
         return (
@@ -38,7 +39,7 @@ export function JobTabBar({ state, navigation, insets }: BottomTabBarProps) {
             onPress={() => navigation.navigate(name)}
             style={[styles.tab, active && styles.active]}
           >
-            <Icon size={sizes.icon + space.xxs} color={colors[ink]} strokeWidth={active ? 2.25 : 1.75} />
+            <Icon icon={icon} size={sizes.icon + space.xxs} color={colors[ink]} strokeWidth={active ? 2.25 : 1.75} />
             <AppText variant="caption" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.1} style={styles.label}>
               {name}
             </AppText>

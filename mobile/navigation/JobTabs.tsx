@@ -21,12 +21,12 @@ export const JobTabs = memo(function JobTabs() {
       screenLayout={({ children }) => <StillWhileHidden>{children}</StillWhileHidden>}
       tabBar={(props) => <JobTabBar {...props} />}
     >
-      <Tabs.Screen name="Overview" component={OverviewScreen} />
-      <Tabs.Screen name="Photos" component={PhotosScreen} />
-      <Tabs.Screen name="Readings" component={ReadingsScreen} />
-      <Tabs.Screen name="Chambers" component={ChambersScreen} />
-      <Tabs.Screen name="Activity" component={ActivityScreen} />
-      <Tabs.Screen name="Report" component={ReportScreen} />
+      <Tabs.Screen name="Overview" getComponent={() => OverviewScreen} />
+      <Tabs.Screen name="Photos" getComponent={() => PhotosScreen} />
+      <Tabs.Screen name="Readings" getComponent={() => ReadingsScreen} />
+      <Tabs.Screen name="Chambers" getComponent={() => ChambersScreen} />
+      <Tabs.Screen name="Activity" getComponent={() => ActivityScreen} />
+      <Tabs.Screen name="Report" getComponent={() => ReportScreen} />
     </Tabs.Navigator>
   );
 });

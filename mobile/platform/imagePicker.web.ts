@@ -1,5 +1,4 @@
 // A plain file chooser. The picker library's web build decodes every image at once, and one bad file fails them all.
-import { readStatedTime } from "@/services/photos/readStatedTime";
 import type { PickedImage } from "@/services/uploads/ports";
 import type * as phone from "./imagePicker";
 
@@ -8,6 +7,7 @@ const headerBytes = 256 * 1024;
 
 async function describe(file: File): Promise<PickedImage> {
   const header = file.type === "image/jpeg" ? file.slice(0, headerBytes) : file;
+  const { readStatedTime } = await import("@/services/photos/readStatedTime");
   // Whether the file is an image at all is for its decoder to say.
   const [read] = await Promise.allSettled([header.arrayBuffer().then(readStatedTime)]);
   return { uri: URL.createObjectURL(file), name: file.name, ...(read.status === "fulfilled" && read.value) };

@@ -1,27 +1,20 @@
-import type { Job } from "@restoration/core/records/job";
-import { countOf, statusLabels } from "@restoration/core/records/labels";
-import type { FlashListRef } from "@shopify/flash-list";
 import Fan from "lucide-react-native/icons/fan";
 import Settings from "lucide-react-native/icons/settings";
-import { useCallback, useEffect, useRef, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { JobCard } from "@/components/jobs/JobCard";
+import { JobList } from "@/components/jobs/JobList";
 import { statusOptions } from "@/components/jobs/jobLooks";
-import { NoJobs } from "@/components/jobs/NoJobs";
 import { CaptureRecoveryNotice } from "@/components/photos/CaptureRecoveryNotice";
 import { AddButton } from "@/components/shared/AddButton";
-import { AppText } from "@/components/shared/AppText";
 import { CountedTabs } from "@/components/shared/CountedTabs";
 import { Header } from "@/components/shared/Header";
 import { IconButton } from "@/components/shared/IconButton";
-import { List } from "@/components/shared/List";
 import { Notice } from "@/components/shared/Notice";
-import { Page, useListPadding } from "@/components/shared/Page";
+import { Page } from "@/components/shared/Page";
 import { SearchBox } from "@/components/shared/SearchBox";
 import { EarlierWorkNotice } from "@/components/sync/EarlierWorkNotice";
 import { PullProgress } from "@/components/sync/PullProgress";
 import { SyncIcon } from "@/components/sync/SyncIcon";
-import { TodayLink } from "@/components/today/TodayLink";
 import { space } from "@/constants/theme";
 import { useCompany } from "@/hooks/useCompany";
 import { useJobList } from "@/hooks/useJobList";
@@ -34,17 +27,12 @@ export function JobsScreen({ navigation, route }: ScreenProps<"Jobs">) {
   const [search, setSearch] = useState("");
   const { list, loadMore } = useJobList(status, search.trim());
   const pullComplete = useSyncState((state) => state.pullComplete);
-  const padding = useListPadding();
   const deletedClient = route.params?.deletedClient;
   const forgetDeleted = useCallback(() => navigation.setParams({ deletedClient: undefined }), [navigation]);
-  const open = useCallback((jobId: string) => navigation.navigate("JobDetail", { jobId }), [navigation]);
   useEffect(
     () => (deletedClient ? navigation.addListener("blur", forgetDeleted) : undefined),
     [navigation, deletedClient, forgetDeleted],
   );
-  const rows = useRef<FlashListRef<Job>>(null);
-  // Another tab or search starts from the top. The list stays mounted, because measuring a new one is slow.
-  useEffect(() => rows.current?.scrollToOffset({ offset: 0, animated: false }), [list?.status, list?.search]);
 
   const header = (
     <Header
@@ -90,39 +78,11 @@ export function JobsScreen({ navigation, route }: ScreenProps<"Jobs">) {
           <PullProgress />
         </View>
       )}
-      {list && (
-        <List
-          ref={rows}
-          data={list.jobs}
-          keyExtractor={(job) => job.id}
-          renderItem={({ item }) => <JobCard job={item} onOpen={open} />}
-          onEndReached={loadMore}
-          onEndReachedThreshold={1}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          contentContainerStyle={padding}
-          ListHeaderComponent={
-            <>
-              {!list.search && <TodayLink counts={list.counts} />}
-              {list.jobs.length > 0 && (
-                <AppText variant="detail" color="textSecondary" style={styles.count}>
-                  {countOf(list.counts[list.status], `${statusLabels[list.status].toLowerCase()} job`)}
-                  {list.search ? " found" : ", newest first"}
-                </AppText>
-              )}
-            </>
-          }
-          ListEmptyComponent={
-            <NoJobs status={list.status} search={list.search} counts={list.counts} onShow={setStatus} />
-          }
-        />
-      )}
+      {list && <JobList list={list} onEndReached={loadMore} onShow={setStatus} />}
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
   pull: { paddingHorizontal: space.gutter, paddingTop: space.md },
-  count: { marginBottom: space.md },
 });

@@ -7,6 +7,7 @@ import { useSetStatus } from "@/components/jobs/useSetStatus";
 import { ZoneOffer } from "@/components/jobs/ZoneOffer";
 import { DryingSummary } from "@/components/progress/DryingSummary";
 import { LeavingCard } from "@/components/progress/LeavingCard";
+import { BelowTheFold } from "@/components/shared/BelowTheFold";
 import { Button } from "@/components/shared/Button";
 import { Card } from "@/components/shared/Card";
 import { Choice } from "@/components/shared/Choice";
@@ -33,42 +34,44 @@ export function OverviewScreen({ navigation }: JobTabProps<"Overview">) {
       <DryingSummary log={log} />
       <LeavingCard log={log} />
       <WorkCard log={log} />
-      <FormsCard log={log} />
-      <Card title="Status">
-        <Notice
-          message={
-            job.status === "archived"
-              ? `This job is archived.${locked ? "" : " Choose a status to bring it back."}`
-              : null
-          }
-        />
-        <Choice
-          label="Status"
-          options={workingStatuses}
-          value={job.status}
-          onChange={setStatus.run}
-          disabled={locked}
-        />
-        <Notice tone="attention" message={setStatus.error} />
-      </Card>
-      <Card
-        title="Details"
-        action={
-          <Button
-            compact
-            variant="link"
-            icon={Pencil}
-            label="Edit"
-            aria-label="Edit job"
-            disabled={locked}
-            onPress={edit}
+      <BelowTheFold>
+        <FormsCard log={log} />
+        <Card title="Status">
+          <Notice
+            message={
+              job.status === "archived"
+                ? `This job is archived.${locked ? "" : " Choose a status to bring it back."}`
+                : null
+            }
           />
-        }
-      >
-        <SiteLinks job={job} />
-        <JobFacts job={job} />
-      </Card>
-      <JobEnding log={log} locked={locked} />
+          <Choice
+            label="Status"
+            options={workingStatuses}
+            value={job.status}
+            onChange={setStatus.run}
+            disabled={locked}
+          />
+          <Notice tone="attention" message={setStatus.error} />
+        </Card>
+        <Card
+          title="Details"
+          action={
+            <Button
+              compact
+              variant="link"
+              icon={Pencil}
+              label="Edit"
+              aria-label="Edit job"
+              disabled={locked}
+              onPress={edit}
+            />
+          }
+        >
+          <SiteLinks job={job} />
+          <JobFacts job={job} />
+        </Card>
+        <JobEnding log={log} locked={locked} />
+      </BelowTheFold>
     </Page>
   );
 }

@@ -3,7 +3,7 @@ import { StatusBar } from "expo-status-bar";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import { useEffect, type ReactNode } from "react";
 import { BackHandler, Image, Platform, StyleSheet, View } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { KeyboardAwareScrollView } from "@/platform/keyboard";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/components/shared/AppText";
 import { Button } from "@/components/shared/Button";

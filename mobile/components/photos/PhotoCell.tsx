@@ -7,6 +7,7 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/shared/AppText";
 import { Badge } from "@/components/shared/Badge";
+import { Icon } from "@/components/shared/Icon";
 import { ProgressBar } from "@/components/shared/ProgressBar";
 import { Touchable } from "@/components/shared/Touchable";
 import { colors, radius, sizes, space } from "@/constants/theme";
@@ -48,7 +49,7 @@ export const PhotoCell = memo(function PhotoCell({ photo, time, isSelected, onOp
           {look && upload && upload.state !== "uploading" && <Badge {...look} />}
           {look && !upload && (
             <View style={styles.mark}>
-              <look.icon size={sizes.smallIcon} color={colors.progress} />
+              <Icon icon={look.icon} size={sizes.smallIcon} color={colors.progress} />
             </View>
           )}
         </View>

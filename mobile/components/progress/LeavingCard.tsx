@@ -6,20 +6,25 @@ import Flag from "lucide-react-native/icons/flag";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import { Card } from "@/components/shared/Card";
 import { ListRow } from "@/components/shared/ListRow";
+import type { Tone } from "@/constants/theme";
+import { useIsDrawn } from "@/hooks/useIsDrawn";
 import { useGaps } from "./useGaps";
 
+/** The check reads the whole log, so the screen is drawn first. */
 export function CheckRow({ log }: { log: JobLog }) {
-  const navigation = useNavigation();
+  return useIsDrawn() ? <CheckedRow log={log} /> : <CheckLink log={log} detail="Checking" />;
+}
+
+function CheckedRow({ log }: { log: JobLog }) {
   const { length } = useGaps(log);
-  return (
-    <ListRow
-      icon={ListChecks}
-      tone={length > 0 ? "attention" : "progress"}
-      title="Check before leaving"
-      detail={length > 0 ? `${length} to put right or explain` : "Nothing is missing"}
-      onPress={() => navigation.navigate("Check", { jobId: log.job.id })}
-    />
-  );
+  if (length === 0) return <CheckLink log={log} tone="progress" detail="Nothing is missing" />;
+  return <CheckLink log={log} tone="attention" detail={`${length} to put right or explain`} />;
+}
+
+function CheckLink({ log, ...look }: { log: JobLog; tone?: Tone; detail: string }) {
+  const navigation = useNavigation();
+  const open = () => navigation.navigate("Check", { jobId: log.job.id });
+  return <ListRow icon={ListChecks} title="Check before leaving" onPress={open} {...look} />;
 }
 
 export function LeavingCard({ log }: { log: JobLog }) {

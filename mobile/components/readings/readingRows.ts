@@ -25,14 +25,15 @@ const visitHeading = ({ day, record, startedAt }: LoggedVisit, job: Job) =>
 
 function listRows(log: JobLog) {
   const { job, chambers } = log;
-  const pointsByChamber = groupBy(pointsInOrder(log), ({ chamberId }) => chamberId);
+  const named = pointsInOrder(log).map((point) => ({ point, name: pointName(log, point) }));
+  const pointsByChamber = groupBy(named, ({ point }) => point.chamberId);
   return visitsOf(log)
     .reverse()
     .flatMap((visit) => {
       const byPoint = groupBy(visit.readings, ({ pointId }) => pointId);
       return chambers.flatMap(({ id, name }): ReadingsRow[] => {
-        const read = (pointsByChamber.get(id) ?? []).flatMap((point) =>
-          (byPoint.get(point.id) ?? []).map((reading) => ({ reading, point, name: pointName(log, point) })),
+        const read = (pointsByChamber.get(id) ?? []).flatMap(({ point, name }) =>
+          (byPoint.get(point.id) ?? []).map((reading) => ({ reading, point, name })),
         );
         if (read.length === 0) return [];
         return [

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { colors, radius, shadows, sizes, space } from "@/constants/theme";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { AppText } from "./AppText";
+import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
 interface Props {
@@ -17,7 +18,7 @@ export function AddButton({ label, ...rest }: Props) {
   return (
     <View style={[styles.backing, { bottom }]}>
       <Touchable style={styles.pill} {...rest}>
-        <Plus size={sizes.icon} color={colors.onPrimary} strokeWidth={2.5} />
+        <Icon icon={Plus} size={sizes.icon} color={colors.onPrimary} strokeWidth={2.5} />
         <AppText variant="strong" color="onPrimary">
           {label}
         </AppText>

@@ -2,6 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import { StyleSheet } from "react-native";
 import { radius, space, tones, typography, type Tone } from "@/constants/theme";
 import { AppText } from "./AppText";
+import { Icon } from "./Icon";
 import { Row } from "./Row";
 
 interface Props {
@@ -10,11 +11,11 @@ interface Props {
   icon?: LucideIcon;
 }
 
-export function Badge({ label, tone = "neutral", icon: Icon }: Props) {
+export function Badge({ label, tone = "neutral", icon }: Props) {
   const { ink, tint } = tones[tone];
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: tint }]}>
-      {Icon && <Icon size={typography.caption.fontSize} color={ink} strokeWidth={2.5} />}
+      {icon && <Icon icon={icon} size={typography.caption.fontSize} color={ink} strokeWidth={2.5} />}
       <AppText variant="caption" style={[styles.label, { color: ink }]}>
         {label}
       </AppText>

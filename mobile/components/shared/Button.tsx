@@ -2,6 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import { colors, radius, sizes, space } from "@/constants/theme";
 import { AppText } from "./AppText";
+import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
 const variants = {
@@ -24,7 +25,7 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ label, variant = "primary", icon: Icon, busy, disabled, compact, style, ...rest }: Props) {
+export function Button({ label, variant = "primary", icon, busy, disabled, compact, style, ...rest }: Props) {
   const { fill, edge, ink } = variants[variant];
   return (
     <Touchable
@@ -42,7 +43,7 @@ export function Button({ label, variant = "primary", icon: Icon, busy, disabled,
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[ink]} />
       ) : (
-        Icon && <Icon size={sizes.icon} color={colors[ink]} />
+        icon && <Icon icon={icon} size={sizes.icon} color={colors[ink]} />
       )}
       <AppText variant={compact ? "label" : "strong"} color={ink} style={styles.label}>
         {label}

@@ -1,6 +1,4 @@
-import { useState } from "react";
-import { ScrollView, StyleSheet, View, type LayoutRectangle } from "react-native";
-import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { colors, radius, space } from "@/constants/theme";
 import { AppText } from "./AppText";
 import { Touchable } from "./Touchable";
@@ -11,17 +9,8 @@ interface Props<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-const slide = { duration: 180 };
-
 /** Tabs for the dark header. They scroll sideways when they do not fit. */
 export function CountedTabs<Value extends string>({ tabs, value, onChange }: Props<Value>) {
-  const [frames, setFrames] = useState<Partial<Record<Value, LayoutRectangle>>>({});
-  const { x = 0, width = 0 } = frames[value] ?? {};
-  const underline = useAnimatedStyle(
-    () => ({ left: withTiming(x, slide), width: withTiming(width, slide) }),
-    [x, width],
-  );
-
   return (
     <ScrollView
       horizontal
@@ -29,8 +18,7 @@ export function CountedTabs<Value extends string>({ tabs, value, onChange }: Pro
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.scroll}
     >
-      {/* A browser reports a tab's new size but not a mere shift, so new counts lay the row out afresh. */}
-      <View key={tabs.map(({ count }) => String(count).length).join()} role="tablist" style={styles.row}>
+      <View role="tablist" style={styles.row}>
         {tabs.map((tab) => (
           <Touchable
             key={tab.value}
@@ -38,7 +26,6 @@ export function CountedTabs<Value extends string>({ tabs, value, onChange }: Pro
             aria-selected={tab.value === value}
             aria-label={tab.count === undefined ? tab.label : `${tab.label}, ${tab.count}`}
             onPress={() => onChange(tab.value)}
-            onLayout={({ nativeEvent: { layout } }) => setFrames((known) => ({ ...known, [tab.value]: layout }))}
             style={styles.tab}
           >
             <AppText variant="label" color={tab.value === value ? "onPrimary" : "onPrimaryMuted"}>
@@ -47,9 +34,9 @@ export function CountedTabs<Value extends string>({ tabs, value, onChange }: Pro
             <AppText variant="caption" color={tab.value === value ? "onPrimaryAccent" : "onPrimaryMuted"}>
               {tab.count}
             </AppText>
+            {tab.value === value && <View style={styles.underline} />}
           </Touchable>
         ))}
-        <Animated.View style={[styles.underline, underline]} />
       </View>
     </ScrollView>
   );
@@ -68,6 +55,8 @@ const styles = StyleSheet.create({
   },
   underline: {
     position: "absolute",
+    left: 0,
+    right: 0,
     bottom: 0,
     height: 3,
     borderRadius: radius.pill,

@@ -1,11 +1,7 @@
 import { useRef, useState, type ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
-import {
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-  type KeyboardAwareScrollViewRef,
-} from "react-native-keyboard-controller";
+import { KeyboardAwareScrollView, KeyboardStickyView, type KeyboardAwareScrollViewRef } from "@/platform/keyboard";
 import { space } from "@/constants/theme";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { FieldScrolling } from "./FieldScrolling";

@@ -1,6 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import { StyleSheet } from "react-native";
 import { colors, radius, sizes } from "@/constants/theme";
+import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
 interface Props {
@@ -12,10 +13,10 @@ interface Props {
   disabled?: boolean;
 }
 
-export function IconButton({ icon: Icon, label, onDark, ...rest }: Props) {
+export function IconButton({ icon, label, onDark, ...rest }: Props) {
   return (
     <Touchable aria-label={label} style={[styles.button, onDark && styles.onDark]} {...rest}>
-      <Icon size={sizes.icon} color={onDark ? colors.onPrimary : colors.textSecondary} />
+      <Icon icon={icon} size={sizes.icon} color={onDark ? colors.onPrimary : colors.textSecondary} />
     </Touchable>
   );
 }

@@ -1,6 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import { StyleSheet, View } from "react-native";
 import { radius, tones, type Tone } from "@/constants/theme";
+import { Icon } from "./Icon";
 
 interface Props {
   icon: LucideIcon;
@@ -8,11 +9,11 @@ interface Props {
   size?: number;
 }
 
-export function IconCircle({ icon: Icon, tone = "neutral", size = 40 }: Props) {
+export function IconCircle({ icon, tone = "neutral", size = 40 }: Props) {
   const { ink, tint } = tones[tone];
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor: tint }]}>
-      <Icon size={size / 2} color={ink} />
+      <Icon icon={icon} size={size / 2} color={ink} />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
 import { StyleSheet, TextInput } from "react-native";
 import { colors, radius, sizes, space } from "@/constants/theme";
+import { Icon } from "./Icon";
 import { Row } from "./Row";
 import { bareInput } from "./TextField";
 import { Touchable } from "./Touchable";
@@ -18,7 +19,7 @@ interface Props {
 export function SearchBox({ label, ...input }: Props) {
   return (
     <Row style={styles.box}>
-      <Search size={sizes.icon} color={colors.onPrimaryMuted} style={styles.icon} />
+      <Icon icon={Search} size={sizes.icon} color={colors.onPrimaryMuted} style={styles.icon} />
       <TextInput
         role="searchbox"
         aria-label={label}
@@ -34,7 +35,7 @@ export function SearchBox({ label, ...input }: Props) {
       />
       {input.value !== "" && (
         <Touchable aria-label="Clear search" onPress={() => input.onChangeText("")} style={styles.clear}>
-          <X size={sizes.icon} color={colors.onPrimary} />
+          <Icon icon={X} size={sizes.icon} color={colors.onPrimary} />
         </Touchable>
       )}
     </Row>

@@ -1,7 +1,7 @@
 import X from "lucide-react-native/icons/x";
 import { use, useEffect, useRef, useState, type ReactNode } from "react";
 import { Keyboard, Modal, Platform, Pressable, ScrollView, StyleSheet, TextInput, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { KeyboardAvoidingView } from "@/platform/keyboard";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radius, sizes, space } from "@/constants/theme";
 import { AppText } from "./AppText";

@@ -8,6 +8,7 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import { StyleSheet } from "react-native";
 import { AppText } from "@/components/shared/AppText";
+import { Icon } from "@/components/shared/Icon";
 import { Touchable } from "@/components/shared/Touchable";
 import { colors, radius, sizes, space } from "@/constants/theme";
 import { useSyncState } from "@/hooks/useSyncState";
@@ -29,18 +30,18 @@ function useAppearance({ jobId, onDark }: Props) {
 
   if (rejected > 0) {
     const alsoWaiting = waiting > 0 ? `, ${waiting} pending` : "";
-    return { Icon: CloudAlert, count, words: `${countOf(rejected, "change")} not accepted${alsoWaiting}` };
+    return { icon: CloudAlert, count, words: `${countOf(rejected, "change")} not accepted${alsoWaiting}` };
   }
-  if (waiting > 0) return { Icon: isFailing ? CloudOff : CloudUpload, count, words: `${waiting} pending` };
-  if (isFailing) return { Icon: CloudOff, count, words: "not connected, nothing waiting" };
+  if (waiting > 0) return { icon: isFailing ? CloudOff : CloudUpload, count, words: `${waiting} pending` };
+  if (isFailing) return { icon: CloudOff, count, words: "not connected, nothing waiting" };
   return isReceiving
-    ? { Icon: CloudDownload, count, words: "receiving" }
-    : { Icon: CloudCheck, count, words: "up to date" };
+    ? { icon: CloudDownload, count, words: "receiving" }
+    : { icon: CloudCheck, count, words: "up to date" };
 }
 
 export function SyncIcon({ jobId, onDark }: Props) {
   const navigation = useNavigation();
-  const { Icon, count, words } = useAppearance({ jobId, onDark });
+  const { icon, count, words } = useAppearance({ jobId, onDark });
   const [calm, urgent] = onDark ? [colors.onPrimary, colors.onPrimaryAccent] : [colors.progress, colors.attention];
   const color = count > 0 ? urgent : calm;
 
@@ -50,7 +51,7 @@ export function SyncIcon({ jobId, onDark }: Props) {
       onPress={() => navigation.navigate("Sync")}
       style={[styles.button, onDark && styles.onDark]}
     >
-      <Icon size={sizes.icon} color={color} />
+      <Icon icon={icon} size={sizes.icon} color={color} />
       {count > 0 && (
         <AppText variant="label" style={{ color: onDark ? calm : urgent }}>
           {count > 99 ? "99+" : count}

@@ -2,7 +2,7 @@
 import { searchWords } from "@restoration/core/input/searchText";
 import { isFinished, type Job, type JobStatus } from "@restoration/core/records/job";
 import { byTime } from "@restoration/core/records/jobLog";
-import { and, count, desc, eq, isNotNull, or, sql } from "drizzle-orm";
+import { and, count, desc, eq, isNotNull, or, sql, type SQL } from "drizzle-orm";
 import type { Queries } from "@/database/LocalDatabase";
 import { localRecords } from "@/database/tables/records";
 import { jobsOfUnit } from "../drying/readCompanyUnits";
@@ -24,11 +24,11 @@ async function matching(db: Queries, search: string) {
   return withUnit.length > 0 ? or(and(...words), isAmong(localRecords.id, withUnit)) : and(...words);
 }
 
-export async function countJobs(db: Queries, search: string): Promise<JobCounts> {
+async function countJobs(db: Queries, found: SQL | undefined): Promise<JobCounts> {
   const rows = await db
     .select({ status: listStatus, jobs: count() })
     .from(localRecords)
-    .where(and(isNotNull(listStatus), await matching(db, search)))
+    .where(and(isNotNull(listStatus), found))
     .groupBy(listStatus);
   const under = (status: JobStatus) => rows.find((row) => row.status === status)?.jobs ?? 0;
   return { open: under("open"), drying: under("drying"), completed: under("completed"), archived: under("archived") };
@@ -42,12 +42,19 @@ export async function everyJob(db: Queries) {
   );
 }
 
-export async function newestJobs(db: Queries, status: JobStatus, search: string, limit: number): Promise<Job[]> {
+async function newestJobs(db: Queries, status: JobStatus, found: SQL | undefined, limit: number): Promise<Job[]> {
   const rows = await db
     .select({ data: localRecords.data })
     .from(localRecords)
-    .where(and(eq(listStatus, status), await matching(db, search)))
+    .where(and(eq(listStatus, status), found))
     .orderBy(desc(listOrder))
     .limit(limit);
   return rows.map(({ data }) => parseRow(data) as Job);
 }
+
+export async function listJobs(db: Queries, status: JobStatus, search: string, limit: number) {
+  const found = await matching(db, search);
+  return { status, search, jobs: await newestJobs(db, status, found, limit), counts: await countJobs(db, found) };
+}
+
+export type ListedJobs = Awaited<ReturnType<typeof listJobs>>;

@@ -5,7 +5,7 @@ import { assembleJobLog, type JobLog } from "@restoration/core/records/jobLog";
 import { readProgressSources } from "../drying/progressSources";
 import { readCompanyUnits } from "../drying/readCompanyUnits";
 import { readUsedMaterials } from "../drying/usedMaterials";
-import { countJobs, newestJobs } from "../jobs/jobList";
+import { listJobs } from "../jobs/jobList";
 import type { Units } from "../sync/describeChange";
 import { readUnsentWork, type UnsentWork } from "../sync/unsentWork";
 import type { Query, Sources } from "./LiveQuery";
@@ -87,13 +87,7 @@ export const jobListQuery = (status: JobStatus, search: string, limit: number) =
   rereadQuery(
     `jobs ${status} ${limit} ${search}`,
     ({ entity }) => entity === "job" || (entity === "equipment" && search !== ""),
-    ({ database }) =>
-      database.read(async (db) => ({
-        status,
-        search,
-        jobs: await newestJobs(db, status, search, limit),
-        counts: await countJobs(db, search),
-      })),
+    ({ database }) => database.read((db) => listJobs(db, status, search, limit)),
   );
 
 export const companyUnitsQuery = rereadQuery(
@@ -103,9 +97,7 @@ export const companyUnitsQuery = rereadQuery(
 );
 
 export const progressQuery = (job: Job) =>
-  rereadQuery(`progress ${job.id}`, isOf(job.id), ({ database }) =>
-    database.read((db) => readProgressSources(db, job)),
-  );
+  rereadQuery(`progress ${job.id}`, isOf(job.id), ({ database }) => readProgressSources(database, job));
 
 export const usedMaterialsQuery = rereadQuery(
   "materials",

@@ -14,10 +14,14 @@ export const isAmong = (column: SQLWrapper, values: readonly (string | number)[]
 /** For reading only. What is handed back to the server must be the stored text, or its seal is broken. */
 export const parseRow = (text: string) => asKnown(JSON.parse(text) as Row);
 
-export async function selectRows(db: Queries, where: SQLWrapper | undefined) {
-  const found = await db.values<[string]>(sql`select data from ${localRecords} where ${where}`);
-  return found.map(([data]) => parseRow(data));
+/** The `data` of a selection. It comes as one text, because each value that SQLite hands over has a cost of its own. */
+export async function rowsFrom(db: Queries, selection: SQLWrapper) {
+  const [[joined] = []] = await db.values<[string | null]>(sql`select group_concat(data) from (${selection})`);
+  return (JSON.parse(`[${joined ?? ""}]`) as Row[]).map(asKnown);
 }
+
+export const selectRows = (db: Queries, where: SQLWrapper | undefined) =>
+  rowsFrom(db, sql`select data from ${localRecords} where ${where}`);
 
 /** The server's own row, whatever is laid over it. It reads "null" for a record that the server does not have. */
 export const serverRowText = sql<string>`coalesce(${localRecords.serverCopy}, ${localRecords.data})`;

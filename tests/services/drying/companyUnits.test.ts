@@ -4,7 +4,7 @@ import { assembleJobLog } from "@restoration/core/records/jobLog";
 import { expect, test } from "vitest";
 import { clashOf, describeClash, placeKnownUnits } from "@/services/drying/placeKnownUnits";
 import { readCompanyUnits } from "@/services/drying/readCompanyUnits";
-import { newestJobs } from "@/services/jobs/jobList";
+import { listJobs } from "@/services/jobs/jobList";
 import { upgradeJobList } from "@/services/jobs/upgradeJobList";
 import { edited, made, site, withCrews } from "../sync/crew";
 
@@ -119,7 +119,8 @@ test("the jobs search finds the job that a unit is on, or last left", async () =
   const { van, other, record, read } = crew;
   await van.save(record(crew, "DH-1", 1, { removedAt: day(2) }), record(other, "DH-1", 3));
   await van.save(record(crew, "DH-12", 1, { removedAt: day(2) }));
-  const found = async (search) => (await read((db) => newestJobs(db, "open", search, 9))).map((job) => job.clientName);
+  const found = async (search) =>
+    (await read((db) => listJobs(db, "open", search, 9))).jobs.map((job) => job.clientName);
   expect(await Promise.all(["dh 1", "DH12", "DH-3", "client"].map(found))).toEqual([
     ["Other Client"],
     ["Sample Client"],

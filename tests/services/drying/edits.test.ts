@@ -73,7 +73,7 @@ test("the jobs list's few rows give the same progress as the whole log", async (
     ...retirePoint(context, points[5], { retiredAt: new Date(context.now).toISOString(), retiredReason: "Cut out" }),
     ...addAirReading(context, { place: "outside", chamberId: null, tempC: 5, rhPct: 80, takenAt: monday }),
   ]);
-  const few = await phone.device.workspace.database.read((db) => readProgressSources(db, log.job));
+  const few = await readProgressSources(phone.device.workspace.database, log.job);
   expect(few.readings).toHaveLength(10);
   expect(dryingProgress(few, Date.now())).toEqual(dryingProgress(log, Date.now()));
 });

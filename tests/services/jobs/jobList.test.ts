@@ -1,11 +1,11 @@
 import { expect, test } from "vitest";
 import { changeJob, deleteJob, setJobStatus } from "@/services/jobs/jobEdits";
-import { countJobs, newestJobs } from "@/services/jobs/jobList";
+import { listJobs } from "@/services/jobs/jobList";
 import { upgradeJobList } from "@/services/jobs/upgradeJobList";
 import { detailsOf, openLocalJobs } from "./testing/localJobs";
 
 const namesFound = async ({ database }, search, limit = 30) =>
-  (await database.read((db) => newestJobs(db, "open", search, limit))).map((job) => job.clientName);
+  (await database.read((db) => listJobs(db, "open", search, limit))).jobs.map((job) => job.clientName);
 
 test.each([
   ["muller", ["Müller"]],
@@ -37,8 +37,13 @@ test("the counts follow a change of status, a new name and a deletion", async ()
   await save(renamed, changeJob, detailsOf({ clientName: "Renamed", status: "drying" }), "");
   await save(deleted, deleteJob);
 
-  expect(await database.read((db) => countJobs(db, ""))).toEqual({ open: 0, drying: 1, completed: 0, archived: 1 });
-  expect(await database.read((db) => countJobs(db, "sample"))).toEqual({
+  expect((await database.read((db) => listJobs(db, "open", "", 30))).counts).toEqual({
+    open: 0,
+    drying: 1,
+    completed: 0,
+    archived: 1,
+  });
+  expect((await database.read((db) => listJobs(db, "open", "sample", 30))).counts).toEqual({
     open: 0,
     drying: 0,
     completed: 0,
@@ -103,14 +108,14 @@ test("the newest jobs come first, up to the limit", async () => {
 test("counting and paging walk the list's index, and sort nothing", async () => {
   const { database, statements, file } = await openLocalJobs();
   statements.length = 0;
-  await database.read((db) => Promise.all([countJobs(db, "sample"), newestJobs(db, "open", "sample", 30)]));
+  await database.read((db) => listJobs(db, "open", "sample", 30));
 
   const plans = statements.map(({ sql, params }) =>
     file.run(`explain query plan ${sql}`, params).map((step) => step[3]),
   );
   expect(plans.flat().join()).not.toMatch(/SCAN (records|placed|job)|TEMP B-TREE/);
   expect(plans.slice(-2)).toEqual([
-    [expect.stringContaining("COVERING INDEX jobs_list")],
     [expect.stringContaining("INDEX jobs_list")],
+    [expect.stringContaining("COVERING INDEX jobs_list")],
   ]);
 });

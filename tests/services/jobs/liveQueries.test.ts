@@ -107,6 +107,19 @@ test("a row that is out of view reads nothing, and on return reads once, and onl
   expect(read).toHaveBeenCalledTimes(2);
 });
 
+test("rows that come into view together share one statement, and each gets its own job's records", async () => {
+  const phone = await openLocalJobs();
+  const jobIds = [await phone.addJob(), await phone.addJob(), await phone.addJob()];
+  await phone.records.save([chamberOf(jobIds[0]), chamberOf(jobIds[2]), chamberOf(jobIds[2])]);
+  const jobs = await Promise.all(jobIds.map((id) => phone.records.find("job", id)));
+  phone.statements.length = 0;
+
+  const logs = await Promise.all(jobs.map((job) => progressQuery(job).read(phone)));
+
+  expect(logs.map(({ chambers }) => chambers.length)).toEqual([1, 0, 2]);
+  expect(phone.statements).toHaveLength(1);
+});
+
 test("jobs saved while the list is being read are all shown after one more read", async () => {
   const phone = await openLocalJobs();
   const query = jobListQuery("open", "", 30);
