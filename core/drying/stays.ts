@@ -41,16 +41,25 @@ function recordsByUnit(ordered: readonly Equipment[]) {
   return groupBy(ordered, (record) => joined.get(unitIdOf(record)) ?? record.id);
 }
 
+export const removeAllTimeOf = ({ inRemoveAll, removedAt, takenOutAt }: Equipment) =>
+  inRemoveAll && removedAt !== takenOutAt ? removedAt : null;
+
 /** Oldest first. */
 export const removeAllTimes = (equipment: readonly Equipment[]) =>
-  [...new Set(equipment.flatMap(({ inRemoveAll, removedAt }) => (inRemoveAll && removedAt) || []))].sort();
+  [...new Set(equipment.flatMap((record) => removeAllTimeOf(record) ?? []))].sort();
+
+/** A Remove all from a phone that still showed the unit does not keep it on site until then. */
+const firstRemoval = (records: readonly Equipment[], removedAt: string) =>
+  records.some(removeAllTimeOf)
+    ? records.reduce((first, { takenOutAt }) => (takenOutAt && takenOutAt < first ? takenOutAt : first), removedAt)
+    : removedAt;
 
 export function staysByUnit(equipment: readonly Equipment[]) {
   const clearances = removeAllTimes(equipment);
 
   /** A Remove all also takes the units that its phone had not heard of. */
   const endOf = ({ records, removedAt }: Stay) =>
-    removedAt ??
+    (removedAt && firstRemoval(records, removedAt)) ??
     (records.some(({ inRemoveAll }) => inRemoveAll === false)
       ? null
       : (clearances.find((time) => toMinute(time) > toMinute(records[0].placedAt)) ?? null));

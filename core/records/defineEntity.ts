@@ -54,6 +54,8 @@ interface Rules<Stored, Written> {
   times?: ByField<Stored, "stamped" | "picked" | "either">;
   /** When two people write one of these unaware of each other, the text that loses is kept in Activity. */
   freeText?: readonly FieldName<Stored>[];
+  /** The times in which an edit tells again what the record holds. If it had not seen them, the earlier stands. */
+  toldTwice?(held: Stored, fields: Partial<Written>): readonly FieldName<Stored>[];
   /** What devices still receive of a deleted one, besides its place. Never anything that a person typed. */
   inTombstone?: readonly FieldName<Stored>[];
   /** Once one of these has a value, it keeps it. */

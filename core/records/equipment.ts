@@ -36,6 +36,8 @@ export const equipmentEntity = defineEntity({
     placedAt: instant,
     /** When the unit left the site. */
     removedAt: instant.nullable(),
+    /** Set with `removedAt` when the unit is taken out by itself. A later Remove all that had not heard leaves it be. */
+    takenOutAt: instant.nullable(),
     /** The id of the placement that brought the unit on site; null in that one. */
     unitId: recordId.nullable(),
     /** Null from a client that writes a move in two halves, with its time as the earlier placement's `removedAt` too. */
@@ -51,6 +53,7 @@ export const equipmentEntity = defineEntity({
     kind: null,
     capacity: null,
     removedAt: null,
+    takenOutAt: null,
     unitId: null,
     arrival: null,
     inRemoveAll: null,
@@ -59,7 +62,12 @@ export const equipmentEntity = defineEntity({
   parents: { chamberId: "chamber" },
   links: { roomId: "room" },
   list: { name: "equipment", by: "placedAt" },
-  times: { placedAt: "either", removedAt: "either" },
+  times: { placedAt: "either", removedAt: "either", takenOutAt: "either" },
+  // A second removal comes from a phone that still showed the unit, which had left at the first.
+  toldTwice: ({ removedAt, takenOutAt, inRemoveAll }, fields) =>
+    (fields.takenOutAt && takenOutAt) || (fields.inRemoveAll && inRemoveAll && removedAt !== takenOutAt)
+      ? ["removedAt", "takenOutAt"]
+      : [],
   problem: ({ placedAt, removedAt }) =>
     removedAt !== null && removedAt < placedAt ? { field: "removedAt", message: removalTooEarly } : null,
   title: equipmentName,

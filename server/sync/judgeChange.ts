@@ -2,9 +2,11 @@
 import { jobAccess, needsEditRight, wasOrIsAllowed } from "@restoration/core/access/jobAccess";
 import { applyEdit, Refusal } from "@restoration/core/records/applyEdit";
 import { changedFields, isEmpty } from "@restoration/core/records/changedFields";
+import type { Fields } from "@restoration/core/records/defineEntity";
 import { jobIdOf, kindOf, type Edit } from "@restoration/core/records/entities";
 import { toInstant } from "@restoration/core/records/fields";
 import {
+  hasSeen,
   replaces,
   revisionOf,
   versionedAsNew,
@@ -30,9 +32,14 @@ function lockRefusal({ unit, entitlement, now, openJobs }: Judging, { edit, made
 
 /** Clocks do not decide a deletion. */
 function standingPart(edit: Edit, current: Row, version: IncomingVersion) {
-  const standing = Object.entries(edit.fields).filter(([name, value]) =>
-    name === "deletedAt" ? value !== null : replaces(version, versionOf(current, name)),
-  );
+  const toldTwice = kindOf(edit.entity).toldTwice?.(current, edit.fields) ?? [];
+  const standing = Object.entries(edit.fields).filter(([name, value]) => {
+    if (name === "deletedAt") return value !== null;
+    const [held, heldVersion] = [(current as Fields)[name], versionOf(current, name)];
+    const isUnaware = heldVersion.by !== version.by && !hasSeen(version, heldVersion);
+    const areTimes = toldTwice.includes(name) && typeof value === "string" && typeof held === "string";
+    return isUnaware && areTimes ? value < held : replaces(version, heldVersion);
+  });
   return { ...edit, fields: Object.fromEntries(standing) } as Edit;
 }
 

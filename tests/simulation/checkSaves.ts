@@ -36,11 +36,19 @@ function checkTextSurvives(history, visible, record, save, name) {
   );
 }
 
+/** Of two phones' removals of one unit, the earlier stands, whichever was saved last. */
+const lostToFirstRemoval = (history, record, save, name) =>
+  save.entity === "equipment" &&
+  ["removedAt", "takenOutAt"].includes(name) &&
+  history
+    .sourcesOf(record, name)
+    .some(({ phone, fields }) => phone !== save.phone && (fields.inRemoveAll || fields.takenOutAt));
+
 function checkVisible(history, visible, record, save, names) {
   assert(!save.fields.deletedAt, `${describe(save)} came back`);
   for (const name of names) {
     assert(
-      history.accountsFor(record, save, name),
+      history.accountsFor(record, save, name) || lostToFirstRemoval(history, record, save, name),
       `${describe(save)} shows ${name} ${JSON.stringify(record[name])}, from ${history.sourcesOf(record, name).map(describe).join() || "no save"}`,
     );
     if (kindOf(save.entity).freeText?.includes(name)) checkTextSurvives(history, visible, record, save, name);

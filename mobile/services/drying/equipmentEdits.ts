@@ -61,21 +61,24 @@ export const moveEquipment = (context: EditContext, unit: { id: string }, to: Pl
     ];
   });
 
-function remove(context: EditContext, leaving: readonly Placement[], time: string, marks: Wanted) {
+function remove(context: EditContext, leaving: readonly Placement[], time: string, isAll: boolean) {
   const [first, second] = leaving;
   if (!first) return [];
   const removed = second
     ? `${countOf(leaving.length, "unit")} (${leaving.map(equipmentName).join(", ")})`
     : placementTitle(context, first);
   return [
-    ...leaving.flatMap((each) => writeStay({ ...each.stay, removedAt: notBefore(time, each) }, () => marks)),
+    ...leaving.flatMap((each) => {
+      const removedAt = notBefore(time, each);
+      return writeStay({ ...each.stay, removedAt }, () => (isAll ? { inRemoveAll: true } : { takenOutAt: removedAt }));
+    }),
     eventEntry(context, "equipment", `Removed: ${removed}`, time),
   ];
 }
 
 export const removeEquipment = (context: EditContext, units: readonly { id: string }[], time: string): Edit[] =>
-  remove(context, runningPlacements(context, units), time, {});
+  remove(context, runningPlacements(context, units), time, false);
 
 /** Everything leaves the site, with whatever other phones turn out to have placed or moved before then. */
 export const removeAllEquipment = (context: EditContext, time: string): Edit[] =>
-  remove(context, runningPlacements(context, unitHistories(context.log)), time, { inRemoveAll: true });
+  remove(context, runningPlacements(context, unitHistories(context.log)), time, true);

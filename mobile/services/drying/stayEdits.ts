@@ -1,5 +1,5 @@
 // Writes a unit's stay on site so that all of its records tell one story.
-import { removeAllTimes, toMinute, unitIdOf, type Stay } from "@restoration/core/drying/stays";
+import { removeAllTimeOf, removeAllTimes, toMinute, unitIdOf, type Stay } from "@restoration/core/drying/stays";
 import { changedFields, isEmpty } from "@restoration/core/records/changedFields";
 import type { Edit, FieldsOf } from "@restoration/core/records/entities";
 import type { Equipment } from "@restoration/core/records/equipment";
@@ -24,13 +24,18 @@ export const sparedSince = ({ equipment }: JobLog, placedAt: string): Wanted =>
  * A move that came in two halves becomes one fact. `wantedOf` gives what else changes in each record.
  */
 export function writeStay({ records, removedAt }: Stay, wantedOf: (record: Equipment) => Wanted = () => ({})) {
+  const wasTakenOut = records.some(({ takenOutAt }) => takenOutAt !== null);
   return records.flatMap((record, index) => {
     const wanted = wantedOf(record);
     const placedAt = wanted.placedAt ?? record.placedAt;
     const hasLeft = removedAt !== null && (index === 0 || toMinute(removedAt) >= toMinute(placedAt));
+    const end = hasLeft ? notBefore(removedAt, { placedAt }) : null;
+    // Other units may end by a later Remove all that only this record tells of.
+    const tellsOfOthers = wasTakenOut && end !== null && end < (removeAllTimeOf(record) ?? "");
     return editRecord(record, {
       ...(index > 0 && { arrival: "moved", unitId: unitIdOf(records[0]) }),
-      removedAt: hasLeft ? notBefore(removedAt, { placedAt }) : null,
+      ...(!tellsOfOthers && { removedAt: end }),
+      ...(wasTakenOut && { takenOutAt: end }),
       ...wanted,
     });
   });

@@ -176,6 +176,33 @@ describe("two phones offline", () => {
     ]);
   });
 
+  test("a Remove all that had not heard of a Take out does not bill the unit until then", async () => {
+    const { office, van, place, takeOut, removeAll, correct, story } = await apart();
+    await place(van, ["B"], 10);
+    await takeOut(van, 20);
+    await removeAll(office, 66);
+    expect(await story()).toEqual(["A: Basement 0-20 = 20", "B: Basement 10-66 = 56"]);
+    await correct(van, 0, { removedAt: hour(30) });
+    expect(await story()).toEqual(["A: Basement 0-30 = 30", "B: Basement 10-66 = 56"]);
+    await correct(van, 0, { removedAt: null });
+    expect(await story()).toContain("A: Basement 0- = 100");
+  });
+
+  test.each([
+    ["removeAll", "office"],
+    ["removeAll", "van"],
+    ["takeOut", "office"],
+    ["takeOut", "van"],
+  ])("of two removals by %s the earlier stands, when the %s syncs first, until it is corrected", async (how, first) => {
+    const site = await apart();
+    await site[how](site.office, 20);
+    await site[how](site.van, 66);
+    await site[first].sync();
+    expect(await site.story()).toEqual(["A: Basement 0-20 = 20"]);
+    await site.correct(site.van, 0, { removedAt: hour(30) });
+    expect(await site.story()).toEqual(["A: Basement 0-30 = 30"]);
+  });
+
   test("one unit that both place is billed once, and its return adds to its time", async () => {
     const { office, van, place, takeOut, story } = await openSite();
     await place(office, ["a"], 0);
