@@ -8,6 +8,7 @@ import type { Visit } from "@restoration/core/records/visit";
 import { z } from "zod";
 import { deviceValue } from "@/database/deviceValue";
 import type { Queries } from "@/database/LocalDatabase";
+import { savedProgress } from "../records/syncProgress";
 
 const rememberedVisit = z.object({
   /** Null until its first value is stored, and in a visit that 1.0.0 began. */
@@ -19,6 +20,8 @@ const rememberedVisit = z.object({
   tempUnit,
   /** By step: the reading that this visit made. Entering the step again corrects it. */
   recordIds: z.record(z.string(), z.string()),
+  /** For a visit entered afterwards: whether the log says so yet. */
+  isNoted: z.boolean().default(false),
   /** By step and field: text typed but not yet entered. */
   drafts: z.record(z.string(), z.array(z.string().nullable())),
 });
@@ -30,12 +33,24 @@ export const visitMemory = (id: string) => deviceValue(`visit ${id}`, remembered
 
 const longestPauseMs = 2 * hourMs;
 
-/** After a long pause, values are new readings: they must not overwrite the earlier ones, or pair with them. */
-export const hasLapsed = (visit: Visit | undefined, touchedAt: number, now: number, timeZone: string) =>
-  Math.abs(now - touchedAt) >= longestPauseMs || (visit !== undefined && !fitsVisit(visit, toInstant(now), timeZone));
+/** The phone's clock, and how far behind the server's it was at the last sync. */
+interface PhoneTime {
+  now: number;
+  serverOffsetMs: number;
+}
+
+/**
+ * After a long pause, values are new readings: they must not overwrite the earlier ones, or pair with them.
+ * A visit's start is corrected for a wrong clock, which may have been put right since.
+ */
+export const hasLapsed = (visit: Visit | undefined, touchedAt: number, time: PhoneTime, timeZone: string) =>
+  Math.abs(time.now - touchedAt) >= longestPauseMs ||
+  (visit !== undefined &&
+    ![time.now, time.now + time.serverOffsetMs].some((now) => fitsVisit(visit, toInstant(now), timeZone)));
 
 export async function visitUnderWay(db: Queries, { job, visits }: Pick<JobLog, "job" | "visits">, now: number) {
   const remembered = await visitMemory(job.id).read(db);
   const visit = visits.find(({ id }) => id === remembered?.visitId);
-  return remembered && !hasLapsed(visit, remembered.touchedAt, now, job.timeZone) ? remembered : undefined;
+  const time = { now, serverOffsetMs: (await savedProgress.read(db))?.clock.offsetMs ?? 0 };
+  return remembered && !hasLapsed(visit, remembered.touchedAt, time, job.timeZone) ? remembered : undefined;
 }

@@ -7,6 +7,7 @@ import { createStore } from "zustand/vanilla";
 import { withPicked, type EditContext } from "../editContext";
 import type { ServiceBase } from "../ports";
 import type { RecordStore } from "../records/RecordStore";
+import type { SyncService } from "../sync/createSyncService";
 import { enteredAfterwards, enterStep, finishVisit, isStanding, startVisit, type Visited } from "./visitEdits";
 import { hasLapsed, visitMemory, visitUnderWay } from "./visitMemory";
 import { openingState } from "./visitOpening";
@@ -21,7 +22,10 @@ import {
   type VisitState,
 } from "./visitState";
 
-type Dependencies = Pick<ServiceBase, "clock" | "database" | "newId" | "reportError"> & { records: RecordStore };
+type Dependencies = Pick<ServiceBase, "clock" | "database" | "newId" | "reportError"> & {
+  records: RecordStore;
+  sync: Pick<SyncService, "state">;
+};
 
 const notSaved = "That was not saved. Check that the phone has free space, then try again.";
 const doubleTapMs = 400;
@@ -30,7 +34,7 @@ const readingsIn = ({ taken }: VisitState) => Object.values(taken).flatMap((read
 
 /** `pastId` names a visit whose readings are entered afterwards, all at its start. */
 export async function openVisit(dependencies: Dependencies, opened: Visited, pastId?: string) {
-  const { clock, database, records, newId, reportError } = dependencies;
+  const { clock, database, records, sync, newId, reportError } = dependencies;
   let visited = opened;
   const memory = visitMemory(pastId ?? opened.log.job.id);
   const past = pastId ? await records.find("visit", pastId) : undefined;
@@ -38,7 +42,7 @@ export async function openVisit(dependencies: Dependencies, opened: Visited, pas
   let visit = past ?? opened.log.visits.find(({ id }) => id === remembered?.visitId);
   let visitId = visit?.id ?? null;
   let movedAt = clock.now();
-  let isEntryOwed = past !== undefined;
+  let isNoted = remembered?.isNoted ?? false;
 
   const state = createStore(() => openingState(opened, remembered, past));
   let recordIds = Object.fromEntries(
@@ -72,7 +76,7 @@ export async function openVisit(dependencies: Dependencies, opened: Visited, pas
       edits.push(...made);
     }
     if (!past) return edits;
-    return withPicked(isEntryOwed ? [...edits, enteredAfterwards(context, past)] : edits, [past.startedAt]);
+    return withPicked(isNoted ? edits : [...edits, enteredAfterwards(context, past)], [past.startedAt]);
   }
 
   /** The place is stored with the values that led to it, so a kill never leaves one without the other. */
@@ -81,13 +85,13 @@ export async function openVisit(dependencies: Dependencies, opened: Visited, pas
     const { unsaved, stepKey, field, tempUnit, drafts } = now;
     const before = recordIds;
     const edits = editsFor(now);
-    const place = { visitId, touchedAt: movedAt, stepKey, field, tempUnit, drafts, recordIds };
+    const place = { visitId, touchedAt: movedAt, stepKey, field, tempUnit, drafts, recordIds, isNoted: isNoted || edits.length > 0 };
     try {
       await database.write(async (tx) => {
         if (edits.length > 0) await records.saveWithin(tx, edits);
         await memory.write(tx.db, place);
       });
-      isEntryOwed &&= edits.length === 0;
+      isNoted = place.isNoted;
       state.setState((then) => ({ unsaved: then.unsaved.filter((entry) => !unsaved.includes(entry)), failure: null }));
     } catch (error) {
       recordIds = before;
@@ -100,7 +104,8 @@ export async function openVisit(dependencies: Dependencies, opened: Visited, pas
   let finished = false;
   const storeInTurn = () => inTurn(() => (finished ? undefined : store()));
   const isUntouched = () => Object.keys({ ...recordIds, ...state.getState().drafts }).length === 0;
-  const isOver = () => !past && hasLapsed(visit, movedAt, clock.now(), visited.log.job.timeZone);
+  const phoneTime = () => ({ now: clock.now(), serverOffsetMs: sync.state.getState().serverOffsetMs });
+  const isOver = () => !past && hasLapsed(visit, movedAt, phoneTime(), visited.log.job.timeZone);
 
   /** The screen can be left open overnight. Says whether a new visit began. */
   function restartIfOver() {

@@ -188,6 +188,19 @@ test("a visit that passes midnight is one visit", async () => {
   expect(airLog(await phone.log())).toMatchObject([{ entries: [{}, { grainDepression: expect.closeTo(1.96, 1) }] }]);
 });
 
+test.each([-48 * hourMs, 48 * hourMs])("a visit goes on under a clock known to be %d ms out", async (aheadMs) => {
+  const phone = await openPhone({ points: 2, days: 0 });
+  phone.clock.aheadMs = aheadMs;
+  await phone.device.workspace.sync.runToEnd();
+  const visit = await phone.openVisit();
+  for (const figure of [68, 50, 95, 20, 31, 32]) {
+    enter(visit, figure);
+    await visit.flush();
+  }
+  expect(valuesIn(await phone.log())).toEqual([[31], [32]]);
+  expect(visitsOf(await phone.log())).toHaveLength(1);
+});
+
 test("41 at 09:30 with no Done, then 20 at 17:00, are two visits", async () => {
   const phone = await openPhone({ points: 1, days: 0 });
   for (const [time, value] of [
@@ -325,12 +338,11 @@ test("a past visit is entered, then re-dated, each with one correction, and its 
   ];
   await phone.save((context) => addPastVisit(context, id, { startedAt, note: "From paper" }));
   phone.clock.aheadMs = -10 * 60_000;
-  const visit = await phone.openVisit(id);
   for (const figures of [[68, 50], [31], [32]]) {
+    const visit = await phone.openVisit(id);
     enter(visit, ...figures);
-    await visit.flush();
+    await visit.close();
   }
-  await visit.finish(true);
   expect(correctionsIn(await phone.log())).toEqual(["Visit of Mar 4, 2026, 9:30 AM: readings entered afterwards"]);
 
   await phone.save((context, log) => changeVisit(context, visitsOf(log)[0], { startedAt: moved }));
