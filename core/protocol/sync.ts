@@ -112,6 +112,8 @@ export const backlogSchema = z
 
 export type Backlog = z.infer<typeof backlogSchema>;
 
+export const mostLaterStamps = 200;
+
 export const syncEndpoint = defineEndpoint({
   method: "POST",
   path: "/sync",
@@ -123,6 +125,11 @@ export const syncEndpoint = defineEndpoint({
     deviceNow: deviceTime.nullish(),
     // Each is parsed by itself later, so that a malformed one is rejected alone.
     changes: z.array(z.unknown().meta(changeDescription)).default([]),
+    laterStamps: z
+      .array(changeSchema.pick({ updatedAt: true, clock: true }))
+      .max(mostLaterStamps)
+      .optional()
+      .describe("Of changes still queued after these, so that work under a wrong clock is estimated as a whole"),
     deviceId: recordId.optional(),
     pageSize: z.int().min(1).max(largestPage).default(1_000),
     recovered: rowList.optional().describe("Rows, exactly as received, that a restored server has lost"),

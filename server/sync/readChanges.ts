@@ -43,13 +43,14 @@ function editBefore(edit: Edit, sequence: number | undefined, previous: ReadChan
   return isItsEdit ? [{ id: previous.edit.id, changeId: previous.changeId }] : undefined;
 }
 
-export function readChanges({ changes, deviceNow, deviceId }: SyncRequest, userId: string, now: number) {
+export function readChanges(request: SyncRequest, userId: string, now: number) {
+  const { changes, laterStamps = [], deviceNow, deviceId } = request;
   const requestClock = { serverTime: now, offsetMs: deviceNow ? significantOffset(now - Date.parse(deviceNow)) : 0 };
   // One user can have two devices, so a client that names none is known only for the length of its request.
   const by = deviceId ?? randomUUID();
   const parsedChanges = changes.map((given) => quickChangeSchema.safeParse(given));
   const wellFormed = parsedChanges.flatMap(({ data }) => data ?? []);
-  const stamps = wellFormed.map(({ updatedAt, clock }) => ({ stampedAt: Date.parse(updatedAt), clock }));
+  const stamps = [...wellFormed, ...laterStamps].map(({ updatedAt, clock }) => ({ stampedAt: Date.parse(updatedAt), clock }));
   const times = trueEditTimes(stamps, requestClock);
   let timesTaken = 0;
   let previous: ReadChange | undefined;

@@ -12,6 +12,7 @@ import { savedDeviceId, savedProgress, type SyncProgress } from "../records/sync
 import { applyReply, assertAnswers } from "./applyReply";
 import { sequencesWithClearedCause } from "./clearedCauses";
 import { releaseHeld, withHolds } from "./heldChanges";
+import { laterStamps } from "./laterStamps";
 import { asSent, emptyBatch, nextChanges, nextRecovered, type Batch } from "./nextBatch";
 import { rowsToOffer, settleUnrecovered } from "./recovery";
 import { markRejected, requeueRejected } from "./rejectedChanges";
@@ -89,18 +90,19 @@ export class SyncRun {
 
   /** Gives nothing when the batch was too large and must be made again. */
   private async send(sent: Batch, from: Standing): Promise<Answered | undefined> {
-    const { api, clock, size, signal, wanted } = this.deps;
+    const { api, clock, database, size, signal, wanted } = this.deps;
     const { cursor, backlog, pullComplete, recovering } = from;
     const { firstJobIds, onWritten } = wanted.forRequest();
     // Recovery compares every row with the server's, so it gains nothing from their order.
     const order = pullComplete || recovering ? {} : { firstJobIds, backlog };
+    const later = { laterStamps: await laterStamps(database, sent, clock.now()) };
     const sentAt = clock.now();
     const pageSize = size.pageSize;
     const sender = { schemaVersion, deviceId: this.deviceId, deviceNow: toInstant(sentAt) };
     try {
       const reply = await api.call(
         syncEndpoint,
-        { body: { cursor, pageSize, ...sender, ...order, ...asSent(sent) } },
+        { body: { cursor, pageSize, ...sender, ...order, ...asSent(sent), ...later } },
         { signal },
       );
       assertAnswers(reply, sent);

@@ -154,3 +154,27 @@ test.each([-120_000, 5_000])(
     expect(readings.map(({ id }) => rows[id].takenAt)).toEqual(times);
   },
 );
+
+test.each([-4000 * 24 * hour, 40 * 24 * hour])(
+  "days of work on a clock %d ms out keep their spacing when a poor signal cuts them into small requests",
+  async (wrongBy) => {
+    const { van, point, wait, settle } = await newCrew();
+    van.wrongBy = wrongBy;
+    van.device.online = false;
+    const readings = [];
+    for (let day = 0; day < 3; day++) {
+      await wait(24 * hour);
+      const visit = Array.from({ length: 20 }, () => van.reading(point));
+      await van.save(...visit);
+      readings.push(...visit);
+      await expect(van.sync()).rejects.toMatchObject({ code: "offline" });
+    }
+    await wait(hour);
+    van.wrongBy = 0;
+    van.device.online = true;
+
+    const rows = await settle(van);
+    const shifts = readings.map(({ id, fields }) => Date.parse(rows[id].takenAt) - Date.parse(fields.takenAt));
+    expect([...new Set(shifts)]).toEqual([-wrongBy]);
+  },
+);
