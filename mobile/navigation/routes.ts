@@ -17,8 +17,8 @@ export type JobTabRoutes = {
 };
 
 export type StackRoutes = {
-  /** `status` is the tab to start on. `deletedClient` names the job that was open until it was deleted. */
-  Jobs: { status?: JobStatus; deletedClient?: string } | undefined;
+  /** `status` is the tab to start on. `deleted` is the job that was open until it was deleted. */
+  Jobs: { status?: JobStatus; deleted?: { jobId: string; clientName: string } } | undefined;
   /** `atClaim` starts in the claim number. */
   JobForm: { jobId?: string; atClaim?: boolean } | undefined;
   /** To open a tab: `{ jobId, screen: "Report", params: { generate: true } }`. */

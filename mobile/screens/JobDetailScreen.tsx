@@ -23,8 +23,8 @@ export function JobDetailScreen({ navigation, route }: ScreenProps<"JobDetail">)
   const focused = useIsFocused();
 
   useEffect(() => {
-    if (mustClose) navigation.popTo("Jobs", { deletedClient: clientName });
-  }, [mustClose, focused, clientName, navigation]);
+    if (mustClose) navigation.popTo("Jobs", { deleted: clientName ? { jobId, clientName } : undefined });
+  }, [mustClose, focused, jobId, clientName, navigation]);
 
   return (
     <Page

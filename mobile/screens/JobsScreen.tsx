@@ -19,6 +19,7 @@ import { space } from "@/constants/theme";
 import { useCompany } from "@/hooks/useCompany";
 import { useJobList } from "@/hooks/useJobList";
 import { useSyncState } from "@/hooks/useSyncState";
+import { useWorkspace } from "@/hooks/useWorkspace";
 import type { ScreenProps } from "@/navigation/routes";
 
 export function JobsScreen({ navigation, route }: ScreenProps<"Jobs">) {
@@ -27,11 +28,18 @@ export function JobsScreen({ navigation, route }: ScreenProps<"Jobs">) {
   const [search, setSearch] = useState("");
   const { list, loadMore } = useJobList(status, search.trim());
   const pullComplete = useSyncState((state) => state.pullComplete);
-  const deletedClient = route.params?.deletedClient;
-  const forgetDeleted = useCallback(() => navigation.setParams({ deletedClient: undefined }), [navigation]);
+  const { records } = useWorkspace();
+  const deleted = route.params?.deleted;
+  const forgetDeleted = useCallback(() => navigation.setParams({ deleted: undefined }), [navigation]);
+  useEffect(() => deleted && navigation.addListener("blur", forgetDeleted), [navigation, deleted, forgetDeleted]);
+  // A deletion that the server refuses brings the job back.
   useEffect(
-    () => (deletedClient ? navigation.addListener("blur", forgetDeleted) : undefined),
-    [navigation, deletedClient, forgetDeleted],
+    () =>
+      deleted &&
+      records.subscribe((changed) => {
+        if (changed.some(({ id, deletedAt }) => id === deleted.jobId && !deletedAt)) forgetDeleted();
+      }),
+    [records, deleted, forgetDeleted],
   );
 
   const header = (
@@ -68,7 +76,7 @@ export function JobsScreen({ navigation, route }: ScreenProps<"Jobs">) {
     >
       <Notice
         strip
-        message={deletedClient && `The job for ${deletedClient} was deleted.`}
+        message={deleted && `The job for ${deleted.clientName} was deleted.`}
         action={{ label: "Dismiss", onPress: forgetDeleted }}
       />
       <CaptureRecoveryNotice />

@@ -158,8 +158,12 @@ test("points are added one after another, and a retired one no longer counts", a
   await button(page, "Add reading points").click();
   await fill(page, { "Point name": "Sill plate", Material: "Pine", "Dry goal": "16", "Dry standard": "12" });
   await button(page, "Save and add another").click();
+  await expect(field(page, "Point name")).toBeFocused();
+  await field(page, "Point name").evaluate((input) => (input.onblur = () => (input.dataset.left = "yes")));
   await page.keyboard.type("Joist\nStud\n");
   await expect(page.getByText("Stud is saved")).toBeVisible();
+  // Keys typed while the field is out of focus are lost.
+  await expect(field(page, "Point name")).not.toHaveAttribute("data-left");
   await reviewScreen(page, "point-form");
   await button(page, "Done").click();
   await expect(page.getByText("0 of 3", { exact: true })).toBeVisible();

@@ -65,8 +65,10 @@ test("a deletion that meets a colleague's reading is refused, and its author cho
   await seedChanges(server, owner, [
     changeOf("reading", { pointId: point.id, value: 31, takenAt: new Date().toISOString() }),
   ]);
-  await syncIcons(page).first().click();
+  await expect(page.getByText("The job for Sample Client was deleted.")).toBeVisible();
   await goOnline(page);
+  await expect(page.getByText("The job for Sample Client was deleted.")).toBeHidden();
+  await syncIcons(page).first().click();
 
   await expect(page.getByText("The job “Sample Client” was not deleted")).toBeVisible();
   await expect(page.getByText("Moisture: 31 % WME")).toBeVisible();

@@ -35,6 +35,8 @@ export function TextField<Typed extends FieldValues, Valid>(props: TextFieldProp
           setFocused(false);
           onBlur();
         }}
+        // The browser's input does not know `submitBehavior`, and would drop the keys that follow Enter.
+        blurOnSubmit={input.submitBehavior === "submit" ? false : undefined}
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.textSecondary}
         style={[bareInput, variant === "filled" && styles.filled, input.multiline && styles.multiline]}
