@@ -1,6 +1,6 @@
 // The air at each visit: a chamber's own, and the rest. It states the figures and passes no verdict on them.
 import { airLog, type AirEntry } from "../drying/airLog";
-import { formatFullDay, formatTime, formatWeekday } from "../drying/calendar";
+import { dayOf, formatFullDay, formatTime, formatWeekday } from "../drying/calendar";
 import { airPlaceName } from "../drying/outlets";
 import { gramsPerKilogram } from "../drying/psychrometrics";
 import { formatFigure, fromCelsius, tempSymbols } from "../drying/units";
@@ -37,6 +37,10 @@ function airColumns({ company: { tempUnit } }: ReportData, hasOutlet: boolean) {
   };
 }
 
+/** Beside the day of a visit that passed midnight, "12:05 AM" alone would read as a day too early. */
+const timeIn = (visitDay: string, { takenAt }: AirEntry, timeZone: string) =>
+  formatTime(takenAt, timeZone) + (dayOf(takenAt, timeZone) > visitDay ? " next day" : "");
+
 const isChamberAir = ({ place, chamberId }: AirEntry) => place === "chamber" && chamberId !== null;
 
 export function chamberAir(data: ReportData, visits: ReturnType<typeof airLog>, chamberId: string, number: number) {
@@ -45,7 +49,7 @@ export function chamberAir(data: ReportData, visits: ReturnType<typeof airLog>, 
   const rows = visits.flatMap(({ day, entries }) =>
     entries
       .filter((entry) => isChamberAir(entry) && entry.chamberId === chamberId)
-      .map((entry) => [formatWeekday(day, job), formatTime(entry.takenAt, job.timeZone), ...cellsOf(entry)]),
+      .map((entry) => [formatWeekday(day, job), timeIn(day, entry, job.timeZone), ...cellsOf(entry)]),
   );
   if (rows.length === 0) return null;
   return markup`<h3>Chamber ${number} air</h3>${table([{ head: [subline(`Chamber ${number}`), "Visit"], width: 23 }, { head: "Time" }, ...columns], [{ rows }])}`;
