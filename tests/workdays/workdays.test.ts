@@ -8,8 +8,8 @@ import { readReport } from "./readReport";
 import { minute } from "./Technician";
 import { beginJob, meet, workDay } from "./workdays";
 
-const [first, last = first] = (process.env.SEEDS ?? "1-3").split("-").map(Number);
-const seeds = Array.from({ length: last - first + 1 }, (_, index) => first + index);
+const [first, last = first] = process.env.SEEDS?.split("-").map(Number) ?? [];
+const seeds = first ? Array.from({ length: last - first + 1 }, (_, index) => first + index) : [1, 5, 12];
 const sorted = (report) => Object.fromEntries(Object.entries(report).map(([part, lines]) => [part, lines.toSorted()]));
 
 let server;
