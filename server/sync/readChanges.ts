@@ -50,7 +50,10 @@ export function readChanges(request: SyncRequest, userId: string, now: number) {
   const by = deviceId ?? randomUUID();
   const parsedChanges = changes.map((given) => quickChangeSchema.safeParse(given));
   const wellFormed = parsedChanges.flatMap(({ data }) => data ?? []);
-  const stamps = [...wellFormed, ...laterStamps].map(({ updatedAt, clock }) => ({ stampedAt: Date.parse(updatedAt), clock }));
+  const stamps = [...wellFormed, ...laterStamps].map(({ updatedAt, clock }) => ({
+    stampedAt: Date.parse(updatedAt),
+    clock,
+  }));
   const times = trueEditTimes(stamps, requestClock);
   let timesTaken = 0;
   let previous: ReadChange | undefined;

@@ -68,7 +68,8 @@ export function expectedReport(site, now) {
       }),
     ),
     equipment: bills.map(({ unit, stops, hours, days }) => {
-      const places = stops.map(({ chamber, at, until }) => `${chamber} ${when(at)} ${until ? when(until) : "running"}`);
+      const time = (at) => (at ? `${day(at)} ${clock(at)}` : "running");
+      const places = stops.map(({ chamber, at, until }) => `${chamber} ${time(at)} ${time(until)}`);
       return `${unit.label}: ${places.join("; ")}; ${hours.toFixed(1)} h, ${days} days`;
     }),
     notes: site.notes.filter(({ isInternal }) => !isInternal).map(({ at, text }) => `${when(at)}: ${text}`),

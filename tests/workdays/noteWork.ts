@@ -29,7 +29,9 @@ export const noteWork = {
   },
   editNote: {
     weight: 0.7,
-    work: changing((world, note, context, record) => changeNote(context, record, { text: (note.text = remark(world)) })),
+    work: changing((world, note, context, record) =>
+      changeNote(context, record, { text: (note.text = remark(world)) }),
+    ),
   },
   switchNote: {
     weight: 0.7,

@@ -34,8 +34,8 @@ function readAir(text) {
   const figures = "(\\d+)\\.0 (\\d+)\\.0 [\\d.]+ [-\\d.]+( -?\\d+\\.\\d)?";
   const line = (visitDay, at, unit = "", degrees, humidity, depression) =>
     `${visitDay}, ${at}, ${unit}: ${degrees} °F, ${humidity} %${unit && depression ? ", with depression" : ""}`;
-  const inChambers = all(text, `(${day})(?:, \\d{4})? (${time}(?: next day)?) ${figures}`).map(([, visitDay, at, ...read]) =>
-    line(visitDay, at, "", ...read),
+  const inChambers = all(text, `(${day})(?:, \\d{4})? (${time}(?: next day)?) ${figures}`).map(
+    ([, visitDay, at, ...read]) => line(visitDay, at, "", ...read),
   );
   let visitDay;
   const row = `(${day}), \\d{4} · Visit of|(${time}) (?:Outside|Unaffected area|Dehumidifier outlet(?: (DH-\\d) · \\w+)?) ${figures}`;
@@ -46,7 +46,7 @@ function readAir(text) {
 }
 
 function readEquipment(text) {
-  const when = `(${date}),? (${time})`;
+  const when = `(${day})(?:, \\d{4})?, (${time})`;
   return between(text, "Type and size", "Equipment days are")
     .split(/(?=(?:AM|DH)-\d)/)
     .slice(1)

@@ -76,12 +76,15 @@ async function setClock(who, wrongBy) {
 
 /** A clock that is out by hours or less is heard by the server at once: nothing else could tell the true time. */
 async function mishap({ dice, time, story }, who, hasFarClocks) {
-  const years = (count) => new Date(time.now()).setUTCFullYear(new Date(time.now()).getUTCFullYear() + count) - time.now();
+  const years = (count) =>
+    new Date(time.now()).setUTCFullYear(new Date(time.now()).getUTCFullYear() + count) - time.now();
   if (who.wrongBy !== 0) {
     if (dice.chance(0.3)) await setClock(who, 0);
     else return;
-  } else if (hasFarClocks && dice.chance(0.06)) Object.assign(who, { wrongBy: years(dice.pick([1, -1])), isAdrift: true });
-  else if (dice.chance(0.12)) await setClock(who, dice.pick([-2 * minute, 5_000, 3 * hour, ...(hasFarClocks ? [years(1)] : [])]));
+  } else if (hasFarClocks && dice.chance(0.06))
+    Object.assign(who, { wrongBy: years(dice.pick([1, -1])), isAdrift: true });
+  else if (dice.chance(0.12))
+    await setClock(who, dice.pick([-2 * minute, 5_000, 3 * hour, ...(hasFarClocks ? [years(1)] : [])]));
   else return;
   story.push(`${who.name}'s clock is ${who.wrongBy} ms out${who.isAdrift ? ", with no signal" : ""}`);
 }

@@ -85,7 +85,16 @@ export async function openVisit(dependencies: Dependencies, opened: Visited, pas
     const { unsaved, stepKey, field, tempUnit, drafts } = now;
     const before = recordIds;
     const edits = editsFor(now);
-    const place = { visitId, touchedAt: movedAt, stepKey, field, tempUnit, drafts, recordIds, isNoted: isNoted || edits.length > 0 };
+    const place = {
+      visitId,
+      touchedAt: movedAt,
+      stepKey,
+      field,
+      tempUnit,
+      drafts,
+      recordIds,
+      isNoted: isNoted || edits.length > 0,
+    };
     try {
       await database.write(async (tx) => {
         if (edits.length > 0) await records.saveWithin(tx, edits);

@@ -10,7 +10,9 @@ import type { Batch } from "./nextBatch";
 
 function hasJumped({ updatedAt, clock }: QueuedChange, now: number) {
   const stampedAt = Date.parse(updatedAt);
-  return clock !== undefined && (stampedAt > now + allowedLeadMs || stampedAt + clock.offsetMs < clock.serverTime - hourMs);
+  return (
+    clock !== undefined && (stampedAt > now + allowedLeadMs || stampedAt + clock.offsetMs < clock.serverTime - hourMs)
+  );
 }
 
 /** Only the two ends of each spell of work. */
