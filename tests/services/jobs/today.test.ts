@@ -41,14 +41,14 @@ test("finished jobs are not read, and a change reads its own job alone, from an 
   const { made, shown, save, statements, file } = await openToday({}, { status: "drying" }, { status: "completed" });
   const [first, second, finished] = made.map(({ jobId }) => jobId);
   const reads = () => statements.filter(({ sql }) => sql.includes("dense_rank"));
-  expect(reads().map(({ params }) => params[0])).toEqual(expect.arrayContaining([first, second]));
-  expect(reads()).toHaveLength(2);
+  const jobsRead = () => reads().map(({ params }) => JSON.parse(params[0]).sort());
+  expect(jobsRead()).toEqual([[first, second].sort()]);
 
   await save(first, setJobStatus, "archived");
   await save(finished, setJobStatus, "drying");
   await expect.poll(() => shown().map(({ job }) => job.id)).toEqual(expect.not.arrayContaining([first]));
   await expect.poll(shown).toHaveLength(2);
-  expect(reads()).toHaveLength(3);
+  expect(jobsRead().slice(1)).toEqual([[finished]]);
 
   const active = statements.findLast(({ sql }) => /list_status" in/.test(sql));
   for (const { sql, params } of [active, reads()[0]]) {
