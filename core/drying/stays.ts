@@ -48,11 +48,16 @@ export const removeAllTimeOf = ({ inRemoveAll, removedAt, takenOutAt }: Equipmen
 export const removeAllTimes = (equipment: readonly Equipment[]) =>
   [...new Set(equipment.flatMap((record) => removeAllTimeOf(record) ?? []))].sort();
 
-/** A Remove all from a phone that still showed the unit does not keep it on site until then. */
-const firstRemoval = (records: readonly Equipment[], removedAt: string) =>
-  records.some(removeAllTimeOf)
-    ? records.reduce((first, { takenOutAt }) => (takenOutAt && takenOutAt < first ? takenOutAt : first), removedAt)
-    : removedAt;
+/** A second removal, from a phone that still showed the unit, does not keep it on site until then. */
+function firstRemoval(records: readonly Equipment[], removedAt: string) {
+  const hasRemoveAll = records.some(removeAllTimeOf);
+  return records
+    .flatMap((record) => [
+      removeAllTimeOf(record),
+      hasRemoveAll || record.removedAt === record.takenOutAt ? record.takenOutAt : null,
+    ])
+    .reduce<string>((first, time) => (time && time < first ? time : first), removedAt);
+}
 
 export function staysByUnit(equipment: readonly Equipment[]) {
   const clearances = removeAllTimes(equipment);

@@ -55,7 +55,7 @@ function readEquipment(text) {
         ([, chamber, inDate, inTime, outDate, outTime]) =>
           `${chamber} ${inDate} ${inTime} ${outDate ? `${outDate} ${outTime}` : "running"}`,
       );
-      const [, hours, days] = all(rows, "(\\d+\\.\\d) (\\d+)(?= |$)").at(-1) ?? [];
+      const [, hours, days] = all(rows, "(\\d+\\.\\d) (\\d+)(?![\\d.:])").at(-1) ?? [];
       return `${rows.slice(0, 4)}: ${places.join("; ")}; ${hours} h, ${days} days`;
     });
 }

@@ -203,6 +203,14 @@ describe("two phones offline", () => {
     expect(await site.story()).toEqual(["A: Basement 0-30 = 30"]);
   });
 
+  test.each(["removeAll", "takeOut"])("the earlier %s stands though it had not heard of a move", async (how) => {
+    const site = await apart();
+    await site.move(site.van, 10);
+    await site[how](site.office, 20);
+    await site[how](site.van, 66);
+    expect(await site.story()).toEqual(["A: Basement 0-10, Hallway 10-20 = 20"]);
+  });
+
   test("one unit that both place is billed once, and its return adds to its time", async () => {
     const { office, van, place, takeOut, story } = await openSite();
     await place(office, ["a"], 0);
