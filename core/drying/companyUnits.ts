@@ -2,6 +2,7 @@
 import { byIdentifier, unitKeyOf } from "../input/identifier";
 import { detailsOf, equipmentType, type Equipment, type UnitDetails } from "../records/equipment";
 import type { JobLog } from "../records/jobLog";
+import type { RetiredUnit } from "../records/retiredUnit";
 import { groupBy } from "./groupBy";
 import { toMinute } from "./stays";
 import { allPlacements, isRunning, type Placement } from "./unitHistory";
@@ -16,8 +17,8 @@ export interface CompanyUnit extends UnitDetails {
   key: string;
   /** Newest first. Empty for a free unit; two means that somebody did not take it out. */
   running: Whereabouts[];
-  /** Its latest placement's job, and when it left. */
-  last: { job: JobLog["job"]; removedAt: string | null };
+  /** Its latest placement's job, and when it came and left. */
+  last: { job: JobLog["job"]; placedAt: string; removedAt: string | null };
 }
 
 export const byTypeAndIdentifier = (left: UnitDetails, right: UnitDetails) =>
@@ -37,9 +38,18 @@ export function companyUnits(latest: readonly Equipment[], logs: readonly JobLog
       const last = places.find(({ placement }) => placement.stay.records.some(({ id }) => id === record.id));
       const removedAt = last ? last.placement.stay.removedAt : record.removedAt;
       const running = places.filter(({ placement }) => isRunning(placement));
-      return { ...detailsOf(last?.placement ?? record), key, running, last: { job, removedAt } };
+      return { ...detailsOf(last?.placement ?? record), key, running, last: { job, placedAt: record.placedAt, removedAt } };
     })
     .sort(byTypeAndIdentifier);
+}
+
+/** Without those that were retired. One that is running, or has been placed since, is back in service. */
+export function inService(units: readonly CompanyUnit[], retired: readonly RetiredUnit[]) {
+  const byKey = groupBy(retired, unitKeyOf);
+  return units.filter(
+    ({ key, running, last }) =>
+      running.length > 0 || !byKey.get(key)?.some(({ retiredAt }) => retiredAt >= last.placedAt),
+  );
 }
 
 /** A known unit keeps its spelling, and whatever of its model and size was not typed again. */

@@ -14,6 +14,7 @@ import { readingPointEntity } from "./readingPoint";
 import { reasonEntity } from "./reason";
 import { reportEntity } from "./report";
 import { signedFormEntity } from "./signedForm";
+import { retiredUnitEntity } from "./retiredUnit";
 import { roomEntity } from "./room";
 import { visitEntity } from "./visit";
 import { workEntity } from "./work";
@@ -23,6 +24,7 @@ export const entities = {
   company: companyEntity,
   member: memberEntity,
   workItem: workItemEntity,
+  retiredUnit: retiredUnitEntity,
   job: jobEntity,
   chamber: chamberEntity,
   room: roomEntity,

@@ -41,6 +41,7 @@ const required = {
   },
   work: { jobId, name: "Extract water", unit: "area", quantity: 10, performedAt: sampleTime, loggedBy: sampleUserId },
   reason: { jobId, facts: [], about: "No photos", text: "Sample reason", givenAt: sampleTime, givenBy: sampleUserId },
+  retiredUnit: { type: "air_mover", label: "AM-9", retiredAt: sampleTime },
   workItem: { name: "Sample item", unit: "each" },
   activity: { jobId, kind: "note", text: "Sample note", at: sampleTime, userId: sampleUserId },
   report: { jobId, storageKey: "sample", sha256: "0".repeat(64), generatedAt: sampleTime, version: 1 },

@@ -1,6 +1,6 @@
 // The company's units: where each is, and since when.
 import { useIsFocused } from "@react-navigation/native";
-import type { CompanyUnit } from "@restoration/core/drying/companyUnits";
+import { inService, type CompanyUnit } from "@restoration/core/drying/companyUnits";
 import { foldIdentifier } from "@restoration/core/input/identifier";
 import Fan from "lucide-react-native/icons/fan";
 import { useMemo, useState } from "react";
@@ -12,6 +12,7 @@ import { List } from "@/components/shared/List";
 import { Page, useListPadding } from "@/components/shared/Page";
 import { SearchBox } from "@/components/shared/SearchBox";
 import { JobsArrivingBanner } from "@/components/sync/ArrivingBanner";
+import { useCompanyRecords } from "@/hooks/useCompany";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
 import type { ScreenProps } from "@/navigation/routes";
 import { companyUnitsQuery } from "@/services/live/queries";
@@ -23,7 +24,9 @@ const tabs = [
 ];
 
 export function EquipmentScreen({ navigation }: ScreenProps<"Equipment">) {
-  const units = useLiveQuery(companyUnitsQuery, { inView: useIsFocused() });
+  const known = useLiveQuery(companyUnitsQuery, { inView: useIsFocused() });
+  const retired = useCompanyRecords("retiredUnit");
+  const units = useMemo(() => known && inService(known, retired), [known, retired]);
   const [tab, setTab] = useState("all");
   const [search, setSearch] = useState("");
   const padding = useListPadding();

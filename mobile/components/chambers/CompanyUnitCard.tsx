@@ -7,15 +7,23 @@ import { equipmentName } from "@restoration/core/records/equipment";
 import type { Job } from "@restoration/core/records/job";
 import { StyleSheet } from "react-native";
 import { Badge } from "@/components/shared/Badge";
+import { Button } from "@/components/shared/Button";
 import { Card } from "@/components/shared/Card";
+import { useConfirm } from "@/components/shared/ConfirmDialog";
 import { ListRow } from "@/components/shared/ListRow";
+import { Notice } from "@/components/shared/Notice";
 import { space } from "@/constants/theme";
+import { useAction } from "@/hooks/useAction";
 import { useCompany } from "@/hooks/useCompany";
+import { useSaveEdits } from "@/hooks/useSaveEdits";
+import { useWorkspace } from "@/hooks/useWorkspace";
+import { retireUnit } from "@/services/drying/equipmentEdits";
 import { chamberNameIn } from "@/services/editContext";
 import { equipmentIcons } from "./PlacementRow";
 
 export function CompanyUnitCard({ unit }: { unit: CompanyUnit }) {
   const navigation = useNavigation();
+  const isOwner = useWorkspace().identity.role === "owner";
   const { running, last } = unit;
   const details = describeUnit(unit, useCompany().lengthUnit);
   const row = (job: Job, lines: string[]) => ({
@@ -42,7 +50,26 @@ export function CompanyUnitCard({ unit }: { unit: CompanyUnit }) {
       {running.length === 0 && (
         <ListRow tone="neutral" {...row(last.job, [`Free${since}`, `Last job: ${last.job.clientName}`])} />
       )}
+      {running.length === 0 && isOwner && <RetireButton key={unit.key} unit={unit} />}
     </Card>
+  );
+}
+
+function RetireButton({ unit }: { unit: CompanyUnit }) {
+  const confirm = useConfirm();
+  const save = useSaveEdits();
+  const name = equipmentName(unit);
+  const question = {
+    title: `Retire ${name}?`,
+    message: "It leaves this list, and stays on its jobs and their reports. Typing its identifier on a job brings it back.",
+    confirmLabel: "Retire",
+  };
+  const retire = useAction(async () => (await confirm(question)) && save((context) => retireUnit(context, unit)));
+  return (
+    <>
+      <Button compact variant="link" label="Retire" aria-label={`Retire ${name}`} onPress={retire.run} />
+      <Notice tone="attention" message={retire.error} />
+    </>
   );
 }
 

@@ -1,5 +1,5 @@
 // Places units in a chamber: known ones by ticking them, and others by typing.
-import { asRemembered, runningElsewhere, type CompanyUnit } from "@restoration/core/drying/companyUnits";
+import { asRemembered, inService, runningElsewhere, type CompanyUnit } from "@restoration/core/drying/companyUnits";
 import { placingForm } from "@restoration/core/drying/equipmentForms";
 import { describeUnit } from "@restoration/core/drying/unitSize";
 import { foldIdentifier } from "@restoration/core/input/identifier";
@@ -15,7 +15,7 @@ import { ChoiceField } from "@/components/shared/ChoiceField";
 import { FormSheet } from "@/components/shared/FormSheet";
 import { TextField } from "@/components/shared/TextField";
 import { TimeField } from "@/components/shared/TimeField";
-import { useCompany } from "@/hooks/useCompany";
+import { useCompany, useCompanyRecords } from "@/hooks/useCompany";
 import { useJobAccess } from "@/hooks/useJobAccess";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { useNow } from "@/hooks/useNow";
@@ -46,6 +46,7 @@ function PlaceForm({ log, chamberId, known, onClose }: Props & { known: CompanyU
   const { job } = log;
   const { lockReason } = useJobAccess(job);
   const { lengthUnit } = useCompany();
+  const offered = inService(known, useCompanyRecords("retiredUnit"));
   const save = useSaveEdits(log);
   const rooms = log.rooms.filter((room) => room.chamberId === chamberId);
   const askAboutClashes = useClashQuestion(job.id);
@@ -101,9 +102,9 @@ function PlaceForm({ log, chamberId, known, onClose }: Props & { known: CompanyU
       onSubmit={submit}
     >
       <RoomField {...{ control, log, chamberId }} name="roomId" />
-      {known.length > 0 && (
+      {offered.length > 0 && (
         <>
-          <UnitPicker units={known} picked={picked} onToggle={toggle} />
+          <UnitPicker units={offered} picked={picked} onToggle={toggle} />
           <AppText role="heading" variant="heading">
             Other units
           </AppText>

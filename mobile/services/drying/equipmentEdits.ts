@@ -4,8 +4,9 @@ import { unitIdOf } from "@restoration/core/drying/stays";
 import { findUnit, unitHistories, type Placement } from "@restoration/core/drying/unitHistory";
 import type { Edit } from "@restoration/core/records/entities";
 import { detailsOf, equipmentName, type Equipment, type UnitDetails } from "@restoration/core/records/equipment";
+import { toInstant } from "@restoration/core/records/fields";
 import { countOf, equipmentLabels } from "@restoration/core/records/labels";
-import { chamberNameIn, eventEntry, inChamber, type EditContext } from "../editContext";
+import { chamberNameIn, eventEntry, inChamber, type CompanyEditContext, type EditContext } from "../editContext";
 import { setJobStatus } from "../jobs/jobEdits";
 import { notBefore, sparedSince, writeStay, type Wanted } from "./stayEdits";
 
@@ -82,3 +83,7 @@ export const removeEquipment = (context: EditContext, units: readonly { id: stri
 /** Everything leaves the site, with whatever other phones turn out to have placed or moved before then. */
 export const removeAllEquipment = (context: EditContext, time: string): Edit[] =>
   remove(context, runningPlacements(context, unitHistories(context.log)), time, true);
+
+export const retireUnit = ({ newId, now }: CompanyEditContext, { type, label }: UnitDetails): Edit[] => [
+  { entity: "retiredUnit", id: newId(), fields: { type, label, retiredAt: toInstant(now) } },
+];

@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
-import { asRemembered, runningElsewhere } from "@restoration/core/drying/companyUnits";
+import { asRemembered, inService, runningElsewhere } from "@restoration/core/drying/companyUnits";
 import { assembleJobLog } from "@restoration/core/records/jobLog";
 import { expect, test } from "vitest";
+import { retireUnit } from "@/services/drying/equipmentEdits";
 import { clashOf, describeClash, placeKnownUnits } from "@/services/drying/placeKnownUnits";
 import { readCompanyUnits } from "@/services/drying/readCompanyUnits";
 import { listJobs } from "@/services/jobs/jobList";
@@ -112,6 +113,25 @@ test("a deleted job or chamber holds no unit", async () => {
   expect(await whereabouts()).toEqual(["DH-1 free since 02"]);
   await van.save(van.deletion(crew.chamber));
   expect(await whereabouts()).toEqual([]);
+});
+
+test("a retired unit leaves every phone's list until it is placed again", async () => {
+  const { van, office, other, record, place, settle } = await twoJobs();
+  const listed = async ({ device: { workspace } }) => {
+    const retired = (await workspace.records.ofCompany()).filter(({ entity }) => entity === "retiredUnit");
+    return inService(await workspace.database.read(readCompanyUnits), retired).map(({ label }) => label);
+  };
+  await van.save(record(other, "DH-1", 1, { removedAt: day(2) }), record(other, "DH-2", 1, { removedAt: day(2) }));
+  await office.save(...retireUnit({ newId: randomUUID, now: Date.parse(day(3)) }, { ...blank, label: "dh 1" }));
+  await settle(office, van);
+  expect(await listed(van)).toEqual(["DH-2"]);
+
+  await van.save(record(other, "DH-1", 4, { removedAt: day(5) }));
+  expect(await listed(van)).toEqual(["DH-1", "DH-2"]);
+  await office.save(...retireUnit({ newId: randomUUID, now: Date.parse(day(8)) }, { ...blank, label: "DH-2" }));
+  await place("DH-2", 7);
+  await settle(office, van);
+  expect(await listed(office)).toEqual(["DH-1", "DH-2"]);
 });
 
 test("the jobs search finds the job that a unit is on, or last left", async () => {
