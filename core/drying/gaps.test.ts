@@ -126,6 +126,14 @@ describe("the reviewer's list", () => {
       expect(kindsOn(6, [...records, { ...reason, deletedAt: january(6) }])).toContain(kind);
     });
 
+    test("and one for leaving equipment running is not asked for again when it comes out the next day", () => {
+      const [dry, left] = [[point, ...read(point, [14])], unit()];
+      const reason = reasonFor("dryButRunning", 4, [...dry, left]);
+      const outOn = (day) => labelsOf("ranPastGoal", day, [...dry, { ...left, removedAt: january(day) }, reason]);
+      expect(outOn(5)).toEqual([]);
+      expect(outOn(6)).toEqual(["Basement (2 days after Jan 4)"]);
+    });
+
     test("and still covers an excess that has fallen", () => {
       const five = movers(5);
       expect(kindsOn(6, [...five.slice(1), reasonFor("excessEquipment", 6, five)])).not.toContain("excessEquipment");

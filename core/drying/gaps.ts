@@ -39,15 +39,15 @@ export function findGaps(log: JobLog, company: Pick<Company, "sizingFactors">, n
   const { timeZone } = log.job;
   const statuses = pointStatuses(log);
   const placements = allPlacements(log);
+  const explained = new Set(log.reasons.flatMap(({ facts }) => facts));
   const checked: Checked = {
-    ...{ log, company, now, statuses, placements },
+    ...{ log, company, now, statuses, placements, explained },
     today: dayOf(now, timeZone),
     inPlace: statuses.filter(({ state }) => state !== "removed"),
     visits: visitsOf(log).filter(hasReadings),
     runningDays: datesRunning(placements, timeZone, now),
   };
   const stageNow = isEnding(checked) ? "ending" : "drying";
-  const explained = new Set(log.reasons.flatMap(({ facts }) => facts));
 
   return (Object.entries(checks) as [GapKind, Check][]).flatMap(([kind, check]) => {
     const { stage = stageNow, subject, advice } = check;

@@ -20,6 +20,8 @@ export interface Checked {
   placements: Placement[];
   /** The dates up to today on which any unit ran. */
   runningDays: string[];
+  /** What has a reason: a check's name, a space and a fact's key. */
+  explained: ReadonlySet<string>;
 }
 
 export type Fix =

@@ -1,10 +1,10 @@
 import { equipmentName } from "../../records/equipment";
 import { countOf } from "../../records/labels";
-import { dayOf, formatShortDay } from "../calendar";
+import { addDays, dayOf, formatShortDay } from "../calendar";
 import { countDry, isDryingDone } from "../dryStatus";
 import { datesRunning } from "../equipmentTime";
 import { sizeChamber } from "../sizing";
-import { isRunning } from "../unitHistory";
+import { isRunning, type Placement } from "../unitHistory";
 import { dryButRunning } from "../warningSigns";
 import { oneFact, type Check } from "./check";
 
@@ -14,6 +14,8 @@ const usualDryingDays = 5;
 /** From 1 up, so that a reason still covers a count that has fallen, and not one that has risen. */
 const upTo = (count: number, prefix: string) => Array.from({ length: count }, (_, index) => `${prefix} ${index + 1}`);
 
+const runningOn = ({ id }: Placement, day: string) => `${id} ${day}`;
+
 export const equipmentChecks = {
   dryButRunning: {
     stage: "drying",
@@ -22,7 +24,7 @@ export const equipmentChecks = {
     advice: "Days after the goal are seldom paid for. Take the equipment out, or say why it stays.",
     find: ({ log, statuses, placements, today }) =>
       dryButRunning(log, statuses, placements).map(({ chamber, running }) => ({
-        keys: running.map(({ id }) => `${id} ${today}`),
+        keys: running.map((placement) => runningOn(placement, today)),
         label: `${chamber.name} (${countOf(running.length, "unit")})`,
         fix,
       })),
@@ -40,7 +42,7 @@ export const equipmentChecks = {
     title: (count) => `${countOf(count, "chamber")} with equipment days after the goal`,
     subject: "Equipment days after the goal",
     advice: "Correct the time if the equipment left sooner, or say why it stayed.",
-    find: ({ log: { job, chambers }, statuses, placements, now }) =>
+    find: ({ log: { job, chambers }, statuses, placements, now, explained }) =>
       chambers.flatMap(({ id, name }) => {
         const own = statuses.filter(({ point }) => point.chamberId === id);
         const count = countDry(own);
@@ -51,9 +53,14 @@ export const equipmentChecks = {
         if (!doneAt || count.dry === 0 || !isDryingDone(count)) return [];
         const dryDay = dayOf(doneAt, job.timeZone);
         const here = placements.filter((placement) => placement.chamberId === id && !isRunning(placement));
-        const { length } = datesRunning(here, job.timeZone, now).filter((day) => day > dryDay);
+        const daysAfter = (some: Placement[]) => datesRunning(some, job.timeZone, now).filter((day) => day > dryDay);
+        // A reason for leaving a unit running holds until the next day's visit, and is not asked for twice.
+        const hasReason = (unit: Placement, day: string) =>
+          [day, addDays(day, -1)].some((given) => explained.has(`dryButRunning ${runningOn(unit, given)}`));
+        if (here.every((unit) => daysAfter([unit]).every((day) => hasReason(unit, day)))) return [];
+        const { length } = daysAfter(here);
         const label = `${name} (${countOf(length, "day")} after ${formatShortDay(dryDay, job)})`;
-        return oneFact(length > 0, label, fix, upTo(Math.min(length, 60), id));
+        return { keys: upTo(Math.min(length, 60), id), label, fix };
       }),
   },
   excessEquipment: {
