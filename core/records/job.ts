@@ -100,7 +100,7 @@ export const jobEntity = defineEntity({
     adjuster: "Adjuster",
     cause: "Cause",
     equipmentDayRule: dayRuleWording,
-    visitIntervalDays: ["Visits", formatInterval],
+    visitIntervalDays: "Days between visits",
   },
 });
 

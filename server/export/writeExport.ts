@@ -1,5 +1,6 @@
 // What a company's export holds. One job is in memory at a time, and files are streamed from the disk.
 import { groupBy } from "@restoration/core/drying/groupBy";
+import { pointLabel } from "@restoration/core/drying/points";
 import { byteOrderMark, csvFile, csvLines } from "@restoration/core/export/csv";
 import { jobFolderName, photoFileNames } from "@restoration/core/export/fileNames";
 import { describedFields, recordTable, shownRecords, type TableContext } from "@restoration/core/export/recordTable";
@@ -92,10 +93,11 @@ export async function writeExport(context: ServerContext, company: Company, zip:
     const folder = `jobs/${jobFolderName(log.job)}`;
     const records: SyncedRecord[] = Object.values(log).flat();
     const fileNames = await addFiles(context, zip, folder, log);
-    await addRecords(zip, folder, records, shownRecords(log), {
-      ...tableContext(records, log.job.timeZone),
-      fileNames,
-    });
+    const words = tableContext(records, log.job.timeZone);
+    // Points may share a name, such as their material's.
+    const points = new Map<string | null, string>(log.points.map((point) => [point.id, pointLabel(log, point)]));
+    const titleOf = (id: string | null) => points.get(id) ?? words.titleOf(id);
+    await addRecords(zip, folder, records, shownRecords(log), { ...words, titleOf, fileNames });
   }
   // A company deleted meanwhile merely runs out of jobs, and its export would pass for whole.
   if (!(await findRecord(db, company.id, "company", company.id))) throw new AppError("deleted");

@@ -58,6 +58,8 @@ test("the company's export needs no unlock, and holds all that is live and nothi
   const { reading, photo } = JSON.parse(textOf(files, `${jobId.slice(-12)}/records.json`));
   expect(reading).toMatchObject(Array(3).fill({ pointId: pointIds[1], tempC: 22 }));
   expect(textOf(files, "/reading.csv")).toContain('71.6,"°F"');
+  expect(textOf(files, "/reading.csv")).toMatch(/"#\d Subfloor"/);
+  expect(textOf(files, "jobs.csv")).toContain('"Days between visits"');
   expect(textOf(files, "jobs.csv")).toContain(`"'=../水"`);
   expect(textOf(files, "/member.csv")).toContain(owner.email);
   const hashes = named(files, ".jpg").map((name) => sha256Of(files[name]));
