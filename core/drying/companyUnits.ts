@@ -1,5 +1,5 @@
 // The company's units, as learnt from the identifiers on its jobs, and where each is.
-import { byIdentifier, unitKeyOf } from "../input/identifier";
+import { byIdentifier, foldIdentifier, unitKeyOf } from "../input/identifier";
 import { detailsOf, equipmentType, type Equipment, type UnitDetails } from "../records/equipment";
 import type { JobLog } from "../records/jobLog";
 import type { RetiredUnit } from "../records/retiredUnit";
@@ -38,7 +38,12 @@ export function companyUnits(latest: readonly Equipment[], logs: readonly JobLog
       const last = places.find(({ placement }) => placement.stay.records.some(({ id }) => id === record.id));
       const removedAt = last ? last.placement.stay.removedAt : record.removedAt;
       const running = places.filter(({ placement }) => isRunning(placement));
-      return { ...detailsOf(last?.placement ?? record), key, running, last: { job, placedAt: record.placedAt, removedAt } };
+      return {
+        ...detailsOf(last?.placement ?? record),
+        key,
+        running,
+        last: { job, placedAt: record.placedAt, removedAt },
+      };
     })
     .sort(byTypeAndIdentifier);
 }
@@ -50,6 +55,16 @@ export function inService(units: readonly CompanyUnit[], retired: readonly Retir
     ({ key, running, last }) =>
       running.length > 0 || !byKey.get(key)?.some(({ retiredAt }) => retiredAt >= last.placedAt),
   );
+}
+
+/**
+ * The unit that an identifier stands for. It is of another type where the type was probably left unchosen, but never
+ * for a bare number, since each type may be numbered from 1.
+ */
+export function likelyUnit({ type, label }: Pick<UnitDetails, "type" | "label">, known: readonly CompanyUnit[]) {
+  const folded = foldIdentifier(label);
+  const same = known.filter((unit) => foldIdentifier(unit.label) === folded);
+  return same.find((unit) => unit.type === type) ?? (/\p{L}/u.test(folded) ? same[0] : undefined);
 }
 
 /** A known unit keeps its spelling, and whatever of its model and size was not typed again. */

@@ -98,8 +98,11 @@ test("known units are ticked offline, one is ended on its other job, and the cha
   await button(page, "Place 4 units").click();
 
   await button(page, "Place equipment in Ground floor").click();
-  await page.getByRole("radio", { name: "Dehumidifier" }).click();
   await field(page, "Identifier").fill(" dh 1");
+  await button(page, "Place 1 unit").click();
+  await expect(page.getByText("You have Dehumidifier DH-1. The type chosen here is Air mover.")).toBeVisible();
+  await button(page, "Cancel").click();
+  await page.getByRole("radio", { name: "Dehumidifier" }).click();
   await page.getByRole("radio", { name: "LGR" }).click();
   await field(page, "Model").fill("Sample 7000");
   await field(page, "Capacity").fill("70");

@@ -61,7 +61,8 @@ function RetireButton({ unit }: { unit: CompanyUnit }) {
   const name = equipmentName(unit);
   const question = {
     title: `Retire ${name}?`,
-    message: "It leaves this list, and stays on its jobs and their reports. Typing its identifier on a job brings it back.",
+    message:
+      "It leaves this list, and stays on its jobs and their reports. Typing its identifier on a job brings it back.",
     confirmLabel: "Retire",
   };
   const retire = useAction(async () => (await confirm(question)) && save((context) => retireUnit(context, unit)));

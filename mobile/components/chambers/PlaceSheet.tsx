@@ -1,8 +1,14 @@
 // Places units in a chamber: known ones by ticking them, and others by typing.
-import { asRemembered, inService, runningElsewhere, type CompanyUnit } from "@restoration/core/drying/companyUnits";
+import {
+  asRemembered,
+  inService,
+  likelyUnit,
+  runningElsewhere,
+  type CompanyUnit,
+} from "@restoration/core/drying/companyUnits";
 import { placingForm } from "@restoration/core/drying/equipmentForms";
 import { describeUnit } from "@restoration/core/drying/unitSize";
-import { foldIdentifier } from "@restoration/core/input/identifier";
+import { unitKeyOf } from "@restoration/core/input/identifier";
 import { detailsOf, equipmentName } from "@restoration/core/records/equipment";
 import { toInstant } from "@restoration/core/records/fields";
 import type { JobLog } from "@restoration/core/records/jobLog";
@@ -28,6 +34,7 @@ import { UnitCounter } from "./UnitCounter";
 import { typeOptions, UnitFields } from "./UnitFields";
 import { UnitPicker } from "./UnitPicker";
 import { useClashQuestion } from "./useClashQuestion";
+import { useTypeQuestion } from "./useTypeQuestion";
 
 type Schema = ReturnType<typeof placingForm>;
 
@@ -49,6 +56,7 @@ function PlaceForm({ log, chamberId, known, onClose }: Props & { known: CompanyU
   const offered = inService(known, useCompanyRecords("retiredUnit"));
   const save = useSaveEdits(log);
   const rooms = log.rooms.filter((room) => room.chamberId === chamberId);
+  const askAboutType = useTypeQuestion(known);
   const askAboutClashes = useClashQuestion(job.id);
   const { form, markPicked } = useTypedForm<z.input<Schema>, z.output<Schema>>(
     (typed, now) => placingForm(typed, lengthUnit, now, log),
@@ -77,17 +85,15 @@ function PlaceForm({ log, chamberId, known, onClose }: Props & { known: CompanyU
   }
 
   function recall(label: string) {
-    const folded = foldIdentifier(label);
-    const same = known.filter((unit) => foldIdentifier(unit.label) === folded);
-    const unit = same.find((each) => each.type === type) ?? same[0];
+    const unit = likelyUnit({ type, label }, known);
     return unit && [`Known as ${equipmentName(unit)}`, describeUnit(unit, lengthUnit)].filter(Boolean).join(" · ");
   }
 
   async function submit({ labels: typed, picked: keys, roomId, placedAt, removedAt, ...details }: z.output<Schema>) {
-    const units = [
-      ...known.filter(({ key }) => keys.includes(key)).map(detailsOf),
-      ...typed.map((label) => asRemembered({ ...details, label }, known)),
-    ];
+    const meant = await askAboutType(typed.map((label) => asRemembered({ ...details, label }, known)));
+    if (!meant) return false;
+    const ticked = known.filter(({ key }) => keys.includes(key) && !meant.some((unit) => unitKeyOf(unit) === key));
+    const units = [...ticked.map(detailsOf), ...meant];
     const arrivals = { chamberId, roomId, placedAt, removedAt, units };
     const clashes = await askAboutClashes(runningElsewhere(units, known, removedAt), arrivals);
     return clashes ? save((context) => markPicked(placeKnownUnits(context, arrivals, clashes))) : false;

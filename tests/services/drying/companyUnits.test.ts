@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { asRemembered, inService, runningElsewhere } from "@restoration/core/drying/companyUnits";
+import { asRemembered, inService, likelyUnit, runningElsewhere } from "@restoration/core/drying/companyUnits";
 import { assembleJobLog } from "@restoration/core/records/jobLog";
 import { expect, test } from "vitest";
 import { retireUnit } from "@/services/drying/equipmentEdits";
@@ -61,6 +61,15 @@ test("units are learnt from identifiers however they were typed, and keep their 
 
   await crew.settle(van, office);
   expect(await office.device.workspace.database.read(readCompanyUnits)).toHaveLength(3);
+});
+
+test("an identifier with letters is recognised under the wrong type, and a bare number is not", async () => {
+  const { van, other, record, read } = await twoJobs();
+  await van.save(...["DH-1", "7", "A1"].map((label) => record(other, label, 1)));
+  await van.save(record(other, "A1", 1, { type: "air_mover" }));
+  const known = await read(readCompanyUnits);
+  const typeOf = (label) => likelyUnit({ type: "air_mover", label }, known)?.type;
+  expect(["dh 01", "7", "a-1", ""].map(typeOf)).toEqual(["dehumidifier", undefined, "air_mover", undefined]);
 });
 
 test("placements that an earlier release stored are indexed on opening", async () => {
