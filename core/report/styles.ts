@@ -78,7 +78,7 @@ const tables = markup`
     border-bottom: 0.75pt solid var(--navy); }
   tr > .right { padding-right: 0; text-align: right; }
   tr > .center { padding-right: 0; text-align: center; }
-  .group { break-after: avoid; }
+  .group, tbody > tr:nth-child(-n + 2):not(:last-child) { break-after: avoid; }
   .group th, .total td { font-weight: 700; color: var(--navy); background: var(--tint); }
   .total { break-before: avoid; }
   .head-again { display: none; }
