@@ -3,7 +3,11 @@ import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flas
 import type { Ref } from "react";
 import { useIsDrawn } from "@/hooks/useIsDrawn";
 
-type Props<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
+type Props<Item> = FlashListProps<Item> & {
+  ref?: Ref<FlashListRef<Item>>;
+  /** How long the rows in view have to load their pictures, before spare rows compete with them. */
+  headStartMs?: number;
+};
 
 /** Left alone, it fills the first screen two rows at a time, and lays the list out again after each pair. */
 const wholeScreenAtOnce = { initialDrawBatchSize: 20 };
@@ -18,6 +22,12 @@ export function List<Item>(props: Props<Item>) {
 }
 
 /** The rows kept ready for scrolling are drawn once those in view are on the screen. */
-function VisibleRowsFirst<Item>(props: Props<Item>) {
-  return <FlashList drawDistance={useIsDrawn() ? spareDistance : 0} overrideProps={wholeScreenAtOnce} {...props} />;
+function VisibleRowsFirst<Item>({ headStartMs, ...props }: Props<Item>) {
+  return (
+    <FlashList
+      drawDistance={useIsDrawn(headStartMs) ? spareDistance : 0}
+      overrideProps={wholeScreenAtOnce}
+      {...props}
+    />
+  );
 }
