@@ -203,7 +203,7 @@ test("signing out warns of unsent work, which the next user never sees", async (
   await signIn(page, owner);
   await expect(page.getByRole("button", { name: "Sample Client" })).toBeVisible();
   await cutApi(page);
-  await addJob(page, "Unsent Client");
+  await addJob(page, "Unsent Client", "2 Example Street");
   await restartApp(page);
   await tap(page, "Settings");
   await tap(page, "Sign out");

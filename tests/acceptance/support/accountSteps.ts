@@ -28,10 +28,10 @@ export async function signUp(page, email, password) {
   await tap(page, "Create account");
 }
 
-export async function addJob(page, clientName) {
+export async function addJob(page, clientName, address = "1 Example Street") {
   await tap(page, "New job");
   await field(page, "Client name").fill(clientName);
-  await field(page, "Site address").fill("1 Example Street");
+  await field(page, "Site address").fill(address);
   await tap(page, "Save job");
   await expect(page.getByRole("tab", { name: "Overview" })).toBeVisible();
 }
