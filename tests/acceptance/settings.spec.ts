@@ -130,7 +130,7 @@ test("a removed technician's phone loses the jobs, and sends its unsent one when
   const phone = await openDevice(technician);
   await expect(phone.getByRole("button", { name: "Sample Client" })).toBeVisible();
   await cutApi(phone);
-  await addJob(phone, "Unsent Client");
+  await addJob(phone, "Unsent Client", "2 Example Street");
 
   await openSettings(page, owner);
   await tap(page, /^Members/);
