@@ -175,6 +175,7 @@ test("a lock that arrives in an open form loses nothing, and the job can still b
   await reviewScreen(page, "overview-locked");
   await button(page, "Archive job").click();
   await button(page, "Archive").click();
+  await button(page, "Archive anyway").click();
   await expect.poll(() => storedJob(server, owner)).toMatchObject({ status: "archived", clientContact: "" });
   await button(page, "Delete job").click();
   await button(page, "Delete").click();

@@ -40,8 +40,10 @@ export function sampleJobChanges({ chambers = 1, points = 2, days = 3, ...jobFie
     const chamberId = chamberChanges[index % chambers].id;
     return changeOf("readingPoint", { chamberId, name: numbered(surfaces, index), material: "Drywall", dryGoal: 15 });
   });
+  // An hour short of whole days, so that no test sees the count of days move as a minute passes.
+  const placedAt = dayAt(1 / 24);
   const equipment = chamberChanges.map(({ id }, index) =>
-    changeOf("equipment", { chamberId: id, type: "dehumidifier", label: `DH-${index + 1}`, placedAt: dayAt(0) }),
+    changeOf("equipment", { chamberId: id, type: "dehumidifier", label: `DH-${index + 1}`, placedAt }),
   );
   const readings = times(days, (day) =>
     pointChanges.map(({ id }, index) => {
