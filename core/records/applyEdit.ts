@@ -2,6 +2,7 @@
 import { z } from "zod";
 import { isSame } from "./changedFields";
 import type { Fields } from "./defineEntity";
+import { deletedAbove } from "./deletion";
 import { entities, isEntityName, jobIdOf, kindOf, type Edit, type EntityName, type SyncedRecord } from "./entities";
 import { lookupIn, parentOf, type FindRecord } from "./lineage";
 import { mergeEdit, withCompanyDefaults, type Author } from "./mergeEdit";
@@ -111,7 +112,10 @@ export function applyEdit(edit: Edit, author: Author, madeAt: string, find: Find
 
   const lineage = lineageOf(edit.entity, current ? { ...current, ...edit.fields } : edit.fields, find);
   if (lineage instanceof Refusal) return lineage;
-  const deleted = lineage.findLast((record) => record.deletedAt) ?? (current?.deletedAt && current);
+  // Its place before the edit counts too, or a move would bring back what a deletion has taken.
+  const deleted =
+    lineage.findLast((record) => record.deletedAt) ??
+    (current && (current.deletedAt ? current : deletedAbove(current, find)));
   if (deleted) return new Refusal("deleted", `The ${kindOf(deleted.entity).noun} has been deleted`, deleted.id);
 
   const root = current ?? lineage[0];

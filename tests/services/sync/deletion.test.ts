@@ -66,6 +66,22 @@ test("the phone's own work, a colleague's deletion and the server's writes refus
   expect((await settle(office, van))[job.id]).toMatchObject({ deletedAt: expect.any(String), unlockType: "free" });
 });
 
+test.each(["chamber", "point"])("a move out of a deleted %s is rejected, and brings nothing back", async (kind) => {
+  const crew = await newCrew();
+  const { office, van, job, point, settle } = crew;
+  const attic = made("chamber", { jobId: job.id, name: "Attic" });
+  const rafter = made("readingPoint", { chamberId: attic.id, name: "Rafter", dryGoal: 12 });
+  const reading = office.reading(point);
+  await office.save(attic, rafter, reading);
+  await settle(office, van);
+  await office.save(office.deletion(crew[kind]));
+  await van.save(kind === "point" ? edited(reading, { pointId: rafter.id }) : edited(point, { chamberId: attic.id }));
+  await settle(office, van);
+
+  expect(await logOf(van, job)).toMatchObject({ points: [{ name: "Rafter" }], readings: [] });
+  expect(await rejectedOn(van)).toMatchObject([{ code: "deleted" }]);
+});
+
 test("a deletion queued by the first release is refused too, with its correction", async () => {
   const { office, van, job, chamber, point, settle } = await newCrew();
   await office.save(office.deletion(chamber), correction(office, job, "Chamber deleted: Basement"));
