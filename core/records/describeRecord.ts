@@ -5,6 +5,13 @@ import type { Fields, WordingContext } from "./defineEntity";
 import { kindOf, type SyncedRecord } from "./entities";
 import { lookupIn, type FindRecord } from "./lineage";
 
+/** A tombstone on a phone that did not hold its record has nothing to make a title of. */
+function isBare(record: SyncedRecord) {
+  const { fields, defaults, parents = {} } = kindOf(record.entity);
+  const content = Object.keys(fields.shape).filter((name) => !(name in defaults || name in parents));
+  return content.length > 0 && content.every((name) => !(name in record));
+}
+
 /** `find` must know the records that the described ones name. */
 export function wordingContext(
   find: FindRecord,
@@ -17,7 +24,7 @@ export function wordingContext(
     lookup: lookupIn(find),
     titleOf(id) {
       const record = id === null ? undefined : find(id);
-      return record && kindOf(record.entity).title?.(record, context);
+      return record && !isBare(record) ? kindOf(record.entity).title?.(record, context) : undefined;
     },
   };
   return context;

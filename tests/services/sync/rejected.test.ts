@@ -179,3 +179,22 @@ test("work under a job that was deleted while its author was out of the company 
   expect(points).toMatchObject([{ name: point.fields.name, dryGoal: point.fields.dryGoal }]);
   expect(readings).toMatchObject([{ value: 14.5, pointId: points[0].id }]);
 });
+
+test("an edit to a visit that was deleted while its author was out of the company is listed", async () => {
+  const { server, owner, technician, office, van, job, settle } = await newCrew();
+  const visit = made("visit", { jobId: job.id, startedAt: office.nowText() });
+  await office.save(visit);
+  await settle(office, van);
+  await van.save(edited(visit, { note: "Tenant at home" }));
+  await removeTechnician(server, owner, technician);
+  await dropSyncedData(van.device.workspace.database);
+  await office.save(office.deletion(visit));
+  await office.sync();
+
+  await addTechnician(server, owner, technician.email);
+  await van.device.restart();
+  await settle(van);
+  expect((await van.unsentWork()).rejected).toMatchObject([
+    { changes: [{ title: "Edited visit", content: "Note: Tenant at home" }] },
+  ]);
+});
