@@ -23,14 +23,28 @@ function prefixFor(record: Row, field: string) {
   return field === "notes" ? "" : `${label}: `;
 }
 
-function keep(judging: Judging, winner: Row & Fields, loser: Loser, collision: string) {
+/** Made from the text, which after a restore can lose twice: as a change sent again, and in a row handed back. */
+const keptId = (recordId: string, field: string, text: string) => entryId(recordId, `${field} ${text}`);
+
+/** The entries that may already keep what these fields say, or what they would replace. */
+export function keptIdsFor(current: (Row & Fields) | undefined, given: Fields) {
+  if (!current) return [];
+  return (kindOf(current.entity).freeText ?? []).flatMap((field) => {
+    const texts = given[field] === undefined ? [] : [given[field], current[field]];
+    return texts.flatMap((text) => (typeof text === "string" && text ? keptId(current.id, field, text) : []));
+  });
+}
+
+function keep(judging: Judging, winner: Row & Fields, loser: Loser) {
   const { unit, author, now } = judging;
   const { field, text, by, userId = author.userId } = loser;
   const jobId = jobIdOf(winner);
   if (!jobId || typeof text !== "string" || String(winner[field] ?? "").includes(text)) return;
+  const id = keptId(winner.id, field, text);
+  if (unit.find(id)) return;
   const prefix = prefixFor(winner, field);
   const entry = serverEntry(judging, {
-    id: entryId(winner.id, prefix + collision),
+    id,
     jobId,
     kind: "note",
     mark: "replacedNotes",
@@ -46,7 +60,7 @@ function heldText(record: Row & Fields, field: string): Loser {
   return { field, text: record[field], by, userId };
 }
 
-export function keepLosingText(judging: Judging, { changeId, edit, version }: ReadChange, before: Row, after: Row) {
+export function keepLosingText(judging: Judging, { edit, version }: ReadChange, before: Row, after: Row) {
   const { unit, position } = judging;
   const given: Fields = edit.fields;
   for (const field of kindOf(edit.entity).freeText ?? []) {
@@ -54,7 +68,7 @@ export function keepLosingText(judging: Judging, { changeId, edit, version }: Re
     const held = versionOf(before, field);
     const { revision } = versionOf(after, field);
     if (revision === held.revision) {
-      keep(judging, after, { field, text: given[field], by: version.by }, changeId);
+      keep(judging, after, { field, text: given[field], by: version.by });
       continue;
     }
 
@@ -64,7 +78,7 @@ export function keepLosingText(judging: Judging, { changeId, edit, version }: Re
       version.seenRevision === undefined
         ? held.revision === 0 || (unit.numberOf(before.id) ?? Infinity) <= position
         : hasSeen(version, held);
-    if (!wasRead && held.by !== version.by) keep(judging, after, heldText(before, field), changeId);
+    if (!wasRead && held.by !== version.by) keep(judging, after, heldText(before, field));
   }
 }
 
@@ -80,7 +94,7 @@ export function keepRecoveredText(judging: Judging, current: Row, recovered: Row
     history.notesRecovered = Math.max(history.notesRecovered ?? 0, offered.revision);
     judging.unit.put(current, history);
     if (notesHeld.includes(held.revision) && held.revision > offered.revision) {
-      keep(judging, merged, heldText(isLater(offered, held) ? current : recovered, field), String(offered.revision));
+      keep(judging, merged, heldText(isLater(offered, held) ? current : recovered, field));
     }
   }
 }

@@ -12,6 +12,7 @@ import { UnitOfWork } from "./UnitOfWork";
 import { judgeChange } from "./judgeChange";
 import { mayRecover, strandedEditOf } from "./judgeDeletion";
 import type { Judging, Verdict } from "./judging";
+import { keptIdsFor } from "./losingText";
 import { genuineAmong } from "./lostCompanies";
 import { markGuessedTimes } from "./markGuessedTimes";
 import type { MalformedChange, ReadChange } from "./readChanges";
@@ -65,6 +66,10 @@ export async function takeChanges(
   const described = changes.flatMap((change) => ("edit" in change && change.describes) || []).map(({ id }) => id);
   const named = [...genuine, ...edits.map(({ fields }) => fields)].flatMap(referencesOf);
   await unit.load([companyId, ...touched, ...named, ...described, ...members.flatMap(({ userId }) => userId ?? [])]);
+  await unit.load([
+    ...edits.flatMap(({ id, fields }) => keptIdsFor(unit.find(id), fields)),
+    ...genuine.flatMap((row) => keptIdsFor(unit.find(row.id), row)),
+  ]);
   await unit.loadUnder([
     ...edits.flatMap(({ id, fields }) => (fields.deletedAt && unit.find(id)) || []),
     ...genuine.filter((row) => row.deletedAt ?? deletedAbove(row, unit.find)),

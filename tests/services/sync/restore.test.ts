@@ -53,6 +53,30 @@ test("lost edits, edits made on the restored server and unsent edits all merge, 
   expect(Object.values(rows).filter(({ mark }) => mark)).toMatchObject([{ text: "Lost notes" }]);
 });
 
+test.each([false, true])(
+  "text that loses again after a restore is kept once (its note deleted: %s)",
+  async (deletes) => {
+    const { server, office, van, job, wait, phoneOf, owner, settle } = await newCrew();
+    const restore = await backUpDatabase(server);
+    await van.save(edited(job, { notes: "Losing notes" }));
+    const { intercept } = van;
+    van.intercept = (_, pass) => pass().then(() => Promise.reject(new Error("Lost")));
+    await expect(van.sync()).rejects.toMatchObject({ code: "offline" });
+    van.intercept = intercept;
+    const witness = await phoneOf(owner);
+    await witness.sync();
+    await restore();
+
+    await wait(1_000);
+    await office.save(edited(job, { notes: "Winning notes" }));
+    const keptIn = (rows) => Object.values(rows).filter(({ mark }) => mark);
+    const [kept] = keptIn(await settle(office, van));
+    expect(kept.text).toBe("Losing notes");
+    if (deletes) await office.save(office.deletion(kept));
+    expect(keptIn(await settle(office, witness, van))).toEqual(deletes ? [] : [kept]);
+  },
+);
+
 test("a change acknowledged while the phone was still paging is not lost", async () => {
   const { server, owner, phoneOf, settle } = await newCrew();
   const restore = await backUpDatabase(server);
