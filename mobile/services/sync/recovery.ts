@@ -53,14 +53,17 @@ export async function verifyRows(db: Queries, reply: SyncReply, offeredIds: read
   return accepted;
 }
 
-/** Members first, so that a removal returns soonest and together with any later invitation. */
+/**
+ * Members first, so that a removal returns soonest and together with any later invitation. Deletions last, or one
+ * would hide for good what had been moved out from under it.
+ */
 export async function rowsToOffer(db: Queries, limit: number) {
   const rows = await db
     .select({ text: serverRowText })
     .from(unverifiedRecords)
     .innerJoin(localRecords, eq(localRecords.id, unverifiedRecords.id))
     .where(eq(unverifiedRecords.offered, false))
-    .orderBy(desc(eq(localRecords.entity, "member")))
+    .orderBy(desc(eq(localRecords.entity, "member")), localRecords.deleted)
     .limit(limit);
   return rows.map(({ text }) => text);
 }

@@ -2,7 +2,7 @@ import { entities } from "@restoration/core/records/entities";
 import { addTechnician } from "@restoration/server/testing/accounts";
 import { backUpDatabase } from "@restoration/server/testing/backup";
 import { expect, onTestFinished, test } from "vitest";
-import { edited, site, withCrews } from "./crew";
+import { edited, made, site, withCrews } from "./crew";
 
 const newCrew = withCrews();
 
@@ -76,6 +76,22 @@ test.each([false, true])(
     expect(keptIn(await settle(office, witness, van))).toEqual(deletes ? [] : [kept]);
   },
 );
+
+test("points moved out of a chamber before its deletion outlive it, when rows go back one at a time", async () => {
+  const { server, office, job, chamber, point, settle } = await newCrew();
+  const attic = made("chamber", { jobId: job.id, name: "Attic" });
+  const points = [point, ...["Sill", "Stud", "Joist"].map((name) => made("readingPoint", { ...point.fields, name }))];
+  await office.save(attic, ...points.slice(1), ...points.map((each) => office.reading(each)));
+  await office.sync();
+  const restore = await backUpDatabase(server);
+  await office.save(...points.map((each) => edited(each, { chamberId: attic.id })), office.deletion(chamber));
+  const before = await settle(office);
+  await restore();
+
+  office.intercept = (request, pass) =>
+    JSON.parse(request.body).recovered.length > 1 ? new Response("", { status: 413 }) : pass();
+  expect(await settle(office)).toEqual(before);
+});
 
 test("a change acknowledged while the phone was still paging is not lost", async () => {
   const { server, owner, phoneOf, settle } = await newCrew();
