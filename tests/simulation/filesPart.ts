@@ -44,6 +44,8 @@ async function storedKeys(media, companyId) {
   return entries.flatMap((entry) => (entry.isFile() ? relative(media, join(entry.parentPath, entry.name)) : []));
 }
 
+const isUnsentOn = ({ workspace }, id) => workspace.uploads.state.getState().unsent.some((upload) => upload.id === id);
+
 async function checkFiles({ server, owner, reports, phones, freshPhone }, records) {
   await removeQueuedFiles(server.context, assert.ifError);
   const media = join(server.settings.dataDir, "media");
@@ -53,7 +55,11 @@ async function checkFiles({ server, owner, reports, phones, freshPhone }, record
   const live = (entity) => records.filter((it) => it.entity === entity && !it.deletedAt && liveJobIds.has(it.jobId));
   const files = [...live("photo"), ...live("report")];
 
+  // A restore can lose a report's bytes, and a refund the right to send them again.
+  const isBarred = (id) => phones.some((phone) => isUnsentOn(phone, id) && !mayStillSend(phone, id));
+
   for (const { entity, id, sha256, remoteKey, storageKey = remoteKey } of files) {
+    if (entity === "report" && !storageKey && isBarred(id)) continue;
     assert(storageKey, `The bytes of ${entity} ${id} never arrived`);
     assert.equal(sha256Of(await readFile(join(media, storageKey))), sha256, `The server's ${entity} ${id} is damaged`);
   }
@@ -61,8 +67,7 @@ async function checkFiles({ server, owner, reports, phones, freshPhone }, record
   assert.deepEqual(strays, [], "The server keeps files of deleted records");
 
   for (const { id, jobId, phone } of reports.filter((report) => liveJobIds.has(report.jobId))) {
-    const isShownFailed = phone.workspace.uploads.state.getState().unsent.some((upload) => upload.id === id);
-    assert(isShownFailed || files.some((file) => file.id === id), `Report ${id} of job ${jobId} was lost`);
+    assert(isUnsentOn(phone, id) || files.some((file) => file.id === id), `Report ${id} of job ${jobId} was lost`);
   }
   const versions = live("report").map(({ jobId, version }) => `${jobId} ${version}`);
   assert.equal(new Set(versions).size, versions.length, "Two reports share a version");
