@@ -206,7 +206,7 @@ test("a sixth account in one browser is told that there is no room, and the othe
   await button(page, "Sign in").click();
   await expect(page.getByText("This browser has no room for another account")).toBeVisible();
   await button(page, "Sign out").click();
-  await button(page, "Sign out").last().click();
+  await button(page, "Sign out anyway").click();
   await seedJob(server, owner, oneEmptyPoint);
   await signIn(page, owner);
   await expect(page.getByText("Sample Client")).toBeVisible();

@@ -93,11 +93,11 @@ test("a lock takes effect while a note is being typed, and the note stays", asyn
   await expect(shown(page, "Editing ends within 1 day.")).toBeVisible();
   await goOffline(page);
   await button(page, "Add note").click();
-  await page.getByRole("textbox").fill("Half a thought");
+  await page.getByRole("textbox", { name: "Note" }).fill("Half a thought");
 
   await page.clock.fastForward("20:00");
   await expect(page.getByRole("dialog").getByText("its 28 days of editing have ended")).toBeVisible();
-  await expect(page.getByRole("textbox")).toHaveValue("Half a thought");
+  await expect(page.getByRole("textbox", { name: "Note" })).toHaveValue("Half a thought");
   await reviewScreen(page, "locked-while-typing");
 });
 

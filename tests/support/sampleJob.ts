@@ -41,7 +41,7 @@ export function sampleJobChanges({ chambers = 1, points = 2, days = 3, ...jobFie
     return changeOf("readingPoint", { chamberId, name: numbered(surfaces, index), material: "Drywall", dryGoal: 15 });
   });
   // An hour short of whole days, so that no test sees the count of days move as a minute passes.
-  const placedAt = dayAt(1 / 24);
+  const placedAt = dayAt(Math.min(days, 1 / 24));
   const equipment = chamberChanges.map(({ id }, index) =>
     changeOf("equipment", { chamberId: id, type: "dehumidifier", label: `DH-${index + 1}`, placedAt }),
   );
