@@ -72,5 +72,6 @@ export async function updateApp(device) {
     `update records set data = replace(data, '${later}', ''), entity = replace(entity, '${later}', ''),
       server_copy = replace(server_copy, '${later}', '')`,
   );
+  device.sqliteFile.run(`update queued_changes set change = replace(change, '${later}', '')`);
   await device.launch();
 }

@@ -2,6 +2,7 @@
 import { AppError } from "@restoration/core/protocol/errors";
 import { kindOf, type SyncedRecord } from "@restoration/core/records/entities";
 import { assembleJobLog } from "@restoration/core/records/jobLog";
+import { isWhollyKnown } from "@restoration/core/sync/schemaVersions";
 import { eq } from "drizzle-orm";
 import type { Queries } from "@/database/LocalDatabase";
 import { localRecords } from "@/database/tables/records";
@@ -31,6 +32,10 @@ export function movableAmong(entries: readonly QueueEntry[]) {
   return entries.filter(({ change }) => [change, ...(change.describes ?? [])].every(({ id }) => created.has(id)));
 }
 
+/** A row that a restore lost may say more than this version could save again. */
+const holdsUnknown = (entry: QueueEntry) =>
+  isLostRow(entry) && !isWhollyKnown({ ...entry.change.fields, entity: entry.change.entity } as SyncedRecord);
+
 /** Gives the records that it made. */
 export async function moveRejected(
   db: Queries,
@@ -48,6 +53,11 @@ export async function moveRejected(
     throw new AppError("deleted", "That chamber has been deleted. Choose another");
 
   const entries = movableAmong(await readQueue(db, rejectedAmong(sequences)));
+  if (entries.some(holdsUnknown))
+    throw new AppError(
+      "app_outdated",
+      "Part of this work is from a newer version of the app. Update the app to move it",
+    );
   const sources = await recordsBehind(db, identity, entries);
   for (const { recordId, change, creates } of entries) {
     if (!creates) sources.set(recordId, { ...sources.get(recordId), ...change.fields } as SyncedRecord);

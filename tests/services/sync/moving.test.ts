@@ -179,7 +179,14 @@ describe("what a restored server will not take back", () => {
 
     const [group] = (await van.unsentWork()).rejected;
     expect(group).toMatchObject({ code: "deleted", movableCount: 1 });
-    await van.device.workspace.sync.move(group.sequences, { jobId: job.id });
+    const move = () => van.device.workspace.sync.move(group.sequences, { jobId: job.id });
+    const setLaterField = (value) =>
+      van.device.sqliteFile.run("update queued_changes set change = json_set(change, '$.fields.later', ?)", [value]);
+    // A move would drop what a later version recorded.
+    setLaterField("Sample");
+    await expect(move()).rejects.toMatchObject({ code: "app_outdated" });
+    setLaterField("");
+    await move();
     expect(logOf(await settle(van), job)).toMatchObject({
       chambers: [{ name: "Basement" }],
       readings: [{ value: 21 }],
