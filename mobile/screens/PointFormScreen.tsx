@@ -47,6 +47,8 @@ function PointForm({ log, navigation, route: { params } }: ScreenProps<"PointFor
   const confirm = useConfirm();
   /** The point before this one, in a run of them. */
   const [previous, setPrevious] = useState<Valid>();
+  // Not state: the next Return can come before the next render.
+  const [agreedChambers] = useState(() => new Set<string>());
   const { form, touched } = useTypedForm<z.input<Schema>, Valid>(pointForm, {
     ...shownChamber(log, point?.chamberId ?? params.chamberId),
     ...shownMaterial(point, useCompany().moistureScale),
@@ -76,8 +78,10 @@ function PointForm({ log, navigation, route: { params } }: ScreenProps<"PointFor
   // The next point is usually the same material in the same room, so only its name is cleared.
   async function addAnother(valid: Valid) {
     // The chamber that the point before is making is no second one.
-    const questions = previous?.chamberName === valid.chamberName ? [] : questionsOnSave(control);
-    for (const question of questions) if (!(await confirm(question))) return;
+    if (valid.chamberId === newRecord && !agreedChambers.has(valid.chamberName)) {
+      for (const question of questionsOnSave(control)) if (!(await confirm(question))) return;
+      agreedChambers.add(valid.chamberName);
+    }
     if (valid.name) form.setFocus("name");
     // After a named point, one with nothing typed is a second tap.
     if (!valid.name && previous?.name && isRunOver) return;
