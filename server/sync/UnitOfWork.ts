@@ -36,6 +36,9 @@ const namesTooMuch = () =>
     `Those changes name over ${formatBytes(limits.namedRecordBytes)} of records. Send fewer at a time`,
   );
 
+/** A photo may be the page of a form. */
+const kindsThatDeletionMeets = ({ entity }: Row) => (entity === "photo" ? ["signedForm" as const] : kindsUnder(entity));
+
 export class UnitOfWork {
   private readonly entries = new Map<string, Entry>();
   private readonly changed = new Map<string, Entry>();
@@ -76,14 +79,14 @@ export class UnitOfWork {
     });
   }
 
-  /** Loads all that deleting these records could take. Call it before the first `put`. */
+  /** Loads all that deleting these records could take or spoil. Call it before the first `put`. */
   async loadUnder(rows: readonly Row[]) {
-    const parents = rows.filter(({ entity }) => kindsUnder(entity).length > 0);
+    const parents = rows.filter((row) => kindsThatDeletionMeets(row).length > 0);
     if (parents.length === 0) return;
     const { tx, companyId } = this.commit;
     const jobIds = [...new Set(parents.map(jobIdOf))];
     const inJobs = or(...jobIds.map((id) => (id === null ? isNull(records.jobId) : eq(records.jobId, id))));
-    const ofKinds = inArray(records.entity, [...new Set(parents.flatMap(({ entity }) => kindsUnder(entity)))]);
+    const ofKinds = inArray(records.entity, [...new Set(parents.flatMap(kindsThatDeletionMeets))]);
     this.hold(
       await tx
         .select({ row: records.data, history: records.history, number: records.number })
@@ -104,6 +107,9 @@ export class UnitOfWork {
 
   /** The live records that belong to this one, given `loadUnder`. */
   readonly under = ({ entity, id }: Row) => (kindsUnder(entity).length > 0 ? recordsUnder([id], this.rows()) : []);
+
+  /** Given `loadUnder`, all of those in the job of a photo that is being deleted. */
+  readonly signedForms = () => this.rows().filter((row) => row.entity === "signedForm");
 
   put(row: Row, history = this.historyOf(row.id)) {
     if (row.deletedAt && !this.find(row.id)?.deletedAt) this.deleted.push(row);

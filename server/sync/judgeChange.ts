@@ -15,7 +15,7 @@ import {
   type Row,
 } from "@restoration/core/sync/fieldVersions";
 import { isWork } from "@restoration/core/sync/unseenWork";
-import { unseenWorkRefusal } from "./judgeDeletion";
+import { formPageRefusal, unseenWorkRefusal } from "./judgeDeletion";
 import { followEdits } from "./judgeEntry";
 import type { Judging, Verdict } from "./judging";
 import { keepLosingText } from "./losingText";
@@ -95,7 +95,7 @@ function judgeEdit(judging: Judging, change: ReadChange, current: Row): Verdict 
     return isGoneAlready ? settle(judging, current, change, "superseded") : record;
   }
   const refused =
-    lockRefusal(judging, change, record) ?? (record.deletedAt && unseenWorkRefusal(judging, change, current));
+    lockRefusal(judging, change, record) ?? (record.deletedAt && (formPageRefusal(judging, current) ?? unseenWorkRefusal(judging, change, current)));
   if (refused) return refused;
 
   const stands = !isEmpty(standing.fields);

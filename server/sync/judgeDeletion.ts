@@ -3,6 +3,7 @@ import type { StrandedEdit } from "@restoration/core/protocol/sync";
 import { Refusal } from "@restoration/core/records/applyEdit";
 import { countRecords, deletedAbove } from "@restoration/core/records/deletion";
 import { kindOf } from "@restoration/core/records/entities";
+import { isPageOfForm } from "@restoration/core/signing/standing";
 import { isLater, revisionOf, type Row } from "@restoration/core/sync/fieldVersions";
 import { isUnseen, isWork } from "@restoration/core/sync/unseenWork";
 import type { Judging } from "./judging";
@@ -37,6 +38,13 @@ export function unseenWorkRefusal(judging: Judging, change: ReadChange, target: 
     `The ${kindOf(target.entity).noun} was not deleted: another device has ${news}`,
     target.id,
   );
+}
+
+/** A page that never reached the server can still be given up by whoever took it, since its file may be lost. */
+export function formPageRefusal({ unit, author }: Judging, target: Row) {
+  if (target.entity !== "photo" || (!target.remoteKey && target.takenBy === author.userId)) return undefined;
+  const isPage = isPageOfForm({ signedForms: unit.signedForms() }, target.id);
+  return isPage ? new Refusal("invalid", "This photo is a page of a signed form") : undefined;
 }
 
 /** After a restore, neither a lost deletion nor lost work may take the place of what was done on the restored server. */

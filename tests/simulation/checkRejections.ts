@@ -67,6 +67,9 @@ const metUnseenWork = (history, deletion, { at }) =>
         history.transcript.verdictsOn(save)[0].at >= (deletion.clock?.serverTime ?? 0) - clockSlackMs),
   );
 
+const deletesFormPage = ({ saves }, { id, fields }) =>
+  fields.deletedAt && saves.some((save) => save.entity === "signedForm" && save.fields.photoIds?.includes(id));
+
 function hadCause(history, save, verdict) {
   const { code, causeId, at } = verdict;
   const { transcript } = history;
@@ -83,7 +86,7 @@ function hadCause(history, save, verdict) {
     case "unseen_work":
       return metUnseenWork(history, save, verdict);
     case "invalid":
-      return brokeRule(history, save);
+      return brokeRule(history, save) || deletesFormPage(history, save);
     default:
       return false;
   }

@@ -2,8 +2,9 @@
 import { randomUUID } from "node:crypto";
 import { assembleJobLog } from "@restoration/core/records/jobLog";
 import { limits } from "@restoration/core/records/limits";
-import { certificateDraft } from "@restoration/core/signing/drafts";
+import { authorizationDraft, certificateDraft } from "@restoration/core/signing/drafts";
 import { expect, test } from "vitest";
+import { deletePhoto } from "@/services/photos/photoEdits";
 import { shareCopy } from "@/services/signing/shareCopy";
 import { signForm } from "@/services/signing/signingEdits";
 import { readPdf } from "../../support/pdf";
@@ -52,4 +53,24 @@ test("the route for a copy prints no HTML, so it is no way round the unlock", as
   const form = { type: "authorization", content, signedAt: new Date().toISOString(), ...signatures };
   const { body } = await print({ form, timeZone: "UTC", lengthUnit: "m" });
   expect((await readPdf(body)).pages.at(-1).text).toContain("<h1>Report</h1>");
+});
+
+test("a phone that has not heard of a paper form cannot delete its page", async () => {
+  const [signer, other] = [await company.openPhone(), await company.openPhone()];
+  const [page, spare] = await signer.addPhotos(2);
+  for (const phone of [signer, other]) await phone.catchUp();
+  const { records } = signer.workspace;
+  const log = assembleJobLog(await records.ofJob(company.jobId));
+  const details = await records.find("company", company.owner.companyId);
+  const context = { log, company: details, now: Date.now(), newId: randomUUID };
+  const signed = { ...authorizationDraft(log, details), customerName: "Pat", photoIds: [page.id] };
+  await records.save(signForm(context, randomUUID(), signed));
+  await signer.catchUp();
+
+  await other.workspace.records.save([page, spare].flatMap(({ id }) => deletePhoto(context, id)));
+  await other.catchUp();
+  expect(await company.onServer("photo")).toMatchObject([{ id: page.id }]);
+  await company.expectUploaded([page]);
+  expect(other.workspace.sync.state.getState().rejectedCount).toBe(1);
+  expect(assembleJobLog(await other.workspace.records.ofJob(company.jobId)).photos).toMatchObject([{ id: page.id }]);
 });
