@@ -17,7 +17,7 @@ import { photoKind, requireWholeImage, unreadableImage } from "./fileKinds";
 import { livePhoto } from "./liveRecords";
 import { openStored, storedPath, withTempFile } from "./mediaFolder";
 import { receiveFile } from "./receiveFile";
-import { openFileOf } from "./reconcile";
+import { openFileOf, openWholeFileOf } from "./reconcile";
 import { sendFile } from "./sendFile";
 import { fileKey, thumbnailKey } from "./storageKeys";
 
@@ -79,7 +79,7 @@ export function addPhotoRoutes(app: FastifyInstance) {
 
   addRoute(app, getPhotoEndpoint, async ({ caller, params, reply }) => {
     const photo = await livePhoto(context.db, caller.companyId, params.id);
-    return sendFile(reply, await openFileOf(app, photo), getPhotoEndpoint.returns);
+    return sendFile(reply, await openWholeFileOf(app, photo), getPhotoEndpoint.returns);
   });
 
   addRoute(app, getThumbnailEndpoint, async ({ caller, params, reply }) => {

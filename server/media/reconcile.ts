@@ -127,3 +127,20 @@ export async function openFileOf(server: Server, record: FileRecord) {
   const current: Fields | undefined = await findRecord(context.db, record.companyId, record.entity, record.id);
   return current?.[keyFieldOf(record)] ? openStored(context, fileKey(record)) : undefined;
 }
+
+/** For a download. A file that was damaged in place loses its key, as a missing one does, and stays on the disk. */
+export async function openWholeFileOf(server: Server, record: FileRecord) {
+  const { context, log } = server;
+  const { companyId, entity, id } = record;
+  const sha256 = record.sha256 && record[keyFieldOf(record)] && (await hashStored(context, fileKey(record)));
+  if (!sha256 || sha256 === record.sha256) return openFileOf(server, record);
+
+  log.warn({ key: fileKey(record) }, "A file is damaged on the disk; phones are asked for it");
+  const noKey = { [keyFieldOf(record)]: null };
+  await inCompanyCommit(context.db, companyId, async ({ tx, write }) => {
+    const current = await findRecord(tx, companyId, entity, id);
+    if (current && !current.deletedAt) await write([{ ...current, ...noKey }]);
+  });
+  // A whole copy may have been uploaded meanwhile.
+  return openFileOf(server, { ...record, ...noKey });
+}

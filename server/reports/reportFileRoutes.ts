@@ -12,7 +12,7 @@ import { addRoute } from "../http/addRoute";
 import { reportKind } from "../media/fileKinds";
 import { liveJob } from "../media/liveRecords";
 import { receiveFile, streamBodies } from "../media/receiveFile";
-import { openFileOf } from "../media/reconcile";
+import { openWholeFileOf } from "../media/reconcile";
 import { sendFile } from "../media/sendFile";
 import { inCompanyCommit } from "../sync/companyCommit";
 import { listRecords } from "../sync/readRecords";
@@ -53,6 +53,6 @@ export async function reportFileRoutes(app: FastifyInstance) {
     const reports = (await listRecords(context.db, companyId, "report", jobId)).sort(byTime("generatedAt"));
     const report = reports.findLast(({ id }) => id === (query.id ?? id));
     if (!report) throw new AppError("not_found", "That report has not been uploaded");
-    return sendFile(reply, await openFileOf(app, report), getReportEndpoint.returns);
+    return sendFile(reply, await openWholeFileOf(app, report), getReportEndpoint.returns);
   });
 }

@@ -1,6 +1,6 @@
 // Records and files are brought back into step, on the server's disk and on the phone's.
 import { randomUUID } from "node:crypto";
-import { rename } from "node:fs/promises";
+import { rename, truncate } from "node:fs/promises";
 import { dayMs } from "@restoration/core/drying/calendar";
 import { removeStored, storedPath } from "@restoration/server/media/mediaFolder";
 import { reconcileEverything } from "@restoration/server/media/reconcile";
@@ -59,6 +59,19 @@ describe("the server's files", () => {
     expect((await get(`/photos/${photos[0].id}/thumbnail`)).body.code).toBe("file_missing");
     await phone.catchUp();
     await company.expectUploaded(photos);
+  });
+
+  it("one damaged in place is not served, and a phone that holds it sends it again", async () => {
+    const phone = await company.openPhone();
+    const expectWhole = await uploadEveryKind(phone);
+    const [[photo], [report]] = [await company.onServer("photo"), await company.onServer("report")];
+    for (const key of [photo.remoteKey, report.storageKey]) await truncate(storedPath(company.server.context, key), 9);
+
+    for (const path of [`/photos/${photo.id}`, `/jobs/${company.jobId}/report`]) {
+      expect((await get(path)).body.code).toBe("file_missing");
+    }
+    await phone.catchUp();
+    await expectWhole();
   });
 
   it("those that outlive a restore are served again, though the phone that hands back their records has none", async () => {
