@@ -1,7 +1,7 @@
 // Signing in, and the signed-in user's own account.
 import { z } from "zod";
 import { companyEntity } from "../records/company";
-import { emailAddress, recordId } from "../records/fields";
+import { emailAddress, instant, recordId } from "../records/fields";
 import { limits } from "../records/limits";
 import { memberRole } from "../records/member";
 import { defineEndpoint } from "./endpoint";
@@ -39,6 +39,8 @@ export const accountSchema = z.object({
   formerCompanyIds: z.array(recordId),
   /** Those of them that have been deleted. A company that the server merely does not know is never among them. */
   deletedCompanyIds: z.array(recordId).default([]),
+  /** When the user was last removed from each of the others, as far as the server knows. */
+  removedAt: z.record(recordId, instant).default({}),
   invitations: z.array(z.object({ id: recordId, companyName: z.string() })),
 });
 
@@ -97,6 +99,15 @@ export const accountFateEndpoint = defineEndpoint({
   caller: "anyone",
   body: z.object({ refreshToken: token }),
   reply: z.object({ deleted: z.boolean() }),
+});
+
+export const deletedCompaniesEndpoint = defineEndpoint({
+  method: "POST",
+  path: "/auth/deleted-companies",
+  summary: "Which of these companies were deleted. One that the server merely does not know is never among them",
+  caller: "anyone",
+  body: z.object({ companyIds: z.array(recordId) }),
+  reply: z.object({ deletedIds: z.array(recordId) }),
 });
 
 export const magicLinkEndpoint = defineEndpoint({

@@ -4,10 +4,7 @@ import { LocalDatabase } from "@/database/LocalDatabase";
 import { openWorkspace, type Workspace } from "@/services/openWorkspace";
 import type { Api, Identity } from "@/services/ports";
 import type { Membership } from "@/services/session/createWorkspaceHost";
-import { countUnsent } from "@/services/sync/countUnsent";
-import { dropSyncedData } from "@/services/sync/dropSyncedData";
 import { systemClock } from "@/services/systemClock";
-import { dropSyncedFiles } from "@/services/uploads/createLocalFiles";
 import { reportError } from "./crashReports";
 import { openFileStore } from "./files";
 import { newId } from "./ids";
@@ -53,17 +50,6 @@ export const openStoredWork = async (membership: Membership) => ({
   database: await LocalDatabase.open(await openSqlite(databaseName(membership))),
   files: openFileStore(membership),
 });
-
-export async function dropDeviceSyncedData(membership: Membership) {
-  const { database, files } = await openStoredWork(membership);
-  try {
-    await dropSyncedData(database);
-    await dropSyncedFiles(database, files, membership.companyId);
-    return await database.read(countUnsent);
-  } finally {
-    await database.close();
-  }
-}
 
 export async function eraseDeviceWorkspace(membership: Membership) {
   await openFileStore(membership).eraseAll();

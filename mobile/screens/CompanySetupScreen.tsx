@@ -14,7 +14,8 @@ import { appSession } from "@/stores/appSession";
 const leftCompany =
   "You are no longer a member of your company. Work that this phone had not sent is kept, in case you are invited back.";
 
-const deletedCompany = "A company that you were in has been deleted. Its data has been erased from this phone.";
+const deletedCompany =
+  "A company that you were in has been deleted. Its data has been erased from this phone, with any work that was not yet sent.";
 
 const logoFailure = {
   title: "The logo was not saved",

@@ -1,16 +1,12 @@
 // The app's one session and the workspace that follows it, shared by the screens and the background task.
 import { apiAddress } from "@/platform/apiAddress";
 import { reportError } from "@/platform/crashReports";
-import {
-  dropDeviceSyncedData,
-  eraseDeviceWorkspace,
-  openDeviceWorkspace,
-  openStoredWork,
-} from "@/platform/deviceWorkspace";
+import { eraseDeviceWorkspace, openDeviceWorkspace, openStoredWork } from "@/platform/deviceWorkspace";
 import { tokenVault, workspaceListVault } from "@/platform/tokenVault";
 import { createEarlierWork } from "@/services/session/createEarlierWork";
 import { createSession } from "@/services/session/createSession";
 import { createWorkspaceHost } from "@/services/session/createWorkspaceHost";
+import { leaveCompany } from "@/services/session/leaveCompany";
 import { systemClock } from "@/services/systemClock";
 
 function createAppSession() {
@@ -25,7 +21,7 @@ function createAppSession() {
   const workspaces = createWorkspaceHost({
     session,
     open: (identity, api) => openDeviceWorkspace(identity, api).then(earlierWork.follow),
-    dropSynced: dropDeviceSyncedData,
+    dropSynced: async (membership, removedAt) => leaveCompany(await openStoredWork(membership), membership, removedAt),
     erase: earlierWork.erase,
     reportError,
   });

@@ -7,7 +7,9 @@ import { companyEntity } from "@restoration/core/records/company";
 import { toInstant } from "@restoration/core/records/fields";
 import { eq, inArray } from "drizzle-orm";
 import type { ServerContext } from "../context";
+import type { Database } from "../database/openDatabase";
 import { queueCompanyFileRemoval } from "../media/removals";
+import { removedCompanies } from "../media/tables";
 import { createCompanyCounter, deleteCompanyData, inCompanyCommit, type CompanyCommit } from "../sync/companyCommit";
 import { lockUser } from "./accounts";
 import { addMember, rememberDepartures } from "./memberships";
@@ -50,3 +52,6 @@ export async function deleteCompany({ tx, companyId }: CompanyCommit) {
   await queueCompanyFileRemoval(tx, companyId);
   await deleteCompanyData(tx, companyId);
 }
+
+export const deletedAmong = async (db: Database, companyIds: string[]) =>
+  (await db.select().from(removedCompanies).where(inArray(removedCompanies.id, companyIds))).map(({ id }) => id);

@@ -2,6 +2,7 @@
 import { randomUUID } from "node:crypto";
 import {
   accountFateEndpoint,
+  deletedCompaniesEndpoint,
   magicLinkEndpoint,
   redeemEndpoint,
   refreshEndpoint,
@@ -17,6 +18,7 @@ import { addRoute } from "../http/addRoute";
 import { sendMail } from "../mail/mailer";
 import { countMail, countSignUp } from "./attempts";
 import { leadsToAccount, maySignUp } from "./admission";
+import { deletedAmong } from "./companies";
 import { wasDeleted } from "./deleteAccount";
 import { hashPassword, tryPassword } from "./passwords";
 import { noAccountMail, requestedMail } from "./proofMail";
@@ -63,5 +65,8 @@ export async function signInRoutes(app: FastifyInstance) {
   addRoute(app, redeemEndpoint, ({ body, from }) => redeemProof(context, body, from));
   addRoute(app, refreshEndpoint, ({ body }) => refreshSignIn(context, body.refreshToken));
   addRoute(app, accountFateEndpoint, async ({ body }) => ({ deleted: await wasDeleted(context, body.refreshToken) }));
+  addRoute(app, deletedCompaniesEndpoint, async ({ body }) => ({
+    deletedIds: await deletedAmong(db, body.companyIds),
+  }));
   addRoute(app, signOutEndpoint, ({ body }) => endSignIn(context, body.refreshToken));
 }

@@ -95,7 +95,8 @@ function judgeEdit(judging: Judging, change: ReadChange, current: Row): Verdict 
     return isGoneAlready ? settle(judging, current, change, "superseded") : record;
   }
   const refused =
-    lockRefusal(judging, change, record) ?? (record.deletedAt && (formPageRefusal(judging, current) ?? unseenWorkRefusal(judging, change, current)));
+    lockRefusal(judging, change, record) ??
+    (record.deletedAt && (formPageRefusal(judging, current) ?? unseenWorkRefusal(judging, change, current)));
   if (refused) return refused;
 
   const stands = !isEmpty(standing.fields);

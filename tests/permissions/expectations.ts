@@ -28,6 +28,7 @@ export const expectations = {
   ],
   "POST /auth/refresh": [anyone("unauthorized"), unknownToken],
   "POST /auth/fate": [anyone("ok"), unknownToken],
+  "POST /auth/deleted-companies": [anyone("ok"), () => ({ body: { companyIds: [] } })],
   "POST /auth/signout": [anyone("unauthorized"), unknownToken],
 
   "GET /account": [users("ok", "ok", "ok"), noRequest],

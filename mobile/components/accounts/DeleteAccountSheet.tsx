@@ -14,7 +14,9 @@ import { appSession } from "@/stores/appSession";
 import { PasswordField } from "./PasswordField";
 
 const consequences = {
-  owner: "This deletes your account and your company, with every job, photo and report, for all its members.",
+  owner:
+    "This deletes your account and your company, with every job, photo and report, for all its members. " +
+    "Their phones also erase any work that they have not yet sent.",
   technician: "This deletes your account. What you recorded stays with the company, without your address.",
   none: "This deletes your account.",
 };

@@ -1,18 +1,16 @@
 // A restore can lose the account or the company that this phone's work is stored under. The phone therefore keeps a
 // list of its workspaces, and asks the server whether those of the same address belong in the open one.
+import { deletedCompaniesEndpoint } from "@restoration/core/protocol/accounts";
 import { earlierWorkEndpoint } from "@restoration/core/protocol/earlierWork";
 import { AppError, hasCode } from "@restoration/core/protocol/errors";
-import type { Member } from "@restoration/core/records/member";
-import { eq } from "drizzle-orm";
 import pLimit from "p-limit";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
-import type { Queries } from "@/database/LocalDatabase";
-import { localRecords } from "@/database/tables/records";
 import type { Workspace } from "../openWorkspace";
 import { takeOverWork, type StoredWork } from "../sync/takeOverWork";
 import type { Session } from "./createSession";
 import { isSameMembership, type Membership } from "./createWorkspaceHost";
+import { readLiveMembers } from "./leaveCompany";
 import type { TokenVault } from "./savedSignIn";
 
 const workspaceList = z.array(z.object({ userId: z.string(), companyId: z.string(), email: z.string() }));
@@ -25,13 +23,6 @@ interface Dependencies {
   openStored(membership: Membership): Promise<StoredWork>;
   erase(membership: Membership): Promise<void>;
   reportError(error: unknown): void;
-}
-
-async function readOwners(db: Queries) {
-  const rows = await db.select({ data: localRecords.data }).from(localRecords).where(eq(localRecords.entity, "member"));
-  return rows
-    .map(({ data }) => JSON.parse(data) as Member)
-    .filter(({ role, deletedAt }) => role === "owner" && !deletedAt);
 }
 
 export function createEarlierWork({ session, list, openStored, reportError, ...storage }: Dependencies) {
@@ -52,7 +43,7 @@ export function createEarlierWork({ session, list, openStored, reportError, ...s
       const body = {
         email: earlier.email,
         companyId: earlier.companyId,
-        owners: await stored.database.read(readOwners),
+        owners: (await stored.database.read(readLiveMembers)).filter(({ role }) => role === "owner"),
       };
       const { belongsHere } = await workspace.api.call(earlierWorkEndpoint, { body }, { signal });
       if (belongsHere) await takeOverWork(workspace, earlier, stored);
@@ -111,6 +102,23 @@ export function createEarlierWork({ session, list, openStored, reportError, ...s
       },
     };
   }
+
+  /** For those who have signed out here, and may have no account left to sign in to. The host sees to the user's own. */
+  async function eraseDeletedCompanies() {
+    const isOthers = ({ userId }: Listed) => userId !== session.signIns.held?.saved.account.userId;
+    const others = (await readList()).filter(isOthers);
+    if (others.length === 0) return;
+    const body = { companyIds: others.map(({ companyId }) => companyId) };
+    const { deletedIds } = await session.api.call(deletedCompaniesEndpoint, { body });
+    for (const each of others) {
+      if (deletedIds.includes(each.companyId)) await inTurn(async () => isOthers(each) && erase(each));
+    }
+  }
+
+  session.state.subscribe(({ status }, before) => {
+    if (status === before.status || (status !== "signedIn" && status !== "signedOut")) return;
+    eraseDeletedCompanies().catch((error: unknown) => error instanceof AppError || reportError(error));
+  });
 
   return { state, follow, erase };
 }

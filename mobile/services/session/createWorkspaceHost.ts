@@ -18,7 +18,7 @@ interface Dependencies<Opened> {
   session: Session;
   open(identity: Identity, api: Api): Promise<Opened>;
   /** Keeps unsent work, and counts it. */
-  dropSynced(membership: Membership): Promise<number>;
+  dropSynced(membership: Membership, removedAt: string | undefined): Promise<number>;
   erase(membership: Membership): Promise<void>;
   reportError(error: unknown): void;
 }
@@ -54,13 +54,13 @@ export function createWorkspaceHost<Opened extends Closable>(dependencies: Depen
   async function clearFormerCompanies() {
     const { held } = signIns;
     if (!held) return;
-    const { userId, membership, formerCompanyIds, deletedCompanyIds } = held.saved.account;
+    const { userId, membership, formerCompanyIds, deletedCompanyIds, removedAt } = held.saved.account;
     for (const companyId of formerCompanyIds) {
       const erased = deletedCompanyIds.includes(companyId);
       const isDone = held.saved.cleared.some((done) => done.companyId === companyId && done.erased === erased);
       if (isDone || companyId === membership?.companyId) continue;
       if (erased) await erase({ userId, companyId });
-      const unsentCount = erased ? 0 : await dropSynced({ userId, companyId });
+      const unsentCount = erased ? 0 : await dropSynced({ userId, companyId }, removedAt[companyId]);
       await signIns.amend(held, ({ cleared }) => ({
         cleared: [...cleared.filter((done) => done.companyId !== companyId), { companyId, erased, unsentCount }],
       }));

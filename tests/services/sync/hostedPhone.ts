@@ -9,6 +9,7 @@ import { openWorkspace } from "@/services/openWorkspace";
 import { createEarlierWork } from "@/services/session/createEarlierWork";
 import { createSession } from "@/services/session/createSession";
 import { createWorkspaceHost } from "@/services/session/createWorkspaceHost";
+import { leaveCompany } from "@/services/session/leaveCompany";
 import { systemClock } from "@/services/systemClock";
 import { createNodeMedia } from "../../support/nodeMedia";
 import { createNodePrinting } from "../../support/nodePrinting";
@@ -31,15 +32,17 @@ export async function openPhone(server) {
     return stores.get(name);
   }
 
+  async function openStored(membership) {
+    const { sqlite, media } = await storeOf(membership);
+    return { database: await LocalDatabase.open(sqlite.open()), files: media.files };
+  }
+
   const session = createSession({ baseUrl: server.url, fetch, vault: vault(), clock: systemClock, reportError });
   const earlierWork = createEarlierWork({
     session,
     reportError,
     list: vault(),
-    async openStored(membership) {
-      const { sqlite, media } = await storeOf(membership);
-      return { database: await LocalDatabase.open(sqlite.open()), files: media.files };
-    },
+    openStored,
     async erase(membership) {
       await phone.beforeErase?.();
       (await storeOf(membership)).sqlite.delete();
@@ -50,7 +53,7 @@ export async function openPhone(server) {
     session,
     reportError,
     erase: earlierWork.erase,
-    dropSynced: async () => 0,
+    dropSynced: async (membership, removedAt) => leaveCompany(await openStored(membership), membership, removedAt),
     async open(identity, api) {
       const { sqlite, media } = await storeOf(identity);
       const ports = { identity, api, media, clock: systemClock, newId: randomUUID, random: Math.random, reportError };
@@ -98,6 +101,12 @@ export async function openPhone(server) {
       await expect(phone.workspace.sync.runToEnd()).rejects.toMatchObject({ code: "unauthorized" });
       expect(await host.current()).toBe(null);
     },
+    async learnsOfRemoval() {
+      await session.reloadAccount();
+      expect(await host.current()).toBe(null);
+    },
+    /** Signed out, as on opening the app. */
+    launch: () => Promise.all([session.state.setState({ status: "loading" }, true), session.load()]),
     /** Closing a workspace waits for the question that it has put to the server. */
     async signOut() {
       await session.signOut();

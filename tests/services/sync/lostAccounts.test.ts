@@ -200,3 +200,51 @@ describe("a member removed after the backup", () => {
     expect(await mayRead(server, technician)).toBe(true);
   });
 });
+
+describe("a member removed before the backup, and invited back after it", () => {
+  async function rehired() {
+    const crew = await newCrew();
+    const { server, owner, technician } = crew;
+    await removeTechnician(server, owner, technician);
+    const restore = await backUpDatabase(server);
+    const again = await addTechnician(server, owner, technician.email);
+    const phone = await openPhone(server);
+    await phone.signIn(again);
+    await phone.work(crew);
+    return { ...crew, restore, again, phone };
+  }
+
+  test("their phone keeps what the restore lost, and sends it when they are invited once more", async () => {
+    const { server, owner, restore, again, phone } = await rehired();
+    await restore();
+    await phone.learnsOfRemoval();
+    await phone.signIn(await addTechnician(server, owner, again.email));
+    await phone.catchUp();
+    const readings = ofKind(await pullRecords(server, owner), "reading");
+    expect(readings.map(({ value }) => value).sort()).toEqual([21, 22]);
+  });
+
+  test("with no restore, a second removal drops the company's data", async () => {
+    const { server, owner, again, phone } = await rehired();
+    await removeTechnician(server, owner, again);
+    await phone.learnsOfRemoval();
+    const [{ sqlite }] = phone.stores.values();
+    expect(sqlite.run("select id from records where entity = 'job'")).toEqual([]);
+  });
+});
+
+test("a signed-out phone erases a company that was deleted, and keeps one that a restore lost", async () => {
+  const { server, owner } = await newCrew();
+  const restore = await backUpDatabase(server);
+  const lost = await signUpConfirmedOwner(server);
+  const phone = await openPhone(server);
+  for (const account of [lost, owner]) {
+    await phone.signIn(account);
+    await phone.signOut();
+  }
+  await restore();
+  await server.call("DELETE /account", { as: owner, body: { password: owner.password } });
+
+  await phone.launch();
+  await eventually(() => expect([...phone.stores.keys()]).toEqual([`${lost.userId}-${lost.companyId}`]));
+});
