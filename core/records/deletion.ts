@@ -36,14 +36,26 @@ export function leavesTombstone(entity: EntityName) {
   return writtenBy !== "server" || parents !== undefined;
 }
 
+/**
+ * A restore can put a moved record back where it was, out of reach of the deletion above it. So it is deleted in its
+ * own right, and its tombstone is never hidden.
+ */
+export const wasMoved = ({ entity, stamps = {} }: Row) =>
+  Object.keys(kindOf(entity).parents ?? {}).some((field) => field !== "jobId" && field in stamps);
+
+export const isLastingTombstone = (row: Row) => row.stamps?.deletedAt !== undefined && wasMoved(row);
+
 const placeFields = ["entity", "id", "companyId", "jobId", "createdAt", "updatedAt", "deletedAt"];
+
+const only = (fields: Fields, names: string[]) =>
+  Object.fromEntries(names.filter((name) => name in fields).map((name) => [name, fields[name]]));
 
 /** Where the record stood, and who deleted it and when, with nothing that anybody typed or measured. */
 export function tombstoneOf(row: Row & Fields) {
   const { parents = {}, inTombstone = [] } = kindOf(row.entity);
-  const names = [...placeFields, ...Object.keys(parents), ...inTombstone].filter((name) => name in row);
-  const stamps = row.stamps?.deletedAt && { deletedAt: row.stamps.deletedAt };
-  return { ...Object.fromEntries(names.map((name) => [name, row[name]])), ...(stamps && { stamps }) } as Row;
+  const names = [...placeFields, ...Object.keys(parents), ...inTombstone];
+  const stamps = row.stamps?.deletedAt && only(row.stamps, ["deletedAt", ...Object.keys(parents)]);
+  return { ...only(row, names), ...(stamps && { stamps }) } as Row;
 }
 
 /** "2 points, 8 readings, 1 note", in the order of the kinds. Empty when there is nothing to count. */

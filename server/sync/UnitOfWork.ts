@@ -2,6 +2,7 @@
 import { AppError } from "@restoration/core/protocol/errors";
 import {
   deletedAbove,
+  isLastingTombstone,
   kindsUnder,
   leavesTombstone,
   recordsUnder,
@@ -101,7 +102,7 @@ export class UnitOfWork {
   readonly isChanged = (id: string) => this.changed.has(id);
   readonly isHidden = (id: string) => {
     const row = this.find(id);
-    return row !== undefined && deletedAbove(row, this.find) !== undefined;
+    return row !== undefined && !isLastingTombstone(row) && deletedAbove(row, this.find) !== undefined;
   };
   private readonly rows = () => [...this.entries.values()].map(({ row }) => row);
 

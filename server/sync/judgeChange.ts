@@ -15,7 +15,7 @@ import {
   type Row,
 } from "@restoration/core/sync/fieldVersions";
 import { isWork } from "@restoration/core/sync/unseenWork";
-import { formPageRefusal, unseenWorkRefusal } from "./judgeDeletion";
+import { deleteMovedIn, formPageRefusal, unseenWorkRefusal } from "./judgeDeletion";
 import { followEdits } from "./judgeEntry";
 import type { Judging, Verdict } from "./judging";
 import { keepLosingText } from "./losingText";
@@ -103,7 +103,10 @@ function judgeEdit(judging: Judging, change: ReadChange, current: Row): Verdict 
   const row = stands ? { ...record, stamps: newVersions(current, standing, version, now) } : current;
   keepLosingText(judging, change, current, row);
   const history = unit.historyOf(row.id);
-  if (row.deletedAt) history.isDeletedHere = true;
+  if (row.deletedAt) {
+    history.isDeletedHere = true;
+    deleteMovedIn(unit, row);
+  }
   if (stands && !isEmpty(changedFields<object>(row, edit.fields))) (history.partlySuperseded ??= []).push(changeId);
   return settle(judging, row, change, stands ? "applied" : "superseded");
 }

@@ -1,7 +1,7 @@
 // A deletion takes only what its author had seen.
 import type { StrandedEdit } from "@restoration/core/protocol/sync";
 import { Refusal } from "@restoration/core/records/applyEdit";
-import { countRecords, deletedAbove } from "@restoration/core/records/deletion";
+import { countRecords, deletedAbove, wasMoved } from "@restoration/core/records/deletion";
 import { kindOf } from "@restoration/core/records/entities";
 import { isPageOfForm } from "@restoration/core/signing/standing";
 import { isLater, revisionOf, type Row } from "@restoration/core/sync/fieldVersions";
@@ -45,6 +45,16 @@ export function formPageRefusal({ unit, author }: Judging, target: Row) {
   if (target.entity !== "photo" || (!target.remoteKey && target.takenBy === author.userId)) return undefined;
   const isPage = isPageOfForm({ signedForms: unit.signedForms() }, target.id);
   return isPage ? new Refusal("invalid", "This photo is a page of a signed form") : undefined;
+}
+
+/** See `wasMoved`. Nothing moves between jobs. */
+export function deleteMovedIn(unit: UnitOfWork, deleted: Row) {
+  const { deletedAt, stamps } = deleted;
+  if (deleted.entity === "job" || !stamps?.deletedAt) return;
+  for (const row of unit.under(deleted).filter(wasMoved)) {
+    const history = { ...unit.historyOf(row.id), isDeletedHere: true };
+    unit.put({ ...row, deletedAt, stamps: { ...row.stamps, deletedAt: stamps.deletedAt } }, history);
+  }
 }
 
 /** After a restore, neither a lost deletion nor lost work may take the place of what was done on the restored server. */

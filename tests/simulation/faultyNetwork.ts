@@ -25,12 +25,14 @@ const cutRequest = (url, { method, headers }, body, offset) =>
     sending.write(body.subarray(0, offset), () => sending.destroy());
   });
 
-export function createFaultyFetch({ time, tally, isHealed, transcript }, dice) {
+export function createFaultyFetch({ time, tally, tell, isHealed, transcript }, name, dice) {
   const carry = (url, init) =>
     time.track(
       exchange(url, init).then((reply) => {
-        if (reply.status === 200 && url.endsWith("/sync"))
-          transcript.note(JSON.parse(init.body), JSON.parse(reply.bytes));
+        if (reply.status !== 200 || !url.endsWith("/sync")) return reply;
+        const [asked, answer] = [JSON.parse(init.body), JSON.parse(reply.bytes)];
+        transcript.note(asked, answer);
+        tell(`${name} syncs`, { from: asked.cursor, offers: asked.recovered?.map(({ id }) => id), ...answer });
         return reply;
       }),
     );

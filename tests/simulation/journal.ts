@@ -7,7 +7,7 @@ import { byId } from "./visibleRecords";
 /** Sync treats a clock within half a minute as right. */
 const unnoticedSkewMs = 30_000;
 
-export function createJournal({ saves, time }, phone) {
+export function createJournal({ saves, time, tell }, phone) {
   let lastSequence = 0;
   /** Set while the user's own save is in its transaction: the records as they stood before it. */
   let saving;
@@ -36,6 +36,7 @@ export function createJournal({ saves, time }, phone) {
         save.unreadableIds = unknownIn(phone, change.jobId);
       }
       saves.push(save);
+      tell(`${phone.name} queues`, { ...change, timing: save.timing });
     }
   }
 

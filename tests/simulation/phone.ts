@@ -120,7 +120,7 @@ export async function openPhone(world, name, account, { isBehind = false } = {})
     // The older app polls.
     inFront: !isBehind,
     clock: { now: () => time.now() + phone.skewMs, schedule: time.schedule },
-    fetch: whileBehind(phone, createFaultyFetch({ ...world, isHealed }, ownDice("network"))),
+    fetch: whileBehind(phone, createFaultyFetch({ ...world, isHealed }, name, ownDice("network"))),
     random: ownDice("jitter").random,
     newId: ownDice("ids").newId,
   });

@@ -57,6 +57,7 @@ async function createWorld(server, seed) {
     counts: {},
     tally: (what) => (world.counts[what] = (world.counts[what] ?? 0) + 1),
     story: [],
+    tell: (what, detail) => world.story.push([time.now(), what, detail]),
     saves: [],
     transcript: new Transcript(),
     restoredAt: [],
@@ -100,9 +101,8 @@ const choose = (world, options, phone) =>
   );
 
 async function takeStep(world) {
-  const { dice, time } = world;
+  const { dice, time, tell } = world;
   const phone = dice.pick(world.phones);
-  const tell = (what) => world.story.push(`${new Date(time.now()).toISOString()} ${what}`);
   if (dice.chance(0.08)) {
     const event = choose(world, events);
     tell(event);
@@ -157,7 +157,9 @@ async function check(world) {
   assert.deepEqual(await pullRecords(server, stranger), world.strangersRecords, "Another company was touched");
 }
 
-/** Gives how often each action and fault occurred. A failure carries the run's `story`. */
+const lineOf = ([at, what, detail]) => [new Date(at).toISOString(), what, JSON.stringify(detail)].join(" ");
+
+/** Gives how often each action and fault occurred. A failure carries its whole `story`, since races differ on a rerun. */
 export async function simulate(server, seed) {
   const emptyDatabase = await backUpDatabase(server);
   const world = await createWorld(server, seed);
@@ -168,7 +170,7 @@ export async function simulate(server, seed) {
     await check(world);
     return { ...world.counts, saves: world.saves.length };
   } catch (error) {
-    throw Object.assign(error, { story: world.story, counts: world.counts });
+    throw Object.assign(error, { story: world.story.map(lineOf), counts: world.counts });
   } finally {
     const phones = [...world.phones, world.freshPhone].filter(Boolean);
     for (const phone of phones) phone.kill();

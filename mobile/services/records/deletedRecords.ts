@@ -1,6 +1,12 @@
 // Of a deleted record the phone keeps a tombstone, and of what lay under it nothing, unless unsent work needs more.
 import { groupBy } from "@restoration/core/drying/groupBy";
-import { deletedAbove, kindsUnder, leavesTombstone, recordsUnder } from "@restoration/core/records/deletion";
+import {
+  deletedAbove,
+  isLastingTombstone,
+  kindsUnder,
+  leavesTombstone,
+  recordsUnder,
+} from "@restoration/core/records/deletion";
 import { isEntityName, jobIdOf, type SyncedRecord } from "@restoration/core/records/entities";
 import { loadWithLineage, referencesOf } from "@restoration/core/records/lineage";
 import { and, isNull, or, sql } from "drizzle-orm";
@@ -88,7 +94,9 @@ export async function forgetDeleted(db: Queries) {
     const row = known.get(id);
     return row?.deletedAt && !deletedIds.has(id) ? { ...row, deletedAt: null } : row;
   };
-  const hidden = [...known.values()].filter((row) => !needed.has(row.id) && deletedAbove(row, findConfirmed));
+  const hidden = [...known.values()].filter(
+    (row) => !needed.has(row.id) && !isLastingTombstone(row) && deletedAbove(row, findConfirmed),
+  );
   const removed = await removeRows(
     db,
     isAmong(

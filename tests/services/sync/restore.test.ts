@@ -93,6 +93,27 @@ test("points moved out of a chamber before its deletion outlive it, when rows go
   expect(await settle(office)).toEqual(before);
 });
 
+test.each([
+  ["with the chamber", () => []],
+  ["and then the chamber", (phone, point) => [phone.deletion(point)]],
+])("a point moved to another chamber, and deleted %s, stays deleted", async (_name, firstDeletions) => {
+  const { server, owner, office, job, point, phoneOf, settle } = await newCrew();
+  await office.save(office.reading(point));
+  await office.sync();
+  const restore = await backUpDatabase(server);
+  const attic = made("chamber", { jobId: job.id, name: "Attic" });
+  await office.save(attic, edited(point, { chamberId: attic.id }));
+  await office.sync();
+  await office.save(...firstDeletions(office, point), office.deletion(attic));
+  await office.sync();
+  const fresh = await phoneOf(owner);
+  const before = await settle(office, fresh);
+  await restore();
+
+  expect(await settle(fresh)).toEqual(before);
+  expect(await settle(office)).toEqual(before);
+});
+
 test("a change acknowledged while the phone was still paging is not lost", async () => {
   const { server, owner, phoneOf, settle } = await newCrew();
   const restore = await backUpDatabase(server);
