@@ -16,7 +16,7 @@ jest.mock("expo-background-task", () => ({
   registerTaskAsync: jest.fn(async () => {}),
 }));
 
-test("the database flushes every commit, and frees each statement, also one that fails", async () => {
+test("the database flushes every commit, prepares a statement once, and frees each, also one that fails", async () => {
   const prepared = [];
   const finalizeAsync = jest.fn();
   const executeForRawResultAsync = async (params) => {
@@ -24,12 +24,20 @@ test("the database flushes every commit, and frees each statement, also one that
     return { getAllAsync: async () => [params] };
   };
   const prepareAsync = async (sql) => (prepared.push(sql), { executeForRawResultAsync, finalizeAsync });
-  openDatabaseAsync.mockResolvedValue({ prepareAsync });
+  openDatabaseAsync.mockResolvedValue({ prepareAsync, closeAsync: jest.fn() });
 
   const connection = await openSqlite("sample.db");
   expect(prepared).toEqual(expect.arrayContaining(["pragma journal_mode = wal", "pragma synchronous = full"]));
   expect(await connection.query("select ?, ?", [1, null])).toEqual([[1, null]]);
+  expect(await connection.query("select ?, ?", [2, 3])).toEqual([[2, 3]]);
+  expect(prepared.filter((sql) => sql === "select ?, ?")).toHaveLength(1);
+  await Promise.all([connection.query("select ?, ?", [4, 5]), connection.query("select ?, ?", [6, 7])]);
+  expect(prepared.filter((sql) => sql === "select ?, ?")).toHaveLength(2);
   await expect(connection.query("select ?", ["bad"])).rejects.toThrow("Disk full");
+  expect(finalizeAsync).toHaveBeenCalledTimes(1);
+  for (let count = 0; count < 300; count++) await connection.query(`select ${count}`, []);
+  expect(prepared.length - finalizeAsync.mock.calls.length).toBe(100);
+  await connection.close();
   expect(finalizeAsync).toHaveBeenCalledTimes(prepared.length);
 });
 
