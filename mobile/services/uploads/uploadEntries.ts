@@ -1,7 +1,7 @@
 // Reads the queue's rows beside the records that they belong to.
 import { logoHashIn } from "@restoration/core/protocol/media";
 import { jobFileKinds } from "@restoration/core/records/entities";
-import { and, eq, inArray, isNotNull, ne, not, or, sql, type SQLWrapper } from "drizzle-orm";
+import { and, eq, isNotNull, ne, not, or, sql, type SQLWrapper } from "drizzle-orm";
 import { alias } from "drizzle-orm/sqlite-core";
 import type { Queries } from "@/database/LocalDatabase";
 import { localRecords, queuedChanges } from "@/database/tables/records";
@@ -55,6 +55,13 @@ export async function updateRows(db: Queries, entries: readonly UploadEntry[], v
       .where(isAmong(uploadRows.id, idsOf(entries)));
 }
 
+/** From the index, or SQLite would read every reading of every job, while a save waited for its turn. */
+const rowsWithFile = sql`select rowid from ${localRecords} indexed by records_by_job
+  where ${isAmong(
+    localRecords.entity,
+    jobFileKinds.map(({ name }) => name),
+  )}`;
+
 /** The records with a file that no deletion hides. */
 export const keptFiles = (db: Queries) =>
   db
@@ -75,10 +82,7 @@ export const keptFiles = (db: Queries) =>
     .leftJoin(jobs, eq(jobs.id, localRecords.jobId))
     .where(
       and(
-        inArray(
-          localRecords.entity,
-          jobFileKinds.map(({ name }) => name),
-        ),
+        sql`${localRecords}.rowid in (${rowsWithFile})`,
         or(eq(localRecords.deleted, false), not(isDeletedOnServer(localRecords))),
         sql`(${jobs.deleted} is not 1 or not ${isDeletedOnServer(jobs)})`,
       ),
