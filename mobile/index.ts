@@ -11,5 +11,7 @@ defineBackgroundSync(async () => {
   const workspace = await appSession().workspaces.current();
   if (workspace) await sendEverything(workspace);
 });
+// The database opens on another thread while the first screen is being drawn.
+void appSession().workspaces.current();
 registerRootComponent(App);
 prepareOfflineStart().catch(reportError);

@@ -1,6 +1,16 @@
 const { getSentryExpoConfig } = require("@sentry/react-native/metro");
+const { getDefaultConfig } = require("expo/metro-config");
 
-const config = getSentryExpoConfig(__dirname, { includeWebReplay: false });
+// A debug id finds uploaded source maps, which the browser build has none of. It is keyed by a stack trace, and to make
+// that a browser parses the whole bundle again at every start.
+const withoutWebDebugId = (plugin) => (bundle) =>
+  plugin(bundle.graph.transformOptions.platform === "web" ? { ...bundle, debugId: undefined } : bundle);
+
+const config = getSentryExpoConfig(__dirname, {
+  includeWebReplay: false,
+  getDefaultConfig: (root, { unstable_beforeAssetSerializationPlugins: plugins }) =>
+    getDefaultConfig(root, { unstable_beforeAssetSerializationPlugins: plugins.map(withoutWebDebugId) }),
+});
 // In the browser, expo-sqlite loads SQLite as WebAssembly.
 config.resolver.assetExts.push("wasm");
 

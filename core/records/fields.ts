@@ -12,7 +12,7 @@ export const textUpTo = (characters: number) =>
     .string()
     .overwrite(cleanText)
     .trim()
-    .max(characters, `Use at most ${characters.toLocaleString("en-US")} characters`);
+    .max(characters, { error: () => `Use at most ${characters.toLocaleString("en-US")} characters` });
 
 export const nameText = textUpTo(limits.nameCharacters);
 export const captionText = textUpTo(limits.captionCharacters);

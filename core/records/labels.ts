@@ -74,6 +74,6 @@ export function authorName(members: readonly Member[], userId: string) {
   return member ? memberName(member) : "Former member";
 }
 
-/** "1 photo", "2 photos". */
+/** "1 photo", "2,000 photos". Intl is slow, above all at its first use, so it is asked only when it has work to do. */
 export const countOf = (count: number, one: string, many = `${one}s`) =>
-  `${count.toLocaleString("en-US")} ${count === 1 ? one : many}`;
+  `${Number.isInteger(count) && count < 1000 ? count : count.toLocaleString("en-US")} ${count === 1 ? one : many}`;

@@ -1,5 +1,5 @@
 // Shows its children only to a signed-in member of a company, and everyone else the way to become one.
-import { useEffect, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { OpeningProblem, LockedKeychain } from "@/components/accounts/OpeningProblem";
@@ -18,10 +18,9 @@ import { NoCompanyFlow } from "./NoCompanyFlow";
 import { SignedOutFlow } from "./SignedOutFlow";
 
 export function SessionGate({ children }: { children: ReactNode }) {
-  const { session, workspaces } = appSession();
+  const { session } = appSession();
   const state = useStore(session.state);
   const { link, dismiss } = useMailedLink();
-  useEffect(() => void workspaces.current(), [workspaces]);
   const account = state.status === "signedIn" ? state.account : null;
   const offers = useStore(session.offers);
   const { passwordToken, invitationId } = offers.userId === account?.userId ? offers : {};

@@ -29,9 +29,10 @@ export async function openDeviceWorkspace(identity: Identity, api: Api): Promise
     random: Math.random,
     reportError,
   });
-  await workspace.start();
   const tellSync = () => workspace.sync.setInFront(isInFront());
+  // Before the start, or it would cost a second sync.
   tellSync();
+  await workspace.start();
   const stopWaking = onWakeSignal(() => {
     tellSync();
     workspace.wake();

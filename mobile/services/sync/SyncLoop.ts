@@ -46,7 +46,7 @@ export class SyncLoop {
 
   /** Say it again when the network changes: the request that was waiting may be dead. */
   setInFront(isInFront: boolean) {
-    this.watch.turn(isInFront && this.isStarted);
+    this.watch.turn(isInFront);
     if (isInFront) this.wake();
   }
 
