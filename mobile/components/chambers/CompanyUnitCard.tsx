@@ -5,6 +5,7 @@ import type { CompanyUnit } from "@restoration/core/drying/companyUnits";
 import { describeUnit } from "@restoration/core/drying/unitSize";
 import { equipmentName } from "@restoration/core/records/equipment";
 import type { Job } from "@restoration/core/records/job";
+import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { Badge } from "@/components/shared/Badge";
 import { Button } from "@/components/shared/Button";
@@ -21,10 +22,16 @@ import { retireUnit } from "@/services/drying/equipmentEdits";
 import { chamberNameIn } from "@/services/editContext";
 import { equipmentIcons } from "./PlacementRow";
 
+/** A crew that numbers its units afresh on each job has a "DH-1" on every one. */
+const placesShown = 3;
+
 export function CompanyUnitCard({ unit }: { unit: CompanyUnit }) {
   const navigation = useNavigation();
   const isOwner = useWorkspace().identity.role === "owner";
   const { running, last } = unit;
+  // By key, because the list hands this card on to other units.
+  const [openedKey, setOpenedKey] = useState<string>();
+  const shown = openedKey === unit.key ? running : running.slice(0, placesShown);
   const details = describeUnit(unit, useCompany().lengthUnit);
   const row = (job: Job, lines: string[]) => ({
     icon: equipmentIcons[unit.type],
@@ -37,7 +44,7 @@ export function CompanyUnitCard({ unit }: { unit: CompanyUnit }) {
   return (
     <Card style={styles.card}>
       {running.length > 1 && <Badge tone="attention" label={`Logged as running in ${running.length} places`} />}
-      {running.map(({ log, placement }) => (
+      {shown.map(({ log, placement }) => (
         <ListRow
           key={placement.id}
           tone="progress"
@@ -47,6 +54,14 @@ export function CompanyUnitCard({ unit }: { unit: CompanyUnit }) {
           ])}
         />
       ))}
+      {shown.length < running.length && (
+        <Button
+          compact
+          variant="link"
+          label={`Show all ${running.length} places`}
+          onPress={() => setOpenedKey(unit.key)}
+        />
+      )}
       {running.length === 0 && (
         <ListRow tone="neutral" {...row(last.job, [`Free${since}`, `Last job: ${last.job.clientName}`])} />
       )}
