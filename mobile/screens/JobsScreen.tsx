@@ -24,9 +24,9 @@ import type { ScreenProps } from "@/navigation/routes";
 
 export function JobsScreen({ navigation, route }: ScreenProps<"Jobs">) {
   const company = useCompany();
-  const [status, setStatus] = useState(route.params?.status ?? "open");
+  const [chosen, setStatus] = useState(route.params?.status);
   const [search, setSearch] = useState("");
-  const { list, loadMore } = useJobList(status, search.trim());
+  const { status, list, loadMore } = useJobList(search.trim(), chosen);
   const pullComplete = useSyncState((state) => state.pullComplete);
   const { records } = useWorkspace();
   const deleted = route.params?.deleted;

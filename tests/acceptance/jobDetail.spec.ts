@@ -20,7 +20,7 @@ test("the disclaimer shows on first open, and not again once dismissed", async (
   await expect(page.getByRole("radio", { name: "Drying" })).toBeChecked();
 
   await restartApp(page);
-  await button(page, "1 job under Drying").click();
+  await expect(page.getByRole("tab", { name: "Drying, 1", selected: true })).toBeVisible();
   await openJob(page, "Sample Client");
   await reviewScreen(page, "overview");
   await expect(disclaimer).toBeHidden();

@@ -9,7 +9,7 @@ import { List } from "@/components/shared/List";
 import { useListPadding } from "@/components/shared/Page";
 import { TodayLink } from "@/components/today/TodayLink";
 import { space } from "@/constants/theme";
-import type { ListedJobs } from "@/services/jobs/jobList";
+import type { ListedJobs } from "@/hooks/useJobList";
 import { JobCard } from "./JobCard";
 import { NoJobs } from "./NoJobs";
 
@@ -23,6 +23,7 @@ interface Props {
 export const JobList = memo(function JobList({ list: { jobs, status, search, counts }, onEndReached, onShow }: Props) {
   const navigation = useNavigation();
   const open = useCallback((jobId: string) => navigation.navigate("JobDetail", { jobId }), [navigation]);
+  const renderItem = useCallback(({ item }: { item: Job }) => <JobCard job={item} onOpen={open} />, [open]);
   const rows = useRef<FlashListRef<Job>>(null);
   // Another tab or search starts from the top. The list stays mounted, because measuring a new one is slow.
   useEffect(() => rows.current?.scrollToOffset({ offset: 0, animated: false }), [status, search]);
@@ -32,7 +33,7 @@ export const JobList = memo(function JobList({ list: { jobs, status, search, cou
       ref={rows}
       data={jobs}
       keyExtractor={(job) => job.id}
-      renderItem={({ item }) => <JobCard job={item} onOpen={open} />}
+      renderItem={renderItem}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={{ disabled: true }}

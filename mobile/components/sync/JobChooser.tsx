@@ -13,7 +13,7 @@ const statusOptions = jobStatus.options.map((value) => ({ value, label: statusLa
 
 export function JobChooser({ onChoose }: { onChoose: (jobId: string) => void }) {
   const [status, setStatus] = useState<JobStatus>("open");
-  const { list, loadMore } = useJobList(status, "");
+  const { list, loadMore } = useJobList("", status);
   return (
     <>
       <AppText color="textSecondary">Choose the job that takes this work.</AppText>

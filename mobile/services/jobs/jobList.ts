@@ -1,16 +1,21 @@
 // The jobs list's two queries. Both are answered from one index, and only the jobs shown are parsed.
 import { searchWords } from "@restoration/core/input/searchText";
-import { isFinished, type Job, type JobStatus } from "@restoration/core/records/job";
+import { isFinished, jobStatus, type Job, type JobStatus } from "@restoration/core/records/job";
 import { byTime } from "@restoration/core/records/jobLog";
-import { and, count, desc, eq, isNotNull, or, sql, type SQL } from "drizzle-orm";
+import { and, count, eq, isNotNull, or, sql, type SQL } from "drizzle-orm";
 import type { Queries } from "@/database/LocalDatabase";
 import { localRecords } from "@/database/tables/records";
 import { jobsOfUnit } from "../drying/readCompanyUnits";
-import { isAmong, parseRow, selectRows } from "../records/localRows";
+import { isAmong, rowsFrom, selectRows } from "../records/localRows";
 
 export type JobCounts = Record<JobStatus, number>;
 
 const { listStatus, listOrder, listText } = localRecords;
+
+export const byStatus = <Value>(valueOf: (status: JobStatus) => Value) =>
+  Object.fromEntries(jobStatus.options.map((status) => [status, valueOf(status)])) as Record<JobStatus, Value>;
+
+const newestFirst = (left: Job, right: Job) => byTime("createdAt")(right, left);
 
 /**
  * Every word must be found, in any field and any order, or the whole search be the identifier of a unit on the job.
@@ -30,31 +35,27 @@ async function countJobs(db: Queries, found: SQL | undefined): Promise<JobCounts
     .from(localRecords)
     .where(and(isNotNull(listStatus), found))
     .groupBy(listStatus);
-  const under = (status: JobStatus) => rows.find((row) => row.status === status)?.jobs ?? 0;
-  return { open: under("open"), drying: under("drying"), completed: under("completed"), archived: under("archived") };
+  return byStatus((status) => rows.find((row) => row.status === status)?.jobs ?? 0);
 }
 
 /** Active ones first, then the newest. It grows with the company, so it is for a question on saving and no screen. */
 export async function everyJob(db: Queries) {
   const jobs = (await selectRows(db, isNotNull(listStatus))) as Job[];
-  return jobs.sort(
-    (left, right) => Number(isFinished(left)) - Number(isFinished(right)) || byTime("createdAt")(right, left),
+  return jobs.sort((left, right) => Number(isFinished(left)) - Number(isFinished(right)) || newestFirst(left, right));
+}
+
+async function newestJobs(db: Queries, found: SQL | undefined, limits: JobCounts) {
+  const pages = jobStatus.options.map(
+    (status) => sql`select data from (
+      select data from ${localRecords} where ${and(eq(listStatus, status), found)}
+      order by ${listOrder} desc limit ${limits[status]})`,
   );
+  const jobs = ((await rowsFrom(db, sql.join(pages, sql` union all `))) as Job[]).sort(newestFirst);
+  return byStatus((status) => jobs.filter((job) => job.status === status));
 }
 
-async function newestJobs(db: Queries, status: JobStatus, found: SQL | undefined, limit: number): Promise<Job[]> {
-  const rows = await db
-    .select({ data: localRecords.data })
-    .from(localRecords)
-    .where(and(eq(listStatus, status), found))
-    .orderBy(desc(listOrder))
-    .limit(limit);
-  return rows.map(({ data }) => parseRow(data) as Job);
-}
-
-export async function listJobs(db: Queries, status: JobStatus, search: string, limit: number) {
+/** The top of every tab at once, so that a change of tab waits for no query. */
+export async function listJobs(db: Queries, search: string, limits: JobCounts) {
   const found = await matching(db, search);
-  return { status, search, jobs: await newestJobs(db, status, found, limit), counts: await countJobs(db, found) };
+  return { search, jobs: await newestJobs(db, found, limits), counts: await countJobs(db, found) };
 }
-
-export type ListedJobs = Awaited<ReturnType<typeof listJobs>>;

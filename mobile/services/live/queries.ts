@@ -1,11 +1,11 @@
 // Everything that screens watch in the phone's database.
 import { jobIdOf, type SyncedRecord } from "@restoration/core/records/entities";
-import type { Job, JobStatus } from "@restoration/core/records/job";
+import type { Job } from "@restoration/core/records/job";
 import { assembleJobLog, type JobLog } from "@restoration/core/records/jobLog";
 import { readProgressSources } from "../drying/progressSources";
 import { readCompanyUnits } from "../drying/readCompanyUnits";
 import { readUsedMaterials } from "../drying/usedMaterials";
-import { listJobs } from "../jobs/jobList";
+import { listJobs, type JobCounts } from "../jobs/jobList";
 import type { Units } from "../sync/describeChange";
 import { readUnsentWork, type UnsentWork } from "../sync/unsentWork";
 import type { Query, Sources } from "./LiveQuery";
@@ -83,11 +83,11 @@ export const jobQuery = (jobId: string | null) =>
     async ({ records }) => (jobId && (await records.find("job", jobId))) || null,
   );
 
-export const jobListQuery = (status: JobStatus, search: string, limit: number) =>
+export const jobListQuery = (search: string, limits: JobCounts) =>
   rereadQuery(
-    `jobs ${status} ${limit} ${search}`,
+    `jobs ${Object.values(limits).join()} ${search}`,
     ({ entity }) => entity === "job" || (entity === "equipment" && search !== ""),
-    ({ database }) => database.read((db) => listJobs(db, status, search, limit)),
+    ({ database }) => database.read((db) => listJobs(db, search, limits)),
   );
 
 export const companyUnitsQuery = rereadQuery(

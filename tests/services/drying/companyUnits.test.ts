@@ -5,7 +5,7 @@ import { expect, test } from "vitest";
 import { retireUnit } from "@/services/drying/equipmentEdits";
 import { clashOf, describeClash, placeKnownUnits } from "@/services/drying/placeKnownUnits";
 import { readCompanyUnits } from "@/services/drying/readCompanyUnits";
-import { listJobs } from "@/services/jobs/jobList";
+import { byStatus, listJobs } from "@/services/jobs/jobList";
 import { upgradeJobList } from "@/services/jobs/upgradeJobList";
 import { edited, made, site, withCrews } from "../sync/crew";
 
@@ -149,7 +149,15 @@ test("the jobs search finds the job that a unit is on, or last left", async () =
   await van.save(record(crew, "DH-1", 1, { removedAt: day(2) }), record(other, "DH-1", 3));
   await van.save(record(crew, "DH-12", 1, { removedAt: day(2) }));
   const found = async (search) =>
-    (await read((db) => listJobs(db, "open", search, 9))).jobs.map((job) => job.clientName);
+    (
+      await read((db) =>
+        listJobs(
+          db,
+          search,
+          byStatus(() => 9),
+        ),
+      )
+    ).jobs.open.map((job) => job.clientName);
   expect(await Promise.all(["dh 1", "DH12", "DH-3", "client"].map(found))).toEqual([
     ["Other Client"],
     ["Sample Client"],

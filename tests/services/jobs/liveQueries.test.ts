@@ -3,6 +3,7 @@ import { assembleJobLog } from "@restoration/core/records/jobLog";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { deleteJob, setJobStatus } from "@/services/jobs/jobEdits";
 import { addNote } from "@/services/jobs/noteEdits";
+import { byStatus } from "@/services/jobs/jobList";
 import { LiveQuery } from "@/services/live/LiveQuery";
 import { companyQuery, jobListQuery, jobLogQuery, progressQuery } from "@/services/live/queries";
 import { openLocalJobs } from "./testing/localJobs";
@@ -122,7 +123,10 @@ test("rows that come into view together share one statement, and each gets its o
 
 test("jobs saved while the list is being read are all shown after one more read", async () => {
   const phone = await openLocalJobs();
-  const query = jobListQuery("open", "", 30);
+  const query = jobListQuery(
+    "",
+    byStatus(() => 30),
+  );
   const { read } = query;
   vi.spyOn(query, "read").mockImplementationOnce(async (sources) => {
     const stale = await read(sources);
@@ -132,7 +136,7 @@ test("jobs saved while the list is being read are all shown after one more read"
   const live = new LiveQuery(phone, query);
   await watch(live);
 
-  await vi.waitFor(() => expect(live.getSnapshot().data.jobs).toHaveLength(3));
+  await vi.waitFor(() => expect(live.getSnapshot().data.jobs.open).toHaveLength(3));
   expect(query.read).toHaveBeenCalledTimes(2);
 });
 

@@ -4,7 +4,7 @@ import { change, sync } from "@restoration/server/sync/testing/syncCalls";
 import { backUpDatabase } from "@restoration/server/testing/backup";
 import { customerFor } from "@restoration/server/testing/customer";
 import { describe, expect, test, vi } from "vitest";
-import { listJobs } from "@/services/jobs/jobList";
+import { byStatus, listJobs } from "@/services/jobs/jobList";
 import { readReportable } from "@/services/reports/readReportable";
 import { updateApp, withPhoneBehind, withVersion1Server } from "../../support/otherVersions";
 import { edited, made, site, withCrews } from "./crew";
@@ -115,7 +115,17 @@ describe("a phone older than its server", () => {
       equipment: [{ type: "other" }],
       activities: [{ kind: "created", text: "Heater placed" }],
     });
-    expect((await database.read((db) => listJobs(db, "open", "", 1))).counts.open).toBe(1);
+    expect(
+      (
+        await database.read((db) =>
+          listJobs(
+            db,
+            "",
+            byStatus(() => 1),
+          ),
+        )
+      ).counts.open,
+    ).toBe(1);
     const reading = van.reading(point);
     await van.save(reading, edited(job, { status: "open", notes: "Old app" }), edited(heater, { label: "H1" }));
     await van.sync();
