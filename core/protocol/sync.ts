@@ -167,8 +167,12 @@ export const waitEndpoint = defineEndpoint({
     cursor,
     deviceId: recordId.optional().describe("Its own syncs are no news to it"),
     seconds: z.int().min(0).max(longestWaitSeconds).default(longestWaitSeconds),
+    withSync: z.boolean().optional().describe("Asks for news that is small to come with the answer"),
   }),
-  reply: z.object({ changed: z.boolean() }),
+  reply: z.object({
+    changed: z.boolean(),
+    sync: syncEndpoint.reply.optional().describe("The whole reply to a sync from the cursor with no changes"),
+  }),
 });
 
 export type SyncRequest = z.output<typeof syncEndpoint.body>;

@@ -23,6 +23,12 @@ export function readClock(serverTime: number, sentAt: number, receivedAt: number
   return { serverTime, offsetMs: significantOffset(smallest) };
 }
 
+/** For a reply that was not just asked for. It cannot tell a delay from a changed clock, so it can only confirm an offset. */
+export const confirmClock = ({ offsetMs }: ClockReading, serverTime: number, receivedAt: number) =>
+  Math.abs(significantOffset(serverTime - receivedAt) - offsetMs) <= allowedLeadMs
+    ? { serverTime, offsetMs }
+    : undefined;
+
 /** The phone's own guess, good for showing an edit until the server has judged it. */
 export function likelyOffset(deviceNow: number, last: ClockReading | undefined) {
   if (!last) return 0;

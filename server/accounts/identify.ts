@@ -2,13 +2,12 @@
 import { AppError } from "@restoration/core/protocol/errors";
 import { and, eq, lte, sql } from "drizzle-orm";
 import type { ServerContext } from "../context";
-import type { Database } from "../database/openDatabase";
+import { prepared } from "../database/prepared";
 import type { SignedInUser } from "../http/caller";
 import { memberships, signIns, users } from "./tables";
 import { readToken } from "./tokens";
 
-/** With no name, so that it also passes through a connection pooler. */
-const userQuery = (db: Database) =>
+const userQuery = prepared((db) =>
   db
     .select({
       userId: users.id,
@@ -25,11 +24,8 @@ const userQuery = (db: Database) =>
         lte(users.epoch, sql.placeholder("epoch")),
         sql`${signIns.ended} is not true`,
       ),
-    )
-    .prepare("");
-
-// Every request makes this query, and building it costs more than running it.
-const userQueries = new WeakMap<Database, ReturnType<typeof userQuery>>();
+    ),
+);
 
 /** A call meant for one company counts as a non-member's in any other. */
 export async function identify(
@@ -41,9 +37,7 @@ export async function identify(
   const claims = token && (await readToken(context, "access", token));
   if (!claims) throw new AppError("unauthorized");
 
-  const query = userQueries.get(context.db) ?? userQuery(context.db);
-  userQueries.set(context.db, query);
-  const [user] = await query.execute({ ...claims });
+  const [user] = await userQuery(context.db).execute({ ...claims });
   if (!user) throw new AppError("unauthorized");
   return meantForCompany && meantForCompany !== user.membership?.companyId ? { ...user, membership: null } : user;
 }

@@ -2,9 +2,10 @@
 import { accessTime, joinPeriods, type Entitlement } from "@restoration/core/access/entitlement";
 import { dayMs } from "@restoration/core/drying/calendar";
 import { toInstant } from "@restoration/core/records/fields";
-import { and, eq, inArray, isNull } from "drizzle-orm";
+import { and, eq, inArray, isNull, sql, type Placeholder } from "drizzle-orm";
 import type { ServerContext } from "../context";
 import type { Database } from "../database/openDatabase";
+import { prepared } from "../database/prepared";
 import { readClockShifts } from "../test-store/companyClock";
 import { operatorStore, storeNames, storesOf } from "./stores";
 import { ledger, storePurchases } from "./tables";
@@ -13,19 +14,15 @@ import { ledger, storePurchases } from "./tables";
 const presumedRenewalMs = 3 * dayMs;
 
 /** Payments made in a store that has since been switched off do not count. */
-export const paymentsOf = (context: ServerContext, companyId: string) =>
+export const paymentsOf = (context: ServerContext, companyId: string | Placeholder) =>
   and(eq(ledger.companyId, companyId), inArray(ledger.store, [operatorStore, ...storeNames(context)]));
 
 /** Whether the company has ever paid, or been granted anything, that was not refunded. */
 export const hasPaid = async (context: ServerContext, queries: Database, companyId: string) =>
   (await queries.$count(ledger, and(paymentsOf(context, companyId), isNull(ledger.refundedAt)))) > 0;
 
-export async function readEntitlement(
-  context: ServerContext,
-  queries: Database,
-  companyId: string,
-): Promise<Entitlement> {
-  const payments = await queries
+const paymentsQuery = prepared((db, context: ServerContext) =>
+  db
     .select({
       purchaseId: ledger.purchaseId,
       paidAt: ledger.paidAt,
@@ -35,8 +32,18 @@ export async function readEntitlement(
     })
     .from(ledger)
     .leftJoin(storePurchases, and(eq(storePurchases.store, ledger.store), eq(storePurchases.id, ledger.purchaseId)))
-    .where(and(paymentsOf(context, companyId), isNull(ledger.jobId)));
-  const clockShifts = await readClockShifts(context, queries, companyId);
+    .where(and(paymentsOf(context, sql.placeholder("companyId")), isNull(ledger.jobId))),
+);
+
+export async function readEntitlement(
+  context: ServerContext,
+  queries: Database,
+  companyId: string,
+): Promise<Entitlement> {
+  const [payments, clockShifts] = await Promise.all([
+    paymentsQuery(queries, context).execute({ companyId }),
+    readClockShifts(context, queries, companyId),
+  ]);
   const realNow = context.now();
   const now = accessTime(realNow, { clockShifts });
 

@@ -1,7 +1,8 @@
 // Asks the stores again, because notifications get lost. Any number of processes can do it at once.
 import { hourMs } from "@restoration/core/drying/calendar";
-import { and, eq, inArray, isNotNull, lte } from "drizzle-orm";
+import { and, eq, inArray, isNotNull, lte, sql } from "drizzle-orm";
 import type { ServerContext } from "../context";
+import { prepared } from "../database/prepared";
 import { companyTime } from "../test-store/companyClock";
 import { purchaseNamed, retryMs } from "./ledger";
 import { logFailure } from "./logFailure";
@@ -10,17 +11,21 @@ import { storeNamed, storeNames, storesOf } from "./stores";
 import type { StoreVerifier } from "./storeVerifier";
 import { refundMarks, storePurchases } from "./tables";
 
+const watchedQuery = prepared((db, context: ServerContext) => {
+  const { companyId, store, id, checkAt } = storePurchases;
+  return db
+    .select({ store, id, checkAt })
+    .from(storePurchases)
+    .where(and(eq(companyId, sql.placeholder("companyId")), inArray(store, storeNames(context)), isNotNull(checkAt)));
+});
+
 /**
  * Settles the company's purchases that are due for a check, or with `early` all that await one. A store that
  * cannot be reached is asked again a minute later, and fails nothing. Call it outside any transaction.
  */
 export async function recheckCompany(context: ServerContext, companyId: string, { early = false } = {}) {
   const { db } = context;
-  const ofCompany = and(eq(storePurchases.companyId, companyId), inArray(storePurchases.store, storeNames(context)));
-  const watched = await db
-    .select()
-    .from(storePurchases)
-    .where(and(ofCompany, isNotNull(storePurchases.checkAt)));
+  const watched = await watchedQuery(db, context).execute({ companyId });
   if (watched.length === 0) return;
 
   const now = await companyTime(context, db, companyId);

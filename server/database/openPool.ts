@@ -1,7 +1,7 @@
 // Connections to PostgreSQL that nothing can hold for ever.
 import { AppError } from "@restoration/core/protocol/errors";
 import { sql } from "drizzle-orm";
-import { drizzle } from "drizzle-orm/node-postgres";
+import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
 import pg from "pg";
 import type { Database } from "./openDatabase";
 
@@ -22,6 +22,8 @@ export function openPool(connectionString: string, onConnectionLost: () => void)
   const pool = new pg.Pool({
     connectionString,
     max: 20,
+    // Statements that a transaction makes together then share a round trip.
+    pipeline: true,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
     keepAliveInitialDelayMillis: silentHolderMs,
@@ -32,13 +34,16 @@ export function openPool(connectionString: string, onConnectionLost: () => void)
   pool.on("connect", (client) => client.on("error", onConnectionLost));
 
   const db = drizzle(pool);
+  const sessions = new WeakMap<pg.PoolClient, NodePgDatabase>();
   // On a pool, drizzle's own never gives back a connection that fails at "begin".
   db.transaction = async (work, config) => {
     const client = await pool.connect().catch((cause: unknown) => {
       throw new AppError("unavailable", undefined, { cause });
     });
     try {
-      return await drizzle(client).transaction(work, config);
+      const session = sessions.get(client) ?? drizzle(client);
+      sessions.set(client, session);
+      return await session.transaction(work, config);
     } finally {
       client.release();
     }

@@ -3,6 +3,7 @@ import { AppError } from "@restoration/core/protocol/errors";
 import type { Photo } from "@restoration/core/records/photo";
 import { and, eq, sql } from "drizzle-orm";
 import type { Database } from "../database/openDatabase";
+import { prepared } from "../database/prepared";
 import { findRecord } from "../sync/readRecords";
 import { records } from "../sync/tables";
 
@@ -19,12 +20,17 @@ const jobDeletedAt = sql<string | null>`(
   select job.data ->> 'deletedAt' from ${records} job where job.company_id = records.company_id and job.id = records.job_id
 )`;
 
+const photoQuery = prepared((db) => {
+  const { companyId, id, entity, data } = records;
+  return db
+    .select({ data, jobDeletedAt })
+    .from(records)
+    .where(and(eq(companyId, sql.placeholder("companyId")), eq(id, sql.placeholder("id")), eq(entity, "photo")));
+});
+
 /** One query, because every upload makes it while holding the company's lock. */
 export async function livePhoto(db: Database, companyId: string, id: string) {
-  const [found] = await db
-    .select({ data: records.data, jobDeletedAt })
-    .from(records)
-    .where(and(eq(records.companyId, companyId), eq(records.id, id), eq(records.entity, "photo")));
+  const [found] = await photoQuery(db).execute({ companyId, id });
   if (!found) throw new AppError("not_found");
   if (found.jobDeletedAt) throw deletedJob();
   if (found.data.deletedAt) throw new AppError("deleted", "That photo has been deleted");

@@ -13,6 +13,7 @@ import { formatBytes, limits } from "@restoration/core/records/limits";
 import { loadWithLineage } from "@restoration/core/records/lineage";
 import type { Row } from "@restoration/core/sync/fieldVersions";
 import { and, eq, inArray, isNull, or, sql } from "drizzle-orm";
+import { prepared } from "../database/prepared";
 import { queueFileRemoval } from "../media/removals";
 import type { SyncCommit } from "./companyCommit";
 import { sealedText } from "./seals";
@@ -30,6 +31,24 @@ interface Entry {
 }
 
 const allBytes = sql`sum(octet_length(data::text)) over ()`;
+
+/** One probe of the primary key for each id, whatever the planner believes about a table that has just grown. */
+const namedQuery = prepared((db) =>
+  db
+    .select({
+      // Past the limit none is fetched: a small request could otherwise fill the memory, and its reply too.
+      row: sql<Row>`case when ${allBytes} <= ${sql.placeholder("bytesLeft")} then data end`,
+      allBytes: allBytes.mapWith(Number),
+      history: sql<RecordHistory | null>`history`,
+      number: sql`number`.mapWith(Number),
+    })
+    .from(
+      sql`unnest(${sql.placeholder("ids")}::uuid[]) as wanted, lateral (
+        select data, history, number from ${records}
+        where company_id = ${sql.placeholder("companyId")} and id = wanted limit 1
+      ) as found`,
+    ),
+);
 
 const namesTooMuch = () =>
   new AppError(
@@ -59,20 +78,7 @@ export class UnitOfWork {
     const { tx, companyId } = this.commit;
     let bytesLeft = limits.namedRecordBytes;
     await loadWithLineage(ids, async (wanted) => {
-      // One probe of the primary key for each id, whatever the planner believes about a table that has just grown.
-      const found = await tx
-        .select({
-          // Past the limit none is fetched: a small request could otherwise fill the memory, and its reply too.
-          row: sql<Row>`case when ${allBytes} <= ${bytesLeft} then data end`,
-          allBytes: allBytes.mapWith(Number),
-          history: sql<RecordHistory | null>`history`,
-          number: sql`number`.mapWith(Number),
-        })
-        .from(
-          sql`unnest(${`{${wanted.join()}}`}::uuid[]) as wanted, lateral (
-            select data, history, number from ${records} where company_id = ${companyId} and id = wanted limit 1
-          ) as found`,
-        );
+      const found = await namedQuery(tx).execute({ companyId, bytesLeft, ids: `{${wanted.join()}}` });
       bytesLeft -= found[0]?.allBytes ?? 0;
       if (bytesLeft < 0) throw namesTooMuch();
       this.hold(found);

@@ -1,16 +1,18 @@
 // The only way to write synced records. Writers take turns on the company's counter, so no cursor can skip a row.
-import { randomBytes } from "node:crypto";
 import { AppError } from "@restoration/core/protocol/errors";
-import { jobIdOf, type SyncedRecord } from "@restoration/core/records/entities";
+import type { SyncedRecord } from "@restoration/core/records/entities";
 import { eq, sql } from "drizzle-orm";
 import { PgTransaction } from "drizzle-orm/pg-core";
 import type { ServerContext } from "../context";
 import type { Database } from "../database/openDatabase";
 import { liftStatementTimeout } from "../database/openPool";
+import { prepared } from "../database/prepared";
 import { createTurns } from "../http/turns";
+import type { Cursor } from "./cursor";
+import { insertRecords, type RecordToStore } from "./insertRecords";
 import { notifyDevices } from "./notices";
-import { sealedText, sealKeyFor } from "./seals";
-import { commits, companyCounters, records, sealKeys, type RecordHistory } from "./tables";
+import { sealKeyFor } from "./seals";
+import { companyCounters, records, sealKeys } from "./tables";
 
 export interface CompanyCommit {
   tx: Database;
@@ -23,11 +25,10 @@ export interface SyncCommit extends CompanyCommit {
   sealKey: string;
   /** Where the counter stood when the turn began. */
   startNumber: number;
-  /**
-   * As `write`, for records that are all different; a null `number` says that one is known to be new. Gives back
-   * each one's text, as devices receive it.
-   */
-  store(entries: readonly { row: SyncedRecord; history?: RecordHistory; number?: number | null }[]): Promise<string[]>;
+  /** As `write`, for records that are all different. Gives back each one's text, as devices receive it. */
+  store(entries: readonly RecordToStore[]): Promise<string[]>;
+  /** The cursor of a device that has everything, once this turn has written something. */
+  written(): Cursor | undefined;
 }
 
 export async function createCompanyCounter(context: ServerContext, tx: Database, companyId: string) {
@@ -42,13 +43,14 @@ export async function deleteCompanyData(tx: Database, companyId: string) {
   await tx.delete(records).where(eq(records.companyId, companyId));
 }
 
-/** Left out when every row is new, because it makes PostgreSQL look for each one first. */
-const replacingHeld = sql`on conflict (company_id, id) do update
-  set number = excluded.number, data = excluded.data, history = coalesce(excluded.history, records.history)`;
-
-/** A whole column as one parameter, which PostgreSQL splits faster than it parses an array. JSON holds no line feed. */
-const column = (values: readonly (string | null | undefined)[]) =>
-  sql`string_to_array(${values.join("\n")}, E'\n', '')`;
+const lockQuery = prepared((db) =>
+  db
+    .select({ startNumber: companyCounters.lastNumber, sealKey: sealKeys.key })
+    .from(companyCounters)
+    .innerJoin(sealKeys, eq(sealKeys.companyId, companyCounters.companyId))
+    .where(eq(companyCounters.companyId, sql.placeholder("companyId")))
+    .for("no key update", { of: companyCounters }),
+);
 
 /** One writer and the next. The rest wait without a connection, or one blocked company could take them all. */
 const writers = createTurns({ each: 2, longestWaitMs: 15_000 });
@@ -65,47 +67,26 @@ export async function inCompanyCommit<Result>(
   work: (commit: SyncCommit) => Promise<Result>,
   deviceId?: string,
 ): Promise<Result> {
-  let head: number | undefined;
+  let newest: Cursor | undefined;
   const result = await inTransaction(db, companyId, async (tx) => {
-    const [counter] = await tx
-      .select({ startNumber: companyCounters.lastNumber, sealKey: sealKeys.key })
-      .from(companyCounters)
-      .innerJoin(sealKeys, eq(sealKeys.companyId, companyCounters.companyId))
-      .where(eq(companyCounters.companyId, companyId))
-      .for("no key update", { of: companyCounters });
+    const [counter] = await lockQuery(tx).execute({ companyId });
     if (!counter) throw new AppError("no_company");
 
     const store: SyncCommit["store"] = async (entries) => {
       if (entries.length === 0) return [];
-      const texts = entries.map(({ row }) => sealedText(row, counter.sealKey));
-      await tx.execute(sql`
-        with counter as (
-          update ${companyCounters} set last_number = last_number + ${entries.length}
-          where company_id = ${companyId} returning company_id, last_number
-        ), tagged as (
-          insert into ${commits} select company_id, last_number, ${randomBytes(9).toString("base64url")} from counter
-        )
-        insert into ${records} (company_id, id, entity, job_id, number, data, history)
-        select company_id, id::uuid, entity, job_id::uuid, last_number - ${entries.length} + place, data::json, history::json
-        from counter, unnest(
-          ${column(entries.map(({ row }) => row.id))},
-          ${column(entries.map(({ row }) => row.entity))},
-          ${column(entries.map(({ row }) => jobIdOf(row)))},
-          ${column(texts)},
-          ${column(entries.map(({ history }) => history && JSON.stringify(history)))}
-        ) with ordinality as given (id, entity, job_id, data, history, place)
-        ${entries.every(({ number }) => number === null) ? undefined : replacingHeld}`);
-      head = (head ?? counter.startNumber) + entries.length;
+      const { texts, tag } = await insertRecords(tx, companyId, counter.sealKey, entries);
+      const head = (newest?.head ?? counter.startNumber) + entries.length;
+      newest = { position: head, head, tag };
       return texts;
     };
     const write = async (changed: readonly SyncedRecord[]) => {
       await store([...new Map(changed.map((row) => [row.id, { row }])).values()]);
     };
-    return work({ tx, companyId, write, store, ...counter });
+    return work({ tx, companyId, write, store, written: () => newest, ...counter });
   });
-  if (head === undefined) return result;
+  if (!newest) return result;
   // After the commit: inside it, a notice holds one lock for all companies while the log is flushed.
-  const notifying = notifyDevices(db, companyId, { head, deviceId });
+  const notifying = notifyDevices(db, companyId, { head: newest.head, deviceId });
   if (db instanceof PgTransaction) await notifying;
   else void Promise.allSettled([notifying]);
   return result;

@@ -1,7 +1,8 @@
 // A cursor says how far a device has read, and names the newest commit that it has heard of.
 import { AppError } from "@restoration/core/protocol/errors";
-import { and, eq } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import type { Database } from "../database/openDatabase";
+import { prepared } from "../database/prepared";
 import { commits, companyCounters } from "./tables";
 
 export interface Cursor {
@@ -21,21 +22,32 @@ export function parseCursor(text: string | null): Cursor {
   return { position: Number(position), head: Number(head), tag };
 }
 
-/** The cursor of a device that has everything. */
-export async function readHead(db: Database, companyId: string): Promise<Cursor> {
-  const { lastNumber } = companyCounters;
-  const [newest] = await db
+const headQuery = prepared((db) => {
+  const { companyId, lastNumber } = companyCounters;
+  return db
     .select({ head: lastNumber, tag: commits.tag })
     .from(companyCounters)
-    .leftJoin(commits, and(eq(commits.companyId, companyCounters.companyId), eq(commits.number, lastNumber)))
-    .where(eq(companyCounters.companyId, companyId));
+    .leftJoin(commits, and(eq(commits.companyId, companyId), eq(commits.number, lastNumber)))
+    .where(eq(companyId, sql.placeholder("companyId")));
+});
+
+/** The cursor of a device that has everything. */
+export async function readHead(db: Database, companyId: string): Promise<Cursor> {
+  const [newest] = await headQuery(db).execute({ companyId });
   if (!newest) throw new AppError("no_company");
   return { position: newest.head, head: newest.head, tag: newest.tag ?? "" };
 }
 
+const tagQuery = prepared((db) =>
+  db
+    .select({ tag: commits.tag })
+    .from(commits)
+    .where(and(eq(commits.companyId, sql.placeholder("companyId")), eq(commits.number, sql.placeholder("head")))),
+);
+
 /** False once the database has been restored to before the cursor's commit. */
 export async function isKnownCursor(db: Database, companyId: string, { head, tag }: Cursor) {
   if (head === 0) return true;
-  const commit = and(eq(commits.companyId, companyId), eq(commits.number, head), eq(commits.tag, tag));
-  return (await db.$count(commits, commit)) > 0;
+  const [commit] = await tagQuery(db).execute({ companyId, head });
+  return commit?.tag === tag;
 }

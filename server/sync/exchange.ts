@@ -25,8 +25,11 @@ const withVersion1Code = (result: ChangeResult): ChangeResult =>
   version1Codes.has(result.code) ? result : { ...result, code: "invalid" };
 
 async function pull(context: ServerContext, { companyId }: CompanyMember, request: SyncRequest, after: number) {
-  const page = await readPage(context.db, companyId, { after, size: request.pageSize });
-  return { ...page, results: [], entitlement: await readEntitlement(context, context.db, companyId) };
+  const [page, entitlement] = await Promise.all([
+    readPage(context.db, companyId, { after, size: request.pageSize }),
+    readEntitlement(context, context.db, companyId),
+  ]);
+  return { ...page, results: [], entitlement };
 }
 
 function pushAndPull(
@@ -39,13 +42,7 @@ function pushAndPull(
   return inCompanyCommit(
     context.db,
     author.companyId,
-    async (commit) => {
-      const entitlement = await readEntitlement(context, commit.tx, author.companyId);
-      return {
-        entitlement,
-        ...(await takeChanges(context, commit, request, changes, { author, entitlement, ...terms })),
-      };
-    },
+    (commit) => takeChanges(context, commit, request, changes, { author, ...terms }),
     request.deviceId,
   );
 }
@@ -91,5 +88,5 @@ export async function exchange(context: ServerContext, caller: CompanyMember, re
     serverTime: toInstant(now),
   };
   const rows = [...(reply.hasMore ? companyRows : []), older?.text, text].filter(Boolean);
-  return `${JSON.stringify(reply).slice(0, -1)},"rows":[${rows.join()}]}`;
+  return { ...reply, text: `${JSON.stringify(reply).slice(0, -1)},"rows":[${rows.join()}]}` };
 }

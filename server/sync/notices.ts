@@ -2,8 +2,10 @@
 import { sql } from "drizzle-orm";
 import type { ServerContext } from "../context";
 import type { Database } from "../database/openDatabase";
+import { preparedSql } from "../database/prepared";
 
 const channel = "company_changed";
+const notifyQuery = preparedSql(sql`select pg_notify(${channel}, ${sql.placeholder("notice")})`);
 
 export interface Notice {
   companyId: string;
@@ -15,7 +17,7 @@ export interface Notice {
 
 /** Inside a transaction, it is sent on commit. */
 export const notifyDevices = (db: Database, companyId: string, about?: Omit<Notice, "companyId">) =>
-  db.execute(sql`select pg_notify(${channel}, ${JSON.stringify({ companyId, ...about })})`);
+  notifyQuery(db).execute({ notice: JSON.stringify({ companyId, ...about }) });
 
 export const listenForNotices = (context: ServerContext, onNotice: (notice: Notice) => void, onLost: () => void) =>
   context.listen(channel, (payload) => onNotice(JSON.parse(payload) as Notice), onLost);

@@ -35,7 +35,7 @@ export async function syncRoutes(app: FastifyInstance) {
     app,
     syncEndpoint,
     async ({ caller, body, reply }) => {
-      const run = () => exchange(context, caller, body);
+      const run = async () => (await exchange(context, caller, body)).text;
       const answer = await (body.changes.length > 0 ? withRoom(caller.companyId, run) : run());
       if (body.recovered) await reconcileRecovered(app, caller.companyId, body.recovered);
       return reply.type("application/json").send(answer);

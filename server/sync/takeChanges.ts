@@ -5,6 +5,7 @@ import { deletedAbove } from "@restoration/core/records/deletion";
 import { recordId } from "@restoration/core/records/fields";
 import { referencesOf } from "@restoration/core/records/lineage";
 import { recoverMembers } from "../accounts/recoverMembers";
+import { readEntitlement } from "../billing/entitlement";
 import { recoverUnlocks } from "../billing/recoverUnlocks";
 import type { ServerContext } from "../context";
 import type { SyncCommit } from "./companyCommit";
@@ -52,7 +53,7 @@ export async function takeChanges(
   commit: SyncCommit,
   { recovered = [], pageSize }: SyncRequest,
   changes: Changes,
-  { after, ...terms }: Omit<Judging, "unit" | "openJobs" | "verdicts"> & { after: number },
+  { after, ...terms }: Omit<Judging, "unit" | "entitlement" | "openJobs" | "verdicts"> & { after: number },
 ) {
   const { tx, companyId, startNumber } = commit;
   const genuine = await genuineAmong(context, commit, recovered);
@@ -65,7 +66,10 @@ export async function takeChanges(
   const unit = new UnitOfWork(commit);
   const described = changes.flatMap((change) => ("edit" in change && change.describes) || []).map(({ id }) => id);
   const named = [...genuine, ...edits.map(({ fields }) => fields)].flatMap(referencesOf);
-  await unit.load([companyId, ...touched, ...named, ...described, ...members.flatMap(({ userId }) => userId ?? [])]);
+  const [entitlement] = await Promise.all([
+    readEntitlement(context, tx, companyId),
+    unit.load([companyId, ...touched, ...named, ...described, ...members.flatMap(({ userId }) => userId ?? [])]),
+  ]);
   await unit.load([
     ...edits.flatMap(({ id, fields }) => keptIdsFor(unit.find(id), fields)),
     ...genuine.flatMap((row) => keptIdsFor(unit.find(row.id), row)),
@@ -75,7 +79,7 @@ export async function takeChanges(
     ...genuine.filter((row) => row.deletedAt ?? deletedAbove(row, unit.find)),
   ]);
 
-  const judging: Judging = { ...terms, unit, openJobs: new Set(), verdicts: new Map() };
+  const judging: Judging = { ...terms, entitlement, unit, openJobs: new Set(), verdicts: new Map() };
   const offered = new Map(genuine.map((row) => [row.id, row]));
   const strandedEdits = genuine.flatMap((row) => strandedEditOf(unit, row) ?? []);
   const strandedIds = new Set(strandedEdits.map(({ id }) => id));
@@ -94,8 +98,11 @@ export async function takeChanges(
   );
   const written = await unit.save();
 
+  const caughtUp = after === startNumber ? commit.written() : undefined;
+  const { text, cursor } = caughtUp
+    ? { text: "", cursor: caughtUp }
+    : await readPage(tx, companyId, { after, size: pageSize, upTo: startNumber });
   // Every record that the request named comes back with its verdict, however far behind the caller's paging is.
-  const { text, cursor } = await readPage(tx, companyId, { after, size: pageSize, upTo: startNumber });
   const unchanged = [...touched].filter((id) => {
     const number = unit.numberOf(id);
     if (number === null || unit.isChanged(id)) return false;
@@ -103,5 +110,5 @@ export async function takeChanges(
   });
   const rows = [...(text ? [text] : []), ...unchanged.map(unit.storedText), ...written];
   const results = verdicts.map((verdict, index) => resultOf(changes[index]?.changeId ?? null, verdict));
-  return { results, text: rows.join(), cursor, ...(strandedEdits.length > 0 && { strandedEdits }) };
+  return { entitlement, results, text: rows.join(), cursor, ...(strandedEdits.length > 0 && { strandedEdits }) };
 }

@@ -1,11 +1,14 @@
 // Holds a device's request until its company changes: a plain reply, late, which any proxy and any `fetch` can carry.
 import { AppError } from "@restoration/core/protocol/errors";
 import { longestWaitSeconds, waitEndpoint } from "@restoration/core/protocol/sync";
+import { schemaVersion } from "@restoration/core/sync/schemaVersions";
 import type { FastifyInstance } from "fastify";
 import { identify } from "../accounts/identify";
 import { addRoute } from "../http/addRoute";
+import type { CompanyMember } from "../http/caller";
 import { createTurns } from "../http/turns";
 import { formatCursor, parseCursor, readHead } from "./cursor";
+import { exchange } from "./exchange";
 import { listenForNotices, type Notice } from "./notices";
 
 /** In one process. A device that is turned away polls. */
@@ -14,9 +17,14 @@ export const mostWaiting = { ofCompany: 500, inAll: 10_000 };
 /** One save brings a sync from each colleague. Past this many a second, news waits its turn, and saves do not. */
 const toldPerSecond = { each: 25, all: 50 };
 
+/** More than one save makes. A device that is further behind fetches the rest at its own pace. */
+const mostRowsWithAnswer = 50;
+
 interface Waiter {
   head: number;
   deviceId?: string;
+  /** It has moved on from the cursor that it waits with. */
+  hasSynced?: boolean;
   hear: () => void;
   end: () => void;
 }
@@ -37,7 +45,9 @@ export function addWaitRoute(app: FastifyInstance) {
 
   function onNotice({ companyId, head = Infinity, deviceId }: Notice) {
     for (const waiter of waiting.get(companyId) ?? []) {
-      if (head > waiter.head && !(deviceId && deviceId === waiter.deviceId)) waiter.hear();
+      if (head <= waiter.head) continue;
+      if (deviceId && deviceId === waiter.deviceId) waiter.hasSynced = true;
+      else waiter.hear();
     }
   }
 
@@ -72,6 +82,12 @@ export function addWaitRoute(app: FastifyInstance) {
     };
   }
 
+  async function syncText(caller: CompanyMember, cursor: string) {
+    const request = { schemaVersion, cursor, changes: [], pageSize: mostRowsWithAnswer };
+    const { hasMore, restored, text } = await exchange(context, caller, request);
+    return hasMore || restored ? undefined : text;
+  }
+
   app.addHook("preClose", (done) => {
     isClosing = true;
     endAll();
@@ -82,9 +98,11 @@ export function addWaitRoute(app: FastifyInstance) {
   addRoute(
     app,
     waitEndpoint,
-    async ({ caller: { companyId }, body: { cursor, deviceId, seconds }, request, reply }) => {
+    async ({ caller, body: { cursor, deviceId, seconds, withSync }, request, reply }) => {
+      const { companyId } = caller;
       const [[news, hear], [over, end]] = [awaitable(true), awaitable(false)];
-      const leave = enter(companyId, { head: parseCursor(cursor).head, deviceId, hear, end });
+      const waiter: Waiter = { head: parseCursor(cursor).head, deviceId, hear, end };
+      const leave = enter(companyId, waiter);
       const timer = setTimeout(end, seconds * 1000);
       reply.raw.once("close", end);
       // A commit ends the waits of a whole company at once, and they must not take every connection.
@@ -95,9 +113,12 @@ export function addWaitRoute(app: FastifyInstance) {
         if (formatCursor(await inTurn(() => readHead(context.db, companyId))) !== cursor) hear();
         if (!(await Promise.race([news, over]))) return { changed: false };
         await Promise.race([telling.begin(companyId).then((endTurn) => setTimeout(endTurn, 1000).unref()), over]);
-        const { membership } = await inTurn(() => identify(context, request.headers.authorization, companyId));
+        const [{ membership }, sync] = await Promise.all([
+          inTurn(() => identify(context, request.headers.authorization, companyId)),
+          withSync && !waiter.hasSynced && inTurn(() => syncText(caller, cursor)),
+        ]);
         if (!membership) throw new AppError("no_company");
-        return { changed: true };
+        return sync ? reply.type("application/json").send(`{"changed":true,"sync":${sync}}`) : { changed: true };
       } finally {
         clearTimeout(timer);
         leave();

@@ -40,6 +40,23 @@ test("a device's own sync is no news to it", async () => {
   expect(await answer).toEqual({ changed: false });
 });
 
+test("news that is small comes with the answer, as a sync would give it", async () => {
+  const [owner, site] = [await signUpOwner(server), siteChanges()];
+  const { cursor, answer } = await startWaiting(owner, { withSync: true });
+  const { rows, cursor: newest } = await sync(server, owner, site.all, { cursor });
+  expect(await answer).toMatchObject({ changed: true, sync: { rows, cursor: newest, hasMore: false } });
+
+  await sync(
+    server,
+    owner,
+    Array.from({ length: 60 }, () => site.reading()),
+  );
+  for (const from of [newest, "1.1.lost"]) {
+    const { body } = await server.call("POST /sync/wait", { as: owner, body: { cursor: from, withSync: true } });
+    expect(body).toEqual({ changed: true });
+  }
+});
+
 test("a grant is news, although it changes no record", async () => {
   const owner = await signUpOwner(server);
   const { answer } = await startWaiting(owner);
@@ -49,7 +66,7 @@ test("a grant is news, although it changes no record", async () => {
 
 test("a member who is removed while waiting hears of no change", async () => {
   const owner = await signUpOwner(server);
-  const { rows, answer } = await startWaiting(await addTechnician(server, owner));
+  const { rows, answer } = await startWaiting(await addTechnician(server, owner), { withSync: true });
   await server.call(`DELETE /members/${rows.find(({ role }) => role === "technician").id}`, { as: owner });
   expect(await answer).toMatchObject({ code: "no_company" });
 });

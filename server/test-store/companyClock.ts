@@ -1,13 +1,21 @@
 // The offset by which the panel has moved one company's access rules and purchases ahead.
 import { accessTime } from "@restoration/core/access/entitlement";
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import type { ServerContext } from "../context";
 import type { Database } from "../database/openDatabase";
+import { prepared } from "../database/prepared";
 import { testPanels } from "./tables";
+
+const shiftsQuery = prepared((db) =>
+  db
+    .select({ clockShifts: testPanels.clockShifts })
+    .from(testPanels)
+    .where(eq(testPanels.companyId, sql.placeholder("companyId"))),
+);
 
 export async function readClockShifts({ settings }: ServerContext, queries: Database, companyId: string) {
   if (!settings.testStore) return [];
-  const [panel] = await queries.select().from(testPanels).where(eq(testPanels.companyId, companyId));
+  const [panel] = await shiftsQuery(queries).execute({ companyId });
   return panel?.clockShifts ?? [];
 }
 

@@ -29,8 +29,10 @@ export function createFaultyFetch({ time, tally, tell, isHealed, transcript }, n
   const carry = (url, init) =>
     time.track(
       exchange(url, init).then((reply) => {
-        if (reply.status !== 200 || !url.endsWith("/sync")) return reply;
-        const [asked, answer] = [JSON.parse(init.body), JSON.parse(reply.bytes)];
+        if (reply.status !== 200 || !/\/sync(\/wait)?$/.test(url)) return reply;
+        const [asked, given] = [JSON.parse(init.body), JSON.parse(reply.bytes)];
+        const answer = url.endsWith("/wait") ? given.sync : given;
+        if (!answer) return reply;
         transcript.note(asked, answer);
         tell(`${name} syncs`, { from: asked.cursor, offers: asked.recovered?.map(({ id }) => id), ...answer });
         return reply;

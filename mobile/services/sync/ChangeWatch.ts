@@ -1,6 +1,6 @@
 // While the app is in front, keeps one request waiting at the server, which answers when the company has changed.
 import { AppError } from "@restoration/core/protocol/errors";
-import { longestWaitSeconds, waitEndpoint } from "@restoration/core/protocol/sync";
+import { longestWaitSeconds, waitEndpoint, type SyncReply } from "@restoration/core/protocol/sync";
 import { backoffDelay } from "../backoff";
 import type { ServiceBase } from "../ports";
 
@@ -15,10 +15,16 @@ export interface WaitFrom {
   deviceId: string;
 }
 
+export interface News {
+  from: WaitFrom;
+  /** What a sync from there would have brought, if it came with the answer. */
+  reply?: SyncReply;
+}
+
 interface Dependencies extends Pick<ServiceBase, "api" | "clock" | "random" | "reportError"> {
   /** Waits for any run under way. Gives nothing unless the last one left the phone up to date. */
   atRest(): Promise<WaitFrom | undefined>;
-  onChanged(): void;
+  onChanged(news: News): void;
   /** The phone will hear nothing for a while. */
   onDeaf(): void;
 }
@@ -50,17 +56,17 @@ export class ChangeWatch {
 
   private async watch(signal: AbortSignal) {
     const { deps } = this;
-    let behind: string | undefined;
+    let news: News | undefined;
     for (;;) {
       const from = await deps.atRest();
       if (signal.aborted) return;
       // If the cursor has moved, a sync may have brought the news already. The next wait tells.
-      if (!from || from.cursor === behind) {
+      if (!from || from.cursor === news?.from.cursor) {
         this.watching = undefined;
-        return from && deps.onChanged();
+        return from && news && deps.onChanged(news);
       }
       await this.keepPace(signal);
-      behind = (await this.hasChanged(from, signal)) ? from.cursor : undefined;
+      news = await this.waitForNews(from, signal);
     }
   }
 
@@ -71,19 +77,20 @@ export class ChangeWatch {
     this.startTimes.push(clock.now());
   }
 
-  private async hasChanged(body: WaitFrom, signal: AbortSignal) {
+  private async waitForNews(from: WaitFrom, signal: AbortSignal) {
     const { api, clock, random } = this.deps;
     const start = clock.now();
     try {
-      const { changed } = await api.call(waitEndpoint, { body }, { signal, deadlineMs });
+      const body = { ...from, withSync: true };
+      const { changed, sync } = await api.call(waitEndpoint, { body }, { signal, deadlineMs });
       this.failures = 0;
-      return changed;
+      return changed ? { from, reply: sync } : undefined;
     } catch (error) {
       if (!(error instanceof AppError)) throw error;
-      if (signal.aborted || clock.now() - start >= longEnoughMs) return false;
+      if (signal.aborted || clock.now() - start >= longEnoughMs) return undefined;
       if (this.failures++ === 0) this.deps.onDeaf();
       await this.rest(backoffDelay(this.failures, random), signal);
-      return false;
+      return undefined;
     }
   }
 

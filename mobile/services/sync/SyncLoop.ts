@@ -3,7 +3,7 @@ import { AppError } from "@restoration/core/protocol/errors";
 import pLimit from "p-limit";
 import { backoffDelay } from "../backoff";
 import type { ServiceBase } from "../ports";
-import { ChangeWatch, type WaitFrom } from "./ChangeWatch";
+import { ChangeWatch, type News, type WaitFrom } from "./ChangeWatch";
 
 const pollIntervalMs = { deaf: 30_000, hearing: 5 * 60_000 };
 
@@ -20,12 +20,12 @@ export class SyncLoop {
   constructor(
     private readonly base: Pick<ServiceBase, "api" | "clock" | "random" | "reportError">,
     /** Gives nothing if the server cannot be waited on. */
-    private readonly run: (signal: AbortSignal) => Promise<WaitFrom | undefined>,
+    private readonly run: (signal: AbortSignal, news?: News) => Promise<WaitFrom | undefined>,
   ) {
     this.watch = new ChangeWatch({
       ...base,
       atRest: () => this.inTurn(() => this.waitFrom),
-      onChanged: () => this.wake(),
+      onChanged: (news) => this.takeIn(news),
       onDeaf: () => this.failures === 0 && this.wakeAfter(pollIntervalMs.deaf),
     });
   }
@@ -58,7 +58,10 @@ export class SyncLoop {
   /** Waits for a run that begins after this call, so that it covers whatever the caller has just done. */
   runToEnd() {
     const { signal } = this.stopping;
-    return (this.waiting ??= this.inTurn(() => this.attempt(signal)));
+    return (this.waiting ??= this.inTurn(() => {
+      this.waiting = undefined;
+      return this.attempt(signal);
+    }));
   }
 
   /** No run starts until the work is done, and `stop` waits for it. */
@@ -66,19 +69,26 @@ export class SyncLoop {
     return this.inTurn(work);
   }
 
+  /** In a turn of its own, because its reply may be older than what a caller of `runToEnd` has just done. */
+  private takeIn(news: News) {
+    const { signal } = this.stopping;
+    // After any other run, it may be older than what the phone holds.
+    void Promise.allSettled([this.inTurn(() => this.attempt(signal, news.from === this.waitFrom ? news : undefined))]);
+  }
+
   private wakeAfter(delayMs: number) {
     this.cancelTimer?.();
     if (this.isStarted) this.cancelTimer = this.base.clock.schedule(delayMs, () => this.wake());
   }
 
-  private async attempt(signal: AbortSignal) {
+  private async attempt(signal: AbortSignal, news?: News) {
     const { random, reportError } = this.base;
-    this.waiting = this.waitFrom = undefined;
+    this.waitFrom = undefined;
     this.cancelTimer?.();
     let askedWaitMs = 0;
     try {
       if (signal.aborted) throw new AppError("offline");
-      this.waitFrom = await this.run(signal);
+      this.waitFrom = await this.run(signal, news);
       this.failures = 0;
       this.watch.resume();
     } catch (error) {

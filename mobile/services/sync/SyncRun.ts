@@ -2,7 +2,7 @@
 import { hasCode } from "@restoration/core/protocol/errors";
 import { syncEndpoint, type SyncReply } from "@restoration/core/protocol/sync";
 import { toInstant } from "@restoration/core/records/fields";
-import { readClock, type ClockReading } from "@restoration/core/sync/clocks";
+import { confirmClock, readClock, type ClockReading } from "@restoration/core/sync/clocks";
 import { schemaVersion } from "@restoration/core/sync/schemaVersions";
 import type { Queries, Transaction } from "@/database/LocalDatabase";
 import type { ServiceBase } from "../ports";
@@ -10,6 +10,7 @@ import type { SyncedRecordStore } from "../records/createRecordStore";
 import { rebaseUnsentEdits } from "../records/rebaseUnsentEdits";
 import { savedDeviceId, savedProgress, type SyncProgress } from "../records/syncProgress";
 import { applyReply, assertAnswers } from "./applyReply";
+import type { News } from "./ChangeWatch";
 import { sequencesWithClearedCause } from "./clearedCauses";
 import { releaseHeld, withHolds } from "./heldChanges";
 import { laterStamps } from "./laterStamps";
@@ -33,7 +34,7 @@ interface Answered {
   sent: Batch;
   reply: SyncReply;
   clock: ClockReading;
-  onWritten: () => void;
+  onWritten?: () => void;
 }
 
 type Standing = Pick<SyncProgress, "cursor" | "backlog" | "pullComplete" | "recovering">;
@@ -62,8 +63,9 @@ export class SyncRun {
 
   constructor(private readonly deps: RunDependencies) {}
 
-  async toEnd() {
+  async toEnd(news?: News) {
     await this.load();
+    if (news) await this.takeInNews(news);
     for (;;) {
       const batch = await this.deps.database.read((db) => this.batchAtRest(db));
       const isEmpty = batch.changes.length + batch.recovered.length === 0;
@@ -80,6 +82,16 @@ export class SyncRun {
     if (this.deviceId) return;
     this.deviceId = newId();
     await database.write(({ db }) => savedDeviceId.write(db, this.deviceId));
+  }
+
+  /** A reply that came with a wait's answer saves a request. One that is in any doubt is left, and asked for again. */
+  private async takeInNews({ from, reply }: News) {
+    const { database } = this.deps;
+    if (!reply || this.progress?.cursor !== from.cursor || this.progress.recovering) return;
+    const clock = confirmClock(this.progress.clock, Date.parse(reply.serverTime), this.deps.clock.now());
+    if (!clock) return;
+    await database.write((tx) => this.takeIn(tx, { sent: emptyBatch, reply, clock }));
+    this.isAnswered = true;
   }
 
   private async batchAtRest(db: Queries) {
@@ -164,7 +176,7 @@ export class SyncRun {
     await savedProgress.write(db, progress);
     await onReply(tx, reply, progress);
     tx.afterCommit(() => (this.progress = progress));
-    tx.afterCommit(onWritten);
+    if (onWritten) tx.afterCommit(onWritten);
   }
 
   private async requeueCleared(tx: Transaction, reply: SyncReply) {

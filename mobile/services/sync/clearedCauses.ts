@@ -4,18 +4,22 @@ import type { SyncReply } from "@restoration/core/protocol/sync";
 import type { SyncedRecord } from "@restoration/core/records/entities";
 import { and, eq, inArray } from "drizzle-orm";
 import type { Queries } from "@/database/LocalDatabase";
+import { prepared } from "@/database/prepared";
 import { localRecords, queuedChanges } from "@/database/tables/records";
 import { isRejected } from "../records/changeQueue";
 import { serverRowText } from "../records/localRows";
 
-export async function sequencesWithClearedCause(db: Queries, { entitlement, serverTime }: SyncReply) {
+const waitingQuery = prepared((db) => {
   const { sequence, refusalCode, causeId } = queuedChanges;
-  const waiting = await db
+  return db
     .select({ sequence, refusalCode, causeText: serverRowText })
     .from(queuedChanges)
     .innerJoin(localRecords, eq(localRecords.id, causeId))
     .where(and(isRejected, inArray(refusalCode, ["job_locked", "not_found"])));
+});
 
+export async function sequencesWithClearedCause(db: Queries, { entitlement, serverTime }: SyncReply) {
+  const waiting = await waitingQuery(db).all();
   const cleared = waiting.filter((entry) => {
     const cause = JSON.parse(entry.causeText) as SyncedRecord | null;
     if (entry.refusalCode === "not_found" || cause?.entity !== "job") return cause !== null;

@@ -10,6 +10,7 @@ import type { ServiceBase } from "../ports";
 import type { SyncedRecordStore } from "../records/createRecordStore";
 import { forgetDeleted } from "../records/deletedRecords";
 import { savedProgress } from "../records/syncProgress";
+import type { News } from "./ChangeWatch";
 import { moveRejected, type MoveTarget } from "./moveRejected";
 import { countQueue } from "./queueCounts";
 import { deleteAnyway } from "./refusedDeletion";
@@ -47,7 +48,7 @@ export function createSyncService(deps: ServiceBase & { records: SyncedRecordSto
       state.setState({ ...stateOfProgress(await savedProgress.read(db)), ...(await countQueue(db)) }),
     );
 
-  async function run(signal: AbortSignal) {
+  async function run(signal: AbortSignal, news?: News) {
     state.setState({ isRunning: true });
     try {
       const { cursor, deviceId, serverVersion } = await new SyncRun({
@@ -61,7 +62,7 @@ export function createSyncService(deps: ServiceBase & { records: SyncedRecordSto
           if (!progress.recovering) records.announce(tx, await forgetDeleted(tx.db));
           await publish(tx, { ...stateOfProgress(progress), pullProgress: reply.progress, failure: null });
         },
-      }).toEnd();
+      }).toEnd(news);
       // Version 1 has no call to wait on.
       return cursor && serverVersion > 1 ? { cursor, deviceId } : undefined;
     } catch (error) {

@@ -1,6 +1,7 @@
 // How much is waiting and how much was rejected, counted as a technician would count it.
 import { sql, type SQL } from "drizzle-orm";
 import type { Queries } from "@/database/LocalDatabase";
+import { prepared } from "@/database/prepared";
 import { queuedChanges } from "@/database/tables/records";
 import { isHeld, isPending, isRejected } from "../records/changeQueue";
 
@@ -26,8 +27,8 @@ export const noneQueued: QueueCounts = {
 /** Three readings are three things, not six; but an automatic Activity entry left by itself is still unsent. */
 const countOfWork = (which: SQL) => sql`max(sum(${which} and not automatic), max(${which}))`.mapWith(Number);
 
-export async function countQueue(db: Queries) {
-  const jobs = await db
+const countsQuery = prepared((db) =>
+  db
     .select({
       jobId: queuedChanges.jobId,
       pendingCount: countOfWork(isPending),
@@ -37,8 +38,11 @@ export async function countQueue(db: Queries) {
       pendingJobs: sql`sum(${isPending} and creates and entity = 'job')`.mapWith(Number),
     })
     .from(queuedChanges)
-    .groupBy(queuedChanges.jobId);
+    .groupBy(queuedChanges.jobId),
+);
 
+export async function countQueue(db: Queries) {
+  const jobs = await countsQuery(db).all();
   const totalOf = (kind: keyof QueueCounts) => jobs.reduce((total, job) => total + job[kind], 0);
   return {
     pendingCount: totalOf("pendingCount"),

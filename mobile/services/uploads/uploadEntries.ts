@@ -1,9 +1,10 @@
 // Reads the queue's rows beside the records that they belong to.
 import { logoHashIn } from "@restoration/core/protocol/media";
 import { jobFileKinds } from "@restoration/core/records/entities";
-import { and, eq, isNotNull, ne, not, or, sql, type SQLWrapper } from "drizzle-orm";
+import { and, eq, isNotNull, ne, not, or, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { alias } from "drizzle-orm/sqlite-core";
 import type { Queries } from "@/database/LocalDatabase";
+import { prepared } from "@/database/prepared";
 import { localRecords, queuedChanges } from "@/database/tables/records";
 import { uploadRows, type UploadRow } from "@/database/tables/uploads";
 import { isAmong } from "../records/localRows";
@@ -21,23 +22,29 @@ const isDeletedOnServer = ({ serverCopy, data }: Record<"serverCopy" | "data", S
   sql`(coalesce(${serverCopy}, ${data}) ->> 'deletedAt' is not null)`;
 const isOpen = or(ne(uploadRows.state, "done"), isNotNull(uploadRows.pullsUnseen));
 
+const entriesQuery = (where?: SQL) =>
+  prepared((db) =>
+    db
+      .select({
+        row: uploadRows,
+        deleted: localRecords.deleted,
+        storedKey,
+        isUnsynced: sql`${localRecords.serverCopy} is 'null' or ${jobs.serverCopy} is 'null'`.mapWith(Boolean),
+        jobDeleted: sql`${isDeletedOnServer(jobs)}`.mapWith(Boolean),
+        jobDeletedBy: sql<string | null>`${jobs.data} ->> '$.stamps.deletedAt.by'`,
+        isJobDeletionUnsent: sql`${jobs.deleted} is 1 and not ${isDeletedOnServer(jobs)}`.mapWith(Boolean),
+      })
+      .from(uploadRows)
+      .leftJoin(localRecords, eq(localRecords.id, uploadRows.id))
+      .leftJoin(jobs, eq(jobs.id, uploadRows.jobId))
+      .where(where)
+      .orderBy(uploadRows.madeAt, uploadRows.id),
+  );
+
+const entriesQueries = { open: entriesQuery(isOpen), all: entriesQuery() };
+
 /** Open rows are those unsent, or sent and not yet seen in a pull. A `deleted` is null where the record is missing. */
-export const readUploadEntries = (db: Queries, which: "open" | "all") =>
-  db
-    .select({
-      row: uploadRows,
-      deleted: localRecords.deleted,
-      storedKey,
-      isUnsynced: sql`${localRecords.serverCopy} is 'null' or ${jobs.serverCopy} is 'null'`.mapWith(Boolean),
-      jobDeleted: sql`${isDeletedOnServer(jobs)}`.mapWith(Boolean),
-      jobDeletedBy: sql<string | null>`${jobs.data} ->> '$.stamps.deletedAt.by'`,
-      isJobDeletionUnsent: sql`${jobs.deleted} is 1 and not ${isDeletedOnServer(jobs)}`.mapWith(Boolean),
-    })
-    .from(uploadRows)
-    .leftJoin(localRecords, eq(localRecords.id, uploadRows.id))
-    .leftJoin(jobs, eq(jobs.id, uploadRows.jobId))
-    .where(which === "open" ? isOpen : undefined)
-    .orderBy(uploadRows.madeAt, uploadRows.id);
+export const readUploadEntries = (db: Queries, which: "open" | "all") => entriesQueries[which](db).all();
 
 export type UploadEntry = Awaited<ReturnType<typeof readUploadEntries>>[number];
 

@@ -7,17 +7,42 @@ import { withCrews } from "./crew";
 
 const newCrew = withCrews();
 
-test("in front, a colleague's readings arrive with no timer", async () => {
+test("in front, a colleague's reading arrives with no timer, and with no sync unless the clock has changed", async () => {
   const { office, technician, point, phoneOf } = await newCrew();
   const van = await phoneOf(technician, { schedule: () => () => {} });
   await van.device.workspace.start();
   van.device.workspace.sync.setInFront(true);
-  for (const reading of [office.reading(point), office.reading(point)]) {
-    await vi.waitUntil(() => van.state().pullComplete && !van.state().isRunning, 30_000);
+  await van.sync();
+  van.intercept = vi.fn(van.intercept);
+  for (const [wrongBy, syncsSoFar] of [
+    [0, 0],
+    [3_600_000, 1],
+    [3_600_000, 1],
+  ]) {
+    van.wrongBy = wrongBy;
+    const reading = office.reading(point);
     await office.save(reading);
     await office.sync();
     await vi.waitFor(async () => expect(await van.find(reading)).toBeDefined(), 30_000);
+    expect(van.intercept).toHaveBeenCalledTimes(syncsSoFar);
+    expect(van.state().serverOffsetMs / 60_000).toBeCloseTo(-wrongBy / 60_000, 0);
   }
+});
+
+test("what came with a wait's answer is left if the phone has synced since it asked", async () => {
+  const time = new VirtualTime(0);
+  const answer = () => time.sleep(5_000).then(() => ({ changed: true, sync: "rows" }));
+  const taken = [];
+  const base = { api: { call: answer }, clock: time, random: () => 1, reportError: expect.fail };
+  const loop = new SyncLoop(base, async (_, news) => (taken.push(news?.reply), { cursor: "1.1.tag" }));
+  loop.start();
+  loop.setInFront(true);
+  for (let second = 0; second < 13; second++) {
+    if (second === 8) await loop.runToEnd();
+    await time.advance(1_000);
+  }
+  await loop.stop();
+  expect(taken.slice(-3)).toEqual(["rows", undefined, undefined]);
 });
 
 /** How often a phone in front syncs and waits, when each wait goes as `answer` says. */
