@@ -39,6 +39,9 @@ const order = z.discriminatedUnion("product", [
 ]);
 export type Order = z.infer<typeof order>;
 
+/** How long an intent holds other devices back. */
+export const reservedMinutes = 10;
+
 export const createIntentEndpoint = defineEndpoint({
   method: "POST",
   path: "/purchases/intents",

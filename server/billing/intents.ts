@@ -1,5 +1,5 @@
 // The checks made before money moves. Afterwards it is too late: money taken is never refused.
-import type { Order } from "@restoration/core/protocol/billing";
+import { reservedMinutes, type Order } from "@restoration/core/protocol/billing";
 import { AppError } from "@restoration/core/protocol/errors";
 import { and, eq, gt, isNotNull, isNull } from "drizzle-orm";
 import type { Database } from "../database/openDatabase";
@@ -9,8 +9,6 @@ import { eligibleJob, type BillingContext } from "./jobUnlocks";
 import { subscriptionStatusOf } from "./overview";
 import { storesOf } from "./stores";
 import { purchaseIntents } from "./tables";
-
-const reservedMinutes = 10;
 
 async function checkOrder({ context, commit }: BillingContext, order: Order) {
   const entitlement = await readEntitlement(context, commit.tx, commit.companyId);

@@ -1,6 +1,7 @@
 // Ways in which other products have lost or doubled a payment on the phone.
 import { startTestServer } from "@restoration/server/testing/testServer";
-import { afterAll, beforeAll, expect, test } from "vitest";
+import { afterAll, beforeAll, expect, onTestFinished, test } from "vitest";
+import { systemClock } from "@/services/systemClock";
 import { companyWithPhone, eventually, networkFailure, openPhone } from "./ownerPhone";
 
 let server;
@@ -115,6 +116,24 @@ test("two open paywalls, two subscriptions: the second phone is refused before i
   expect(await first).toBe("subscription");
   await expect(tablet.buy()).rejects.toThrow("already has a subscription");
   expect([tablet.sheetsShown, (await company.charges()).length]).toEqual([0, 1]);
+});
+
+test("a sheet left open until another device has bought the same makes no second charge", async () => {
+  let aheadMs = 0;
+  const now = () => Date.now() + aheadMs;
+  const { company, phone, jobId } = await companyWithPhone(server, { clock: { ...systemClock, now } });
+  const tablet = await openPhone(server, company.owner);
+  phone.confirms = undefined;
+  const first = phone.buy(jobId);
+  await eventually(() => expect(phone.sheetsShown).toBe(1));
+  aheadMs = 11 * 60_000;
+  server.now = now;
+  onTestFinished(() => void (server.now = Date.now));
+
+  expect(await tablet.buy(jobId)).toBe("unlock");
+  phone.device.workspace.purchases.testStore.state.getState().sheet.answer(true);
+  await expect(first).rejects.toThrow("already unlocked");
+  expect(await company.charges()).toHaveLength(1);
 });
 
 test("a payment that our server cannot confirm stays unfinished, is shown, and is confirmed with no tap", async () => {
