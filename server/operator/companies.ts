@@ -1,6 +1,7 @@
 // The operator's view of companies: who owns each, its size, its plan and when it last changed.
 import type { Entitlement } from "@restoration/core/access/entitlement";
 import { countOf } from "@restoration/core/records/labels";
+import { formatBytes } from "@restoration/core/records/limits";
 import { and, desc, eq, sql } from "drizzle-orm";
 import { memberships } from "../accounts/tables";
 import { readEntitlement } from "../billing/entitlement";
@@ -30,7 +31,7 @@ export async function describeCompany(context: ServerContext, companyId: string)
     name: printable((await findRecord(db, companyId, "company", companyId))?.name ?? ""),
     members: await db.$count(memberships, and(eq(memberships.companyId, companyId), sql`user_id is not null`)),
     jobs: await db.$count(records, and(own, eq(records.entity, "job"), sql`data->>'deletedAt' is null`)),
-    files: `${((await measureStored(context, companyId)) / 1024 ** 2).toFixed(1)} MB`,
+    files: formatBytes(await measureStored(context, companyId)),
     plan: describePlan(await readEntitlement(context, db, companyId)),
     lastChange: lastChange?.at.slice(0, 16).replace("T", " "),
   };
