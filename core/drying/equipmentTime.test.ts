@@ -2,6 +2,7 @@ import { expect, test } from "vitest";
 import { january, logOf } from "../testing/sampleLog";
 import { sampleRecord } from "../testing/sampleRecords";
 import { equipmentDaysBySize, equipmentUnits, roundHoursUp } from "./equipmentTime";
+import { billingSize, describeSize } from "./unitSize";
 
 const chamber = sampleRecord("chamber");
 const placed = (placedAt, removedAt, fields) =>
@@ -95,6 +96,12 @@ test("dehumidifiers are totalled by billing size, in either unit system", () => 
     "76 L or more: 2",
     "desiccant, 510 m³/h: 2",
   ]);
+});
+
+test("a rating in litres prints the pints that its billing size goes by", () => {
+  const unit = { type: "dehumidifier", kind: "lgr", capacity: 33 };
+  expect(describeSize(unit, "ft")).toBe("LGR, 70 pints/day");
+  expect(billingSize(unit, "ft").label).toBe("Dehumidifier, 70 to 109 pints");
 });
 
 test("hours are shown rounded up, so that they never seem too few for the days", () => {

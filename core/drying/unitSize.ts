@@ -15,10 +15,10 @@ export function capacityUnit(kind: DehumidifierKind | null, lengthUnit: LengthUn
     : { symbol: "pints/day", stored: litresPerPint };
 }
 
-/** "70 pints/day" */
+/** "70 pints/day". Pints are whole, as units are rated and billed. */
 export function formatCapacity(capacity: number, kind: DehumidifierKind | null, lengthUnit: LengthUnit) {
   const { symbol, stored } = capacityUnit(kind, lengthUnit);
-  return `${formatFigure(capacity / stored)} ${symbol}`;
+  return `${formatFigure(capacity / stored, stored === litresPerPint ? 0 : 1)} ${symbol}`;
 }
 
 /** "LGR, 70 pints/day". Empty when neither is known. */

@@ -1,5 +1,5 @@
 // Adding, changing and deleting a chamber.
-import { describeContents } from "@restoration/core/drying/deletionLoss";
+import { describeContents, describeUndoneMoves } from "@restoration/core/drying/deletionLoss";
 import type { Chamber } from "@restoration/core/records/chamber";
 import { changedFields, isEmpty } from "@restoration/core/records/changedFields";
 import type { Edit } from "@restoration/core/records/entities";
@@ -25,10 +25,11 @@ export function changeChamber(context: EditContext, chamber: Chamber, wanted: Pa
 
 export function deleteChamber(context: EditContext, chamber: Chamber): Edit[] {
   const contents = describeContents(context.log, chamber.id);
+  const moves = describeUndoneMoves(context.log, chamber.id);
   return [
     { entity: "chamber", id: chamber.id, fields: { deletedAt: toInstant(context.now) } },
     contents
-      ? correctionEntry(context, "equipment", `Chamber deleted: ${chamber.name}, with ${contents}`)
+      ? correctionEntry(context, "equipment", `Chamber deleted: ${chamber.name}, with ${contents}${moves && `. ${moves}`}`)
       : eventEntry(context, "equipment", `Chamber deleted: ${chamber.name}`),
     ...keepNumbers(context.log, ({ chamberId }) => chamberId === chamber.id),
   ];

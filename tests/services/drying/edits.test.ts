@@ -1,7 +1,9 @@
+import { describeLoss } from "@restoration/core/drying/deletionLoss";
 import { dryingProgress } from "@restoration/core/drying/progress";
 import { newRecord } from "@restoration/core/drying/forms";
 import { expect, test } from "vitest";
 import { changeChamber, deleteChamber } from "@/services/drying/chamberEdits";
+import { moveEquipment } from "@/services/drying/equipmentEdits";
 import { correctPlacement } from "@/services/drying/placementCorrections";
 import { addReadingAtNewPoint, addReadingAtPoint } from "@/services/drying/formEdits";
 import { deletePoint, retirePoint } from "@/services/drying/pointEdits";
@@ -59,6 +61,18 @@ test("deleting a chamber is a correction that says what went with it", async () 
   const phone = await openPhone({ points: 2, days: 3 });
   const log = await phone.save((context, { chambers }) => deleteChamber(context, chambers[0]));
   expect(correctionsIn(log)).toEqual(["Chamber deleted: Kitchen, with 1 equipment placement, 2 points, 6 readings"]);
+});
+
+test("deleting a chamber that a unit was moved into says where the unit is then counted", async () => {
+  const phone = await openPhone({ chambers: 2, points: 0, days: 3 });
+  const moved = await phone.save((context, { chambers, equipment }) => {
+    const unit = equipment.find(({ chamberId }) => chamberId === chambers[0].id);
+    return moveEquipment(context, unit, { chamberId: chambers[1].id }, new Date(context.now).toISOString());
+  });
+  const words = /Counted in the chamber before, as if never moved: Dehumidifier DH-1\.$/;
+  expect(describeLoss(moved, moved.chambers[1].id, Date.now())).toMatch(words);
+  const log = await phone.save((context, { chambers }) => deleteChamber(context, chambers[1]));
+  expect(correctionsIn(log)).toEqual([expect.stringMatching(words)]);
 });
 
 test("the jobs list's few rows give the same progress as the whole log", async () => {
