@@ -1,10 +1,9 @@
 // Adds reading points, one after another, or changes, retires or deletes one.
-import { newRecord, pointForm } from "@restoration/core/drying/forms";
+import { pointForm } from "@restoration/core/drying/forms";
 import { pointLabel, roomOf, typedName } from "@restoration/core/drying/points";
 import { moistureQuantity } from "@restoration/core/input/typedNumber";
 import type { JobLog } from "@restoration/core/records/jobLog";
-import { useState } from "react";
-import { FormProvider, useFormState, useWatch } from "react-hook-form";
+import { FormProvider, useWatch } from "react-hook-form";
 import type { z } from "zod";
 import { ChamberFields, shownChamber } from "@/components/readings/ChamberFields";
 import { DeleteButton } from "@/components/readings/DeleteButton";
@@ -17,11 +16,9 @@ import { RoomField } from "@/components/rooms/RoomField";
 import { WalkOrderCard } from "@/components/rooms/WalkOrderCard";
 import { Button } from "@/components/shared/Button";
 import { Card } from "@/components/shared/Card";
-import { useConfirm } from "@/components/shared/ConfirmDialog";
 import { FormPage } from "@/components/shared/FormPage";
 import { Notice } from "@/components/shared/Notice";
 import { NumberField } from "@/components/shared/NumberField";
-import { questionsOnSave } from "@/components/shared/questionsOnSave";
 import { TextField } from "@/components/shared/TextField";
 import { useCompany } from "@/hooks/useCompany";
 import { useSaveEdits } from "@/hooks/useSaveEdits";
@@ -43,12 +40,6 @@ export function PointFormScreen(props: ScreenProps<"PointForm">) {
 function PointForm({ log, navigation, route: { params } }: ScreenProps<"PointForm"> & { log: JobLog }) {
   const { record: point, blockedReason } = useEditedRecord(log, log.points, params.pointId);
   const save = useSaveEdits(log);
-  const added = useAddedPoints(log);
-  const confirm = useConfirm();
-  /** The point before this one, in a run of them. */
-  const [previous, setPrevious] = useState<Valid>();
-  // Not state: the next Return can come before the next render.
-  const [agreedChambers] = useState(() => new Set<string>());
   const { form, touched } = useTypedForm<z.input<Schema>, Valid>(pointForm, {
     ...shownChamber(log, point?.chamberId ?? params.chamberId),
     ...shownMaterial(point, useCompany().moistureScale),
@@ -56,52 +47,17 @@ function PointForm({ log, navigation, route: { params } }: ScreenProps<"PointFor
     name: point ? typedName(point) : "",
   });
   const { control } = form;
+  const added = useAddedPoints(log, form, params);
   const [scale, chosenChamberId] = useWatch({ control, name: ["scale", "chamberId"] });
-  const { isDirty } = useFormState({ control });
-  const isRunOver = previous !== undefined && !isDirty;
   const disabled = blockedReason !== null;
-
-  /** The spot that was tapped is for one point, in that room. */
-  const pinned = (valid: Valid) => ({
-    ...valid,
-    pin: (!previous && valid.roomId === params.roomId && params.pin) || null,
-  });
 
   async function submit(valid: Valid) {
     const { chamberName: _chamberName, scale: _scale, ...wanted } = touched(valid);
     if (point) await save((context) => changePoint(context, point, wanted));
-    else if (valid.name || !isRunOver) await added.addLast(pinned(valid));
-    else if (!(await added.settled())) return false;
+    else if (!(await added.finish(valid))) return false;
     return navigation.goBack();
   }
 
-  // The next point is usually the same material in the same room, so only its name is cleared.
-  async function addAnother(valid: Valid) {
-    // The chamber that the point before is making is no second one.
-    if (valid.chamberId === newRecord && !agreedChambers.has(valid.chamberName)) {
-      for (const question of questionsOnSave(control)) if (!(await confirm(question))) return;
-      agreedChambers.add(valid.chamberName);
-    }
-    if (valid.name) form.setFocus("name");
-    // After a named point, one with nothing typed is a second tap.
-    if (!valid.name && previous?.name && isRunOver) return;
-    setPrevious(valid);
-    form.reset({ ...form.getValues(), name: "" }, { keepFieldsRef: true });
-    const chamberId = await added.addAnother(pinned(valid));
-    const typed = form.getValues();
-    if (!chamberId && !typed.name) {
-      form.setValue("name", valid.name, { shouldDirty: true });
-      setPrevious(previous);
-    }
-    if (chamberId && typed.chamberId === newRecord && typed.chamberName.trim() === valid.chamberName) {
-      // The next name is being typed, and writing it back could drop a key.
-      const defaults = { ...form.formState.defaultValues, chamberId, chamberName: "" };
-      form.reset(defaults, { keepValues: true, keepDirty: true });
-      form.setValue("chamberId", chamberId);
-      form.setValue("chamberName", "");
-    }
-  }
-  const onAddAnother = () => void form.handleSubmit(addAnother)();
 
   return (
     <FormProvider {...form}>
@@ -111,7 +67,7 @@ function PointForm({ log, navigation, route: { params } }: ScreenProps<"PointFor
         subtitle={point ? pointLabel(log, point) : log.job.clientName}
         onBack={navigation.goBack}
         onSubmit={submit}
-        submitLabel={isRunOver ? "Done" : "Save point"}
+        submitLabel={added.isRunOver ? "Done" : "Save point"}
       >
         <Card>
           {(!point || log.chambers.length > 1) && (
@@ -129,12 +85,12 @@ function PointForm({ log, navigation, route: { params } }: ScreenProps<"PointFor
             placeholder="North wall, under the window"
             hint={added.lastSaved && `${added.lastSaved.title} is saved. Add the next one, or tap Done.`}
             optional
-            {...(previous && {
+            {...(added.isInRun && {
               enterKeyHint: "next",
               submitBehavior: "submit",
               // A browser knows only this one, and without it drops the keys typed just after Return.
               blurOnSubmit: false,
-              onSubmitEditing: () => form.getValues("name").trim() && onAddAnother(),
+              onSubmitEditing: () => form.getValues("name").trim() && added.addAnother(),
             })}
           />
           <MaterialFields log={log} isNewPoint={!point} />
@@ -163,7 +119,7 @@ function PointForm({ log, navigation, route: { params } }: ScreenProps<"PointFor
             />
           </>
         ) : (
-          <Button label="Save and add another" variant="secondary" disabled={disabled} onPress={onAddAnother} />
+          <Button label="Save and add another" variant="secondary" disabled={disabled} onPress={added.addAnother} />
         )}
       </FormPage>
     </FormProvider>

@@ -10,7 +10,7 @@ import Ruler from "lucide-react-native/icons/ruler";
 import { useMemo, useRef, useState } from "react";
 import type { ScrollView } from "react-native";
 import { JobScreen } from "@/components/readings/JobScreen";
-import { useAddedPoints } from "@/components/readings/useAddedPoints";
+import { usePointSaves } from "@/components/readings/usePointSaves";
 import { useEditedRecord } from "@/components/readings/useEditedRecord";
 import { MapCard } from "@/components/rooms/MapCard";
 import { PinPanel } from "@/components/rooms/PinPanel";
@@ -54,7 +54,7 @@ function OpenRoom({ log, room, blockedReason, navigation }: Props & { room: Room
   const { jobId, chamberId, id: roomId } = room;
   const { lengthUnit } = useCompany();
   const save = useSaveEdits(log);
-  const added = useAddedPoints(log);
+  const added = usePointSaves(log);
   const scroller = useRef<ScrollView>(null);
   const [chosenId, setChosenId] = useState<string>();
   const [isEditing, setIsEditing] = useState(false);

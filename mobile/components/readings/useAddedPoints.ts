@@ -1,68 +1,73 @@
-// Points added one after another. Each is saved behind the typing, in order, so the form never waits or drops one.
-import { newRecord } from "@restoration/core/drying/forms";
-import { pointLabel, standInName } from "@restoration/core/drying/points";
-import { assembleJobLog, type JobLog } from "@restoration/core/records/jobLog";
-import pLimit from "p-limit";
+// A run of points, added one after another from one form.
+import { newRecord, type pointForm } from "@restoration/core/drying/forms";
+import type { JobLog } from "@restoration/core/records/jobLog";
 import { useState } from "react";
-import { messageOfFailure } from "@/hooks/useAction";
-import { useSaveEdits } from "@/hooks/useSaveEdits";
-import { useWorkspace } from "@/hooks/useWorkspace";
-import { haptics } from "@/platform/haptics";
-import { addPlacedPoint, type PlacedPoint } from "@/services/drying/formEdits";
+import { useFormState, type UseFormReturn } from "react-hook-form";
+import type { z } from "zod";
+import { useConfirm } from "@/components/shared/ConfirmDialog";
+import { questionsOnSave } from "@/components/shared/questionsOnSave";
+import type { ScreenProps } from "@/navigation/routes";
+import { usePointSaves } from "./usePointSaves";
 
-export function useAddedPoints(log: JobLog) {
-  const { records } = useWorkspace();
-  const save = useSaveEdits(log);
-  const [{ inTurn, madeChambers, saving }] = useState(() => ({
-    inTurn: pLimit(1),
-    madeChambers: new Map<string, string>(),
-    saving: new Set<Promise<unknown>>(),
-  }));
-  const [lastSaved, setLastSaved] = useState<{ id: string; chamberId: string; title: string }>();
-  const [failed, setFailed] = useState<{ name: string; message: string }[]>([]);
-  const nameOf = ({ name, material }: PlacedPoint) => name || standInName(material);
-  const failedBut = (earlier: typeof failed, point: PlacedPoint) =>
-    earlier.filter(({ name }) => name !== nameOf(point));
+type Schema = ReturnType<typeof pointForm>;
+type Valid = z.output<Schema>;
+type Tapped = Pick<ScreenProps<"PointForm">["route"]["params"], "roomId" | "pin">;
 
-  async function store(point: PlacedPoint) {
-    // The screen's log may not yet hold the point before this one, or the chamber that it made.
-    const current = assembleJobLog(await records.ofJob(log.job.id)) ?? log;
-    const isNewChamber = point.chamberId === newRecord;
-    let placed = { id: "", chamberId: (isNewChamber && madeChambers.get(point.chamberName)) || point.chamberId };
-    await save((context) => {
-      const added = addPlacedPoint({ ...context, log: current }, { ...point, chamberId: placed.chamberId });
-      placed = added.point;
-      return added.edits;
-    });
-    if (isNewChamber) madeChambers.set(point.chamberName, placed.chamberId);
-    setFailed((earlier) => failedBut(earlier, point));
-    return { ...placed, title: point.name || pointLabel(current, { id: placed.id, name: nameOf(point) }) };
+export function useAddedPoints(log: JobLog, form: UseFormReturn<z.input<Schema>, unknown, Valid>, tapped: Tapped) {
+  const { control } = form;
+  const saves = usePointSaves(log);
+  const confirm = useConfirm();
+  /** The point before this one, in a run of them. */
+  const [previous, setPrevious] = useState<Valid>();
+  // Not state: the next Return can come before the next render.
+  const [agreedChambers] = useState(() => new Set<string>());
+  const { isDirty } = useFormState({ control });
+  const isRunOver = previous !== undefined && !isDirty;
+
+  /** The spot that was tapped is for one point, in that room. */
+  const pinned = (valid: Valid) => ({
+    ...valid,
+    pin: (!previous && valid.roomId === tapped.roomId && tapped.pin) || null,
+  });
+
+  // The next point is usually the same material in the same room, so only its name is cleared.
+  async function addAnother(valid: Valid) {
+    // The chamber that the point before is making is no second one.
+    if (valid.chamberId === newRecord && !agreedChambers.has(valid.chamberName)) {
+      for (const question of questionsOnSave(control)) if (!(await confirm(question))) return;
+      agreedChambers.add(valid.chamberName);
+    }
+    if (valid.name) form.setFocus("name");
+    // After a named point, one with nothing typed is a second tap.
+    if (!valid.name && previous?.name && isRunOver) return;
+    setPrevious(valid);
+    form.reset({ ...form.getValues(), name: "" }, { keepFieldsRef: true });
+    const chamberId = await saves.addAnother(pinned(valid));
+    const typed = form.getValues();
+    if (!chamberId && !typed.name) {
+      form.setValue("name", valid.name, { shouldDirty: true });
+      setPrevious(previous);
+    }
+    if (chamberId && typed.chamberId === newRecord && typed.chamberName.trim() === valid.chamberName) {
+      // The next name is being typed, and writing it back could drop a key.
+      const defaults = { ...form.formState.defaultValues, chamberId, chamberName: "" };
+      form.reset(defaults, { keepValues: true, keepDirty: true });
+      form.setValue("chamberId", chamberId);
+      form.setValue("chamberName", "");
+    }
   }
 
   return {
-    lastSaved,
-    problem: failed.map(({ name, message }) => `${name} was not saved. ${message}`).join("\n"),
-    /** Throws what went wrong. */
-    addLast: (point: PlacedPoint) => inTurn(store, point),
-    /** Whether those still being saved all were. */
-    settled: async () => (await Promise.allSettled(saving)).every(({ status }) => status === "fulfilled"),
-    /** Gives the point's chamber, or nothing if it was not saved. */
-    async addAnother(point: PlacedPoint) {
-      const storing = inTurn(store, point);
-      saving.add(storing);
-      try {
-        const saved = await storing;
-        setLastSaved(saved);
-        haptics.saved();
-        return saved.chamberId;
-      } catch (failure) {
-        const message = messageOfFailure(failure);
-        setFailed((earlier) => [...failedBut(earlier, point), { name: nameOf(point), message }]);
-        haptics.failed();
-        return undefined;
-      } finally {
-        saving.delete(storing);
-      }
+    lastSaved: saves.lastSaved,
+    problem: saves.problem,
+    isInRun: previous !== undefined,
+    isRunOver,
+    addAnother: () => void form.handleSubmit(addAnother)(),
+    /** Saves what is typed, if it is a point. False if one before it, still being saved, then fails. */
+    async finish(valid: Valid) {
+      if (!valid.name && isRunOver) return saves.settled();
+      await saves.addLast(pinned(valid));
+      return true;
     },
   };
 }
