@@ -9,7 +9,7 @@ import { hasReadings, visitsOf } from "./visits";
 import { dryButRunning, wetTrends } from "./warningSigns";
 
 /** The most pressing first. */
-export const needs = ["overdue", "notDrying", "dryButRunning", "due", "readyToFinish", "done", "later"] as const;
+const needs = ["overdue", "notDrying", "dryButRunning", "due", "readyToFinish", "done", "later"] as const;
 export type Need = (typeof needs)[number];
 
 export const needLabels: Record<Need, string> = {

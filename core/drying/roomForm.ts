@@ -10,7 +10,7 @@ import { formatFigure, fromSquareMetres } from "./units";
 const extent = z.enum(["dry", "part", "whole"]).nullable();
 export type Extent = z.infer<typeof extent>;
 
-export const wetSurfaces = [
+const wetSurfaces = [
   { extent: "floorExtent", area: "wetFloorSqm" },
   { extent: "ceilingExtent", area: "wetCeilingSqm" },
 ] as const;

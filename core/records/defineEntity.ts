@@ -18,7 +18,7 @@ export interface WordingContext {
   titleOf(id: string | null): string | undefined;
 }
 
-export interface FieldProblem {
+interface FieldProblem {
   field: string;
   message: string;
 }
@@ -87,7 +87,7 @@ interface Rules<Stored, Written> {
 }
 
 export const fileKinds = ["photo", "logo", "report"] as const;
-export type FileKind = (typeof fileKinds)[number];
+type FileKind = (typeof fileKinds)[number];
 
 /** What new records may take from the company. It is stated here because the company is itself described by this file. */
 interface CompanyDefaults {

@@ -2,7 +2,7 @@
 import { flatten, sourceOf, type Content } from "./markup";
 
 /** Android's WebView takes the HTML as a data URL, which it encodes again and refuses above 20 MiB. */
-export const mostPartBytes = 8_000_000;
+const mostPartBytes = 8_000_000;
 
 /** At least its size in UTF-8. */
 const bytesOf = (text: string) => text.length + 2 * (text.match(/[\u0080-\uffff]/g)?.length ?? 0);

@@ -18,7 +18,6 @@ export const signingForm = (type: FormType) =>
     technicianStrokes: type === "certificate" ? signature : z.string(),
   });
 
-export type Signatures = z.infer<ReturnType<typeof signingForm>>;
 
 export const endingForm = (notDry: number) =>
   z

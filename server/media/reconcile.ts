@@ -41,7 +41,7 @@ async function readJobFiles({ context }: Server, db: Database, companyId: string
 }
 
 /** Gives the number of files that it found missing. */
-export async function reconcileJob(server: Server, companyId: string, jobId: string) {
+async function reconcileJob(server: Server, companyId: string, jobId: string) {
   const { context, log } = server;
   const job = await findRecord(context.db, companyId, "job", jobId);
   if (job?.deletedAt) await removeStored(context, jobKey(companyId, jobId));

@@ -11,7 +11,7 @@ import { findRecord } from "../sync/readRecords";
 import { records } from "../sync/tables";
 
 /** Users choose their names, and a control character in one could rewrite the operator's terminal. */
-export const printable = (text: string) => text.replace(/[\p{Cc}\p{Bidi_Control}]/gu, " ");
+const printable = (text: string) => text.replace(/[\p{Cc}\p{Bidi_Control}]/gu, " ");
 
 export function describePlan({ subscriptionActive, expiresAt, credits }: Entitlement) {
   const subscription = expiresAt && `${subscriptionActive ? "subscribed until" : "lapsed"} ${expiresAt.slice(0, 10)}`;

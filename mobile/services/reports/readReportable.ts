@@ -43,4 +43,3 @@ export async function readReportable(sources: ReportSources, jobId: string) {
   };
 }
 
-export type Reportable = Awaited<ReturnType<typeof readReportable>>;

@@ -41,7 +41,7 @@ export interface Rendition {
   quality: number;
 }
 
-export interface RenderedImage {
+interface RenderedImage {
   bytes: Bytes;
   width: number;
   height: number;
