@@ -36,7 +36,7 @@ describe.skipIf(!realPostgresUrl)("an operator of a running server", () => {
       owner.email,
       "1",
       "2",
-      expect.stringMatching(/^0\.\d MB$/),
+      expect.stringMatching(/^\d+ KB$/),
       `subscribed until ${until}, 1 credit`,
       expect.stringMatching(/^\d{4}-\d\d-\d\d \d\d:\d\d$/),
       owner.companyId,
