@@ -17,7 +17,9 @@ export function describeUndoneMoves(log: JobLog, chamberId: string) {
   const moved = unitHistories(log).filter(({ placements }) =>
     placements.some((placement) => placement.chamberId === chamberId && placement.movedIn),
   );
-  return moved.length > 0 ? `Counted in the chamber before, as if never moved: ${moved.map(equipmentName).join(", ")}.` : "";
+  return moved.length > 0
+    ? `Counted in the chamber before, as if never moved: ${moved.map(equipmentName).join(", ")}.`
+    : "";
 }
 
 /** Sentences that name all that goes with the record. A unit that also stood elsewhere keeps its days there. */

@@ -35,13 +35,18 @@ const isEnding = ({ log, placements }: Checked) =>
 
 const storedKeys = (kind: GapKind, { keys }: Fact) => keys.map((key) => `${kind} ${key}`.trim());
 
-export function findGaps(log: JobLog, company: Pick<Company, "sizingFactors">, now: number): Gap[] {
+export function findGaps(
+  log: JobLog,
+  company: Pick<Company, "sizingFactors">,
+  now: number,
+  doubleBookings: Checked["doubleBookings"] = [],
+): Gap[] {
   const { timeZone } = log.job;
   const statuses = pointStatuses(log);
   const placements = allPlacements(log);
   const explained = new Set(log.reasons.flatMap(({ facts }) => facts));
   const checked: Checked = {
-    ...{ log, company, now, statuses, placements, explained },
+    ...{ log, company, now, statuses, placements, explained, doubleBookings },
     today: dayOf(now, timeZone),
     inPlace: statuses.filter(({ state }) => state !== "removed"),
     visits: visitsOf(log).filter(hasReadings),

@@ -48,7 +48,6 @@ export function roomSize(room: RoomMeasures) {
 export const chamberArea = ({ rooms }: Pick<JobLog, "rooms">, { id, areaSqm }: Pick<Chamber, "id" | "areaSqm">) =>
   areaSqm ?? (sum(rooms.filter(({ chamberId }) => chamberId === id).map(floorOf)) || null);
 
-
 /** Allows for a whole that was shown rounded, and typed back as its wet part. */
 export const roundingSlack = 0.05;
 

@@ -18,7 +18,6 @@ export const signingForm = (type: FormType) =>
     technicianStrokes: type === "certificate" ? signature : z.string(),
   });
 
-
 export const endingForm = (notDry: number) =>
   z
     .object({ earlyRemoval: z.boolean(), reason: captionText })

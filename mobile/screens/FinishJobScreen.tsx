@@ -35,7 +35,7 @@ const stepLooks = {
 
 export function FinishJobScreen({ navigation, route }: ScreenProps<"FinishJob">) {
   return (
-    <JobScreen jobId={route.params.jobId} title="Finish job">
+    <JobScreen jobId={route.params.jobId} title="Finish job" needsWholeJob>
       {(log) => <Steps {...{ log, navigation }} />}
     </JobScreen>
   );

@@ -58,7 +58,6 @@ function PointForm({ log, navigation, route: { params } }: ScreenProps<"PointFor
     return navigation.goBack();
   }
 
-
   return (
     <FormProvider {...form}>
       <FormPage

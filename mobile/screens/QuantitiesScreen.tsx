@@ -19,7 +19,7 @@ import type { ScreenProps } from "@/navigation/routes";
 
 export function QuantitiesScreen({ navigation, route }: ScreenProps<"Quantities">) {
   return (
-    <JobScreen jobId={route.params.jobId} title="Quantities">
+    <JobScreen jobId={route.params.jobId} title="Quantities" needsWholeJob>
       {(log) => <QuantitiesPage log={log} onBack={navigation.goBack} />}
     </JobScreen>
   );

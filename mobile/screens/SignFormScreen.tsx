@@ -2,40 +2,17 @@ import type { JobLog } from "@restoration/core/records/jobLog";
 import type { FormType } from "@restoration/core/records/signedForm";
 import { authorizationDraft, certificateDraft } from "@restoration/core/signing/drafts";
 import { looseEnds } from "@restoration/core/signing/findings";
-import CloudDownload from "lucide-react-native/icons/cloud-download";
 import { useState } from "react";
 import { JobScreen } from "@/components/readings/JobScreen";
-import { EmptyMessage } from "@/components/shared/EmptyMessage";
-import { Header } from "@/components/shared/Header";
-import { Page } from "@/components/shared/Page";
 import { EndingPage } from "@/components/signing/EndingPage";
 import { SigningPage } from "@/components/signing/SigningPage";
 import { useCompany } from "@/hooks/useCompany";
-import { useLastKnown } from "@/hooks/useLiveQuery";
-import { useIsArriving } from "@/hooks/useSyncState";
 import type { ScreenProps } from "@/navigation/routes";
 
-const title = "Read and sign";
-
-export function SignFormScreen({ navigation, route: { params } }: ScreenProps<"SignForm">) {
-  // A certificate states the job's figures for good. Once begun, it stays on the screen.
-  const isArriving = useIsArriving(params.jobId);
-  const mayBegin = useLastKnown(params.type !== "certificate" || !isArriving || undefined);
+export function SignFormScreen({ route: { params } }: ScreenProps<"SignForm">) {
   return (
-    <JobScreen jobId={params.jobId} title={title}>
-      {(log) =>
-        mayBegin ? (
-          <Signing log={log} type={params.type} />
-        ) : (
-          <Page header={<Header title={title} onBack={navigation.goBack} />}>
-            <EmptyMessage
-              icon={CloudDownload}
-              title="This job is still arriving"
-              message="Its certificate opens once all of it is here. That needs a signal."
-            />
-          </Page>
-        )
-      }
+    <JobScreen jobId={params.jobId} title="Read and sign" needsWholeJob={params.type === "certificate"}>
+      {(log) => <Signing log={log} type={params.type} />}
     </JobScreen>
   );
 }

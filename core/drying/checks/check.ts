@@ -2,6 +2,7 @@
 import type { Company } from "../../records/company";
 import type { JobLog } from "../../records/jobLog";
 import type { FormType } from "../../records/signedForm";
+import type { DoubleBooking } from "../doubleBookings";
 import type { PointStatus } from "../dryStatus";
 import type { Placement } from "../unitHistory";
 import type { LoggedVisit } from "../visits";
@@ -18,6 +19,7 @@ export interface Checked {
   /** Those that read anything. */
   visits: LoggedVisit[];
   placements: Placement[];
+  doubleBookings: readonly DoubleBooking[];
   /** The dates up to today on which any unit ran. */
   runningDays: string[];
   /** What has a reason: a check's name, a space and a fact's key. */
@@ -39,6 +41,8 @@ export interface Fact {
   keys: string[];
   /** Printed with a reason, so it gives figures and no verdict. */
   label: string;
+  /** For the technician alone: it is never printed. */
+  aside?: string;
   fix: Fix;
 }
 

@@ -1,6 +1,6 @@
 import { equipmentName } from "../../records/equipment";
 import { countOf } from "../../records/labels";
-import { addDays, dayOf, formatShortDay } from "../calendar";
+import { addDays, dayOf, formatShortDateTime, formatShortDay } from "../calendar";
 import { countDry, isDryingDone } from "../dryStatus";
 import { datesRunning } from "../equipmentTime";
 import { sizeChamber } from "../sizing";
@@ -36,6 +36,18 @@ export const equipmentChecks = {
     advice: "Equipment days are counted until a unit is taken out.",
     find: ({ placements }) =>
       placements.filter(isRunning).map((placement) => ({ keys: [placement.id], label: equipmentName(placement), fix })),
+  },
+  onTwoJobs: {
+    title: (count) => `${countOf(count, "unit")} also logged on another job`,
+    subject: "Logged on another job at the same time",
+    advice: "Both jobs bill these hours. Correct the times on the one that is wrong, or say why both are right.",
+    find: ({ log, doubleBookings }) =>
+      doubleBookings.map(({ key, unit, otherJob, from }) => ({
+        keys: [key],
+        label: `${equipmentName(unit)} (from ${formatShortDateTime(from, log.job)})`,
+        aside: `Also on the job for ${otherJob.clientName}`,
+        fix,
+      })),
   },
   ranPastGoal: {
     stage: "ending",

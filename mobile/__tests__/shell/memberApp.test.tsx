@@ -82,6 +82,32 @@ test("a job is made offline, every tab of it opens, and it is deleted", async ()
   expect(captureException).not.toHaveBeenCalled();
 }, 180_000);
 
+test("a job's quantities and check wait until all of it has arrived, and the check names a unit's other job", async () => {
+  const other = sampleRecord("job", { id: randomUUID(), clientName: "Other Client", status: "completed" });
+  const records = [sampleRecord("job", { status: "open" }), other].flatMap((job) => {
+    const chamber = sampleRecord("chamber", { jobId: job.id });
+    const unit = { jobId: job.id, chamberId: chamber.id, label: "DH-1", placedAt: "2026-03-02T09:00:00.000Z" };
+    return [job, chamber, sampleRecord("equipment", unit)];
+  });
+  const { sync } = await openApp(records);
+  const setWhole = (pullComplete) => act(async () => sync.state.setState({ pullComplete }));
+  await press("button", /Sample Client/);
+  await setWhole(false);
+  await expectText("Waiting for the rest of the job");
+  await press("button", /^Work performed/);
+  await press("button", /^Quantities/);
+  await expectText("This job is still arriving");
+  expect(screen.queryByText(/1 unit: DH-1/)).toBeNull();
+
+  await setWhole(true);
+  await expectText(/1 unit: DH-1/);
+  await press("button", "Back");
+  await press("button", "Back");
+  await press("button", /^Check before leaving/);
+  await press("button", /^1 unit also logged on another job/);
+  await expectText(/Also on the job for Other Client/);
+}, 180_000);
+
 test("the list's day number moves on at midnight", async () => {
   jest.setSystemTime(new Date("2026-03-03T23:50:30Z"));
   const job = sampleRecord("job", { timeZone: "UTC", status: "open" });

@@ -2,6 +2,7 @@
 import type { GapKind } from "@restoration/core/drying/gaps";
 import type { JobLog } from "@restoration/core/records/jobLog";
 import Check from "lucide-react-native/icons/check";
+import CloudDownload from "lucide-react-native/icons/cloud-download";
 import MessageSquareText from "lucide-react-native/icons/message-square-text";
 import { useState } from "react";
 import { AppText } from "@/components/shared/AppText";
@@ -27,21 +28,23 @@ export function GapList({ log, title, visit }: Props) {
   const fix = useFix(log, visit);
   const [openKind, setOpenKind] = useState<GapKind>();
   const [explained, setExplained] = useState<Explained>();
-  const opened = gaps.find(({ kind }) => kind === openKind);
+  const opened = gaps?.find(({ kind }) => kind === openKind);
   // A colleague may settle it meanwhile, and it must not open by itself if it comes back.
   if (openKind && !opened) setOpenKind(undefined);
 
   return (
     <>
       <Card title={title}>
-        {gaps.length === 0 ? (
+        {!gaps ? (
+          <ListRow icon={CloudDownload} title="Not checked yet" detail="Some of this job has yet to reach this phone" />
+        ) : gaps.length === 0 ? (
           <ListRow icon={Check} tone="progress" title="No gaps found" detail="Nothing is missing at this stage" />
         ) : (
           <AppText variant="detail" color="textSecondary">
             An insurer may ask about these. Put each right, or give a reason. None of them stops the report.
           </AppText>
         )}
-        {gaps.map(({ kind, title, facts }) => (
+        {gaps?.map(({ kind, title, facts }) => (
           <ListRow
             key={kind}
             tone="attention"

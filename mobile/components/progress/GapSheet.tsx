@@ -42,7 +42,7 @@ export function GapSheet({ gap: { title, advice, facts }, onFix, onExplain, onCl
         <ListRow
           key={fact.keys[0]}
           title={fact.label}
-          detail={fixLabels[fact.fix.to]}
+          detail={[fact.aside, fixLabels[fact.fix.to]].filter(Boolean).join(" · ")}
           onPress={() => onFix(fact)}
           trailing={
             isSeveral && (

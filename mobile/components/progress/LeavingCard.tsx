@@ -16,7 +16,8 @@ export function CheckRow({ log }: { log: JobLog }) {
 }
 
 function CheckedRow({ log }: { log: JobLog }) {
-  const { length } = useGaps(log);
+  const length = useGaps(log)?.length;
+  if (length === undefined) return <CheckLink log={log} detail="Waiting for the rest of the job" />;
   if (length === 0) return <CheckLink log={log} tone="progress" detail="Nothing is missing" />;
   return <CheckLink log={log} tone="attention" detail={`${length} to put right or explain`} />;
 }

@@ -21,6 +21,7 @@ export const gapIcons: Record<GapKind, LucideIcon> = {
   noAir: Wind,
   dryButRunning: Fan,
   runningEquipment: Fan,
+  onTwoJobs: Fan,
   ranPastGoal: Fan,
   excessEquipment: Fan,
   longDrying: CalendarClock,

@@ -29,7 +29,11 @@ export function deleteChamber(context: EditContext, chamber: Chamber): Edit[] {
   return [
     { entity: "chamber", id: chamber.id, fields: { deletedAt: toInstant(context.now) } },
     contents
-      ? correctionEntry(context, "equipment", `Chamber deleted: ${chamber.name}, with ${contents}${moves && `. ${moves}`}`)
+      ? correctionEntry(
+          context,
+          "equipment",
+          `Chamber deleted: ${chamber.name}, with ${contents}${moves && `. ${moves}`}`,
+        )
       : eventEntry(context, "equipment", `Chamber deleted: ${chamber.name}`),
     ...keepNumbers(context.log, ({ chamberId }) => chamberId === chamber.id),
   ];

@@ -1,5 +1,6 @@
 // Reads the company's units from an index, at a cost that goes by its units and active jobs, not by its history.
 import { companyUnits } from "@restoration/core/drying/companyUnits";
+import { doubleBookings } from "@restoration/core/drying/doubleBookings";
 import { groupBy } from "@restoration/core/drying/groupBy";
 import { foldIdentifier } from "@restoration/core/input/identifier";
 import { jobIdOf } from "@restoration/core/records/entities";
@@ -43,6 +44,16 @@ async function activeJobsWith(db: Queries, { after, before }: Keys) {
   return rows.flat();
 }
 
+/** Logs with only chambers and equipment, and for `bareJobIds` with nothing. */
+async function readEquipmentLogs(db: Queries, jobIds: string[], bareJobIds: string[] = []) {
+  const { id, jobId, entity } = localRecords;
+  const records = [
+    ...(await selectRows(db, isAmong(id, [...jobIds, ...bareJobIds]))),
+    ...(await selectRows(db, sql`${isAmong(jobId, jobIds)} and ${entity} in ('chamber', 'equipment')`)),
+  ];
+  return [...groupBy(records, jobIdOf).values()].flatMap((ofJob) => assembleJobLog(ofJob) ?? []);
+}
+
 /** A finished job is read only while it holds a unit that was never taken out, and that has not been placed since. */
 export async function readCompanyUnits(db: Queries, folded?: string) {
   const keys = keysOf(folded);
@@ -52,13 +63,26 @@ export async function readCompanyUnits(db: Queries, folded?: string) {
     ...(await activeJobsWith(db, keys)),
     ...latest.flatMap(({ jobId, removedAt }) => (removedAt === null ? jobId : [])),
   ];
-  const { id, jobId, entity } = localRecords;
-  const records = [
-    ...(await selectRows(db, isAmong(id, [...mayBeRunning, ...latest.map((record) => record.jobId)]))),
-    ...(await selectRows(db, sql`${isAmong(jobId, mayBeRunning)} and ${entity} in ('chamber', 'equipment')`)),
-  ];
-  const logs = [...groupBy(records, jobIdOf).values()].flatMap((ofJob) => assembleJobLog(ofJob) ?? []);
-  return companyUnits(latest, logs);
+  const lastJobIds = latest.map(({ jobId }) => jobId);
+  return companyUnits(latest, await readEquipmentLogs(db, mayBeRunning, lastJobIds));
+}
+
+/** It reads the jobs that took one of this job's units meanwhile, or had it just before and did not give it up. */
+export async function readDoubleBookings(db: Queries, jobId: string) {
+  const rows = await db.values<[string]>(sql`
+    with own(key, since, until) as (
+      select unit_key, min(data ->> 'placedAt'), max(coalesce(data ->> 'removedAt', 'never'))
+      from records indexed by records_by_job
+      where job_id = ${jobId} and entity = 'equipment' and unit_key is not null group by unit_key)
+    select distinct placed.job_id from own cross join records placed indexed by records_by_unit
+    where placed.unit_key = key and placed.unit_order < until
+      and placed.unit_order >= coalesce((select max(unit_order) from records where unit_key = key and unit_order < since), since)
+      and placed.job_id != ${jobId} and coalesce(placed.data ->> 'removedAt', 'never') > since`);
+  if (rows.length === 0) return [];
+  const logs = await readEquipmentLogs(db, [jobId, ...rows.flat()]);
+  const own = logs.find(({ job }) => job.id === jobId);
+  const others = logs.filter((log) => log !== own);
+  return own ? doubleBookings(own, others) : [];
 }
 
 /** The jobs on which the unit with this identifier is running or, if it is free, the one that it last left. */

@@ -3,7 +3,7 @@ import { jobIdOf, type SyncedRecord } from "@restoration/core/records/entities";
 import type { Job } from "@restoration/core/records/job";
 import { assembleJobLog, type JobLog } from "@restoration/core/records/jobLog";
 import { readProgressSources } from "../drying/progressSources";
-import { readCompanyUnits } from "../drying/readCompanyUnits";
+import { readCompanyUnits, readDoubleBookings } from "../drying/readCompanyUnits";
 import { readUsedMaterials } from "../drying/usedMaterials";
 import { listJobs, type JobCounts } from "../jobs/jobList";
 import type { Units } from "../sync/describeChange";
@@ -90,11 +90,14 @@ export const jobListQuery = (search: string, limits: JobCounts) =>
     ({ database }) => database.read((db) => listJobs(db, search, limits)),
   );
 
-export const companyUnitsQuery = rereadQuery(
-  "units",
-  ({ entity }) => entity === "equipment" || entity === "chamber" || entity === "job",
-  ({ database }) => database.read((db) => readCompanyUnits(db)),
+const placesUnits: Concerns = ({ entity }) => entity === "equipment" || entity === "chamber" || entity === "job";
+
+export const companyUnitsQuery = rereadQuery("units", placesUnits, ({ database }) =>
+  database.read((db) => readCompanyUnits(db)),
 );
+
+export const doubleBookingsQuery = (jobId: string) =>
+  rereadQuery(`bookings ${jobId}`, placesUnits, ({ database }) => database.read((db) => readDoubleBookings(db, jobId)));
 
 export const progressQuery = (job: Job) =>
   rereadQuery(`progress ${job.id}`, isOf(job.id), ({ database }) => readProgressSources(database, job));

@@ -42,4 +42,3 @@ export async function readReportable(sources: ReportSources, jobId: string) {
     obstacle: isWhole ? await obstacleTo(sources, log) : new AppError("sync_incomplete"),
   };
 }
-

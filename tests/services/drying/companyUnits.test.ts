@@ -1,10 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { asRemembered, inService, likelyUnit, runningElsewhere } from "@restoration/core/drying/companyUnits";
+import { explaining, findGaps } from "@restoration/core/drying/gaps";
 import { assembleJobLog } from "@restoration/core/records/jobLog";
 import { expect, test } from "vitest";
 import { retireUnit } from "@/services/drying/equipmentEdits";
 import { clashOf, describeClash, placeKnownUnits } from "@/services/drying/placeKnownUnits";
-import { readCompanyUnits } from "@/services/drying/readCompanyUnits";
+import { readCompanyUnits, readDoubleBookings } from "@/services/drying/readCompanyUnits";
 import { byStatus, listJobs } from "@/services/jobs/jobList";
 import { upgradeJobList } from "@/services/jobs/upgradeJobList";
 import { edited, made, site, withCrews } from "../sync/crew";
@@ -113,6 +114,31 @@ test("a unit that is running on this job is moved, and never listed twice", asyn
   expect(running).toMatchObject([
     { placement: { chamberId: hallway.id, movedIn: true }, log: { equipment: { length: 2 } } },
   ]);
+});
+
+test.each([
+  ["both running", [1, null], [3, null], true],
+  ["one stay inside the other", [1, 9], [3, 4], true],
+  ["overlapping, and long over", [1, 4], [3, 6], true],
+  ["handed over in one minute", [1, 3], [3, null], false],
+  ["one after the other", [1, 2], [3, 4], false],
+])("a unit on two jobs, %s, is raised in each job's check only if they overlap", async (_, here, there, isRaised) => {
+  const crew = await twoJobs();
+  const { van, other, record, read } = crew;
+  const stay = (on, label, [from, until]) => record(on, label, from, { removedAt: until && day(until) });
+  await van.save(stay(crew, "DH-1", here), stay(other, "dh 01", there), stay(crew, "", here), stay(other, "", here));
+
+  for (const [{ job }, otherClient] of [
+    [crew, "Other Client"],
+    [other, "Sample Client"],
+  ]) {
+    const log = assembleJobLog(await van.device.workspace.records.ofJob(job.id));
+    const gaps = findGaps(log, {}, Date.parse(day(10)), await read((db) => readDoubleBookings(db, job.id)));
+    const raised = gaps.filter(({ kind }) => kind === "onTwoJobs");
+    const facts = [{ label: expect.stringContaining("from Jan 3"), aside: expect.stringContaining(otherClient) }];
+    expect(raised).toMatchObject(isRaised ? [{ facts }] : []);
+    expect(JSON.stringify(raised.map(explaining))).not.toContain(otherClient);
+  }
 });
 
 test("a deleted job or chamber holds no unit", async () => {

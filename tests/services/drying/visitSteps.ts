@@ -23,5 +23,5 @@ export async function atFirstPoint(openPhone) {
 }
 
 export const setClock = ({ clock }, time) => void (clock.aheadMs = Date.parse(`${time}-06:00`) - Date.now());
-export const columnsIn = (log) => visitsOf(log).map(({ day, readings }) => [day, ...readings.map(({ value }) => value)]);
-
+export const columnsIn = (log) =>
+  visitsOf(log).map(({ day, readings }) => [day, ...readings.map(({ value }) => value)]);
