@@ -37,8 +37,11 @@ async function runCheck(name) {
   for (const stream of [child.stdout, child.stderr]) stream.on("data", (chunk) => output.push(chunk));
   const [status] = await once(child, "close");
   const summary = `${status === 0 ? "ok    " : "FAILED"} ${name} (${Math.round((Date.now() - start) / 1000)} s)`;
-  console.log(`\n===== ${summary}\n${Buffer.concat(output)}`);
-  return { passed: status === 0, summary };
+  const printed = Buffer.concat(output).toString().trim();
+  console.log(`\n===== ${summary}\n${printed}`);
+  // The runners end by naming what failed, and a log is often read from its end alone.
+  const lastLines = printed.split("\n").slice(-8);
+  return { passed: status === 0, summary: status === 0 ? summary : [summary, ...lastLines].join("\n") };
 }
 
 const results = [];
@@ -49,6 +52,6 @@ await Promise.all(
 );
 
 const failed = results.filter(({ passed }) => !passed).length;
-for (const { summary } of results) console.log(summary);
+for (const { summary } of results.sort((a, b) => b.passed - a.passed)) console.log(summary);
 console.log(`checks: ${results.length - failed} passed, ${failed} failed`);
 process.exitCode = failed > 0 ? 1 : 0;
