@@ -29,10 +29,16 @@ function pickRecord({ dice, saves }, { records, author }) {
   return dice.pick(open.filter((record) => record.entity === entity));
 }
 
+/** A rule that spans fields can refuse a sample, once the phone has corrected its clock or heard from a colleague. */
 async function save({ tally }, phone, edit) {
   if (!edit || !canMake(phone, [edit])) return;
-  await phone.workspace.records.save([edit]);
-  tally(`edit of any ${edit.entity}`);
+  try {
+    await phone.workspace.records.save([edit]);
+    tally(`edit of any ${edit.entity}`);
+  } catch (error) {
+    if (error.code !== "invalid" || !kindOf(edit.entity).problem) throw error;
+    tally("sample refused by a rule");
+  }
 }
 
 const onAnyRecord = (weight, sample) =>

@@ -89,7 +89,10 @@ async function act(world, phone, { run, needsNetwork }) {
   const isRefusal = (error) => error.name === "AppError" && (needsNetwork || error.code === "deleted");
   const acting = phone
     .untilKilled(async () => run(world, phone))
-    .catch((error) => isRefusal(error) || world.surprises.push(error))
+    .catch((error) => {
+      world.tell(`${phone.name} is told`, { message: error.message });
+      if (!isRefusal(error)) world.surprises.push(error);
+    })
     .finally(() => world.unfinished.delete(acting));
   world.unfinished.add(acting);
   if (!needsNetwork) await acting;
