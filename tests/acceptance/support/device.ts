@@ -11,13 +11,32 @@ export async function signIn(page, { email, password }) {
   await page.getByRole("heading", { name: "Jobs", exact: true }).waitFor();
 }
 
+/** Chromium lets calls that are already under way finish, and the app always has one open, waiting for changes. */
+export const letCallsBeCut = (context) =>
+  context.addInitScript(() => {
+    const { fetch } = window;
+    window.fetch = (url, init) => {
+      if (init?.method !== "POST") return fetch(url, init);
+      const cut = new AbortController();
+      addEventListener("network cut", () => cut.abort(new TypeError("Failed to fetch")), { once: true });
+      return fetch(url, { ...init, signal: AbortSignal.any([cut.signal, init.signal].filter(Boolean)) });
+    };
+  });
+
+const cutOpenCalls = (page) => page.evaluate(() => dispatchEvent(new Event("network cut")));
+
 /** Airplane mode. */
-export const goOffline = (page) => page.context().setOffline(true);
+export async function goOffline(page) {
+  await page.context().setOffline(true);
+  await cutOpenCalls(page);
+}
 export const goOnline = (page) => page.context().setOffline(false);
 
 /** The API is unreachable while the app itself still loads, as an installed app does. */
-export const cutApi = (page) =>
-  page.context().route("**/*", (route) => (isApiCall(route.request()) ? route.abort() : route.fallback()));
+export async function cutApi(page) {
+  await page.context().route("**/*", (route) => (isApiCall(route.request()) ? route.abort() : route.fallback()));
+  await cutOpenCalls(page);
+}
 export const restoreApi = (page) => page.context().unroute("**/*");
 
 /** Closes the app and opens it again, with whatever it stored. */

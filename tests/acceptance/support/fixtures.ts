@@ -3,7 +3,7 @@ import { rm } from "node:fs/promises";
 import { test as base, expect } from "@playwright/test";
 import { createTestDatabase } from "@restoration/server/testing/testDatabase";
 import { scratchFolder, startServerProcess } from "../../support/serverProcess";
-import { signIn } from "./device";
+import { letCallsBeCut, signIn } from "./device";
 
 export { expect };
 
@@ -32,6 +32,11 @@ export const test = base.extend({
 
   baseURL: ({ server }, provide) => provide(server.url),
 
+  context: async ({ context }, provide) => {
+    await letCallsBeCut(context);
+    await provide(context);
+  },
+
   crashes: [
     async ({ context }, provide) => {
       const crashes = [];
@@ -55,6 +60,7 @@ export const test = base.extend({
       const context = await browser.newContext();
       contexts.push(context);
       watchForCrashes(context, crashes);
+      await letCallsBeCut(context);
       const page = await context.newPage();
       if (account) await signIn(page, account);
       return page;
