@@ -4,8 +4,9 @@ import { allKinds, kindOf, type EntityName, type SyncedRecord } from "./entities
 
 export type FindRecord = (id: string) => SyncedRecord | undefined;
 
-export const lookupIn = (find: FindRecord): Lookup =>
-  function lookup<Found>({ name }: { name: string }, id: string | null) {
+export const lookupIn =
+  (find: FindRecord): Lookup =>
+  <Found>({ name }: { name: string }, id: string | null) => {
     const record = id === null ? undefined : find(id);
     return record?.entity === name ? (record as Found) : undefined;
   };

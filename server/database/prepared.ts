@@ -1,17 +1,27 @@
 // For the queries that most requests make. Building one costs more than running it, so each connection builds it once.
-import type { SQL } from "drizzle-orm";
+import { hash } from "node:crypto";
+import type { Query, SQL } from "drizzle-orm";
 import { PgDialect } from "drizzle-orm/pg-core";
 import type { ServerContext } from "../context";
 import type { Database } from "./openDatabase";
 
-/** `build` takes its values from `sql.placeholder`. The statement has no name, so that it passes through a pooler. */
-export function prepared<Query, Rest extends [] | [ServerContext]>(
-  build: (db: Database, ...rest: Rest) => { prepare(name: string): Query },
+interface Options {
+  /** For a read of `records` or `commits`. They can grow faster than PostgreSQL reconsiders a plan that it keeps. */
+  plannedEachTime?: boolean;
+}
+
+/** `build` takes its values from `sql.placeholder`. */
+export function prepared<Prepared, Rest extends [] | [ServerContext]>(
+  build: (db: Database, ...rest: Rest) => { toSQL(): Query; prepare(name: string): Prepared },
+  { plannedEachTime = false }: Options = {},
 ) {
-  const queries = new WeakMap<object, Query>();
+  const bySession = new WeakMap<object, Prepared>();
   return (db: Database, ...rest: Rest) => {
-    const query = queries.get(db._.session) ?? build(db, ...rest).prepare("");
-    queries.set(db._.session, query);
+    let query = bySession.get(db._.session);
+    if (query) return query;
+    const built = build(db, ...rest);
+    query = built.prepare(plannedEachTime ? "" : hash("sha1", built.toSQL().sql));
+    bySession.set(db._.session, query);
     return query;
   };
 }
@@ -19,5 +29,8 @@ export function prepared<Query, Rest extends [] | [ServerContext]>(
 /** The same for a statement whose result is not read. */
 export function preparedSql(statement: SQL) {
   const query = new PgDialect().sqlToQuery(statement);
-  return prepared((db) => ({ prepare: (name) => db._.session.prepareQuery(query, undefined, name, false) }));
+  return prepared((db) => ({
+    toSQL: () => query,
+    prepare: (name) => db._.session.prepareQuery(query, undefined, name, false),
+  }));
 }

@@ -20,13 +20,16 @@ const jobDeletedAt = sql<string | null>`(
   select job.data ->> 'deletedAt' from ${records} job where job.company_id = records.company_id and job.id = records.job_id
 )`;
 
-const photoQuery = prepared((db) => {
-  const { companyId, id, entity, data } = records;
-  return db
-    .select({ data, jobDeletedAt })
-    .from(records)
-    .where(and(eq(companyId, sql.placeholder("companyId")), eq(id, sql.placeholder("id")), eq(entity, "photo")));
-});
+const photoQuery = prepared(
+  (db) => {
+    const { companyId, id, entity, data } = records;
+    return db
+      .select({ data, jobDeletedAt })
+      .from(records)
+      .where(and(eq(companyId, sql.placeholder("companyId")), eq(id, sql.placeholder("id")), eq(entity, "photo")));
+  },
+  { plannedEachTime: true },
+);
 
 /** One query, because every upload makes it while holding the company's lock. */
 export async function livePhoto(db: Database, companyId: string, id: string) {

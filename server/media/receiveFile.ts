@@ -58,7 +58,10 @@ export async function receiveFile<Result>(
     let written = 0;
     async function writeOut() {
       await growTo(size);
-      written += (await file.writev(unwritten.splice(0))).bytesWritten;
+      const chunks = unwritten.splice(0);
+      const writing = file.writev(chunks);
+      for (const chunk of chunks) hash.update(chunk);
+      written += (await writing).bytesWritten;
       // A disk that fills in the middle of a write reports no error, only fewer bytes.
       if (written < size) throw Object.assign(new Error("A write was cut short"), { code: "ENOSPC" });
     }
@@ -66,7 +69,6 @@ export async function receiveFile<Result>(
     for await (const chunk of chunksOf(request)) {
       if (size < start.length) chunk.copy(start, size);
       checkSize((size += chunk.length));
-      hash.update(chunk);
       unwritten.push(chunk);
       if (size - written >= writeBytes) await writeOut();
     }

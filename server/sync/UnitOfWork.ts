@@ -33,21 +33,23 @@ interface Entry {
 const allBytes = sql`sum(octet_length(data::text)) over ()`;
 
 /** One probe of the primary key for each id, whatever the planner believes about a table that has just grown. */
-const namedQuery = prepared((db) =>
-  db
-    .select({
-      // Past the limit none is fetched: a small request could otherwise fill the memory, and its reply too.
-      row: sql<Row>`case when ${allBytes} <= ${sql.placeholder("bytesLeft")} then data end`,
-      allBytes: allBytes.mapWith(Number),
-      history: sql<RecordHistory | null>`history`,
-      number: sql`number`.mapWith(Number),
-    })
-    .from(
-      sql`unnest(${sql.placeholder("ids")}::uuid[]) as wanted, lateral (
+const namedQuery = prepared(
+  (db) =>
+    db
+      .select({
+        // Past the limit none is fetched: a small request could otherwise fill the memory, and its reply too.
+        row: sql<Row>`case when ${allBytes} <= ${sql.placeholder("bytesLeft")} then data end`,
+        allBytes: allBytes.mapWith(Number),
+        history: sql<RecordHistory | null>`history`,
+        number: sql`number`.mapWith(Number),
+      })
+      .from(
+        sql`unnest(${sql.placeholder("ids")}::uuid[]) as wanted, lateral (
         select data, history, number from ${records}
         where company_id = ${sql.placeholder("companyId")} and id = wanted limit 1
       ) as found`,
-    ),
+      ),
+  { plannedEachTime: true },
 );
 
 const namesTooMuch = () =>

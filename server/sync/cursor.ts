@@ -22,14 +22,17 @@ export function parseCursor(text: string | null): Cursor {
   return { position: Number(position), head: Number(head), tag };
 }
 
-const headQuery = prepared((db) => {
-  const { companyId, lastNumber } = companyCounters;
-  return db
-    .select({ head: lastNumber, tag: commits.tag })
-    .from(companyCounters)
-    .leftJoin(commits, and(eq(commits.companyId, companyId), eq(commits.number, lastNumber)))
-    .where(eq(companyId, sql.placeholder("companyId")));
-});
+const headQuery = prepared(
+  (db) => {
+    const { companyId, lastNumber } = companyCounters;
+    return db
+      .select({ head: lastNumber, tag: commits.tag })
+      .from(companyCounters)
+      .leftJoin(commits, and(eq(commits.companyId, companyId), eq(commits.number, lastNumber)))
+      .where(eq(companyId, sql.placeholder("companyId")));
+  },
+  { plannedEachTime: true },
+);
 
 /** The cursor of a device that has everything. */
 export async function readHead(db: Database, companyId: string): Promise<Cursor> {
@@ -38,11 +41,13 @@ export async function readHead(db: Database, companyId: string): Promise<Cursor>
   return { position: newest.head, head: newest.head, tag: newest.tag ?? "" };
 }
 
-const tagQuery = prepared((db) =>
-  db
-    .select({ tag: commits.tag })
-    .from(commits)
-    .where(and(eq(commits.companyId, sql.placeholder("companyId")), eq(commits.number, sql.placeholder("head")))),
+const tagQuery = prepared(
+  (db) =>
+    db
+      .select({ tag: commits.tag })
+      .from(commits)
+      .where(and(eq(commits.companyId, sql.placeholder("companyId")), eq(commits.number, sql.placeholder("head")))),
+  { plannedEachTime: true },
 );
 
 /** False once the database has been restored to before the cursor's commit. */

@@ -74,7 +74,7 @@ export function readChanges(request: SyncRequest, userId: string, now: number) {
       return { changeId, refusal: new Refusal("invalid", "fields: None of them is one that a device may write") };
     }
 
-    const corrected = correctTimes({ ...edit, picked }, Date.parse(updatedAt), madeAt, now);
+    const corrected = correctTimes(picked ? { ...edit, picked } : edit, Date.parse(updatedAt), madeAt, now);
     const firstGuessed = guessedWith === undefined ? undefined : wellFormed[guessedWith];
     previous = {
       changeId,

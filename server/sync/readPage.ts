@@ -18,22 +18,23 @@ const given = sql.placeholder;
  * know how large the company is sorts all of its remaining rows for each page.
  */
 const pageQuery = (ordered: SQL) =>
-  prepared((db) => {
-    const { lastNumber } = companyCounters;
-    return db
-      .select({
-        head: lastNumber,
-        tag: commits.tag,
-        text: sql<string | null>`page.text`,
-        deleted: sql<Row[] | null>`page.deleted`,
-        sealKey: sealKeys.key,
-        fullAt: sql<[place: number, number: number] | null>`page.full_at`,
-      })
-      .from(companyCounters)
-      .innerJoin(sealKeys, eq(sealKeys.companyId, companyCounters.companyId))
-      .leftJoin(commits, and(eq(commits.companyId, companyCounters.companyId), eq(commits.number, lastNumber)))
-      .crossJoin(
-        sql`(
+  prepared(
+    (db) => {
+      const { lastNumber } = companyCounters;
+      return db
+        .select({
+          head: lastNumber,
+          tag: commits.tag,
+          text: sql<string | null>`page.text`,
+          deleted: sql<Row[] | null>`page.deleted`,
+          sealKey: sealKeys.key,
+          fullAt: sql<[place: number, number: number] | null>`page.full_at`,
+        })
+        .from(companyCounters)
+        .innerJoin(sealKeys, eq(sealKeys.companyId, companyCounters.companyId))
+        .leftJoin(commits, and(eq(commits.companyId, companyCounters.companyId), eq(commits.number, lastNumber)))
+        .crossJoin(
+          sql`(
         select string_agg(text, ',') filter (where gone is null) as text,
           json_agg(text::json) filter (where gone = 'deleted') as deleted,
           case when count(*) = ${given("size")} or max(bytes) >= ${limits.syncBytes}
@@ -44,9 +45,11 @@ const pageQuery = (ordered: SQL) =>
         ) as next_rows
         where bytes - octet_length(text) < ${limits.syncBytes}
       ) as page`,
-      )
-      .where(eq(companyCounters.companyId, given("companyId")));
-  });
+        )
+        .where(eq(companyCounters.companyId, given("companyId")));
+    },
+    { plannedEachTime: true },
+  );
 
 async function readFirst(query: ReturnType<ReturnType<typeof pageQuery>>, values: Record<string, string | number>) {
   const [page] = await query.execute(values);
