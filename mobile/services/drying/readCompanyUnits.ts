@@ -67,17 +67,23 @@ export async function readCompanyUnits(db: Queries, folded?: string) {
   return companyUnits(latest, await readEquipmentLogs(db, mayBeRunning, lastJobIds));
 }
 
-/** It reads the jobs that took one of this job's units meanwhile, or had it just before and did not give it up. */
+/**
+ * It reads the job that had each unit just before, if that kept it, and the first few that took it meanwhile. A unit
+ * that was never taken out would otherwise bring in all of the company's later history.
+ */
 export async function readDoubleBookings(db: Queries, jobId: string) {
   const rows = await db.values<[string]>(sql`
     with own(key, since, until) as (
       select unit_key, min(data ->> 'placedAt'), max(coalesce(data ->> 'removedAt', 'never'))
       from records indexed by records_by_job
       where job_id = ${jobId} and entity = 'equipment' and unit_key is not null group by unit_key)
-    select distinct placed.job_id from own cross join records placed indexed by records_by_unit
-    where placed.unit_key = key and placed.unit_order < until
-      and placed.unit_order >= coalesce((select max(unit_order) from records where unit_key = key and unit_order < since), since)
-      and placed.job_id != ${jobId} and coalesce(placed.data ->> 'removedAt', 'never') > since`);
+    select distinct other.job_id from own cross join records other where other.rowid in (
+      select rowid from records indexed by records_by_unit
+      where unit_key = key and unit_order < until
+        and unit_order >= coalesce(
+          (select max(unit_order) from records where unit_key = key and unit_order < since), since)
+        and job_id != ${jobId} and coalesce(data ->> 'removedAt', 'never') > since
+      order by unit_order limit 5)`);
   if (rows.length === 0) return [];
   const logs = await readEquipmentLogs(db, [jobId, ...rows.flat()]);
   const own = logs.find(({ job }) => job.id === jobId);

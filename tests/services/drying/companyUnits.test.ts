@@ -141,6 +141,15 @@ test.each([
   }
 });
 
+test("a unit that was never taken out is checked against the next few jobs, not all history", async () => {
+  const crew = await twoJobs();
+  const { van, job, record, read } = crew;
+  const later = Array.from({ length: 12 }, (_, index) => site(`Client ${index + 2}`));
+  await van.save(record(crew, "DH-1", 1), ...later.flatMap((on, index) => [...on.all, record(on, "DH-1", index + 2)]));
+  const bookings = await read((db) => readDoubleBookings(db, job.id));
+  expect(bookings.map(({ otherJob }) => otherJob.clientName).sort()).toEqual([2, 3, 4, 5, 6].map((n) => `Client ${n}`));
+});
+
 test("a deleted job or chamber holds no unit", async () => {
   const crew = await twoJobs();
   const { van, other, record, whereabouts } = crew;
