@@ -112,13 +112,17 @@ export async function removeStored(context: Located, key: string) {
 
 /** The bytes of every file in a folder and below it. */
 export async function measureStored(context: Located, key: string): Promise<number> {
-  const entries = (await unlessMissing(readdir(storedPath(context, key), { withFileTypes: true }))) ?? [];
-  let bytes = 0;
-  for (const entry of entries) {
-    const inner = `${key}/${entry.name}`;
-    if (entry.isDirectory()) bytes += await measureStored(context, inner);
-    else bytes += (await unlessMissing(stat(storedPath(context, inner))))?.size ?? 0;
-  }
+  // Uploads wait for this, so it looks at several files at once, but not so many that it holds up their flushes.
+  const inTurn = pLimit(16);
+  const folder = storedPath(context, key);
+  const entries = (await unlessMissing(readdir(folder, { withFileTypes: true }))) ?? [];
+  const files = await Promise.all(
+    entries
+      .filter((entry) => !entry.isDirectory())
+      .map(({ name }) => unlessMissing(inTurn(() => stat(join(folder, name))))),
+  );
+  let bytes = files.reduce((sum, file) => sum + (file?.size ?? 0), 0);
+  for (const entry of entries) if (entry.isDirectory()) bytes += await measureStored(context, `${key}/${entry.name}`);
   return bytes;
 }
 

@@ -58,24 +58,26 @@ export async function takeChanges(
   const { tx, companyId, startNumber } = commit;
   const genuine = await genuineAmong(context, commit, recovered);
   const members = genuine.filter((row) => row.entity === "member");
-  const edits = changes.flatMap((change) => ("edit" in change ? change.edit : []));
+  const wellFormed = changes.filter((change) => "edit" in change);
+  const edits = wellFormed.map(({ edit }) => edit);
   // A row that is not taken back is answered too, so that the phone can tell what of it is lost.
   const offeredIds = recovered.flatMap(({ id }) => recordId.safeParse(id).data ?? []);
   const touched = new Set([...offeredIds, ...edits.map(({ id }) => id)]);
 
   const unit = new UnitOfWork(commit);
-  const described = changes.flatMap((change) => ("edit" in change && change.describes) || []).map(({ id }) => id);
+  const described = wellFormed.flatMap(({ describes = [] }) => describes).map(({ id }) => id);
   const named = [...genuine, ...edits.map(({ fields }) => fields)].flatMap(referencesOf);
   const [entitlement] = await Promise.all([
     readEntitlement(context, tx, companyId),
     unit.load([companyId, ...touched, ...named, ...described, ...members.flatMap(({ userId }) => userId ?? [])]),
   ]);
+  const editsOfHeld = edits.filter(({ id }) => unit.find(id));
   await unit.load([
-    ...edits.flatMap(({ id, fields }) => keptIdsFor(unit.find(id), fields)),
+    ...editsOfHeld.flatMap(({ id, fields }) => keptIdsFor(unit.find(id), fields)),
     ...genuine.flatMap((row) => keptIdsFor(unit.find(row.id), row)),
   ]);
   await unit.loadUnder([
-    ...edits.flatMap(({ id, fields }) => (fields.deletedAt && unit.find(id)) || []),
+    ...editsOfHeld.flatMap(({ id, fields }) => (fields.deletedAt && unit.find(id)) || []),
     ...genuine.filter((row) => row.deletedAt ?? deletedAbove(row, unit.find)),
   ]);
 
@@ -92,10 +94,7 @@ export async function takeChanges(
     genuine.filter((row) => row.entity === "job"),
   );
   const verdicts = judgeAll(judging, changes);
-  await markGuessedTimes(
-    judging,
-    changes.filter((change) => "edit" in change),
-  );
+  await markGuessedTimes(judging, wellFormed);
   const written = await unit.save();
 
   const caughtUp = after === startNumber ? commit.written() : undefined;

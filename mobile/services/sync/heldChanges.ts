@@ -31,7 +31,7 @@ export async function withVersionsNeeded(
     return highest;
   };
   for (const { change, refusalCode } of ahead) raise(change, refusalCode ? schemaVersion : ownNeed(change));
-  return changes.map((change) => ({ ...change, needs: raise(change, ownNeed(change)) }));
+  return changes.map((change) => Object.assign(change, { needs: raise(change, ownNeed(change)) }));
 }
 
 /** The reply's verdicts, with a hold for each change that the server is too old for, and for what is made on those. */

@@ -18,7 +18,11 @@ export interface Batch {
 export const emptyBatch: Batch = { changes: [], recovered: [] };
 
 export const asSent = ({ changes, recovered }: Batch) => ({
-  changes: changes.map(({ needs, ...change }) => ({ ...change, entity: versionedEntity(change.entity, needs) })),
+  changes: changes.map((change) => ({
+    ...change,
+    entity: versionedEntity(change.entity, change.needs),
+    needs: undefined,
+  })),
   recovered,
 });
 

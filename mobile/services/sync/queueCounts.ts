@@ -24,20 +24,28 @@ export const noneQueued: QueueCounts = {
   heldCount: 0,
 };
 
+/** Changes that are alike are counted first, along their index, so that a long queue is not weighed row by row. */
+const alike = sql`(
+  select job_id, refusal_code, automatic, creates, entity, count(*) as count from ${queuedChanges} group by 1, 2, 3, 4, 5
+) as ${queuedChanges}`;
+
+const countOf = (which: SQL) => sql`sum((${which}) * count)`.mapWith(Number);
+
 /** Three readings are three things, not six; but an automatic Activity entry left by itself is still unsent. */
-const countOfWork = (which: SQL) => sql`max(sum(${which} and not automatic), max(${which}))`.mapWith(Number);
+const countOfWork = (which: SQL) =>
+  sql`max(${countOf(sql`${which} and not automatic`)}, max(${which}))`.mapWith(Number);
 
 const countsQuery = prepared((db) =>
   db
     .select({
-      jobId: queuedChanges.jobId,
+      jobId: sql<string | null>`job_id`,
       pendingCount: countOfWork(isPending),
       rejectedCount: countOfWork(isRejected),
       heldCount: countOfWork(isHeld),
-      pendingPhotos: sql`sum(${isPending} and creates and entity = 'photo')`.mapWith(Number),
-      pendingJobs: sql`sum(${isPending} and creates and entity = 'job')`.mapWith(Number),
+      pendingPhotos: countOf(sql`${isPending} and creates and entity = 'photo'`),
+      pendingJobs: countOf(sql`${isPending} and creates and entity = 'job'`),
     })
-    .from(queuedChanges)
+    .from(alike)
     .groupBy(queuedChanges.jobId),
 );
 

@@ -16,7 +16,7 @@ import { pathOf } from "./paths";
 import type { MediaPorts } from "./ports";
 import { confirmArrivals, dropUnwanted, rejectStranded } from "./settleRows";
 import { UploadStore } from "./UploadStore";
-import { keptFiles, readUploadEntries, type UploadEntry } from "./uploadEntries";
+import { keptFiles, readUploadEntries, saveOutcome, type UploadEntry } from "./uploadEntries";
 import { UploadScheduler, type Attempt } from "./UploadScheduler";
 
 /** Reading every photo's record would hold up the first screen. */
@@ -43,7 +43,7 @@ export function createUploadQueue(deps: ServiceBase & { media: MediaPorts; recor
     const { isTurnedAway, ...changes } = outcome ?? {};
     try {
       if (!outcome) return { outcome: "offline" };
-      await database.read((db) => db.update(uploadRows).set(changes).where(eq(uploadRows.id, row.id)));
+      await database.read((db) => saveOutcome(db, { ...row, ...changes }));
       return changes.attempts ? { outcome: "failed", attempts: changes.attempts, isTurnedAway } : { outcome: "sent" };
     } finally {
       store.end(row.id, outcome && changes);

@@ -54,6 +54,22 @@ export async function dropRows(db: Queries, entries: readonly UploadEntry[]) {
   if (entries.length > 0) await db.delete(uploadRows).where(isAmong(uploadRows.id, idsOf(entries)));
 }
 
+const given = (name: keyof UploadRow) => sql`${sql.placeholder(name)}`;
+
+const outcomeQuery = prepared((db) =>
+  db
+    .update(uploadRows)
+    .set({
+      state: given("state"),
+      attempts: given("attempts"),
+      reason: given("reason"),
+      pullsUnseen: given("pullsUnseen"),
+    })
+    .where(eq(uploadRows.id, given("id"))),
+);
+
+export const saveOutcome = (db: Queries, row: UploadRow) => outcomeQuery(db).run(row);
+
 export async function updateRows(db: Queries, entries: readonly UploadEntry[], values: Partial<UploadRow>) {
   if (entries.length > 0)
     await db
