@@ -14,7 +14,7 @@ const forbidImports = (files, ignores, ...patterns) => ({
       {
         patterns,
         paths: [
-          { name: "lucide-react-native", allowTypeImports: true, message: "Import each icon alone." },
+          { name: "lucide-react-native", allowTypeImports: true, message: "List the icon in constants/icons." },
           { name: "@shopify/flash-list", allowTypeImports: true, message: "Use components/shared/List." },
         ],
       },

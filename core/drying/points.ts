@@ -2,18 +2,17 @@
 import type { JobLog } from "../records/jobLog";
 import type { Reading } from "../records/reading";
 import type { ReadingPoint } from "../records/readingPoint";
+import { cached } from "./cached";
 
 type Points = Pick<JobLog, "points">;
-
-const numbered = new WeakMap<object, ReadonlyMap<string, number>>();
 
 /**
  * Each point's number, by id. Of two that phones gave one number, the older keeps it and the other takes the next that
  * is free. A point from version 1.0.0 has none, and follows the point made before it.
  */
-export function pointNumbers({ points }: Points): ReadonlyMap<string, number> {
-  const known = numbered.get(points);
-  if (known) return known;
+export const pointNumbers = ({ points }: Points) => numbersOf(points);
+
+const numbersOf = cached((points: ReadingPoint[]): ReadonlyMap<string, number> => {
   const holders = new Map<number, string>();
   for (const { id, number } of points) if (number !== null && !holders.has(number)) holders.set(number, id);
   const numbers = new Map<string, number>();
@@ -24,9 +23,8 @@ export function pointNumbers({ points }: Points): ReadonlyMap<string, number> {
     holders.set(number, id);
     numbers.set(id, (previous = number));
   }
-  numbered.set(points, numbers);
   return numbers;
-}
+});
 
 export const nextPointNumber = (log: Points) => Math.max(0, ...pointNumbers(log).values()) + 1;
 

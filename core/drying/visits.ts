@@ -3,6 +3,7 @@ import type { AirReading } from "../records/airReading";
 import { byTime, type JobLog } from "../records/jobLog";
 import type { Reading } from "../records/reading";
 import type { Visit } from "../records/visit";
+import { cached } from "./cached";
 import { dayOf, formatTime, hourMs } from "./calendar";
 import type { PointStatus } from "./dryStatus";
 import { groupBy } from "./groupBy";
@@ -35,15 +36,10 @@ export function fitsVisit({ startedAt }: Pick<Visit, "startedAt">, time: string,
   );
 }
 
-/** A log is never changed in place, and each of a job's screens asks for its visits several times. */
-const visitsByLog = new WeakMap<VisitSources, LoggedVisit[]>();
+const gathered = cached(gatherVisits);
 
 /** Oldest first. A visit with neither a reading nor a note is left out. */
-export function visitsOf(log: VisitSources): LoggedVisit[] {
-  const visits = visitsByLog.get(log) ?? gatherVisits(log);
-  visitsByLog.set(log, visits);
-  return [...visits];
-}
+export const visitsOf = (log: VisitSources): LoggedVisit[] => [...gathered(log)];
 
 function gatherVisits({ job: { timeZone }, visits, readings, airReadings }: VisitSources): LoggedVisit[] {
   const records = new Map(visits.map((visit) => [visit.id, visit]));

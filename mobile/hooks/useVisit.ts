@@ -6,6 +6,7 @@ import { AppState } from "react-native";
 import { visitUnderWay } from "@/services/drying/visitMemory";
 import { openVisit, type VisitRun } from "@/services/drying/visitRun";
 import { useCompany } from "./useCompany";
+import { useIsDrawn } from "./useIsDrawn";
 import { useNow } from "./useNow";
 import { useWorkspace } from "./useWorkspace";
 
@@ -42,13 +43,14 @@ export function useVisit(log: JobLog, pastId: string | undefined) {
 /** Read again each time that the screen comes back into view. */
 export function useVisitLabel({ job, visits }: JobLog) {
   const { database, clock } = useWorkspace();
+  const [isFocused, isDrawn] = [useIsFocused(), useIsDrawn()];
   const { data: underWay } = useQuery({
     queryKey: ["visitUnderWay", job.id],
     queryFn: async () => {
       const visit = await database.read((db) => visitUnderWay(db, { job, visits }, clock.now()));
       return Object.keys(visit?.recordIds ?? {}).length > 0;
     },
-    enabled: useIsFocused(),
+    enabled: isFocused && isDrawn,
     staleTime: 0,
     gcTime: 0,
   });

@@ -1,4 +1,3 @@
-import CloudDownload from "lucide-react-native/icons/cloud-download";
 import type { ReactNode } from "react";
 import { useSignOut } from "@/components/accounts/useSignOut";
 import { Button } from "@/components/shared/Button";
@@ -7,6 +6,7 @@ import { Header } from "@/components/shared/Header";
 import { Loading } from "@/components/shared/Loading";
 import { Notice } from "@/components/shared/Notice";
 import { Page } from "@/components/shared/Page";
+import { CloudDownload } from "@/constants/icons";
 import { CompanyContext } from "@/hooks/useCompany";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { useUnsentCount } from "@/hooks/useUnsentCount";

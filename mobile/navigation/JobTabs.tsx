@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useIsFocused } from "@react-navigation/native";
 import { memo, useState, type ReactNode } from "react";
 import { OpenJobContext, useOpenJob } from "@/hooks/useJobLog";
+import { PreloadingContext, usePreloading } from "@/hooks/usePreloading";
 import { ActivityScreen } from "@/screens/ActivityScreen";
 import { ChambersScreen } from "@/screens/ChambersScreen";
 import { OverviewScreen } from "@/screens/OverviewScreen";
@@ -10,6 +11,7 @@ import { ReadingsScreen } from "@/screens/ReadingsScreen";
 import { ReportScreen } from "@/screens/ReportScreen";
 import { JobTabBar } from "./JobTabBar";
 import type { JobTabRoutes } from "./routes";
+import { TabPreloader } from "./TabPreloader";
 
 const Tabs = createBottomTabNavigator<JobTabRoutes>();
 
@@ -19,6 +21,7 @@ export const JobTabs = memo(function JobTabs() {
       backBehavior="none"
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <StillWhileHidden>{children}</StillWhileHidden>}
+      layout={(props) => <TabPreloader {...props} />}
       tabBar={(props) => <JobTabBar {...props} />}
     >
       <Tabs.Screen name="Overview" getComponent={() => OverviewScreen} />
@@ -35,6 +38,14 @@ export const JobTabs = memo(function JobTabs() {
 function StillWhileHidden({ children }: { children: ReactNode }) {
   const current = useOpenJob();
   const [shown, setShown] = useState(current);
-  if (useIsFocused() && shown !== current) setShown(current);
-  return <OpenJobContext value={shown}>{children}</OpenJobContext>;
+  const isFocused = useIsFocused();
+  const preloading = usePreloading();
+  const [wasSeen, setSeen] = useState(isFocused);
+  if (isFocused && shown !== current) setShown(current);
+  if (isFocused && !wasSeen) setSeen(true);
+  return (
+    <PreloadingContext value={wasSeen ? null : preloading}>
+      <OpenJobContext value={shown}>{children}</OpenJobContext>
+    </PreloadingContext>
+  );
 }

@@ -1,5 +1,4 @@
 import { correctionsIn } from "@restoration/core/records/claimChanges";
-import Clock from "lucide-react-native/icons/clock";
 import { useCallback, useMemo, useState } from "react";
 import { NoteSheet } from "@/components/activity/NoteSheet";
 import { TimelineItem } from "@/components/activity/TimelineItem";
@@ -8,6 +7,7 @@ import { AddButton } from "@/components/shared/AddButton";
 import { EmptyMessage } from "@/components/shared/EmptyMessage";
 import { List } from "@/components/shared/List";
 import { Page, useListPadding } from "@/components/shared/Page";
+import { Clock } from "@/constants/icons";
 import { useJobAccess } from "@/hooks/useJobAccess";
 import { useOpenJob } from "@/hooks/useJobLog";
 

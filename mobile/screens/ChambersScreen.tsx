@@ -1,6 +1,5 @@
 // The Chambers & Equipment tab.
 import { equipmentUnits } from "@restoration/core/drying/equipmentTime";
-import Fan from "lucide-react-native/icons/fan";
 import { useMemo, useState } from "react";
 import { ChamberCard, type ChamberTask } from "@/components/chambers/ChamberCard";
 import { ChamberSheet } from "@/components/chambers/ChamberSheet";
@@ -11,8 +10,10 @@ import { PlacementSheet } from "@/components/chambers/PlacementSheet";
 import { PlaceSheet } from "@/components/chambers/PlaceSheet";
 import { RoomSheet } from "@/components/rooms/RoomSheet";
 import { AddButton } from "@/components/shared/AddButton";
+import { BelowTheFold } from "@/components/shared/BelowTheFold";
 import { EmptyMessage } from "@/components/shared/EmptyMessage";
 import { Page } from "@/components/shared/Page";
+import { Fan } from "@/constants/icons";
 import { useJobAccess } from "@/hooks/useJobAccess";
 import { useOpenJob } from "@/hooks/useJobLog";
 import { useNow } from "@/hooks/useNow";
@@ -44,9 +45,11 @@ export function ChambersScreen() {
           onRemoveAll={() => setTask({ sheet: "departure" })}
         />
       )}
-      {log.chambers.map((chamber) => (
-        <ChamberCard key={chamber.id} {...{ log, chamber, units, canEdit }} onOpen={setTask} />
-      ))}
+      <BelowTheFold from={2}>
+        {log.chambers.map((chamber) => (
+          <ChamberCard key={chamber.id} {...{ log, chamber, units, canEdit }} onOpen={setTask} />
+        ))}
+      </BelowTheFold>
       {task?.sheet === "chamber" && <ChamberSheet {...sheet} {...task} />}
       {task?.sheet === "room" && <RoomSheet {...sheet} {...task} />}
       {task?.sheet === "place" && <PlaceSheet {...sheet} {...task} />}

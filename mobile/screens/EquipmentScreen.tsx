@@ -2,7 +2,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { inService, type CompanyUnit } from "@restoration/core/drying/companyUnits";
 import { foldIdentifier } from "@restoration/core/input/identifier";
-import Fan from "lucide-react-native/icons/fan";
 import { useMemo, useState } from "react";
 import { CompanyUnitCard } from "@/components/chambers/CompanyUnitCard";
 import { CountedTabs } from "@/components/shared/CountedTabs";
@@ -12,6 +11,7 @@ import { List } from "@/components/shared/List";
 import { Page, useListPadding } from "@/components/shared/Page";
 import { SearchBox } from "@/components/shared/SearchBox";
 import { JobsArrivingBanner } from "@/components/sync/ArrivingBanner";
+import { Fan } from "@/constants/icons";
 import { useCompanyRecords } from "@/hooks/useCompany";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
 import type { ScreenProps } from "@/navigation/routes";

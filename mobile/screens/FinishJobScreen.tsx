@@ -1,12 +1,6 @@
 // The steps that end a job, in order. Each is read from the log, so the flow can be left and taken up again.
 import { finishSteps, type FinishStep } from "@restoration/core/drying/finishing";
 import type { JobLog } from "@restoration/core/records/jobLog";
-import Check from "lucide-react-native/icons/check";
-import Droplets from "lucide-react-native/icons/droplets";
-import Fan from "lucide-react-native/icons/fan";
-import FileText from "lucide-react-native/icons/file-text";
-import Flag from "lucide-react-native/icons/flag";
-import Signature from "lucide-react-native/icons/signature";
 import { useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 import { LockBanner } from "@/components/billing/LockBanner";
@@ -21,6 +15,7 @@ import { ListRow } from "@/components/shared/ListRow";
 import { Notice } from "@/components/shared/Notice";
 import { Page } from "@/components/shared/Page";
 import { Row } from "@/components/shared/Row";
+import { Check, Droplets, Fan, FileText, Flag, Signature } from "@/constants/icons";
 import { useJobAccess } from "@/hooks/useJobAccess";
 import { useNow } from "@/hooks/useNow";
 import type { ScreenProps } from "@/navigation/routes";

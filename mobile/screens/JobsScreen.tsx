@@ -1,5 +1,3 @@
-import Fan from "lucide-react-native/icons/fan";
-import Settings from "lucide-react-native/icons/settings";
 import { useCallback, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { JobList } from "@/components/jobs/JobList";
@@ -15,6 +13,7 @@ import { SearchBox } from "@/components/shared/SearchBox";
 import { EarlierWorkNotice } from "@/components/sync/EarlierWorkNotice";
 import { PullProgress } from "@/components/sync/PullProgress";
 import { SyncIcon } from "@/components/sync/SyncIcon";
+import { Fan, Settings } from "@/constants/icons";
 import { space } from "@/constants/theme";
 import { useCompany } from "@/hooks/useCompany";
 import { useJobList } from "@/hooks/useJobList";

@@ -1,4 +1,3 @@
-import Pencil from "lucide-react-native/icons/pencil";
 import { JobEnding } from "@/components/jobs/JobEnding";
 import { JobFacts } from "@/components/jobs/JobFacts";
 import { statusOptions } from "@/components/jobs/jobLooks";
@@ -15,6 +14,7 @@ import { Notice } from "@/components/shared/Notice";
 import { Page } from "@/components/shared/Page";
 import { WorkCard } from "@/components/work/WorkCard";
 import { FormsCard } from "@/components/signing/FormsCard";
+import { Pencil } from "@/constants/icons";
 import { useJobAccess } from "@/hooks/useJobAccess";
 import { useOpenJob } from "@/hooks/useJobLog";
 import type { JobTabProps } from "@/navigation/routes";
@@ -34,8 +34,8 @@ export function OverviewScreen({ navigation }: JobTabProps<"Overview">) {
       <DryingSummary log={log} />
       <LeavingCard log={log} />
       <WorkCard log={log} />
+      <FormsCard log={log} />
       <BelowTheFold>
-        <FormsCard log={log} />
         <Card title="Status">
           <Notice
             message={

@@ -1,7 +1,4 @@
 import { countOf } from "@restoration/core/records/labels";
-import Camera from "lucide-react-native/icons/camera";
-import Images from "lucide-react-native/icons/images";
-import ListChecks from "lucide-react-native/icons/list-checks";
 import { useCallback, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
@@ -18,9 +15,11 @@ import { Notice } from "@/components/shared/Notice";
 import { Page } from "@/components/shared/Page";
 import { ProgressBar } from "@/components/shared/ProgressBar";
 import { Row } from "@/components/shared/Row";
+import { Camera, Images, ListChecks } from "@/constants/icons";
 import { useAction } from "@/hooks/useAction";
 import { useJobAccess } from "@/hooks/useJobAccess";
 import { useOpenJob } from "@/hooks/useJobLog";
+import { usePreloading } from "@/hooks/usePreloading";
 import { useWorkspace } from "@/hooks/useWorkspace";
 import type { JobTabProps } from "@/navigation/routes";
 
@@ -35,6 +34,7 @@ export function PhotosScreen({ navigation }: JobTabProps<"Photos">) {
   const [cameraDenied, setCameraDenied] = useState(false);
   /** How many photos the open batch had before each trip to the camera or the library. */
   const [tripStarts, setTripStarts] = useState([0]);
+  const preloading = usePreloading();
   const selection = usePhotoSelection();
 
   const add = useAction(async (from: "camera" | "library") => {
@@ -130,7 +130,7 @@ export function PhotosScreen({ navigation }: JobTabProps<"Photos">) {
       {cameraDenied && !progress && (
         <CameraDeniedSheet onLibrary={() => add.run("library")} onClose={() => setCameraDenied(false)} />
       )}
-      {isAsking && (
+      {isAsking && !preloading && (
         <PhotoDetailsSheet
           title={`${countOf(savedIds.length, "photo")} saved`}
           photos={added}

@@ -1,8 +1,4 @@
 // The Readings tab: the list by chamber and date, the grid by visit, each point's chart, and the air log.
-import CalendarDays from "lucide-react-native/icons/calendar-days";
-import ChartLine from "lucide-react-native/icons/chart-line";
-import Droplets from "lucide-react-native/icons/droplets";
-import Wind from "lucide-react-native/icons/wind";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { StartVisitButton } from "@/components/progress/StartVisitButton";
@@ -18,6 +14,7 @@ import { Choice } from "@/components/shared/Choice";
 import { EmptyMessage } from "@/components/shared/EmptyMessage";
 import { List } from "@/components/shared/List";
 import { Page, useListPadding } from "@/components/shared/Page";
+import { CalendarDays, ChartLine, Droplets, Wind } from "@/constants/icons";
 import { space } from "@/constants/theme";
 import { useJobAccess } from "@/hooks/useJobAccess";
 import { useOpenJob } from "@/hooks/useJobLog";

@@ -1,6 +1,4 @@
 // The job's Report tab: the newest PDF, what to check before sending it, and earlier versions.
-import FileText from "lucide-react-native/icons/file-text";
-import LockOpen from "lucide-react-native/icons/lock-open";
 import { useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet } from "react-native";
 import { JobExportCard } from "@/components/export/JobExportCard";
@@ -14,11 +12,13 @@ import { describeFreshness } from "@/components/report/reportWords";
 import { useFreshness } from "@/components/report/useFreshness";
 import { useReportActions } from "@/components/report/useReportActions";
 import { useReportVersions } from "@/components/report/useReportVersions";
+import { BelowTheFold } from "@/components/shared/BelowTheFold";
 import { Button } from "@/components/shared/Button";
 import { EmptyMessage } from "@/components/shared/EmptyMessage";
 import { Notice } from "@/components/shared/Notice";
 import { Page } from "@/components/shared/Page";
 import { Row } from "@/components/shared/Row";
+import { FileText, LockOpen } from "@/constants/icons";
 import { space } from "@/constants/theme";
 import { useJobAccess } from "@/hooks/useJobAccess";
 import { useOpenJob } from "@/hooks/useJobLog";
@@ -93,9 +93,11 @@ export function ReportScreen({ navigation, route }: JobTabProps<"Report">) {
         <LatestReport key={latest.id} version={latest} timeZone={job.timeZone} onOpen={() => setViewing({})} />
       )}
       <GapList log={log} title="Check before sending" />
-      <ReportPhotos log={log} />
-      <JobExportCard log={log} canDownload={canDownload} />
-      <EarlierVersions versions={earlier} timeZone={job.timeZone} onOpen={({ id }) => setViewing({ id })} />
+      <BelowTheFold>
+        <ReportPhotos log={log} />
+        <JobExportCard log={log} canDownload={canDownload} />
+        <EarlierVersions versions={earlier} timeZone={job.timeZone} onOpen={({ id }) => setViewing({ id })} />
+      </BelowTheFold>
       {viewed && (
         <ReportViewer
           {...{ job, warning, actions }}

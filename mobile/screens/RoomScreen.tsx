@@ -5,8 +5,6 @@ import { describeSize, describeWetParts } from "@restoration/core/drying/roomSiz
 import type { JobLog } from "@restoration/core/records/jobLog";
 import type { Pin } from "@restoration/core/records/pin";
 import type { Room } from "@restoration/core/records/room";
-import Pencil from "lucide-react-native/icons/pencil";
-import Ruler from "lucide-react-native/icons/ruler";
 import { useMemo, useRef, useState } from "react";
 import type { ScrollView } from "react-native";
 import { JobScreen } from "@/components/readings/JobScreen";
@@ -17,12 +15,14 @@ import { PinPanel } from "@/components/rooms/PinPanel";
 import { RoomContents } from "@/components/rooms/RoomContents";
 import { roomItems } from "@/components/rooms/roomItems";
 import { RoomSheet } from "@/components/rooms/RoomSheet";
+import { BelowTheFold } from "@/components/shared/BelowTheFold";
 import { Card } from "@/components/shared/Card";
 import { Header } from "@/components/shared/Header";
 import { IconButton } from "@/components/shared/IconButton";
 import { ListRow } from "@/components/shared/ListRow";
 import { Notice } from "@/components/shared/Notice";
 import { Page } from "@/components/shared/Page";
+import { Pencil, Ruler } from "@/constants/icons";
 import { messageOfFailure } from "@/hooks/useAction";
 import { useCompany } from "@/hooks/useCompany";
 import { useSaveEdits, type BuildEdits } from "@/hooks/useSaveEdits";
@@ -125,14 +125,16 @@ function OpenRoom({ log, room, blockedReason, navigation }: Props & { room: Room
           onPress={canEdit ? () => setIsEditing(true) : undefined}
         />
       </Card>
-      <RoomContents
-        {...{ items, canEdit }}
-        onChoose={(id) => {
-          setChosenId(id);
-          scroller.current?.scrollTo({ y: 0, animated: false });
-        }}
-        onEditPoint={(pointId) => navigation.navigate("PointForm", { jobId, chamberId, roomId, pointId })}
-      />
+      <BelowTheFold>
+        <RoomContents
+          {...{ items, canEdit }}
+          onChoose={(id) => {
+            setChosenId(id);
+            scroller.current?.scrollTo({ y: 0, animated: false });
+          }}
+          onEditPoint={(pointId) => navigation.navigate("PointForm", { jobId, chamberId, roomId, pointId })}
+        />
+      </BelowTheFold>
       {isEditing && (
         <RoomSheet {...{ log, chamberId, roomId }} onClose={() => setIsEditing(false)} onDeleted={navigation.goBack} />
       )}

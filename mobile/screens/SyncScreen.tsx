@@ -1,5 +1,4 @@
 // What is waiting, what was not accepted and why, and when the phone last synced.
-import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { UploadList } from "@/components/photos/UploadList";
 import { AppText } from "@/components/shared/AppText";
 import { Button } from "@/components/shared/Button";
@@ -10,6 +9,7 @@ import { ChangeRow } from "@/components/sync/ChangeRow";
 import { RefusedDeletionCard } from "@/components/sync/RefusedDeletionCard";
 import { RejectedCard } from "@/components/sync/RejectedCard";
 import { SyncSummary } from "@/components/sync/SyncSummary";
+import { RefreshCw } from "@/constants/icons";
 import { useAction } from "@/hooks/useAction";
 import { useCompany } from "@/hooks/useCompany";
 import { useLiveQuery } from "@/hooks/useLiveQuery";

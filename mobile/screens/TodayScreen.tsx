@@ -2,7 +2,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { byNeed, needOf, type JobNeed, type Need } from "@restoration/core/drying/need";
 import { countOf } from "@restoration/core/records/labels";
-import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import { useCallback, useMemo } from "react";
 import { StyleSheet } from "react-native";
 import { useShallow } from "zustand/react/shallow";
@@ -16,6 +15,7 @@ import { Page, useListPadding } from "@/components/shared/Page";
 import { JobsArrivingBanner } from "@/components/sync/ArrivingBanner";
 import { SyncIcon } from "@/components/sync/SyncIcon";
 import { isPressing, NeedCard } from "@/components/today/NeedCard";
+import { CalendarCheck } from "@/constants/icons";
 import { space } from "@/constants/theme";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { useMemberName } from "@/hooks/useMembers";

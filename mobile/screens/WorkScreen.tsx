@@ -4,10 +4,10 @@ import type { JobLog } from "@restoration/core/records/jobLog";
 import { citePlaces } from "@restoration/core/work/citations";
 import { workEvidence } from "@restoration/core/work/quantities";
 import { formatQuantity } from "@restoration/core/work/workUnits";
-import Hammer from "lucide-react-native/icons/hammer";
 import { useMemo } from "react";
 import { JobScreen } from "@/components/readings/JobScreen";
 import { AddButton } from "@/components/shared/AddButton";
+import { BelowTheFold } from "@/components/shared/BelowTheFold";
 import { Card } from "@/components/shared/Card";
 import { EmptyMessage } from "@/components/shared/EmptyMessage";
 import { Header } from "@/components/shared/Header";
@@ -15,6 +15,7 @@ import { Notice } from "@/components/shared/Notice";
 import { Page } from "@/components/shared/Page";
 import { QuantitiesRow } from "@/components/work/QuantitiesRow";
 import { QuantityLine } from "@/components/work/QuantityLine";
+import { Hammer } from "@/constants/icons";
 import { useCompany } from "@/hooks/useCompany";
 import { useJobAccess } from "@/hooks/useJobAccess";
 import type { ScreenProps } from "@/navigation/routes";
@@ -52,18 +53,20 @@ function WorkList({ log, navigation }: ScreenProps<"Work"> & { log: JobLog }) {
           message="Log extraction, tear-out and labour as you go, each with its quantity and a photo."
         />
       )}
-      {[...log.work].reverse().map((work) => (
-        <Card key={work.id} onPress={() => open(work.id)}>
-          <QuantityLine
-            name={work.name}
-            figure={formatQuantity(work, lengthUnit)}
-            lines={[
-              [work.code, formatShortDateTime(work.performedAt, job), work.afterHours && "After hours"],
-              [citePlaces(evidenceOf([work]))],
-            ]}
-          />
-        </Card>
-      ))}
+      <BelowTheFold from={9}>
+        {[...log.work].reverse().map((work) => (
+          <Card key={work.id} onPress={() => open(work.id)}>
+            <QuantityLine
+              name={work.name}
+              figure={formatQuantity(work, lengthUnit)}
+              lines={[
+                [work.code, formatShortDateTime(work.performedAt, job), work.afterHours && "After hours"],
+                [citePlaces(evidenceOf([work]))],
+              ]}
+            />
+          </Card>
+        ))}
+      </BelowTheFold>
     </Page>
   );
 }

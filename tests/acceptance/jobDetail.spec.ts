@@ -127,3 +127,29 @@ test("Activity shows every kind, folds a run of readings, and takes a note offli
   await expect(page.getByText("lock the side door")).toBeVisible();
   await reviewScreen(page, "activity");
 });
+
+test("long lists are drawn ahead out of sight, and keep their place under another screen", async ({
+  server,
+  owner,
+  page,
+}) => {
+  await seedJob(server, owner, { points: 6, days: 30 });
+  await signIn(page, owner);
+  await openJob(page, "Sample Client");
+  await expect(page.getByRole("button", { name: "North wall", includeHidden: true }).first()).toBeAttached();
+  const rows = page.getByRole("button", { name: "% WME" });
+  await expect(rows).toHaveCount(0);
+
+  await page.getByRole("tab", { name: "Readings" }).click();
+  const oldest = page.getByRole("button", { name: /^Door frame.* 46 / });
+  await rows.first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 20_000);
+    await expect(oldest).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await oldest.click();
+  await expect(page.getByRole("button", { name: "Save" })).toBeVisible();
+  expect(await page.getByRole("button", { name: "% WME", includeHidden: true }).count()).toBeLessThan(40);
+  await button(page, "Back").click();
+  await expect(oldest).toBeInViewport();
+});

@@ -1,12 +1,9 @@
-import KeyRound from "lucide-react-native/icons/key-round";
-import LogOut from "lucide-react-native/icons/log-out";
-import MailCheck from "lucide-react-native/icons/mail-check";
-import UserX from "lucide-react-native/icons/user-x";
 import { useState } from "react";
 import { AppText } from "@/components/shared/AppText";
 import { Card } from "@/components/shared/Card";
 import { ListRow } from "@/components/shared/ListRow";
 import { Notice } from "@/components/shared/Notice";
+import { KeyRound, LogOut, MailCheck, UserX } from "@/constants/icons";
 import { useAccount } from "@/hooks/useAccount";
 import { useAction } from "@/hooks/useAction";
 import { requestCode, type CodeRequest } from "./codeRequest";

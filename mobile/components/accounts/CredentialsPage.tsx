@@ -2,11 +2,11 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { signInEndpoint, signUpEndpoint } from "@restoration/core/protocol/accounts";
 import { emailAddress } from "@restoration/core/records/fields";
-import Mail from "lucide-react-native/icons/mail";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { Button } from "@/components/shared/Button";
 import { Notice } from "@/components/shared/Notice";
+import { Mail } from "@/constants/icons";
 import { useAction } from "@/hooks/useAction";
 import { useSubmit } from "@/hooks/useSubmit";
 import { appSession } from "@/stores/appSession";

@@ -1,8 +1,8 @@
 // The bare column that the sign-in screens share.
 import { StatusBar } from "expo-status-bar";
-import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import { useEffect, type ReactNode } from "react";
 import { BackHandler, Image, Platform, StyleSheet, View } from "react-native";
+import { ArrowLeft } from "@/constants/icons";
 import { KeyboardAwareScrollView } from "@/platform/keyboard";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/components/shared/AppText";

@@ -1,6 +1,5 @@
 import type { Invitation } from "@restoration/core/protocol/accounts";
 import { AppError, hasCode } from "@restoration/core/protocol/errors";
-import Building from "lucide-react-native/icons/building";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { Button } from "@/components/shared/Button";
@@ -8,6 +7,7 @@ import { Card } from "@/components/shared/Card";
 import { useConfirm } from "@/components/shared/ConfirmDialog";
 import { ListRow } from "@/components/shared/ListRow";
 import { Notice } from "@/components/shared/Notice";
+import { Building } from "@/constants/icons";
 import { colors } from "@/constants/theme";
 import { useAccount } from "@/hooks/useAccount";
 import { useAction } from "@/hooks/useAction";

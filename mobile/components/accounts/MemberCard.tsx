@@ -1,8 +1,6 @@
 import type { MailReceipt } from "@restoration/core/protocol/accounts";
 import { memberName } from "@restoration/core/records/labels";
 import type { Member } from "@restoration/core/records/member";
-import Mail from "lucide-react-native/icons/mail";
-import User from "lucide-react-native/icons/user";
 import { memo, useState } from "react";
 import { StyleSheet } from "react-native";
 import { Button } from "@/components/shared/Button";
@@ -11,6 +9,7 @@ import { useConfirm } from "@/components/shared/ConfirmDialog";
 import { ListRow } from "@/components/shared/ListRow";
 import { Notice } from "@/components/shared/Notice";
 import { Row } from "@/components/shared/Row";
+import { Mail, User } from "@/constants/icons";
 import { useAction } from "@/hooks/useAction";
 import { useMemberCalls } from "@/hooks/useMemberCalls";
 import { describeDelivery } from "./codeRequest";

@@ -1,13 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import CreditCard from "lucide-react-native/icons/credit-card";
-import Hammer from "lucide-react-native/icons/hammer";
-import Fan from "lucide-react-native/icons/fan";
-import Signature from "lucide-react-native/icons/signature";
-import Users from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
 import { Card } from "@/components/shared/Card";
 import { FormPage } from "@/components/shared/FormPage";
 import { ListRow } from "@/components/shared/ListRow";
+import { CreditCard, Fan, Hammer, Signature, Users } from "@/constants/icons";
 import { useCompany } from "@/hooks/useCompany";
 import { useLogoUri } from "@/hooks/useLogoUri";
 import { useSaveEdits } from "@/hooks/useSaveEdits";

@@ -1,10 +1,9 @@
 import { shortestPassword } from "@restoration/core/protocol/accounts";
-import Eye from "lucide-react-native/icons/eye";
-import EyeOff from "lucide-react-native/icons/eye-off";
 import { useState } from "react";
 import type { FieldValues } from "react-hook-form";
 import { IconButton } from "@/components/shared/IconButton";
 import { TextField, type TextFieldProps } from "@/components/shared/TextField";
+import { Eye, EyeOff } from "@/constants/icons";
 
 export const firstPasswordHint = "Choose one now, or sign in by magic link each time.";
 

@@ -1,13 +1,13 @@
 // The name and certification that stand for the signed-in member, in the app and in reports.
 import { zodResolver } from "@hookform/resolvers/zod";
 import { memberProfile, type Member } from "@restoration/core/records/member";
-import IdCard from "lucide-react-native/icons/id-card";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { Card } from "@/components/shared/Card";
 import { FormSheet } from "@/components/shared/FormSheet";
 import { ListRow } from "@/components/shared/ListRow";
 import { TextField } from "@/components/shared/TextField";
+import { IdCard } from "@/constants/icons";
 import { useCompanyRecords } from "@/hooks/useCompany";
 import { useMemberCalls } from "@/hooks/useMemberCalls";
 import { useWorkspace } from "@/hooks/useWorkspace";

@@ -6,36 +6,39 @@ import {
   type JobCalendar,
 } from "@restoration/core/drying/calendar";
 import { isNote, topicOf, type Activity, type EntryTopic } from "@restoration/core/records/activity";
-import type { LucideIcon } from "lucide-react-native";
-import Camera from "lucide-react-native/icons/camera";
-import ChevronDown from "lucide-react-native/icons/chevron-down";
-import ChevronUp from "lucide-react-native/icons/chevron-up";
-import ClipboardList from "lucide-react-native/icons/clipboard-list";
-import Clock from "lucide-react-native/icons/clock";
-import Crosshair from "lucide-react-native/icons/crosshair";
-import Droplets from "lucide-react-native/icons/droplets";
-import EyeOff from "lucide-react-native/icons/eye-off";
-import Fan from "lucide-react-native/icons/fan";
-import FileText from "lucide-react-native/icons/file-text";
-import Flag from "lucide-react-native/icons/flag";
-import Hammer from "lucide-react-native/icons/hammer";
-import LockOpen from "lucide-react-native/icons/lock-open";
-import MessageSquareText from "lucide-react-native/icons/message-square-text";
-import Signature from "lucide-react-native/icons/signature";
-import Pencil from "lucide-react-native/icons/pencil";
+import type { LucideIconData } from "lucide-react-native";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/shared/AppText";
 import { Badge } from "@/components/shared/Badge";
+import { Icon } from "@/components/shared/Icon";
 import { IconButton } from "@/components/shared/IconButton";
 import { IconCircle } from "@/components/shared/IconCircle";
 import { Row } from "@/components/shared/Row";
 import { Touchable } from "@/components/shared/Touchable";
+import {
+  Camera,
+  ChevronDown,
+  ChevronUp,
+  ClipboardList,
+  Clock,
+  Crosshair,
+  Droplets,
+  EyeOff,
+  Fan,
+  FileText,
+  Flag,
+  Hammer,
+  LockOpen,
+  MessageSquareText,
+  Pencil,
+  Signature,
+} from "@/constants/icons";
 import { colors, radius, sizes, space } from "@/constants/theme";
 import { useMemberName } from "@/hooks/useMembers";
 import type { TimelineRow } from "./timelineRows";
 
-const topicIcons: Record<EntryTopic, LucideIcon> = {
+const topicIcons: Record<EntryTopic, LucideIconData> = {
   job: Flag,
   status: Flag,
   zone: Clock,
@@ -112,13 +115,12 @@ export const TimelineItem = memo(function TimelineItem({
   );
 
   if (row.type === "run") {
-    const Chevron = row.unfolded ? ChevronUp : ChevronDown;
     return (
       <Touchable aria-expanded={row.unfolded} onPress={() => onToggle(row.key)}>
         <OnLine dot={dot} endsDay={endsDay}>
           <Row>
             <AppText variant="strong">{row.title}</AppText>
-            <Chevron size={sizes.icon} color={colors.textSecondary} />
+            <Icon icon={row.unfolded ? ChevronUp : ChevronDown} size={sizes.icon} color={colors.textSecondary} />
           </Row>
           {whenAndWho}
         </OnLine>

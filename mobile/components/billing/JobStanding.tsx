@@ -1,9 +1,8 @@
 // What can be done with the job as things stand.
 import { hasOneOffUnlock } from "@restoration/core/access/jobAccess";
 import type { Job } from "@restoration/core/records/job";
-import Lock from "lucide-react-native/icons/lock";
-import LockOpen from "lucide-react-native/icons/lock-open";
 import { Notice } from "@/components/shared/Notice";
+import { Lock, LockOpen } from "@/constants/icons";
 import { useJobAccess } from "@/hooks/useJobAccess";
 import { dateOf } from "@/services/billing/billingWords";
 

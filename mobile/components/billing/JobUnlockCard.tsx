@@ -5,9 +5,9 @@ import { unlockFields, unlockRefusal } from "@restoration/core/access/unlocking"
 import { productLabels } from "@restoration/core/protocol/billing";
 import type { JobLog } from "@restoration/core/records/jobLog";
 import { countOf } from "@restoration/core/records/labels";
-import LockOpen from "lucide-react-native/icons/lock-open";
 import { Button } from "@/components/shared/Button";
 import { Notice } from "@/components/shared/Notice";
+import { LockOpen } from "@/constants/icons";
 import { useCompany } from "@/hooks/useCompany";
 import { useAccess } from "@/hooks/useJobAccess";
 import type { Plans } from "@/hooks/usePlans";

@@ -1,9 +1,7 @@
 import type { Job } from "@restoration/core/records/job";
 import { countOf } from "@restoration/core/records/labels";
-import FileLock from "lucide-react-native/icons/file-lock";
-import Lock from "lucide-react-native/icons/lock";
-import LockOpen from "lucide-react-native/icons/lock-open";
 import { Badge } from "@/components/shared/Badge";
+import { FileLock, Lock, LockOpen } from "@/constants/icons";
 import { useJobAccess } from "@/hooks/useJobAccess";
 import { warningDays } from "./LockBanner";
 

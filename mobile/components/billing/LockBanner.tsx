@@ -2,9 +2,8 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Job } from "@restoration/core/records/job";
 import { countOf } from "@restoration/core/records/labels";
-import Clock from "lucide-react-native/icons/clock";
-import Lock from "lucide-react-native/icons/lock";
 import { Notice } from "@/components/shared/Notice";
+import { Clock, Lock } from "@/constants/icons";
 import { useAccess, useJobAccess } from "@/hooks/useJobAccess";
 
 /** From this many days before editing ends, the user is warned. */

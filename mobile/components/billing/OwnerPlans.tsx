@@ -2,9 +2,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { hasOneOffUnlock } from "@restoration/core/access/jobAccess";
 import type { JobLog } from "@restoration/core/records/jobLog";
-import FlaskConical from "lucide-react-native/icons/flask-conical";
-import Hourglass from "lucide-react-native/icons/hourglass";
-import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactNode } from "react";
 import { Linking, StyleSheet } from "react-native";
 import { Button } from "@/components/shared/Button";
@@ -13,6 +10,7 @@ import { ListRow } from "@/components/shared/ListRow";
 import { Notice } from "@/components/shared/Notice";
 import { Page } from "@/components/shared/Page";
 import { Row } from "@/components/shared/Row";
+import { FlaskConical, Hourglass, WifiOff } from "@/constants/icons";
 import { useAction } from "@/hooks/useAction";
 import { usePlans, type Plans } from "@/hooks/usePlans";
 import { useReportAfterUnlock } from "@/hooks/useReportAfterUnlock";

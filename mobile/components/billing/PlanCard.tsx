@@ -1,16 +1,17 @@
 // One thing that can be bought: its price, what it gives, and its button.
-import type { LucideIcon } from "lucide-react-native";
-import Check from "lucide-react-native/icons/check";
+import type { LucideIconData } from "lucide-react-native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/shared/AppText";
 import { Card } from "@/components/shared/Card";
+import { Icon } from "@/components/shared/Icon";
 import { ListRow } from "@/components/shared/ListRow";
 import { Row } from "@/components/shared/Row";
+import { Check } from "@/constants/icons";
 import { colors, sizes, space } from "@/constants/theme";
 
 interface Props {
-  icon: LucideIcon;
+  icon: LucideIconData;
   title: string;
   detail: string;
   /** Unknown while the store cannot be reached. */
@@ -32,7 +33,7 @@ export function PlanCard({ icon, title, detail, price, benefits, children }: Pro
       <View style={styles.benefits}>
         {benefits.map((benefit) => (
           <Row key={benefit} style={styles.benefit}>
-            <Check size={sizes.smallIcon} color={colors.progress} style={styles.tick} />
+            <Icon icon={Check} size={sizes.smallIcon} color={colors.progress} style={styles.tick} />
             <AppText variant="detail" style={styles.words}>
               {benefit}
             </AppText>

@@ -4,13 +4,13 @@ import type { RequestOf } from "@restoration/core/protocol/endpoint";
 import type { adjustPanelEndpoint, NextOutcome, NotificationWay } from "@restoration/core/protocol/testStore";
 import { countOf } from "@restoration/core/records/labels";
 import { format } from "date-fns/format";
-import Clock from "lucide-react-native/icons/clock";
 import { AppText } from "@/components/shared/AppText";
 import { Button } from "@/components/shared/Button";
 import { Card } from "@/components/shared/Card";
 import { Choice, type ChoiceOption } from "@/components/shared/Choice";
 import { ListRow } from "@/components/shared/ListRow";
 import { Row } from "@/components/shared/Row";
+import { Clock } from "@/constants/icons";
 import type { Panel } from "@/hooks/useTestStorePanel";
 
 const outcomes: ChoiceOption<NextOutcome>[] = [

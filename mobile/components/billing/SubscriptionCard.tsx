@@ -1,8 +1,8 @@
 import { productLabels } from "@restoration/core/protocol/billing";
-import CalendarSync from "lucide-react-native/icons/calendar-sync";
 import { AppText } from "@/components/shared/AppText";
 import { Button } from "@/components/shared/Button";
 import { Notice } from "@/components/shared/Notice";
+import { CalendarSync } from "@/constants/icons";
 import type { Plans } from "@/hooks/usePlans";
 import { describeSubscription } from "@/services/billing/billingWords";
 import { PlanCard } from "./PlanCard";

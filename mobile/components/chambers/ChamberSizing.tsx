@@ -2,13 +2,13 @@
 import { describeWetShare, sizingCaveat, sizingLines } from "@restoration/core/drying/describeSizing";
 import { classOfShare, sizeChamber } from "@restoration/core/drying/sizing";
 import type { JobLog } from "@restoration/core/records/jobLog";
-import Calculator from "lucide-react-native/icons/calculator";
 import { Fragment, useMemo, useState } from "react";
 import { AppText } from "@/components/shared/AppText";
 import { FigureStrip } from "@/components/shared/FigureStrip";
 import { ListRow } from "@/components/shared/ListRow";
 import { Notice } from "@/components/shared/Notice";
 import { Sheet } from "@/components/shared/Sheet";
+import { Calculator } from "@/constants/icons";
 import { useCompany } from "@/hooks/useCompany";
 
 export function ChamberSizing({ log: { job, rooms, equipment }, chamberId }: { log: JobLog; chamberId: string }) {

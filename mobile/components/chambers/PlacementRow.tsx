@@ -5,16 +5,12 @@ import { isRunning, type Placement } from "@restoration/core/drying/unitHistory"
 import { describeUnit } from "@restoration/core/drying/unitSize";
 import { equipmentName } from "@restoration/core/records/equipment";
 import { countOf } from "@restoration/core/records/labels";
-import AirVent from "lucide-react-native/icons/air-vent";
-import DropletOff from "lucide-react-native/icons/droplet-off";
-import Fan from "lucide-react-native/icons/fan";
-import Heater from "lucide-react-native/icons/heater";
-import LogOut from "lucide-react-native/icons/log-out";
-import Plug from "lucide-react-native/icons/plug";
 import { StyleSheet } from "react-native";
 import { AppText } from "@/components/shared/AppText";
+import { Icon } from "@/components/shared/Icon";
 import { ListRow } from "@/components/shared/ListRow";
 import { Touchable } from "@/components/shared/Touchable";
+import { AirVent, DropletOff, Fan, Heater, LogOut, Plug } from "@/constants/icons";
 import { colors, sizes, space } from "@/constants/theme";
 import { useCompany } from "@/hooks/useCompany";
 
@@ -57,7 +53,7 @@ export function PlacementRow({ placement, unit, job, roomName, canEdit, onEdit, 
       onPress={onTakeOut}
       style={styles.takeOut}
     >
-      <LogOut size={sizes.icon} color={colors.progress} />
+      <Icon icon={LogOut} size={sizes.icon} color={colors.progress} />
       <AppText variant="caption" color="progress">
         Take out
       </AppText>

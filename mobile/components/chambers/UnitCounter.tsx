@@ -1,10 +1,9 @@
 import { mostUnitsAtOnce } from "@restoration/core/drying/equipmentForms";
-import Minus from "lucide-react-native/icons/minus";
-import Plus from "lucide-react-native/icons/plus";
 import { StyleSheet } from "react-native";
 import { AppText } from "@/components/shared/AppText";
 import { IconButton } from "@/components/shared/IconButton";
 import { Row } from "@/components/shared/Row";
+import { Minus, Plus } from "@/constants/icons";
 import { colors, radius, space } from "@/constants/theme";
 
 interface Props {

@@ -3,13 +3,14 @@ import type { CompanyUnit } from "@restoration/core/drying/companyUnits";
 import { groupBy } from "@restoration/core/drying/groupBy";
 import { billingSize } from "@restoration/core/drying/unitSize";
 import { equipmentName } from "@restoration/core/records/equipment";
-import Check from "lucide-react-native/icons/check";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/shared/AppText";
 import { Button } from "@/components/shared/Button";
+import { Icon } from "@/components/shared/Icon";
 import { Row } from "@/components/shared/Row";
 import { Touchable } from "@/components/shared/Touchable";
+import { Check } from "@/constants/icons";
 import { colors, radius, space, typography } from "@/constants/theme";
 import { useCompany } from "@/hooks/useCompany";
 
@@ -66,7 +67,13 @@ function UnitChip({ unit, isPicked, onToggle }: { unit: CompanyUnit; isPicked: b
       style={[styles.chip, isPicked && styles.picked]}
     >
       {isPicked && (
-        <Check size={typography.caption.fontSize} strokeWidth={3} color={colors.onPrimary} style={styles.tick} />
+        <Icon
+          icon={Check}
+          size={typography.caption.fontSize}
+          strokeWidth={3}
+          color={colors.onPrimary}
+          style={styles.tick}
+        />
       )}
       <AppText variant="label" color={isPicked ? "onPrimary" : "text"}>
         {unit.label + state}

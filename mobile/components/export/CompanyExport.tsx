@@ -1,12 +1,12 @@
 // The owner's offer to take all the company's data away.
 import { countOf } from "@restoration/core/records/labels";
 import { formatBytes } from "@restoration/core/records/limits";
-import Download from "lucide-react-native/icons/download";
 import { useState } from "react";
 import { useStore } from "zustand";
 import { Button } from "@/components/shared/Button";
 import { ListRow } from "@/components/shared/ListRow";
 import { Notice } from "@/components/shared/Notice";
+import { Download } from "@/constants/icons";
 import { useAction } from "@/hooks/useAction";
 import { useCompany } from "@/hooks/useCompany";
 import { useUnsentCount } from "@/hooks/useUnsentCount";

@@ -1,13 +1,13 @@
 // The job's figures and photos as files, for whoever may download its report.
 import type { JobLog } from "@restoration/core/records/jobLog";
 import { countOf } from "@restoration/core/records/labels";
-import Download from "lucide-react-native/icons/download";
 import { useState } from "react";
 import { Card } from "@/components/shared/Card";
 import { useConfirm } from "@/components/shared/ConfirmDialog";
 import { ListRow } from "@/components/shared/ListRow";
 import { Notice } from "@/components/shared/Notice";
 import { QuantitiesRow } from "@/components/work/QuantitiesRow";
+import { Download } from "@/constants/icons";
 import { useAction } from "@/hooks/useAction";
 import { useWorkspace } from "@/hooks/useWorkspace";
 import { loadJobExport, saveFile } from "@/platform/exporting";

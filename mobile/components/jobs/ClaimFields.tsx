@@ -1,8 +1,8 @@
-import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { Button } from "@/components/shared/Button";
 import { Card } from "@/components/shared/Card";
 import { TextField } from "@/components/shared/TextField";
+import { Plus } from "@/constants/icons";
 import type { JobFormState } from "./jobFormValues";
 
 const asCode = { autoCapitalize: "characters", autoCorrect: false } as const;

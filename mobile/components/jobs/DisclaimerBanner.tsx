@@ -6,9 +6,11 @@ import { Row } from "@/components/shared/Row";
 import { colors, space } from "@/constants/theme";
 import { useDismissal } from "@/hooks/useDismissal";
 
+export const useDisclaimer = () => useDismissal("disclaimerRead");
+
 /** It does not scroll, so it is smaller than a Notice and grows less: its words could otherwise fill a small phone. */
 export function DisclaimerBanner() {
-  const { due, dismiss } = useDismissal("disclaimerRead");
+  const { due, dismiss } = useDisclaimer();
   if (!due) return null;
   return (
     <Row gap="md" style={styles.banner}>

@@ -1,12 +1,11 @@
 // Archiving and deleting, neither of which is an edit: both work on a locked job.
 import { describeLoss } from "@restoration/core/drying/deletionLoss";
 import type { JobLog } from "@restoration/core/records/jobLog";
-import Archive from "lucide-react-native/icons/archive";
-import Trash from "lucide-react-native/icons/trash";
 import { Button } from "@/components/shared/Button";
 import { useConfirm } from "@/components/shared/ConfirmDialog";
 import { Notice } from "@/components/shared/Notice";
 import { useConfirmDeletion } from "@/components/shared/useConfirmDeletion";
+import { Archive, Trash } from "@/constants/icons";
 import { useAction } from "@/hooks/useAction";
 import { useSaveEdits } from "@/hooks/useSaveEdits";
 import { deleteJob, setJobStatus } from "@/services/jobs/jobEdits";

@@ -11,6 +11,7 @@ import { TodayLink } from "@/components/today/TodayLink";
 import { space } from "@/constants/theme";
 import type { ListedJobs } from "@/hooks/useJobList";
 import { JobCard } from "./JobCard";
+import { JobsPrefetch } from "./JobsPrefetch";
 import { NoJobs } from "./NoJobs";
 
 interface Props {
@@ -29,30 +30,33 @@ export const JobList = memo(function JobList({ list: { jobs, status, search, cou
   useEffect(() => rows.current?.scrollToOffset({ offset: 0, animated: false }), [status, search]);
 
   return (
-    <List
-      ref={rows}
-      data={jobs}
-      keyExtractor={(job) => job.id}
-      renderItem={renderItem}
-      onEndReached={onEndReached}
-      onEndReachedThreshold={1}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={useListPadding()}
-      ListHeaderComponent={
-        <>
-          {!search && <TodayLink counts={counts} />}
-          {jobs.length > 0 && (
-            <AppText variant="detail" color="textSecondary" style={styles.count}>
-              {countOf(counts[status], `${statusLabels[status].toLowerCase()} job`)}
-              {search ? " found" : ", newest first"}
-            </AppText>
-          )}
-        </>
-      }
-      ListEmptyComponent={<NoJobs {...{ status, search, counts, onShow }} />}
-    />
+    <>
+      <JobsPrefetch jobs={jobs} />
+      <List
+        ref={rows}
+        data={jobs}
+        keyExtractor={(job) => job.id}
+        renderItem={renderItem}
+        onEndReached={onEndReached}
+        onEndReachedThreshold={1}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={useListPadding()}
+        ListHeaderComponent={
+          <>
+            {!search && <TodayLink counts={counts} />}
+            {jobs.length > 0 && (
+              <AppText variant="detail" color="textSecondary" style={styles.count}>
+                {countOf(counts[status], `${statusLabels[status].toLowerCase()} job`)}
+                {search ? " found" : ", newest first"}
+              </AppText>
+            )}
+          </>
+        }
+        ListEmptyComponent={<NoJobs {...{ status, search, counts, onShow }} />}
+      />
+    </>
   );
 });
 

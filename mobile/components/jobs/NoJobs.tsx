@@ -1,10 +1,9 @@
 import { jobStatus, type JobStatus } from "@restoration/core/records/job";
 import { countOf, statusLabels } from "@restoration/core/records/labels";
-import ClipboardList from "lucide-react-native/icons/clipboard-list";
-import SearchX from "lucide-react-native/icons/search-x";
 import { Button } from "@/components/shared/Button";
 import { EmptyMessage } from "@/components/shared/EmptyMessage";
 import { Loading } from "@/components/shared/Loading";
+import { ClipboardList, SearchX } from "@/constants/icons";
 import { useSyncState } from "@/hooks/useSyncState";
 import type { JobCounts } from "@/services/jobs/jobList";
 import { statusLooks } from "./jobLooks";

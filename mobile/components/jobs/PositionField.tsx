@@ -1,12 +1,10 @@
-import LocateFixed from "lucide-react-native/icons/locate-fixed";
-import MapPin from "lucide-react-native/icons/map-pin";
-import X from "lucide-react-native/icons/x";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { Button } from "@/components/shared/Button";
 import { IconButton } from "@/components/shared/IconButton";
 import { ListRow } from "@/components/shared/ListRow";
 import { Notice } from "@/components/shared/Notice";
+import { LocateFixed, MapPin, X } from "@/constants/icons";
 import { useAction } from "@/hooks/useAction";
 import { readPosition, type Position } from "@/platform/location";
 import type { JobFormState } from "./jobFormValues";

@@ -1,12 +1,11 @@
 import { phoneNumberIn } from "@restoration/core/input/phoneNumber";
 import type { Job } from "@restoration/core/records/job";
-import MapPin from "lucide-react-native/icons/map-pin";
-import Phone from "lucide-react-native/icons/phone";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { Button } from "@/components/shared/Button";
 import { Notice } from "@/components/shared/Notice";
 import { Row } from "@/components/shared/Row";
+import { MapPin, Phone } from "@/constants/icons";
 import { openDialler, openInMaps } from "@/platform/otherApps";
 
 /** The way to the site, and a call to the client if their contact holds a number. */

@@ -1,13 +1,13 @@
 import { formatTime, phoneTimeZone, zoneName } from "@restoration/core/drying/calendar";
 import { timeZoneName } from "@restoration/core/records/fields";
 import allZones from "@vvo/tzdb/time-zones-names.json";
-import Globe from "lucide-react-native/icons/globe";
 import { useState } from "react";
 import { useController, useForm, useWatch } from "react-hook-form";
 import { AppText } from "@/components/shared/AppText";
 import { ListRow } from "@/components/shared/ListRow";
 import { Sheet } from "@/components/shared/Sheet";
 import { TextField } from "@/components/shared/TextField";
+import { Globe } from "@/constants/icons";
 import { useNow } from "@/hooks/useNow";
 import type { JobFormState } from "./jobFormValues";
 

@@ -1,14 +1,11 @@
 // How a job's status and position appear.
 import { formatInterval, jobStatus, type JobStatus } from "@restoration/core/records/job";
 import { statusLabels } from "@restoration/core/records/labels";
-import type { LucideIcon } from "lucide-react-native";
-import Archive from "lucide-react-native/icons/archive";
-import CircleCheck from "lucide-react-native/icons/circle-check";
-import House from "lucide-react-native/icons/house";
-import Wind from "lucide-react-native/icons/wind";
+import type { LucideIconData } from "lucide-react-native";
+import { Archive, CircleCheck, House, Wind } from "@/constants/icons";
 import type { Tone } from "@/constants/theme";
 
-export const statusLooks: Record<JobStatus, { icon: LucideIcon; tone: Tone }> = {
+export const statusLooks: Record<JobStatus, { icon: LucideIconData; tone: Tone }> = {
   open: { icon: House, tone: "attention" },
   drying: { icon: Wind, tone: "progress" },
   completed: { icon: CircleCheck, tone: "progress" },

@@ -1,10 +1,9 @@
-import Images from "lucide-react-native/icons/images";
-import Settings from "lucide-react-native/icons/settings";
 import { useState } from "react";
 import { AppText } from "@/components/shared/AppText";
 import { Button } from "@/components/shared/Button";
 import { Notice } from "@/components/shared/Notice";
 import { Sheet } from "@/components/shared/Sheet";
+import { Images, Settings } from "@/constants/icons";
 import { useAction } from "@/hooks/useAction";
 import { openSystemSettings } from "@/platform/systemSettings";
 

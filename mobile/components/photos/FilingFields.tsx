@@ -3,13 +3,13 @@ import { pointLabel, pointsInOrder, roomOf } from "@restoration/core/drying/poin
 import type { JobLog } from "@restoration/core/records/jobLog";
 import { photoStageLabels } from "@restoration/core/records/labels";
 import { photoEntity, photoStage } from "@restoration/core/records/photo";
-import MapPin from "lucide-react-native/icons/map-pin";
 import { useState } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import type { z } from "zod";
 import { RoomField } from "@/components/rooms/RoomField";
 import { Button } from "@/components/shared/Button";
 import { ChoiceField } from "@/components/shared/ChoiceField";
+import { MapPin } from "@/constants/icons";
 
 export const filingSchema = photoEntity.fields
   .pick({ stage: true, chamberId: true, roomId: true, pointId: true })

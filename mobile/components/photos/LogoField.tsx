@@ -1,11 +1,12 @@
 import { Image } from "expo-image";
-import ImageIcon from "lucide-react-native/icons/image";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/shared/AppText";
 import { Button } from "@/components/shared/Button";
+import { Icon } from "@/components/shared/Icon";
 import { Notice } from "@/components/shared/Notice";
 import { Row } from "@/components/shared/Row";
+import { ImageIcon } from "@/constants/icons";
 import { colors, radius, sizes, space } from "@/constants/theme";
 import { useAction } from "@/hooks/useAction";
 import { imageSources } from "@/platform/imagePicker";
@@ -38,7 +39,7 @@ export function LogoField({ value, onChange, savedUri }: Props) {
           {uri ? (
             <Image source={uri} accessibilityLabel="Company logo" contentFit="contain" style={styles.logo} />
           ) : (
-            <ImageIcon size={sizes.icon} color={colors.textSecondary} />
+            <Icon icon={ImageIcon} size={sizes.icon} color={colors.textSecondary} />
           )}
         </View>
         <Row wrap style={styles.buttons}>

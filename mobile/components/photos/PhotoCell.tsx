@@ -1,8 +1,5 @@
 import { photoStageLabels } from "@restoration/core/records/labels";
 import type { Photo } from "@restoration/core/records/photo";
-import EyeOff from "lucide-react-native/icons/eye-off";
-import Square from "lucide-react-native/icons/square";
-import SquareCheck from "lucide-react-native/icons/square-check";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/shared/AppText";
@@ -10,6 +7,7 @@ import { Badge } from "@/components/shared/Badge";
 import { Icon } from "@/components/shared/Icon";
 import { ProgressBar } from "@/components/shared/ProgressBar";
 import { Touchable } from "@/components/shared/Touchable";
+import { EyeOff, Square, SquareCheck } from "@/constants/icons";
 import { colors, radius, sizes, space } from "@/constants/theme";
 import { useUpload } from "@/hooks/useUpload";
 import { PhotoThumbnail } from "./PhotoThumbnail";
@@ -29,7 +27,7 @@ export const PhotoCell = memo(function PhotoCell({ photo, time, isSelected, onOp
   const upload = useUpload(photo.id);
   const look = upload ? uploadLooks[upload.state] : photo.remoteKey ? uploadLooks.done : undefined;
   const stage = photo.stage && photoStageLabels[photo.stage];
-  const Box = isSelected ? SquareCheck : Square;
+  const box = isSelected ? SquareCheck : Square;
   const use =
     isSelected === undefined
       ? { onPress: () => onOpen(photo.id) }
@@ -55,12 +53,12 @@ export const PhotoCell = memo(function PhotoCell({ photo, time, isSelected, onOp
         </View>
         {isSelected !== undefined && (
           <View style={[styles.box, isSelected && styles.ticked]}>
-            <Box size={sizes.icon} color={isSelected ? colors.onPrimary : colors.textSecondary} />
+            <Icon icon={box} size={sizes.icon} color={isSelected ? colors.onPrimary : colors.textSecondary} />
           </View>
         )}
         {!photo.inReport && (
           <View style={[styles.mark, styles.leftOut]}>
-            <EyeOff size={sizes.smallIcon} color={colors.attention} />
+            <Icon icon={EyeOff} size={sizes.smallIcon} color={colors.attention} />
           </View>
         )}
       </View>

@@ -57,7 +57,6 @@ export function PhotoGrid({ log, header, selection: { selected, select }, onOpen
       data={items}
       extraData={selected}
       numColumns={columns}
-      headStartMs={250}
       keyExtractor={(item) => item.id}
       getItemType={(item) => item.entity}
       overrideItemLayout={(layout, item) => {

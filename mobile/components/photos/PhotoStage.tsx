@@ -1,11 +1,10 @@
 // The viewer's black stage: the thumbnail at once, the full photo when it is here, and a way to its neighbours.
 import type { Photo } from "@restoration/core/records/photo";
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { IconButton } from "@/components/shared/IconButton";
 import { Notice } from "@/components/shared/Notice";
+import { ChevronLeft, ChevronRight } from "@/constants/icons";
 import { colors, radius, space } from "@/constants/theme";
 import { usePhotoUri } from "@/hooks/usePhotoUri";
 import { ZoomableImage } from "./ZoomableImage";

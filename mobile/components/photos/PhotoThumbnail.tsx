@@ -1,17 +1,16 @@
 import { Image } from "expo-image";
-import CloudOff from "lucide-react-native/icons/cloud-off";
-import ImageOff from "lucide-react-native/icons/image-off";
-import Smartphone from "lucide-react-native/icons/smartphone";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/shared/AppText";
+import { Icon } from "@/components/shared/Icon";
+import { CloudOff, ImageOff, Smartphone } from "@/constants/icons";
 import { colors, radius, sizes, space } from "@/constants/theme";
 import { usePhotoUri } from "@/hooks/usePhotoUri";
 import type { ShownPhoto } from "@/services/photos/createPhotoFiles";
 
 const absences = {
-  elsewhere: { Icon: Smartphone, words: "On a colleague's phone" },
-  offline: { Icon: CloudOff, words: "Connect to see it" },
-  failed: { Icon: ImageOff, words: "Could not be loaded" },
+  elsewhere: { icon: Smartphone, words: "On a colleague's phone" },
+  offline: { icon: CloudOff, words: "Connect to see it" },
+  failed: { icon: ImageOff, words: "Could not be loaded" },
 };
 
 interface Props {
@@ -33,10 +32,10 @@ export function PhotoThumbnail({ photo, size }: Props) {
 }
 
 export function PhotoAbsence({ absence, withWords }: { absence: keyof typeof absences; withWords: boolean }) {
-  const { Icon, words } = absences[absence];
+  const { icon, words } = absences[absence];
   return (
     <>
-      <Icon size={sizes.icon} color={colors.textSecondary} />
+      <Icon icon={icon} size={sizes.icon} color={colors.textSecondary} />
       {withWords && (
         <AppText variant="caption" color="textSecondary" style={styles.words}>
           {words}

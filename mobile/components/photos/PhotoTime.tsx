@@ -1,13 +1,13 @@
 import { pastTime } from "@restoration/core/drying/forms";
 import type { JobLog } from "@restoration/core/records/jobLog";
 import type { Photo } from "@restoration/core/records/photo";
-import Clock from "lucide-react-native/icons/clock";
 import { useState } from "react";
 import { z } from "zod";
 import { AppText } from "@/components/shared/AppText";
 import { FormSheet } from "@/components/shared/FormSheet";
 import { Notice } from "@/components/shared/Notice";
 import { TimeField } from "@/components/shared/TimeField";
+import { Clock } from "@/constants/icons";
 import { useJobAccess } from "@/hooks/useJobAccess";
 import { useSaveEdits } from "@/hooks/useSaveEdits";
 import { useTypedForm } from "@/hooks/useTypedForm";

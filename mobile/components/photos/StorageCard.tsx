@@ -1,8 +1,8 @@
 import { formatBytes } from "@restoration/core/records/limits";
 import { useQuery } from "@tanstack/react-query";
-import HardDrive from "lucide-react-native/icons/hard-drive";
 import { Card } from "@/components/shared/Card";
 import { ListRow } from "@/components/shared/ListRow";
+import { HardDrive } from "@/constants/icons";
 import { useWorkspace } from "@/hooks/useWorkspace";
 import { keepFinishedPhotosDays } from "@/services/uploads/createLocalFiles";
 

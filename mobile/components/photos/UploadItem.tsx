@@ -1,5 +1,3 @@
-import FileText from "lucide-react-native/icons/file-text";
-import ImageIcon from "lucide-react-native/icons/image";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/shared/AppText";
@@ -10,6 +8,7 @@ import { IconCircle } from "@/components/shared/IconCircle";
 import { Notice } from "@/components/shared/Notice";
 import { ProgressBar } from "@/components/shared/ProgressBar";
 import { Row } from "@/components/shared/Row";
+import { FileText, ImageIcon } from "@/constants/icons";
 import { sizes, space } from "@/constants/theme";
 import { useAction } from "@/hooks/useAction";
 import { useLiveQuery } from "@/hooks/useLiveQuery";

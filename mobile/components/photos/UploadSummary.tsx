@@ -1,7 +1,7 @@
 import { countOf } from "@restoration/core/records/labels";
-import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import { useStore } from "zustand";
 import { Notice } from "@/components/shared/Notice";
+import { CloudUpload } from "@/constants/icons";
 import { useWorkspace } from "@/hooks/useWorkspace";
 
 /** How many of a job's photos this phone has still to send. */

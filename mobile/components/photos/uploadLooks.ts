@@ -1,8 +1,5 @@
 // How each state of an upload is worded and coloured.
-import CircleAlert from "lucide-react-native/icons/circle-alert";
-import Clock from "lucide-react-native/icons/clock";
-import CloudCheck from "lucide-react-native/icons/cloud-check";
-import CloudUpload from "lucide-react-native/icons/cloud-upload";
+import { CircleAlert, Clock, CloudCheck, CloudUpload } from "@/constants/icons";
 
 export const uploadLooks = {
   pending: { label: "Waiting", tone: "neutral", icon: Clock },

@@ -1,13 +1,11 @@
 // What an insurer would query, each row leading to its fix or a reason, and the reasons given so far.
 import type { GapKind } from "@restoration/core/drying/gaps";
 import type { JobLog } from "@restoration/core/records/jobLog";
-import Check from "lucide-react-native/icons/check";
-import CloudDownload from "lucide-react-native/icons/cloud-download";
-import MessageSquareText from "lucide-react-native/icons/message-square-text";
 import { useState } from "react";
 import { AppText } from "@/components/shared/AppText";
 import { Card } from "@/components/shared/Card";
 import { ListRow } from "@/components/shared/ListRow";
+import { Check, CloudDownload, MessageSquareText } from "@/constants/icons";
 import { useJobAccess } from "@/hooks/useJobAccess";
 import { firstFew } from "./firstFew";
 import { gapIcons } from "./gapIcons";

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { JobLog } from "@restoration/core/records/jobLog";
-import Play from "lucide-react-native/icons/play";
 import { Button } from "@/components/shared/Button";
+import { Play } from "@/constants/icons";
 import { useJobAccess } from "@/hooks/useJobAccess";
 import { useVisitLabel } from "@/hooks/useVisit";
 

@@ -1,19 +1,21 @@
 import type { GapKind } from "@restoration/core/drying/gaps";
-import type { LucideIcon } from "lucide-react-native";
-import CalendarClock from "lucide-react-native/icons/calendar-clock";
-import CalendarX from "lucide-react-native/icons/calendar-x";
-import Camera from "lucide-react-native/icons/camera";
-import CircleDashed from "lucide-react-native/icons/circle-dashed";
-import Crosshair from "lucide-react-native/icons/crosshair";
-import Droplets from "lucide-react-native/icons/droplets";
-import Fan from "lucide-react-native/icons/fan";
-import Hammer from "lucide-react-native/icons/hammer";
-import Hash from "lucide-react-native/icons/hash";
-import MapPin from "lucide-react-native/icons/map-pin";
-import Signature from "lucide-react-native/icons/signature";
-import Wind from "lucide-react-native/icons/wind";
+import type { LucideIconData } from "lucide-react-native";
+import {
+  CalendarClock,
+  CalendarX,
+  Camera,
+  CircleDashed,
+  Crosshair,
+  Droplets,
+  Fan,
+  Hammer,
+  Hash,
+  MapPin,
+  Signature,
+  Wind,
+} from "@/constants/icons";
 
-export const gapIcons: Record<GapKind, LucideIcon> = {
+export const gapIcons: Record<GapKind, LucideIconData> = {
   unauthorized: Signature,
   unreadDays: CalendarX,
   missedPoints: CircleDashed,

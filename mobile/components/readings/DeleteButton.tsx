@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { describeLoss } from "@restoration/core/drying/deletionLoss";
 import type { JobLog } from "@restoration/core/records/jobLog";
-import Trash from "lucide-react-native/icons/trash";
 import { useEffect, useEffectEvent, useState } from "react";
 import { Button } from "@/components/shared/Button";
 import { Notice } from "@/components/shared/Notice";
 import { useConfirmDeletion } from "@/components/shared/useConfirmDeletion";
+import { Trash } from "@/constants/icons";
 import { useAction } from "@/hooks/useAction";
 import { useSaveEdits, type BuildEdits } from "@/hooks/useSaveEdits";
 

@@ -1,9 +1,6 @@
 import { dryStateLabels, meetsGoal, type DryState } from "@restoration/core/drying/dryStatus";
-import Archive from "lucide-react-native/icons/archive";
-import Check from "lucide-react-native/icons/check";
-import CircleDashed from "lucide-react-native/icons/circle-dashed";
-import Droplets from "lucide-react-native/icons/droplets";
 import { Badge } from "@/components/shared/Badge";
+import { Archive, Check, CircleDashed, Droplets } from "@/constants/icons";
 
 const looks = {
   unread: { tone: "neutral", icon: CircleDashed },

@@ -1,12 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import type { JobLog } from "@restoration/core/records/jobLog";
-import CloudDownload from "lucide-react-native/icons/cloud-download";
-import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 import { EmptyMessage } from "@/components/shared/EmptyMessage";
 import { Header } from "@/components/shared/Header";
 import { Loading } from "@/components/shared/Loading";
 import { Page } from "@/components/shared/Page";
+import { CloudDownload, Trash } from "@/constants/icons";
 import { useHeldJobLog } from "@/hooks/useJobLog";
 import { useLastKnown } from "@/hooks/useLiveQuery";
 import { useIsArriving } from "@/hooks/useSyncState";

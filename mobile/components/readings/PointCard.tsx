@@ -4,7 +4,6 @@ import { dayOf, formatShortDay, type JobCalendar } from "@restoration/core/dryin
 import type { PointStatus } from "@restoration/core/drying/dryStatus";
 import { materialBeside, typedName } from "@restoration/core/drying/points";
 import { formatMoisture } from "@restoration/core/drying/units";
-import Pencil from "lucide-react-native/icons/pencil";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { AppText } from "@/components/shared/AppText";
@@ -12,6 +11,7 @@ import { Card } from "@/components/shared/Card";
 import { FigureStrip } from "@/components/shared/FigureStrip";
 import { IconButton } from "@/components/shared/IconButton";
 import { Row } from "@/components/shared/Row";
+import { Pencil } from "@/constants/icons";
 import { space } from "@/constants/theme";
 import { DryBadge } from "./DryBadge";
 import { DryingChart } from "./DryingChart";

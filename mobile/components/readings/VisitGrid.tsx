@@ -5,12 +5,13 @@ import { dryStateLabels, meetsGoal, type PointStatus } from "@restoration/core/d
 import { formatMoisture } from "@restoration/core/drying/units";
 import type { GridColumn } from "@restoration/core/drying/visits";
 import type { Job } from "@restoration/core/records/job";
-import Check from "lucide-react-native/icons/check";
 import { memo } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/shared/AppText";
 import { Card } from "@/components/shared/Card";
+import { Icon } from "@/components/shared/Icon";
 import { Touchable } from "@/components/shared/Touchable";
+import { Check } from "@/constants/icons";
 import { colors, space } from "@/constants/theme";
 
 const rowHeight = 52;
@@ -97,7 +98,7 @@ function VisitColumn({ visit, byPoint, statuses, job, canEdit }: GridColumn & Om
             >
               {values.join(", ") || "–"}
             </AppText>
-            {isDry && <Check size={space.lg} color={colors.progress} />}
+            {isDry && <Icon icon={Check} size={space.lg} color={colors.progress} />}
           </View>
         );
       })}

@@ -1,6 +1,6 @@
-import FileText from "lucide-react-native/icons/file-text";
 import { Card } from "@/components/shared/Card";
 import { ListRow } from "@/components/shared/ListRow";
+import { FileText } from "@/constants/icons";
 import { versionName, type ReportVersion } from "@/services/reports/versions";
 import { versionDetail } from "./reportWords";
 import { UnsentBadge } from "./UnsentBadge";

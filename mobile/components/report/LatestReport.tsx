@@ -1,14 +1,15 @@
 // The newest version, with the top of its first page.
 import { countOf } from "@restoration/core/records/labels";
-import Maximize from "lucide-react-native/icons/maximize-2";
 import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/shared/Card";
+import { Icon } from "@/components/shared/Icon";
 import { ListRow } from "@/components/shared/ListRow";
 import { Loading } from "@/components/shared/Loading";
 import { Notice } from "@/components/shared/Notice";
 import { Row } from "@/components/shared/Row";
 import { AppText } from "@/components/shared/AppText";
 import { Touchable } from "@/components/shared/Touchable";
+import { Maximize } from "@/constants/icons";
 import { colors, radius, sizes, space } from "@/constants/theme";
 import { PdfView } from "@/platform/PdfView";
 import { versionName, type ReportVersion } from "@/services/reports/versions";
@@ -40,7 +41,7 @@ export function LatestReport({ version, timeZone, onOpen }: Props) {
             {pageCount === undefined && <Loading />}
           </View>
           <Row style={styles.caption}>
-            <Maximize size={sizes.smallIcon} color={colors.progress} />
+            <Icon icon={Maximize} size={sizes.smallIcon} color={colors.progress} />
             <AppText variant="label" color="progress">
               {pageCount === undefined ? "Opening…" : `Preview ${countOf(pageCount, "page")}`}
             </AppText>

@@ -1,11 +1,11 @@
 import type { Photo } from "@restoration/core/records/photo";
-import Square from "lucide-react-native/icons/square";
-import SquareCheck from "lucide-react-native/icons/square-check";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { PhotoThumbnail } from "@/components/photos/PhotoThumbnail";
 import { AppText } from "@/components/shared/AppText";
+import { Icon } from "@/components/shared/Icon";
 import { Touchable } from "@/components/shared/Touchable";
+import { Square, SquareCheck } from "@/constants/icons";
 import { colors, radius, space } from "@/constants/theme";
 
 const thumbnailSize = 72;
@@ -20,7 +20,7 @@ interface Props {
 }
 
 export const PhotoChoice = memo(function PhotoChoice({ photo, title, detail, isChosen, onChange }: Props) {
-  const Box = isChosen ? SquareCheck : Square;
+  const box = isChosen ? SquareCheck : Square;
   return (
     <Touchable role="checkbox" aria-checked={isChosen} onPress={() => onChange([photo], !isChosen)} style={styles.row}>
       <PhotoThumbnail photo={photo} size={thumbnailSize} />
@@ -32,7 +32,7 @@ export const PhotoChoice = memo(function PhotoChoice({ photo, title, detail, isC
           {photo.inReport ? detail : `Left out · ${detail}`}
         </AppText>
       </View>
-      <Box size={boxSize} color={isChosen ? colors.progress : colors.textSecondary} />
+      <Icon icon={box} size={boxSize} color={isChosen ? colors.progress : colors.textSecondary} />
     </Touchable>
   );
 });

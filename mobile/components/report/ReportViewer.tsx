@@ -1,9 +1,5 @@
 // Every page of one version, exactly as its recipient will see it.
 import type { Job } from "@restoration/core/records/job";
-import Download from "lucide-react-native/icons/download";
-import Share from "lucide-react-native/icons/share-2";
-import ZoomIn from "lucide-react-native/icons/zoom-in";
-import ZoomOut from "lucide-react-native/icons/zoom-out";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/shared/Button";
@@ -11,6 +7,7 @@ import { IconButton } from "@/components/shared/IconButton";
 import { Loading } from "@/components/shared/Loading";
 import { Notice } from "@/components/shared/Notice";
 import { Row } from "@/components/shared/Row";
+import { Download, Share, ZoomIn, ZoomOut } from "@/constants/icons";
 import { PdfView } from "@/platform/PdfView";
 import type { Sharing } from "@/services/reports/ports";
 import { versionName, type ReportVersion } from "@/services/reports/versions";

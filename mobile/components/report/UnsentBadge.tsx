@@ -1,5 +1,5 @@
-import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import { Badge } from "@/components/shared/Badge";
+import { CloudUpload } from "@/constants/icons";
 import type { ReportVersion } from "@/services/reports/versions";
 
 export const UnsentBadge = ({ version }: { version: ReportVersion }) =>

@@ -1,7 +1,7 @@
-import { useIsFocused } from "@react-navigation/native";
+import { useFocusEffect } from "@react-navigation/native";
 import { AppError } from "@restoration/core/protocol/errors";
 import type { JobLog } from "@restoration/core/records/jobLog";
-import { use, useEffect, useState } from "react";
+import { use, useCallback, useState } from "react";
 import { CompanyContext } from "@/hooks/useCompany";
 import { useNow } from "@/hooks/useNow";
 import { useIsArriving } from "@/hooks/useSyncState";
@@ -13,21 +13,23 @@ import type { Freshness } from "@/services/reports/freshness";
 export function useFreshness(log: JobLog, latestId: string | undefined) {
   const { reports } = useWorkspace();
   const company = use(CompanyContext);
-  const isFocused = useIsFocused();
   const isArriving = useIsArriving(log.job.id);
   const now = useNow();
   const [known, setKnown] = useState<{ latestId: string; freshness: Freshness }>();
 
-  useEffect(() => {
-    if (!isFocused || !latestId) return;
-    let isWanted = true;
-    reports.freshness(log.job.id).then(
-      (freshness) => isWanted && setKnown({ latestId, freshness }),
-      // A job that has just been deleted is about to leave the screen.
-      (error: unknown) => error instanceof AppError || reportError(error),
-    );
-    return () => void (isWanted = false);
-  }, [reports, log, company, now, isFocused, isArriving, latestId]);
+  useFocusEffect(
+    useCallback(() => {
+      if (!latestId) return;
+      let isWanted = true;
+      reports.freshness(log.job.id).then(
+        (freshness) => isWanted && setKnown({ latestId, freshness }),
+        // A job that has just been deleted is about to leave the screen.
+        (error: unknown) => error instanceof AppError || reportError(error),
+      );
+      return () => void (isWanted = false);
+      // eslint-disable-next-line react-hooks/exhaustive-deps -- The service reads all of these for itself.
+    }, [reports, log, company, now, isArriving, latestId]),
+  );
 
   return known?.latestId === latestId ? known?.freshness : undefined;
 }

@@ -1,8 +1,6 @@
 // Chooses what a room's map is: its outline, one of the job's photos, or a new one.
 import type { JobLog } from "@restoration/core/records/jobLog";
 import type { Room } from "@restoration/core/records/room";
-import Camera from "lucide-react-native/icons/camera";
-import Images from "lucide-react-native/icons/images";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { CameraDeniedSheet } from "@/components/photos/CameraDeniedSheet";
@@ -13,6 +11,7 @@ import { Notice } from "@/components/shared/Notice";
 import { Row } from "@/components/shared/Row";
 import { Sheet } from "@/components/shared/Sheet";
 import { Touchable } from "@/components/shared/Touchable";
+import { Camera, Images } from "@/constants/icons";
 import { useAction } from "@/hooks/useAction";
 import { useSaveEdits } from "@/hooks/useSaveEdits";
 import { useWorkspace } from "@/hooks/useWorkspace";

@@ -1,16 +1,12 @@
 // The chosen pin's controls, which place and move it with no dragging.
 import { describePin } from "@restoration/core/drying/moistureMap";
 import type { Pin } from "@restoration/core/records/pin";
-import ArrowDown from "lucide-react-native/icons/arrow-down";
-import ArrowLeft from "lucide-react-native/icons/arrow-left";
-import ArrowRight from "lucide-react-native/icons/arrow-right";
-import ArrowUp from "lucide-react-native/icons/arrow-up";
-import X from "lucide-react-native/icons/x";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/shared/AppText";
 import { Button } from "@/components/shared/Button";
 import { IconButton } from "@/components/shared/IconButton";
 import { Row } from "@/components/shared/Row";
+import { ArrowDown, ArrowLeft, ArrowRight, ArrowUp, X } from "@/constants/icons";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import type { RoomItem } from "./roomItems";
 

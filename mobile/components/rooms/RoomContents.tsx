@@ -1,11 +1,9 @@
 // A room's points and equipment as a list, and those of its chamber that are in no room yet.
-import MapPin from "lucide-react-native/icons/map-pin";
-import MapPinPlus from "lucide-react-native/icons/map-pin-plus";
-import Plus from "lucide-react-native/icons/plus";
 import { Button } from "@/components/shared/Button";
 import { Card } from "@/components/shared/Card";
 import { IconButton } from "@/components/shared/IconButton";
 import { ListRow } from "@/components/shared/ListRow";
+import { MapPin, MapPinPlus, Plus } from "@/constants/icons";
 import type { RoomItem } from "./roomItems";
 
 interface Props {

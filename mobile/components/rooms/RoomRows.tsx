@@ -3,8 +3,8 @@ import { roomOf } from "@restoration/core/drying/points";
 import { describeSize } from "@restoration/core/drying/roomSize";
 import type { JobLog } from "@restoration/core/records/jobLog";
 import { countOf } from "@restoration/core/records/labels";
-import MapIcon from "lucide-react-native/icons/map";
 import { ListRow } from "@/components/shared/ListRow";
+import { MapIcon } from "@/constants/icons";
 import { useCompany } from "@/hooks/useCompany";
 
 /** A chamber's rooms, each leading to its map. */

@@ -1,5 +1,5 @@
-import Plus from "lucide-react-native/icons/plus";
 import { StyleSheet, View } from "react-native";
+import { Plus } from "@/constants/icons";
 import { colors, radius, shadows, sizes, space } from "@/constants/theme";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { AppText } from "./AppText";

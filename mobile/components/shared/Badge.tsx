@@ -1,29 +1,38 @@
-import type { LucideIcon } from "lucide-react-native";
-import { StyleSheet } from "react-native";
+import type { LucideIconData } from "lucide-react-native";
+import { StyleSheet, View } from "react-native";
 import { radius, space, tones, typography, type Tone } from "@/constants/theme";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
-import { Row } from "./Row";
+import { stylesOf } from "./stylesOf";
 
 interface Props {
   label: string;
   tone?: Tone;
-  icon?: LucideIcon;
+  icon?: LucideIconData;
 }
 
 export function Badge({ label, tone = "neutral", icon }: Props) {
-  const { ink, tint } = tones[tone];
   return (
-    <Row gap="xs" style={[styles.badge, { backgroundColor: tint }]}>
-      {icon && <Icon icon={icon} size={typography.caption.fontSize} color={ink} strokeWidth={2.5} />}
-      <AppText variant="caption" style={[styles.label, { color: ink }]}>
+    <View style={[styles.badge, tints[tone]]}>
+      {icon && <Icon icon={icon} size={typography.caption.fontSize} color={tones[tone].ink} strokeWidth={2.5} />}
+      <AppText variant="caption" style={[styles.label, inks[tone]]}>
         {label}
       </AppText>
-    </Row>
+    </View>
   );
 }
 
+const tints = stylesOf(tones, ({ tint }) => ({ backgroundColor: tint }));
+const inks = stylesOf(tones, ({ ink }) => ({ color: ink }));
 const styles = StyleSheet.create({
-  badge: { maxWidth: "100%", paddingHorizontal: space.sm, paddingVertical: space.xs, borderRadius: radius.badge },
+  badge: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.xs,
+    maxWidth: "100%",
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.badge,
+  },
   label: { flexShrink: 1 },
 });

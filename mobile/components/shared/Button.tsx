@@ -1,8 +1,9 @@
-import type { LucideIcon } from "lucide-react-native";
+import type { LucideIconData } from "lucide-react-native";
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import { colors, radius, sizes, space } from "@/constants/theme";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
+import { stylesOf } from "./stylesOf";
 import { Touchable } from "./Touchable";
 
 const variants = {
@@ -16,7 +17,7 @@ interface Props {
   label: string;
   onPress: () => void;
   variant?: keyof typeof variants;
-  icon?: LucideIcon;
+  icon?: LucideIconData;
   busy?: boolean;
   disabled?: boolean;
   compact?: boolean;
@@ -26,18 +27,13 @@ interface Props {
 }
 
 export function Button({ label, variant = "primary", icon, busy, disabled, compact, style, ...rest }: Props) {
-  const { fill, edge, ink } = variants[variant];
+  const { ink } = variants[variant];
   return (
     <Touchable
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      style={[
-        styles.button,
-        compact && styles.compact,
-        { backgroundColor: colors[fill], borderColor: colors[edge] },
-        style,
-      ]}
+      style={[styles.button, compact && styles.compact, looks[variant], style]}
       {...rest}
     >
       {busy ? (
@@ -52,6 +48,7 @@ export function Button({ label, variant = "primary", icon, busy, disabled, compa
   );
 }
 
+const looks = stylesOf(variants, ({ fill, edge }) => ({ backgroundColor: colors[fill], borderColor: colors[edge] }));
 const styles = StyleSheet.create({
   button: {
     minHeight: sizes.control,

@@ -1,7 +1,8 @@
-import Check from "lucide-react-native/icons/check";
 import { StyleSheet, View } from "react-native";
+import { Check } from "@/constants/icons";
 import { colors, radius, sizes, space } from "@/constants/theme";
 import { AppText } from "./AppText";
+import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
 export interface ChoiceOption<Value> {
@@ -46,7 +47,9 @@ export function Choice<Value>({ label, options, value, onChange, variant = "segm
                 </AppText>
               ) : null}
             </View>
-            {variant === "list" && <Check size={sizes.icon} color={chosen ? colors.progress : colors.clear} />}
+            {variant === "list" && (
+              <Icon icon={Check} size={sizes.icon} color={chosen ? colors.progress : colors.clear} />
+            )}
           </Touchable>
         );
       })}

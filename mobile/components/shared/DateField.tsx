@@ -1,8 +1,8 @@
 import { format } from "date-fns/format";
 import { isValid } from "date-fns/isValid";
 import { parseISO } from "date-fns/parseISO";
-import X from "lucide-react-native/icons/x";
 import { useController, type FieldValues } from "react-hook-form";
+import { X } from "@/constants/icons";
 import { DateTimeInput, type DateTimeInputProps } from "@/platform/dateTime";
 import { FieldFrame, type BoundFieldProps } from "./FieldFrame";
 import { IconButton } from "./IconButton";

@@ -1,4 +1,4 @@
-import type { LucideIcon } from "lucide-react-native";
+import type { LucideIconData } from "lucide-react-native";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { space } from "@/constants/theme";
@@ -7,7 +7,7 @@ import { Card } from "./Card";
 import { IconCircle } from "./IconCircle";
 
 interface Props {
-  icon: LucideIcon;
+  icon: LucideIconData;
   title: string;
   /** What to do next. */
   message?: string;

@@ -1,5 +1,5 @@
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { Component, type ReactNode } from "react";
+import { TriangleAlert } from "@/constants/icons";
 import { reportError } from "@/platform/crashReports";
 import { Button } from "./Button";
 import { EmptyMessage } from "./EmptyMessage";

@@ -1,7 +1,7 @@
-import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { ArrowLeft } from "@/constants/icons";
 import { colors, sizes, space } from "@/constants/theme";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";

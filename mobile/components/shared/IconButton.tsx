@@ -1,11 +1,11 @@
-import type { LucideIcon } from "lucide-react-native";
+import type { LucideIconData } from "lucide-react-native";
 import { StyleSheet } from "react-native";
 import { colors, radius, sizes } from "@/constants/theme";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
 interface Props {
-  icon: LucideIcon;
+  icon: LucideIconData;
   label: string;
   onPress: () => void;
   /** The header's round translucent button. */

@@ -1,33 +1,43 @@
 // eslint-disable-next-line no-restricted-imports -- This is its one use.
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import type { Ref } from "react";
-import { useIsDrawn } from "@/hooks/useIsDrawn";
+import { useEffect, useMemo, useState, type Ref } from "react";
+import { afterDrawing } from "@/hooks/useIsDrawn";
+import { usePreloading } from "@/hooks/usePreloading";
+import { CoveredList } from "@/platform/CoveredList";
 
-type Props<Item> = FlashListProps<Item> & {
-  ref?: Ref<FlashListRef<Item>>;
-  /** How long the rows in view have to load their pictures, before spare rows compete with them. */
-  headStartMs?: number;
-};
+type Props<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
 
 /** Left alone, it fills the first screen two rows at a time, and lays the list out again after each pair. */
 const wholeScreenAtOnce = { initialDrawBatchSize: 20 };
 const spareDistance = 250;
+/** More than a phone shows. The list works out a place for every row that it is given. */
+const firstRows = 16;
+const rowsPerFrame = 5;
 
-/**
- * A FlashList that starts afresh once it has been empty. On a covered screen it measures rows as having no height, and
- * with no row left to measure again on return, that estimate would keep every later row from being drawn.
- */
-export function List<Item>(props: Props<Item>) {
-  return <VisibleRowsFirst key={props.data?.length ? "rows" : "empty"} {...props} />;
+/** A FlashList whose rows kept ready for scrolling are drawn once those in view are on the screen. */
+export function List<Item>({ data, ...props }: Props<Item>) {
+  const count = useRowCount();
+  const isWhole = count === Infinity;
+  const rows = useMemo(() => (isWhole ? data : data?.slice(0, count)), [data, isWhole, count]);
+  return (
+    <CoveredList>
+      <FlashList data={rows} drawDistance={isWhole ? spareDistance : 0} overrideProps={wholeScreenAtOnce} {...props} />
+    </CoveredList>
+  );
 }
 
-/** The rows kept ready for scrolling are drawn once those in view are on the screen. */
-function VisibleRowsFirst<Item>({ headStartMs, ...props }: Props<Item>) {
-  return (
-    <FlashList
-      drawDistance={useIsDrawn(headStartMs) ? spareDistance : 0}
-      overrideProps={wholeScreenAtOnce}
-      {...props}
-    />
-  );
+/** In a tab that is being preloaded, rows come a few to a frame, so that a touch meanwhile does not wait for them all. */
+function useRowCount() {
+  const preloading = usePreloading();
+  const [count, setCount] = useState(preloading ? 1 : firstRows);
+  useEffect(() => {
+    if (count === Infinity) return;
+    if (!preloading) return afterDrawing(() => setCount(Infinity));
+    if (count >= firstRows) return;
+    return afterDrawing(() => {
+      setCount(count + rowsPerFrame);
+      if (count + rowsPerFrame >= firstRows) preloading.onFilled();
+    });
+  }, [preloading, count]);
+  return preloading ? count : Math.max(count, firstRows);
 }

@@ -1,9 +1,10 @@
-import type { LucideIcon } from "lucide-react-native";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { LucideIconData } from "lucide-react-native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { ChevronRight } from "@/constants/icons";
 import { colors, sizes, space, type Tone } from "@/constants/theme";
 import { AppText } from "./AppText";
+import { Icon } from "./Icon";
 import { IconCircle } from "./IconCircle";
 import { Row } from "./Row";
 import { Touchable } from "./Touchable";
@@ -11,7 +12,7 @@ import { Touchable } from "./Touchable";
 interface Props {
   title: string;
   detail?: string;
-  icon?: LucideIcon;
+  icon?: LucideIconData;
   tone?: Tone;
   /** A badge or a control of its own, in place of the chevron. */
   trailing?: ReactNode;
@@ -32,7 +33,7 @@ export function ListRow({ title, detail, icon, tone, trailing, onPress, disabled
           </AppText>
         ) : null}
       </View>
-      {onPress && !trailing && <ChevronRight size={sizes.icon} color={colors.textSecondary} />}
+      {onPress && !trailing && <Icon icon={ChevronRight} size={sizes.icon} color={colors.textSecondary} />}
     </>
   );
   return (

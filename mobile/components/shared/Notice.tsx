@@ -1,10 +1,10 @@
-import type { LucideIcon } from "lucide-react-native";
-import CircleAlert from "lucide-react-native/icons/circle-alert";
-import Info from "lucide-react-native/icons/info";
+import type { LucideIconData } from "lucide-react-native";
 import { StyleSheet } from "react-native";
+import { CircleAlert, Info } from "@/constants/icons";
 import { radius, sizes, space, tones, type Tone } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { AppText } from "./AppText";
+import { Icon } from "./Icon";
 import { Row } from "./Row";
 import { Touchable } from "./Touchable";
 
@@ -12,7 +12,7 @@ interface Props {
   /** Nothing is drawn without one, so an action's `error` can be passed as it is. */
   message: string | null | undefined;
   tone?: Tone;
-  icon?: LucideIcon;
+  icon?: LucideIconData;
   action?: { label: string; onPress: () => void };
   /** From edge to edge, under a header. */
   strip?: boolean;
@@ -23,10 +23,10 @@ export function Notice({ message, tone = "neutral", icon, action, strip }: Props
   useAnnouncement(tone === "neutral" ? null : message);
   if (!message) return null;
   const { ink, tint } = tones[tone];
-  const Icon = icon ?? (tone === "attention" ? CircleAlert : Info);
+  const drawn = icon ?? (tone === "attention" ? CircleAlert : Info);
   return (
     <Row style={[strip ? styles.strip : styles.inset, { backgroundColor: tint }]}>
-      <Icon size={sizes.icon} color={ink} style={styles.icon} />
+      <Icon icon={drawn} size={sizes.icon} color={ink} style={styles.icon} />
       <AppText
         role={tone === "attention" ? "alert" : "status"}
         aria-live="polite"

@@ -1,7 +1,6 @@
 import { limits } from "@restoration/core/records/limits";
-import Search from "lucide-react-native/icons/search";
-import X from "lucide-react-native/icons/x";
 import { StyleSheet, TextInput } from "react-native";
+import { Search, X } from "@/constants/icons";
 import { colors, radius, sizes, space } from "@/constants/theme";
 import { Icon } from "./Icon";
 import { Row } from "./Row";

@@ -1,6 +1,6 @@
-import X from "lucide-react-native/icons/x";
 import { use, useEffect, useRef, useState, type ReactNode } from "react";
 import { Keyboard, Modal, Platform, Pressable, ScrollView, StyleSheet, TextInput, View } from "react-native";
+import { X } from "@/constants/icons";
 import { KeyboardAvoidingView } from "@/platform/keyboard";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radius, sizes, space } from "@/constants/theme";

@@ -2,12 +2,9 @@ import { formatShortDateTime } from "@restoration/core/drying/calendar";
 import type { JobLog } from "@restoration/core/records/jobLog";
 import type { SignedForm } from "@restoration/core/records/signedForm";
 import { isOvertaken } from "@restoration/core/signing/standing";
-import Ban from "lucide-react-native/icons/ban";
-import Check from "lucide-react-native/icons/check";
-import CircleAlert from "lucide-react-native/icons/circle-alert";
-import Signature from "lucide-react-native/icons/signature";
 import { useMemo } from "react";
 import { ListRow } from "@/components/shared/ListRow";
+import { Ban, Check, CircleAlert, Signature } from "@/constants/icons";
 
 function looksOf(form: SignedForm | undefined, log: JobLog) {
   if (!form) return { icon: Signature, detail: "Not signed" };

@@ -1,7 +1,4 @@
 import type { JobLog } from "@restoration/core/records/jobLog";
-import Camera from "lucide-react-native/icons/camera";
-import Images from "lucide-react-native/icons/images";
-import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
 import { useController, type FieldValues } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
@@ -11,6 +8,7 @@ import { FieldFrame, type BoundFieldProps } from "@/components/shared/FieldFrame
 import { IconButton } from "@/components/shared/IconButton";
 import { Notice } from "@/components/shared/Notice";
 import { Row } from "@/components/shared/Row";
+import { Camera, Images, Trash } from "@/constants/icons";
 import { space } from "@/constants/theme";
 import { useAction } from "@/hooks/useAction";
 import { useSaveEdits } from "@/hooks/useSaveEdits";

@@ -1,6 +1,6 @@
-import CloudDownload from "lucide-react-native/icons/cloud-download";
 import { useEffect } from "react";
 import { Notice } from "@/components/shared/Notice";
+import { CloudDownload } from "@/constants/icons";
 import { useIsArriving, useSyncState } from "@/hooks/useSyncState";
 import { useWorkspace } from "@/hooks/useWorkspace";
 

@@ -1,22 +1,16 @@
 // One unsent change, with what it holds.
 import type { EntityName } from "@restoration/core/records/entities";
-import type { LucideIcon } from "lucide-react-native";
-import Box from "lucide-react-native/icons/box";
-import Camera from "lucide-react-native/icons/camera";
-import ClipboardList from "lucide-react-native/icons/clipboard-list";
-import Droplet from "lucide-react-native/icons/droplet";
-import Fan from "lucide-react-native/icons/fan";
-import MapPin from "lucide-react-native/icons/map-pin";
-import Thermometer from "lucide-react-native/icons/thermometer";
+import type { LucideIconData } from "lucide-react-native";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { PhotoThumbnail } from "@/components/photos/PhotoThumbnail";
 import { AppText } from "@/components/shared/AppText";
 import { IconCircle } from "@/components/shared/IconCircle";
+import { Box, Camera, ClipboardList, Droplet, Fan, MapPin, Thermometer } from "@/constants/icons";
 import { sizes, space } from "@/constants/theme";
 import { formatMoment, type DescribedChange } from "@/services/sync/describeChange";
 
-const icons: Partial<Record<EntityName, LucideIcon>> = {
+const icons: Partial<Record<EntityName, LucideIconData>> = {
   photo: Camera,
   chamber: Box,
   equipment: Fan,

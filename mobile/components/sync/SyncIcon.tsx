@@ -1,15 +1,11 @@
 // Whether the work is safe on the server, with the count of what is not. It opens the Sync screen.
 import { useNavigation } from "@react-navigation/native";
 import { countOf } from "@restoration/core/records/labels";
-import CloudAlert from "lucide-react-native/icons/cloud-alert";
-import CloudCheck from "lucide-react-native/icons/cloud-check";
-import CloudDownload from "lucide-react-native/icons/cloud-download";
-import CloudOff from "lucide-react-native/icons/cloud-off";
-import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import { StyleSheet } from "react-native";
 import { AppText } from "@/components/shared/AppText";
 import { Icon } from "@/components/shared/Icon";
 import { Touchable } from "@/components/shared/Touchable";
+import { CloudAlert, CloudCheck, CloudDownload, CloudOff, CloudUpload } from "@/constants/icons";
 import { colors, radius, sizes, space } from "@/constants/theme";
 import { useSyncState } from "@/hooks/useSyncState";
 import { useUnsent } from "@/hooks/useUnsentCount";

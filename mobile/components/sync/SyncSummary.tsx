@@ -1,14 +1,10 @@
 // How sync stands, in one line, and when it last succeeded.
 import { countOf } from "@restoration/core/records/labels";
-import CloudAlert from "lucide-react-native/icons/cloud-alert";
-import CloudCheck from "lucide-react-native/icons/cloud-check";
-import CloudDownload from "lucide-react-native/icons/cloud-download";
-import CloudOff from "lucide-react-native/icons/cloud-off";
-import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 import { Card } from "@/components/shared/Card";
 import { ListRow } from "@/components/shared/ListRow";
 import { Notice } from "@/components/shared/Notice";
+import { CloudAlert, CloudCheck, CloudDownload, CloudOff, CloudUpload } from "@/constants/icons";
 import { useSyncState } from "@/hooks/useSyncState";
 import { useUnsent } from "@/hooks/useUnsentCount";
 import { formatMoment } from "@/services/sync/describeChange";

@@ -1,14 +1,7 @@
 import { formatDryCount } from "@restoration/core/drying/dryStatus";
 import { needLabels, type JobNeed, type Need } from "@restoration/core/drying/need";
 import { countOf } from "@restoration/core/records/labels";
-import type { LucideIcon } from "lucide-react-native";
-import CalendarClock from "lucide-react-native/icons/calendar-clock";
-import CalendarX from "lucide-react-native/icons/calendar-x";
-import Check from "lucide-react-native/icons/check";
-import Clock from "lucide-react-native/icons/clock";
-import Droplets from "lucide-react-native/icons/droplets";
-import Fan from "lucide-react-native/icons/fan";
-import Flag from "lucide-react-native/icons/flag";
+import type { LucideIconData } from "lucide-react-native";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { SiteLinks } from "@/components/jobs/SiteLinks";
@@ -17,9 +10,10 @@ import { Badge } from "@/components/shared/Badge";
 import { Card } from "@/components/shared/Card";
 import { Row } from "@/components/shared/Row";
 import { Touchable } from "@/components/shared/Touchable";
+import { CalendarClock, CalendarX, Check, Clock, Droplets, Fan, Flag } from "@/constants/icons";
 import { space, type Tone } from "@/constants/theme";
 
-const needLooks: Record<Need, { icon: LucideIcon; tone: Tone }> = {
+const needLooks: Record<Need, { icon: LucideIconData; tone: Tone }> = {
   overdue: { icon: CalendarX, tone: "attention" },
   notDrying: { icon: Droplets, tone: "attention" },
   dryButRunning: { icon: Fan, tone: "attention" },

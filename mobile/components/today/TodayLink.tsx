@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { countOf } from "@restoration/core/records/labels";
-import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import { StyleSheet } from "react-native";
 import { Card } from "@/components/shared/Card";
 import { ListRow } from "@/components/shared/ListRow";
+import { CalendarCheck } from "@/constants/icons";
 import { space } from "@/constants/theme";
 import type { JobCounts } from "@/services/jobs/jobList";
 

@@ -1,11 +1,12 @@
 // The visit's own keypad: large keys that never move, with Next under the thumb.
-import Delete from "lucide-react-native/icons/delete";
 import { memo, useLayoutEffect, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View, type ViewStyle } from "react-native";
 import { useIsFocused } from "@react-navigation/native";
 import { AppText } from "@/components/shared/AppText";
 import { FooterBar } from "@/components/shared/FooterBar";
+import { Icon } from "@/components/shared/Icon";
 import { Touchable } from "@/components/shared/Touchable";
+import { Delete } from "@/constants/icons";
 import { colors, radius, sizes, space } from "@/constants/theme";
 import { haptics } from "@/platform/haptics";
 import { listenToKeys } from "@/platform/hardwareKeys";
@@ -70,7 +71,7 @@ export const Keypad = memo(function Keypad({ visit, signed, canSkip, disabled }:
         <View style={styles.commands}>
           <View style={styles.commands}>
             <Key label="Erase" disabled={disabled} onPress={() => visit.type("erase")}>
-              <Delete color={colors.text} />
+              <Icon icon={Delete} size={24} color={colors.text} />
             </Key>
             <Key label="Skip" disabled={disabled || !canSkip} onPress={visit.skip} style={styles.skip}>
               <AppText variant="strong" maxFontSizeMultiplier={1.2}>

@@ -1,9 +1,10 @@
 // The step just left, with what was saved for it. Tapping it goes back to fix a slip.
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { StyleSheet, View } from "react-native";
 import { DryBadge, dryStateOf } from "@/components/readings/DryBadge";
 import { AppText } from "@/components/shared/AppText";
+import { Icon } from "@/components/shared/Icon";
 import { Touchable } from "@/components/shared/Touchable";
+import { ChevronLeft } from "@/constants/icons";
 import { colors, sizes, space } from "@/constants/theme";
 import { enteredValues, hasDraft, previousStep, type VisitState } from "@/services/drying/visitState";
 import { describeOutcome, describeValues, stepTitle } from "./describeStep";
@@ -18,7 +19,7 @@ export function PreviousStep({ state, onPress }: { state: VisitState; onPress: (
   const outcome = values ? `${storing} ${describeValues(step, values, state.tempUnit)}` : passed;
   return (
     <Touchable aria-label={`Previous: ${stepTitle(step)}. ${outcome}`} onPress={onPress} style={styles.strip}>
-      <ChevronLeft size={sizes.icon} color={colors.textSecondary} />
+      <Icon icon={ChevronLeft} size={sizes.icon} color={colors.textSecondary} />
       <View style={styles.words}>
         <AppText variant="caption" color="textSecondary" numberOfLines={1}>
           {stepTitle(step)}

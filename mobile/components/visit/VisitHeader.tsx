@@ -1,12 +1,12 @@
 import { formatShortDateTime, type JobCalendar } from "@restoration/core/drying/calendar";
 import { tempSymbols } from "@restoration/core/drying/units";
-import ListChecks from "lucide-react-native/icons/list-checks";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/shared/AppText";
 import { Header } from "@/components/shared/Header";
 import { IconButton } from "@/components/shared/IconButton";
 import { ProgressBar } from "@/components/shared/ProgressBar";
 import { Touchable } from "@/components/shared/Touchable";
+import { ListChecks } from "@/constants/icons";
 import { colors, radius, space } from "@/constants/theme";
 import { currentStep, enteredValues, positionOf, type VisitState } from "@/services/drying/visitState";
 

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import Table from "lucide-react-native/icons/table";
 import { ListRow } from "@/components/shared/ListRow";
+import { Table } from "@/constants/icons";
 
 export function QuantitiesRow({ jobId }: { jobId: string }) {
   const navigation = useNavigation();

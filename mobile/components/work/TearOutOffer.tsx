@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { JobLog } from "@restoration/core/records/jobLog";
-import Hammer from "lucide-react-native/icons/hammer";
 import { Button } from "@/components/shared/Button";
+import { Hammer } from "@/constants/icons";
 
 /** For a point whose material has been removed. */
 export function TearOutOffer({ log, pointId, disabled }: { log: JobLog; pointId: string; disabled: boolean }) {

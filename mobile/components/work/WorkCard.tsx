@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import type { JobLog } from "@restoration/core/records/jobLog";
 import { countOf } from "@restoration/core/records/labels";
-import Hammer from "lucide-react-native/icons/hammer";
 import { Card } from "@/components/shared/Card";
 import { ListRow } from "@/components/shared/ListRow";
+import { Hammer } from "@/constants/icons";
 
 export function WorkCard({ log: { job, work } }: { log: JobLog }) {
   const navigation = useNavigation();
