@@ -32,6 +32,7 @@ import { VisitScreen } from "@/screens/VisitScreen";
 import { WorkFormScreen } from "@/screens/WorkFormScreen";
 import { WorkItemsScreen } from "@/screens/WorkItemsScreen";
 import { WorkScreen } from "@/screens/WorkScreen";
+import { ignoringClosedScreens } from "./ignoringClosedScreens";
 import type { StackRoutes } from "./routes";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -42,7 +43,7 @@ const edgeSwipeOnly = { fullScreenGestureEnabled: false };
 export function AppNavigator() {
   return (
     <NavigationContainer theme={theme} linking={screenHistory} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} UNSTABLE_router={ignoringClosedScreens}>
         <Stack.Screen name="Jobs" getComponent={() => JobsScreen} />
         <Stack.Screen name="Today" getComponent={() => TodayScreen} />
         <Stack.Screen name="JobForm" getComponent={() => JobFormScreen} />

@@ -154,6 +154,8 @@ test("each gap on the Report tab leads to its fix", async ({ server, owner, page
   await button(page, "Enter readings").click();
   await enterOnKeypad(page, 20, 50, 35, 10, 22, 21, 40, 5, 80);
   await button(page, /^Done$/).click();
+  // The visit's last page lists the same gaps.
+  await expect(page.getByRole("tab", { name: "Report" })).toBeVisible();
   await expect(button(page, "1 day with equipment running and no reading")).toBeVisible();
 
   for (let twice = 0; twice < 2; twice++) {
