@@ -1,6 +1,7 @@
 // Parses a request's changes one by one, and puts their times on the server's clock.
 import { randomUUID } from "node:crypto";
 import { changeSchema, parseVersionedEntity, type Change, type SyncRequest } from "@restoration/core/protocol/sync";
+import { isAutomatic } from "@restoration/core/records/activity";
 import { parseEdit, Refusal, refusalOfIssues } from "@restoration/core/records/applyEdit";
 import { changedFields } from "@restoration/core/records/changedFields";
 import { entities, type Edit, type EntityName } from "@restoration/core/records/entities";
@@ -36,9 +37,10 @@ function changeIdOf(given: unknown) {
   return typeof changeId === "string" ? changeId : null;
 }
 
-/** A correction that does not name its edit was queued directly after it. */
+/** Version 1 queued a correction directly after its edit, and did not name it. */
 function editBefore(edit: Edit, sequence: number | undefined, previous: ReadChange | undefined) {
-  if (edit.entity !== "activity" || edit.fields.mark !== "correction" || !previous || !sequence) return undefined;
+  const isCorrection = edit.entity === "activity" && edit.fields.mark === "correction";
+  if (!isCorrection || !isAutomatic(edit.entity, edit.fields) || !previous || !sequence) return undefined;
   const isItsEdit = previous.version.sequence === sequence - 1 && previous.version.seenRevision !== undefined;
   return isItsEdit ? [{ id: previous.edit.id, changeId: previous.changeId }] : undefined;
 }

@@ -53,7 +53,7 @@ export async function saveChanges(db: Queries, author: Author, changes: readonly
       change.seen = seenOf([current, ...recordsUnder([current.id], [...known.values()])]);
     }
     if (!isAutomatic(change.entity, change.fields)) undescribed.push({ id: change.id, changeId: change.changeId });
-    else if (undescribed.length > 0) change.describes = undescribed.splice(0);
+    else change.describes = undescribed.splice(0);
 
     const { edit, madeAt } = asShown(change);
     const record = orThrow(applyEdit(edit, author, madeAt, (id) => known.get(id)));

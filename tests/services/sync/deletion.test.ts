@@ -188,6 +188,16 @@ test.each([1_000, 1])(
   },
 );
 
+test.each(["reading", "note"])("a %s entry that was saved alone shares no other edit's verdict", async (kind) => {
+  const { office, van, job, point, settle } = await newCrew();
+  await office.save(office.deletion(point));
+  await office.sync();
+  await van.save(edited(point, { dryGoal: 9 }));
+  const entry = made("activity", { ...correction(van, job, "Alone").fields, kind });
+  await van.save(entry);
+  expect(await settle(van)).toHaveProperty(entry.id);
+});
+
 test("a correction that lost is dropped, and one that lost in part is not printed", async () => {
   const { office, van, job, point, wait, settle } = await newCrew();
   const reading = office.reading(point);
