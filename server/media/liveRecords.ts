@@ -1,11 +1,10 @@
 // Finds the record that a file belongs to. Another company's answers as a missing one does.
 import { AppError } from "@restoration/core/protocol/errors";
-import type { Photo } from "@restoration/core/records/photo";
 import { and, eq, sql } from "drizzle-orm";
 import type { Database } from "../database/openDatabase";
 import { prepared } from "../database/prepared";
 import { findRecord } from "../sync/readRecords";
-import { records } from "../sync/tables";
+import { inCompany, records } from "../sync/tables";
 
 const deletedJob = () => new AppError("deleted", "That job has been deleted");
 
@@ -21,21 +20,19 @@ const jobDeletedAt = sql<string | null>`(
 )`;
 
 const photoQuery = prepared(
-  (db) => {
-    const { companyId, id, entity, data } = records;
-    return db
-      .select({ data, jobDeletedAt })
+  (db) =>
+    db
+      .select({ data: records.data, jobDeletedAt })
       .from(records)
-      .where(and(eq(companyId, sql.placeholder("companyId")), eq(id, sql.placeholder("id")), eq(entity, "photo")));
-  },
+      .where(and(inCompany(sql.placeholder("companyId")), eq(records.id, sql.placeholder("id")))),
   { plannedEachTime: true },
 );
 
 /** One query, because every upload makes it while holding the company's lock. */
 export async function livePhoto(db: Database, companyId: string, id: string) {
   const [found] = await photoQuery(db).execute({ companyId, id });
-  if (!found) throw new AppError("not_found");
+  if (found?.data.entity !== "photo") throw new AppError("not_found");
   if (found.jobDeletedAt) throw deletedJob();
   if (found.data.deletedAt) throw new AppError("deleted", "That photo has been deleted");
-  return found.data as Photo;
+  return found.data;
 }

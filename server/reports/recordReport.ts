@@ -6,7 +6,7 @@ import { and, eq } from "drizzle-orm";
 import { fileKey } from "../media/storageKeys";
 import type { CompanyCommit } from "../sync/companyCommit";
 import { listRecords } from "../sync/readRecords";
-import { records } from "../sync/tables";
+import { inCompany, records } from "../sync/tables";
 
 type UploadedReport = Pick<Report, "jobId" | "sha256" | "generatedAt"> & { id: string | undefined };
 
@@ -21,7 +21,7 @@ export async function recordReport({ tx, companyId, write }: CompanyCommit, uplo
   }
 
   const id = upload.id ?? randomUUID();
-  if ((await tx.$count(records, and(eq(records.companyId, companyId), eq(records.id, id)))) > 0) {
+  if ((await tx.$count(records, and(inCompany(companyId), eq(records.id, id)))) > 0) {
     throw new AppError("conflict", "That id belongs to another record");
   }
   const storageKey = fileKey({ entity: "report", companyId, jobId: upload.jobId, id });

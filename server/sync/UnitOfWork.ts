@@ -17,7 +17,7 @@ import { prepared } from "../database/prepared";
 import { queueFileRemoval } from "../media/removals";
 import type { SyncCommit } from "./companyCommit";
 import { sealedText } from "./seals";
-import { records, type RecordHistory } from "./tables";
+import { inCompany, records, type RecordHistory } from "./tables";
 
 interface Entry {
   row: Row;
@@ -32,7 +32,7 @@ interface Entry {
 
 const allBytes = sql`sum(octet_length(data::text)) over ()`;
 
-/** One probe of the primary key for each id, whatever the planner believes about a table that has just grown. */
+/** One probe of the primary key for each id. */
 const namedQuery = prepared(
   (db) =>
     db
@@ -46,7 +46,7 @@ const namedQuery = prepared(
       .from(
         sql`unnest(${sql.placeholder("ids")}::uuid[]) as wanted, lateral (
         select data, history, number from ${records}
-        where company_id = ${sql.placeholder("companyId")} and id = wanted limit 1
+        where ${inCompany(sql.placeholder("companyId"))} and id = wanted limit 1
       ) as found`,
       ),
   { plannedEachTime: true },
@@ -157,7 +157,7 @@ export class UnitOfWork {
       await tx
         .update(records)
         .set({ gone })
-        .where(and(eq(records.companyId, companyId), isListed));
+        .where(and(inCompany(companyId), isListed));
     }
   }
 

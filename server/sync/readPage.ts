@@ -8,7 +8,7 @@ import type { Database } from "../database/openDatabase";
 import { prepared } from "../database/prepared";
 import type { Cursor } from "./cursor";
 import { sealedText } from "./seals";
-import { commits, companyCounters, records, sealKeys } from "./tables";
+import { commits, companyCounters, inCompany, records, sealKeys } from "./tables";
 
 const given = sql.placeholder;
 
@@ -71,7 +71,7 @@ const arrayOf = (values: readonly (string | number)[]) => `{${values.join()}}`;
 
 const inOrderQuery = pageQuery(sql`
   select 0 as place, number, gone, data::text as text from ${records}
-  where company_id = ${given("companyId")} and number > ${given("after")} and number <= ${given("upTo")}
+  where ${inCompany(given("companyId"))} and number > ${given("after")} and number <= ${given("upTo")}
     and (job_id = any(${given("skipped")}::uuid[])) is not true
   order by number`);
 

@@ -2,14 +2,14 @@
 import { withDefaults, type EntityName, type RecordOf } from "@restoration/core/records/entities";
 import { and, eq, isNull } from "drizzle-orm";
 import type { Database } from "../database/openDatabase";
-import { records } from "./tables";
+import { inCompany, records } from "./tables";
 
 export async function findRecord<Name extends EntityName>(db: Database, companyId: string, entity: Name, id: string) {
   const [row] = await db
     .select({ data: records.data })
     .from(records)
-    .where(and(eq(records.companyId, companyId), eq(records.id, id), eq(records.entity, entity)));
-  return row && (withDefaults(row.data) as RecordOf<Name>);
+    .where(and(inCompany(companyId), eq(records.id, id)));
+  return row?.data.entity === entity ? (withDefaults(row.data) as RecordOf<Name>) : undefined;
 }
 
 /** One job's records of an entity; with a null job, those that belong to none, such as members. */

@@ -1,6 +1,6 @@
 // Every synced record, and the counter that orders one company's changes.
 import type { EntityName, SyncedRecord } from "@restoration/core/records/entities";
-import { sql } from "drizzle-orm";
+import { sql, type Placeholder } from "drizzle-orm";
 import { bigint, index, json, pgTable, primaryKey, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 
 /** One row a company. Deleting it deletes everything that refers to it. */
@@ -78,3 +78,9 @@ export const records = pgTable(
     index("active_jobs").on(table.companyId, table.number).where(isActiveJob),
   ],
 );
+
+/**
+ * The subquery hides which company it is. The planner takes one that is newer than its statistics to have no rows, so
+ * that any index will do, and then reads all of the company's for each id.
+ */
+export const inCompany = (id: string | Placeholder) => sql`${records.companyId} = (select ${id}::uuid)`;
