@@ -5,7 +5,7 @@ import type { ServerContext } from "../context";
 import { prepared } from "../database/prepared";
 import type { SignedInUser } from "../http/caller";
 import { memberships, signIns, users } from "./tables";
-import { readToken } from "./tokens";
+import { readAccessToken } from "./tokens";
 
 const userQuery = prepared((db) =>
   db
@@ -34,7 +34,7 @@ export async function identify(
   meantForCompany?: string | string[],
 ): Promise<SignedInUser> {
   const token = /^Bearer (\S+)$/i.exec(authorization ?? "")?.[1];
-  const claims = token && (await readToken(context, "access", token));
+  const claims = token && (await readAccessToken(context, token));
   if (!claims) throw new AppError("unauthorized");
 
   const [user] = await userQuery(context.db).execute({ ...claims });

@@ -53,6 +53,21 @@ async function verifyToken(context: ServerContext, kind: TokenKind, token: strin
 export const readToken = (context: ServerContext, kind: TokenKind, token: string): Promise<TokenClaims | null> =>
   verifyToken(context, kind, token, 0);
 
+const mostRemembered = 5_000;
+const verified = new WeakMap<ServerContext, Map<string, TokenClaims & { exp?: number }>>();
+
+/** As `readToken`. One token comes with many requests, and checking its signature is a trip to another thread. */
+export async function readAccessToken(context: ServerContext, token: string): Promise<TokenClaims | null> {
+  const remembered = verified.get(context) ?? new Map<string, TokenClaims & { exp?: number }>();
+  verified.set(context, remembered);
+  const known = remembered.get(token);
+  if (known?.exp && context.now() < known.exp * 1000) return known;
+  const claims = await readToken(context, "access", token);
+  if (remembered.size >= mostRemembered) remembered.clear();
+  if (claims) remembered.set(token, claims);
+  return claims;
+}
+
 /** The user that this server gave a refresh token to, however long ago. It proves no sign-in. */
 export const readHolder = async (context: ServerContext, refreshToken: string) =>
   (await verifyToken(context, "refresh", refreshToken, Number.MAX_SAFE_INTEGER))?.userId;

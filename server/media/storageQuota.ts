@@ -1,4 +1,5 @@
 // How much room a company's files may take, and how much of the disk uploads leave free.
+import type { StatsFs } from "node:fs";
 import { statfs } from "node:fs/promises";
 import { AppError } from "@restoration/core/protocol/errors";
 import { formatBytes } from "@restoration/core/records/limits";
@@ -22,11 +23,8 @@ interface Usage {
   restsUntil: number;
 }
 
-async function requireReserve({ settings }: ServerContext, wantedBytes: number) {
-  const { bavail, blocks, bsize } = await statfs(settings.dataDir);
-  const reserve = settings.diskReserve ?? Math.min(gigabyte, (blocks * bsize) / 10);
-  if (bavail * bsize - wantedBytes < reserve) throw serverDiskFull();
-}
+/** Far less than the reserve can be written in this time. */
+const diskKnownForMs = 100;
 
 function overQuota(quota: number, canRise: boolean) {
   const remedy = canRise ? "Subscribe or buy an unlock for more" : "Ask whoever runs the server for more";
@@ -39,6 +37,16 @@ function overQuota(quota: number, canRise: boolean) {
 /** The disk is the only record of use, so no crash, deletion or restore can leave a count wrong. */
 export function createStorageQuota(context: ServerContext) {
   const usages = new Map<string, Usage>();
+
+  let disk: { at: number; stats: Promise<StatsFs> } | undefined;
+
+  async function requireReserve(wantedBytes: number) {
+    const { dataDir, diskReserve } = context.settings;
+    if (!disk || performance.now() - disk.at > diskKnownForMs) disk = { at: performance.now(), stats: statfs(dataDir) };
+    const { bavail, blocks, bsize } = await disk.stats;
+    const reserve = diskReserve ?? Math.min(gigabyte, (blocks * bsize) / 10);
+    if (bavail * bsize - wantedBytes < reserve) throw serverDiskFull();
+  }
 
   async function measure(companyId: string, usage: Usage) {
     const start = performance.now();
@@ -77,7 +85,7 @@ export function createStorageQuota(context: ServerContext) {
         const more = bytes - claimed;
         usage.arriving += more;
         claimed = bytes;
-        await Promise.all([requireQuota(companyId, usage), requireReserve(context, more)]);
+        await Promise.all([requireQuota(companyId, usage), requireReserve(more)]);
       });
       usage.added += claimed;
       return result;
