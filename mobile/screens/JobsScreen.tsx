@@ -16,10 +16,14 @@ import { SyncIcon } from "@/components/sync/SyncIcon";
 import { Fan, Settings } from "@/constants/icons";
 import { space } from "@/constants/theme";
 import { useCompany } from "@/hooks/useCompany";
+import { afterDrawing } from "@/hooks/useIsDrawn";
 import { useJobList } from "@/hooks/useJobList";
 import { useSyncState } from "@/hooks/useSyncState";
 import { useWorkspace } from "@/hooks/useWorkspace";
+import { loadJobCode } from "@/navigation/loadJobCode";
 import type { ScreenProps } from "@/navigation/routes";
+
+const startSettlesMs = 1000;
 
 export function JobsScreen({ navigation, route }: ScreenProps<"Jobs">) {
   const company = useCompany();
@@ -40,6 +44,7 @@ export function JobsScreen({ navigation, route }: ScreenProps<"Jobs">) {
       }),
     [records, deleted, forgetDeleted],
   );
+  useEffect(() => afterDrawing(loadJobCode, startSettlesMs), []);
 
   const header = (
     <Header

@@ -5,6 +5,7 @@ import { countOf } from "@restoration/core/records/labels";
 import { useCallback, useMemo } from "react";
 import { StyleSheet } from "react-native";
 import { useShallow } from "zustand/react/shallow";
+import { JobsPrefetch } from "@/components/jobs/JobsPrefetch";
 import { Card } from "@/components/shared/Card";
 import { EmptyMessage } from "@/components/shared/EmptyMessage";
 import { FigureStrip } from "@/components/shared/FigureStrip";
@@ -42,6 +43,7 @@ export function TodayScreen({ navigation }: ScreenProps<"Today">) {
       header={<Header title="Today" subtitle={subtitle} onBack={navigation.goBack} actions={<SyncIcon onDark />} />}
     >
       <JobsArrivingBanner />
+      {jobs && <JobsPrefetch jobIds={jobs.map(({ job }) => job.id)} />}
       {jobs ? (
         <List
           data={jobs}

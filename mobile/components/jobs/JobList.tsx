@@ -31,7 +31,7 @@ export const JobList = memo(function JobList({ list: { jobs, status, search, cou
 
   return (
     <>
-      <JobsPrefetch jobs={jobs} />
+      <JobsPrefetch jobIds={jobs.map(({ id }) => id)} />
       <List
         ref={rows}
         data={jobs}

@@ -1,5 +1,4 @@
 import { useIsFocused } from "@react-navigation/native";
-import type { Job } from "@restoration/core/records/job";
 import type { JobLog } from "@restoration/core/records/jobLog";
 import { useDeferredValue } from "react";
 import { useGaps } from "@/components/progress/useGaps";
@@ -11,20 +10,20 @@ import { useDisclaimer } from "./DisclaimerBanner";
 const mostHeld = 3;
 
 /** Draws nothing. It reads a list's first jobs while the user looks at it, so that each opens with no wait. */
-export function JobsPrefetch({ jobs }: { jobs: readonly Job[] }) {
-  const [first, ...later] = jobs.slice(0, mostHeld);
-  return first && <Held key={first.id} jobId={first.id} later={later} />;
+export function JobsPrefetch({ jobIds }: { jobIds: string[] }) {
+  const [first, ...later] = jobIds.slice(0, mostHeld);
+  return first && <Held key={first} jobId={first} later={later} />;
 }
 
 /** One at a time, so that a touch meanwhile waits for one at most. */
-function Held({ jobId, later }: { jobId: string; later: Job[] }) {
+function Held({ jobId, later }: { jobId: string; later: string[] }) {
   const isFocused = useIsFocused();
   const answer = useLiveQuery(jobLogQuery(jobId), { inView: useIsDrawn() && isFocused });
   const log = useDeferredValue(answer?.view);
   return (
     <>
       {isFocused && log && <WorkedOut log={log} />}
-      {answer && <JobsPrefetch jobs={later} />}
+      {answer && <JobsPrefetch jobIds={later} />}
     </>
   );
 }
