@@ -4,6 +4,7 @@ import { countOf } from "../records/labels";
 import { ranges, type MoistureScale } from "../records/measures";
 import type { Reading } from "../records/reading";
 import type { ReadingPoint } from "../records/readingPoint";
+import { cached } from "./cached";
 import { groupBy } from "./groupBy";
 import { pointLabel, pointNumbers, pointsInOrder } from "./points";
 
@@ -42,7 +43,9 @@ function stateOf(point: ReadingPoint, latest: Reading | undefined): DryState {
 }
 
 /** In walking order. */
-export function pointStatuses(log: Pick<JobLog, "points" | "readings">): PointStatus[] {
+export const pointStatuses = (log: Pick<JobLog, "points" | "readings">): PointStatus[] => [...statusesOf(log)];
+
+const statusesOf = cached((log: Pick<JobLog, "points" | "readings">): PointStatus[] => {
   const readingsByPoint = groupBy(log.readings, (reading) => reading.pointId);
   return pointsInOrder(log).map((point) => {
     const readings = readingsByPoint.get(point.id) ?? [];
@@ -51,7 +54,7 @@ export function pointStatuses(log: Pick<JobLog, "points" | "readings">): PointSt
     const named = { number: pointNumbers(log).get(point.id) ?? 0, label: pointLabel(log, point) };
     return { point, ...named, state: stateOf(point, latest), readings, latest, drySince: readings[lastWet + 1] };
   });
-}
+});
 
 export function stateAt({ point, readings }: PointStatus, time: string) {
   const retiredAt = point.retiredAt !== null && point.retiredAt <= time ? point.retiredAt : null;

@@ -1,3 +1,4 @@
+import { BottomTabBar, BottomTabView } from "@react-navigation/bottom-tabs";
 import { DryingSummary } from "@/components/progress/DryingSummary";
 import { Button } from "@/components/shared/Button";
 import { FigureStrip } from "@/components/shared/FigureStrip";
@@ -11,6 +12,6 @@ import { JobTabs } from "./JobTabs";
 
 /** A module is evaluated when it is first used. Naming these spares the first job that is opened the wait for them. */
 export const loadJobCode = () => [
-  ...[JobDetailScreen, JobTabs, JobTabBar, OverviewScreen],
+  ...[JobDetailScreen, JobTabs, BottomTabView, BottomTabBar, JobTabBar, OverviewScreen],
   ...[DryingSummary, FormRow, Button, FigureStrip, ListRow, ProgressBar],
 ];

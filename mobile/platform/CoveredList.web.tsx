@@ -10,7 +10,9 @@ export const CoveredList: typeof phone.CoveredList = function CoveredList({ chil
   const screen = navigation.getParent() ?? navigation;
   const watch = useCallback(
     (changed: () => void) => {
-      const stops = [screen.addListener("focus", changed), screen.addListener("blur", changed)];
+      // The screen above is drawn first, which is still before the list hears of its size.
+      const soon = () => requestAnimationFrame(() => setTimeout(changed));
+      const stops = [screen.addListener("focus", changed), screen.addListener("blur", soon)];
       return () => stops.forEach((stop) => stop());
     },
     [screen],

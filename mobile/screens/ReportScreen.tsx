@@ -92,7 +92,7 @@ export function ReportScreen({ navigation, route }: JobTabProps<"Report">) {
       {latest && (
         <LatestReport key={latest.id} version={latest} timeZone={job.timeZone} onOpen={() => setViewing({})} />
       )}
-      <GapList log={log} title="Check before sending" />
+      <GapList log={log} title="Check before sending" inView={5} />
       <BelowTheFold>
         <ReportPhotos log={log} />
         <JobExportCard log={log} canDownload={canDownload} />

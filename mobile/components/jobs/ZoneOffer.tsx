@@ -1,5 +1,6 @@
 // A job takes the zone of the phone that made it, which may be in an office far away. The phone on site offers its own.
 import { formatTime, offsetMs, phoneTimeZone, zoneName } from "@restoration/core/drying/calendar";
+import { isFinished } from "@restoration/core/records/job";
 import type { JobLog } from "@restoration/core/records/jobLog";
 import { AppText } from "@/components/shared/AppText";
 import { Button } from "@/components/shared/Button";
@@ -39,10 +40,10 @@ function Offer({ log, here, now }: { log: JobLog; here: string; now: number }) {
 export function ZoneOffer({ log }: { log: JobLog }) {
   const { job, activities } = log;
   const now = useNow();
+  if (isFinished(job)) return null;
   const here = phoneTimeZone();
   const isOffered =
     offsetMs(now, here) !== offsetMs(now, job.timeZone) &&
-    ["open", "drying"].includes(job.status) &&
     !activities.some(({ topic }) => topic === "zone");
   return isOffered && <Offer {...{ log, here, now }} />;
 }

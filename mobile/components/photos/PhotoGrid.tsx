@@ -13,6 +13,8 @@ import { PhotoCell } from "./PhotoCell";
 import type { PhotoSelection } from "./usePhotoSelection";
 
 const columns = 3;
+/** Further ahead than for words, since a picture has to be loaded before it comes into view. */
+const drawnAhead = 500;
 
 type Item = Photo | { entity: "heading"; id: string; name: string; photoIds: string[] };
 
@@ -57,6 +59,7 @@ export function PhotoGrid({ log, header, selection: { selected, select }, onOpen
       data={items}
       extraData={selected}
       numColumns={columns}
+      drawDistance={drawnAhead}
       keyExtractor={(item) => item.id}
       getItemType={(item) => item.entity}
       overrideItemLayout={(layout, item) => {

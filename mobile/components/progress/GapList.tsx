@@ -3,6 +3,7 @@ import type { GapKind } from "@restoration/core/drying/gaps";
 import type { JobLog } from "@restoration/core/records/jobLog";
 import { useState } from "react";
 import { AppText } from "@/components/shared/AppText";
+import { BelowTheFold } from "@/components/shared/BelowTheFold";
 import { Card } from "@/components/shared/Card";
 import { ListRow } from "@/components/shared/ListRow";
 import { Check, CloudDownload, MessageSquareText } from "@/constants/icons";
@@ -18,9 +19,11 @@ interface Props {
   log: JobLog;
   title?: string;
   visit?: VisitUnderWay;
+  /** How many gaps fit on the first screen, when the list is low on its page. */
+  inView?: number;
 }
 
-export function GapList({ log, title, visit }: Props) {
+export function GapList({ log, title, visit, inView = Infinity }: Props) {
   const { canEdit } = useJobAccess(log.job);
   const gaps = useGaps(log);
   const fix = useFix(log, visit);
@@ -42,6 +45,7 @@ export function GapList({ log, title, visit }: Props) {
             An insurer may ask about these. Put each right, or give a reason. None of them stops the report.
           </AppText>
         )}
+<BelowTheFold from={inView}>
         {gaps?.map(({ kind, title, facts }) => (
           <ListRow
             key={kind}
@@ -52,6 +56,7 @@ export function GapList({ log, title, visit }: Props) {
             onPress={canEdit ? () => setOpenKind(kind) : undefined}
           />
         ))}
+</BelowTheFold>
       </Card>
       {log.reasons.length > 0 && (
         <Card title="Reasons given">

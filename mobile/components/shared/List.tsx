@@ -9,19 +9,18 @@ type Props<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
 
 /** Left alone, it fills the first screen two rows at a time, and lays the list out again after each pair. */
 const wholeScreenAtOnce = { initialDrawBatchSize: 20 };
-const spareDistance = 250;
 /** More than a phone shows. The list works out a place for every row that it is given. */
 const firstRows = 16;
 const rowsPerFrame = 5;
 
 /** A FlashList whose rows kept ready for scrolling are drawn once those in view are on the screen. */
-export function List<Item>({ data, ...props }: Props<Item>) {
+export function List<Item>({ data, drawDistance = 250, ...props }: Props<Item>) {
   const count = useRowCount();
   const isWhole = count === Infinity;
   const rows = useMemo(() => (isWhole ? data : data?.slice(0, count)), [data, isWhole, count]);
   return (
     <CoveredList>
-      <FlashList data={rows} drawDistance={isWhole ? spareDistance : 0} overrideProps={wholeScreenAtOnce} {...props} />
+      <FlashList data={rows} drawDistance={isWhole ? drawDistance : 0} overrideProps={wholeScreenAtOnce} {...props} />
     </CoveredList>
   );
 }
