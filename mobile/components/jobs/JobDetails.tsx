@@ -21,41 +21,41 @@ export function JobDetails({ log, locked }: { log: JobLog; locked: boolean }) {
   const edit = () => navigation.navigate("JobForm", { jobId: job.id });
   return (
     <>
-        <Card title="Status">
-          <Notice
-            message={
-              job.status === "archived"
-                ? `This job is archived.${locked ? "" : " Choose a status to bring it back."}`
-                : null
-            }
-          />
-          <Choice
-            label="Status"
-            options={workingStatuses}
-            value={job.status}
-            onChange={setStatus.run}
-            disabled={locked}
-          />
-          <Notice tone="attention" message={setStatus.error} />
-        </Card>
-        <Card
-          title="Details"
-          action={
-            <Button
-              compact
-              variant="link"
-              icon={Pencil}
-              label="Edit"
-              aria-label="Edit job"
-              disabled={locked}
-              onPress={edit}
-            />
+      <Card title="Status">
+        <Notice
+          message={
+            job.status === "archived"
+              ? `This job is archived.${locked ? "" : " Choose a status to bring it back."}`
+              : null
           }
-        >
-          <SiteLinks job={job} />
-          <JobFacts job={job} />
-        </Card>
-        <JobEnding log={log} locked={locked} />
+        />
+        <Choice
+          label="Status"
+          options={workingStatuses}
+          value={job.status}
+          onChange={setStatus.run}
+          disabled={locked}
+        />
+        <Notice tone="attention" message={setStatus.error} />
+      </Card>
+      <Card
+        title="Details"
+        action={
+          <Button
+            compact
+            variant="link"
+            icon={Pencil}
+            label="Edit"
+            aria-label="Edit job"
+            disabled={locked}
+            onPress={edit}
+          />
+        }
+      >
+        <SiteLinks job={job} />
+        <JobFacts job={job} />
+      </Card>
+      <JobEnding log={log} locked={locked} />
     </>
   );
 }

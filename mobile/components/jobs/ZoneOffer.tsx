@@ -43,7 +43,6 @@ export function ZoneOffer({ log }: { log: JobLog }) {
   if (isFinished(job)) return null;
   const here = phoneTimeZone();
   const isOffered =
-    offsetMs(now, here) !== offsetMs(now, job.timeZone) &&
-    !activities.some(({ topic }) => topic === "zone");
+    offsetMs(now, here) !== offsetMs(now, job.timeZone) && !activities.some(({ topic }) => topic === "zone");
   return isOffered && <Offer {...{ log, here, now }} />;
 }

@@ -45,18 +45,18 @@ export function GapList({ log, title, visit, inView = Infinity }: Props) {
             An insurer may ask about these. Put each right, or give a reason. None of them stops the report.
           </AppText>
         )}
-<BelowTheFold from={inView}>
-        {gaps?.map(({ kind, title, facts }) => (
-          <ListRow
-            key={kind}
-            tone="attention"
-            icon={gapIcons[kind]}
-            title={title}
-            detail={firstFew(facts.map(({ label }) => label))}
-            onPress={canEdit ? () => setOpenKind(kind) : undefined}
-          />
-        ))}
-</BelowTheFold>
+        <BelowTheFold from={inView}>
+          {gaps?.map(({ kind, title, facts }) => (
+            <ListRow
+              key={kind}
+              tone="attention"
+              icon={gapIcons[kind]}
+              title={title}
+              detail={firstFew(facts.map(({ label }) => label))}
+              onPress={canEdit ? () => setOpenKind(kind) : undefined}
+            />
+          ))}
+        </BelowTheFold>
       </Card>
       {log.reasons.length > 0 && (
         <Card title="Reasons given">

@@ -10,8 +10,8 @@ type Props<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
 /** Left alone, it fills the first screen two rows at a time, and lays the list out again after each pair. */
 const wholeScreenAtOnce = { initialDrawBatchSize: 20 };
 /** More than a phone shows. The list works out a place for every row that it is given. */
-const firstRows = 16;
-const rowsPerFrame = 5;
+const firstRows = 18;
+const rowsPerFrame = 6;
 
 /** A FlashList whose rows kept ready for scrolling are drawn once those in view are on the screen. */
 export function List<Item>({ data, drawDistance = 250, ...props }: Props<Item>) {
@@ -28,7 +28,7 @@ export function List<Item>({ data, drawDistance = 250, ...props }: Props<Item>) 
 /** In a tab that is being preloaded, rows come a few to a frame, so that a touch meanwhile does not wait for them all. */
 function useRowCount() {
   const preloading = usePreloading();
-  const [count, setCount] = useState(preloading ? 1 : firstRows);
+  const [count, setCount] = useState(preloading ? rowsPerFrame : firstRows);
   useEffect(() => {
     if (count === Infinity) return;
     if (!preloading) return afterDrawing(() => setCount(Infinity));
