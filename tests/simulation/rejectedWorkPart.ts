@@ -14,8 +14,11 @@ async function givingUp(saves, phone, work) {
   for (const save of saves) save.isGivenUp = !queued.includes(save.changeId);
 }
 
-const contentOf = (fields) =>
-  Object.entries(fields).filter(([, value]) => value !== null && !recordId.safeParse(value).success);
+/** A move gives new ids, wherever in a field they lie. */
+const withoutIds = (fields) =>
+  JSON.parse(JSON.stringify(fields), (_name, value) => (recordId.safeParse(value).success ? null : value));
+
+const contentOf = (fields) => Object.entries(withoutIds(fields)).filter(([, value]) => value !== null);
 
 /** A chamber or a point may be joined to one that the job has. All else must be saved again as it was. */
 function checkMoved({ saves: journal }, phone, moved, made) {
@@ -24,7 +27,7 @@ function checkMoved({ saves: journal }, phone, moved, made) {
     const content = contentOf(withTrueNames(save.fields));
     const isCopy = ({ entity, fields }) =>
       entity === save.entity &&
-      content.every(([name, value]) => isSame({ ...kindOf(entity).defaults, ...fields }[name], value));
+      content.every(([name, value]) => isSame(withoutIds({ ...kindOf(entity).defaults, ...fields })[name], value));
     const copies = made.filter(isCopy);
     assert(copies.length > 0, `${describe(save)} was lost in a move`);
     if (save.entity !== "reading") continue;
