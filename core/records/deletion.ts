@@ -58,6 +58,13 @@ export function tombstoneOf(row: Row & Fields) {
   return { ...only(row, names), ...(stamps && { stamps }) } as Row;
 }
 
+/** A tombstone with none of its record's content laid over it. */
+export function isBare(record: SyncedRecord) {
+  const { fields, defaults, parents = {} } = kindOf(record.entity);
+  const content = Object.keys(fields.shape).filter((name) => !(name in defaults || name in parents));
+  return content.length > 0 && content.every((name) => !(name in record));
+}
+
 /** "2 points, 8 readings, 1 note", in the order of the kinds. Empty when there is nothing to count. */
 export function countRecords(records: readonly SyncedRecord[]) {
   const byKind = groupBy(records, ({ entity }) => entity);

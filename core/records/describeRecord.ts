@@ -2,15 +2,9 @@
 import { formatDateTime } from "../drying/calendar";
 import { changedFields } from "./changedFields";
 import type { Fields, WordingContext } from "./defineEntity";
+import { isBare } from "./deletion";
 import { kindOf, type SyncedRecord } from "./entities";
 import { lookupIn, type FindRecord } from "./lineage";
-
-/** A tombstone on a phone that did not hold its record has nothing to make a title of. */
-function isBare(record: SyncedRecord) {
-  const { fields, defaults, parents = {} } = kindOf(record.entity);
-  const content = Object.keys(fields.shape).filter((name) => !(name in defaults || name in parents));
-  return content.length > 0 && content.every((name) => !(name in record));
-}
 
 /** `find` must know the records that the described ones name. */
 export function wordingContext(

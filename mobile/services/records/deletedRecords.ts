@@ -8,7 +8,7 @@ import {
   recordsUnder,
 } from "@restoration/core/records/deletion";
 import { isEntityName, jobIdOf, type SyncedRecord } from "@restoration/core/records/entities";
-import { loadWithLineage, referencesOf } from "@restoration/core/records/lineage";
+import { loadWithLineage, parentOf, referencesOf } from "@restoration/core/records/lineage";
 import { and, isNull, or, sql } from "drizzle-orm";
 import { z } from "zod";
 import { deviceValue } from "@/database/deviceValue";
@@ -55,9 +55,15 @@ export async function selectAround(db: Queries, rows: readonly SyncedRecord[]) {
 export const selectUnder = async (db: Queries, row: SyncedRecord) =>
   recordsUnder([row.id], await selectAround(db, [row]));
 
-/** A job only names and dates the work in it. Any other record may have to be made again where that work is moved. */
-const partForUnsentWork = (row: SyncedRecord) =>
-  row.entity === "job" ? { clientName: row.clientName, timeZone: row.timeZone } : row;
+/**
+ * A job only names and dates the work in it. Any other record may have to be made again where that work is moved, so
+ * it also keeps its place: the tombstone's may be one that this phone never held.
+ */
+function withContent(tombstone: SyncedRecord | undefined, held: SyncedRecord) {
+  if (held.entity === "job") return { clientName: held.clientName, timeZone: held.timeZone, ...tombstone };
+  const parent = parentOf(held.entity, held);
+  return { ...held, ...tombstone, ...(parent && { [parent.field]: parent.id }) };
+}
 
 /** What was held stays laid over each tombstone until `forgetDeleted`. */
 export async function writeTombstones(db: Queries, tombstones: readonly SyncedRecord[]) {
@@ -67,7 +73,7 @@ export async function writeTombstones(db: Queries, tombstones: readonly SyncedRe
   await writeServerRows(db, tombstones);
   await writeEditedRows(
     db,
-    held.map((row) => ({ ...partForUnsentWork(row), ...byId.get(row.id) }) as SyncedRecord),
+    held.map((row) => withContent(byId.get(row.id), row) as SyncedRecord),
   );
   await savedUnforgotten.write(db, [...new Set([...(await readUnforgotten(db)), ...byId.keys()])]);
 }

@@ -3,7 +3,8 @@ import { foldForSearch } from "@restoration/core/input/searchText";
 import { AppError } from "@restoration/core/protocol/errors";
 import { isSame } from "@restoration/core/records/changedFields";
 import type { Fields } from "@restoration/core/records/defineEntity";
-import { jobIdOf, kindOf, type EntityName, type SyncedRecord } from "@restoration/core/records/entities";
+import { isBare } from "@restoration/core/records/deletion";
+import { jobIdOf, kindOf, type SyncedRecord } from "@restoration/core/records/entities";
 import { parentOf } from "@restoration/core/records/lineage";
 import type { QueuedChange } from "../records/changeQueue";
 
@@ -66,7 +67,7 @@ export class Move {
     for (const [field, entity] of Object.entries({ ...parents, ...links })) {
       const id = given[field];
       if (typeof id !== "string") continue;
-      const isNeeded = parents?.[field] ?? kindOf(entity as EntityName).samePlace;
+      const isNeeded = parents?.[field] ?? this.canBringAlong(id);
       named[field] = entity === "job" ? this.to.job.id : isNeeded ? this.place(id, change) : this.linkTo(id);
     }
     // An id can also lie in a field that is no link, as a unit's first placement does.
@@ -75,6 +76,12 @@ export class Move {
     ) as Fields;
     const fresh = { changeId: this.newId(), id: this.newIds.get(change.id), seenRevision: undefined };
     this.changes.push({ ...change, ...fresh, describes: undefined, fields: { ...fields, ...named } } as QueuedChange);
+  }
+
+  /** A linked place comes too, unless it was deleted before this work needed it and nothing of it is left. */
+  private canBringAlong(id: string) {
+    const linked = this.sources.get(id);
+    return linked !== undefined && kindOf(linked.entity).samePlace !== undefined && !isBare(linked);
   }
 
   /** A link holds if its record has moved too, is in the job, or is the company's. */

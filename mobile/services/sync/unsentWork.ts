@@ -43,7 +43,7 @@ function explanationOf(leader: QueueEntry, find: FindRecord, causeName: string |
   const cause = find(causeId ?? "");
   const reason = (refusalReason ?? "The server gave no reason").replace(/\.$/, "");
   if (refusalCode === "deleted" && cause) {
-    return `The ${kindOf(cause.entity).noun} “${causeName ?? cause.entity}” was deleted before this work was sent.`;
+    return `The ${kindOf(cause.entity).noun}${causeName ? ` “${causeName}”` : ""} was deleted before this work was sent.`;
   }
   if (isLostRow(leader)) return `${reason}. Retry sends it again under your name.`;
   if (refusalCode === "job_locked") return `${reason}. This work is sent by itself once the job can be edited again.`;

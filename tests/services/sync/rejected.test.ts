@@ -67,6 +67,38 @@ test("it moves to another job with its times, its corrections, and the chambers 
   ]);
 });
 
+test("a reading moves though its point names a room that was deleted long before", async () => {
+  const { office, van, job, chamber, point, settle } = await newCrew();
+  const room = made("room", { chamberId: chamber.id, name: "Pantry", areaSqm: 4 });
+  await office.save(room, edited(point, { roomId: room.id }));
+  await office.save(office.deletion(room));
+  await settle(office, van);
+  const other = made("job", { clientName: "Second Client", address: "2 Example Street" });
+  await van.save(van.reading(point, 21));
+  await office.save(office.deletion(job), other);
+  await settle(office, van);
+
+  await van.device.workspace.sync.move((await van.unsentWork()).rejected[0].sequences, { jobId: other.id });
+  const log = logOf(await settle(van), other);
+  expect(log).toMatchObject({ rooms: [], points: [{ roomId: null }], readings: [{ value: 21 }] });
+});
+
+test("a reading moves though its point was deleted with a chamber that the phone never held", async () => {
+  const { office, van, job, chamber, point, settle } = await newCrew();
+  await van.save(van.reading(point, 21));
+  const attic = made("chamber", { jobId: job.id, name: "Attic" });
+  await office.save(attic, edited(point, { chamberId: attic.id }));
+  await office.save(office.deletion(attic));
+  await office.sync();
+  await van.sync();
+
+  const [{ explanation, sequences }] = (await van.unsentWork()).rejected;
+  expect(explanation).toBe("The chamber has been deleted.");
+  await van.device.workspace.sync.move(sequences, { jobId: job.id });
+  const log = logOf(await settle(van, office), job);
+  expect(log).toMatchObject({ points: [{ chamberId: chamber.id }], readings: [{ value: 21 }] });
+});
+
 test.each(["chamber", "point"])(
   "readings under a deleted %s move to a chosen chamber of the same job",
   async (deleted) => {
