@@ -5,6 +5,10 @@ import { useWorkspace } from "./useWorkspace";
 export function useNow() {
   const { clock } = useWorkspace();
   const [now, setNow] = useState(() => clock.now());
-  useEffect(() => clock.schedule(60_000 - (now % 60_000), () => setNow(clock.now())), [clock, now]);
+  useEffect(() => {
+    // A covered list is not drawn, so the time that it is drawn with on its return may be hours old.
+    const age = Math.abs(clock.now() - now);
+    return clock.schedule(Math.max(0, 60_000 - (now % 60_000) - age), () => setNow(clock.now()));
+  }, [clock, now]);
   return now;
 }

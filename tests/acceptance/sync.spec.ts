@@ -107,7 +107,7 @@ async function rejectReadings(server, owner, page) {
   const { jobId } = await seedJob(server, owner, oneEmptyPoint);
   await signIn(page, owner);
   await addReadingsOffline(page, [21, 22]);
-  const other = await seedJob(server, owner, { ...oneEmptyPoint, clientName: "Second Client", status: "open" });
+  const other = await seedJob(server, owner, { ...oneEmptyPoint, clientName: "Second Client", status: "drying" });
   await seedChanges(server, owner, [changeOf("job", { deletedAt: new Date().toISOString() }, jobId)]);
   await goOnline(page);
   await expect(page.getByText("The job for Sample Client was deleted")).toBeVisible();

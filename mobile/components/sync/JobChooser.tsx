@@ -12,8 +12,8 @@ import { useJobList } from "@/hooks/useJobList";
 const statusOptions = jobStatus.options.map((value) => ({ value, label: statusLabels[value] }));
 
 export function JobChooser({ onChoose }: { onChoose: (jobId: string) => void }) {
-  const [status, setStatus] = useState<JobStatus>("open");
-  const { list, loadMore } = useJobList("", status);
+  const [chosen, setStatus] = useState<JobStatus>();
+  const { status, list, loadMore } = useJobList("", chosen);
   return (
     <>
       <AppText color="textSecondary">Choose the job that takes this work.</AppText>
