@@ -18,7 +18,11 @@ test("three rooms go offline from the authorization, through a tear-out, to the 
   test.slow();
   const button = (name) => page.getByRole("button", { name, exact: typeof name === "string" }).last();
   const press = async (...names) => {
-    for (const name of names) await button(name).click();
+    for (const name of names) {
+      await button(name).click();
+      // Until the form has closed, Back is the form's own.
+      if (name === "Save point") await expect(button(name)).toBeHidden();
+    }
   };
   const choose = (name) =>
     page
