@@ -19,13 +19,13 @@ test.beforeEach(async ({ server, owner, page }) => {
 const storedValues = async (server, owner) =>
   (await pullRecords(server, owner)).filter(({ entity }) => entity === "reading").map(({ value }) => value);
 
-/** The browser's SQLite runs in a worker, so a write fails when its statement cannot be posted there. */
+/** The browser's SQLite runs in a worker, so a save fails when its queue entry cannot be posted there. */
 const fillDisk = (page) =>
   page.evaluate(() => {
     const { postMessage } = Worker.prototype;
     globalThis.diskIsFull = true;
     Worker.prototype.postMessage = function (message, ...rest) {
-      if (globalThis.diskIsFull && /begin/i.test(JSON.stringify(message))) throw new Error("disk I/O error");
+      if (globalThis.diskIsFull && /changeId/.test(JSON.stringify(message))) throw new Error("disk I/O error");
       return postMessage.call(this, message, ...rest);
     };
   });
