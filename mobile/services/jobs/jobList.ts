@@ -57,5 +57,6 @@ async function newestJobs(db: Queries, found: SQL | undefined, limits: JobCounts
 /** The top of every tab at once, so that a change of tab waits for no query. */
 export async function listJobs(db: Queries, search: string, limits: JobCounts) {
   const found = await matching(db, search);
-  return { search, jobs: await newestJobs(db, found, limits), counts: await countJobs(db, found) };
+  const [jobs, counts] = await Promise.all([newestJobs(db, found, limits), countJobs(db, found)]);
+  return { search, jobs, counts };
 }
