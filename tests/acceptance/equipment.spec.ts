@@ -173,3 +173,19 @@ test("a deleted placement no longer counts, and is noted in Activity", async ({ 
   await page.getByRole("tab", { name: "Activity" }).click();
   await expect(page.getByText("Placement deleted: Dehumidifier DH-1 in Kitchen")).toBeVisible();
 });
+
+test("a unit that is logged on many jobs shows three of them, and the rest on request", async ({
+  server,
+  owner,
+  page,
+}) => {
+  for (const number of [1, 2, 3, 4, 5]) await seedJob(server, owner, { clientName: `Client ${number}` });
+  await signIn(page, owner);
+  await button(page, /^Equipment$/).click();
+  const places = page.getByRole("button", { name: "Dehumidifier DH-1" });
+  await expect(page.getByText("Logged as running in 5 places")).toBeVisible();
+  await expect(places).toHaveCount(3);
+  await reviewScreen(page, "unit-on-many-jobs");
+  await button(page, "Show all 5 places").click();
+  await expect(places).toHaveCount(5);
+});
