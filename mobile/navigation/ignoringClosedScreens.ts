@@ -5,8 +5,10 @@ export const ignoringClosedScreens = <State extends NavigationState, Action exte
   stack: Router<State, Action>,
 ): Partial<Router<State, Action>> => ({
   getStateForAction(state, action, options) {
-    const closesItself = action.source !== undefined && (action.type === "GO_BACK" || action.type === "REPLACE");
-    const isClosed = !state.routes.some(({ key }) => key === action.source);
+    const closesItself = action.type === "GO_BACK" || action.type === "REPLACE";
+    // A job's tab is not among the stack's routes either. A key begins with its screen's name.
+    const isOwn = state.routeNames.some((name) => action.source?.startsWith(`${name}-`));
+    const isClosed = isOwn && !state.routes.some(({ key }) => key === action.source);
     return closesItself && isClosed ? state : stack.getStateForAction(state, action, options);
   },
 });
