@@ -8,6 +8,7 @@ import { recoverMembers } from "../accounts/recoverMembers";
 import { readEntitlement } from "../billing/entitlement";
 import { recoverUnlocks } from "../billing/recoverUnlocks";
 import type { ServerContext } from "../context";
+import { withFreeVersions } from "../reports/recordReport";
 import type { SyncCommit } from "./companyCommit";
 import { UnitOfWork } from "./UnitOfWork";
 import { judgeChange } from "./judgeChange";
@@ -56,7 +57,7 @@ export async function takeChanges(
   { after, ...terms }: Omit<Judging, "unit" | "entitlement" | "openJobs" | "verdicts"> & { after: number },
 ) {
   const { tx, companyId, startNumber } = commit;
-  const genuine = await genuineAmong(context, commit, recovered);
+  const genuine = await withFreeVersions(commit, await genuineAmong(context, commit, recovered));
   const members = genuine.filter((row) => row.entity === "member");
   const wellFormed = changes.filter((change) => "edit" in change);
   const edits = wellFormed.map(({ edit }) => edit);

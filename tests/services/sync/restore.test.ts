@@ -2,6 +2,7 @@ import { entities } from "@restoration/core/records/entities";
 import { addTechnician } from "@restoration/server/testing/accounts";
 import { backUpDatabase } from "@restoration/server/testing/backup";
 import { expect, onTestFinished, test } from "vitest";
+import { callOrThrow } from "../../support/seedRecords";
 import { edited, made, site, withCrews } from "./crew";
 
 const newCrew = withCrews();
@@ -112,6 +113,27 @@ test.each([
 
   expect(await settle(fresh)).toEqual(before);
   expect(await settle(office)).toEqual(before);
+});
+
+test("a report that comes back does not share a version with one uploaded since", async () => {
+  const { server, owner, office, job, point, settle } = await newCrew();
+  await office.save(office.reading(point));
+  await office.sync();
+  await callOrThrow(server, `POST /jobs/${job.id}/unlock`, { as: owner, body: { source: "free" } });
+  const upload = (text) =>
+    callOrThrow(server, `POST /jobs/${job.id}/report`, {
+      as: owner,
+      type: "application/pdf",
+      body: Buffer.from(`%PDF-1.7\n${text}\n%%EOF\n`),
+    });
+  const restore = await backUpDatabase(server);
+  await upload("Lost");
+  await office.sync();
+  await restore();
+  await upload("Later");
+
+  const reports = Object.values(await settle(office)).filter(({ entity }) => entity === "report");
+  expect(reports.map(({ version }) => version).sort()).toEqual([1, 2]);
 });
 
 test("a change acknowledged while the phone was still paging is not lost", async () => {
