@@ -38,12 +38,16 @@ export class UploadScheduler {
     await this.idle();
   }
 
-  /** One try for each file, whether or not the scheduler has been started. */
-  async runToEnd() {
+  /** One try for each file, and for those that `findMore` adds meanwhile, whether or not the scheduler has been started. */
+  async runToEnd(findMore: () => Promise<void>) {
     this.runsToEnd++;
     this.retry();
-    await this.idle();
-    this.runsToEnd--;
+    try {
+      await findMore();
+    } finally {
+      await this.idle();
+      this.runsToEnd--;
+    }
   }
 
   private get isOn() {

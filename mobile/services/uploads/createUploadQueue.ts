@@ -177,8 +177,7 @@ export function createUploadQueue(deps: ServiceBase & { media: MediaPorts; recor
     /** Tries every file now, and resolves when nothing more can be sent. Sync first: bytes wait for their records. */
     async runToEnd() {
       await choresDone();
-      await reviewEverything();
-      await scheduler.runToEnd();
+      await scheduler.runToEnd(reviewEverything);
     },
   };
 }
