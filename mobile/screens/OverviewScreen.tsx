@@ -19,8 +19,8 @@ export function OverviewScreen() {
       <DryingSummary log={log} />
       <LeavingCard log={log} />
       <WorkCard log={log} />
-      <FormsCard log={log} />
       <BelowTheFold>
+        <FormsCard log={log} />
         <JobDetails log={log} locked={locked} />
       </BelowTheFold>
     </Page>
