@@ -22,6 +22,8 @@ test.each([
   ["point", point.id, (row) => row.pointId === point.id],
 ])("a %s that it deleted comes as a tombstone, even to a device that had read it", async (_, id, isUnder) => {
   server.now = () => capturedAt + 60_000;
+  // Or its start-up check of the files would meet the records before their files are there.
+  await server.app.close();
   const client = server.context.db.$client;
   const script = `drop schema public, drizzle cascade; create schema public; ${unzip("server.sql")};
     update public.records set data = (data::jsonb || '{"deletedAt": "${deletedAt}"}')::json where id = '${id}'`;

@@ -25,6 +25,8 @@ describe.each(versions)("what version %s stored", (version) => {
   beforeAll(async () => {
     server = await startTestServer({ secret });
     server.now = clock.now;
+    // Or its start-up check of the files would meet the records before their files are there.
+    await server.app.close();
     const client = server.context.db.$client;
     const script = `drop schema public, drizzle cascade; create schema public; ${unzip("server.sql")}`;
     await (client.exec ? client.exec(script) : client.query(script));
