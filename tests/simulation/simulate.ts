@@ -1,5 +1,6 @@
 // One seeded run: three phones work through faults, the faults stop, and every part checks its promises.
 import assert from "node:assert/strict";
+import { removalTooEarly } from "@restoration/core/records/equipment";
 import { addTechnician, renewTokens, signUpOwner } from "@restoration/server/testing/accounts";
 import { backUpDatabase } from "@restoration/server/testing/backup";
 import { seedJob } from "../support/sampleJob";
@@ -83,10 +84,15 @@ async function createWorld(server, seed) {
   return world;
 }
 
+/** A picked placement never moves, so correcting a wrong clock can put a removal before it. The server refuses that too. */
+const isBeforePlacement = ({ workspace }, { message }) =>
+  message.endsWith(removalTooEarly) && workspace.sync.state.getState().serverOffsetMs !== 0;
+
 /** An action that needs the network goes on beside the later steps. Any other must end with time standing still. */
 async function act(world, phone, { run, needsNetwork }) {
   // By name, because outside Vitest the app loads its own copy of core.
-  const isRefusal = (error) => error.name === "AppError" && (needsNetwork || error.code === "deleted");
+  const isRefusal = (error) =>
+    error.name === "AppError" && (needsNetwork || error.code === "deleted" || isBeforePlacement(phone, error));
   const acting = phone
     .untilKilled(async () => run(world, phone))
     .catch((error) => {
