@@ -156,10 +156,15 @@ test("a removed technician's phone loses the jobs, and sends its unsent one when
 /** Whether any of the browser's database files holds this text. */
 const isStored = (page, text) =>
   page.evaluate(async (wanted) => {
+    // The browser refuses a file that the app has written to since it was opened.
+    const textOf = (entry) =>
+      entry
+        .getFile()
+        .then((file) => file.text())
+        .catch((error) => (error.name === "NotReadableError" ? textOf(entry) : Promise.reject(error)));
     async function holds(folder) {
       for await (const entry of folder.values()) {
-        if (entry.kind === "directory" ? await holds(entry) : (await (await entry.getFile()).text()).includes(wanted))
-          return true;
+        if (entry.kind === "directory" ? await holds(entry) : (await textOf(entry)).includes(wanted)) return true;
       }
       return false;
     }
