@@ -1,7 +1,7 @@
 // Takes back a sealed row that a restore from backup lost.
 import { kindOf, withDefaults } from "@restoration/core/records/entities";
 import { rederive } from "@restoration/core/records/mergeEdit";
-import { isLater, type Row } from "@restoration/core/sync/fieldVersions";
+import { isLater, revisionOf, type Row } from "@restoration/core/sync/fieldVersions";
 import type { Judging } from "./judging";
 import { keepRecoveredText } from "./losingText";
 
@@ -17,11 +17,14 @@ function withoutGrants(row: Row): Row {
 /** Gives `current` itself when the other row holds nothing newer. */
 function withLaterFields(current: Row, recovered: Row): Row {
   const fields: Record<string, unknown> = recovered;
+  const newest = revisionOf(current);
   let merged = current;
   for (const [name, version] of Object.entries(recovered.stamps ?? {})) {
     const held = current.stamps?.[name];
     if (held && !isLater(version, held)) continue;
-    merged = { ...merged, [name]: fields[name], stamps: { ...merged.stamps, [name]: version } };
+    // Whoever has seen only the restored server's edits must not count as having seen this.
+    const revision = Math.max(version.revision, newest + 1);
+    merged = { ...merged, [name]: fields[name], stamps: { ...merged.stamps, [name]: { ...version, revision } } };
   }
   if (merged === current) return current;
   if (recovered.updatedAt > merged.updatedAt) merged.updatedAt = recovered.updatedAt;

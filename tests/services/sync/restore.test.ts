@@ -115,6 +115,28 @@ test.each([
   expect(await settle(office)).toEqual(before);
 });
 
+test("text that comes back is kept, if it then loses to an edit made without it", async () => {
+  const { server, owner, office, job, wait, phoneOf, settle } = await newCrew();
+  const restore = await backUpDatabase(server);
+  await office.save(edited(job, { cause: "Burst pipe" }));
+  await office.sync();
+  await restore();
+
+  await wait(1_000);
+  const fresh = await phoneOf(owner);
+  await fresh.sync();
+  await fresh.save(edited(job, { insurer: "Example Mutual" }));
+  await fresh.sync();
+  await fresh.save(edited(job, { cause: "Roof leak" }));
+  await office.sync();
+
+  const rows = await settle(fresh, office);
+  expect(rows[job.id].cause).toBe("Roof leak");
+  expect(Object.values(rows).filter(({ mark }) => mark === "replacedNotes")).toMatchObject([
+    { text: "Cause: Burst pipe" },
+  ]);
+});
+
 test("a report that comes back does not share a version with one uploaded since", async () => {
   const { server, owner, office, job, point, settle } = await newCrew();
   await office.save(office.reading(point));
