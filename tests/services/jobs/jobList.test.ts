@@ -45,33 +45,15 @@ test("the counts follow a change of status, a new name and a deletion", async ()
   await save(renamed, changeJob, detailsOf({ clientName: "Renamed", status: "drying" }), "");
   await save(deleted, deleteJob);
 
-  expect(
-    (
-      await database.read((db) =>
-        listJobs(
-          db,
-          "",
-          byStatus(() => 30),
-        ),
-      )
-    ).counts,
-  ).toEqual({
+  const limits = byStatus(() => 30);
+  const countsFor = async (search) => (await database.read((db) => listJobs(db, search, limits))).counts;
+  expect(await countsFor("")).toEqual({
     open: 0,
     drying: 1,
     completed: 0,
     archived: 1,
   });
-  expect(
-    (
-      await database.read((db) =>
-        listJobs(
-          db,
-          "sample",
-          byStatus(() => 30),
-        ),
-      )
-    ).counts,
-  ).toEqual({
+  expect(await countsFor("sample")).toEqual({
     open: 0,
     drying: 0,
     completed: 0,
