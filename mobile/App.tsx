@@ -1,7 +1,6 @@
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "@/platform/keyboard";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ConfirmProvider } from "@/components/shared/ConfirmDialog";
@@ -16,24 +15,22 @@ import { reloadIfPickerLost } from "@/platform/imagePicker";
 export function App() {
   useEffect(() => void reloadIfPickerLost().catch(reportError), []);
   return (
-    <GestureHandlerRootView style={styles.window}>
-      <SafeAreaProvider>
-        <KeyboardProvider>
-          <StatusBar style="light" />
-          <View style={styles.column}>
-            <ErrorBoundary wayBack="Start again">
-              <QueryProvider>
-                <ConfirmProvider>
-                  <SessionGate>
-                    <MemberApp />
-                  </SessionGate>
-                </ConfirmProvider>
-              </QueryProvider>
-            </ErrorBoundary>
-          </View>
-        </KeyboardProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider style={styles.window}>
+      <KeyboardProvider>
+        <StatusBar style="light" />
+        <View style={styles.column}>
+          <ErrorBoundary wayBack="Start again">
+            <QueryProvider>
+              <ConfirmProvider>
+                <SessionGate>
+                  <MemberApp />
+                </SessionGate>
+              </ConfirmProvider>
+            </QueryProvider>
+          </ErrorBoundary>
+        </View>
+      </KeyboardProvider>
+    </SafeAreaProvider>
   );
 }
 

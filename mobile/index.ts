@@ -1,4 +1,5 @@
 import { registerRootComponent } from "expo";
+import { z } from "zod";
 import { defineBackgroundSync } from "@/platform/backgroundSync";
 import { reportError, startCrashReports } from "@/platform/crashReports";
 import { prepareOfflineStart } from "@/platform/offlineStart";
@@ -6,6 +7,8 @@ import { sendEverything } from "@/services/sync/sendEverything";
 import { appSession } from "@/stores/appSession";
 import { App } from "./App";
 
+// Before any schema is made, or zod would try to generate code, which the browser app's security policy forbids.
+z.config({ jitless: true });
 startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
 defineBackgroundSync(async () => {
   const workspace = await appSession().workspaces.current();

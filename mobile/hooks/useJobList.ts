@@ -7,6 +7,9 @@ import { useLastKnown, useLiveQuery } from "./useLiveQuery";
 const jobsPerPage = 30;
 const firstPages = byStatus(() => jobsPerPage);
 
+/** What the list asks for when it opens. */
+export const openingListQuery = jobListQuery("", firstPages);
+
 /**
  * Gives nothing until the first answer. After that, the last list stays until the next one is ready.
  * Until a status is chosen it is Open, or Drying if that is where all the active jobs were first found.

@@ -1,5 +1,7 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactNode } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { TestStoreSheet } from "@/components/billing/TestStoreSheet";
 import { colors } from "@/constants/theme";
 import { screenHistory } from "@/platform/links";
@@ -39,6 +41,11 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
 // From iOS 26 a swipe anywhere goes back. Where fingers slide on purpose, only one from the edge should.
 const edgeSwipeOnly = { fullScreenGestureEnabled: false };
+/** Only these screens load the gesture library. */
+const withGestures = {
+  options: edgeSwipeOnly,
+  layout: ({ children }: { children: ReactNode }) => <GestureHandlerRootView>{children}</GestureHandlerRootView>,
+};
 
 export function AppNavigator() {
   return (
@@ -53,7 +60,7 @@ export function AppNavigator() {
         <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
         <Stack.Screen name="FormWording" getComponent={() => FormWordingScreen} />
         <Stack.Screen name="Forms" getComponent={() => FormsScreen} />
-        <Stack.Screen name="SignForm" getComponent={() => SignFormScreen} options={edgeSwipeOnly} />
+        <Stack.Screen name="SignForm" getComponent={() => SignFormScreen} {...withGestures} />
         <Stack.Screen name="PaperForm" getComponent={() => PaperFormScreen} />
         <Stack.Screen name="SignedForm" getComponent={() => SignedFormScreen} />
         <Stack.Screen name="Members" getComponent={() => MembersScreen} />
@@ -69,8 +76,8 @@ export function AppNavigator() {
         <Stack.Screen name="ReadingForm" getComponent={() => ReadingFormScreen} />
         <Stack.Screen name="AirReadingForm" getComponent={() => AirReadingFormScreen} />
         <Stack.Screen name="PointForm" getComponent={() => PointFormScreen} />
-        <Stack.Screen name="Room" getComponent={() => RoomScreen} options={edgeSwipeOnly} />
-        <Stack.Screen name="PhotoViewer" getComponent={() => PhotoViewerScreen} options={edgeSwipeOnly} />
+        <Stack.Screen name="Room" getComponent={() => RoomScreen} {...withGestures} />
+        <Stack.Screen name="PhotoViewer" getComponent={() => PhotoViewerScreen} {...withGestures} />
         <Stack.Screen name="VisitForm" getComponent={() => VisitFormScreen} />
         <Stack.Screen name="Visit" getComponent={() => VisitScreen} options={edgeSwipeOnly} />
       </Stack.Navigator>

@@ -8,6 +8,7 @@ import { Notice } from "@/components/shared/Notice";
 import { Page } from "@/components/shared/Page";
 import { CloudDownload } from "@/constants/icons";
 import { CompanyContext } from "@/hooks/useCompany";
+import { openingListQuery } from "@/hooks/useJobList";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { useUnsentCount } from "@/hooks/useUnsentCount";
 import { companyQuery } from "@/services/live/queries";
@@ -19,6 +20,7 @@ export function CompanyGate({ children }: { children: ReactNode }) {
 
   return (
     <Page header={<Header title="Jobs" />}>
+      <ListReadAhead />
       {answer && (
         <EmptyMessage
           icon={CloudDownload}
@@ -31,6 +33,12 @@ export function CompanyGate({ children }: { children: ReactNode }) {
       )}
     </Page>
   );
+}
+
+/** Its read comes before the company's, so the first screen is drawn once, with its jobs. */
+function ListReadAhead() {
+  useLiveQuery(openingListQuery);
+  return null;
 }
 
 function SignOut() {

@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useIsFocused } from "@react-navigation/native";
-import { memo, useState, type ReactNode } from "react";
+import { memo, use, useState, type ReactNode } from "react";
 import { OpenJobContext, useOpenJob } from "@/hooks/useJobLog";
-import { PreloadingContext, usePreloading } from "@/hooks/usePreloading";
+import { PreloadedRowsContext } from "@/hooks/usePreloadedRows";
 import { ActivityScreen } from "@/screens/ActivityScreen";
 import { ChambersScreen } from "@/screens/ChambersScreen";
 import { OverviewScreen } from "@/screens/OverviewScreen";
@@ -11,7 +11,7 @@ import { ReadingsScreen } from "@/screens/ReadingsScreen";
 import { ReportScreen } from "@/screens/ReportScreen";
 import { JobTabBar } from "./JobTabBar";
 import type { JobTabRoutes } from "./routes";
-import { TabPreloader } from "./TabPreloader";
+import { RowsByTabContext, TabPreloader } from "./TabPreloader";
 
 const Tabs = createBottomTabNavigator<JobTabRoutes>();
 
@@ -20,7 +20,7 @@ export const JobTabs = memo(function JobTabs() {
     <Tabs.Navigator
       backBehavior="none"
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <StillWhileHidden>{children}</StillWhileHidden>}
+      screenLayout={({ route, children }) => <StillWhileHidden tab={route.name}>{children}</StillWhileHidden>}
       layout={(props) => <TabPreloader {...props} />}
       tabBar={(props) => <JobTabBar {...props} />}
     >
@@ -35,17 +35,15 @@ export const JobTabs = memo(function JobTabs() {
 });
 
 /** A hidden tab keeps the log that it last showed, so that a save redraws one screen and not six. */
-function StillWhileHidden({ children }: { children: ReactNode }) {
+function StillWhileHidden({ tab, children }: { tab: keyof JobTabRoutes; children: ReactNode }) {
   const current = useOpenJob();
   const [shown, setShown] = useState(current);
   const isFocused = useIsFocused();
-  const preloading = usePreloading();
-  const [wasSeen, setSeen] = useState(isFocused);
+  const { [tab]: preloadedRows = 0 } = use(RowsByTabContext);
   if (isFocused && shown !== current) setShown(current);
-  if (isFocused && !wasSeen) setSeen(true);
   return (
-    <PreloadingContext value={wasSeen ? null : preloading}>
+    <PreloadedRowsContext value={preloadedRows}>
       <OpenJobContext value={shown}>{children}</OpenJobContext>
-    </PreloadingContext>
+    </PreloadedRowsContext>
   );
 }

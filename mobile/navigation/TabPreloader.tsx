@@ -1,8 +1,8 @@
 import { useIsFocused, type NavigationHelpers, type TabNavigationState } from "@react-navigation/native";
-import { useEffect, useMemo, useState, type ReactNode } from "react";
+import { createContext, useEffect, useState, type ReactNode } from "react";
+import { firstRows } from "@/components/shared/List";
 import { afterDrawing } from "@/hooks/useIsDrawn";
 import { useOpenJob } from "@/hooks/useJobLog";
-import { PreloadingContext } from "@/hooks/usePreloading";
 import type { JobTabRoutes } from "./routes";
 
 const lists = [
@@ -12,8 +12,15 @@ const lists = [
 ] as const;
 /** A shorter list is quick enough to draw when it is asked for. */
 const longList = 25;
+/** Few, so that a touch meanwhile does not wait for them all. */
+const rowsPerFrame = 6;
 /** For the rest of the tab that is in view. */
 const headStartMs = 30;
+
+/** The rows that each tab has drawn ahead, or null for one that the user has seen. */
+type RowsByTab = Partial<Record<keyof JobTabRoutes, number | null>>;
+
+export const RowsByTabContext = createContext<RowsByTab>({});
 
 interface Props {
   state: TabNavigationState<JobTabRoutes>;
@@ -25,15 +32,21 @@ interface Props {
 export function TabPreloader({ state, navigation, children }: Props) {
   const log = useOpenJob();
   const isFocused = useIsFocused();
-  const chosen = state.routes[state.index]?.name;
-  const [ready, setReady] = useState([chosen]);
-  if (!ready.includes(chosen)) setReady([...ready, chosen]);
-  const next = lists.find(({ tab, list }) => !ready.includes(tab) && log[list].length >= longList)?.tab;
-  const isBegun = state.routes.some(({ name, key }) => name === next && state.preloadedRouteKeys.includes(key));
+  const chosen = state.routes[state.index]?.name ?? "Overview";
+  const [rows, setRows] = useState<RowsByTab>({ [chosen]: null });
+  if (rows[chosen] !== null) setRows({ ...rows, [chosen]: null });
+  const isUnfilled = (tab: keyof JobTabRoutes) => rows[tab] !== null && (rows[tab] ?? 0) < firstRows;
+  const next = lists.find(({ tab, list }) => isUnfilled(tab) && log[list].length >= longList)?.tab;
 
+  // It starts again when another tab is chosen, so that a step waits for that tab's first frame.
   useEffect(() => {
-    if (isFocused && next && !isBegun) return afterDrawing(() => navigation.preload(next), headStartMs);
-  }, [navigation, isFocused, chosen, next, isBegun]);
-  const preloading = useMemo(() => ({ onFilled: () => setReady([...ready, chosen, next]) }), [ready, chosen, next]);
-  return <PreloadingContext value={preloading}>{children}</PreloadingContext>;
+    if (!isFocused || !next) return;
+    const drawn = rows[next] ?? 0;
+    const drawMore = () => {
+      setRows({ ...rows, [next]: drawn + rowsPerFrame });
+      if (drawn === 0) navigation.preload(next);
+    };
+    return afterDrawing(drawMore, drawn === 0 ? headStartMs : 0);
+  }, [navigation, isFocused, chosen, next, rows]);
+  return <RowsByTabContext value={rows}>{children}</RowsByTabContext>;
 }

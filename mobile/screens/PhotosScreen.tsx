@@ -19,7 +19,7 @@ import { Camera, Images, ListChecks } from "@/constants/icons";
 import { useAction } from "@/hooks/useAction";
 import { useJobAccess } from "@/hooks/useJobAccess";
 import { useOpenJob } from "@/hooks/useJobLog";
-import { usePreloading } from "@/hooks/usePreloading";
+import { usePreloadedRows } from "@/hooks/usePreloadedRows";
 import { useWorkspace } from "@/hooks/useWorkspace";
 import type { JobTabProps } from "@/navigation/routes";
 
@@ -34,7 +34,7 @@ export function PhotosScreen({ navigation }: JobTabProps<"Photos">) {
   const [cameraDenied, setCameraDenied] = useState(false);
   /** How many photos the open batch had before each trip to the camera or the library. */
   const [tripStarts, setTripStarts] = useState([0]);
-  const preloading = usePreloading();
+  const isSeen = usePreloadedRows() === null;
   const selection = usePhotoSelection();
 
   const add = useAction(async (from: "camera" | "library") => {
@@ -130,7 +130,7 @@ export function PhotosScreen({ navigation }: JobTabProps<"Photos">) {
       {cameraDenied && !progress && (
         <CameraDeniedSheet onLibrary={() => add.run("library")} onClose={() => setCameraDenied(false)} />
       )}
-      {isAsking && !preloading && (
+      {isAsking && isSeen && (
         <PhotoDetailsSheet
           title={`${countOf(savedIds.length, "photo")} saved`}
           photos={added}

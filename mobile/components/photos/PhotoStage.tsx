@@ -1,7 +1,6 @@
 // The viewer's black stage: the thumbnail at once, the full photo when it is here, and a way to its neighbours.
 import type { Photo } from "@restoration/core/records/photo";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { IconButton } from "@/components/shared/IconButton";
 import { Notice } from "@/components/shared/Notice";
 import { ChevronLeft, ChevronRight } from "@/constants/icons";
@@ -27,7 +26,7 @@ export function PhotoStage({ photo, hasPrevious, hasNext, onStep }: Props) {
   const { uri, absence } = usePhotoUri(photo, "full");
 
   return (
-    <GestureHandlerRootView style={styles.stage}>
+    <View style={styles.stage}>
       <ZoomableImage
         key={photo.id}
         uri={uri ?? thumbnail.uri}
@@ -49,7 +48,7 @@ export function PhotoStage({ photo, hasPrevious, hasNext, onStep }: Props) {
           <IconButton onDark icon={ChevronRight} label="Next photo" onPress={() => onStep(1)} />
         </View>
       )}
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

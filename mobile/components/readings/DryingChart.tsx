@@ -5,7 +5,7 @@ import { formatMoisture } from "@restoration/core/drying/units";
 import { countOf } from "@restoration/core/records/labels";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { LineChart } from "react-native-gifted-charts";
+import { LineChart } from "react-native-gifted-charts/dist/LineChart";
 import { AppText } from "@/components/shared/AppText";
 import { colors, space, typography } from "@/constants/theme";
 import { dayLabelWidth, timeAxis, valueAxis } from "./chartLayout";

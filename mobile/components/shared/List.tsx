@@ -2,7 +2,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { useEffect, useMemo, useState, type Ref } from "react";
 import { afterDrawing } from "@/hooks/useIsDrawn";
-import { usePreloading } from "@/hooks/usePreloading";
+import { usePreloadedRows } from "@/hooks/usePreloadedRows";
 import { CoveredList } from "@/platform/CoveredList";
 
 type Props<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
@@ -10,8 +10,7 @@ type Props<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
 /** Left alone, it fills the first screen two rows at a time, and lays the list out again after each pair. */
 const wholeScreenAtOnce = { initialDrawBatchSize: 20 };
 /** More than a phone shows. The list works out a place for every row that it is given. */
-const firstRows = 18;
-const rowsPerFrame = 6;
+export const firstRows = 18;
 
 /** A FlashList whose rows kept ready for scrolling are drawn once those in view are on the screen. */
 export function List<Item>({ data, drawDistance = 250, ...props }: Props<Item>) {
@@ -25,18 +24,9 @@ export function List<Item>({ data, drawDistance = 250, ...props }: Props<Item>) 
   );
 }
 
-/** In a tab that is being preloaded, rows come a few to a frame, so that a touch meanwhile does not wait for them all. */
 function useRowCount() {
-  const preloading = usePreloading();
-  const [count, setCount] = useState(preloading ? rowsPerFrame : firstRows);
-  useEffect(() => {
-    if (count === Infinity) return;
-    if (!preloading) return afterDrawing(() => setCount(Infinity));
-    if (count >= firstRows) return;
-    return afterDrawing(() => {
-      setCount(count + rowsPerFrame);
-      if (count + rowsPerFrame >= firstRows) preloading.onFilled();
-    });
-  }, [preloading, count]);
-  return preloading ? count : Math.max(count, firstRows);
+  const preloaded = usePreloadedRows();
+  const [count, setCount] = useState(firstRows);
+  useEffect(() => (preloaded === null ? afterDrawing(() => setCount(Infinity)) : undefined), [preloaded]);
+  return preloaded ?? count;
 }

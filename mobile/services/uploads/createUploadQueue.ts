@@ -63,6 +63,11 @@ export function createUploadQueue(deps: ServiceBase & { media: MediaPorts; recor
     show(tx, await readUploadEntries(tx.db, "open"));
   }
 
+  /** The first screen waits for this. */
+  async function reviewIfAnyIsOpen() {
+    if ((await database.read((db) => readUploadEntries(db, "open"))).length > 0) await database.write(review);
+  }
+
   async function insert({ db }: Transaction, upload: NewUpload) {
     const row: UploadRow = { ...upload, state: "pending", attempts: 0, reason: null, pullsUnseen: null };
     // A new logo takes the place of any earlier one.
@@ -113,7 +118,7 @@ export function createUploadQueue(deps: ServiceBase & { media: MediaPorts; recor
   }
 
   const unsubscribe = records.subscribe(follow);
-  inBackground(database.write(review));
+  inBackground(reviewIfAnyIsOpen());
   sync.onReply(async (tx) => {
     const open = await readUploadEntries(tx.db, "open");
     if (open.length === 0) return;
