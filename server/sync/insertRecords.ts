@@ -46,13 +46,12 @@ export async function insertRecords(tx: Database, companyId: string, sealKey: st
   const texts: string[] = [];
   let tag = "";
 
-  async function sealNext() {
-    const part = all.slice(texts.length, texts.length + rowsPerStatement);
-    if (part.length === 0) return undefined;
+  async function insert(part: readonly RecordToStore[]) {
     const sealed = part.map(({ row }) => sealedText(row, sealKey));
     texts.push(...sealed);
     tag = randomBytes(9).toString("base64url");
-    const values = {
+    const query = part.every(({ number }) => number === null) ? addQuery : replaceQuery;
+    await query(tx).execute({
       companyId,
       tag,
       count: part.length,
@@ -61,11 +60,14 @@ export async function insertRecords(tx: Database, companyId: string, sealKey: st
       jobIds: part.map(({ row }) => jobIdOf(row)).join("\n"),
       texts: sealed.join("\n"),
       histories: part.map(({ history }) => history && JSON.stringify(history)).join("\n"),
-    };
-    return { query: part.every(({ number }) => number === null) ? addQuery : replaceQuery, values };
+    });
   }
 
-  let next = await sealNext();
-  while (next) [, next] = await Promise.all([next.query(tx).execute(next.values), sealNext()]);
+  // None waits for the one before: the connection keeps them in order.
+  const inserts: Promise<void>[] = [];
+  for (let from = 0; from < all.length; from += rowsPerStatement) {
+    inserts.push(insert(all.slice(from, from + rowsPerStatement)));
+  }
+  await Promise.all(inserts);
   return { texts, tag };
 }
