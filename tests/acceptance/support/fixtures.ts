@@ -8,11 +8,17 @@ import { letCallsBeCut, signIn } from "./device";
 export { expect };
 
 /** Fails the test if the app throws, or breaks its content security policy. */
-function watchForCrashes(context, crashes) {
+async function watchForCrashes(context, crashes) {
   context.on("weberror", (failure) => crashes.push(failure.error().stack));
   context.on("console", (message) => {
     if (/violates.*Content Security Policy/.test(message.text())) crashes.push(message.text());
   });
+  // A refused eval that is caught is logged nowhere.
+  await context.addInitScript(() =>
+    addEventListener("securitypolicyviolation", ({ blockedURI }) =>
+      console.error(`${blockedURI} violates the Content Security Policy`),
+    ),
+  );
 }
 
 export const test = base.extend({
@@ -40,7 +46,7 @@ export const test = base.extend({
   crashes: [
     async ({ context }, provide) => {
       const crashes = [];
-      watchForCrashes(context, crashes);
+      await watchForCrashes(context, crashes);
       await provide(crashes);
       expect(crashes).toEqual([]);
     },
@@ -59,7 +65,7 @@ export const test = base.extend({
     await provide(async (account) => {
       const context = await browser.newContext();
       contexts.push(context);
-      watchForCrashes(context, crashes);
+      await watchForCrashes(context, crashes);
       await letCallsBeCut(context);
       const page = await context.newPage();
       if (account) await signIn(page, account);
