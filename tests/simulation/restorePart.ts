@@ -16,7 +16,9 @@ const foldersOf = ({ server, owner }) => ({
 
 const readBooks = ({ context: { db } }) => Promise.all([db.select().from(ledger), db.select().from(testPurchases)]);
 
-async function backUp(world) {
+export const canBackUp = ({ backup, isRemoved }) => !backup && !isRemoved;
+
+export async function backUp(world) {
   const { media, copy } = foldersOf(world);
   // Or the server would remove them while they were being copied.
   await removeQueuedFiles(world.server.context, assert.ifError);
@@ -29,7 +31,7 @@ async function backUp(world) {
  * The test store's books are in the same database, and would be rolled back as no real store's are. So nobody buys
  * while a backup is held, and one that a purchase under way has overtaken is not used.
  */
-async function restore(world) {
+export async function restore(world) {
   const { server, backup, time } = world;
   world.backup = undefined;
   if (!isDeepStrictEqual(await readBooks(server), backup.books)) return;
@@ -43,7 +45,7 @@ async function restore(world) {
 
 export const restorePart = {
   events: {
-    "the server is backed up": { weight: 1, isPossible: ({ backup, isRemoved }) => !backup && !isRemoved, run: backUp },
+    "the server is backed up": { weight: 1, isPossible: canBackUp, run: backUp },
     "the backup is put back": { weight: 6, isPossible: ({ backup }) => backup, run: restore },
   },
 };
