@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { radius, space, tones, typography, type Tone } from "@/constants/theme";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
-import { stylesOf } from "./stylesOf";
+import { inks, tints } from "./toneStyles";
 
 interface Props {
   label: string;
@@ -22,8 +22,6 @@ export function Badge({ label, tone = "neutral", icon }: Props) {
   );
 }
 
-const tints = stylesOf(tones, ({ tint }) => ({ backgroundColor: tint }));
-const inks = stylesOf(tones, ({ ink }) => ({ color: ink }));
 const styles = StyleSheet.create({
   badge: {
     flexDirection: "row",

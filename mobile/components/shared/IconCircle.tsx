@@ -2,7 +2,7 @@ import type { LucideIconData } from "lucide-react-native";
 import { StyleSheet, View } from "react-native";
 import { radius, tones, type Tone } from "@/constants/theme";
 import { Icon } from "./Icon";
-import { stylesOf } from "./stylesOf";
+import { tints } from "./toneStyles";
 
 interface Props {
   icon: LucideIconData;
@@ -18,7 +18,6 @@ export function IconCircle({ icon, tone = "neutral", size = 40 }: Props) {
   );
 }
 
-const tints = stylesOf(tones, ({ tint }) => ({ backgroundColor: tint }));
 const styles = StyleSheet.create({
   circle: { alignItems: "center", justifyContent: "center", borderRadius: radius.pill },
 });

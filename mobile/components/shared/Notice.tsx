@@ -6,6 +6,7 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Row } from "./Row";
+import { inks, tints } from "./toneStyles";
 import { Touchable } from "./Touchable";
 
 interface Props {
@@ -22,11 +23,10 @@ export function Notice({ message, tone = "neutral", icon, action, strip }: Props
   // A neutral notice is part of its page, and is read with it.
   useAnnouncement(tone === "neutral" ? null : message);
   if (!message) return null;
-  const { ink, tint } = tones[tone];
   const drawn = icon ?? (tone === "attention" ? CircleAlert : Info);
   return (
-    <Row style={[strip ? styles.strip : styles.inset, { backgroundColor: tint }]}>
-      <Icon icon={drawn} size={sizes.icon} color={ink} style={styles.icon} />
+    <Row style={[strip ? styles.strip : styles.inset, tints[tone]]}>
+      <Icon icon={drawn} size={sizes.icon} color={tones[tone].ink} style={styles.icon} />
       <AppText
         role={tone === "attention" ? "alert" : "status"}
         aria-live="polite"
@@ -37,7 +37,7 @@ export function Notice({ message, tone = "neutral", icon, action, strip }: Props
       </AppText>
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>
-          <AppText variant="label" style={[styles.actionLabel, { color: ink }]}>
+          <AppText variant="label" style={[styles.actionLabel, inks[tone]]}>
             {action.label}
           </AppText>
         </Touchable>
