@@ -5,7 +5,7 @@ import { and, eq, isNotNull, ne, not, or, sql, type SQL, type SQLWrapper } from 
 import { alias } from "drizzle-orm/sqlite-core";
 import type { Queries } from "@/database/LocalDatabase";
 import { prepared } from "@/database/prepared";
-import { localRecords, queuedChanges } from "@/database/tables/records";
+import { localRecords, queuedChanges, unverifiedRecords } from "@/database/tables/records";
 import { uploadRows, type UploadRow } from "@/database/tables/uploads";
 import { isAmong } from "../records/localRows";
 import { pathOf, logoPath, photoPath, thumbnailPath } from "./paths";
@@ -128,11 +128,17 @@ export async function wantedPaths(db: Queries, companyId: string, lettingGoBefor
     .select({ id: queuedChanges.recordId, sha256: sql<string | null>`${queuedChanges.change} ->> '$.fields.sha256'` })
     .from(queuedChanges)
     .where(eq(queuedChanges.entity, "photo"));
+  // Even under a deleted job: those that a restored server will not take back are about to become rejected work.
+  const unverifiedPhotos = await db
+    .select({ id: localRecords.id, sha256: field("sha256") })
+    .from(unverifiedRecords)
+    .crossJoin(localRecords)
+    .where(and(eq(localRecords.id, unverifiedRecords.id), eq(localRecords.entity, "photo")));
   const rows = await db.select().from(uploadRows);
   const logoHash = await companyLogoHash(db, companyId);
 
   const kept = (await keptFiles(db)).filter(({ entity }) => entity === "photo");
-  const unsent = [...unsentPhotos, ...rows.filter(({ kind }) => kind === "photo")];
+  const unsent = [...unsentPhotos, ...unverifiedPhotos, ...rows.filter(({ kind }) => kind === "photo")];
   const inUse = kept.filter(({ storedKey, finishedAt }) => !storedKey || !finishedAt || finishedAt >= lettingGoBefore);
   return new Set([
     ...[...kept, ...unsent].map(thumbnailPath),

@@ -229,6 +229,33 @@ describe("the server is restored from a backup", () => {
     expect(await get("/company/logo")).toEqual(await sampleLogo("red"));
   });
 
+  it("a lost photo keeps its file when its job's deletion arrives part-way through the recovery", async () => {
+    const jobId = await company.addJob();
+    const mine = await company.openPhone();
+    const theirs = await company.openPhone(company.owner, {
+      // One row goes back at a time, and the files are tidied before each.
+      async fetch(url, init) {
+        const { recovered = [] } = url.endsWith("/sync") ? JSON.parse(init.body) : {};
+        if (recovered.length > 1) return new Response("", { status: 413 });
+        if (recovered.length === 1) await theirs.workspace.uploads.runToEnd();
+        return fetch(url, init);
+      },
+    });
+    const restore = await backUp();
+    const [blurred] = await theirs.addPhotos(2);
+    // A deleted row goes back last, so after the job.
+    await theirs.workspace.records.save(deletePhoto({ now: Date.now() }, blurred.id));
+    await theirs.catchUp();
+    await restore();
+    await deleteJob(mine);
+    for (const phone of [mine, theirs]) await phone.catchUp();
+
+    const sequences = (await queued(theirs)).map(({ sequence }) => sequence);
+    await theirs.workspace.sync.move(sequences, { jobId });
+    await theirs.catchUp();
+    await company.expectUploaded((await company.onServer("photo")).filter((photo) => photo.jobId === jobId));
+  });
+
   it("an upload that the restore undid before any pull showed it is sent again", async () => {
     const phone = await company.openPhone();
     const photos = await phone.addPhotos(1);
