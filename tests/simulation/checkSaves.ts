@@ -2,6 +2,7 @@
 import assert from "node:assert/strict";
 import { jobIdOf, kindOf } from "@restoration/core/records/entities";
 import { describe } from "./History";
+import { withTrueNames } from "./olderAppPart";
 
 function checkHidden(history, save, names) {
   const deletions = history.deletionsOver(save.id);
@@ -77,7 +78,7 @@ function checkEntry(history, visible, entry, edits) {
 function fieldsNotSetAside(history, save) {
   const setAside = history
     .savesTo(save.id)
-    .flatMap(({ isSetAside, id, fields }) => (isSetAside ? { id, ...fields } : []));
+    .flatMap(({ isSetAside, id, fields }) => (isSetAside ? { id, ...withTrueNames(fields) } : []));
   const isShown = (name) =>
     setAside.some((it) => (name === "deletedAt" ? it.deletedAt : history.accountsFor(it, save, name)));
   return Object.keys(save.fields).filter((name) => !isShown(name));
