@@ -94,8 +94,18 @@ export class History {
     return !(won.knewTime && lost.knewTime && lost.at > won.at + 2 * clockSlackMs);
   }
 
+  /** A clock set back can let a colleague's save beat this one, and lose to an earlier one that a lock had held up. */
+  mayBeatThroughAnother = (winner, save, name) =>
+    !save.timing.knewTime &&
+    this.transcript.wasEver(winner, "rejected") &&
+    this.appliedTo(save.id).some(
+      (between) => name in between.fields && this.mayBeat(between, save, name) && this.mayBeat(winner, between, name),
+    );
+
   /** Whether the record holds the save's value, or that of a save that had the right to replace it. */
   accountsFor = (record, save, name) =>
     this.gives(save, name, record[name]) ||
-    this.sourcesOf(record, name).some((winner) => this.mayBeat(winner, save, name));
+    this.sourcesOf(record, name).some(
+      (winner) => this.mayBeat(winner, save, name) || this.mayBeatThroughAnother(winner, save, name),
+    );
 }

@@ -78,7 +78,7 @@ function hadCause(history, save, verdict) {
   const hadArrived = creation && transcript.verdictsOn(creation).some((it) => it.outcome === "applied" && it.at < at);
   switch (code) {
     case "deleted":
-      return isNamed && history.appliedTo(causeId).some(({ fields }) => fields.deletedAt);
+      return isNamed && history.deletionsOver(causeId).length > 0;
     case "not_found":
       return isNamed && (!hadArrived || history.restoredAt.some((time) => time <= at));
     case "job_locked":

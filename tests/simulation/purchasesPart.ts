@@ -117,7 +117,11 @@ export const purchasesPart = {
     }),
     "restores purchases": byOwner(1, (_world, _phone, purchases) => purchases.restore()),
 
-    "starts a job that can be unlocked": { weight: 6, run: startEligibleJob },
+    "starts a job that can be unlocked": {
+      weight: 8,
+      isPossible: (_world, { isBehind }) => !isBehind,
+      run: startEligibleJob,
+    },
     "sees the store change its ways": atStore(3, ({ dice }, customer) =>
       customer.adjust({
         nextOutcome: dice.pick(["pending", "errorButCharged", ...nextOutcome.options]),

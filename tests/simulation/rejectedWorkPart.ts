@@ -21,13 +21,26 @@ const withoutIds = (fields) =>
 const contentOf = (fields) => Object.entries(withoutIds(fields)).filter(([, value]) => value !== null);
 
 /** A chamber or a point may be joined to one that the job has. All else must be saved again as it was. */
-function checkMoved({ saves: journal }, phone, moved, made) {
+function checkMoved({ saves: journal }, phone, jobId, moved, made) {
   const isPlace = ({ entity }) => entity === "chamber" || entity === "readingPoint";
   for (const save of moved.filter((each) => each.creates && !each.automatic && !isPlace(each))) {
     const content = contentOf(withTrueNames(save.fields));
     const isCopy = ({ entity, fields }) =>
       entity === save.entity &&
       content.every(([name, value]) => isSame(withoutIds({ ...kindOf(entity).defaults, ...fields })[name], value));
+    // A colleague's phone held the same lost row, and has moved it here.
+    if (
+      save.isSetAside &&
+      journal.some(
+        (it) =>
+          it.phone !== phone &&
+          it.jobId === jobId &&
+          it.id !== save.id &&
+          it.updatedAt === save.updatedAt &&
+          isCopy(it),
+      )
+    )
+      continue;
     const copies = made.filter(isCopy);
     assert(copies.length > 0, `${describe(save)} was lost in a move`);
     if (save.entity !== "reading") continue;
@@ -54,6 +67,7 @@ async function moveWork(world, phone, { sequences }, saves) {
   checkMoved(
     world,
     phone,
+    job.id,
     saves.filter(({ isGivenUp }) => isGivenUp),
     made,
   );

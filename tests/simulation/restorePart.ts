@@ -8,6 +8,8 @@ import { backUpDatabase } from "@restoration/server/testing/backup";
 import { removeQueuedFiles } from "@restoration/server/media/removals";
 import { ledger } from "@restoration/server/billing/tables";
 import { testPurchases } from "@restoration/server/test-store/tables";
+import { reconnect, workOn } from "./anyKindPart";
+import { sampleChild, sampleDeletion } from "./sampleEdits";
 
 const foldersOf = ({ server, owner }) => ({
   media: join(server.settings.dataDir, "media", owner.companyId),
@@ -16,9 +18,9 @@ const foldersOf = ({ server, owner }) => ({
 
 const readBooks = ({ context: { db } }) => Promise.all([db.select().from(ledger), db.select().from(testPurchases)]);
 
-export const canBackUp = ({ backup, isRemoved }) => !backup && !isRemoved;
+const canBackUp = ({ backup, isRemoved }) => !backup && !isRemoved;
 
-export async function backUp(world) {
+async function backUp(world) {
   const { media, copy } = foldersOf(world);
   // Or the server would remove them while they were being copied.
   await removeQueuedFiles(world.server.context, assert.ifError);
@@ -31,7 +33,7 @@ export async function backUp(world) {
  * The test store's books are in the same database, and would be rolled back as no real store's are. So nobody buys
  * while a backup is held, and one that a purchase under way has overtaken is not used.
  */
-export async function restore(world) {
+async function restore(world) {
   const { server, backup, time } = world;
   world.backup = undefined;
   if (!isDeepStrictEqual(await readBooks(server), backup.books)) return;
@@ -43,9 +45,32 @@ export async function restore(world) {
   world.tally("restore from backup");
 }
 
+/** Left to chance, a restored server would seldom refuse to take a row back. */
+async function deleteOverLostWork(world) {
+  const { dice, phones } = world;
+  const alive = phones.filter(({ isAlive }) => isAlive);
+  const adder = dice.pick(alive);
+  const deleter = dice.pick(alive.filter((phone) => phone !== adder));
+  const place =
+    deleter && dice.pick(adder.held("entity in ('chamber', 'readingPoint') and not deleted order by rowid"));
+  if (!place) return;
+  const syncSoundly = (phone) => reconnect(world, Object.assign(phone, { soundCalls: 8 }));
+
+  for (const { device } of phones) device.online = false;
+  await syncSoundly(adder);
+  await backUp(world);
+  await workOn(world, adder, place.jobId, place, sampleChild);
+  await syncSoundly(adder);
+  adder.device.online = false;
+  await restore(world);
+  await workOn(world, deleter, place.jobId, place, sampleDeletion);
+  for (const phone of new Set([deleter, ...phones])) await syncSoundly(phone);
+}
+
 export const restorePart = {
   events: {
     "the server is backed up": { weight: 1, isPossible: canBackUp, run: backUp },
     "the backup is put back": { weight: 6, isPossible: ({ backup }) => backup, run: restore },
+    "a restore loses work, and its place is deleted": { weight: 3, isPossible: canBackUp, run: deleteOverLostWork },
   },
 };
