@@ -35,6 +35,13 @@ test("air entered with points is listed once for each chamber and visit, and hal
   expect(visitsOf([reading(same), air(same)])[0].entries).toMatchObject([{ source: "airReading" }]);
 });
 
+test("air with one time is in the order of its places", () => {
+  const outside = air({ place: "outside", chamberId: null });
+  const inOrder = [air(), air({ place: "unaffected", chamberId: null }), outside, outlet()];
+  const withFallingIds = inOrder.map((record, index) => ({ ...record, id: `${9 - index}${record.id.slice(1)}` }));
+  expect(visitsOf(withFallingIds)[0].entries.map(({ place }) => place)).toEqual(inOrder.map(({ place }) => place));
+});
+
 test("grain depression is the GPP of the outlet's own chamber, nearest in time, less the outlet's", () => {
   const others = [air({ chamberId: hall.id, rhPct: 90 }), air({ rhPct: 80, takenAt: january(4, 6) })];
   expect(depressionIn([...others, air({ takenAt: january(4, 13) }), outlet()])).toBeCloseTo(50.82 - 48.86, 1);

@@ -1,5 +1,5 @@
 // The air at each visit, from air readings and from the temperature and humidity entered with moisture readings.
-import type { AirPlace } from "../records/airReading";
+import { airPlace, type AirPlace } from "../records/airReading";
 import { byTime, type JobLog } from "../records/jobLog";
 import type { Reading } from "../records/reading";
 import { groupBy } from "./groupBy";
@@ -61,8 +61,18 @@ export function intakeGpp(outlet: Pick<Placed, "chamberId" | "takenAt">, visit: 
   return candidates.sort((left, right) => apart(left) - apart(right))[0]?.gpp ?? null;
 }
 
-function visitEntries(measured: readonly Measured[]) {
-  const entries = withoutRepeats(measured).map(toEntry).sort(byTime("takenAt"));
+/** All of a past visit's air has one time, and must still come in the same order each day. */
+function byTimeThenPlace({ chambers }: JobLog) {
+  const chamberIndex = ({ chamberId }: AirEntry) => chambers.findIndex(({ id }) => id === chamberId);
+  return (left: AirEntry, right: AirEntry) =>
+    Date.parse(left.takenAt) - Date.parse(right.takenAt) ||
+    airPlace.options.indexOf(left.place) - airPlace.options.indexOf(right.place) ||
+    chamberIndex(left) - chamberIndex(right) ||
+    (left.unit?.name ?? "").localeCompare(right.unit?.name ?? "");
+}
+
+function visitEntries(log: JobLog, measured: readonly Measured[]) {
+  const entries = withoutRepeats(measured).map(toEntry).sort(byTimeThenPlace(log));
   return entries.map((entry) => {
     const intake = entry.place === "outlet" ? intakeGpp(entry, entries) : null;
     return intake === null || entry.gpp === null ? entry : { ...entry, grainDepression: intake - entry.gpp };
@@ -90,7 +100,7 @@ export function airLog(log: JobLog, visits = visitsOf(log)): (LoggedVisit & { en
           unit: undefined,
         })),
     ];
-    return measured.length === 0 ? [] : { ...visit, entries: visitEntries(measured.sort(byTime("takenAt"))) };
+    return measured.length === 0 ? [] : { ...visit, entries: visitEntries(log, measured.sort(byTime("takenAt"))) };
   });
 }
 
