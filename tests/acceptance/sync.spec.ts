@@ -158,6 +158,10 @@ test("a first sync shows its progress, and the app works meanwhile", async ({ se
   await expect(page.getByText(/Receiving your company's records: [1-9]\d? %/)).toBeVisible();
   await expect(page.getByText("Still arriving", { exact: true })).toBeVisible();
   await reviewScreen(page, "sync-first");
+  const search = page.getByLabel("Search jobs");
+  await search.fill("Old Client");
+  await expect(page.getByText("Some jobs have yet to reach this phone.")).toBeVisible();
+  await search.clear();
   await openJob(page, "Sample Client");
   const banner = page.getByText("This job is still arriving");
   await expect(banner).toBeVisible();

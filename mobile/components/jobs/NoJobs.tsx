@@ -17,6 +17,7 @@ interface Props {
 
 /** An empty tab, and the way to the tabs that are not. */
 export function NoJobs({ status, search, counts, onShow }: Props) {
+  const isArriving = useSyncState((state) => !state.pullComplete);
   const receiving = useSyncState((state) => !state.pullComplete && state.isRunning);
   const elsewhere = jobStatus.options.filter((other) => counts[other] > 0);
   const links = elsewhere.map((other) => (
@@ -29,6 +30,13 @@ export function NoJobs({ status, search, counts, onShow }: Props) {
     />
   ));
 
+  if (isArriving && (search || elsewhere.length > 0)) {
+    return (
+      <EmptyMessage icon={ClipboardList} title="None here yet" message="Some jobs have yet to reach this phone.">
+        {links}
+      </EmptyMessage>
+    );
+  }
   if (elsewhere.length > 0) {
     const title = search ? `No match under ${statusLabels[status]}` : `No ${statusLabels[status].toLowerCase()} jobs`;
     return (
