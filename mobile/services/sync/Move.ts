@@ -5,8 +5,10 @@ import { isSame } from "@restoration/core/records/changedFields";
 import type { Fields } from "@restoration/core/records/defineEntity";
 import { isBare } from "@restoration/core/records/deletion";
 import { jobIdOf, kindOf, type SyncedRecord } from "@restoration/core/records/entities";
+import { recordId } from "@restoration/core/records/fields";
 import { parentOf } from "@restoration/core/records/lineage";
-import type { QueuedChange } from "../records/changeQueue";
+import type { QueuedChange, QueueEntry } from "../records/changeQueue";
+import { isLostRow } from "./lostRows";
 
 type Held = SyncedRecord & Fields;
 
@@ -19,6 +21,12 @@ export interface Destination {
 }
 
 const asTyped = (value: unknown) => (typeof value === "string" ? foldForSearch(value) : value);
+
+/** A record's fields without the ids in them, which a move changes. */
+function contentOf(record: Held): unknown {
+  const values = Object.keys(kindOf(record.entity).fields.shape).map((name) => record[name]);
+  return JSON.parse(JSON.stringify(values), (_, value: unknown) => (recordId.safeParse(value).success ? null : value));
+}
 
 export class Move {
   readonly changes: QueuedChange[] = [];
@@ -33,9 +41,21 @@ export class Move {
   ) {}
 
   /** A record's creation must come before its edits. A place that the job already has is left as it is. */
-  add(change: QueuedChange, creates: boolean) {
-    if (creates) this.place(change.id, change, change);
+  add(entry: QueueEntry) {
+    const { change, creates } = entry;
+    const copy = isLostRow(entry) && !this.newIds.has(change.id) ? this.earlierCopyOf(change) : undefined;
+    if (copy) this.newIds.set(change.id, copy.id);
+    else if (creates) this.place(change.id, change, change);
     else if (this.madeIds.has(this.newIds.get(change.id) ?? "")) this.copy(change);
+  }
+
+  /** Every phone that held a lost row can move it. A copy has the moment of its making, to the millisecond. */
+  private earlierCopyOf({ id, entity, updatedAt }: QueuedChange) {
+    const source = this.sources.get(id);
+    const taken = new Set(this.newIds.values());
+    return [...this.to.shown.values()]
+      .filter((other) => other.entity === entity && other.createdAt === updatedAt && !taken.has(other.id))
+      .find((other) => source && isSame(contentOf(source), contentOf(other)));
   }
 
   /** The record that stands for this one in the job, made if there is none. */

@@ -1,4 +1,5 @@
 // One queued change in plain words, with all that was typed, so that a rejected one can be read before it is discarded.
+import { minuteMs } from "@restoration/core/drying/calendar";
 import type { Company } from "@restoration/core/records/company";
 import type { Fields, WordingContext } from "@restoration/core/records/defineEntity";
 import { describeFields, wordingContext } from "@restoration/core/records/describeRecord";
@@ -42,7 +43,8 @@ export function describeChange(entry: QueueEntry, find: FindRecord, units: Units
   const name = context.titleOf(edit.id);
   const verb = creates ? "New" : edit.fields.deletedAt ? "Deleted" : "Edited";
 
-  const isStamped = (field: string) => times?.[field] === "stamped" && !change.picked?.includes(field);
+  const isStamped = (field: string) =>
+    times?.[field] === "stamped" && Math.abs(Date.parse(String(fields[field])) - Date.parse(madeAt)) < minuteMs;
   const goesWithoutSaying = (field: string) =>
     creates && (isStamped(field) || fields[field] === defaults[field] || fields[field] === name);
   const told = describeFields(record, fields, context).filter(({ field }) => !goesWithoutSaying(field));

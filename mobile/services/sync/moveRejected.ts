@@ -64,7 +64,7 @@ export async function moveRejected(
   }
 
   const move = new Move(sources, { job, shown, chosen: shown.get(chamberId) }, newId);
-  for (const { change, creates } of inOrderOfMaking(entries)) move.add(change, creates);
+  for (const entry of inOrderOfMaking(entries)) move.add(entry);
   await discardRejected(
     db,
     entries.map(({ sequence }) => sequence),

@@ -43,7 +43,10 @@ function explanationOf(leader: QueueEntry, find: FindRecord, causeName: string |
   const cause = find(causeId ?? "");
   const reason = (refusalReason ?? "The server gave no reason").replace(/\.$/, "");
   if (refusalCode === "deleted" && cause) {
-    return `The ${kindOf(cause.entity).noun}${causeName ? ` “${causeName}”` : ""} was deleted before this work was sent.`;
+    const deleted = `The ${kindOf(cause.entity).noun}${causeName ? ` “${causeName}”` : ""} was deleted`;
+    return isLostRow(leader)
+      ? `${deleted} after a restore from backup lost this work. It may be a colleague's: moving it puts it under your name.`
+      : `${deleted} before this work was sent.`;
   }
   if (isLostRow(leader)) return `${reason}. Retry sends it again under your name.`;
   if (refusalCode === "job_locked") return `${reason}. This work is sent by itself once the job can be edited again.`;

@@ -165,10 +165,27 @@ describe("what a restored server will not take back", () => {
     ]);
   });
 
+  test("is in the job once when two phones that held it move it there", async () => {
+    const { van, office, settle } = await restoredWithoutItsKey();
+    const other = site("Second Client").job;
+    await van.save(other);
+    for (const phone of [office, van]) {
+      await van.sync();
+      await office.sync();
+      await van.sync();
+      const { sequences } = (await phone.unsentWork()).rejected.find(({ canMove }) => canMove);
+      await phone.device.workspace.sync.move(sequences, { jobId: other.id });
+    }
+    const { points, readings } = logOf(await settle(van), other);
+    expect(points).toHaveLength(2);
+    // The van's correction of 22 had reached nobody, so it is kept beside the office's copy.
+    expect(readings.map(({ value }) => value).sort()).toEqual([21, 22, 23]);
+  });
+
   test("a reading under a chamber that was deleted since the restore is kept, and moves", async () => {
     const { server, owner, van, job, chamber, point, phoneOf, settle } = await newCrew();
     const restore = await backUpDatabase(server);
-    await van.save(van.reading(point, 21));
+    await van.save(made("reading", { pointId: point.id, value: 21, takenAt: "2026-03-02T14:00:00.000Z" }));
     await van.sync();
     await restore();
     const fresh = await phoneOf(owner);
@@ -179,6 +196,8 @@ describe("what a restored server will not take back", () => {
 
     const [group] = (await van.unsentWork()).rejected;
     expect(group).toMatchObject({ code: "deleted", movableCount: 1 });
+    expect(group.explanation).toContain("under your name");
+    expect(group.changes[0].content).toContain("Mar 2");
     const move = () => van.device.workspace.sync.move(group.sequences, { jobId: job.id });
     const setLaterField = (value) =>
       van.device.sqliteFile.run("update queued_changes set change = json_set(change, '$.fields.later', ?)", [value]);
