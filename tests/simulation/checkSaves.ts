@@ -7,10 +7,10 @@ import { withTrueNames } from "./olderAppPart";
 function checkHidden(history, save, names) {
   const deletions = history.deletionsOver(save.id);
   assert(deletions.length > 0, `${describe(save)} cannot be seen, and nobody deleted it`);
-  const hadSeen = ({ phone, held }) => {
-    const record = held.get(save.id);
+  const hadSeen = ({ phone, held, serverCopies }) => {
+    const forms = [held.get(save.id), serverCopies.get(save.id)].filter(Boolean);
     const isOwn = (name) => history.savesTo(save.id).some((each) => each.phone === phone && name in each.fields);
-    return record && names.every((name) => history.accountsFor(record, save, name) || isOwn(name));
+    return forms.some((form) => names.every((name) => history.accountsFor(form, save, name) || isOwn(name)));
   };
   const isWork = !save.fields.deletedAt && history.savesTo(save.id).every(({ automatic }) => !automatic);
   assert(

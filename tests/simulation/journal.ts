@@ -33,6 +33,8 @@ export function createJournal({ saves, time, tell }, phone) {
       if (!change.automatic && !save.isSetAside) untold.push(save);
       if (change.fields.deletedAt) {
         save.held = byId(withTrueNames(phone.held()));
+        // An older app lays its edit over the row as it reads it, without the values that it does not know.
+        save.serverCopies = byId(withTrueNames(phone.serverCopies()));
         save.unreadableIds = unknownIn(phone, change.jobId);
       }
       saves.push(save);

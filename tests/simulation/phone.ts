@@ -59,6 +59,11 @@ export async function openPhone(world, name, account, { isBehind = false } = {})
     /** The stored rows, with unsent edits laid on top. */
     held: (where = "true", ...params) =>
       phone.device.sqliteFile.run(`select data from records where ${where}`, params).map(([data]) => JSON.parse(data)),
+    /** The server's rows beneath those edits. */
+    serverCopies: () =>
+      phone.device.sqliteFile
+        .run("select server_copy from records where server_copy != 'null'", [])
+        .map(([text]) => JSON.parse(text)),
     find: (id) => phone.held("id = ?", id)[0],
     liveJobs: () => phone.held("entity = 'job' and not deleted order by rowid"),
     logOf: async (jobId) => assembleJobLog(await phone.workspace.records.ofJob(jobId)),

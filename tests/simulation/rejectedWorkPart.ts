@@ -81,6 +81,7 @@ const bySync =
 const answers = {
   "retry of rejected work": {
     weight: 2,
+    isOffered: ({ deletion }) => !deletion,
     run: (_world, { workspace }, { sequences }) => workspace.sync.retry(sequences),
   },
   "discard of rejected work": { weight: 1, run: bySync("discard") },
