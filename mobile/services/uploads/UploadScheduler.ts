@@ -1,4 +1,4 @@
-// Decides which files go next: two at a time, a backoff for each that fails, and one pause for all while offline or turned away.
+// Decides which files go next: a few at a time, a backoff for each that fails, and a pause while offline or turned away.
 import type { UploadRow } from "@/database/tables/uploads";
 import { backoffDelay } from "../backoff";
 import type { ServiceBase } from "../ports";
@@ -12,7 +12,8 @@ interface Dependencies extends Pick<ServiceBase, "clock" | "random" | "reportErr
   onIdle(): void;
 }
 
-const atOnce = 2;
+/** Enough to keep the link busy while the server flushes one. A fourth gains nothing. */
+export const atOnce = 3;
 
 /** Waits are timers, not stored times, so neither a restart nor a wrong clock can strand a file. */
 export class UploadScheduler {

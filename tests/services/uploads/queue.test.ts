@@ -16,7 +16,7 @@ async function phoneWithSyncedRecords(count) {
   return { phone, photos };
 }
 
-it("sends bytes only after their record, two at a time, and each once", async () => {
+it("sends bytes only after their record, three at a time, and each once", async () => {
   const phone = await company.openPhone();
   const photos = await phone.addPhotos(5);
   await phone.workspace.uploads.runToEnd();
@@ -25,8 +25,8 @@ it("sends bytes only after their record, two at a time, and each once", async ()
   const held = [];
   phone.network.onTransfer = (_, send) => new Promise((resolve) => held.push(() => resolve(send())));
   const caughtUp = phone.catchUp();
-  await eventually(() => expect(held).toHaveLength(2));
-  expect(states(phone)).toEqual(["uploading", "uploading", "pending", "pending", "pending"]);
+  await eventually(() => expect(held).toHaveLength(3));
+  expect(states(phone)).toEqual(["uploading", "uploading", "uploading", "pending", "pending"]);
   phone.network.onTransfer = passThrough;
   for (const release of held) release();
   await caughtUp;
@@ -90,7 +90,7 @@ it("over the quota, photos are kept and say why, the rest are not sent in vain, 
   const usual = settings.storageQuota;
   settings.storageQuota = { free: 0, paid: 0 };
   await phone.workspace.uploads.runToEnd().finally(() => (settings.storageQuota = usual));
-  expect(states(phone)).toEqual(["failed", "failed", "pending", "pending", "pending"]);
+  expect(states(phone)).toEqual(["failed", "failed", "failed", "pending", "pending"]);
   expect(phone.unsent()[0].reason).toContain("storage is full");
 
   await phone.catchUp();
