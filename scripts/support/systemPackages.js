@@ -1,4 +1,5 @@
 // Installs the programs that tests and benchmarks need and npm does not supply.
+import { spawnSync } from "node:child_process";
 import { existsSync } from "node:fs";
 import { findChromium } from "../../server/launch/chromium.ts";
 import { findPostgresPrograms } from "../../tests/support/postgres.ts";
@@ -14,12 +15,16 @@ function installFromDebian(packages, otherwise) {
 }
 
 export function ensureChromium() {
-  if (findChromium()) return;
-  installFromDebian(
-    // The fonts let a report print names in any script, and emoji.
-    ["chromium", "fonts-liberation", "fonts-noto-core", "fonts-noto-cjk", "fonts-noto-color-emoji"],
-    "The tests need Chromium or Chrome. Install one, or name its program in CHROMIUM_PATH.",
-  );
+  if (!findChromium()) {
+    installFromDebian(
+      ["chromium"],
+      "The tests need Chromium or Chrome. Install one, or name its program in CHROMIUM_PATH.",
+    );
+  }
+  // These let a report print names in any script, and emoji. Debian's Chromium comes without them.
+  const fonts = ["fonts-liberation", "fonts-noto-core", "fonts-noto-cjk", "fonts-noto-color-emoji"];
+  if (spawnSync("dpkg", ["--status", ...fonts]).status === 1)
+    installFromDebian(fonts, "The tests need the Noto fonts.");
 }
 
 export function ensurePostgres() {
