@@ -177,7 +177,8 @@ test("30 photos taken offline survive a restart mid-upload, and all show on a se
   await restoreApi(page);
   await page.route("**/photos/*", (route) => (++uploads <= 10 ? route.continue() : undefined));
   await restartApp(page);
-  await expect.poll(() => uploads).toBe(12);
+  // Ten have arrived, and three hang.
+  await expect.poll(() => uploads).toBe(13);
   await page.goto("about:blank");
   await page.unrouteAll({ behavior: "ignoreErrors" });
   await page.goto("/");
