@@ -21,14 +21,15 @@ export function Sheet({ title, onClose, children, footer }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   const scroller = useRef<ScrollView>(null);
   // iOS drops a sheet or a picker that opens while another is fading out, so there it only fades in.
-  const [fades, setFades] = useState(true);
+  // In a browser the end of a fade would take the keyboard from a dialog opened meanwhile, so there it has none.
+  const [fades, setFades] = useState(Platform.OS !== "web");
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType={fades ? "fade" : "none"}
-      onShow={() => setFades(Platform.OS !== "ios")}
+      onShow={() => setFades(Platform.OS === "android")}
       aria-label={title}
       onRequestClose={onClose}
     >

@@ -3,7 +3,7 @@ import { AxeBuilder } from "@axe-core/playwright";
 import { expect, test } from "@playwright/test";
 
 async function expectAccessible(page) {
-  // A sheet gets its role only when it has faded in.
+  // A sheet gets its role one render after it opens.
   if (await page.locator("[aria-modal]").count()) await expect(page.getByRole("dialog").last()).toBeVisible();
   const { violations } = await new AxeBuilder({ page }).analyze();
   const serious = violations.filter(({ impact }) => impact === "serious" || impact === "critical");
