@@ -1,4 +1,5 @@
 // Works out the changes that save some rejected work again in another job, from the kinds' descriptions.
+import { groupBy } from "@restoration/core/drying/groupBy";
 import { foldForSearch } from "@restoration/core/input/searchText";
 import { AppError } from "@restoration/core/protocol/errors";
 import { isSame } from "@restoration/core/records/changedFields";
@@ -32,13 +33,16 @@ export class Move {
   readonly changes: QueuedChange[] = [];
   private readonly newIds = new Map<string, string>();
   private readonly madeIds = new Set<string>();
+  private readonly shownByCreation: ReadonlyMap<string, Held[]>;
 
   /** `sources` has each record as the rejected work left it, and all that those belong to or name. */
   constructor(
     private readonly sources: ReadonlyMap<string, Held>,
     private readonly to: Destination,
     private readonly newId: () => string,
-  ) {}
+  ) {
+    this.shownByCreation = groupBy([...to.shown.values()], ({ createdAt }) => createdAt);
+  }
 
   /** A record's creation must come before its edits. A place that the job already has is left as it is. */
   add(entry: QueueEntry) {
@@ -52,10 +56,10 @@ export class Move {
   /** Every phone that held a lost row can move it. A copy has the moment of its making, to the millisecond. */
   private earlierCopyOf({ id, entity, updatedAt }: QueuedChange) {
     const source = this.sources.get(id);
-    const taken = new Set(this.newIds.values());
-    return [...this.to.shown.values()]
-      .filter((other) => other.entity === entity && other.createdAt === updatedAt && !taken.has(other.id))
-      .find((other) => source && isSame(contentOf(source), contentOf(other)));
+    return this.shownByCreation
+      .get(updatedAt)
+      ?.filter((other) => source && other.entity === entity && isSame(contentOf(source), contentOf(other)))
+      .find((other) => ![...this.newIds.values()].includes(other.id));
   }
 
   /** The record that stands for this one in the job, made if there is none. */
