@@ -29,18 +29,9 @@ function checkMoved({ saves: journal }, phone, jobId, moved, made) {
       entity === save.entity &&
       content.every(([name, value]) => isSame(withoutIds({ ...kindOf(entity).defaults, ...fields })[name], value));
     // A colleague's phone held the same lost row, and has moved it here.
-    if (
-      save.isSetAside &&
-      journal.some(
-        (it) =>
-          it.phone !== phone &&
-          it.jobId === jobId &&
-          it.id !== save.id &&
-          it.updatedAt === save.updatedAt &&
-          isCopy(it),
-      )
-    )
-      continue;
+    const isColleaguesCopy = (it) =>
+      it.phone !== phone && it.jobId === jobId && it.id !== save.id && it.updatedAt === save.updatedAt && isCopy(it);
+    if (save.isSetAside && journal.some(isColleaguesCopy)) continue;
     const copies = made.filter(isCopy);
     assert(copies.length > 0, `${describe(save)} was lost in a move`);
     if (save.entity !== "reading") continue;
